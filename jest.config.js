@@ -1,0 +1,34 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const shared = {
+  modulePathIgnorePatterns: ['<rootDir>/dist/'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
+};
+
+/** Plain Node: a module or store that reached for React Native would fail here. */
+const inNode = (displayName, pattern) => ({
+  ...shared,
+  displayName,
+  testMatch: [`<rootDir>/${pattern}`],
+  transform: { '\\.tsx?$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    inNode('logic', '{src,history,scripts,tests/project}/**/*.test.ts'),
+    {
+      ...shared,
+      displayName: 'screens',
+      preset: 'jest-expo',
+      testMatch: ['<rootDir>/src/**/*.test.tsx'],
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+        pattern.replace('(?!(', '(?!(mobx|gifted-charts-core|'),
+      ),
+    },
+    inNode('browser', 'tests/browser/*.test.ts'),
+    inNode('recordings', 'tests/recordings/*.test.ts'),
+    inNode('ios', 'tests/ios/*.test.ts'),
+  ],
+};

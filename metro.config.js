@@ -1,0 +1,8 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// expo-sqlite runs as WebAssembly in the preview.
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;

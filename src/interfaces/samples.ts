@@ -1,0 +1,41 @@
+/** Amounts add up over their interval; readings hold at a level. */
+export type AmountKind = 'distance' | 'steps';
+export type FormKind = 'strideLength' | 'groundContactTime' | 'power';
+export type ReadingKind = 'heartRate' | FormKind;
+export type SampleKind = AmountKind | ReadingKind;
+
+/** Samples as columns of equal length, which costs far less than an object each. */
+export interface Series {
+  readonly startMs: number[];
+  readonly endMs: number[];
+  readonly value: number[];
+}
+
+export interface SourceSeries {
+  readonly sourceId: string;
+  readonly series: Series;
+}
+
+export interface RoutePoint {
+  readonly timeMs: number;
+  readonly latitude: number;
+  readonly longitude: number;
+  readonly accuracyM: number;
+}
+
+export interface Route {
+  readonly timeMs: number[];
+  readonly latitude: number[];
+  readonly longitude: number[];
+}
+
+/** The moving time spent at each whole bpm that occurred. */
+export interface TimeByBpm {
+  readonly bpm: number[];
+  readonly timeMs: number[];
+}
+
+export interface HeartRateSummary {
+  readonly avgHr: number | null;
+  readonly timeByBpm: TimeByBpm;
+}

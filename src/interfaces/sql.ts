@@ -1,0 +1,15 @@
+export type SqlValue = string | number | null | Uint8Array;
+
+export interface SqlConnection {
+  exec(script: string): Promise<void>;
+  run(sql: string, values: SqlValue[]): Promise<void>;
+  all<Row>(sql: string, values?: SqlValue[]): Promise<Row[]>;
+  transaction(work: () => Promise<void>): Promise<void>;
+  close(): Promise<void>;
+}
+
+export interface SqlPort {
+  open(): Promise<SqlConnection>;
+  /** Deletes the database file, which must be closed. */
+  destroy(): Promise<void>;
+}
