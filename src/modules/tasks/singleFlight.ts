@@ -1,0 +1,34 @@
+/** Runs a task one at a time. Requests made while it runs share one more run after it. */
+export class SingleFlight {
+  private flight: Promise<void> | null = null;
+  private requested = false;
+
+  constructor(private readonly task: () => Promise<void>) {}
+
+  /** Another run is waiting, so a long task may give way to it. */
+  get isSuperseded(): boolean {
+    return this.requested;
+  }
+
+  request(): Promise<void> {
+    this.requested = true;
+    // Starts on the next tick, so that a request from inside the task finds the flight set.
+    this.flight ??= Promise.resolve().then(() => this.drain());
+    return this.flight;
+  }
+
+  async idle(): Promise<void> {
+    await this.flight;
+  }
+
+  private async drain(): Promise<void> {
+    try {
+      while (this.requested) {
+        this.requested = false;
+        await this.task();
+      }
+    } finally {
+      this.flight = null;
+    }
+  }
+}
