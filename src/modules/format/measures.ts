@@ -1,0 +1,59 @@
+import type { Units } from '../../interfaces/settings';
+import { inUnits, secPerUnit } from './units';
+
+/** A figure in parts, so that its units can be set smaller: 163 h 7 min. */
+export type Measure = readonly { readonly value: string; readonly unit?: string }[];
+
+export const MISSING = '–';
+
+const METRES_PER_FOOT = 0.3048;
+
+const twoDigits = (value: number) => String(value).padStart(2, '0');
+
+export function formatNumber(value: number, decimals = 0): string {
+  // toFixed alone rounds 5.005 down, as binary fractions fall just short of it.
+  const fixed = (Math.round(value * 10 ** decimals + 1e-9) / 10 ** decimals).toFixed(decimals);
+  return fixed.replace(/^\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
+}
+
+export const formatCount = (count: number, noun: string): string =>
+  `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
+
+/** 5:00, or 1:05:00 from an hour on. */
+export function formatClock(durationSec: number): string {
+  const seconds = Math.round(durationSec);
+  const minutes = Math.floor(seconds / 60);
+  const head = minutes < 60 ? String(minutes) : `${Math.floor(minutes / 60)}:${twoDigits(minutes % 60)}`;
+  return `${head}:${twoDigits(seconds % 60)}`;
+}
+
+export const formatPace = (secPerKm: number, units: Units): string => formatClock(secPerUnit(secPerKm, units));
+
+export function formatShare(share: number): string {
+  const percent = Math.round(share * 100);
+  return percent === 0 && share > 0 ? '<1%' : `${percent}%`;
+}
+
+export const measure = (value: number | null, unit?: string, decimals = 0): Measure =>
+  value === null ? [{ value: MISSING }] : [{ value: formatNumber(value, decimals), unit }];
+
+export const distanceMeasure = (distanceM: number, units: Units, decimals = 2): Measure =>
+  measure(inUnits(distanceM, units), units, decimals);
+
+export const clockMeasure = (durationSec: number): Measure => [{ value: formatClock(durationSec) }];
+
+export const paceMeasure = (secPerKm: number | null, units: Units): Measure =>
+  secPerKm === null ? measure(null) : [{ value: formatPace(secPerKm, units), unit: `/${units}` }];
+
+export const strideMeasure = (strideM: number, units: Units): Measure =>
+  units === 'km' ? measure(strideM, 'm', 2) : measure(strideM / METRES_PER_FOOT, 'ft', 2);
+
+/** A long time, to the minute. */
+export function timeMeasure(durationSec: number): Measure {
+  if (durationSec > 0 && Math.round(durationSec) < 60) return measure(durationSec, 's');
+  const minutes = Math.round(durationSec / 60);
+  return [...(minutes >= 60 ? measure(Math.floor(minutes / 60), 'h') : []), ...measure(minutes % 60, 'min')];
+}
+
+export const measureText = (parts: Measure): string =>
+  parts.map(({ value, unit }) => (unit ? `${value}${unit.startsWith('/') ? '' : ' '}${unit}` : value)).join(' ');
