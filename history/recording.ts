@@ -1,0 +1,60 @@
+import { groupBy, mapObjIndexed } from 'ramda';
+import * as v from 'valibot';
+import type { History, RecordedSample } from './types';
+
+/** JSON has no NaN, and writers put null for it. The app must meet such a value, so it is passed on. */
+const measured = v.pipe(
+  v.nullable(v.number()),
+  v.transform((value) => value ?? NaN),
+);
+
+const samples = v.optional(v.array(v.tuple([measured, measured, measured, v.string(), v.nullish(v.string())])), []);
+
+const recording = v.object({
+  workouts: v.array(
+    v.object({
+      uuid: v.string(),
+      activityType: v.string(),
+      start: measured,
+      end: measured,
+      durationSec: measured,
+      distanceM: v.nullish(v.number(), null),
+      source: v.string(),
+      timeZone: v.nullish(v.string()),
+      userEntered: v.nullish(v.boolean()),
+      events: v.nullish(v.array(v.object({ type: v.string(), at: measured }))),
+      route: v.nullish(v.array(v.tuple([measured, measured, measured])), []),
+    }),
+  ),
+  samples: v.optional(
+    v.object({
+      distance: samples,
+      heartRate: samples,
+      steps: samples,
+      strideLength: samples,
+      groundContactTime: samples,
+      power: samples,
+    }),
+    {},
+  ),
+});
+
+/** Throws an error that says what is wrong, and where. */
+export function parseRecording(json: string): History {
+  const result = v.safeParse(recording, JSON.parse(json), { abortEarly: true });
+  if (!result.success) throw new Error(`${v.getDotPath(result.issues[0]) ?? 'top level'}: ${result.issues[0].message}`);
+
+  const { workouts, samples: byKind } = result.output;
+  const uuids = new Set(workouts.map(({ uuid }) => uuid));
+  const LOOSE = '';
+  const ownerOf = ([, , , , owner]: RecordedSample) => (owner && uuids.has(owner) ? owner : LOOSE);
+  const byOwner = mapObjIndexed((list: RecordedSample[]) => groupBy(ownerOf, list), byKind);
+  return {
+    entries: workouts.map(({ route, ...workout }) => ({
+      workout,
+      samples: (kind) => byOwner[kind][workout.uuid] ?? [],
+      route: () => route,
+    })),
+    looseSamples: mapObjIndexed((owners) => owners[LOOSE] ?? [], byOwner),
+  };
+}

@@ -1,0 +1,38 @@
+import type { SampleKind } from '../src/interfaces/samples';
+
+export type RecordedSample = readonly [
+  startMs: number,
+  endMs: number,
+  value: number,
+  source: string,
+  owner?: string | null,
+];
+
+export type RecordedPoint = readonly [timeMs: number, latitude: number, longitude: number, accuracyM?: number];
+
+export interface RecordedWorkout {
+  readonly uuid: string;
+  readonly activityType: string;
+  readonly start: number;
+  readonly end: number;
+  readonly durationSec: number;
+  readonly distanceM: number | null;
+  readonly source: string;
+  readonly timeZone?: string | null;
+  readonly userEntered?: boolean | null;
+  readonly events?: readonly { readonly type: string; readonly at: number }[] | null;
+}
+
+/** A workout with what it owns. Functions, so that a generated history need not hold millions of samples. */
+export interface HistoryEntry {
+  readonly workout: RecordedWorkout;
+  samples(kind: SampleKind): readonly RecordedSample[];
+  route(): readonly RecordedPoint[];
+}
+
+/** The contents of a health store. */
+export interface History {
+  readonly entries: readonly HistoryEntry[];
+  /** Samples that no workout owns. */
+  readonly looseSamples?: Partial<Record<SampleKind, readonly RecordedSample[]>>;
+}

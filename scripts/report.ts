@@ -1,0 +1,39 @@
+import moment from 'moment';
+import { resolve } from 'node:path';
+import { parseArgs } from 'node:util';
+import { readRecordingFile } from '../history/readRecordingFile';
+import { buildReport } from './buildReport';
+
+const USAGE = 'Usage: npm run -s report -- RECORDING [--unlocked] [--max-hr N] [--units km|mi] [--now ISO]';
+
+async function main(): Promise<void> {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: {
+      unlocked: { type: 'boolean', default: false },
+      'max-hr': { type: 'string' },
+      units: { type: 'string', default: 'km' },
+      now: { type: 'string' },
+    },
+  });
+  if (positionals.length !== 1) throw new Error(USAGE);
+  const units = values.units.trim().toLowerCase();
+  if (units !== 'km' && units !== 'mi') throw new Error(`--units "${values.units}": use km or mi.`);
+  const now = values.now === undefined ? moment() : moment(values.now.trim(), moment.ISO_8601, true);
+  if (!now.isValid()) throw new Error(`--now "${values.now}": use an ISO date, such as 2026-01-31T12:00:00Z.`);
+
+  // npm runs scripts in the project's root, but the path is meant from where it was typed.
+  const history = readRecordingFile(resolve(process.env.INIT_CWD ?? '', positionals[0]));
+  const report = await buildReport(history, {
+    unlocked: values.unlocked,
+    maxHr: values['max-hr'],
+    units,
+    nowMs: now.valueOf(),
+  });
+  console.log(JSON.stringify(report, null, 2));
+}
+
+main().catch((error: Error) => {
+  console.error(error.message.replace(/\s+/g, ' '));
+  process.exitCode = 1;
+});

@@ -1,0 +1,44 @@
+import BetterSqlite from 'better-sqlite3';
+import { rmSync } from 'node:fs';
+import { join } from 'node:path';
+import type { SqlValue } from '../src/interfaces/sql';
+import type { SqliteLibrary } from '../src/modules/database/expoSqliteAdapter';
+
+/** Takes the place of expo-sqlite in Node, on a real SQLite. Without a directory the database is in memory. */
+export class SqliteStandIn {
+  /** Runs before each statement, and may fail it. */
+  beforeStatement: ((sql: string) => void) | null = null;
+
+  readonly library: SqliteLibrary = {
+    openDatabaseAsync: async (name, _options, directory) => {
+      const database = new BetterSqlite(directory ? join(directory, name) : ':memory:');
+      const checked = (sql: string) => {
+        this.beforeStatement?.(sql);
+        return sql;
+      };
+      const execAsync = async (sql: string) => void database.exec(checked(sql));
+      return {
+        execAsync,
+        runAsync: async (sql, values) => database.prepare(checked(sql)).run(values),
+        getAllAsync: async <Row>(sql: string, values: SqlValue[]) =>
+          database.prepare(checked(sql)).all(values) as Row[],
+        closeAsync: async () => void database.close(),
+        // As in the library, nothing keeps other statements out of the transaction.
+        async withTransactionAsync(task) {
+          try {
+            await execAsync('BEGIN');
+            await task();
+            await execAsync('COMMIT');
+          } catch (error) {
+            if (database.inTransaction) database.exec('ROLLBACK');
+            throw error;
+          }
+        },
+      };
+    },
+
+    deleteDatabaseAsync: async (name, directory) => {
+      if (directory) for (const suffix of ['', '-wal', '-shm']) rmSync(join(directory, name + suffix), { force: true });
+    },
+  };
+}

@@ -1,0 +1,150 @@
+import {
+  WorkoutActivityType,
+  WorkoutEventType,
+  type QuantitySample,
+  type QuantityTypeIdentifier,
+  type QueryStatisticsResponse,
+  type SourceRevision,
+  type WorkoutRoute,
+} from '@kingstinct/react-native-healthkit/types';
+import { memoizeWith } from 'ramda';
+import type { HistoryEntry, RecordedPoint, RecordedSample, RecordedWorkout } from '../history/types';
+import type { SampleKind } from '../src/interfaces/samples';
+import type { WorkoutProxy } from '../src/modules/health/healthKitTypes';
+
+/** Written apart from the adapter's table, so that a slip in either shows. The first unit is the user's preferred one. */
+const QUANTITY_TYPES: Partial<Record<QuantityTypeIdentifier, { kind: SampleKind; units: Record<string, number> }>> = {
+  HKQuantityTypeIdentifierDistanceWalkingRunning: { kind: 'distance', units: { mi: 1 / 1609.344, m: 1 } },
+  HKQuantityTypeIdentifierHeartRate: { kind: 'heartRate', units: { 'count/s': 1 / 60, 'count/min': 1 } },
+  HKQuantityTypeIdentifierStepCount: { kind: 'steps', units: { count: 1 } },
+  HKQuantityTypeIdentifierRunningStrideLength: { kind: 'strideLength', units: { ft: 1 / 0.3048, m: 1 } },
+  HKQuantityTypeIdentifierRunningGroundContactTime: { kind: 'groundContactTime', units: { s: 1 / 1000, ms: 1 } },
+  HKQuantityTypeIdentifierRunningPower: { kind: 'power', units: { W: 1 } },
+};
+
+export function quantityOf(identifier: QuantityTypeIdentifier, requestedUnit: string | undefined) {
+  const type = QUANTITY_TYPES[identifier];
+  if (!type) throw new Error(`Authorization not determined for ${identifier} (Code=5)`);
+  const unit = requestedUnit ?? Object.keys(type.units)[0];
+  if (!(unit in type.units)) throw new Error(`Supplied invalid '${unit}' as HKUnit`);
+  return { identifier, kind: type.kind, unit, factor: type.units[unit] };
+}
+
+export type Quantity = ReturnType<typeof quantityOf>;
+
+const sourceRevisionOf = memoizeWith(String, (name: string): SourceRevision => {
+  const bundleIdentifier = `app.${name}`;
+  return {
+    operatingSystemVersion: '18.0.0',
+    source: {
+      // As on a phone, where the native object's own name hides the source's.
+      name: 'SourceProxy',
+      bundleIdentifier,
+      toJSON: () => ({ name, bundleIdentifier }),
+      equals: () => false,
+      dispose: () => undefined,
+    },
+  };
+});
+
+const BASE_SAMPLE = {
+  metadata: {},
+  hasUndeterminedDuration: false,
+  sampleType: {
+    identifier: '',
+    allowsRecalibrationForEstimates: false,
+    isMinimumDurationRestricted: false,
+    isMaximumDurationRestricted: false,
+  },
+};
+
+export const toQuantitySample = (
+  [startMs, endMs, value, source]: RecordedSample,
+  quantity: Quantity,
+): QuantitySample => ({
+  uuid: '',
+  quantityType: quantity.identifier,
+  quantity: value * quantity.factor,
+  unit: quantity.unit,
+  startDate: new Date(startMs),
+  endDate: new Date(endMs),
+  sourceRevision: sourceRevisionOf(source),
+  metadata: BASE_SAMPLE.metadata,
+  hasUndeterminedDuration: false,
+  sampleType: BASE_SAMPLE.sampleType,
+});
+
+// HealthKit keeps a workout's statistics with it, so they are worked out once.
+const statistics = new WeakMap<
+  HistoryEntry,
+  Partial<Record<SampleKind, { count: number; sum: number; min: number }>>
+>();
+
+export function statisticOf(
+  entry: HistoryEntry,
+  { kind, unit, factor }: Quantity,
+): QueryStatisticsResponse | undefined {
+  const known = statistics.get(entry) ?? {};
+  statistics.set(entry, known);
+  const { count, sum, min } = (known[kind] ??= entry
+    .samples(kind)
+    .reduce((all, [, , value]) => ({ count: all.count + 1, sum: all.sum + value, min: Math.min(all.min, value) }), {
+      count: 0,
+      sum: 0,
+      min: Infinity,
+    }));
+  if (count === 0) return undefined;
+  const inUnit = (value: number) => ({ unit, quantity: value * factor });
+  if (kind === 'distance' || kind === 'steps') return { sources: [], sumQuantity: inUnit(sum) };
+  return { sources: [], averageQuantity: inUnit(sum / count), minimumQuantity: inUnit(min) };
+}
+
+/** In two pieces, the later one first: HealthKit promises no order. */
+export function toRoutePieces(points: readonly RecordedPoint[]): WorkoutRoute[] {
+  const unknown = { altitude: 0, course: -1, speed: -1, speedAccuracy: -1, verticalAccuracy: -1 };
+  const locations = points.map(([timeMs, latitude, longitude, horizontalAccuracy = 5]) => ({
+    date: new Date(timeMs),
+    latitude,
+    longitude,
+    horizontalAccuracy,
+    ...unknown,
+  }));
+  const half = locations.length >> 1;
+  return [locations.slice(half), locations.slice(0, half)]
+    .filter((piece) => piece.length > 0)
+    .map((piece) => ({ locations: piece }));
+}
+
+const unexpected = () => {
+  throw new Error('The app has no use for this call.');
+};
+
+export function toWorkoutProxy(
+  workout: RecordedWorkout,
+  calls: Pick<WorkoutProxy, 'getStatistic' | 'getWorkoutRoutes' | 'dispose'>,
+): WorkoutProxy {
+  return {
+    name: 'WorkoutProxy',
+    uuid: workout.uuid,
+    workoutActivityType: WorkoutActivityType[workout.activityType as 'running'] ?? WorkoutActivityType.other,
+    startDate: new Date(workout.start),
+    endDate: new Date(workout.end),
+    duration: { unit: 's', quantity: workout.durationSec },
+    totalDistance: workout.distanceM === null ? undefined : { unit: 'meters', quantity: workout.distanceM },
+    sourceRevision: sourceRevisionOf(workout.source),
+    metadataTimeZone: workout.timeZone ?? undefined,
+    metadataWasUserEntered: workout.userEntered ?? undefined,
+    events: workout.events?.map(({ type, at }) => ({
+      type: WorkoutEventType[type as 'pause'] ?? WorkoutEventType.marker,
+      startDate: new Date(at),
+      endDate: new Date(at),
+    })),
+    equals: unexpected,
+    toJSON: unexpected,
+    saveWorkoutRoute: unexpected,
+    getWorkoutPlan: unexpected,
+    getAllStatistics: unexpected,
+    ...BASE_SAMPLE,
+    ...calls,
+  };
+}
