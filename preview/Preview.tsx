@@ -1,0 +1,30 @@
+import { useEffect, useState } from 'react';
+import { App } from '../src/pages/App';
+import { BrowserPhone } from './BrowserPhone';
+import { HistoryControls, PhoneControls } from './Controls';
+import './preview.css';
+
+const launch = BrowserPhone.launch();
+
+/** The app at phone size, with controls for the world around it: beside it, or below it in a narrow window. */
+export function Preview() {
+  const [phone, setPhone] = useState<BrowserPhone | null>(null);
+  const [error, setError] = useState<Error | null>(null);
+  useEffect(() => void launch.then(setPhone, setError), []);
+  return (
+    <div className="preview">
+      <main>
+        {phone ? (
+          <App stores={phone.stores} />
+        ) : (
+          error && <p role="alert">The preview cannot start. {error.message} It also runs in only one tab at a time.</p>
+        )}
+      </main>
+      <aside aria-label="Preview controls">
+        {phone && <PhoneControls phone={phone} />}
+        <HistoryControls onError={setError} />
+        {phone && error && <p role="alert">{error.message}</p>}
+      </aside>
+    </div>
+  );
+}

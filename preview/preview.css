@@ -1,0 +1,58 @@
+:root {
+  color-scheme: light dark;
+}
+
+.preview {
+  width: 100%;
+  overflow-y: auto;
+  scrollbar-width: none;
+  font:
+    14px system-ui,
+    sans-serif;
+}
+.preview main {
+  display: flex;
+  flex-direction: column;
+  height: 100%;
+  overflow: hidden;
+}
+.preview main * {
+  scrollbar-width: none;
+}
+.preview aside,
+.preview p {
+  padding: 16px;
+}
+.preview fieldset {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+  min-width: 0;
+  margin: 0 0 16px;
+  border: 1px solid #8886;
+  border-radius: 10px;
+}
+.preview aside label {
+  width: 100%;
+}
+.preview aside :is(button, select) {
+  min-height: 32px;
+}
+
+@media (min-width: 760px) {
+  .preview {
+    display: flex;
+    align-items: center;
+    justify-content: center;
+    gap: 16px;
+  }
+  .preview main {
+    width: 390px;
+    height: min(844px, 100% - 32px);
+    border: 1px solid #8886;
+    border-radius: 28px;
+  }
+  .preview aside {
+    width: 320px;
+  }
+}

@@ -1,0 +1,61 @@
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { chromium, type BrowserContextOptions, type Page } from 'playwright-core';
+import sirv from 'sirv';
+import which from 'which';
+
+const CHROMIUM_FLAGS = [
+  '--disable-gpu',
+  '--disable-quic',
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-sync',
+];
+
+export interface PreviewOptions extends BrowserContextOptions {
+  readonly runs: number;
+  /** Runs before the first request. */
+  readonly prepare?: (page: Page) => void;
+}
+
+/** Serves the exported preview (`npm run build:preview`) on localhost, and opens it in Chromium as new phones. */
+export async function startPreviewBrowser() {
+  const browser = await chromium.launch({
+    executablePath: process.env.CHROMIUM ?? which.sync('chromium'),
+    args: CHROMIUM_FLAGS,
+  });
+  const server = createServer(sirv('dist/preview'));
+  await new Promise<void>((resolve) => server.listen(0, '127.0.0.1', resolve));
+  const origin = `http://localhost:${(server.address() as AddressInfo).port}`;
+  return {
+    origin,
+    async open({ runs, prepare, ...options }: PreviewOptions): Promise<Page> {
+      const page = await browser.newPage({ viewport: { width: 390, height: 844 }, locale: 'de-DE', ...options });
+      prepare?.(page);
+      await page.goto(`${origin}/?runs=${runs}`);
+      return page;
+    },
+    async close(): Promise<void> {
+      await browser.close();
+      server.close();
+    },
+  };
+}
+
+export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+
+export const tab = (page: Page, name: string) => page.getByRole('tab', { name });
+
+export const runRows = (page: Page) => button(page, /^\w{3} \d+ \w{3} \d{4},/);
+
+export async function connect(page: Page): Promise<void> {
+  await button(page, 'Connect health data').click();
+  await page.getByRole('heading', { name: 'Overview' }).waitFor();
+}
+
+/** From a tab that shows the banner. */
+export async function buyUnlock(page: Page): Promise<void> {
+  await button(page, /^Analysing latest/).click();
+  await button(page, /^Buy for/).click();
+  await button(page, 'Done').click();
+}

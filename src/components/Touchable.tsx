@@ -1,0 +1,23 @@
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { useTheme } from 'styled-components/native';
+
+interface Props extends Omit<PressableProps, 'style'> {
+  /** What VoiceOver says. */
+  label: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of all that can be tapped: labelled, large enough for a thumb, and dimmed while pressed. */
+export function Touchable({ label, style, disabled, ...props }: Props) {
+  const { touchTarget } = useTheme();
+  const base = { minHeight: touchTarget, minWidth: touchTarget, justifyContent: 'center' } as const;
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      style={({ pressed }) => [base, style, { opacity: disabled ? 0.4 : pressed ? 0.6 : 1 }]}
+      {...props}
+    />
+  );
+}

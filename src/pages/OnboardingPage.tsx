@@ -1,0 +1,44 @@
+import { observer } from 'mobx-react';
+import { Button } from '../components/Button';
+import { Card } from '../components/Card';
+import { Hero, Point } from '../components/Hero';
+import { Fill } from '../components/layout';
+import { Screen } from '../components/Screen';
+import { Text } from '../components/Text';
+import { DISCLAIMER, FAILURE_MESSAGES } from '../modules/format/messages';
+import { useStores } from '../stores/useStores';
+import { SyncProgress } from './parts/SyncStatus';
+
+export const OnboardingPage = observer(function OnboardingPage() {
+  const { sync, system } = useStores();
+  return (
+    <Screen bare="both">
+      <Fill />
+      <Hero icon="bars" title={system.appName}>
+        Charts and analysis of the runs that are already in Apple Health.
+      </Hero>
+      <Card>
+        <Point icon="eye" title="Read-only">
+          The app reads your workouts, routes, heart rate and running form. It never changes Health.
+        </Point>
+        <Point icon="phone" title="Stays on your phone">
+          No account, no ads, no tracking.
+        </Point>
+      </Card>
+      <Fill />
+      <Text variant="caption" tone="secondary" align="center">
+        {DISCLAIMER}
+      </Text>
+      {sync.failure && !sync.isConnecting && (
+        <Text variant="callout" tone="error" align="center" role="alert">
+          {`${FAILURE_MESSAGES[sync.failure]} Try again.`}
+        </Text>
+      )}
+      {sync.isConnecting ? (
+        <SyncProgress />
+      ) : (
+        <Button label="Connect health data" onPress={() => void sync.connect()} />
+      )}
+    </Screen>
+  );
+});

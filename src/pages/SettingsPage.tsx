@@ -1,0 +1,77 @@
+import { observer } from 'mobx-react';
+import { useState } from 'react';
+import { Button } from '../components/Button';
+import { Card } from '../components/Card';
+import { MaxHrForm } from '../components/MaxHrForm';
+import { Screen } from '../components/Screen';
+import { Text } from '../components/Text';
+import { UnitsPicker } from '../components/UnitsPicker';
+import { formatCount } from '../modules/format/measures';
+import { DISCLAIMER, FAILURE_MESSAGES } from '../modules/format/messages';
+import { useStores } from '../stores/useStores';
+import { PurchaseStatus, RestoreButton } from './parts/PurchaseStatus';
+import { useStack } from './routes';
+
+const UnitsCard = observer(function UnitsCard() {
+  const { settings } = useStores();
+  const [error, setError] = useState<string | null>(null);
+  return (
+    <Card title="Units">
+      <UnitsPicker units={settings.units} onChange={(units) => void settings.setUnits(units).then(setError)} />
+      {error !== null && (
+        <Text variant="callout" tone="error" role="alert">
+          {error}
+        </Text>
+      )}
+    </Card>
+  );
+});
+
+const ResyncCard = observer(function ResyncCard() {
+  const { runs, sync } = useStores();
+  const [state, setState] = useState<'idle' | 'busy' | 'done'>('idle');
+  function resync() {
+    setState('busy');
+    void sync.resyncAll().then(() => setState('done'));
+  }
+  return (
+    <Card title="Health data">
+      <Text variant="callout" tone="secondary">
+        Reads every run from Health again. Detail that Health has since thinned out is kept.
+      </Text>
+      <Button kind="tinted" label="Resync all" busy={state === 'busy'} onPress={resync} />
+      {state === 'done' && (
+        <Text variant="callout" tone={sync.failure ? 'error' : 'text'} align="center" role="alert">
+          {sync.failure
+            ? `The sync failed. ${FAILURE_MESSAGES[sync.failure]}`
+            : `Up to date: ${formatCount(runs.counted.length, 'run')}.`}
+        </Text>
+      )}
+    </Card>
+  );
+});
+
+export const SettingsPage = observer(function SettingsPage() {
+  const { runs, settings, system, unlock } = useStores();
+  const stack = useStack();
+  return (
+    <Screen bare="bottom">
+      <UnitsCard />
+      <Card title="Heart rate zones">
+        <MaxHrForm maxHr={settings.maxHr} onSave={(text) => settings.setMaxHr(text)} />
+      </Card>
+      <Card title="Full history">
+        <Text variant="callout" tone="secondary">
+          {unlock.unlocked ? 'All your runs are analysed.' : `Your latest ${runs.freeRuns} runs are analysed for free.`}
+        </Text>
+        {!unlock.unlocked && <Button kind="tinted" label="Unlock all runs" onPress={() => stack.navigate('Unlock')} />}
+        <RestoreButton />
+        <PurchaseStatus />
+      </Card>
+      <ResyncCard />
+      <Text variant="caption" tone="secondary" align="center">
+        {`${DISCLAIMER}\n\n${system.appName} ${system.appVersion}`}
+      </Text>
+    </Screen>
+  );
+});

@@ -1,0 +1,35 @@
+import { observer } from 'mobx-react';
+import { useLayoutEffect } from 'react';
+import { Button } from '../../components/Button';
+import { Text } from '../../components/Text';
+import { PURCHASE_MESSAGES } from '../../modules/format/messages';
+import { useStores } from '../../stores/useStores';
+
+/** How the last purchase or restore on this screen ended. */
+export const PurchaseStatus = observer(function PurchaseStatus() {
+  const { unlock } = useStores();
+  useLayoutEffect(() => {
+    unlock.clearOutcome();
+    return () => unlock.clearOutcome();
+  }, [unlock]);
+  if (!unlock.outcome) return null;
+  const failed = unlock.outcome === 'error' || unlock.outcome === 'unreachable';
+  return (
+    <Text variant="callout" tone={failed ? 'error' : 'text'} align="center" role="alert">
+      {PURCHASE_MESSAGES[unlock.outcome]}
+    </Text>
+  );
+});
+
+export const RestoreButton = observer(function RestoreButton() {
+  const { unlock } = useStores();
+  return (
+    <Button
+      kind="tinted"
+      label="Restore purchase"
+      busy={unlock.busyWith === 'restore'}
+      disabled={unlock.busyWith !== null}
+      onPress={() => void unlock.restore()}
+    />
+  );
+});
