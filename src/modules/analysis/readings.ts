@@ -8,7 +8,7 @@ import { MAX_GAP_MS, MAX_VALUE } from '../samples/limits';
 export function readingWeightsMs({ startMs, endMs }: Series, movingMs: number): number[] {
   const count = startMs.length;
   const maxGapMs = MAX_GAP_MS;
-  const weightsMs = startMs.slice();
+  const weightsMs = startMs.concat();
   for (let index = 0, reachedMs = 0, start = startMs[0]; index < count; index++) {
     const nextMs = index + 1 < count ? startMs[index + 1] : movingMs;
     const end = endMs[index];

@@ -43,7 +43,7 @@ export class DetailSync {
           // The library crashes the app if a route read fails, as it would once the phone is locked.
           if (kind === 'route' && !system.isForeground()) return;
           const update = mergeDetail(kind, await readDetail(reader, kind, run), records[kind], context);
-          if (!update.content && equals(update.record, records[kind])) return;
+          if (equals(update.record, records[kind])) return;
           await this.details.save(run.id, kind, update);
           saved = true;
         }),
