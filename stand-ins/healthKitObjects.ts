@@ -7,7 +7,7 @@ import {
   type SourceRevision,
   type WorkoutRoute,
 } from '@kingstinct/react-native-healthkit/types';
-import { memoizeWith } from 'ramda';
+import { memoizeWith, sum } from 'ramda';
 import type { HistoryEntry, RecordedPoint, RecordedSample, RecordedWorkout } from '../history/types';
 import type { SampleKind } from '../src/interfaces/samples';
 import type { WorkoutProxy } from '../src/modules/health/healthKitTypes';
@@ -74,11 +74,14 @@ export const toQuantitySample = (
   sampleType: BASE_SAMPLE.sampleType,
 });
 
+function summarise(samples: readonly RecordedSample[]) {
+  const values = samples.map(([, , value]) => value);
+  const extreme = (pick: typeof Math.min) => values.reduce((found, value) => pick(found, value), pick());
+  return { count: values.length, total: sum(values), min: extreme(Math.min), max: extreme(Math.max) };
+}
+
 // HealthKit keeps a workout's statistics with it, so they are worked out once.
-const statistics = new WeakMap<
-  HistoryEntry,
-  Partial<Record<SampleKind, { count: number; sum: number; min: number }>>
->();
+const statistics = new WeakMap<HistoryEntry, Partial<Record<SampleKind, ReturnType<typeof summarise>>>>();
 
 export function statisticOf(
   entry: HistoryEntry,
@@ -86,17 +89,16 @@ export function statisticOf(
 ): QueryStatisticsResponse | undefined {
   const known = statistics.get(entry) ?? {};
   statistics.set(entry, known);
-  const { count, sum, min } = (known[kind] ??= entry
-    .samples(kind)
-    .reduce((all, [, , value]) => ({ count: all.count + 1, sum: all.sum + value, min: Math.min(all.min, value) }), {
-      count: 0,
-      sum: 0,
-      min: Infinity,
-    }));
+  const { count, total, min, max } = (known[kind] ??= summarise(entry.samples(kind)));
   if (count === 0) return undefined;
   const inUnit = (value: number) => ({ unit, quantity: value * factor });
-  if (kind === 'distance' || kind === 'steps') return { sources: [], sumQuantity: inUnit(sum) };
-  return { sources: [], averageQuantity: inUnit(sum / count), minimumQuantity: inUnit(min) };
+  if (kind === 'distance' || kind === 'steps') return { sources: [], sumQuantity: inUnit(total) };
+  return {
+    sources: [],
+    averageQuantity: inUnit(total / count),
+    minimumQuantity: inUnit(min),
+    maximumQuantity: inUnit(max),
+  };
 }
 
 /** In two pieces, the later one first: HealthKit promises no order. */

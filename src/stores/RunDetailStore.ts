@@ -58,18 +58,22 @@ export class RunDetailStore {
   get splits(): Splits | null {
     const { run, detail } = this;
     if (!run || !detail?.records.distance) return null;
-    if (Object.values(detail.records).some(({ tooLarge }) => tooLarge)) return { reason: 'tooLarge' };
+    if (this.isTooLarge) return { reason: 'tooLarge' };
     const splitM = METRES_PER_UNIT[this.dependencies.settings.units];
     const splits = splitsOf(run, detail, onMovingClock(detail.heartRate, 'heartRate', run), splitM);
     return splits.reason && !detail.records.route ? null : splits;
   }
 
   get form(): FormFigures | null {
-    return this.run && this.detail && formFiguresOf(this.run, this.detail);
+    return this.run && this.detail && !this.isTooLarge ? formFiguresOf(this.run, this.detail) : null;
   }
 
   get outline(): Outline | null {
-    return this.run && this.detail && outlineOf(this.detail.route, this.run);
+    return this.run && this.detail && !this.isTooLarge ? outlineOf(this.detail.route, this.run) : null;
+  }
+
+  private get isTooLarge(): boolean {
+    return Object.values(this.detail?.records ?? {}).some(({ tooLarge }) => tooLarge);
   }
 
   /** Shows what is stored, then reads from Health what is missing or may have changed. Never rejects. */

@@ -96,7 +96,8 @@ export class SyncStore {
     } catch (error) {
       failure = failureOf(error);
     }
-    await this.showStored(readable);
+    // After a rebuild the database is empty until the waiting sync has filled it.
+    if (failure !== 'storage' || !this.flight.isSuperseded) await this.showStored(readable);
     runInAction(() => {
       // A sync that is already waiting has the last word.
       this.isSyncing = this.flight.isSuperseded;

@@ -6,7 +6,7 @@ export class UnlockStore {
   unlocked = false;
   /** Null until the App Store has given one. */
   price: string | null = null;
-  isLoadingPrice = false;
+  isLoadingPrice = true;
   busyWith: 'buy' | 'restore' | null = null;
   outcome: PurchaseOutcome | null = null;
   private saved = false;

@@ -7,9 +7,13 @@ export class StorageError extends Error {}
 /** SQLite's words for a damaged file, and ours and JSON's for a damaged value in it. */
 const DAMAGE = /malformed|not a database|unsupported file format|no such (table|column)|already exists|SyntaxError/;
 
+/** Per launch. Storage that damages each new file must not make the app sync without end. */
+const MAX_RESETS = 3;
+
 /** The one connection. Work is queued, because expo-sqlite lets other statements into an open transaction. */
 export class Database {
   private connection: SqlConnection | null = null;
+  private resets = 0;
   private readonly queue = new Mutex();
   private readonly resetListeners: (() => void)[] = [];
 
@@ -36,7 +40,7 @@ export class Database {
     try {
       return await work(this.connection ?? (await this.connect()));
     } catch (error) {
-      if (DAMAGE.test(String(error))) await this.reset();
+      if (DAMAGE.test(String(error)) && this.resets++ < MAX_RESETS) await this.reset();
       throw error;
     }
   }

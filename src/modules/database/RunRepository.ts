@@ -94,7 +94,7 @@ export class RunRepository {
 
   anchor(): Promise<string | null> {
     return this.database.use(
-      async (sql) => (await sql.all<{ anchor: string | null }>('SELECT * FROM sync_state'))[0].anchor,
+      async (sql) => (await sql.all<{ anchor: string | null }>('SELECT * FROM sync_state'))[0]?.anchor ?? null,
     );
   }
 
@@ -107,7 +107,7 @@ export class RunRepository {
         if (deletedIds.length > 0) {
           await sql.run('DELETE FROM runs WHERE id IN (SELECT value FROM json_each(?))', [JSON.stringify(deletedIds)]);
         }
-        if (anchor !== undefined) await sql.run('UPDATE sync_state SET anchor = ?', [anchor]);
+        if (anchor !== undefined) await sql.run('INSERT OR REPLACE INTO sync_state VALUES (1, ?)', [anchor]);
       }),
     );
   }

@@ -29,8 +29,7 @@ export const MIGRATIONS: readonly string[] = [
      content BLOB,
      PRIMARY KEY (run_id, kind)
    );
-   CREATE TABLE sync_state (anchor TEXT);
-   INSERT INTO sync_state VALUES (NULL);`,
+   CREATE TABLE sync_state (id INTEGER PRIMARY KEY CHECK (id = 1), anchor TEXT)`,
 ];
 
 export async function migrate(sql: SqlConnection, steps = MIGRATIONS): Promise<void> {

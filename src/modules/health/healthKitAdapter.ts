@@ -55,7 +55,7 @@ export const createHealthKitAdapter = (library: HealthKitLibrary): HealthPort =>
       const unknown = proxies.filter((proxy, index) => !knownIds.has(ids[index]) && isRun(proxy));
       return {
         ids: new Set(ids),
-        oldestStartMs: proxies.length > 0 ? proxies[0].startDate.getTime() : null,
+        oldestStartMs: proxies.find(({ startDate }) => startDate.getTime() >= 0)?.startDate.getTime() ?? null,
         unknownRuns: await Promise.all(unknown.map(copyWorkout)),
       };
     });

@@ -1,6 +1,7 @@
 import { WorkoutEventType, type FilterForSamples } from '@kingstinct/react-native-healthkit/types';
 import type { PauseEvent, Workout, WorkoutReader } from '../../interfaces/health';
 import type { ReadingKind, SampleKind, SourceSeries } from '../../interfaces/samples';
+import { MAX_VALUE } from '../samples/limits';
 import { QUANTITIES, type HealthKitLibrary, type WorkoutProxy } from './healthKitTypes';
 
 const PAUSE_EVENTS: Partial<Record<WorkoutEventType, Omit<PauseEvent, 'atMs'>>> = {
@@ -13,9 +14,10 @@ const PAUSE_EVENTS: Partial<Record<WorkoutEventType, Omit<PauseEvent, 'atMs'>>> 
 async function readAverage(proxy: WorkoutProxy, kind: ReadingKind): Promise<number | null> {
   const statistic = await proxy.getStatistic(QUANTITIES[kind].identifier, QUANTITIES[kind].unit);
   const average = statistic?.averageQuantity?.quantity ?? 0;
-  // A minimum of zero shows that dropouts went into the average.
+  // The extremes show whether dropouts or faulty readings went into the average.
   const lowest = statistic?.minimumQuantity?.quantity ?? average;
-  return Number.isFinite(average) && average > 0 && lowest > 0 ? average : null;
+  const highest = statistic?.maximumQuantity?.quantity ?? average;
+  return [lowest, average, highest].every((value) => value > 0 && value <= MAX_VALUE[kind]) ? average : null;
 }
 
 export async function copyWorkout(proxy: WorkoutProxy): Promise<Workout> {

@@ -2,7 +2,7 @@ import type { Workout } from '../../interfaces/health';
 import type { Clock } from '../../interfaces/ports';
 import type { StoredRun } from '../../interfaces/run';
 import { dayInZone } from '../calendar/timeZones';
-import { MIN_DISTANCE_M, MIN_DURATION_SEC } from './limits';
+import { MAX_DISTANCE_M, MAX_DURATION_SEC, MIN_DISTANCE_M, MIN_DURATION_SEC } from './limits';
 import { findPauses } from './pauses';
 
 const LAST_VALID_MS = Date.UTC(9999, 0, 1);
@@ -13,8 +13,8 @@ const canCount = ({ startMs, endMs, durationSec, distanceM }: Workout) =>
   endMs >= startMs &&
   endMs < LAST_VALID_MS &&
   durationSec >= MIN_DURATION_SEC &&
-  durationSec < Infinity &&
-  (distanceM === null || distanceM === 0 || (distanceM >= MIN_DISTANCE_M && distanceM < Infinity));
+  durationSec <= MAX_DURATION_SEC &&
+  (distanceM === null || distanceM === 0 || (distanceM >= MIN_DISTANCE_M && distanceM <= MAX_DISTANCE_M));
 
 /** Null for a workout that can never count. One without a total is kept, as its samples may give a distance. */
 export function importWorkout(workout: Workout, clock: Clock): StoredRun | null {

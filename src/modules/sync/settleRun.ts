@@ -1,7 +1,7 @@
 import { sum } from 'ramda';
 import type { WorkoutReader } from '../../interfaces/health';
 import type { StoredRun } from '../../interfaces/run';
-import { mayStillArrive } from '../runs/limits';
+import { MAX_DISTANCE_M, mayStillArrive } from '../runs/limits';
 import { cleanSamples } from '../samples/cleanSamples';
 
 const ALL = 0;
@@ -9,7 +9,7 @@ const ALL = 0;
 /** The distance of a run that came without a total. */
 export async function settleDistance(run: StoredRun, reader: WorkoutReader, nowMs: number): Promise<StoredRun> {
   const { distanceM: totalM } = await reader.workout();
-  if (totalM && Number.isFinite(totalM) && totalM > 0)
+  if (totalM !== null && totalM > 0 && totalM <= MAX_DISTANCE_M)
     return { ...run, distanceM: totalM, distanceIsProvisional: false };
   const samples = cleanSamples('distance', await reader.ownSamples('distance', ALL), run, 'own');
   const distanceM = sum(samples.value) || run.distanceM;

@@ -1,0 +1,20 @@
+import { buildReport } from '../scripts/buildReport';
+import { NOW } from '../tests/support/builders';
+import { install } from '../tests/support/phone';
+import { generateHistory } from './generatedHistory';
+
+test.each([0, 1, 21, 2000])('a history of %s runs counts as that many, and ends when asked', async (runs) => {
+  const { app } = await install(generateHistory({ runs, endMs: NOW }).entries, { inMemory: true });
+  expect(app.runs.counted).toHaveLength(runs);
+  expect(app.runs.counted[0]?.endMs).toBe(runs > 0 ? NOW : undefined);
+});
+
+test('it is seeded, and has heart rate, routes, pauses and form figures', async () => {
+  const history = () => generateHistory({ runs: 10, endMs: NOW });
+  const report = () => buildReport(history(), { unlocked: false, units: 'km', nowMs: NOW });
+  const { runs } = await report();
+  expect((await report()).runs).toEqual(runs);
+  expect(runs.every((run) => run.avgHr && run.cadence && run.powerW && run.splits.length > 0)).toBe(true);
+  expect(runs.some((run) => run.hasRoute)).toBe(true);
+  expect(history().entries.some(({ workout }) => workout.events?.length > 0)).toBe(true);
+});

@@ -1,0 +1,62 @@
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
+import { dailyRuns, readings, spans } from '../tests/support/builders';
+import { scratchDirectory } from '../tests/support/cleanUp';
+import { runReport } from '../tests/support/report';
+
+const entries = dailyRuns(21, () => ({
+  samples: { distance: spans(0, 1500, 30, 100), heartRate: readings(0, 1500, 30, 150) },
+}));
+const samplesOf = (kind) =>
+  entries.flatMap((entry) => entry.samples(kind).map((sample) => [...sample, entry.workout.uuid]));
+const RECORDING = JSON.stringify({
+  workouts: [...entries.map(({ workout }) => workout), { ...entries[0].workout, uuid: 'faulty', durationSec: null }],
+  samples: { distance: samplesOf('distance'), heartRate: samplesOf('heartRate') },
+});
+
+function fileWith(name, contents) {
+  const path = join(scratchDirectory(), name);
+  writeFileSync(path, contents);
+  return path;
+}
+
+test('prints what the screens would show', () => {
+  const report = JSON.parse(
+    runReport(fileWith('a.json', `\uFEFF${RECORDING}`), '--now', '2026-06-24T12:00:00Z').stdout,
+  );
+  expect(report).toMatchObject({
+    runCount: 21,
+    totals: { runs: 20, distanceM: 100_000, durationSec: 30_000 },
+    months: [{ month: '2026-06', distanceM: 100_000 }],
+    takeaways: [expect.stringContaining('the same as')],
+    zonesSec: null,
+  });
+  expect(report.runs[0]).toMatchObject({
+    day: '2026-06-24',
+    pace: '5:00',
+    adjustedPace: '5:13',
+    avgHr: 150,
+    cadence: null,
+    splits: Array(5).fill({ distanceM: 1000, durationSec: 300, medianHr: 150 }),
+  });
+});
+
+test('takes a gzipped file and each flag', () => {
+  const report = JSON.parse(
+    runReport(fileWith('a.json.gz', gzipSync(RECORDING)), '--unlocked', '--max-hr', ' 200 ', '--units', 'mi').stdout,
+  );
+  expect([report.totals.runs, report.zonesSec, report.runs[0].pace]).toEqual([21, [0, 0, 0, 31_500, 0, 0], '8:03']);
+});
+
+test.each([
+  ['cut short', 'a.json', RECORDING.slice(0, 99), [], /Cannot read the recording .*JSON/],
+  ['not gzip', 'a.json.gz', RECORDING, [], /Cannot read the recording .*header/],
+  ['of another shape', 'a.json', '{"workouts":[{"uuid":7}]}', [], /workouts\.0\.uuid/],
+  ['with a bad maximum', 'a.json', RECORDING, ['--max-hr', '250'], /100–230/],
+  ['with bad units', 'a.json', RECORDING, ['--units', 'yd'], /km or mi/],
+  ['with a bad date', 'a.json', RECORDING, ['--now', '01/02/2026'], /ISO/],
+])('a recording %s gets one line and a non-zero exit', (_, name, contents, flags, message) => {
+  const { status, stdout, stderr } = runReport(fileWith(name, contents), ...flags);
+  expect([status, stdout, stderr.trim().split('\n')]).toEqual([1, '', [expect.stringMatching(message)]]);
+});

@@ -1,0 +1,56 @@
+import { generateHistory } from '../../../history/generatedHistory';
+import { idOf, NOW, run } from '../../../tests/support/builders';
+import { createApp, install, newPhone, openOnly, returnToApp } from '../../../tests/support/phone';
+import { createHealthKitAdapter } from './healthKitAdapter';
+
+test('nothing is queried until the prompt is answered, and it asks to read eight types', async () => {
+  const phone = newPhone([run()]);
+  const app = createApp(phone);
+  await app.start();
+  await returnToApp(phone, app);
+  expect([app.stage, Object.values(phone.health.queries)]).toEqual(['onboarding', [0, 0, 0, 0, 0]]);
+
+  await app.sync.connect();
+  expect(app.stage).toBe('ready');
+  expect(phone.health.backgroundTypes).toEqual(['HKWorkoutTypeIdentifier']);
+  expect(phone.health.requestedTypes.map((type) => type.replace('HKQuantityTypeIdentifier', ''))).toEqual([
+    'HKWorkoutTypeIdentifier',
+    'HKWorkoutRouteTypeIdentifier',
+    'DistanceWalkingRunning',
+    'HeartRate',
+    'StepCount',
+    'RunningStrideLength',
+    'RunningGroundContactTime',
+    'RunningPower',
+  ]);
+});
+
+test('a prompt that fails stays on onboarding, and says so', async () => {
+  const phone = newPhone([run()]);
+  jest.spyOn(phone.health.library, 'requestAuthorization').mockRejectedValue(new Error('Code=100'));
+  const app = createApp(phone);
+  await app.start();
+  await app.sync.connect();
+  expect([app.stage, app.sync.failure, app.sync.isConnecting]).toEqual(['onboarding', 'health', false]);
+});
+
+test('the source’s name is the app’s, and stays text', async () => {
+  const source = 'Jo\'s "watch"\'); DROP TABLE runs; --';
+  expect((await openOnly(run({ source }))).detail.run.sourceName).toBe(source);
+});
+
+test('every workout is let go, also after a failed read', async () => {
+  const { phone, app } = await install(generateHistory({ runs: 12, endMs: NOW }).entries);
+  await app.openRun(app.runs.visible[0].id).load();
+  phone.health.beforeQuery = (query) => (query === 'statistic' ? Promise.reject(new Error('broken')) : undefined);
+  await app.sync.resyncAll();
+  await app.idle();
+  expect([app.sync.failure, phone.health.liveProxies.size]).toEqual(['health', 0]);
+});
+
+test('a uuid that does not parse finds no other workout', async () => {
+  const entry = run();
+  const health = createHealthKitAdapter((await install([entry])).phone.health.library);
+  const find = (id) => health.withWorkout(id, async (reader) => (await reader.workout()).id);
+  expect([await find(idOf(entry)), await find('not a uuid')]).toEqual([idOf(entry), null]);
+});

@@ -1,0 +1,94 @@
+import { dailyRuns, DAY, run } from '../../tests/support/builders';
+import { install, returnToApp } from '../../tests/support/phone';
+
+const unlocked = { unlocked: true };
+const runsOn = (month, days, overrides) =>
+  days.map((day) => run({ start: `2026-${month}-${day}T07:00:00Z`, ...overrides }));
+const about = (app, words) => app.overview.takeaways.find((text) => text.includes(words));
+
+test('totals and averages', async () => {
+  const { app } = await install([run({ start: '2026-05-01', distanceM: 10_000, durationSec: 3100 }), run()]);
+  expect(app.overview.totals).toEqual({ runs: 2, distanceM: 15_000, durationSec: 4600 });
+  expect(app.overview.average).toEqual({ distanceM: 7500, durationSec: 2300 });
+});
+
+test('runs in January and March give three bars', async () => {
+  const { app } = await install([...runsOn('01', [10, 31]), ...runsOn('03', [15])]);
+  expect(app.overview.months).toEqual([
+    { month: '2026-01', distanceM: 10_000, partial: false },
+    { month: '2026-02', distanceM: 0, partial: false },
+    { month: '2026-03', distanceM: 5000, partial: false },
+  ]);
+});
+
+test('a month is partial only if the limit cuts it', async () => {
+  const twenty = dailyRuns(20);
+  const partials = async (locked) =>
+    (await install([...twenty, ...locked])).app.overview.months.map(({ partial }) => partial);
+  expect(await partials(runsOn('06', ['01']))).toEqual([true]);
+  expect(await partials(runsOn('05', [31]))).toEqual([false]);
+});
+
+describe('this month’s pace', () => {
+  const earlier = [
+    ...runsOn('03', ['01', 20], { durationSec: 1560 }),
+    ...runsOn('05', [10, 31], { durationSec: 1560 }),
+  ];
+  const june = runsOn('06', ['01', 10, 12, 14]);
+
+  test('is compared with the three months before, in the chosen unit', async () => {
+    const { app } = await install([...runsOn('02', [20, 22, 24, 26, 28], { durationSec: 2400 }), ...earlier, ...june]);
+    expect(about(app, 'median')).toBe('Your median pace this month is 0:12/km faster than in the three months before.');
+    await app.settings.setUnits('mi');
+    expect(about(app, 'median')).toContain('0:19/mi faster');
+  });
+
+  test.each([
+    ['this month has three runs', [...earlier, ...june.slice(1)]],
+    ['the months before have three', [...earlier.slice(1), ...june]],
+    ['the fourth is a typing error', [...earlier, ...june.slice(1), ...runsOn('06', [20], { durationSec: 341 })]],
+  ])('is not compared when %s', async (_, entries) => {
+    expect(about((await install(entries)).app, 'median')).toBeUndefined();
+  });
+
+  test('ends with the month, without a restart', async () => {
+    const { phone, app } = await install([...earlier, ...june]);
+    phone.nowMs += 7 * DAY;
+    await returnToApp(phone, app);
+    expect(about(app, 'median')).toBeUndefined();
+  });
+});
+
+describe('the last 28 days’ distance', () => {
+  test.each([
+    [6000, 'You ran 168.0 km in the last 28 days, 20% more than in the 28 days before.'],
+    [4000, 'You ran 112.0 km in the last 28 days, 20% less than in the 28 days before.'],
+    [5000, 'You ran 140.0 km in the last 28 days, about the same as in the 28 days before.'],
+  ])('at %s m a day, against 5 km', async (distanceM, text) => {
+    const { app } = await install(
+      dailyRuns(70, (age) => (age < 28 ? { distanceM } : {})),
+      unlocked,
+    );
+    expect(about(app, '28 days')).toBe(text);
+  });
+
+  test.each([1, 2])('is never said to rise for 5 km every %s days with 20 runs visible', async (everyDays) => {
+    const { app } = await install(dailyRuns(100).filter((_, age) => age % everyDays === 0));
+    expect(app.runs.visible).toHaveLength(20);
+    expect(about(app, '28 days')).toBeUndefined();
+  });
+
+  test('is compared when the limit cuts only before both windows', async () => {
+    const { app } = await install(dailyRuns(120).filter((_, age) => age % 4 === 0));
+    expect(app.runs.isLimited).toBe(true);
+    expect(about(app, '28 days')).toContain('about the same');
+  });
+});
+
+test('the latest five runs are compared with the five before, adjusted for length', async () => {
+  const entries = dailyRuns(10, (age) => ({ distanceM: 10_000, durationSec: age < 5 ? 3100 : 3000 }));
+  expect((await install(entries)).app.overview.takeaways).toEqual([
+    'Adjusted for length, your latest 5 runs were 0:10/km slower than the 5 before.',
+  ]);
+  expect((await install(entries.slice(1))).app.overview.takeaways).toEqual([]);
+});
