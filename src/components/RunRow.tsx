@@ -24,22 +24,23 @@ export function RunRow({ run, paceSecPerKm, units, locked, onPress }: Props) {
   const pace = paceSecPerKm === null ? 'No pace' : measureText(paceMeasure(paceSecPerKm, units));
   const tone = locked ? 'secondary' : 'text';
   const label = [day, measureText(distance), duration, pace, ...(locked ? ['locked'] : [])].join(', ');
+  // The spaces below keep the texts apart for voice control, which matches what it sees with the label.
   return (
     <Body label={label} onPress={onPress}>
       <Fill>
         <Row $spread $wrap>
           <Column>
             <Text variant="caption" tone="secondary">
-              {day}
+              {`${day} `}
             </Text>
             <Figure measure={distance} tone={tone} />
           </Column>
           <Column>
             <Digits variant="callout" tone={tone} align="right">
-              {duration}
+              {` ${duration}`}
             </Digits>
             <Digits variant="callout" tone="secondary" align="right">
-              {pace}
+              {` ${pace}`}
             </Digits>
           </Column>
         </Row>

@@ -1,9 +1,11 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
+import type { ReactNode } from 'react';
 import { useTheme } from 'styled-components/native';
 import { IconButton } from '../components/Button';
 import { Icon, type IconName } from '../components/Icon';
+import { Inert } from '../components/Inert';
 import { OverviewPage } from './OverviewPage';
 import { PaceHeartPage } from './PaceHeartPage';
 import type { StackRoutes, TabRoutes } from './routes';
@@ -21,10 +23,21 @@ const tabOptions = (title: string, icon: IconName): BottomTabNavigationOptions =
   tabBarIcon: ({ focused }) => <Icon name={icon} tone={focused ? 'accent' : 'secondary'} />,
 });
 
+function ScreenLayer({ children }: { children: ReactNode }) {
+  return (
+    <Inert when={!useIsFocused()} style={{ flex: 1 }}>
+      {children}
+    </Inert>
+  );
+}
+
+const screenLayout = ({ children }: { children: ReactNode }) => <ScreenLayer>{children}</ScreenLayer>;
+
 function Tabs() {
   const { colors } = useTheme();
   return (
     <Tab.Navigator
+      screenLayout={screenLayout}
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.secondary,
@@ -48,6 +61,7 @@ export function Navigator({ isDark }: { isDark: boolean }) {
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator
+        screenLayout={screenLayout}
         screenOptions={({ navigation }) => ({
           cardStyle: { flex: 1 },
           headerTitleAlign: 'center',

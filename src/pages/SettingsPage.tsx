@@ -6,6 +6,7 @@ import { MaxHrForm } from '../components/MaxHrForm';
 import { Screen } from '../components/Screen';
 import { Text } from '../components/Text';
 import { UnitsPicker } from '../components/UnitsPicker';
+import type { Units } from '../interfaces/settings';
 import { formatCount } from '../modules/format/measures';
 import { DISCLAIMER, FAILURE_MESSAGES } from '../modules/format/messages';
 import { useStores } from '../stores/useStores';
@@ -15,9 +16,16 @@ import { useStack } from './routes';
 const UnitsCard = observer(function UnitsCard() {
   const { settings } = useStores();
   const [error, setError] = useState<string | null>(null);
+  // Shown while it is being saved, or the wheel would spin back first.
+  const [chosen, setChosen] = useState<Units | null>(null);
+  async function choose(units: Units) {
+    setChosen(units);
+    setError(await settings.setUnits(units));
+    setChosen(null);
+  }
   return (
     <Card title="Units">
-      <UnitsPicker units={settings.units} onChange={(units) => void settings.setUnits(units).then(setError)} />
+      <UnitsPicker units={chosen ?? settings.units} onChange={(units) => void choose(units)} />
       {error !== null && (
         <Text variant="callout" tone="error" role="alert">
           {error}

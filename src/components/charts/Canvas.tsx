@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { Inert } from '../Inert';
 
 interface Props {
   /** The spoken summary. */
@@ -23,9 +24,7 @@ export function Canvas({ summary, height, onTap, children }: Props) {
       onStartShouldSetResponder={() => onTap !== undefined}
       onResponderRelease={({ nativeEvent }) => onTap?.(nativeEvent.locationX, nativeEvent.locationY, width)}
     >
-      <View aria-hidden style={{ height, overflow: 'hidden', pointerEvents: 'none' }}>
-        {width > 0 && children(width)}
-      </View>
+      <Inert style={{ height, overflow: 'hidden', pointerEvents: 'none' }}>{width > 0 && children(width)}</Inert>
     </View>
   );
 }
