@@ -8,13 +8,24 @@ const measured = v.pipe(
   v.transform((value) => value ?? NaN),
 );
 
+const KNOWN_NAMES = ['running', 'pause', 'resume', 'motionPaused', 'motionResumed'];
+
+/** Any other name is some other activity or event, so "Running " must not pass for one. */
+const name = v.pipe(
+  v.string(),
+  v.transform((text) => {
+    const letters = text.normalize('NFKC').replace(/\W/g, '').toLowerCase();
+    return KNOWN_NAMES.find((known) => known.toLowerCase() === letters) ?? text;
+  }),
+);
+
 const samples = v.optional(v.array(v.tuple([measured, measured, measured, v.string(), v.nullish(v.string())])), []);
 
 const recording = v.object({
   workouts: v.array(
     v.object({
       uuid: v.string(),
-      activityType: v.string(),
+      activityType: name,
       start: measured,
       end: measured,
       durationSec: measured,
@@ -22,7 +33,7 @@ const recording = v.object({
       source: v.string(),
       timeZone: v.nullish(v.string()),
       userEntered: v.nullish(v.boolean()),
-      events: v.nullish(v.array(v.object({ type: v.string(), at: measured }))),
+      events: v.nullish(v.array(v.object({ type: name, at: measured }))),
       route: v.nullish(v.array(v.tuple([measured, measured, measured])), []),
     }),
   ),

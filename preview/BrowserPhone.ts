@@ -56,6 +56,7 @@ export class BrowserPhone {
     this.appStore.account = state.account;
     state.edits.forEach((edit, index) => this.apply(edit, index));
     this.set({});
+    saveState(state);
     onpagehide = () => saveState({ ...this.state, promptAnswered: this.health.promptAnswered });
 
     this.stores = createStores({

@@ -17,7 +17,9 @@ export function Preview() {
         {phone ? (
           <App stores={phone.stores} />
         ) : (
-          error && <p role="alert">The preview cannot start. {error.message} It also runs in only one tab at a time.</p>
+          error && (
+            <p role="alert">The preview cannot start. If it is open in another tab, close that one. {error.message}</p>
+          )
         )}
       </main>
       <aside aria-label="Preview controls">

@@ -49,6 +49,11 @@ test('takes a gzipped file and each flag', () => {
   expect([report.totals.runs, report.zonesSec, report.runs[0].pace]).toEqual([21, [0, 0, 0, 31_500, 0, 0], '8:03']);
 });
 
+test('reads an activity’s name however it is spelled', () => {
+  const { stdout } = runReport(fileWith('a.json', RECORDING.replaceAll('"running"', '" Running "')));
+  expect(JSON.parse(stdout).runCount).toBe(21);
+});
+
 test.each([
   ['cut short', 'a.json', RECORDING.slice(0, 99), [], /Cannot read the recording .*JSON/],
   ['not gzip', 'a.json.gz', RECORDING, [], /Cannot read the recording .*header/],

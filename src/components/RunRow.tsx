@@ -5,7 +5,7 @@ import { formatDay } from '../modules/format/dates';
 import { distanceMeasure, formatClock, measureText, paceMeasure } from '../modules/format/measures';
 import { Figure } from './Figure';
 import { Icon } from './Icon';
-import { Column, Fill, Row } from './layout';
+import { Sides } from './Sides';
 import { Digits, Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -27,24 +27,26 @@ export function RunRow({ run, paceSecPerKm, units, locked, onPress }: Props) {
   // The spaces below keep the texts apart for voice control, which matches what it sees with the label.
   return (
     <Body label={label} onPress={onPress}>
-      <Fill>
-        <Row $spread $wrap>
-          <Column>
+      <Sides
+        left={
+          <>
             <Text variant="caption" tone="secondary">
               {`${day} `}
             </Text>
             <Figure measure={distance} tone={tone} />
-          </Column>
-          <Column>
-            <Digits variant="callout" tone={tone} align="right">
+          </>
+        }
+        right={
+          <>
+            <Digits variant="callout" tone={tone}>
               {` ${duration}`}
             </Digits>
-            <Digits variant="callout" tone="secondary" align="right">
+            <Digits variant="callout" tone="secondary">
               {` ${pace}`}
             </Digits>
-          </Column>
-        </Row>
-      </Fill>
+          </>
+        }
+      />
       <Icon name={locked ? 'lock' : 'forward'} tone="secondary" size={16} />
     </Body>
   );

@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process';
 
+/** Lints the code as if it stood in that file. */
 function brokenRules(file, code) {
   const { stdout } = spawnSync('npx', ['eslint', '--format', 'json', '--stdin', '--stdin-filename', file], {
     input: code,
@@ -12,19 +13,23 @@ const PATHS = 'import/no-restricted-paths';
 const reexports = (...paths) => paths.map((path) => `export * from '${path}';`).join('\n');
 
 test.each([
-  ['interfaces', reexports('../modules/runs/limits'), [PATHS]],
+  ['interfaces/run.ts', reexports('../modules/runs/limits'), [PATHS]],
   [
-    'modules',
-    reexports('../stores/RunsStore', '../../history/random', 'mobx'),
+    'modules/runs/limits.ts',
+    reexports('../../stores/SettingsStore', '../../../history/random', 'mobx'),
     [PATHS, PATHS, '@typescript-eslint/no-restricted-imports'],
   ],
-  ['components', reexports('../modules/format/units', '../modules/runs/limits', '../stores/RunsStore'), [PATHS, PATHS]],
-  ['stores', reexports('../modules/runs/limits', '../components/theme'), [PATHS]],
   [
-    'pages',
+    'components/layout.ts',
+    reexports('../modules/format/units', '../modules/runs/limits', '../stores/RunsStore'),
+    [PATHS, PATHS],
+  ],
+  ['stores/useStores.ts', reexports('../modules/runs/limits', '../components/theme'), [PATHS]],
+  [
+    'pages/routes.ts',
     `${reexports('../stores/RunsStore', '../modules/runs/limits')}\nfetch('/');`,
     [PATHS, 'no-restricted-syntax'],
   ],
-])('ESLint keeps src/%s within its bounds', (folder, code, rules) => {
-  expect(brokenRules(`src/${folder}/example.ts`, code)).toEqual(rules);
+])('ESLint keeps src/%s within its bounds', (file, code, rules) => {
+  expect(brokenRules(`src/${file}`, code)).toEqual(rules);
 });

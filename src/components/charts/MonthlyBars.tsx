@@ -70,6 +70,7 @@ function Bars({
       xAxisColor={colors.separator}
       rulesType="solid"
       rulesColor={colors.separator}
+      allowFontScaling={false}
       disablePress
       disableScroll
     />

@@ -2,7 +2,8 @@ import { View } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 import type { Zone } from '../../interfaces/analysis';
 import { formatShare, measureText, timeMeasure } from '../../modules/format/measures';
-import { Column, Fill, Row } from '../layout';
+import { Column, Row } from '../layout';
+import { Sides } from '../Sides';
 import { Digits, Text } from '../Text';
 
 const nameOf = ({ zone }: Zone) => (zone === 0 ? 'Below Z1' : `Z${zone}`);
@@ -33,24 +34,24 @@ export function ZoneBar({ zones }: { zones: readonly Zone[] }) {
           aria-label={[nameOf(zone), rangeOf(zone), timeOf(zone), formatShare(zone.share)].join(', ')}
         >
           <Swatch style={{ backgroundColor: colors.zones[zone.zone] }} />
-          <Fill>
-            <Row $spread $wrap>
-              <Column>
+          <Sides
+            left={
+              <>
                 <Text variant="callout">{nameOf(zone)}</Text>
                 <Digits variant="caption" tone="secondary">
                   {rangeOf(zone)}
                 </Digits>
-              </Column>
-              <Column>
-                <Digits variant="headline" align="right">
-                  {formatShare(zone.share)}
-                </Digits>
-                <Digits variant="caption" tone="secondary" align="right">
+              </>
+            }
+            right={
+              <>
+                <Digits variant="headline">{formatShare(zone.share)}</Digits>
+                <Digits variant="caption" tone="secondary">
                   {timeOf(zone)}
                 </Digits>
-              </Column>
-            </Row>
-          </Fill>
+              </>
+            }
+          />
         </Row>
       ))}
     </Column>

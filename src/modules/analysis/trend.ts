@@ -4,7 +4,10 @@ import { medianInPlace } from './median';
 
 /** More points than this make a scribble when joined. */
 const MAX_JOINED_POINTS = 60;
-const MEDIAN_SPANS = 30;
+const MAX_SPANS = 30;
+
+/** Medians of fewer would jump with every hard or easy week. */
+const POINTS_PER_SPAN = 15;
 
 /** An outlier, which would flatten all other points, is this many typical deviations and this share off the median. */
 const OUTLIER_DEVIATIONS = 6;
@@ -12,7 +15,8 @@ const OUTLIER_SHARE = 0.25;
 
 function spanMedians(points: readonly TrendPoint[]): TimeValue[] {
   const firstMs = points[0].timeMs;
-  const spanMs = (points[points.length - 1].timeMs - firstMs + 1) / MEDIAN_SPANS;
+  const spanMs =
+    (points[points.length - 1].timeMs - firstMs + 1) / Math.min(MAX_SPANS, Math.ceil(points.length / POINTS_PER_SPAN));
   const medians: TimeValue[] = [];
   for (let from = 0, to = 0; from < points.length; from = to) {
     const untilMs = firstMs + (Math.floor((points[from].timeMs - firstMs) / spanMs) + 1) * spanMs;
