@@ -73,7 +73,8 @@ export class RootStore {
         () => this.afterRunsChanged(),
       ),
     );
-    await this.refresh();
+    // After Overview is up, as only the other screens need it. A failure shows again when heart rate fills in.
+    await Promise.all([this.heartRate.load().catch(() => undefined), this.refresh()]);
   }
 
   async stop(): Promise<void> {

@@ -78,6 +78,14 @@ describe('heart rate fills in', () => {
     expect([app.heartRate.failure, zonesSec(app)[2], phone.health.queries.samples]).toEqual([null, 6 * 750, 3 + 4]);
   });
 
+  test('and shows at the next launch, whether or not Health answers', async () => {
+    const { phone, app: first } = await install(oldRuns(2));
+    await first.settings.setMaxHr('200');
+    jest.spyOn(phone.health.library, 'getRequestStatusForAuthorization').mockRejectedValue(new Error('broken'));
+    const app = await relaunch(phone, first);
+    expect([app.sync.failure, zonesSec(app)[2]]).toEqual(['health', 2 * 750]);
+  });
+
   test('past a run that cannot be read', async () => {
     const phone = newPhone(oldRuns(3));
     phone.health.beforeQuery = (query) =>
