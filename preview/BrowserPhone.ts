@@ -29,6 +29,8 @@ export class BrowserPhone {
     const { history, createdMs } = state;
     const contents =
       typeof history === 'string' ? await keptRecording(history) : generateHistory({ runs: history, endMs: createdMs });
+    // Fails here, with a message, when another tab holds the database.
+    await (await webSqlite.openDatabaseAsync(DATABASE_NAME, undefined)).closeAsync();
     if (state.isNewInstall) {
       await Promise.all([
         webSqlite.deleteDatabaseAsync(DATABASE_NAME),

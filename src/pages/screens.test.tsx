@@ -51,6 +51,22 @@ test('Settings changes units everywhere, and resyncs', async () => {
   expect(await screen.findByRole('button', { name: 'Mon 4 May 2026, 3.11 mi, 25:00, 8:03/mi' })).toBeVisible();
 });
 
+test('the charts draw with iOS’s components, and show the value under a tap', async () => {
+  const { press } = await openApp(newPhone([run({ start: '2026-03-02', distanceM: 6000 }), run()]));
+  async function tapLeftOf(name) {
+    const chart = screen.getByRole('img', { name });
+    await fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 300 } } });
+    await fireEvent(chart, 'responderRelease', { nativeEvent: { locationX: 50, locationY: 50 } });
+  }
+  await tapLeftOf(/^Monthly distance/);
+  expect(screen.getByText('Apr', { includeHiddenElements: true })).toBeOnTheScreen();
+  expect(screen.getByText('6.0 km')).toBeVisible();
+  await press('Pace & Heart');
+  await tapLeftOf(/^Pace of 2 runs/);
+  expect(screen.getByText('4:40', { includeHiddenElements: true })).toBeOnTheScreen();
+  expect(screen.getByText('4:10 /km')).toBeVisible();
+});
+
 test('the run list draws only a screenful of a long history', async () => {
   const { press } = await openApp(newPhone(dailyRuns(500)));
   await press('All runs');

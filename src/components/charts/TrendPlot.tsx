@@ -7,6 +7,8 @@ import { linePath } from './Canvas';
 import { MARGIN, TREND_HEIGHT, type TrendScale } from './trendScale';
 
 const TIME_LABEL_WIDTH = 56;
+/** Half of the widest time label, so that the last one stays inside the chart. */
+const LAST_LABEL_INSET = 22;
 const DOT_GRID = 2;
 
 /** One path for all dots. On a long history many fall on the same spot, and are drawn once. */
@@ -37,9 +39,7 @@ export function TrendPlot({ trend, scale, width, chosen, formatTick }: Props) {
   const { colors } = useTheme();
   const { medians, points } = trend;
   const bottom = TREND_HEIGHT - MARGIN.bottom;
-  const times = timeTicks(scale.fromMs, scale.toMs, Math.floor((width - MARGIN.left) / TIME_LABEL_WIDTH)).filter(
-    ({ timeMs }) => scale.x(timeMs) < width - TIME_LABEL_WIDTH / 2.5,
-  );
+  const times = timeTicks(scale.fromMs, scale.toMs, Math.floor((width - MARGIN.left) / TIME_LABEL_WIDTH));
   const grid = [
     ...scale.ticks.map((tick) => `M${MARGIN.left} ${scale.y(tick)}H${width}`),
     ...times.map(({ timeMs }) => `M${scale.x(timeMs)} ${bottom}v5`),
@@ -79,7 +79,11 @@ export function TrendPlot({ trend, scale, width, chosen, formatTick }: Props) {
           variant="axis"
           tone="secondary"
           align="center"
-          style={{ left: scale.x(timeMs) - TIME_LABEL_WIDTH / 2, top: bottom + 8, width: TIME_LABEL_WIDTH }}
+          style={{
+            left: Math.min(scale.x(timeMs), width - LAST_LABEL_INSET) - TIME_LABEL_WIDTH / 2,
+            top: bottom + 8,
+            width: TIME_LABEL_WIDTH,
+          }}
         >
           {label}
         </Label>
