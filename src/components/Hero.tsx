@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { styled } from 'styled-components/native';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './layout';
+import { Hint } from './messages';
 import { Text } from './Text';
 
 /** The head of a screen that has one thing to say. */
@@ -25,9 +26,7 @@ export const Point = ({ icon, title, children }: { icon: IconName; title: string
     <Icon name={icon} />
     <Column>
       <Text variant="headline">{title}</Text>
-      <Text variant="callout" tone="secondary">
-        {children}
-      </Text>
+      <Hint>{children}</Hint>
     </Column>
   </Row>
 );

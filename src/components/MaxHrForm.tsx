@@ -3,6 +3,7 @@ import { Keyboard } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 import { Button } from './Button';
 import { Column, Row } from './layout';
+import { Status } from './messages';
 import { Text } from './Text';
 
 interface Props {
@@ -48,11 +49,7 @@ export function MaxHrForm({ maxHr, onSave }: Props) {
         />
         <Button label="Save" onPress={() => void save()} />
       </Row>
-      {result && (
-        <Text variant="callout" tone={result.error ? 'error' : 'secondary'} role="alert">
-          {result.error ?? 'Saved.'}
-        </Text>
-      )}
+      {result && <Status tone={result.error ? 'error' : 'secondary'}>{result.error ?? 'Saved.'}</Status>}
     </Column>
   );
 }

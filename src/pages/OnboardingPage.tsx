@@ -4,6 +4,7 @@ import { Card } from '../components/Card';
 import { Hero, Point } from '../components/Hero';
 import { Fill } from '../components/layout';
 import { Screen } from '../components/Screen';
+import { Status } from '../components/messages';
 import { Text } from '../components/Text';
 import { DISCLAIMER, FAILURE_MESSAGES } from '../modules/format/messages';
 import { useStores } from '../stores/useStores';
@@ -30,9 +31,9 @@ export const OnboardingPage = observer(function OnboardingPage() {
         {DISCLAIMER}
       </Text>
       {sync.failure && !sync.isConnecting && (
-        <Text variant="callout" tone="error" align="center" role="alert">
+        <Status tone="error" align="center">
           {`${FAILURE_MESSAGES[sync.failure]} Try again.`}
-        </Text>
+        </Status>
       )}
       {sync.isConnecting ? (
         <SyncProgress />

@@ -8,7 +8,7 @@ import { MaxHrForm } from '../components/MaxHrForm';
 import { Notice } from '../components/Notice';
 import { Progress } from '../components/Progress';
 import { Segmented } from '../components/Segmented';
-import { Text } from '../components/Text';
+import { Hint } from '../components/messages';
 import { formatCount, formatNumber, measure, paceMeasure } from '../modules/format/measures';
 import { FAILURE_MESSAGES } from '../modules/format/messages';
 import { secPerUnit, UNIT_NAMES } from '../modules/format/units';
@@ -19,12 +19,6 @@ const PACE_VIEWS = [
   { value: 'raw', label: 'Raw' },
   { value: 'adjusted', label: 'Length-adjusted' },
 ] as const;
-
-const Hint = ({ children }: { children: string }) => (
-  <Text variant="callout" tone="secondary">
-    {children}
-  </Text>
-);
 
 const PaceCard = observer(function PaceCard() {
   const { pace, settings } = useStores();

@@ -9,6 +9,7 @@ import { Notice } from '../components/Notice';
 import { Progress } from '../components/Progress';
 import { Screen } from '../components/Screen';
 import { SplitsTable } from '../components/SplitsTable';
+import { Hint } from '../components/messages';
 import { Text } from '../components/Text';
 import type { FormFigures } from '../interfaces/details';
 import type { Units } from '../interfaces/settings';
@@ -40,9 +41,9 @@ const SplitsCard = observer(function SplitsCard({ detail, units }: { detail: Run
       {splits?.splits ? (
         <SplitsTable splits={splits.splits} units={units} />
       ) : (
-        <Text variant="callout" tone="secondary">
+        <Hint>
           {splits ? NO_SPLITS_MESSAGES[splits.reason] : 'No splits, because Health no longer shows this run.'}
-        </Text>
+        </Hint>
       )}
     </Card>
   );
@@ -75,9 +76,7 @@ export const RunDetailPage = observer(function RunDetailPage({
         <Text variant="title" role="heading">
           {formatLongDay(run.day)}
         </Text>
-        <Text variant="callout" tone="secondary">
-          {`${run.userEntered ? 'Typed into' : 'Recorded by'} ${run.sourceName}`}
-        </Text>
+        <Hint>{`${run.userEntered ? 'Typed into' : 'Recorded by'} ${run.sourceName}`}</Hint>
       </Column>
       <Card>
         <FigureGrid
@@ -90,9 +89,7 @@ export const RunDetailPage = observer(function RunDetailPage({
           ]}
         />
         {paceSecPerKm === null && (
-          <Text variant="callout" tone="secondary">
-            No pace is shown, because nobody runs this far in this time. It may be a typing error.
-          </Text>
+          <Hint>No pace is shown, because nobody runs this far in this time. It may be a typing error.</Hint>
         )}
       </Card>
       {failure && (

@@ -4,6 +4,7 @@ import { Button } from '../components/Button';
 import { Card } from '../components/Card';
 import { MaxHrForm } from '../components/MaxHrForm';
 import { Screen } from '../components/Screen';
+import { Hint, Status } from '../components/messages';
 import { Text } from '../components/Text';
 import { UnitsPicker } from '../components/UnitsPicker';
 import type { Units } from '../interfaces/settings';
@@ -26,11 +27,7 @@ const UnitsCard = observer(function UnitsCard() {
   return (
     <Card title="Units">
       <UnitsPicker units={chosen ?? settings.units} onChange={(units) => void choose(units)} />
-      {error !== null && (
-        <Text variant="callout" tone="error" role="alert">
-          {error}
-        </Text>
-      )}
+      {error !== null && <Status tone="error">{error}</Status>}
     </Card>
   );
 });
@@ -44,16 +41,14 @@ const ResyncCard = observer(function ResyncCard() {
   }
   return (
     <Card title="Health data">
-      <Text variant="callout" tone="secondary">
-        Reads every run from Health again. Detail that Health has since thinned out is kept.
-      </Text>
+      <Hint>Reads every run from Health again. Detail that Health has since thinned out is kept.</Hint>
       <Button kind="tinted" label="Resync all" busy={state === 'busy'} onPress={resync} />
       {state === 'done' && (
-        <Text variant="callout" tone={sync.failure ? 'error' : 'text'} align="center" role="alert">
+        <Status tone={sync.failure ? 'error' : 'text'} align="center">
           {sync.failure
             ? `The sync failed. ${FAILURE_MESSAGES[sync.failure]}`
             : `Up to date: ${formatCount(runs.counted.length, 'run')}.`}
-        </Text>
+        </Status>
       )}
     </Card>
   );
@@ -69,9 +64,9 @@ export const SettingsPage = observer(function SettingsPage() {
         <MaxHrForm maxHr={settings.maxHr} onSave={(text) => settings.setMaxHr(text)} />
       </Card>
       <Card title="Full history">
-        <Text variant="callout" tone="secondary">
+        <Hint>
           {unlock.unlocked ? 'All your runs are analysed.' : `Your latest ${runs.freeRuns} runs are analysed for free.`}
-        </Text>
+        </Hint>
         {!unlock.unlocked && <Button kind="tinted" label="Unlock all runs" onPress={() => stack.navigate('Unlock')} />}
         <RestoreButton />
         <PurchaseStatus />

@@ -6,7 +6,7 @@ import { Hero, Point } from '../components/Hero';
 import { Fill } from '../components/layout';
 import { Progress } from '../components/Progress';
 import { Screen } from '../components/Screen';
-import { Text } from '../components/Text';
+import { Status } from '../components/messages';
 import { formatCount } from '../modules/format/measures';
 import { PURCHASE_MESSAGES } from '../modules/format/messages';
 import { useStores } from '../stores/useStores';
@@ -31,9 +31,9 @@ const BuyButton = observer(function BuyButton() {
   return (
     <>
       {!unlock.outcome && (
-        <Text variant="callout" tone="error" align="center" role="alert">
+        <Status tone="error" align="center">
           {PURCHASE_MESSAGES.unreachable}
-        </Text>
+        </Status>
       )}
       <Button label="Try again" onPress={() => void unlock.loadPrice()} />
     </>

@@ -2,6 +2,7 @@ import { WorkoutEventType, type FilterForSamples } from '@kingstinct/react-nativ
 import type { PauseEvent, Workout, WorkoutReader } from '../../interfaces/health';
 import type { ReadingKind, SampleKind, SourceSeries } from '../../interfaces/samples';
 import { MAX_VALUE } from '../samples/limits';
+import { append, emptySeries } from '../samples/series';
 import { QUANTITIES, type HealthKitLibrary, type WorkoutProxy } from './healthKitTypes';
 
 const PAUSE_EVENTS: Partial<Record<WorkoutEventType, Omit<PauseEvent, 'atMs'>>> = {
@@ -54,12 +55,10 @@ export async function readSamples(
     const sourceId = sample.sourceRevision.source.bundleIdentifier;
     let source = bySource.get(sourceId);
     if (!source) {
-      source = { sourceId, series: { startMs: [], endMs: [], value: [] } };
+      source = { sourceId, series: emptySeries() };
       bySource.set(sourceId, source);
     }
-    source.series.startMs.push(sample.startDate.getTime());
-    source.series.endMs.push(sample.endDate.getTime());
-    source.series.value.push(sample.quantity);
+    append(source.series, sample.startDate.getTime(), sample.endDate.getTime(), sample.quantity);
   }
   return [...bySource.values()];
 }

@@ -2,6 +2,7 @@ import { observer } from 'mobx-react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Hero } from '../../components/Hero';
+import { Hint } from '../../components/messages';
 import { Text } from '../../components/Text';
 import { useStores } from '../../stores/useStores';
 import { SyncFailureNotice, SyncProgress } from './SyncStatus';
@@ -18,9 +19,9 @@ export const NoRuns = observer(function NoRuns() {
       </Hero>
       <Card title="Expected to see runs?">
         <Text variant="callout">No runs readable. Allow access in the system Settings under Health.</Text>
-        <Text variant="callout" tone="secondary">
+        <Hint>
           {`In Settings, go to Privacy & Security, then Health, then ${system.appName}, and turn on all categories.`}
-        </Text>
+        </Hint>
         <Button label="Open system settings" onPress={() => system.openSettings()} />
       </Card>
     </>

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react';
 import { useLayoutEffect } from 'react';
 import { Button } from '../../components/Button';
-import { Text } from '../../components/Text';
+import { Status } from '../../components/messages';
 import { PURCHASE_MESSAGES } from '../../modules/format/messages';
 import { useStores } from '../../stores/useStores';
 
@@ -15,9 +15,9 @@ export const PurchaseStatus = observer(function PurchaseStatus() {
   if (!unlock.outcome) return null;
   const failed = unlock.outcome === 'error' || unlock.outcome === 'unreachable';
   return (
-    <Text variant="callout" tone={failed ? 'error' : 'text'} align="center" role="alert">
+    <Status tone={failed ? 'error' : 'text'} align="center">
       {PURCHASE_MESSAGES[unlock.outcome]}
-    </Text>
+    </Status>
   );
 });
 
