@@ -64,8 +64,8 @@ const HeartRateStatus = observer(function HeartRateStatus() {
 });
 
 const NoHeartRate = observer(function NoHeartRate() {
-  const { isLoading, failure } = useStores().heartRate;
-  if (isLoading || failure) return <Hint>This appears once heart rate has been read.</Hint>;
+  const { isIncomplete } = useStores().heartRate;
+  if (isIncomplete) return <Hint>This appears once heart rate has been read.</Hint>;
   return <Hint>No heart rate recorded. Run with a watch or strap, and allow Heart Rate for this app in Health.</Hint>;
 });
 

@@ -52,8 +52,9 @@ export class HeartRateStore {
     return maxHr === null ? null : zonesOf(this.timeByBpm, maxHr);
   }
 
-  get isLoading(): boolean {
-    return this.progress !== null || (this.summaries === null && this.failure === null);
+  /** Some heart rate is unread, so its absence says nothing yet. */
+  get isIncomplete(): boolean {
+    return this.progress !== null || this.summaries === null || this.failure !== null;
   }
 
   private get timeByBpm(): TimeByBpm {
@@ -112,7 +113,7 @@ export class HeartRateStore {
       await readEach(runs.entries(), async ([index, run]) => {
         if (this.stopped || this.flight.isSuperseded) return;
         runInAction(() => (this.progress = index < unreadCount ? { done: total - unreadCount + index, total } : null));
-        if (await this.detailSync.refresh(run, ['heartRate'])) changedIds.push(run.id);
+        if ((await this.detailSync.refresh(run, ['heartRate'])).length > 0) changedIds.push(run.id);
         if (changedIds.length >= batchSize) await this.load(changedIds.splice(0));
       });
     } finally {

@@ -88,12 +88,14 @@ export class RunDetailStore {
     let failure: SyncFailure | null = null;
     try {
       if (!this.detail) await this.showStored();
-      const changed = await detailSync.refresh(run, DETAIL_KINDS).catch((error: unknown) => {
+      const saved = await detailSync.refresh(run, DETAIL_KINDS).catch((error: unknown) => {
         failure = failureOf(error);
         // Some kinds may have been saved before the failure.
-        return true;
+        return DETAIL_KINDS;
       });
-      if (changed) await Promise.all([this.showStored(), heartRate.load([run.id])]);
+      if (saved.length > 0) await this.showStored();
+      // Only when it changed, as this recomputes the whole history's trend and zones.
+      if (saved.includes('heartRate')) await heartRate.load([run.id]);
     } catch (error) {
       failure = failureOf(error);
     }

@@ -138,6 +138,14 @@ describe('a run’s detail', () => {
     expect(phone.health.queries).toMatchObject({ samples: 3, route: 1 });
   });
 
+  test('leaves the heart rate charts alone when it brings no new heart rate', async () => {
+    const entry = run({ samples: FINE });
+    const { app } = await install([entry]);
+    const { trend } = app.heartRate;
+    await openRun(app, entry);
+    expect(app.heartRate.trend).toBe(trend);
+  });
+
   test('that cannot be read is a failure, not "no splits"', async () => {
     const entry = run({ samples: FINE });
     const { phone, app } = await install([entry]);

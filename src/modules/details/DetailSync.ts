@@ -28,16 +28,16 @@ export class DetailSync {
     private readonly details: DetailRepository,
   ) {}
 
-  /** Reads those of the kinds that are not settled. Resolves to whether anything was saved. */
-  refresh(run: Run, kinds: readonly DetailKind[]): Promise<boolean> {
+  /** Reads those of the kinds that are not settled. Resolves to the ones that it saved. */
+  refresh(run: Run, kinds: readonly DetailKind[]): Promise<DetailKind[]> {
     return this.queue.runExclusive(async () => {
       const { health, clock, system } = this.ports;
       const records = await this.details.records(run.id);
       const open = kinds.filter((kind) => records[kind]?.state !== 'settled');
-      if (open.length === 0) return false;
+      if (open.length === 0) return [];
 
       const context = { durationSec: run.durationSec, isRecent: mayStillArrive(run, clock.nowMs()) };
-      let saved = false;
+      const saved: DetailKind[] = [];
       await health.withWorkout(run.id, (reader) =>
         readEach(open, async (kind) => {
           // The library crashes the app if a route read fails, as it would once the phone is locked.
@@ -45,7 +45,7 @@ export class DetailSync {
           const update = mergeDetail(kind, await readDetail(reader, kind, run), records[kind], context);
           if (equals(update.record, records[kind])) return;
           await this.details.save(run.id, kind, update);
-          saved = true;
+          saved.push(kind);
         }),
       );
       return saved;
