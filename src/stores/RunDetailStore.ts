@@ -50,8 +50,9 @@ export class RunDetailStore {
     return this.dependencies.runs.visible.find(({ id }) => id === this.runId) ?? null;
   }
 
+  /** The stored record comes first, as the summaries lag behind it while heart rate fills in. */
   get avgHr(): number | null {
-    return this.run && this.dependencies.heartRate.avgHrOf(this.run);
+    return this.run && (this.detail?.records.heartRate?.average ?? this.dependencies.heartRate.avgHrOf(this.run));
   }
 
   /** Null while too little has been read to give splits, or to say why there are none. */
