@@ -1,6 +1,7 @@
 import type { History } from '../history/types';
 import type { Run } from '../src/interfaces/run';
 import type { Units } from '../src/interfaces/settings';
+import { adjustedPaceSecPerKm } from '../src/modules/analysis/pace';
 import { formatPace } from '../src/modules/format/measures';
 import { NO_SPLITS_MESSAGES } from '../src/modules/format/messages';
 import type { RootStore } from '../src/stores/RootStore';
@@ -26,7 +27,7 @@ async function describeRun(app: RootStore, run: Run) {
     distanceM: run.distanceM,
     durationSec: run.durationSec,
     pace: displayed(app.runs.paceOf(run)),
-    adjustedPace: displayed(app.runs.adjustedPaceOf(run)),
+    adjustedPace: displayed(adjustedPaceSecPerKm(run)),
     avgHr: detail.avgHr,
     cadence: form?.cadenceSpm ?? null,
     strideLengthM: form?.strideLengthM ?? null,

@@ -84,7 +84,6 @@ export const RunDetailPage = observer(function RunDetailPage({
             { label: 'Distance', measure: distanceMeasure(run.distanceM, units), isMain: true },
             { label: 'Duration', measure: clockMeasure(run.durationSec) },
             { label: 'Pace', measure: paceMeasure(paceSecPerKm, units) },
-            { label: 'Adjusted pace', measure: paceMeasure(stores.runs.adjustedPaceOf(run), units) },
             { label: 'Average heart rate', measure: measure(avgHr, 'bpm') },
           ]}
         />

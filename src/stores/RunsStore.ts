@@ -1,6 +1,6 @@
 import { computed, makeAutoObservable, observableRef } from 'mobx';
 import type { Day, Run, StoredRun } from '../interfaces/run';
-import { adjustedPaceSecPerKm, paceSecPerKm } from '../modules/analysis/pace';
+import { paceSecPerKm } from '../modules/analysis/pace';
 import { countedRuns } from '../modules/runs/countedRuns';
 import { FREE_RUNS } from '../modules/runs/limits';
 import type { UnlockStore } from './UnlockStore';
@@ -10,7 +10,6 @@ const NONE: readonly Run[] = [];
 export class RunsStore {
   readonly freeRuns = FREE_RUNS;
   readonly paceOf = paceSecPerKm;
-  readonly adjustedPaceOf = adjustedPaceSecPerKm;
   private stored: readonly StoredRun[] = [];
   /** False while Health shows no workout, as when access is withdrawn. The rows stay. */
   private readable = true;
@@ -19,7 +18,6 @@ export class RunsStore {
     makeAutoObservable<this, 'stored' | 'unlock'>(this, {
       freeRuns: false,
       paceOf: false,
-      adjustedPaceOf: false,
       unlock: false,
       stored: observableRef,
       counted: computed({ keepAlive: true }),
