@@ -1,9 +1,10 @@
 import * as healthKit from '@kingstinct/react-native-healthkit';
 import storage from '@react-native-async-storage/async-storage';
-import { Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import * as iap from 'expo-iap';
 import { openSettings } from 'expo-linking';
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
+import * as notifications from 'expo-notifications';
 import * as sqlite from 'expo-sqlite';
 import { AppState } from 'react-native';
 import { createStores } from './createStores';
@@ -12,13 +13,16 @@ import { App } from './src/pages/App';
 const stores = createStores({
   healthKit,
   iap,
+  notifications,
   sqlite,
-  // SQLite's default folder goes into iCloud backups; the cache folder does not.
-  databaseDirectory: Paths.cache.uri,
+  cacheDirectory: Paths.cache.uri,
+  // expo-sqlite's default folder.
+  renameDatabase: async (name, newName) => new File(Paths.document, 'SQLite', name).rename(newName),
   storage,
   locale: getLocales()[0],
   appState: AppState,
   openSettings,
+  getCalendars,
 });
 void stores.start();
 

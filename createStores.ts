@@ -1,9 +1,15 @@
 import config from './app.json';
 import type { Clock } from './src/interfaces/ports';
+import { RUNS_DATABASE } from './src/modules/cache/format';
 import { systemClock } from './src/modules/calendar/systemClock';
 import { createExpoSqliteAdapter, type SqliteLibrary } from './src/modules/database/expoSqliteAdapter';
+import { ENTRIES_DATABASE } from './src/modules/entries/format';
 import { createHealthKitAdapter } from './src/modules/health/healthKitAdapter';
 import type { HealthKitLibrary } from './src/modules/health/healthKitTypes';
+import {
+  createNotificationsAdapter,
+  type NotificationsLibrary,
+} from './src/modules/notifications/expoNotificationsAdapter';
 import { ExpoIapAdapter, type IapLibrary } from './src/modules/purchases/expoIapAdapter';
 import { createSettingsStorage, unitsOfLocale, type KeyValueLibrary } from './src/modules/settings/settingsStorage';
 import { createSystemAdapter, type SystemLibraries } from './src/modules/system/systemAdapter';
@@ -12,20 +18,36 @@ import { RootStore } from './src/stores/RootStore';
 export interface Libraries extends SystemLibraries {
   readonly healthKit: HealthKitLibrary;
   readonly iap: IapLibrary;
+  readonly notifications: NotificationsLibrary;
   readonly sqlite: SqliteLibrary;
-  readonly databaseDirectory?: string;
+  /** For the copy of Health. SQLite's default folder goes into the phone's backups, and this one must not. */
+  readonly cacheDirectory?: string;
+  /** Of a file in SQLite's default folder. */
+  readonly renameDatabase: (name: string, newName: string) => Promise<void>;
   readonly storage: KeyValueLibrary;
   readonly locale: Parameters<typeof unitsOfLocale>[0];
   readonly clock?: Clock;
 }
 
 /** The one wiring of libraries to adapters to stores. The phone, the preview, the report and the tests all use it. */
-export const createStores = (libraries: Libraries): RootStore =>
-  new RootStore({
-    health: createHealthKitAdapter(libraries.healthKit),
-    sql: createExpoSqliteAdapter(libraries.sqlite, libraries.databaseDirectory),
+export function createStores(libraries: Libraries): RootStore {
+  const { sqlite, cacheDirectory, clock = systemClock } = libraries;
+  return new RootStore({
+    health: createHealthKitAdapter(libraries.healthKit, clock),
+    runsSql: createExpoSqliteAdapter(sqlite, {
+      name: RUNS_DATABASE,
+      directory: cacheDirectory,
+      discard: () => sqlite.deleteDatabaseAsync(RUNS_DATABASE, cacheDirectory),
+    }),
+    entriesSql: createExpoSqliteAdapter(sqlite, {
+      name: ENTRIES_DATABASE,
+      // What the runner typed is never deleted.
+      discard: () => libraries.renameDatabase(ENTRIES_DATABASE, `entries-damaged-${clock.nowMs()}.db`),
+    }),
     settings: createSettingsStorage(libraries.storage, unitsOfLocale(libraries.locale)),
     purchases: new ExpoIapAdapter(libraries.iap, config.expo.extra.unlockProductId),
+    notifications: createNotificationsAdapter(libraries.notifications),
     system: createSystemAdapter(libraries, config.expo),
-    clock: libraries.clock ?? systemClock,
+    clock,
   });
+}

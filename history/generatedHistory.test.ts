@@ -18,3 +18,15 @@ test('it is seeded, and has heart rate, routes, pauses and form figures', async 
   expect(runs.some((run) => run.hasRoute)).toBe(true);
   expect(history().entries.some(({ workout }) => workout.events?.length > 0)).toBe(true);
 });
+
+test('it has something for every screen, and is condensed after 90 days', async () => {
+  const report = await buildReport(generateHistory({ runs: 143, endMs: NOW }), {
+    unlocked: true,
+    units: 'km',
+    nowMs: NOW,
+  });
+  const onRoutes = report.routes.flatMap(({ runIds }) => runIds).length;
+  expect([report.routes.length, onRoutes > 70 && onRoutes < 110]).toEqual([5, true]);
+  expect([report.bests.half.length, report.daily.vo2max.length, report.daily.restingHr.length]).toEqual([3, 115, 344]);
+  expect([report.runs[0].splitsFrom, report.runs.at(-1).splitsFrom]).toEqual(['samples', 'minutes']);
+});

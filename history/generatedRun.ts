@@ -1,5 +1,6 @@
 import { sum } from 'ramda';
 import type { SampleKind } from '../src/interfaces/samples';
+import { placesOn, type Ground } from './generatedGround';
 import { seededRandom } from './random';
 import type { HistoryEntry, RecordedPoint, RecordedSample } from './types';
 
@@ -13,11 +14,15 @@ export interface RunPlan {
   readonly pauseSec?: number;
   readonly indoor?: boolean;
   readonly sampleSec?: number;
+  /** Ground of its own when absent. */
+  readonly ground?: Ground;
 }
 
 const SOURCE = 'Apple Watch';
 const HOME = { latitude: 47, longitude: 8 };
 const METRES_PER_DEGREE = 111_195;
+const METRES_PER_DEGREE_EAST = METRES_PER_DEGREE * Math.cos((HOME.latitude * Math.PI) / 180);
+const GPS_DRIFT_M = 5;
 
 export const uuidOf = (serial: number): string =>
   `00000000-0000-4000-8000-${serial.toString(16).toUpperCase().padStart(12, '0')}`;
@@ -47,7 +52,7 @@ export function generateRun(plan: RunPlan): HistoryEntry {
         fromMs: timeAt(index, index >= pauseIndex),
         toMs: timeAt(index + 1, index >= pauseIndex),
         speed,
-        cadence: 138 + 10 * speed,
+        cadence: 136 + (serial % 5) + 10 * speed,
         bpm: Math.round(heartRate + 70 * (effort - 1) - warmUp + (8 * index) / count),
       };
     });
@@ -63,21 +68,22 @@ export function generateRun(plan: RunPlan): HistoryEntry {
     });
   }
 
-  /** One winding loop of the run's length. */
+  /** With an error that drifts, as a receiver's does. */
   function route(): RecordedPoint[] {
-    const random = seededRandom(-serial);
-    const [turn, bend, wiggle] = [random(0, 2 * Math.PI), random(0.3, 0.9), random(0.3, 0.7)];
-    let { latitude, longitude } = HOME;
-    let angle = 0;
-    const points = steps().map(({ toMs, speed }): RecordedPoint => {
-      const stepDeg = (speed * stepSec) / METRES_PER_DEGREE;
-      angle += (2 * Math.PI * speed * stepSec) / distanceM;
-      const heading = turn + 0.96 * angle + bend * Math.sin(2 * angle) + wiggle * Math.sin(7 * angle + turn);
-      latitude += stepDeg * Math.cos(heading);
-      longitude += (stepDeg * Math.sin(heading)) / Math.cos((latitude * Math.PI) / 180);
-      return [toMs, latitude, longitude];
+    const all = steps();
+    const places = placesOn(
+      plan.ground ?? serial,
+      all.map(({ speed }) => speed * stepSec),
+      distanceM,
+    );
+    return places.map(({ eastM, northM }, index): RecordedPoint => {
+      const drift = (periodSec: number) => GPS_DRIFT_M * Math.sin(serial + (index * stepSec) / periodSec);
+      return [
+        index > 0 ? all[index - 1].toMs : startMs,
+        HOME.latitude + (northM + drift(31)) / METRES_PER_DEGREE,
+        HOME.longitude + (eastM + drift(47)) / METRES_PER_DEGREE_EAST,
+      ];
     });
-    return [[startMs, HOME.latitude, HOME.longitude], ...points];
   }
 
   const pause = [
@@ -93,6 +99,8 @@ export function generateRun(plan: RunPlan): HistoryEntry {
       durationSec,
       distanceM,
       source: SOURCE,
+      indoor,
+      elevationGainM: indoor || plan.ground === 'athleticsTrack' ? null : Math.round(distanceM / (110 + (serial % 9))),
       events: pauseSec > 0 ? pause : [],
     },
     samples,

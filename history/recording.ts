@@ -31,6 +31,8 @@ const recording = v.object({
       durationSec: measured,
       distanceM: v.nullish(v.number(), null),
       source: v.string(),
+      indoor: v.nullish(v.boolean()),
+      elevationGainM: v.nullish(v.number()),
       timeZone: v.nullish(v.string()),
       userEntered: v.nullish(v.boolean()),
       events: v.nullish(v.array(v.object({ type: name, at: measured }))),
@@ -45,6 +47,8 @@ const recording = v.object({
       strideLength: samples,
       groundContactTime: samples,
       power: samples,
+      vo2max: samples,
+      restingHeartRate: samples,
     }),
     {},
   ),
@@ -55,7 +59,8 @@ export function parseRecording(json: string): History {
   const result = v.safeParse(recording, JSON.parse(json), { abortEarly: true });
   if (!result.success) throw new Error(`${v.getDotPath(result.issues[0]) ?? 'top level'}: ${result.issues[0].message}`);
 
-  const { workouts, samples: byKind } = result.output;
+  const { workouts } = result.output;
+  const { vo2max, restingHeartRate, ...byKind } = result.output.samples;
   const uuids = new Set(workouts.map(({ uuid }) => uuid));
   const LOOSE = '';
   const ownerOf = ([, , , , owner]: RecordedSample) => (owner && uuids.has(owner) ? owner : LOOSE);
@@ -67,5 +72,6 @@ export function parseRecording(json: string): History {
       route: () => route,
     })),
     looseSamples: mapObjIndexed((owners) => owners[LOOSE] ?? [], byOwner),
+    daily: { vo2max, restingHr: restingHeartRate },
   };
 }

@@ -1,3 +1,4 @@
+import type { DailyKind } from '../src/interfaces/daily';
 import type { SampleKind } from '../src/interfaces/samples';
 
 export type RecordedSample = readonly [
@@ -18,6 +19,8 @@ export interface RecordedWorkout {
   readonly durationSec: number;
   readonly distanceM: number | null;
   readonly source: string;
+  readonly indoor?: boolean | null;
+  readonly elevationGainM?: number | null;
   readonly timeZone?: string | null;
   readonly userEntered?: boolean | null;
   readonly events?: readonly { readonly type: string; readonly at: number }[] | null;
@@ -27,6 +30,8 @@ export interface RecordedWorkout {
 export interface HistoryEntry {
   readonly workout: RecordedWorkout;
   samples(kind: SampleKind): readonly RecordedSample[];
+  /** What lies inside its condensed samples, which only statistics see. */
+  inside?(kind: SampleKind): readonly RecordedSample[];
   route(): readonly RecordedPoint[];
 }
 
@@ -35,4 +40,5 @@ export interface History {
   readonly entries: readonly HistoryEntry[];
   /** Samples that no workout owns. */
   readonly looseSamples?: Partial<Record<SampleKind, readonly RecordedSample[]>>;
+  readonly daily?: Partial<Record<DailyKind, readonly RecordedSample[]>>;
 }

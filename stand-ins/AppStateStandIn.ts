@@ -12,7 +12,7 @@ export class AppStateStandIn implements AppState {
     return { remove: () => void this.listeners.delete(listener) };
   }
 
-  change(state: 'active' | 'background'): void {
+  change(state: 'active' | 'inactive' | 'background'): void {
     this.currentState = state;
     this.listeners.forEach((listener) => listener(state));
   }

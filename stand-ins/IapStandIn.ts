@@ -4,14 +4,25 @@ import type { IapLibrary } from '../src/modules/purchases/expoIapAdapter';
 
 const PRODUCT_ID = config.expo.extra.unlockProductId;
 
-export const STORE_ANSWERS = ['success', 'cancelled', 'awaiting approval', 'unreachable', 'error'] as const;
+export const STORE_ANSWERS = [
+  'success',
+  'cancelled',
+  'awaiting approval',
+  'unreachable',
+  'error',
+  'nothing',
+  'never',
+  'payments restricted',
+  'product not listed',
+] as const;
 export type StoreAnswer = (typeof STORE_ANSWERS)[number];
 
-const ERROR_CODES: Record<Exclude<StoreAnswer, 'success'>, `${ErrorCode}`> = {
+const ERROR_CODES: Partial<Record<StoreAnswer, `${ErrorCode}`>> = {
   cancelled: 'user-cancelled',
   'awaiting approval': 'deferred-payment',
   unreachable: 'network-error',
-  error: 'purchase-error',
+  'payments restricted': 'iap-not-available',
+  'product not listed': 'sku-not-found',
 };
 
 /** Plain data, so that the preview can keep it across a reload. */
@@ -27,7 +38,7 @@ const errorWith = (code: `${ErrorCode}`) => Object.assign(new Error(code), { cod
 /** Takes the place of expo-iap, and of the App Store behind it. */
 export class IapStandIn {
   answer: StoreAnswer = 'success';
-  displayPrice: string | null = '€9.99';
+  displayPrice = '€9.99';
   account: AppStoreAccount = { purchases: [], unfinishedIds: [], isKnownToPhone: true };
   /** Runs before each call, and may delay or fail it. */
   beforeCall: ((call: keyof IapLibrary) => void | Promise<void>) | null = null;
@@ -57,6 +68,11 @@ export class IapStandIn {
     return purchase;
   }
 
+  /** Reports a failure through the listener alone. */
+  failLate(code: `${ErrorCode}`): void {
+    this.errorListeners.forEach((listener) => listener(errorWith(code)));
+  }
+
   /** No event tells the app. */
   refund(): void {
     this.account.purchases = this.account.purchases.map((purchase) => ({ ...purchase, revocationDateIOS: 1 }));
@@ -68,6 +84,7 @@ export class IapStandIn {
 
     initConnection: async () => {
       await this.begin('initConnection');
+      if (this.answer === 'payments restricted') return false;
       const { purchases, unfinishedIds } = this.account;
       purchases.filter(({ id }) => unfinishedIds.includes(id)).forEach((purchase) => this.emit(purchase));
       return true;
@@ -75,7 +92,7 @@ export class IapStandIn {
 
     fetchProducts: async ({ skus }) => {
       await this.begin('fetchProducts', true);
-      if (this.displayPrice === null || !skus.includes(PRODUCT_ID)) return [];
+      if (this.answer === 'product not listed' || !skus.includes(PRODUCT_ID)) return [];
       const names = { title: 'Unlock', displayNameIOS: 'Unlock', description: '', jsonRepresentationIOS: '{}' };
       const product: Product = {
         ...names,
@@ -93,12 +110,14 @@ export class IapStandIn {
     // Like the library, reports through both its promise and the listeners.
     requestPurchase: async () => {
       await this.begin('requestPurchase');
+      if (this.answer === 'nothing') return null;
+      if (this.answer === 'never') return new Promise(() => undefined);
       const isOwned = this.account.purchases.some((purchase) => !purchase.revocationDateIOS);
       if (this.answer === 'success' && !isOwned) return this.pay();
       if (this.answer === 'success') this.account.isKnownToPhone = true;
-      const error = errorWith(this.answer === 'success' ? 'already-owned' : ERROR_CODES[this.answer]);
-      this.errorListeners.forEach((listener) => listener(error));
-      throw error;
+      const code = this.answer === 'success' ? 'already-owned' : (ERROR_CODES[this.answer] ?? 'purchase-error');
+      this.failLate(code);
+      throw errorWith(code);
     },
 
     finishTransaction: async ({ purchase, isConsumable }) => {
@@ -108,8 +127,11 @@ export class IapStandIn {
     },
 
     restorePurchases: async () => {
-      await this.begin('restorePurchases', true);
-      if (this.answer === 'cancelled' || this.answer === 'error') throw errorWith(ERROR_CODES[this.answer]);
+      await this.begin('restorePurchases');
+      if (this.answer === 'never') await new Promise(() => undefined);
+      // On iOS the library does not wrap these errors, so a cancelled sign-in and a lost connection look alike.
+      if (['cancelled', 'unreachable', 'error'].includes(this.answer))
+        throw Object.assign(new Error('syncIOS'), { code: 'ERR_UNEXPECTED' });
       this.account.isKnownToPhone = true;
     },
 

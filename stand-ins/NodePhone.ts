@@ -1,21 +1,25 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
 import { createStores } from '../createStores';
 import type { History } from '../history/types';
 import type { Clock } from '../src/interfaces/ports';
 import { systemClock } from '../src/modules/calendar/systemClock';
-import { dayInZone } from '../src/modules/calendar/timeZones';
+import { localTimeInZone } from '../src/modules/calendar/timeZones';
 import type { KeyValueLibrary } from '../src/modules/settings/settingsStorage';
 import type { RootStore } from '../src/stores/RootStore';
 import { AppStateStandIn } from './AppStateStandIn';
 import { HealthKitStandIn } from './HealthKitStandIn';
 import { IapStandIn } from './IapStandIn';
+import { NotificationsStandIn } from './NotificationsStandIn';
 import { SqliteStandIn } from './SqliteStandIn';
 
 /** Everything around the app, for the report, the benchmark and the tests. It outlasts each launch. */
 export class NodePhone {
   readonly health: HealthKitStandIn;
   readonly appStore = new IapStandIn();
-  readonly sqlite = new SqliteStandIn();
+  readonly sqlite: SqliteStandIn;
   readonly appState = new AppStateStandIn();
+  readonly notifications = new NotificationsStandIn(() => this.appState.currentState === 'active');
   readonly stored = new Map<string, string>();
   readonly storage: KeyValueLibrary = {
     getItem: async (key) => this.stored.get(key) ?? null,
@@ -24,25 +28,38 @@ export class NodePhone {
   /** The machine's own when null. */
   timeZone: string | null = null;
   measurementSystem: 'metric' | 'us' | 'uk' = 'metric';
+  /** As expo-localization gives it: Sunday is 1. */
+  readonly calendar = { firstWeekday: 2, uses24hourClock: true };
   settingsOpened = 0;
-  /** They fire only when a test calls them. */
-  readonly timers = new Set<() => void>();
+  private readonly timers = new Set<{ atMs: number; call: () => void }>();
 
-  private readonly clock: Clock = {
+  readonly clock: Clock = {
     nowMs: () => this.nowMs,
-    dayOf: (timeMs) => (this.timeZone && dayInZone(timeMs, this.timeZone)) || systemClock.dayOf(timeMs),
-    after: (_delayMs, call) => {
-      this.timers.add(call);
-      return () => void this.timers.delete(call);
+    localTimeOf: (timeMs) =>
+      (this.timeZone && localTimeInZone(timeMs, this.timeZone)) || systemClock.localTimeOf(timeMs),
+    after: (delayMs, call) => {
+      const timer = { atMs: this.nowMs + delayMs, call };
+      this.timers.add(timer);
+      return () => void this.timers.delete(timer);
     },
   };
 
+  /** Without a directory the databases are in memory. With one, it is the cache folder, and holds the backed-up one. */
   constructor(
     history: History,
     public nowMs: number,
     readonly databaseDirectory?: string,
   ) {
     this.health = new HealthKitStandIn(history, () => this.nowMs);
+    const backedUp = databaseDirectory && join(databaseDirectory, 'backed-up');
+    if (backedUp) mkdirSync(backedUp, { recursive: true });
+    this.sqlite = new SqliteStandIn(backedUp);
+  }
+
+  /** Timers fire only here. */
+  letTimePass(durationMs: number): void {
+    this.nowMs += durationMs;
+    for (const timer of [...this.timers]) if (timer.atMs <= this.nowMs && this.timers.delete(timer)) timer.call();
   }
 
   /** The app's stores, not yet started. */
@@ -50,10 +67,13 @@ export class NodePhone {
     return createStores({
       healthKit: this.health.library,
       iap: this.appStore.library,
+      notifications: this.notifications.library,
       sqlite: this.sqlite.library,
-      databaseDirectory: this.databaseDirectory,
+      cacheDirectory: this.databaseDirectory,
+      renameDatabase: (name, newName) => this.sqlite.rename(name, newName),
       storage: this.storage,
       locale: { measurementSystem: this.measurementSystem },
+      getCalendars: () => [this.calendar],
       clock: this.clock,
       appState: this.appState,
       openSettings: async () => void this.settingsOpened++,

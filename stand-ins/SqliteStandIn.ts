@@ -1,5 +1,5 @@
 import BetterSqlite from 'better-sqlite3';
-import { rmSync } from 'node:fs';
+import { renameSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import type { SqlValue } from '../src/interfaces/sql';
 import type { SqliteLibrary } from '../src/modules/database/expoSqliteAdapter';
@@ -7,13 +7,19 @@ import type { SqliteLibrary } from '../src/modules/database/expoSqliteAdapter';
 /** Takes the place of expo-sqlite in Node, on a real SQLite. Without a directory the database is in memory. */
 export class SqliteStandIn {
   /** Runs before each statement, and may fail it. */
-  beforeStatement: ((sql: string) => void) | null = null;
+  beforeStatement: ((sql: string, databaseName: string) => void) | null = null;
+
+  constructor(readonly defaultDirectory?: string) {}
+
+  async rename(name: string, newName: string): Promise<void> {
+    if (this.defaultDirectory) renameSync(join(this.defaultDirectory, name), join(this.defaultDirectory, newName));
+  }
 
   readonly library: SqliteLibrary = {
-    openDatabaseAsync: async (name, _options, directory) => {
+    openDatabaseAsync: async (name, _options, directory = this.defaultDirectory) => {
       const database = new BetterSqlite(directory ? join(directory, name) : ':memory:');
       const checked = (sql: string) => {
-        this.beforeStatement?.(sql);
+        this.beforeStatement?.(sql, name);
         return sql;
       };
       const execAsync = async (sql: string) => void database.exec(checked(sql));

@@ -3,23 +3,27 @@ import {
   WorkoutEventType,
   type QuantitySample,
   type QuantityTypeIdentifier,
-  type QueryStatisticsResponse,
   type SourceRevision,
   type WorkoutRoute,
 } from '@kingstinct/react-native-healthkit/types';
-import { memoizeWith, sum } from 'ramda';
-import type { HistoryEntry, RecordedPoint, RecordedSample, RecordedWorkout } from '../history/types';
+import { memoizeWith } from 'ramda';
+import type { RecordedPoint, RecordedSample, RecordedWorkout } from '../history/types';
+import type { DailyKind } from '../src/interfaces/daily';
 import type { SampleKind } from '../src/interfaces/samples';
 import type { WorkoutProxy } from '../src/modules/health/healthKitTypes';
 
 /** Written apart from the adapter's table, so that a slip in either shows. The first unit is the user's preferred one. */
-const QUANTITY_TYPES: Partial<Record<QuantityTypeIdentifier, { kind: SampleKind; units: Record<string, number> }>> = {
+const QUANTITY_TYPES: Partial<
+  Record<QuantityTypeIdentifier, { kind: SampleKind | DailyKind; units: Record<string, number> }>
+> = {
   HKQuantityTypeIdentifierDistanceWalkingRunning: { kind: 'distance', units: { mi: 1 / 1609.344, m: 1 } },
   HKQuantityTypeIdentifierHeartRate: { kind: 'heartRate', units: { 'count/s': 1 / 60, 'count/min': 1 } },
   HKQuantityTypeIdentifierStepCount: { kind: 'steps', units: { count: 1 } },
   HKQuantityTypeIdentifierRunningStrideLength: { kind: 'strideLength', units: { ft: 1 / 0.3048, m: 1 } },
   HKQuantityTypeIdentifierRunningGroundContactTime: { kind: 'groundContactTime', units: { s: 1 / 1000, ms: 1 } },
   HKQuantityTypeIdentifierRunningPower: { kind: 'power', units: { W: 1 } },
+  HKQuantityTypeIdentifierVO2Max: { kind: 'vo2max', units: { 'l/kg*min': 1 / 1000, 'ml/kg*min': 1 } },
+  HKQuantityTypeIdentifierRestingHeartRate: { kind: 'restingHr', units: { 'count/s': 1 / 60, 'count/min': 1 } },
 };
 
 export function quantityOf(identifier: QuantityTypeIdentifier, requestedUnit: string | undefined) {
@@ -32,7 +36,7 @@ export function quantityOf(identifier: QuantityTypeIdentifier, requestedUnit: st
 
 export type Quantity = ReturnType<typeof quantityOf>;
 
-const sourceRevisionOf = memoizeWith(String, (name: string): SourceRevision => {
+export const sourceRevisionOf = memoizeWith(String, (name: string): SourceRevision => {
   const bundleIdentifier = `app.${name}`;
   return {
     operatingSystemVersion: '18.0.0',
@@ -61,8 +65,9 @@ const BASE_SAMPLE = {
 export const toQuantitySample = (
   [startMs, endMs, value, source]: RecordedSample,
   quantity: Quantity,
+  uuid = '',
 ): QuantitySample => ({
-  uuid: '',
+  uuid,
   quantityType: quantity.identifier,
   quantity: value * quantity.factor,
   unit: quantity.unit,
@@ -73,33 +78,6 @@ export const toQuantitySample = (
   hasUndeterminedDuration: false,
   sampleType: BASE_SAMPLE.sampleType,
 });
-
-function summarise(samples: readonly RecordedSample[]) {
-  const values = samples.map(([, , value]) => value);
-  const extreme = (pick: typeof Math.min) => values.reduce((found, value) => pick(found, value), pick());
-  return { count: values.length, total: sum(values), min: extreme(Math.min), max: extreme(Math.max) };
-}
-
-// HealthKit keeps a workout's statistics with it, so they are worked out once.
-const statistics = new WeakMap<HistoryEntry, Partial<Record<SampleKind, ReturnType<typeof summarise>>>>();
-
-export function statisticOf(
-  entry: HistoryEntry,
-  { kind, unit, factor }: Quantity,
-): QueryStatisticsResponse | undefined {
-  const known = statistics.get(entry) ?? {};
-  statistics.set(entry, known);
-  const { count, total, min, max } = (known[kind] ??= summarise(entry.samples(kind)));
-  if (count === 0) return undefined;
-  const inUnit = (value: number) => ({ unit, quantity: value * factor });
-  if (kind === 'distance' || kind === 'steps') return { sources: [], sumQuantity: inUnit(total) };
-  return {
-    sources: [],
-    averageQuantity: inUnit(total / count),
-    minimumQuantity: inUnit(min),
-    maximumQuantity: inUnit(max),
-  };
-}
 
 /** In two pieces, the later one first: HealthKit promises no order. */
 export function toRoutePieces(points: readonly RecordedPoint[]): WorkoutRoute[] {
@@ -135,6 +113,8 @@ export function toWorkoutProxy(
     totalDistance: workout.distanceM === null ? undefined : { unit: 'meters', quantity: workout.distanceM },
     sourceRevision: sourceRevisionOf(workout.source),
     metadataTimeZone: workout.timeZone ?? undefined,
+    metadataIndoorWorkout: workout.indoor ?? undefined,
+    metadataElevationAscended: workout.elevationGainM ? { unit: 'm', quantity: workout.elevationGainM } : undefined,
     metadataWasUserEntered: workout.userEntered ?? undefined,
     events: workout.events?.map(({ type, at }) => ({
       type: WorkoutEventType[type as 'pause'] ?? WorkoutEventType.marker,

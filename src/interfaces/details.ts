@@ -1,55 +1,77 @@
-import type { Effort } from './run';
-import type { Route, SampleKind, Series } from './samples';
+import type { TimedDistance } from './run';
+import type { SampleKind, Series, Track } from './samples';
 
-export type DetailKind = SampleKind | 'route';
+export type DetailKind = SampleKind | 'track';
 
 /** What is known of one kind of detail of one run. */
 export interface DetailRecord {
-  /** `due` after "Resync all"; `provisional` while it is missing or more may arrive. */
-  readonly state: 'due' | 'provisional' | 'settled';
+  /** A kind is `thin` when it was read by the minute to spare memory, and `due` when it must be read again. */
+  readonly state: 'due' | 'thin' | 'read';
   /** The samples belong to the workout, and were not borrowed from its time window. */
   readonly isOwn: boolean;
-  readonly tooLarge: boolean;
+  readonly isByMinute: boolean;
+  /** Left out: there were too many samples, or reading them ended the app twice. */
+  readonly isLeftOut: boolean;
   readonly count: number;
+  /** Heart rate's statistic, or a form figure's average. */
   readonly average: number | null;
 }
 
 export type DetailRecords = Partial<Record<DetailKind, DetailRecord>>;
 
-export interface StoredDetail {
-  readonly records: DetailRecords;
+/** The kinds whose samples are kept. Of a form figure only the average is. */
+export interface DetailContents {
   readonly distance: Series;
   readonly heartRate: Series;
   readonly steps: Series;
-  readonly route: Route;
+  readonly track: Track;
 }
 
-export interface Split extends Effort {
+export interface StoredDetail extends DetailContents {
+  readonly records: DetailRecords;
+}
+
+/** What a distance curve was built from. */
+export type CurveBasis = 'samples' | 'minutes' | 'track';
+
+export type NoCurveReason =
+  'typedIn' | 'noSamples' | 'leftOut' | 'tooCoarse' | 'distanceMismatch' | 'tooManyHoles' | 'timeMismatch' | 'tooFast';
+
+export interface Split extends TimedDistance {
   readonly isFull: boolean;
   readonly paceSecPerKm: number | null;
   readonly medianHr: number | null;
 }
 
-export type NoSplitsReason =
-  'typedIn' | 'noSamples' | 'tooCoarse' | 'distanceMismatch' | 'timeMismatch' | 'tooFast' | 'tooLarge';
-
 export type Splits =
-  | { readonly splits: readonly Split[]; readonly reason?: undefined }
-  | { readonly splits?: undefined; readonly reason: NoSplitsReason };
+  | { readonly splits: readonly Split[]; readonly basis: CurveBasis; readonly reason?: undefined }
+  | { readonly splits?: undefined; readonly basis?: undefined; readonly reason: NoCurveReason };
 
-export interface FormFigures {
-  readonly cadenceSpm: number | null;
-  readonly strideLengthM: number | null;
-  readonly groundContactMs: number | null;
-  readonly powerW: number | null;
+export interface ProfileStep {
+  readonly endM: number;
+  /** On the moving clock. */
+  readonly endMs: number;
+  readonly paceSecPerKm: number | null;
+  readonly bpm: number | null;
 }
 
-export interface OutlinePoint {
+/** A run along its distance. The two paces leave out far outliers, such as a wait at a crossing. */
+export interface Profile {
+  readonly steps: readonly ProfileStep[];
+  readonly fastestSecPerKm: number;
+  readonly slowestSecPerKm: number;
+}
+
+export interface FlatPoint {
   readonly eastM: number;
   readonly southM: number;
 }
 
-/** A route laid flat, measured from its north-west corner. A pause starts a new stretch. */
+export interface OutlinePoint extends FlatPoint {
+  readonly movingMs: number;
+}
+
+/** A track laid flat, measured from its north-west corner. A pause starts a new stretch. */
 export interface Outline {
   readonly widthM: number;
   readonly heightM: number;

@@ -1,5 +1,7 @@
+import type { DailyChanges, DailyKind } from './daily';
+import type { DetailKind } from './details';
 import type { Interval } from './run';
-import type { ReadingKind, RoutePoint, SampleKind, SourceSeries } from './samples';
+import type { RawTrack, ReadingKind, SampleKind, Series, SourceSeries } from './samples';
 
 export interface PauseEvent {
   readonly type: 'pause' | 'resume';
@@ -14,6 +16,8 @@ export interface Workout extends Interval {
   readonly durationSec: number;
   readonly distanceM: number | null;
   readonly avgHr: number | null;
+  readonly elevationGainM: number | null;
+  readonly isIndoor: boolean;
   readonly sourceId: string;
   readonly sourceName: string;
   readonly timeZone: string | null;
@@ -29,34 +33,44 @@ export interface WorkoutChanges {
   readonly anchor: string;
 }
 
-export interface WorkoutListing {
+export interface RunListing {
   readonly ids: ReadonlySet<string>;
-  /** Null when Health shows no workout at all. */
-  readonly oldestStartMs: number | null;
   readonly unknownRuns: readonly Workout[];
 }
 
 /** Reads of one workout. A `limit` of 0 means all. */
 export interface WorkoutReader {
-  workout(): Promise<Workout>;
   average(kind: ReadingKind): Promise<number | null>;
   ownSamples(kind: SampleKind, limit: number): Promise<SourceSeries[]>;
-  samplesInWindow(kind: SampleKind, limit: number): Promise<SourceSeries[]>;
-  route(): Promise<RoutePoint[]>;
+  samplesInWindow(kind: SampleKind, window: Interval, limit: number): Promise<SourceSeries[]>;
+  /** The workout's own samples as a sum or mean per minute, which sees inside a condensed series. */
+  ownMinutes(kind: SampleKind): Promise<Series>;
+  track(): Promise<RawTrack>;
 }
 
+/** The types that a run needs, and the two daily ones, which users of 0.1.0 have not been asked for. */
+export type AccessScope = 'runs' | 'daily';
+
 export interface HealthPort {
-  needsPrompt(): Promise<boolean>;
+  /** Samples and minutes read since launch. The library leaks memory for each. */
+  readonly samplesRead: number;
+  needsPrompt(scope: AccessScope): Promise<boolean>;
+  /** For every type of both scopes. */
   requestAccess(): Promise<void>;
   /** Null when Health cannot decode the anchor. */
   readChanges(anchor: string | null, limit: number): Promise<WorkoutChanges | null>;
-  hasWorkouts(): Promise<boolean>;
-  listWorkouts(knownIds: ReadonlySet<string>): Promise<WorkoutListing>;
+  /** Null when Health cannot decode the anchor. */
+  readDailyChanges(kind: DailyKind, anchor: string | null, limit: number): Promise<DailyChanges | null>;
+  /** Of any activity. Null when Health shows no workout at all. */
+  oldestWorkoutMs(): Promise<number | null>;
+  listRuns(knownIds: ReadonlySet<string>): Promise<RunListing>;
   /** Null when Health no longer shows the workout. The reader is valid until `read` settles. */
   withWorkout<T>(id: string, read: (reader: WorkoutReader) => Promise<T>): Promise<T | null>;
-  oldestSampleMs(kind: SampleKind): Promise<number | null>;
+  /** False when Health has nothing of the kind, or hides it. */
+  shows(kind: DetailKind): Promise<boolean>;
   /** Returns the function that ends the watch. */
   watchWorkouts(onChange: () => void): () => void;
 }
 
-export type SyncFailure = 'locked' | 'storage' | 'health';
+/** `app` is a fault in our own code. */
+export type Failure = 'locked' | 'timeout' | 'health' | 'storage' | 'app';

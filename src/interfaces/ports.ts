@@ -1,20 +1,28 @@
 import type { HealthPort } from './health';
+import type { NotificationsPort } from './notifications';
 import type { PurchasesPort } from './purchases';
-import type { Day } from './run';
+import type { LocalTime } from './run';
 import type { SettingsPort } from './settings';
 import type { SqlPort } from './sql';
 
 export interface Clock {
   nowMs(): number;
-  /** The day of an instant in the phone's time zone. */
-  dayOf(timeMs: number): Day;
+  /** An instant in the phone's time zone. */
+  localTimeOf(timeMs: number): LocalTime;
   /** Returns the function that cancels the call. */
   after(delayMs: number, call: () => void): () => void;
+}
+
+export interface CalendarStyle {
+  /** 0 is Sunday. */
+  readonly firstWeekday: number;
+  readonly uses24Hours: boolean;
 }
 
 export interface SystemPort {
   readonly appName: string;
   readonly appVersion: string;
+  calendarStyle(): CalendarStyle;
   isForeground(): boolean;
   /** Returns the function that stops listening. */
   onForeground(listener: () => void): () => void;
@@ -23,9 +31,11 @@ export interface SystemPort {
 
 export interface Ports {
   readonly health: HealthPort;
-  readonly sql: SqlPort;
+  readonly runsSql: SqlPort;
+  readonly entriesSql: SqlPort;
   readonly settings: SettingsPort;
   readonly purchases: PurchasesPort;
+  readonly notifications: NotificationsPort;
   readonly clock: Clock;
   readonly system: SystemPort;
 }

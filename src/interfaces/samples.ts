@@ -16,26 +16,20 @@ export interface SourceSeries {
   readonly series: Series;
 }
 
-export interface RoutePoint {
-  readonly timeMs: number;
-  readonly latitude: number;
-  readonly longitude: number;
-  readonly accuracyM: number;
-}
-
-export interface Route {
+/** A run's GPS points. */
+export interface Track {
   readonly timeMs: number[];
   readonly latitude: number[];
   readonly longitude: number[];
 }
 
-/** The moving time spent at each whole bpm that occurred. */
+/** A track as Health gives it: in any order, and with each point's accuracy. */
+export interface RawTrack extends Track {
+  readonly accuracyM: number[];
+}
+
+/** The moving time spent at each whole bpm that occurred, lowest first. */
 export interface TimeByBpm {
   readonly bpm: number[];
   readonly timeMs: number[];
-}
-
-export interface HeartRateSummary {
-  readonly avgHr: number | null;
-  readonly timeByBpm: TimeByBpm;
 }

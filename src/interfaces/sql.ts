@@ -10,6 +10,6 @@ export interface SqlConnection {
 
 export interface SqlPort {
   open(): Promise<SqlConnection>;
-  /** Deletes the database file, which must be closed. */
-  destroy(): Promise<void>;
+  /** Clears a damaged file, which must be closed, out of the way. */
+  discard(): Promise<void>;
 }

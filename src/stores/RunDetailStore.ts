@@ -1,80 +1,139 @@
-import { computed, makeObservable, observableRef, runInAction } from 'mobx';
-import type { FormFigures, Outline, Splits, StoredDetail } from '../interfaces/details';
-import type { SyncFailure } from '../interfaces/health';
+import { makeAutoObservable, observableRef, runInAction } from 'mobx';
+import type { PeerComparison, Zone } from '../interfaces/analysis';
+import type { NoCurveReason, Outline, Profile, Splits, StoredDetail } from '../interfaces/details';
+import type { Failure } from '../interfaces/health';
 import type { Run } from '../interfaces/run';
-import { formFiguresOf } from '../modules/analysis/form';
-import { outlineOf } from '../modules/analysis/route';
-import { splitsOf } from '../modules/analysis/splits';
-import type { DetailRepository } from '../modules/database/DetailRepository';
-import { DETAIL_KINDS, type DetailSync } from '../modules/details/DetailSync';
+import type { FormFigures } from '../interfaces/summary';
+import { chooseCurve, type UsableCurve } from '../modules/curve/chooseCurve';
+import { logFailure } from '../modules/failures/failureOf';
 import { METRES_PER_UNIT } from '../modules/format/units';
-import { onMovingClock } from '../modules/samples/movingClock';
-import { failureOf } from '../modules/sync/failureOf';
+import { heartRateOf, type RunHeartRate } from '../modules/heartRate/heartRate';
+import { zonesOf } from '../modules/heartRate/zones';
+import { lastMovementMs } from '../modules/runs/movingTime';
+import { profileOf } from '../modules/splits/profile';
+import { splitsOf } from '../modules/splits/splits';
+import { DETAIL_KINDS } from '../modules/summaries/kinds';
+import type { Summariser } from '../modules/summaries/Summariser';
+import { compareWithPeers } from '../modules/takeaways/takeaways';
 import { SingleFlight } from '../modules/tasks/singleFlight';
-import type { HeartRateStore } from './HeartRateStore';
+import { outlineOf } from '../modules/tracks/outline';
 import type { RunsStore } from './RunsStore';
 import type { SettingsStore } from './SettingsStore';
+import type { SummaryStore } from './SummaryStore';
+import type { SyncStore } from './SyncStore';
+
+/** Stopping the watch takes a moment, which is no pause. */
+const MIN_STOPPED_SEC = 10;
 
 interface Dependencies {
   readonly runs: RunsStore;
   readonly settings: SettingsStore;
-  readonly heartRate: HeartRateStore;
-  readonly details: DetailRepository;
-  readonly detailSync: DetailSync;
+  readonly sync: SyncStore;
+  readonly summaries: SummaryStore;
+  readonly summariser: Summariser;
 }
 
 /** One open run. Its samples are in memory only as long as this is. */
 export class RunDetailStore {
-  isLoading = true;
-  failure: SyncFailure | null = null;
-  private detail: StoredDetail | null = null;
+  failure: Failure | null = null;
+  private loaded: { readonly runId: string; readonly detail: StoredDetail } | null = null;
   private readonly flight = new SingleFlight(() => this.loadOnce());
 
   constructor(
     private readonly runId: string,
     private readonly dependencies: Dependencies,
   ) {
-    makeObservable<this, 'detail'>(this, {
-      isLoading: observableRef,
-      failure: observableRef,
-      detail: observableRef,
-      run: computed,
-      splits: computed,
-      form: computed,
-      outline: computed,
+    makeAutoObservable<this, 'runId' | 'dependencies' | 'loaded' | 'flight'>(this, {
+      runId: false,
+      dependencies: false,
+      flight: false,
+      loaded: observableRef,
     });
   }
 
-  /** Null once the run is deleted or locked. */
+  /** Whichever of its duplicates counts. Null once the run is deleted or locked. */
   get run(): Run | null {
-    return this.dependencies.runs.visible.find(({ id }) => id === this.runId) ?? null;
+    return this.dependencies.runs.visibleFor(this.runId);
   }
 
-  /** The stored record comes first, as the summaries lag behind it while heart rate fills in. */
+  /** From the start to the last movement, where pauses make that longer than the duration. */
+  get elapsedSec(): number | null {
+    const { run } = this;
+    const elapsedSec = run ? (lastMovementMs(run) - run.startMs) / 1000 : 0;
+    return run && elapsedSec >= run.durationSec + MIN_STOPPED_SEC ? elapsedSec : null;
+  }
+
   get avgHr(): number | null {
-    return this.run && (this.detail?.records.heartRate?.average ?? this.dependencies.heartRate.avgHrOf(this.run));
+    return this.run && this.dependencies.summaries.avgHrOf(this.run);
+  }
+
+  /** Null for a run read by the minute, whose averages hide the peak. */
+  get maxHr(): number | null {
+    const moving = this.heartRate?.moving;
+    const isAveraged = moving?.startMs.some((startMs, index) => moving.endMs[index] - startMs >= 60_000);
+    return !moving || isAveraged ? null : moving.value.reduce((max, bpm) => Math.max(max, bpm));
+  }
+
+  get hasHeartRateSamples(): boolean {
+    return this.heartRate !== null;
+  }
+
+  /** Null without heart rate, or without a maximum. */
+  get zones(): Zone[] | null {
+    const { maxHr } = this.dependencies.settings;
+    return this.heartRate && maxHr !== null ? zonesOf(this.heartRate.timeByBpm, maxHr) : null;
+  }
+
+  get form(): FormFigures | null {
+    return (this.run && this.dependencies.summaries.of(this.run)?.form) ?? null;
+  }
+
+  get comparison(): PeerComparison | null {
+    return this.run && compareWithPeers(this.run, this.dependencies.runs.visible);
   }
 
   /** Null while too little has been read to give splits, or to say why there are none. */
   get splits(): Splits | null {
-    const { run, detail } = this;
-    if (!run || !detail?.records.distance) return null;
-    if (this.isTooLarge) return { reason: 'tooLarge' };
-    const splitM = METRES_PER_UNIT[this.dependencies.settings.units];
-    const splits = splitsOf(run, detail, onMovingClock(detail.heartRate, 'heartRate', run), splitM);
-    return splits.reason && !detail.records.route ? null : splits;
+    const { run, detail, curve } = this;
+    if (!run || !detail || !curve) return null;
+    const isUnread = [detail.records.distance, detail.records.track].some(
+      (record) => (record?.state ?? 'due') === 'due',
+    );
+    if (typeof curve === 'string' && isUnread) return null;
+    return splitsOf(run, curve, this.heartRate?.moving ?? null, METRES_PER_UNIT[this.dependencies.settings.units]);
   }
 
-  get form(): FormFigures | null {
-    return this.run && this.detail && !this.isTooLarge ? formFiguresOf(this.run, this.detail) : null;
+  get profile(): Profile | null {
+    const { run, curve } = this;
+    return run && curve && typeof curve !== 'string' && this.splits?.splits
+      ? profileOf(run, curve, this.heartRate?.moving ?? null)
+      : null;
   }
 
   get outline(): Outline | null {
-    return this.run && this.detail && !this.isTooLarge ? outlineOf(this.detail.route, this.run) : null;
+    return this.run && this.detail && outlineOf(this.detail.track, this.run);
   }
 
-  private get isTooLarge(): boolean {
-    return Object.values(this.detail?.records ?? {}).some(({ tooLarge }) => tooLarge);
+  get leftOutKinds() {
+    return DETAIL_KINDS.filter((kind) => this.detail?.records[kind]?.isLeftOut);
+  }
+
+  /** Health shows no distance or no track of any run, which looks like a permission that was not given. */
+  get mayLackAccess(): boolean {
+    const { hiddenKinds } = this.dependencies.sync;
+    return this.splits?.reason === 'noSamples' && hiddenKinds.includes('distance');
+  }
+
+  private get detail(): StoredDetail | null {
+    return this.loaded && this.loaded.runId === this.run?.id ? this.loaded.detail : null;
+  }
+
+  private get curve(): UsableCurve | NoCurveReason | null {
+    return this.run && this.detail && chooseCurve(this.run, this.detail);
+  }
+
+  private get heartRate(): RunHeartRate | null {
+    return this.run && this.detail && heartRateOf(this.detail.heartRate, this.run);
   }
 
   /** Shows what is stored, then reads from Health what is missing or may have changed. Never rejects. */
@@ -83,31 +142,19 @@ export class RunDetailStore {
   }
 
   private async loadOnce(): Promise<void> {
-    const { detailSync, heartRate } = this.dependencies;
+    const { summaries, summariser } = this.dependencies;
     const { run } = this;
     if (!run) return;
-    let failure: SyncFailure | null = null;
+    const show = (detail: StoredDetail) => runInAction(() => (this.loaded = { runId: run.id, detail }));
+    let failure: Failure | null = null;
     try {
-      if (!this.detail) await this.showStored();
-      const saved = await detailSync.refresh(run, DETAIL_KINDS).catch((error: unknown) => {
-        failure = failureOf(error);
-        // Some kinds may have been saved before the failure.
-        return DETAIL_KINDS;
-      });
-      if (saved.length > 0) await this.showStored();
-      // Only when it changed, as this recomputes the whole history's trend and zones.
-      if (saved.includes('heartRate')) await heartRate.load([run.id]);
+      if (!this.detail) show(await summariser.stored(run));
+      show(await summaries.open(run));
     } catch (error) {
-      failure = failureOf(error);
+      failure = logFailure('reading a run', error);
     }
-    runInAction(() => {
-      this.failure = failure;
-      this.isLoading = false;
-    });
-  }
-
-  private async showStored(): Promise<void> {
-    const detail = await this.dependencies.details.load(this.runId);
-    runInAction(() => (this.detail = detail));
+    // A second look that fails takes nothing from a run that is stored whole.
+    const isWhole = DETAIL_KINDS.every((kind) => this.detail?.records[kind]?.state === 'read');
+    runInAction(() => (this.failure = isWhole ? null : failure));
   }
 }

@@ -1,52 +1,150 @@
 import { computed, makeAutoObservable, observableRef } from 'mobx';
-import type { Day, Run, StoredRun } from '../interfaces/run';
-import { paceSecPerKm } from '../modules/analysis/pace';
+import type { Horizon } from '../interfaces/analysis';
+import type { RunEntry, RunEntryKind } from '../interfaces/entries';
+import type { CountedRuns, Day, Run, StoredRun } from '../interfaces/run';
+import { DAY_MS } from '../modules/calendar/days';
 import { countedRuns } from '../modules/runs/countedRuns';
 import { FREE_RUNS } from '../modules/runs/limits';
+import { adjustedPaceSecPerKm, paceSecPerKm } from '../modules/runs/pace';
+import type { CalendarStore } from './CalendarStore';
+import type { EntriesStore } from './EntriesStore';
 import type { UnlockStore } from './UnlockStore';
 
 const NONE: readonly Run[] = [];
+const kept = computed({ keepAlive: true });
+
+interface Dependencies {
+  readonly unlock: Pick<UnlockStore, 'unlocked'>;
+  readonly calendar: CalendarStore;
+  readonly entries: EntriesStore;
+}
 
 export class RunsStore {
   readonly freeRuns = FREE_RUNS;
   readonly paceOf = paceSecPerKm;
-  private stored: readonly StoredRun[] = [];
-  /** False while Health shows no workout, as when access is withdrawn. The rows stay. */
-  private readable = true;
+  readonly adjustedPaceOf = adjustedPaceSecPerKm;
+  stored: readonly StoredRun[] = [];
+  /** Health shows no workout, as when access is withdrawn. The rows stay. */
+  isHidden = false;
 
-  constructor(private readonly unlock: Pick<UnlockStore, 'unlocked'>) {
-    makeAutoObservable<this, 'stored' | 'unlock'>(this, {
+  constructor(private readonly dependencies: Dependencies) {
+    makeAutoObservable<this, 'dependencies' | 'futureCount' | 'byId' | 'visibleIds'>(this, {
       freeRuns: false,
       paceOf: false,
-      unlock: false,
+      adjustedPaceOf: false,
+      dependencies: false,
       stored: observableRef,
-      counted: computed({ keepAlive: true }),
-      visible: computed({ keepAlive: true }),
+      futureCount: kept,
+      all: kept,
+      visible: kept,
+      byId: kept,
+      visibleIds: kept,
+      horizon: kept,
     });
+  }
+
+  /** What counts of the stored runs, also while Health hides them. */
+  get all(): CountedRuns {
+    const chosen = this.dependencies.entries.byRun('chosen');
+    return countedRuns(this.stored.slice(this.futureCount), ({ id }) => Boolean(chosen.get(id)));
   }
 
   /** Newest first, before the free limit. */
   get counted(): readonly Run[] {
-    return this.readable ? countedRuns(this.stored) : NONE;
+    return this.isHidden ? NONE : this.all.runs;
   }
 
-  /** The one list that every total, chart, zone and takeaway reads. */
+  /** The one list that every total, chart, best and route reads. */
   get visible(): readonly Run[] {
     return this.isLimited ? this.counted.slice(0, FREE_RUNS) : this.counted;
   }
 
   get isLimited(): boolean {
-    return !this.unlock.unlocked && this.counted.length > FREE_RUNS;
+    return !this.dependencies.unlock.unlocked && this.counted.length > FREE_RUNS;
   }
 
-  /** Where the free limit cuts the calendar. Time zones can put it on a run other than the first locked one. */
-  get lastLockedDay(): Day | null {
-    if (!this.isLimited) return null;
-    return this.counted.slice(FREE_RUNS).reduce((last, { day }) => (day > last ? day : last), '');
+  /** Health shows runs, but none that has a distance. */
+  get lackDistance(): boolean {
+    return !this.isHidden && this.counted.length === 0 && this.stored.some(({ distanceM }) => distanceM === null);
   }
 
-  show(stored: readonly StoredRun[], readable = this.readable): void {
+  /** Time zones can put the first day, or the last locked one, on another run than the order suggests. */
+  get horizon(): Horizon {
+    const { today, style } = this.dependencies.calendar;
+    const extreme = (runs: readonly Run[], isBeyond: (a: Day, b: Day) => boolean) =>
+      runs.reduce<Day | null>((found, { day }) => (found === null || isBeyond(day, found) ? day : found), null);
+    return {
+      today,
+      firstWeekday: style.firstWeekday,
+      firstDay: extreme(this.visible, (a, b) => a < b) ?? today,
+      lastLockedDay: this.isLimited ? extreme(this.counted.slice(FREE_RUNS), (a, b) => a > b) : null,
+    };
+  }
+
+  /** A run that starts over a day from now is left out until then. */
+  private get futureCount(): number {
+    const index = this.stored.findIndex(({ startMs }) => startMs <= this.dependencies.calendar.nowMs + DAY_MS);
+    return index < 0 ? this.stored.length : index;
+  }
+
+  private get byId(): ReadonlyMap<string, Run> {
+    const byId = new Map<string, Run>();
+    for (const run of this.all.runs) for (const id of this.idsOf(run)) byId.set(id, run);
+    return byId;
+  }
+
+  private get visibleIds(): ReadonlySet<string> {
+    return new Set(this.visible.map(({ id }) => id));
+  }
+
+  duplicatesOf(run: Run): readonly Run[] {
+    return this.all.duplicates.get(run.id) ?? NONE;
+  }
+
+  /** The run's own id, then those of its duplicates. */
+  idsOf(run: Run): string[] {
+    return [run.id, ...this.duplicatesOf(run).map(({ id }) => id)];
+  }
+
+  /** An entry made on a run holds for whichever of its duplicates counts. */
+  entryOf(kind: RunEntryKind, run: Run): RunEntry['value'] | undefined {
+    const values = this.dependencies.entries.byRun(kind);
+    const own = values.get(run.id);
+    if (own !== undefined || values.size === 0) return own;
+    const holder = this.duplicatesOf(run).find(({ id }) => values.has(id));
+    return holder && values.get(holder.id);
+  }
+
+  /** The rows that make an entry on a run and its duplicates. */
+  entriesFor(kind: RunEntryKind, run: Run, value: RunEntry['value']): RunEntry[] {
+    return this.idsOf(run).map((runId) => ({ kind, runId, value }));
+  }
+
+  /** Has a duplicate count in place of the run that beat it. Resolves to the message to show when nothing was saved. */
+  choose(duplicate: Run): Promise<string | null> {
+    return this.dependencies.entries.save(() => {
+      const ids = this.idsOf(this.countedFor(duplicate.id) ?? duplicate);
+      return { runEntries: ids.map((runId) => ({ kind: 'chosen', runId, value: Number(runId === duplicate.id) })) };
+    });
+  }
+
+  /** The run that counts for this workout: itself, or the duplicate that beat it. */
+  countedFor(id: string): Run | null {
+    return this.byId.get(id) ?? null;
+  }
+
+  isVisible(run: Run): boolean {
+    return this.visibleIds.has(run.id);
+  }
+
+  /** Null once the run is deleted or locked. */
+  visibleFor(id: string): Run | null {
+    const run = this.countedFor(id);
+    return run && this.isVisible(run) ? run : null;
+  }
+
+  show(stored: readonly StoredRun[], isHidden: boolean): void {
     this.stored = stored;
-    this.readable = readable;
+    this.isHidden = isHidden;
   }
 }

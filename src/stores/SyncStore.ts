@@ -1,18 +1,24 @@
-import { makeAutoObservable, runInAction } from 'mobx';
-import type { SyncFailure } from '../interfaces/health';
+import { makeAutoObservable, observableStruct, runInAction } from 'mobx';
+import { equals } from 'ramda';
+import type { DetailKind } from '../interfaces/details';
+import type { Failure } from '../interfaces/health';
 import type { Ports } from '../interfaces/ports';
-import type { DetailRepository } from '../modules/database/DetailRepository';
-import type { RunRepository } from '../modules/database/RunRepository';
-import { failureOf } from '../modules/sync/failureOf';
+import type { RunRepository } from '../modules/cache/RunRepository';
+import { logFailure } from '../modules/failures/failureOf';
+import { DETAIL_KINDS } from '../modules/summaries/kinds';
+import { findHiddenKinds } from '../modules/sync/hiddenKinds';
 import type { WorkoutSync } from '../modules/sync/WorkoutSync';
 import { SingleFlight } from '../modules/tasks/singleFlight';
+import type { CalendarStore } from './CalendarStore';
 import type { RunsStore } from './RunsStore';
 
 interface Dependencies extends Pick<Ports, 'health' | 'clock' | 'system'> {
+  readonly calendar: CalendarStore;
   readonly runs: RunsStore;
   readonly storedRuns: RunRepository;
-  readonly details: DetailRepository;
   readonly workoutSync: WorkoutSync;
+  /** Has one kind of every run read again, or everything that came from Health. */
+  readonly markDue: (kind: DetailKind | null) => Promise<void>;
 }
 
 /** Health stays closed for a moment after the phone is unlocked. */
@@ -24,28 +30,39 @@ export class SyncStore {
   isConnecting = false;
   isSyncing = false;
   runsRead = 0;
-  failure: SyncFailure | null = null;
+  failure: Failure | null = null;
   /** Counts the syncs that have ended, well or not, with the prompt answered. */
   finishedCount = 0;
+  /** Health has nothing of these kinds, or access to them was not given. */
+  hiddenKinds: readonly string[] = [];
+  readonly flight = new SingleFlight(() => this.syncOnce());
   private resyncIsDue = false;
-  private readonly flight = new SingleFlight(() => this.syncOnce());
   private stopWatching: (() => void) | null = null;
   private cancelRetry: (() => void) | null = null;
 
   constructor(private readonly dependencies: Dependencies) {
-    makeAutoObservable<this, 'dependencies' | 'flight' | 'stopWatching' | 'cancelRetry'>(this, {
+    makeAutoObservable<this, 'dependencies' | 'stopWatching' | 'cancelRetry'>(this, {
       dependencies: false,
       flight: false,
+      hiddenKinds: observableStruct,
       stopWatching: false,
       cancelRetry: false,
     });
   }
 
   /** Shows the stored runs without asking Health. A failure shows again in the sync that follows. */
-  async showStored(readable?: boolean): Promise<void> {
-    const { runs, storedRuns } = this.dependencies;
-    const stored = await storedRuns.all().catch(() => null);
-    if (stored) runs.show(stored, readable);
+  async showStored(): Promise<void> {
+    const { calendar, runs, storedRuns } = this.dependencies;
+    try {
+      const [stored, { isHidden, hiddenKinds }] = await Promise.all([storedRuns.all(), storedRuns.state()]);
+      runInAction(() => {
+        calendar.update();
+        runs.show(stored, isHidden);
+        this.hiddenKinds = hiddenKinds ?? [];
+      });
+    } catch (error) {
+      logFailure('loading the stored runs', error);
+    }
   }
 
   /** Shows the system's prompt, then runs the first sync. */
@@ -56,7 +73,7 @@ export class SyncStore {
       await this.dependencies.health.requestAccess();
       await this.sync();
     } catch (error) {
-      runInAction(() => (this.failure = failureOf(error)));
+      runInAction(() => (this.failure = logFailure('asking for access to Health', error)));
     }
     runInAction(() => (this.isConnecting = false));
   }
@@ -76,12 +93,7 @@ export class SyncStore {
     return this.sync();
   }
 
-  idle(): Promise<void> {
-    return this.flight.idle();
-  }
-
-  async stop(): Promise<void> {
-    await this.idle();
+  stop(): void {
     this.stopWatching?.();
     this.cancelRetry?.();
   }
@@ -89,15 +101,14 @@ export class SyncStore {
   private async syncOnce(): Promise<void> {
     this.isSyncing = true;
     this.runsRead = 0;
-    let failure: SyncFailure | null = null;
-    let readable: boolean | undefined;
+    let failure: Failure | null = null;
     try {
-      if (await this.checkAccess()) readable = await this.readWorkouts();
+      if (await this.checkAccess()) await this.readHealth();
     } catch (error) {
-      failure = failureOf(error);
+      failure = logFailure('syncing', error);
     }
     // After a rebuild the database is empty until the waiting sync has filled it.
-    if (failure !== 'storage' || !this.flight.isSuperseded) await this.showStored(readable);
+    if (failure !== 'storage' || !this.flight.isSuperseded) await this.showStored();
     runInAction(() => {
       // A sync that is already waiting has the last word.
       this.isSyncing = this.flight.isSuperseded;
@@ -108,19 +119,34 @@ export class SyncStore {
 
   private async checkAccess(): Promise<boolean> {
     const { health } = this.dependencies;
-    const promptIsDue = await health.needsPrompt();
+    const promptIsDue = await health.needsPrompt('runs');
     runInAction(() => (this.access = promptIsDue ? 'promptDue' : 'answered'));
     if (!promptIsDue) this.stopWatching ??= health.watchWorkouts(() => void this.sync());
     return !promptIsDue;
   }
 
-  private async readWorkouts(): Promise<boolean> {
-    const { details, workoutSync } = this.dependencies;
+  private async readHealth(): Promise<void> {
+    const { markDue, workoutSync } = this.dependencies;
     if (this.resyncIsDue) {
-      await details.markAllDue();
+      await markDue(null);
       await workoutSync.restart();
       runInAction(() => (this.resyncIsDue = false));
     }
-    return workoutSync.sync((runsRead) => runInAction(() => (this.runsRead = runsRead)));
+    if (!(await workoutSync.readWorkouts((runsRead) => runInAction(() => (this.runsRead = runsRead))))) return;
+    await this.noticeShownKinds();
+    await workoutSync.settleUndecided();
+  }
+
+  /** Runs that were read while Health hid a kind are read again once it shows it. */
+  private async noticeShownKinds(): Promise<void> {
+    const { health, markDue, storedRuns, workoutSync } = this.dependencies;
+    const before = (await storedRuns.state()).hiddenKinds;
+    const hiddenKinds = await findHiddenKinds(health, before);
+    if (equals<readonly string[] | null>(hiddenKinds, before)) return;
+    for (const kind of DETAIL_KINDS.filter((known) => before?.includes(known) && !hiddenKinds.includes(known))) {
+      await markDue(kind);
+      if (kind === 'distance' || kind === 'heartRate') await workoutSync.reopen(kind);
+    }
+    await storedRuns.commit({ state: { hiddenKinds } });
   }
 }

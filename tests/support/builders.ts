@@ -70,3 +70,56 @@ export const withSamples = (entry, samples, route = []) => ({
   ...run({ start: entry.workout.start, samples, route }),
   workout: entry.workout,
 });
+
+export const HOUR = 3600 * 1000;
+
+/** The fields of a run at an even pace, with a distance sample every 5 s or so. */
+export function even(distanceM, durationSec) {
+  const count = Math.ceil(durationSec / 5);
+  return {
+    distanceM,
+    durationSec,
+    samples: { distance: spans(0, durationSec, durationSec / count, distanceM / count) },
+  };
+}
+
+/** The fields of a run at 5:00/km along corners, which are [east, north] in metres from the door. */
+export function along(corners, { latitude = 47, longitude = 8, secPerKm = 300 } = {}) {
+  const eastScale = 111_195.08 * Math.cos((latitude * Math.PI) / 180);
+  const place = (atM, east, north) => [
+    Math.round(atM * secPerKm) / 1000,
+    latitude + north / 111_195.08,
+    ((longitude + east / eastScale + 540) % 360) - 180,
+  ];
+  const route = [place(0, ...corners[0])];
+  let distanceM = 0;
+  corners.slice(1).forEach(([east, north], index) => {
+    const [fromEast, fromNorth] = corners[index];
+    const lengthM = Math.hypot(east - fromEast, north - fromNorth);
+    for (let step = 1, steps = Math.ceil(lengthM / 25); step <= steps; step++) {
+      const share = step / steps;
+      route.push(
+        place(
+          distanceM + share * lengthM,
+          fromEast + share * (east - fromEast),
+          fromNorth + share * (north - fromNorth),
+        ),
+      );
+    }
+    distanceM += lengthM;
+  });
+  return { route, distanceM, durationSec: Math.round((distanceM * secPerKm) / 1000) };
+}
+
+/** A square loop from the door, of 5 km unless told otherwise. The signs say which way it lies. */
+export const square = (east = 1, north = 1, sideM = 1250) =>
+  [
+    [0, 0],
+    [east, 0],
+    [east, north],
+    [0, north],
+    [0, 0],
+  ].map(([x, y]) => [x * sideM, y * sideM]);
+
+/** A run that many days ago, early enough in the day to have ended. */
+export const daysAgo = (days, fields = {}) => run({ start: NOW - days * DAY - 5 * HOUR, ...fields });

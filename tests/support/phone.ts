@@ -1,11 +1,17 @@
-import { mapObjIndexed } from 'ramda';
+import BetterSqlite from 'better-sqlite3';
+import { rmSync } from 'node:fs';
+import { join } from 'node:path';
+import { mapObjIndexed, sum } from 'ramda';
 import { NodePhone } from '../../stand-ins/NodePhone';
 import { idOf, inMs, NOW } from './builders';
 import { afterTest, scratchDirectory } from './cleanUp';
 
 /** A phone in UTC with a database on disk. `loose` holds samples that no workout owns. */
-export function newPhone(entries, { loose = {}, unlocked = false, inMemory = false, hasStatistics = true } = {}) {
-  const history = { entries, looseSamples: mapObjIndexed((samples) => inMs(samples), loose) };
+export function newPhone(
+  entries,
+  { loose = {}, unlocked = false, inMemory = false, hasStatistics = true, daily = {} } = {},
+) {
+  const history = { entries, daily, looseSamples: mapObjIndexed((samples) => inMs(samples), loose) };
   const phone = new NodePhone(history, NOW, inMemory ? undefined : scratchDirectory());
   phone.timeZone = 'UTC';
   phone.health.hasStatistics = hasStatistics;
@@ -80,4 +86,59 @@ export function gate() {
   let open;
   const opened = new Promise((resolve) => (open = resolve));
   return { opened, open };
+}
+
+export const logged = () => console.error.mock.calls.map((parts) => parts.join(' ')).join('\n');
+
+export const queryCount = (phone) => sum(Object.values(phone.health.queries));
+
+export const cachePath = (phone) => join(phone.databaseDirectory, 'runs.db');
+
+export const entriesPath = (phone) => join(phone.sqlite.defaultDirectory, 'entries.db');
+
+/** Runs one statement on a database file, and gives its rows. */
+export function inFile(path, sql, ...values) {
+  const database = new BetterSqlite(path);
+  const statement = database.prepare(sql);
+  const result = statement.reader ? statement.all(values) : statement.run(values);
+  database.close();
+  return result;
+}
+
+/** Quits the app, lets iOS empty the cache folder, and opens it again. */
+export async function purgeCache(phone, app) {
+  await app.stop();
+  rmSync(cachePath(phone));
+  return launch(phone);
+}
+
+/** Saves workouts to Health, and returns to the app. */
+export async function addRuns(phone, app, ...entries) {
+  for (const entry of entries) phone.health.add(entry);
+  await returnToApp(phone, app);
+}
+
+export async function deleteRuns(phone, app, ...entries) {
+  for (const entry of entries) phone.health.delete(idOf(entry));
+  await returnToApp(phone, app);
+}
+
+export async function resync(app) {
+  await app.sync.resyncAll();
+  await settle(app);
+}
+
+/** The counted run of a workout. */
+export const runOf = (app, entry) => app.runs.countedFor(idOf(entry));
+
+export const zoneTimes = (app) => app.paceHeart.zones.map(({ timeSec }) => timeSec);
+
+export const summariesOf = (app) => app.runs.visible.map((run) => [run.id, app.summaries.of(run)]);
+
+/** Saves a shoe through its form, and gives it. */
+export async function addShoe(app, fields = {}, takesPastRuns = false) {
+  const form = app.editShoe();
+  form.change({ name: 'Pegasus', ...fields });
+  await form.submit(takesPastRuns);
+  return app.entries.shoes.at(-1);
 }

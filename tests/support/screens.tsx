@@ -23,17 +23,47 @@ export async function openApp(phone) {
   await render(<App stores={app} />);
   await meanwhile(app, () => app.start());
   const press = async (name, role = 'button') => {
-    await fireEvent.press(screen.getByRole(role, { name }));
+    await fireEvent.press((await screen.findAllByRole(role, { name }))[0]);
     await endTransition(app);
   };
   if (app.stage === 'onboarding') await press('Connect health data');
   return { app, press };
 }
 
-export async function reopenApp(phone, app) {
+/** `whileClosed` happens between quitting and opening. */
+export async function reopenApp(phone, app, whileClosed = () => undefined) {
   await screen.unmount();
   await app.stop();
+  whileClosed();
   return openApp(phone);
 }
 
 export const runRows = () => screen.queryAllByRole('button', { name: /^\w{3} \d+ \w{3} \d{4},/ });
+
+export const labelsOf = (elements) => elements.map(({ props }) => props.accessibilityLabel ?? props['aria-label']);
+
+export const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+
+export const returnOnScreen = (phone, app, change = () => undefined) =>
+  meanwhile(app, () => {
+    change();
+    phone.appState.change('active');
+  });
+
+/** Gives the chart a width, and returns the functions that use it as a finger and as VoiceOver do. */
+export async function chartNamed(name) {
+  const chart = () => screen.getByRole('slider', { name });
+  await fireEvent(chart(), 'layout', { nativeEvent: { layout: { width: 300 } } });
+  const send = (handler, x, y) =>
+    act(() => chart().props[handler]({ nativeEvent: { locationX: x, locationY: y, pageX: x, pageY: y } }));
+  return {
+    chart,
+    async touch([x, y], ...moves) {
+      await send('onResponderGrant', x, y);
+      for (const move of moves) await send('onResponderMove', ...move);
+      if (moves.length === 0) await send('onResponderRelease', x, y);
+    },
+    step: (actionName) => fireEvent(chart(), 'accessibilityAction', { nativeEvent: { actionName } }),
+    spoken: () => chart().props['aria-valuetext'],
+  };
+}

@@ -6,4 +6,9 @@ fc.configureGlobal({
   numRuns: Number(process.env.PROPERTY_RUNS ?? 60),
 });
 
-afterEach(cleanUp);
+// The app logs each failure that it catches, and many tests cause one. Tests read them with `logged`.
+beforeEach(() => void jest.spyOn(console, 'error').mockImplementation(() => undefined));
+afterEach(async () => {
+  await cleanUp();
+  jest.restoreAllMocks();
+});

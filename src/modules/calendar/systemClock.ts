@@ -1,10 +1,10 @@
 import moment from 'moment';
 import type { Clock } from '../../interfaces/ports';
-import { DAY_FORMAT } from './days';
+import { localTimeOfMoment } from './timeZones';
 
 export const systemClock: Clock = {
   nowMs: () => Date.now(),
-  dayOf: (timeMs) => moment(timeMs).format(DAY_FORMAT),
+  localTimeOf: (timeMs) => localTimeOfMoment(moment(timeMs)),
   after(delayMs, call) {
     const timer = setTimeout(call, delayMs);
     return () => clearTimeout(timer);

@@ -17,7 +17,10 @@ test.each(['Europe/Paris', null])(
     const moved = await relaunch(phone, app);
     await moved.sync.resyncAll();
     expect(moved.runs.visible[0].day).toBe('2025-01-01');
-    expect(moved.overview.months.map(({ month }) => month)).toEqual(['2025-01']);
+    expect([moved.runs.visible[0].startMinute, moved.overview.bars.map(({ from }) => from)]).toEqual([
+      0,
+      ['2025-01-01'],
+    ]);
   },
 );
 

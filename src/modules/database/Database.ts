@@ -1,55 +1,62 @@
 import { Mutex } from 'async-mutex';
 import type { SqlConnection, SqlPort } from '../../interfaces/sql';
-import { migrate } from './migrations';
+import { StorageError } from '../failures/errors';
+import { logFailure } from '../failures/failureOf';
+import { migrate } from './migrate';
 
-export class StorageError extends Error {}
-
-/** SQLite's words for a damaged file, and ours and JSON's for a damaged value in it. */
-const DAMAGE = /malformed|not a database|unsupported file format|no such (table|column)|already exists|SyntaxError/;
+/** SQLite's words for a damaged file. */
+const DAMAGE = /malformed|not a database|unsupported file format|no such (table|column)|has no column|already exists/;
 
 /** Per launch. Storage that damages each new file must not make the app sync without end. */
 const MAX_RESETS = 3;
 
-/** The one connection. Work is queued, because expo-sqlite lets other statements into an open transaction. */
+export interface DatabaseFormat {
+  readonly pragmas: string;
+  readonly migrations: readonly string[];
+}
+
+/** The one connection to a file. Work is queued, because expo-sqlite lets other statements into an open transaction. */
 export class Database {
   private connection: SqlConnection | null = null;
   private resets = 0;
   private readonly queue = new Mutex();
   private readonly resetListeners: (() => void)[] = [];
 
-  constructor(private readonly port: SqlPort) {}
+  constructor(
+    private readonly port: SqlPort,
+    private readonly format: DatabaseFormat,
+  ) {}
 
-  /** The database is only a copy of Health, so a damaged one is thrown away and filled again. */
+  /** A damaged file is discarded, and an empty one takes its place. The work that met the damage still fails. */
   onReset(listener: () => void): void {
     this.resetListeners.push(listener);
   }
 
-  async use<T>(work: (sql: SqlConnection) => Promise<T>): Promise<T> {
-    try {
-      return await this.queue.runExclusive(() => this.attempt(work));
-    } catch (cause) {
-      throw new StorageError(String(cause), { cause });
-    }
+  use<T>(work: (sql: SqlConnection) => Promise<T>): Promise<T> {
+    return this.queue.runExclusive(async () => {
+      try {
+        return await work(this.connection ?? (await this.connect()));
+      } catch (error) {
+        const isDamage = error instanceof StorageError && DAMAGE.test(error.message);
+        if (isDamage && this.resets++ < MAX_RESETS) await this.reset(error);
+        throw error;
+      }
+    });
+  }
+
+  transaction(work: (sql: SqlConnection) => Promise<void>): Promise<void> {
+    return this.use((sql) => sql.transaction(() => work(sql)));
   }
 
   close(): Promise<void> {
     return this.queue.runExclusive(() => this.disconnect());
   }
 
-  private async attempt<T>(work: (sql: SqlConnection) => Promise<T>): Promise<T> {
-    try {
-      return await work(this.connection ?? (await this.connect()));
-    } catch (error) {
-      if (DAMAGE.test(String(error)) && this.resets++ < MAX_RESETS) await this.reset();
-      throw error;
-    }
-  }
-
   private async connect(): Promise<SqlConnection> {
     const sql = await this.port.open();
     try {
-      await sql.exec('PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL');
-      await migrate(sql);
+      await sql.exec(this.format.pragmas);
+      await migrate(sql, this.format.migrations);
     } catch (error) {
       await sql.close();
       throw error;
@@ -63,10 +70,10 @@ export class Database {
     await connection?.close();
   }
 
-  private async reset(): Promise<void> {
+  private async reset(damage: StorageError): Promise<void> {
+    logFailure('using a damaged database', damage);
     await this.disconnect();
-    await this.port.destroy();
-    await this.connect();
+    await this.port.discard();
     for (const listener of this.resetListeners) listener();
   }
 }

@@ -2,81 +2,136 @@ import {
   AuthorizationRequestStatus,
   UpdateFrequency,
   WorkoutActivityType,
+  type WorkoutQueryOptions,
 } from '@kingstinct/react-native-healthkit/types';
 import type { HealthPort } from '../../interfaces/health';
-import { isBadAnchor } from './failures';
-import { READ_TYPES, WORKOUT_TYPE, type HealthKitLibrary, type WorkoutProxy } from './healthKitTypes';
-import { copyWorkout, createWorkoutReader, readSamples } from './workoutReader';
+import type { Clock } from '../../interfaces/ports';
+import { logFailure } from '../failures/failureOf';
+import { copyWorkout } from './copyWorkout';
+import { HealthCalls, toHealthError } from './HealthCalls';
+import {
+  DAILY_QUANTITIES,
+  QUANTITIES,
+  READ_TYPES,
+  TRACK_TYPE,
+  WORKOUT_TYPE,
+  type HealthKitLibrary,
+  type WorkoutProxy,
+} from './healthKitTypes';
+import { createWorkoutReader } from './workoutReader';
+
+const BAD_ANCHOR = /Invalid base64 string|Error recreating HKQueryAnchor/;
 
 const isRun = (proxy: WorkoutProxy) => proxy.workoutActivityType === WorkoutActivityType.running;
 
 /** Workouts are native objects, which must be let go by hand. */
-async function disposing<T>(proxies: readonly WorkoutProxy[], read: () => Promise<T>): Promise<T> {
+const dispose = (proxies: readonly WorkoutProxy[]) => proxies.forEach((proxy) => proxy.dispose());
+
+async function nullOnBadAnchor<T>(anchor: string | null, read: () => Promise<T>): Promise<T | null> {
   try {
     return await read();
-  } finally {
-    for (const proxy of proxies) proxy.dispose();
+  } catch (error) {
+    if (anchor === null || !BAD_ANCHOR.test(String(error))) throw error;
+    logFailure('resuming from an anchor', error);
+    return null;
   }
 }
 
-export const createHealthKitAdapter = (library: HealthKitLibrary): HealthPort => ({
-  needsPrompt: async () =>
-    (await library.getRequestStatusForAuthorization({ toRead: READ_TYPES })) !== AuthorizationRequestStatus.unnecessary,
+export function createHealthKitAdapter(library: HealthKitLibrary, clock: Clock): HealthPort {
+  const calls = new HealthCalls(library, clock);
+  const copyAll = (proxies: readonly WorkoutProxy[]) => Promise.all(proxies.map((proxy) => copyWorkout(calls, proxy)));
 
-  async requestAccess() {
-    await library.requestAuthorization({ toRead: READ_TYPES });
-  },
+  async function withWorkouts<T>(options: WorkoutQueryOptions, read: (proxies: readonly WorkoutProxy[]) => Promise<T>) {
+    const proxies = await calls.ask(() => library.queryWorkoutSamples(options), dispose);
+    return read(proxies).finally(() => dispose(proxies));
+  }
 
-  async readChanges(anchor, limit) {
-    try {
-      // No activity filter: deletions might not pass one.
-      const page = await library.queryWorkoutSamplesWithAnchor({ anchor: anchor ?? undefined, limit });
-      return await disposing(page.workouts, async () => ({
-        runs: await Promise.all(page.workouts.filter(isRun).map(copyWorkout)),
-        workoutCount: page.workouts.length,
-        deletedIds: page.deletedSamples.map(({ uuid }) => uuid),
-        anchor: page.newAnchor,
-      }));
-    } catch (error) {
-      if (anchor !== null && isBadAnchor(error)) return null;
-      throw error;
-    }
-  },
+  return {
+    get samplesRead() {
+      return calls.samplesRead;
+    },
 
-  async hasWorkouts() {
-    const proxies = await library.queryWorkoutSamples({ limit: 1 });
-    return disposing(proxies, async () => proxies.length > 0);
-  },
+    async needsPrompt(scope) {
+      const status = await calls.ask(() => library.getRequestStatusForAuthorization({ toRead: READ_TYPES[scope] }));
+      return status !== AuthorizationRequestStatus.unnecessary;
+    },
 
-  async listWorkouts(knownIds) {
-    const proxies = await library.queryWorkoutSamples({ limit: 0, ascending: true });
-    return disposing(proxies, async () => {
-      const ids = proxies.map(({ uuid }) => uuid);
-      const unknown = proxies.filter((proxy, index) => !knownIds.has(ids[index]) && isRun(proxy));
-      return {
-        ids: new Set(ids),
-        oldestStartMs: proxies.find(({ startDate }) => startDate.getTime() >= 0)?.startDate.getTime() ?? null,
-        unknownRuns: await Promise.all(unknown.map(copyWorkout)),
-      };
-    });
-  },
+    // Without a time limit, as the runner may take any time over the prompt.
+    async requestAccess() {
+      await library.requestAuthorization({ toRead: Object.values(READ_TYPES).flat() }).catch((cause: unknown) => {
+        throw toHealthError(cause);
+      });
+    },
 
-  async withWorkout(id, read) {
-    const proxies = await library.queryWorkoutSamples({ filter: { uuid: id }, limit: 1 });
-    // The library drops a uuid filter that it cannot parse, and then answers with another workout.
-    const proxy = proxies.find(({ uuid }) => uuid === id);
-    return disposing(proxies, async () => (proxy ? read(createWorkoutReader(library, proxy)) : null));
-  },
+    readChanges: (anchor, limit) =>
+      nullOnBadAnchor(anchor, async () => {
+        // No activity filter: deletions might not pass one.
+        const { workouts, deletedSamples, newAnchor } = await calls.ask(
+          () => library.queryWorkoutSamplesWithAnchor({ anchor: anchor ?? undefined, limit }),
+          (late) => dispose(late.workouts),
+        );
+        return {
+          runs: await copyAll(workouts.filter(isRun)).finally(() => dispose(workouts)),
+          workoutCount: workouts.length,
+          deletedIds: deletedSamples.map(({ uuid }) => uuid),
+          anchor: newAnchor,
+        };
+      }),
 
-  async oldestSampleMs(kind) {
-    const sources = await readSamples(library, kind, 1);
-    return sources.length > 0 ? sources[0].series.startMs[0] : null;
-  },
+    readDailyChanges: (kind, anchor, limit) =>
+      nullOnBadAnchor(anchor, async () => {
+        const { identifier, unit } = DAILY_QUANTITIES[kind];
+        const page = await calls.ask(() =>
+          library.queryQuantitySamplesWithAnchor(identifier, { anchor: anchor ?? undefined, limit, unit }),
+        );
+        calls.samplesRead += page.samples.length;
+        return {
+          samples: page.samples.map(({ uuid, startDate, endDate, quantity, sourceRevision }) => ({
+            id: uuid,
+            startMs: startDate.getTime(),
+            endMs: endDate.getTime(),
+            value: quantity,
+            sourceId: sourceRevision.source.bundleIdentifier,
+          })),
+          deletedIds: page.deletedSamples.map(({ uuid }) => uuid),
+          anchor: page.newAnchor,
+        };
+      }),
 
-  watchWorkouts(onChange) {
-    const subscription = library.subscribeToChanges(WORKOUT_TYPE, () => onChange());
-    // A refusal costs only freshness: the sync on each foreground finds the same workouts.
-    library.enableBackgroundDelivery(WORKOUT_TYPE, UpdateFrequency.immediate).catch(() => undefined);
-    return () => void subscription.remove();
-  },
-});
+    oldestWorkoutMs: () =>
+      withWorkouts(
+        { filter: { date: { startDate: new Date(0) } }, limit: 1, ascending: true },
+        async ([oldest]) => oldest?.startDate.getTime() ?? null,
+      ),
+
+    // Only runs, as every workout that is listed is held in memory at once.
+    listRuns: (knownIds) =>
+      withWorkouts({ filter: { workoutActivityType: WorkoutActivityType.running }, limit: 0 }, async (proxies) => {
+        const ids = proxies.map(({ uuid }) => uuid);
+        return { ids: new Set(ids), unknownRuns: await copyAll(proxies.filter((_, at) => !knownIds.has(ids[at]))) };
+      }),
+
+    withWorkout: (id, read) =>
+      withWorkouts({ filter: { uuid: id }, limit: 1 }, async ([proxy]) =>
+        // The library drops a uuid filter that it cannot parse, and then answers with another workout.
+        proxy?.uuid === id ? read(createWorkoutReader(calls, proxy)) : null,
+      ),
+
+    async shows(kind) {
+      // Asking for the sources reads no sample, and also works for tracks.
+      const sources = await calls.ask(() =>
+        library.querySources(kind === 'track' ? TRACK_TYPE : QUANTITIES[kind].identifier),
+      );
+      return sources.length > 0;
+    },
+
+    watchWorkouts(onChange) {
+      const subscription = library.subscribeToChanges(WORKOUT_TYPE, () => onChange());
+      // A refusal costs only freshness: the sync on each foreground finds the same workouts.
+      library
+        .enableBackgroundDelivery(WORKOUT_TYPE, UpdateFrequency.immediate)
+        .catch((error: unknown) => logFailure('asking for background delivery', error));
+      return () => void subscription.remove();
+    },
+  };
+}

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
-import { idOf, readings, run, spans, START } from '../../../tests/support/builders';
-import { countedIds, install, returnToApp } from '../../../tests/support/phone';
+import { DAY, HOUR, idOf, NOW, readings, run, spans, START } from '../../../tests/support/builders';
+import { countedIds, install, openOnly, returnToApp, splitTimes } from '../../../tests/support/phone';
 
-const withHr = { heartRate: readings(0, 600, 60, 150) };
+const withHr = { heartRate: readings(0, 900, 60, (atSec) => 149 + (atSec % 7)) };
 const counted = async (entries, options) => countedIds((await install(entries, { inMemory: true, ...options })).app);
 
 describe('which workouts count', () => {
@@ -41,8 +41,39 @@ describe('which workouts count', () => {
     expect(app.overview.totals.distanceM).toBe(5000);
   });
 
-  test('samples that the workout does not own give it no distance', async () => {
-    expect(await counted([run({ distanceM: null })], { loose: { distance: spans(0, 1500, 30, 100) } })).toEqual([]);
+  test.each([
+    ['Watch', 5000],
+    ['Phone', 0],
+  ])('with no total, 5,000 m that %s wrote in the window of the watch’s run give %s m', async (source, distanceM) => {
+    const { app } = await install([run({ distanceM: null })], {
+      loose: { distance: spans(-300, 1800, 30, 100, source) },
+    });
+    expect(app.overview.totals.distanceM).toBe(distanceM);
+    expect(app.runs.lackDistance).toBe(distanceM === 0);
+  });
+
+  test.each(['own', 'loose'])(
+    'one that ends as it starts keeps its splits and heart rate (%s samples)',
+    async (where) => {
+      const samples = { distance: spans(0, 1500, 3, 10), heartRate: readings(0, 1500, 5, 150) };
+      const { detail } = await openOnly(run({ elapsedSec: 0, samples: where === 'own' ? samples : {} }), {
+        loose: where === 'own' ? {} : samples,
+      });
+      expect([splitTimes(detail), detail.avgHr]).toEqual([Array(5).fill(300), 150]);
+    },
+  );
+
+  test('one dated 2099 adds no month, and one of next week counts when its day is near', async () => {
+    const { phone, app } = await install([run(), run({ start: '2099-01-01' }), run({ start: NOW + 7 * DAY })]);
+    expect([app.overview.totals.runs, app.overview.bars.length]).toEqual([1, 1]);
+    phone.letTimePass(6 * DAY);
+    await returnToApp(phone, app);
+    expect(app.overview.totals.runs).toBe(2);
+  });
+
+  test('one whose end is a month late borrows no heart rate from that month', async () => {
+    const heartRate = [...readings(0, 1500, 5, 150), ...readings(2000, 90_000, 20, 60)];
+    expect((await openOnly(run({ elapsedSec: 30 * 86_400 }), { loose: { heartRate } })).detail.avgHr).toBe(150);
   });
 });
 
@@ -65,16 +96,16 @@ describe('runs that overlap', () => {
     ['heart rate beats exactly 10 % farther', { samples: withHr }, { distanceM: 5500 }],
     [
       'heart rate that starts with a dropout counts',
-      {
-        samples: {
-          heartRate: [
-            [0, 0, 0],
-            [9, 9, 150],
-          ],
-        },
-      },
+      { samples: { heartRate: readings(0, 1500, 1, (atSec) => (atSec < 200 ? 0 : 150)) } },
       { distanceM: 5001 },
     ],
+    ['one stray reading does not', { distanceM: 5001 }, { samples: { heartRate: [[9, 9, 62]] } }],
+    [
+      'nor do a few that vary',
+      { distanceM: 5001 },
+      { samples: { heartRate: readings(0, 20, 5, (atSec) => 60 + atSec) } },
+    ],
+    ['5 km beats a relayed copy of 30 km, which is a typing error', {}, { distanceM: 30_000 }],
     ['heart rate of only zeros does not', { distanceM: 5001 }, { samples: { heartRate: readings(0, 600, 60, 0) } }],
     ['then the greater distance', { distanceM: 5001 }, { durationSec: 1600 }],
     ['then the greater duration', { durationSec: 1501 }, {}],
@@ -89,6 +120,59 @@ describe('runs that overlap', () => {
     const shorterFrom = (sec) => run({ start: START + sec * 1000, durationSec: 600, distanceM: 2000 });
     expect(await counted([run(), shorterFrom(1200)])).toHaveLength(2);
     expect(await counted([run(), shorterFrom(1199)])).toHaveLength(1);
+  });
+
+  test.each([
+    [
+      'paused from 07:25 to 19:00',
+      {
+        elapsedSec: 12 * 3600,
+        events: [
+          ['pause', 1500],
+          ['resume', 12 * 3600],
+        ],
+      },
+    ],
+    ['of 07:00–07:50 with a duration of 3 h', { elapsedSec: 3000, durationSec: 3 * 3600 }],
+    ['whose end is a month late', { elapsedSec: 30 * 86_400 }],
+  ])('a run %s swallows no later run', async (_, fields) => {
+    const later = [1.5, 10, 48, 72].map((hours) => run({ start: START + hours * HOUR, distanceM: 4000 }));
+    expect(await counted([run(fields), ...later])).toHaveLength(5);
+  });
+
+  test.each([
+    [60, 1],
+    [61, 2],
+  ])('two runs that start %s s apart and hardly overlap count as %s', async (apartSec, count) => {
+    const short = { distanceM: 250, durationSec: 70 };
+    expect(await counted([run(short), run({ ...short, start: START + apartSec * 1000 })])).toHaveLength(count);
+  });
+
+  test.each([
+    ['an hour later', {}, 1],
+    [
+      '14 hours earlier, to 2 s, 1 m and 1 s',
+      { start: START - 14 * HOUR - 2000, distanceM: 5014, durationSec: 1508 },
+      1,
+    ],
+    ['15 hours later', { start: START + 15 * HOUR }, 2],
+    ['an hour and 3 s later', { start: START + HOUR + 3000 }, 2],
+    ['2 m longer', { distanceM: 5015 }, 2],
+    ['from the same app', { source: 'Watch' }, 2],
+  ])('a copy of 5,013 m in 1,507 s, %s', async (_, fields, count) => {
+    const figures = { distanceM: 5013, durationSec: 1507 };
+    expect(
+      await counted([run(figures), run({ ...figures, source: 'Relay', start: START + HOUR, ...fields })]),
+    ).toHaveLength(count);
+  });
+
+  test('the runner’s own choice wins, even for the shorter, and can be changed back', async () => {
+    const [treadmill, watch] = [run({ distanceM: 8050, source: 'Treadmill' }), run({ samples: withHr })];
+    const { app } = await install([treadmill, watch]);
+    for (const chosen of [watch, treadmill]) {
+      await app.runs.choose(app.runs.duplicatesOf(app.runs.counted[0])[0]);
+      expect(countedIds(app)).toEqual([idOf(chosen)]);
+    }
   });
 
   test('a run whose only rival lost still counts', async () => {
@@ -114,6 +198,7 @@ describe('runs that overlap', () => {
       hr: fc.boolean(),
     });
     const overlap = ({ workout: a }, { workout: b }) =>
+      Math.abs(a.start - b.start) <= 60_000 ||
       Math.min(a.end, b.end) - Math.max(a.start, b.start) > Math.min(a.end - a.start, b.end - b.start) / 2;
     return fc.assert(
       fc.asyncProperty(fc.array(plan, { maxLength: 8 }), async (plans) => {

@@ -10,8 +10,5 @@ export const MAX_SPEED_M_PER_SEC = 8.5;
 
 export const FREE_RUNS = 20;
 
-/** Samples and routes can reach Health this long after their workout. */
-const ARRIVAL_TIME_MS = 3 * 24 * 3600 * 1000;
-
-export const mayStillArrive = (run: { readonly endMs: number }, nowMs: number): boolean =>
-  nowMs < run.endMs + ARRIVAL_TIME_MS;
+/** Each side of a comparison needs this many. */
+export const MIN_RUNS_PER_WINDOW = 4;

@@ -1,18 +1,6 @@
 import type { PauseEvent, Workout } from '../../interfaces/health';
-import type { Interval, RunWindow } from '../../interfaces/run';
-
-/** The moving time from the run's start up to an instant. */
-export function movingMsAt(run: RunWindow, timeMs: number): number {
-  const untilMs = Math.min(Math.max(timeMs, run.startMs), run.endMs);
-  let movingMs = untilMs - run.startMs;
-  for (const pause of run.pauses) {
-    if (pause.startMs >= untilMs) break;
-    movingMs -= Math.min(pause.endMs, untilMs) - pause.startMs;
-  }
-  return movingMs;
-}
-
-export const movingTimeMs = (run: RunWindow): number => movingMsAt(run, run.endMs);
+import type { Interval } from '../../interfaces/run';
+import { movingTimeMs } from './movingTime';
 
 function pairUp(events: readonly PauseEvent[], { startMs, endMs }: Interval): Interval[] {
   const timesOf = (type: PauseEvent['type']) =>

@@ -1,5 +1,6 @@
+import { condense } from '../../../history/condense';
 import { readings, run, spans } from '../../../tests/support/builders';
-import { openOnly, splitTimes } from '../../../tests/support/phone';
+import { openOnly, splitTimes, zoneTimes } from '../../../tests/support/phone';
 
 const FIVE_OF_5_00 = [300, 300, 300, 300, 300];
 const steady = (source) => spans(0, 1500, 3, 10, source);
@@ -24,7 +25,7 @@ describe('one source stands for a run', () => {
   });
 
   test('its own samples, however few', async () => {
-    expect(await avgHrWith(readings(0, 1500, 5, 170, 'Strap'), run({ samples: { heartRate: [[9, 9, 140]] } }))).toBe(
+    expect(await avgHrWith(readings(0, 1500, 5, 170, 'Strap'), run({ samples: { heartRate: [[9, 400, 140]] } }))).toBe(
       140,
     );
   });
@@ -46,7 +47,7 @@ describe('one source stands for a run', () => {
     const { app, detail } = await openOnly(run({ userEntered: true }), {
       loose: { heartRate: [[60, 60, 58]], distance: steady('Phone') },
     });
-    expect([app.runs.paceOf(detail.run), detail.avgHr, app.heartRate.trend, detail.splits]).toEqual([
+    expect([app.runs.paceOf(detail.run), detail.avgHr, app.paceHeart.trends.of('heartRate'), detail.splits]).toEqual([
       300,
       null,
       null,
@@ -120,8 +121,54 @@ test.each([
   ['steps from two sources', [...spans(0, 600, 10, 30), ...spans(0, 600, 10, 28, 'Phone')], 180],
   ['a phone left in a bag, with 300 steps', [[0, 600, 300]], null],
   ['steps over under half of the time', spans(0, 290, 10, 30), null],
+  [
+    'buckets, of which one lies over a tenth outside the run',
+    [
+      [-400, 100, 900],
+      [100, 600, 1500],
+    ],
+    180,
+  ],
   ['over 250 a minute', [[0, 600, 2510]], null],
 ])('cadence from %s', async (_, steps, cadenceSpm) => {
   const { detail } = await openOnly(run({ durationSec: 600, distanceM: 2000 }), { loose: { steps } });
   expect(detail.form.cadenceSpm).toBe(cadenceSpm);
+});
+
+describe('a condensed workout', () => {
+  const inTurn = (atSec) => Math.floor(atSec / 300) % 2 === 0;
+  const hour = () =>
+    run({
+      durationSec: 3600,
+      distanceM: 12_000,
+      samples: {
+        heartRate: readings(0, 3600, 5, (atSec) => (inTurn(atSec) ? 170 : 130)),
+        distance: spans(0, 3600, 5, (atSec) => (atSec < 1200 ? 25 : 12.5)),
+        steps: spans(0, 3600, 10, 30),
+      },
+    });
+
+  test('is read by the minute, and says that its splits are estimates', async () => {
+    const entry = condense(hour());
+    expect(entry.samples('heartRate')).toHaveLength(4);
+    const { app, detail } = await openOnly(entry);
+    await app.settings.setMaxHr('200');
+    expect(zoneTimes(app)).toEqual([0, 0, 1800, 0, 1800, 0]);
+    expect(splitTimes(detail)).toEqual([...Array(6).fill(200), ...Array(6).fill(400)]);
+    expect([detail.splits.basis, detail.form.cadenceSpm, detail.maxHr]).toEqual(['minutes', 180, null]);
+  });
+
+  test.each([
+    ['one true sample of 10,000 m', [[0, 3007, 10_000]]],
+    [
+      'two true samples at different speeds',
+      [
+        [0, 1490, 6000],
+        [1490, 3007, 4000],
+      ],
+    ],
+  ])('is not taken for %s', async (_, distance) => {
+    const { detail } = await openOnly(run({ distanceM: 10_000, durationSec: 3007, samples: { distance } }));
+    expect(detail.splits).toEqual({ reason: 'tooCoarse' });
+  });
 });

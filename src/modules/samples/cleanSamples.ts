@@ -1,15 +1,18 @@
-import type { StoredRun } from '../../interfaces/run';
+import type { Interval, StoredRun } from '../../interfaces/run';
 import type { SampleKind, Series, SourceSeries } from '../../interfaces/samples';
-import { isAmount, MAX_GAP_MS, MAX_OWN_SPAN_IN_RUNS, MAX_VALUE } from './limits';
+import { lastMovementMs } from '../runs/movingTime';
+import { isAmount, MAX_GAP_MS, MAX_OWN_SPAN_IN_RUNS, VALID } from './limits';
+import { gapCapMs } from './readings';
 import { append, coveredMs, emptySeries } from './series';
+
+/** The time in which samples that a workout does not own can belong to it. */
+export const windowOf = (run: StoredRun): Interval => ({ startMs: run.startMs, endMs: lastMovementMs(run) });
 
 /** Sorted, without faulty samples and exact repeats. A series that is so already is returned as it is. */
 function tidy(series: Series, kind: SampleKind, maxSpanMs: number): Series {
   const { startMs, endMs, value } = series;
   const count = value.length;
-  // No distance or steps is a measurement; a reading of zero is a dropout.
-  const minValue = isAmount(kind) ? 0 : Number.MIN_VALUE;
-  const maxValue = MAX_VALUE[kind];
+  const { min: minValue, max: maxValue } = VALID[kind];
 
   const faulty = new Set<number>();
   let isAscending = true;
@@ -48,15 +51,18 @@ export function cleanSamples(
   run: StoredRun,
   origin: 'own' | 'window',
 ): Series {
-  const elapsedMs = run.endMs - run.startMs;
+  const window = origin === 'own' ? run : windowOf(run);
+  const elapsedMs = window.endMs - window.startMs;
   const maxSpanMs = origin === 'own' ? Math.max(elapsedMs, run.durationSec * 1000) * MAX_OWN_SPAN_IN_RUNS : elapsedMs;
   const candidates = sources
     .map(({ sourceId, series }) => ({ sourceId, series: tidy(series, kind, maxSpanMs) }))
     .filter(({ series }) => series.value.length > 0);
   if (candidates.length <= 1) return candidates[0]?.series ?? emptySeries();
 
+  const coverageOf = (series: Series) =>
+    coveredMs(series, window.startMs, window.endMs, isAmount(kind) ? MAX_GAP_MS : gapCapMs(series));
   const [best] = candidates
-    .map((source) => ({ ...source, coverageMs: coveredMs(source.series, run.startMs, run.endMs, MAX_GAP_MS) }))
+    .map((source) => ({ ...source, coverageMs: coverageOf(source.series) }))
     .sort(
       (a, b) =>
         b.coverageMs - a.coverageMs ||

@@ -1,6 +1,6 @@
 import type { RunWindow } from '../../interfaces/run';
 import type { SampleKind, Series } from '../../interfaces/samples';
-import { movingMsAt } from '../runs/pauses';
+import { movingMsAt } from '../runs/movingTime';
 import { isAmount } from './limits';
 
 /** A sample that meets a pause or an end of the run, as start, end and value; null when none of it is left. */

@@ -22,13 +22,13 @@ const step = fc.oneof(
   },
 );
 
-/** Whether a run has heart rate is asked only while it has a duplicate. */
-const comparable = (runs) => runs.map(omit(['hasOwnHr']));
+/** Whether a run has heart rate is asked only while it has a duplicate. The rest is when it came, and is read again. */
+const comparable = (runs) => runs.map(omit(['hasOwnHr', 'arrivedAtMs', 'nextOwnHrReadMs', 'nextDistanceReadMs']));
 
 const toEntry = ({ slot, hasHr, ...fields }) =>
   run({
     start: START + slot * 600_000,
-    samples: { distance: spans(0, 1500, 300, 990), heartRate: hasHr ? readings(0, 60, 30, 150) : [] },
+    samples: { distance: spans(0, 1500, 300, 990), heartRate: hasHr ? readings(0, 600, 30, 150) : [] },
     ...fields,
   });
 

@@ -1,26 +1,52 @@
 import { sum } from 'ramda';
+import type { StoredDetail } from '../../interfaces/details';
 import type { WorkoutReader } from '../../interfaces/health';
 import type { StoredRun } from '../../interfaces/run';
-import { MAX_DISTANCE_M, mayStillArrive } from '../runs/limits';
-import { cleanSamples } from '../samples/cleanSamples';
+import type { SourceSeries } from '../../interfaces/samples';
+import { heartRateOf } from '../heartRate/heartRate';
+import { MAX_DISTANCE_M } from '../runs/limits';
+import { nextReadAfter } from '../runs/rereading';
+import { cleanSamples, windowOf } from '../samples/cleanSamples';
+import { onMovingClock } from '../samples/movingClock';
 
 const ALL = 0;
 
-/** The distance of a run that came without a total. */
-export async function settleDistance(run: StoredRun, reader: WorkoutReader, nowMs: number): Promise<StoredRun> {
-  const { distanceM: totalM } = await reader.workout();
-  if (totalM !== null && totalM > 0 && totalM <= MAX_DISTANCE_M)
-    return { ...run, distanceM: totalM, distanceIsProvisional: false };
-  const samples = cleanSamples('distance', await reader.ownSamples('distance', ALL), run, 'own');
-  const distanceM = sum(samples.value) || run.distanceM;
-  return { ...run, distanceM, distanceIsProvisional: distanceM === null || mayStillArrive(run, nowMs) };
+/** With a reading this often, a first short read covers enough of the run to settle it. */
+const USUAL_READING_SEC = 5;
+
+async function sampledDistanceM(run: StoredRun, reader: WorkoutReader): Promise<number> {
+  const ownM = sum(cleanSamples('distance', await reader.ownSamples('distance', ALL), run, 'own').value);
+  if (ownM > 0) return ownM;
+  const inWindow = await reader.samplesInWindow('distance', windowOf(run), ALL);
+  const ofItsSource = inWindow.filter(({ sourceId }) => sourceId === run.sourceId);
+  return sum(onMovingClock(cleanSamples('distance', ofItsSource, run, 'window'), 'distance', run).value);
 }
 
-/** Whether a run without a heart rate statistic has heart rate of its own. */
-export async function settleOwnHr(run: StoredRun, reader: WorkoutReader): Promise<StoredRun> {
-  const first = await reader.ownSamples('heartRate', 1);
-  const isReading = (sources: typeof first) => cleanSamples('heartRate', sources, run, 'own').value.length > 0;
-  // One sample settles it, unless that one is a dropout.
-  const hasOwnHr = first.length > 0 && (isReading(first) || isReading(await reader.ownSamples('heartRate', ALL)));
-  return { ...run, hasOwnHr };
+/** The distance of a run that came without a total. */
+export async function settleDistance(run: StoredRun, reader: WorkoutReader, nowMs: number): Promise<StoredRun> {
+  const sampledM = await sampledDistanceM(run, reader);
+  return {
+    ...run,
+    distanceM: sampledM > 0 && sampledM <= MAX_DISTANCE_M ? sampledM : run.distanceM,
+    nextDistanceReadMs: nextReadAfter(run, run.nextDistanceReadMs, nowMs),
+  };
 }
+
+/** Whether a run without a heart rate statistic has heart rate of its own, and more than strays. */
+export async function settleOwnHr(run: StoredRun, reader: WorkoutReader, nowMs: number): Promise<StoredRun> {
+  const isEnough = (sources: SourceSeries[]) =>
+    heartRateOf(cleanSamples('heartRate', sources, run, 'own'), run) !== null;
+  const limit = Math.ceil(run.durationSec / USUAL_READING_SEC / 4);
+  const first = await reader.ownSamples('heartRate', limit);
+  const count = sum(first.map(({ series }) => series.value.length));
+  // Health may only be hiding what it showed before.
+  const hasOwnHr =
+    count === 0
+      ? run.hasOwnHr
+      : isEnough(first) || (count === limit && isEnough(await reader.ownSamples('heartRate', ALL)));
+  return { ...run, hasOwnHr, nextOwnHrReadMs: hasOwnHr ? null : nextReadAfter(run, run.nextOwnHrReadMs, nowMs) };
+}
+
+/** A statistic can come from a few stray readings, which only all the samples show. */
+export const hasOnlyStrays = (run: StoredRun, { heartRate, records }: StoredDetail): boolean =>
+  run.hasOwnHr && Boolean(records.heartRate?.isOwn) && heartRateOf(heartRate, run) === null;

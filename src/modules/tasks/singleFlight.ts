@@ -10,6 +10,10 @@ export class SingleFlight {
     return this.requested;
   }
 
+  get isBusy(): boolean {
+    return this.flight !== null;
+  }
+
   request(): Promise<void> {
     this.requested = true;
     // Starts on the next tick, so that a request from inside the task finds the flight set.

@@ -1,0 +1,25 @@
+import type { Run, TimedDistance } from './run';
+import type { BestDistance } from './summary';
+
+/** A run's fastest stretch of one of the distances. */
+export interface Effort extends TimedDistance {
+  readonly distance: BestDistance;
+  readonly run: Run;
+  /** Timed from minutes, from the track or from the whole run, and not from distance samples. */
+  readonly isEstimate: boolean;
+}
+
+/** For each distance, its efforts, fastest first. */
+export type Rankings = Readonly<Record<BestDistance, readonly Effort[]>>;
+
+export interface RankedEffort extends Effort {
+  readonly rank: number;
+  readonly of: number;
+}
+
+export interface RaceEstimate {
+  readonly distance: BestDistance;
+  readonly distanceM: number;
+  readonly durationSec: number;
+  readonly from: Effort;
+}

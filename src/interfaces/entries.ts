@@ -1,0 +1,53 @@
+import type { Day } from './run';
+
+/**
+ * - `chosen`: 1 on the duplicate that the runner wants counted.
+ * - `leftOut`: 1 on a run that sets no best.
+ * - `arrival`: the run has been seen, and how far its announcement has got.
+ * - `matchedRoute`, `assignedRoute`: a route's number, by matching or by hand. Null by hand is "none".
+ * - `shoe`: a shoe's id, or null.
+ */
+export type RunEntryKind = 'chosen' | 'leftOut' | 'arrival' | 'matchedRoute' | 'assignedRoute' | 'shoe';
+
+export interface RunEntry {
+  readonly kind: RunEntryKind;
+  readonly runId: string;
+  readonly value: number | null;
+}
+
+/** Never removed, so that its number is not used again, and its runs do not form it anew. */
+export interface RouteEntry {
+  readonly number: number;
+  readonly name: string | null;
+  /** The run whose signature is the route's shape, for as long as it is on the route. */
+  readonly firstRunId: string;
+  readonly mergedInto: number | null;
+  readonly isDeleted: boolean;
+}
+
+export interface Shoe {
+  readonly id: number;
+  readonly name: string;
+  readonly startDay: Day;
+  readonly limitM: number | null;
+  readonly startingM: number;
+  readonly isDefault: boolean;
+  readonly isRetired: boolean;
+}
+
+export interface Entries {
+  readonly byRun: Readonly<Record<RunEntryKind, ReadonlyMap<string, RunEntry['value']>>>;
+  readonly routes: readonly RouteEntry[];
+  readonly shoes: readonly Shoe[];
+  /** A damaged file was set aside, and the runner has yet to take note. */
+  readonly wasSetAside: boolean;
+}
+
+/** Saved whole or not at all. Each row is added, or replaces the one with its key. */
+export interface EntriesChange {
+  readonly runEntries?: readonly RunEntry[];
+  readonly routes?: readonly RouteEntry[];
+  readonly shoes?: readonly Shoe[];
+  readonly deletedShoeId?: number;
+  readonly wasSetAside?: boolean;
+}

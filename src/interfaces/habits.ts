@@ -1,0 +1,48 @@
+import type { Shoe } from './entries';
+import type { Day, Run } from './run';
+
+export interface CalendarDay {
+  readonly day: Day;
+  readonly state: 'run' | 'rest' | 'locked' | 'toCome';
+  readonly distanceM: number;
+  readonly runs: readonly Run[];
+}
+
+export interface CalendarYear {
+  readonly year: number;
+  readonly days: readonly CalendarDay[];
+  /** The first day's place in its week, from 0. */
+  readonly firstPlace: number;
+}
+
+export interface BusiestHour {
+  /** 0 is Monday. */
+  readonly weekday: number;
+  readonly hour: number;
+  readonly runs: number;
+}
+
+export interface Frequency {
+  /** Over the whole weeks from the first run on. Null without one. */
+  readonly runsPerWeek: number | null;
+  readonly streakWeeks: number;
+  readonly longestStreakWeeks: number;
+}
+
+export interface ShoeWear {
+  readonly shoe: Shoe;
+  readonly distanceM: number;
+  readonly runCount: number;
+  readonly isWornOut: boolean;
+}
+
+/** The Shoe form as typed. Distances are in the chosen unit. */
+export interface ShoeDraft {
+  readonly name: string;
+  readonly startDay: Day;
+  readonly limit: string;
+  readonly starting: string;
+  readonly isDefault: boolean;
+}
+
+export type ShoeErrors = Partial<Record<'name' | 'startDay' | 'limit' | 'starting', string>>;

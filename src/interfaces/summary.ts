@@ -1,0 +1,47 @@
+import type { CurveBasis } from './details';
+import type { NextRead } from './run';
+import type { TimeByBpm } from './samples';
+
+export interface FormFigures {
+  readonly cadenceSpm: number | null;
+  readonly strideLengthM: number | null;
+  readonly groundContactMs: number | null;
+  readonly powerW: number | null;
+}
+
+export type BestDistance = '1k' | '5k' | '10k' | 'half' | 'full';
+
+/** A run's fastest time over each distance that it covers. */
+export type EffortsSec = Partial<Record<BestDistance, number>>;
+
+/** Fifty points spread evenly along a track, in whole metres from the first. */
+export interface Signature {
+  readonly latitude: number;
+  readonly longitude: number;
+  readonly eastM: readonly number[];
+  readonly southM: readonly number[];
+}
+
+/** All that the tabs need of a run's samples. */
+export interface Summary {
+  readonly avgHr: number | null;
+  readonly timeByBpm: TimeByBpm;
+  readonly form: FormFigures;
+  readonly effortsSec: EffortsSec;
+  /** Null without a usable curve, when only the whole run can be an effort. */
+  readonly effortBasis: CurveBasis | null;
+  readonly signature: Signature | null;
+}
+
+/** A run's summary, and what the pass still has to do for that run. */
+export interface SummaryRecord {
+  /** Null when it is of another version, or damaged. */
+  readonly summary: Summary | null;
+  /** Of the run's own fields that went into the summary. */
+  readonly runFingerprint: number;
+  /** The least finished state among the run's kinds of detail. */
+  readonly state: 'due' | 'thin' | 'read';
+  readonly nextReadMs: NextRead;
+  /** This signature has been compared with the other runs', and matched none. */
+  readonly isUnmatched: boolean;
+}

@@ -1,0 +1,44 @@
+import type { Day, Run } from './run';
+
+export type TrendRange = '3months' | 'year' | 'all';
+
+export interface TimeValue {
+  /** The local time, counted as if it were UTC. */
+  readonly timeMs: number;
+  readonly value: number;
+}
+
+export interface TrendPoint extends TimeValue {
+  readonly day: Day;
+  /** Absent on a daily figure. */
+  readonly run?: Run;
+}
+
+export interface TrendChange {
+  readonly amount: number;
+  /** The values before the range reach back over a whole range. */
+  readonly isWholeRange: boolean;
+}
+
+/** The values within a range, oldest first. Never empty. */
+export interface Trend {
+  readonly range: TrendRange;
+  readonly fromMs: number;
+  readonly toMs: number;
+  readonly points: readonly TrendPoint[];
+  /** The line through the points, in a piece for each stretch without a long gap. */
+  readonly lines: readonly (readonly TimeValue[])[];
+  readonly median: number;
+  /** Of the median, from the range before. */
+  readonly change: TrendChange | null;
+  /** The span that holds every point but the far outliers. */
+  readonly low: number;
+  readonly high: number;
+}
+
+export type PaceView = 'raw' | 'adjusted';
+
+export type FormMetric = 'vo2max' | 'restingHr' | 'cadence' | 'strideLength' | 'groundContact' | 'power';
+
+/** All that is drawn over time. */
+export type Metric = FormMetric | 'pace' | 'adjustedPace' | 'heartRate' | 'beatDistance' | 'time';

@@ -1,0 +1,311 @@
+import { autorun } from 'mobx';
+import { condense } from '../../history/condense';
+import { dailyRuns, daysAgo, idOf, northward, readings, run, spans, withSamples } from '../../tests/support/builders';
+import {
+  createApp,
+  gate,
+  install,
+  launch,
+  newPhone,
+  nextTick,
+  openOnly,
+  openRun,
+  queryCount,
+  relaunch,
+  resync,
+  returnToApp,
+  runOf,
+  settle,
+  splitTimes,
+  summariesOf,
+  watchWrites,
+  zoneTimes,
+} from '../../tests/support/phone';
+
+const FINE = {
+  distance: [...spans(0, 750, 3, 8), ...spans(750, 1500, 3, 12)],
+  heartRate: readings(0, 1500, 5, (atSec) => (atSec < 750 ? 130 : 170)),
+  steps: spans(0, 1500, 10, 30),
+  power: readings(0, 1500, 5, 250),
+  strideLength: readings(0, 1500, 5, 1.25),
+  groundContactTime: readings(0, 1500, 5, 240),
+};
+const TRACK = northward(0, 1500, 10 / 3);
+const FINE_SPLITS = [375, 375, 250, 250, 250];
+
+const oldRuns = (count, fields = { samples: FINE, route: TRACK }) => dailyRuns(count + 5, () => fields).slice(5);
+const summarisedCount = (app) => app.runs.visible.filter((run) => app.summaries.of(run)?.effortBasis).length;
+
+async function installWithZones(entries, options) {
+  const installed = await install(entries, options);
+  await installed.app.settings.setMaxHr('200');
+  return installed;
+}
+
+describe('the pass', () => {
+  test('goes newest first and with progress, while Overview is already complete', async () => {
+    const entries = oldRuns(4);
+    const phone = newPhone([...entries].reverse());
+    const slowTracks = gate();
+    const readIds = [];
+    phone.health.beforeQuery = (query, uuid) =>
+      query === 'route' ? readIds.push(uuid) && slowTracks.opened : undefined;
+    const app = createApp(phone);
+    const progress = [];
+    autorun(() =>
+      progress.push(app.summaries.progress && `${app.summaries.progress.done}/${app.summaries.progress.total}`),
+    );
+    await app.start();
+    await app.sync.connect();
+    expect([app.stage, app.overview.totals.runs, app.summaries.isComplete]).toEqual(['ready', 4, false]);
+    slowTracks.open();
+    await settle(app);
+    expect([readIds, app.summaries.isComplete]).toEqual([entries.map(idOf), true]);
+    expect(progress).toEqual([null, '0/4', '1/4', '2/4', '3/4', null]);
+  });
+
+  test('resumes after an interruption, reading nothing twice', async () => {
+    const phone = newPhone(oldRuns(6));
+    phone.health.beforeQuery = () => void (phone.health.locked = phone.health.queries.samples >= 8);
+    const first = await launch(phone);
+    expect([first.summaries.failure, first.summaries.progress, first.summaries.isComplete]).toEqual([
+      'locked',
+      null,
+      false,
+    ]);
+
+    Object.assign(phone.health, { locked: false, beforeQuery: null });
+    const app = await relaunch(phone, first);
+    // Three kinds of each run, and the one query that failed.
+    expect([app.summaries.failure, summarisedCount(app), phone.health.queries.samples]).toEqual([null, 6, 6 * 3 + 1]);
+  });
+
+  test('shows its results at the next launch, whether or not Health answers', async () => {
+    const { phone, app: first } = await installWithZones(oldRuns(2));
+    jest.spyOn(phone.health.library, 'getRequestStatusForAuthorization').mockRejectedValue(new Error('broken'));
+    const app = await relaunch(phone, first);
+    expect([app.sync.failure, zoneTimes(app)[2]]).toEqual(['health', 2 * 750]);
+  });
+
+  test.each([
+    ['fails', 'health', () => Promise.reject(new Error('broken'))],
+    ['never answers', 'timeout', (phone) => new Promise(() => setTimeout(() => phone.letTimePass(30_000)))],
+  ])('goes past a run whose read %s, and tries it again on the next foreground', async (_, failure, answer) => {
+    const entries = oldRuns(3);
+    const phone = newPhone(entries);
+    phone.health.beforeQuery = (query, uuid) =>
+      query === 'samples' && uuid === idOf(entries[0]) ? answer(phone) : undefined;
+    const app = await launch(phone);
+    expect([app.summaries.failure, entries.map((entry) => app.summaries.of(runOf(app, entry))?.avgHr ?? null)]).toEqual(
+      [failure, [null, 150, 150]],
+    );
+    phone.health.beforeQuery = null;
+    await returnToApp(phone, app);
+    expect([app.summaries.failure, app.summaries.isComplete]).toEqual([null, true]);
+  });
+
+  test('stops on a full disk, and each foreground tries only one run', async () => {
+    const phone = newPhone(oldRuns(9));
+    phone.sqlite.beforeStatement = (sql) => {
+      if (sql.includes('INTO details')) throw new Error('database or disk is full');
+    };
+    const app = await launch(phone);
+    await returnToApp(phone, app);
+    expect([app.summaries.failure, phone.health.queries.route]).toEqual(['storage', 2]);
+  });
+
+  test('asks nothing more about runs that lack heart rate, a track, or everything', async () => {
+    const lacking = [...oldRuns(9, {}), ...[30, 31].map((days) => daysAgo(days, { userEntered: true }))];
+    const { phone, app: first } = await install([...lacking, daysAgo(40, { samples: FINE, route: TRACK })]);
+    const asked = [];
+    phone.health.beforeQuery = (query, uuid) => void (uuid && asked.push(query));
+    const writes = watchWrites(phone);
+    await returnToApp(phone, await relaunch(phone, first));
+    expect([asked, writes]).toEqual([[], []]);
+  });
+
+  test.each(['heartRate', 'route', 'steps', 'power'])('reads %s, and only that, once it is allowed', async (kind) => {
+    const entries = oldRuns(3);
+    const phone = newPhone(entries);
+    phone.health.denied.add(kind);
+    const app = await launch(phone);
+    const before = { ...phone.health.queries };
+    phone.health.denied.clear();
+    await returnToApp(phone, app);
+    expect(summariesOf(app)).toEqual(summariesOf((await install(entries)).app));
+    const { samples, route } = phone.health.queries;
+    expect(samples - before.samples + route - before.route).toBe(kind === 'power' ? 0 : 3);
+  });
+
+  test('lets an opened run go first', async () => {
+    const entries = oldRuns(15);
+    const phone = newPhone(entries);
+    phone.health.beforeQuery = nextTick;
+    const app = createApp(phone);
+    await app.start();
+    await app.sync.connect();
+    expect(splitTimes(await openRun(app, entries[14]))).toEqual(FINE_SPLITS);
+    expect(app.summaries.progress.done).toBeLessThan(5);
+  });
+});
+
+describe('a run is read again', () => {
+  const CALM = { ...FINE, heartRate: readings(0, 750, 5, 130) };
+
+  test.each([
+    ['at each sync while it is under three days old', 1, (phone, app) => returnToApp(phone, app), true],
+    ['at no sync once it is older', 4, (phone, app) => returnToApp(phone, app), false],
+    ['when it is opened', 4, (_, app, entry) => openRun(app, entry), true],
+    ['on "Resync all"', 4, (_, app) => resync(app), true],
+  ])('%s, and readings deleted in Health then leave the zones', async (_, days, cause, isRead) => {
+    const entry = daysAgo(days, { samples: FINE });
+    const { phone, app } = await installWithZones([entry]);
+    phone.health.replace(withSamples(entry, CALM));
+    await cause(phone, app, entry);
+    expect(zoneTimes(app)).toEqual(isRead ? [0, 0, 775, 0, 0, 0] : [0, 0, 750, 0, 750, 0]);
+  });
+
+  test('when it is opened only once per launch', async () => {
+    const entry = run({ samples: FINE, route: TRACK });
+    const { phone, app } = await install([entry]);
+    const { trends } = app.paceHeart;
+    const trend = trends.of('heartRate');
+    await openRun(app, entry);
+    const queries = queryCount(phone);
+    await openRun(app, entry);
+    expect(queryCount(phone)).toBe(queries);
+    expect(trends.of('heartRate')).toBe(trend);
+  });
+
+  test('and takes its own samples over borrowed ones', async () => {
+    const entry = run();
+    const { phone, app } = await install([entry], { loose: { distance: spans(0, 1500, 1, 10 / 3) } });
+    phone.health.replace(withSamples(entry, FINE));
+    expect(splitTimes(await openRun(app, entry))).toEqual(FINE_SPLITS);
+  });
+
+  test.each([
+    ['condensed', (entry) => condense(entry)],
+    [
+      'cut down to one sample',
+      (entry) => withSamples(entry, { distance: [[0, 1500, 5000]], heartRate: [[0, 1500, 150]] }),
+    ],
+    ['emptied', (entry) => withSamples(entry, {})],
+  ])('and stays fine after Health has %s it', async (_, change) => {
+    const entry = run({ samples: FINE, route: TRACK });
+    const { phone, app } = await install([entry]);
+    const before = summariesOf(app);
+    phone.health.replace(change(entry));
+    const reads = phone.health.queries.samples;
+    await resync(app);
+    expect(summariesOf(await relaunch(phone, app))).toEqual(before);
+    expect(phone.health.queries.samples).toBeGreaterThan(reads);
+  });
+
+  test('and gives up a fine first part for the condensed whole', async () => {
+    const whole = run({ samples: FINE });
+    const { phone, app } = await install([withSamples(whole, { distance: FINE.distance.slice(0, 99) })]);
+    phone.health.replace(condense(whole));
+    expect((await openRun(app, whole)).splits.basis).toBe('minutes');
+  });
+});
+
+describe('an opened run', () => {
+  test('comes from the database while Health is locked', async () => {
+    const entry = run({ samples: FINE, route: TRACK });
+    const { phone, app } = await install([entry]);
+    phone.health.locked = true;
+    const detail = await openRun(await relaunch(phone, app), entry);
+    expect([detail.failure, splitTimes(detail), detail.form]).toEqual([
+      null,
+      FINE_SPLITS,
+      { cadenceSpm: 180, strideLengthM: 1.25, groundContactMs: 240, powerW: 250 },
+    ]);
+  });
+
+  test('that cannot be read is a failure, not "no splits"', async () => {
+    const entry = run({ samples: FINE });
+    const phone = newPhone([entry]);
+    phone.health.beforeQuery = (query) => void (phone.health.locked ||= query === 'samples');
+    const app = await launch(phone);
+    const detail = await openRun(app, entry);
+    expect([detail.failure, detail.splits]).toEqual(['locked', null]);
+    Object.assign(phone.health, { locked: false, beforeQuery: null });
+    await detail.load();
+    expect([detail.failure, splitTimes(detail)]).toEqual([null, FINE_SPLITS]);
+  });
+
+  test('gets its track only in the foreground, and fills in then', async () => {
+    const entry = run({ route: TRACK });
+    const phone = newPhone([entry]);
+    phone.appState.change('inactive');
+    const app = await launch(phone);
+    const detail = await openRun(app, entry);
+    expect([phone.health.queries.route, detail.splits, detail.failure]).toEqual([0, null, null]);
+    await returnToApp(phone, app);
+    await detail.load();
+    expect(detail.splits.basis).toBe('track');
+  });
+});
+
+test('a track whose read ended the app twice is skipped, until "Resync all"', async () => {
+  const [fatal, sound] = oldRuns(2);
+  const phone = newPhone([fatal, sound]);
+  for (let crashes = 0; crashes < 2; crashes++) {
+    const reached = gate();
+    // The app never gets past this call, and is never stopped.
+    phone.health.beforeQuery = (query, uuid) =>
+      query === 'route' && uuid === idOf(fatal) ? new Promise(reached.open) : undefined;
+    const doomed = phone.createApp();
+    await doomed.start();
+    await doomed.sync.connect();
+    await reached.opened;
+  }
+  phone.health.beforeQuery = null;
+  const app = await launch(phone);
+  const detail = await openRun(app, fatal);
+  expect([phone.health.queries.route, detail.leftOutKinds, splitTimes(detail)]).toEqual([3, ['track'], FINE_SPLITS]);
+  await resync(app);
+  expect(app.summaries.of(runOf(app, fatal)).signature).not.toBeNull();
+});
+
+describe('size', () => {
+  function lasting(durationSec, { distanceSec = 1, heartRateSec = 1, track = [] } = {}) {
+    const samples = {
+      distance: spans(0, durationSec, distanceSec, (atSec) => distanceSec * (atSec % 400 < 200 ? 2 : 3)),
+      heartRate: readings(0, durationSec, heartRateSec, 140),
+    };
+    return { durationSec, distanceM: durationSec * 2.5, samples, route: track };
+  }
+
+  test('a 24-hour run sampled each second opens, and draws no more than a screen has room for', async () => {
+    const { detail } = await openOnly(run(lasting(86_400, { track: northward(0, 86_400, 2.5) })));
+    expect(splitTimes(detail)).toEqual(Array(216).fill(400));
+    expect([detail.outline.stretches[0].length <= 601, detail.profile.steps.length]).toEqual([true, 100]);
+  });
+
+  test('a six-day run with a point each second keeps its splits, and says what is left out', async () => {
+    const track = Array.from({ length: 518_400 }, (_, atSec) => [atSec, 47 + atSec / 44_478, 8]);
+    const { detail } = await openOnly(run(lasting(518_400, { distanceSec: 20, heartRateSec: 2, track })));
+    expect([splitTimes(detail), detail.leftOutKinds, detail.avgHr]).toEqual([
+      Array(1296).fill(400),
+      ['heartRate', 'track'],
+      140,
+    ]);
+  });
+
+  test('after a million samples the pass goes on by the minute; opening a run, or a later launch, reads in full', async () => {
+    const fields = lasting(72_000);
+    const entries = oldRuns(10, fields);
+    const { phone, app } = await install(entries);
+    const basesIn = (stores) =>
+      entries.map((entry) => stores.summaries.of(runOf(stores, entry)).effortBasis[0]).join('');
+    expect([basesIn(app), app.summaries.isComplete]).toEqual(['sssssssmmm', true]);
+    await returnToApp(phone, app);
+    await openRun(app, entries[8]);
+    expect(basesIn(app)).toBe('sssssssmsm');
+    const reads = phone.health.queries.samples;
+    expect(basesIn(await relaunch(phone, app))).toBe('ssssssssss');
+    expect(phone.health.queries.samples - reads).toBe(2 * 2);
+  });
+});
