@@ -1,10 +1,16 @@
 import { makeAutoObservable } from 'mobx';
 import type { Settings, SettingsPort, Units } from '../interfaces/settings';
+import { logFailure } from '../modules/failures/failureOf';
+import { SAVE_FAILED } from '../modules/format/messages';
 import { MAX_MAX_HR, MIN_MAX_HR, parseMaxHr } from '../modules/settings/maxHr';
 
-export class SettingsStore {
+/** Each change resolves to the message to show when nothing was saved. */
+export class SettingsStore implements Settings {
   units: Units = 'km';
   maxHr: number | null = null;
+  notifyBests = false;
+  notifyWasOffered = false;
+  approvalAskedAtMs: number | null = null;
 
   constructor(private readonly port: SettingsPort) {
     makeAutoObservable<this, 'port'>(this, { port: false });
@@ -14,28 +20,30 @@ export class SettingsStore {
     this.show(await this.port.load());
   }
 
-  /** Resolves to the message to show when nothing was saved. */
   setUnits(units: Units): Promise<string | null> {
     return this.save({ units });
   }
 
-  /** Resolves to the message to show when nothing was saved. */
   async setMaxHr(text: string): Promise<string | null> {
     const maxHr = parseMaxHr(text);
     return maxHr === null ? `Enter a whole number in the range ${MIN_MAX_HR}–${MAX_MAX_HR}.` : this.save({ maxHr });
   }
 
-  private async save(change: Partial<Settings>): Promise<string | null> {
+  clearMaxHr(): Promise<string | null> {
+    return this.save({ maxHr: null });
+  }
+
+  async save(change: Partial<Settings>): Promise<string | null> {
     try {
       this.show(await this.port.update(change));
       return null;
-    } catch {
-      return 'This couldn’t be saved. Check that the phone has free space, and try again.';
+    } catch (error) {
+      logFailure('saving the settings', error);
+      return SAVE_FAILED;
     }
   }
 
-  private show({ units, maxHr }: Settings): void {
-    this.units = units;
-    this.maxHr = maxHr;
+  private show(settings: Settings): void {
+    Object.assign(this, settings);
   }
 }

@@ -1,0 +1,35 @@
+import type { DatabaseFormat } from '../database/Database';
+
+export const ENTRIES_DATABASE = 'entries.db';
+
+// This file goes into the phone's backup. Runs appear in it only by uuid.
+const FORMAT_1 = `
+  CREATE TABLE run_entries (
+    kind TEXT NOT NULL,
+    run_id TEXT NOT NULL,
+    value INTEGER,
+    PRIMARY KEY (kind, run_id)
+  ) STRICT, WITHOUT ROWID;
+  CREATE TABLE routes (
+    number INTEGER PRIMARY KEY,
+    name TEXT,
+    first_run_id TEXT NOT NULL,
+    merged_into INTEGER,
+    is_deleted INTEGER NOT NULL
+  ) STRICT;
+  CREATE TABLE shoes (
+    id INTEGER PRIMARY KEY,
+    name TEXT NOT NULL,
+    start_day TEXT NOT NULL,
+    limit_m REAL,
+    starting_m REAL NOT NULL,
+    is_default INTEGER NOT NULL,
+    is_retired INTEGER NOT NULL
+  ) STRICT;
+  CREATE TABLE flags (name TEXT PRIMARY KEY, value INTEGER NOT NULL) STRICT`;
+
+/** Without a write-ahead log, so that each save is in the one file, and on disk, when it is reported done. */
+export const ENTRIES_FORMAT: DatabaseFormat = {
+  pragmas: 'PRAGMA journal_mode = DELETE; PRAGMA synchronous = FULL',
+  migrations: [FORMAT_1],
+};

@@ -1,0 +1,103 @@
+import { computed, makeAutoObservable } from 'mobx';
+import type { Effort, RaceEstimate, RankedEffort, Rankings } from '../interfaces/bests';
+import type { Run } from '../interfaces/run';
+import type { BestDistance } from '../interfaces/summary';
+import type { Trend } from '../interfaces/trends';
+import { BEST_DISTANCES } from '../modules/bests/distances';
+import { ESTIMATE_DAYS, raceEstimates } from '../modules/bests/estimates';
+import { effortsOfRun, progression, rank, yearlyBests } from '../modules/bests/rankings';
+import { pointOfRun, recordTrend } from '../modules/trends/trend';
+import type { EntriesStore } from './EntriesStore';
+import type { RunsStore } from './RunsStore';
+import type { SummaryStore } from './SummaryStore';
+
+const TOP = 10;
+const kept = computed({ keepAlive: true });
+
+interface Dependencies {
+  readonly runs: RunsStore;
+  readonly summaries: SummaryStore;
+  readonly entries: EntriesStore;
+}
+
+export class BestsStore {
+  readonly distances = BEST_DISTANCES.map(({ key }) => key);
+  readonly estimateDays = ESTIMATE_DAYS;
+
+  constructor(private readonly dependencies: Dependencies) {
+    makeAutoObservable<this, 'dependencies' | 'withLeftOut'>(this, {
+      distances: false,
+      estimateDays: false,
+      dependencies: false,
+      withLeftOut: kept,
+      rankings: kept,
+    });
+  }
+
+  get rankings(): Rankings {
+    const leftOut = new Set(this.leftOut);
+    if (leftOut.size === 0) return this.withLeftOut;
+    const rankings = { ...this.withLeftOut };
+    for (const key of this.distances) rankings[key] = rankings[key].filter(({ run }) => !leftOut.has(run));
+    return rankings;
+  }
+
+  /** Newest first. */
+  get leftOut(): Run[] {
+    const { runs, entries } = this.dependencies;
+    const found = [...entries.byRun('leftOut').keys()].map((id) => runs.visibleFor(id)).filter((run) => run !== null);
+    return [...new Set(found)].filter((run) => this.isLeftOut(run)).sort((a, b) => b.startMs - a.startMs);
+  }
+
+  get estimates(): RaceEstimate[] {
+    return raceEstimates(Object.values(this.rankings).flat(), this.dependencies.runs.horizon.today);
+  }
+
+  /** Sorted once, so that leaving a run out only filters. */
+  private get withLeftOut(): Rankings {
+    const { runs, summaries } = this.dependencies;
+    const { records } = summaries;
+    return rank(runs.visible.flatMap((run) => effortsOfRun(run, records.get(run.id)?.summary ?? null)));
+  }
+
+  topOf(distance: BestDistance): readonly Effort[] {
+    return this.rankings[distance].slice(0, TOP);
+  }
+
+  yearlyOf(distance: BestDistance): Effort[] {
+    return yearlyBests(this.rankings[distance]);
+  }
+
+  /** How the best fell over time. Null without an effort. */
+  progressionOf(distance: BestDistance): Trend | null {
+    const points = progression(this.rankings[distance]).map(({ run, durationSec }) => pointOfRun(run, durationSec));
+    return recordTrend(points, this.dependencies.runs.visible[0]?.day);
+  }
+
+  /** A run that is left out has none. */
+  effortsOf(run: Run): Effort[] {
+    return this.isLeftOut(run) ? [] : effortsOfRun(run, this.dependencies.summaries.of(run));
+  }
+
+  rankedEffortsOf(run: Run): RankedEffort[] {
+    return this.effortsOf(run).map((effort) => {
+      const ranking = this.rankings[effort.distance];
+      return { ...effort, rank: ranking.findIndex((other) => other.run.id === run.id) + 1, of: ranking.length };
+    });
+  }
+
+  /** The distances over which the run holds the best. */
+  heldBy(run: Run): BestDistance[] {
+    return this.distances.filter((distance) => this.rankings[distance][0]?.run.id === run.id);
+  }
+
+  isLeftOut(run: Run): boolean {
+    return Boolean(this.dependencies.runs.entryOf('leftOut', run));
+  }
+
+  /** Resolves to the message to show when nothing was saved. */
+  setLeftOut(run: Run, isLeftOut: boolean): Promise<string | null> {
+    const { runs, entries } = this.dependencies;
+    return entries.save(() => ({ runEntries: runs.entriesFor('leftOut', run, Number(isLeftOut)) }));
+  }
+}

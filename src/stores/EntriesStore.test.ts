@@ -1,0 +1,162 @@
+import { copyFileSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { along, dailyRuns, daysAgo, idOf, NOW, readings, run, square } from '../../tests/support/builders';
+import {
+  addRuns,
+  addShoe,
+  cachePath,
+  deleteRuns,
+  entriesPath,
+  inFile,
+  install,
+  launch,
+  newPhone,
+  purgeCache,
+  relaunch,
+  resync,
+  returnToApp,
+  runOf,
+  settle,
+} from '../../tests/support/phone';
+import { SAVE_FAILED } from '../modules/format/messages';
+
+const LOOP = along(square());
+
+/** A phone on which the runner has made an entry of every kind. */
+async function installWithEntries() {
+  const [onLoop, again, west, westAgain] = [LOOP, LOOP, along(square(-1)), along(square(-1))].map((fields, age) =>
+    daysAgo(age + 4, fields),
+  );
+  const [treadmill, watch] = [
+    daysAgo(9, { distanceM: 8050, source: 'Treadmill' }),
+    daysAgo(9, { samples: { heartRate: readings(0, 1500, 5, 153) } }),
+  ];
+  const entries = [onLoop, again, west, westAgain, treadmill, watch, ...dailyRuns(40).slice(20)];
+  const { phone, app } = await install(entries, { unlocked: true });
+  await app.routes.rename(1, 'River loop');
+  await app.routes.merge(2, 1);
+  await app.routes.assign(runOf(app, again), null);
+  await app.routes.assign(runOf(app, treadmill), 1);
+  await app.bests.setLeftOut(runOf(app, onLoop), true);
+  await app.shoes.assign(runOf(app, treadmill), (await addShoe(app, { limit: '650' })).id);
+  await app.runs.choose(app.runs.duplicatesOf(runOf(app, treadmill))[0]);
+  await settle(app);
+  const expected = {
+    routes: [['River loop', [onLoop, west, westAgain, watch].map(idOf)]],
+    leftOut: [idOf(onLoop)],
+    shoes: [['Pegasus', 5000]],
+  };
+  return { phone, app, entries, expected };
+}
+
+const shownBy = (app) => ({
+  routes: app.routes.list.map(({ name, runs }) => [name, runs.map(({ id }) => id)]),
+  leftOut: app.bests.leftOut.map(({ id }) => id),
+  shoes: app.shoes.wear.map(({ shoe, distanceM }) => [shoe.name, distanceM]),
+});
+
+test.each([
+  ['a restart', ({ phone, app }) => relaunch(phone, app)],
+  ['"Resync all"', ({ app }) => resync(app).then(() => app)],
+  ['a purged cache', ({ phone, app }) => purgeCache(phone, app)],
+  [
+    'a damaged cache',
+    ({ phone, app }) => app.stop().then(() => (writeFileSync(cachePath(phone), 'rubbish'.repeat(999)), launch(phone))),
+  ],
+  [
+    'withdrawn access',
+    async ({ phone, app }) => {
+      phone.health.denied.add('workouts');
+      const denied = await purgeCache(phone, app);
+      phone.health.denied.clear();
+      return relaunch(phone, denied);
+    },
+  ],
+  [
+    'a refund',
+    async ({ phone, app }) => {
+      phone.appStore.refund();
+      await returnToApp(phone, app);
+      expect(app.runs.isLimited).toBe(true);
+      return app;
+    },
+  ],
+  [
+    'a new phone, whose backup holds only the entries',
+    async ({ phone, app, entries }) => {
+      await app.stop();
+      const next = newPhone(entries);
+      copyFileSync(entriesPath(phone), entriesPath(next));
+      return launch(next);
+    },
+  ],
+])('the runner’s entries survive %s', async (_, event) => {
+  const installed = await installWithEntries();
+  expect(shownBy(await event(installed))).toEqual(installed.expected);
+});
+
+test('an entry holds for a duplicate that comes later and wins, also once the first is deleted', async () => {
+  const first = run();
+  const { phone, app } = await install([first]);
+  await app.bests.setLeftOut(runOf(app, first), true);
+  const later = run({ distanceM: 5020, source: 'Phone' });
+  await addRuns(phone, app, later);
+  await deleteRuns(phone, app, first);
+  expect(app.bests.leftOut.map(({ id }) => id)).toEqual([idOf(later)]);
+});
+
+test('entries.db holds no health figure, time of a run or coordinate', async () => {
+  const { phone, app, entries } = await installWithEntries();
+  await app.stop();
+  const tables = inFile(entriesPath(phone), "SELECT name FROM sqlite_schema WHERE type = 'table'");
+  const values = new Set(
+    tables.flatMap(({ name }) => inFile(entriesPath(phone), `SELECT * FROM ${name}`).flatMap(Object.values)),
+  );
+  for (const entry of entries) expect(values.delete(idOf(entry))).toBe(true);
+  const typed = ['River loop', 'Pegasus', '2026-06-24', 650_000];
+  const ours = ['chosen', 'leftOut', 'arrival', 'matchedRoute', 'assignedRoute', 'shoe', 0, 1, 2, null];
+  expect(values).toEqual(new Set([...typed, ...ours]));
+  expect(readdirSync(phone.sqlite.defaultDirectory)).toEqual(['entries.db']);
+});
+
+test.each([
+  ['is not a database', (bytes) => bytes.fill(7)],
+  ['has a damaged page', (bytes) => bytes.fill(0xab, 4096, 8192)],
+])('a file that %s is set aside, never deleted, and the runner is told until they take note', async (_, damage) => {
+  const { phone, app: first } = await installWithEntries();
+  await first.stop();
+  const damaged = damage(readFileSync(entriesPath(phone)));
+  writeFileSync(entriesPath(phone), damaged);
+  const app = await relaunch(phone, await launch(phone));
+  expect([app.entries.wasSetAside, app.runs.counted.length, app.routes.list.length]).toEqual([true, 25, 2]);
+  expect(readFileSync(join(phone.sqlite.defaultDirectory, `entries-damaged-${NOW}.db`)).equals(damaged)).toBe(true);
+  await app.entries.acknowledgeSetAside();
+  expect((await relaunch(phone, app)).entries.wasSetAside).toBe(false);
+});
+
+test('a file that cannot be read for now is left alone, and nothing is saved over it', async () => {
+  const { phone, app: first, expected } = await installWithEntries();
+  phone.sqlite.beforeStatement = (_, name) => {
+    if (name === 'entries.db') throw new Error('disk I/O error');
+  };
+  const app = await relaunch(phone, first);
+  expect([app.entries.isUnreadable, await app.routes.rename(1, 'Lost')]).toEqual([true, SAVE_FAILED]);
+  phone.sqlite.beforeStatement = null;
+  await returnToApp(phone, app);
+  expect([app.entries.isUnreadable, shownBy(app)]).toEqual([false, expected]);
+});
+
+test('a save that fails says so, and is never shown as done', async () => {
+  const { phone, app, expected } = await installWithEntries();
+  phone.sqlite.beforeStatement = (sql) => {
+    if (sql === 'COMMIT') throw new Error('database or disk is full');
+  };
+  const results = [
+    await app.routes.delete(1),
+    await app.shoes.delete(1),
+    await app.bests.setLeftOut(app.runs.visible[0], false),
+  ];
+  expect([results, shownBy(app)]).toEqual([Array(3).fill(SAVE_FAILED), expected]);
+  phone.sqlite.beforeStatement = null;
+  expect(shownBy(await relaunch(phone, app))).toEqual(expected);
+});

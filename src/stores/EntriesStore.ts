@@ -1,0 +1,95 @@
+import { Mutex } from 'async-mutex';
+import { action, makeObservable, observableRef, observableShallow, runInAction } from 'mobx';
+import type { Entries, EntriesChange, RunEntryKind } from '../interfaces/entries';
+import type { Database } from '../modules/database/Database';
+import { applyChange, isEmptyChange, NO_ENTRIES } from '../modules/entries/applyChange';
+import { EntriesRepository } from '../modules/entries/EntriesRepository';
+import { logFailure } from '../modules/failures/failureOf';
+import { SAVE_FAILED } from '../modules/format/messages';
+
+/** The runner's own entries. Nothing shows as changed until it is saved. */
+export class EntriesStore {
+  routes = NO_ENTRIES.routes;
+  shoes = NO_ENTRIES.shoes;
+  wasSetAside = false;
+  /** The file could not be read, so what is shown lacks the runner's entries. */
+  isUnreadable = false;
+  private maps = { ...NO_ENTRIES.byRun };
+  private loaded: Entries | null = null;
+  private isFreshAfterDamage = false;
+  private readonly repository: EntriesRepository;
+  private readonly queue = new Mutex();
+
+  constructor(database: Database) {
+    this.repository = new EntriesRepository(database);
+    database.onReset(() => {
+      this.loaded = null;
+      this.isFreshAfterDamage = true;
+    });
+    makeObservable<this, 'maps' | 'show'>(this, {
+      routes: observableRef,
+      shoes: observableRef,
+      wasSetAside: observableRef,
+      isUnreadable: observableRef,
+      maps: observableShallow,
+      show: action,
+    });
+  }
+
+  byRun(kind: RunEntryKind): Entries['byRun'][RunEntryKind] {
+    return this.maps[kind];
+  }
+
+  /** Never rejects. It is tried again before each save. */
+  load(): Promise<void> {
+    return this.queue.runExclusive(async () => void (await this.ensureLoaded()));
+  }
+
+  /**
+   * Saves run one at a time, and each plans its change when its turn has come, so none undoes another.
+   * Resolves to the message to show when nothing was saved.
+   */
+  save(plan: () => EntriesChange): Promise<string | null> {
+    return this.queue.runExclusive(async () => {
+      const entries = await this.ensureLoaded();
+      if (!entries) return SAVE_FAILED;
+      try {
+        const change = plan();
+        if (isEmptyChange(change)) return null;
+        await this.repository.save(change);
+        this.show(applyChange(entries, change));
+        return null;
+      } catch (error) {
+        logFailure('saving entries', error);
+        await this.ensureLoaded();
+        return SAVE_FAILED;
+      }
+    });
+  }
+
+  acknowledgeSetAside(): Promise<string | null> {
+    return this.save(() => ({ wasSetAside: false }));
+  }
+
+  private async ensureLoaded(isRetry = false): Promise<Entries | null> {
+    try {
+      if (this.isFreshAfterDamage) await this.repository.save({ wasSetAside: true });
+      this.isFreshAfterDamage = false;
+      if (!this.loaded) this.show(await this.repository.load());
+    } catch (error) {
+      logFailure('loading entries', error);
+      if (this.isFreshAfterDamage && !isRetry) return this.ensureLoaded(true);
+      runInAction(() => (this.isUnreadable = true));
+    }
+    return this.loaded;
+  }
+
+  private show(entries: Entries): void {
+    this.loaded = entries;
+    Object.assign(this.maps, entries.byRun);
+    this.routes = entries.routes;
+    this.shoes = entries.shoes;
+    this.wasSetAside = entries.wasSetAside;
+    this.isUnreadable = false;
+  }
+}
