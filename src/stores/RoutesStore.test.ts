@@ -1,0 +1,179 @@
+import * as fc from 'fast-check';
+import { range } from 'ramda';
+import { along, dailyRuns, daysAgo, idOf, square, withSamples } from '../../tests/support/builders';
+import { cleanUp } from '../../tests/support/cleanUp';
+import {
+  addRuns,
+  deleteRuns,
+  install,
+  purgeCache,
+  relaunch,
+  resync,
+  returnToApp,
+  runOf,
+  settle,
+} from '../../tests/support/phone';
+import * as matching from '../modules/routes/matching';
+
+const GROUNDS = [square(), square(-1), square(1, -1)].map((corners) => along(corners));
+const [EAST, WEST] = GROUNDS;
+const listOf = (app) => app.routes.list.map(({ name, runs }) => `${name}: ${runs.length}`);
+const treadmillRuns = (count) => dailyRuns(count + 1).slice(1);
+
+test('unlocking adds older runs to a route, and renames nothing', async () => {
+  const older = [40, 41, 42].map((days) => daysAgo(days, WEST));
+  const { app } = await install([
+    ...[0, 30].map((days) => daysAgo(days, EAST)),
+    ...treadmillRuns(18),
+    daysAgo(39, EAST),
+    ...older,
+  ]);
+  await app.routes.rename(1, '  River loop ');
+  await app.unlock.buy();
+  await settle(app);
+  expect(listOf(app)).toEqual(['River loop: 3', 'Route 2: 3']);
+});
+
+test.each([
+  [' ', 'Enter a name.'],
+  ['a'.repeat(41), 'Use at most 40 characters.'],
+  ['👨‍👩‍👧'.repeat(40), null],
+  [`'); DROP TABLE routes; --`, null],
+])('the name %j gives the message %j', async (name, message) => {
+  const { phone, app } = await install([daysAgo(4, EAST), daysAgo(5, EAST)]);
+  expect(await app.routes.rename(1, name)).toBe(message);
+  expect(listOf(await relaunch(phone, app))).toEqual([`${message ? 'Route 1' : name}: 2`]);
+});
+
+test('after A is merged into B, a new run on A’s ground joins B, and A’s number is not used again', async () => {
+  const { phone, app: first } = await install([EAST, EAST, WEST, WEST].map((fields, age) => daysAgo(age + 4, fields)));
+  await first.routes.merge(2, 1);
+  const app = await purgeCache(phone, first);
+  await addRuns(phone, app, daysAgo(2, WEST), daysAgo(1, GROUNDS[2]), daysAgo(0, GROUNDS[2]));
+  expect(listOf(app)).toEqual(['Route 1: 5', 'Route 3: 2']);
+  await app.routes.merge(1, 3);
+  await addRuns(phone, app, daysAgo(3, WEST));
+  expect(listOf(app)).toEqual(['Route 3: 8']);
+});
+
+test.each([
+  ['deleted', (app) => app.routes.delete(1)],
+  ['emptied by hand', (app) => Promise.all(app.runs.visible.map((run) => app.routes.assign(run, null)))],
+])('a route that is %s does not come back from the same runs', async (_, remove) => {
+  const { phone, app } = await install([4, 5, 6].map((days) => daysAgo(days, EAST)));
+  await remove(app);
+  await resync(app);
+  const purged = await purgeCache(phone, app);
+  await addRuns(phone, purged, daysAgo(0, EAST));
+  expect(listOf(purged)).toEqual([]);
+});
+
+test('a 2 km run assigned by hand to a 5 km loop is not its best', async () => {
+  const [short, fast] = [
+    daysAgo(3, { distanceM: 2000, durationSec: 500 }),
+    daysAgo(4, along(square(), { secPerKm: 280 })),
+  ];
+  const { app } = await install([short, fast, daysAgo(5, EAST)]);
+  await app.routes.assign(runOf(app, short), 1);
+  expect(app.routes.list).toMatchObject([
+    { runs: { length: 3 }, ranked: [{ id: idOf(fast) }, {}], medianSec: 1450, lengthM: 5000 },
+  ]);
+});
+
+describe('a route still takes in new runs', () => {
+  test('after its first run is deleted', async () => {
+    const entries = [4, 5].map((days) => daysAgo(days, EAST));
+    const { phone, app } = await install(entries);
+    await deleteRuns(
+      phone,
+      app,
+      entries.find((entry) => idOf(entry) === app.entries.routes[0].firstRunId),
+    );
+    await addRuns(phone, app, daysAgo(0, EAST));
+    expect(listOf(app)).toEqual(['Route 1: 2']);
+  });
+
+  test('after all its runs are locked and the cache is purged, and is listed only while it has a visible run', async () => {
+    const { phone, app } = await install([40, 41].map((days) => daysAgo(days, EAST)));
+    await addRuns(phone, app, ...treadmillRuns(20));
+    expect(listOf(app)).toEqual([]);
+    phone.health.add(daysAgo(0, EAST));
+    expect(listOf(await purgeCache(phone, app))).toEqual(['Route 1: 1']);
+  });
+});
+
+test('a track that arrives after its run is matched then', async () => {
+  const late = daysAgo(0, { ...EAST, route: [] });
+  const { phone, app } = await install([late, daysAgo(5, EAST)]);
+  phone.health.replace(withSamples(late, {}, EAST.route));
+  await returnToApp(phone, app);
+  expect(listOf(app)).toEqual(['Route 1: 2']);
+});
+
+test('a launch with nothing new compares nothing', async () => {
+  const compare = jest.spyOn(matching, 'matchRuns');
+  const { phone, app } = await install([EAST, EAST, WEST, GROUNDS[2]].map((fields, age) => daysAgo(age, fields)));
+  expect(compare).toHaveBeenCalled();
+  compare.mockClear();
+  expect(listOf(await relaunch(phone, app))).toEqual(['Route 1: 2']);
+  expect(compare).not.toHaveBeenCalled();
+});
+
+test('property: a run is on at most one route, no choice is undone, and no merged or deleted route comes back', () => {
+  const NAMES = [
+    'add',
+    'add',
+    'add',
+    'remove',
+    'rename',
+    'merge',
+    'assign',
+    'unassign',
+    'delete',
+    'unlock',
+    'refund',
+    'purge',
+    'resync',
+  ];
+  const step = fc.tuple(fc.constantFrom(...NAMES), fc.nat(50), fc.nat(50));
+  const grounds = [square(1, 1, 300), square(-1, 1, 300), square(1, -1, 300)].map((corners) => along(corners));
+  return fc.assert(
+    fc.asyncProperty(fc.array(step, { minLength: 8, maxLength: 20 }), async (steps) => {
+      let { phone, app } = await install(range(0, 22).map((age) => daysAgo(age + 30, age % 2 ? {} : grounds[age % 3])));
+      // What the runner has settled: each run's route, each route's name, and the routes that are gone.
+      const [routeByRun, names, gone] = [new Map(), new Map(), new Set()];
+      for (const [index, [name, a, b]] of steps.entries()) {
+        const pick = (list, at) => list[at % list.length];
+        const [run, route, other] = [pick(app.runs.visible, a), pick(app.routes.list, a), pick(app.routes.list, b)];
+        const moveAll = (to) => {
+          gone.add(route.number);
+          for (const { id } of route.runs) routeByRun.set(id, to);
+          routeByRun.forEach((number, id) => number === route.number && routeByRun.set(id, to));
+        };
+        if (name === 'add') phone.health.add(daysAgo(25 - index, pick(grounds, a)));
+        if (name === 'remove') phone.health.delete(run.id);
+        if (name === 'unlock' && !app.unlock.unlocked) phone.appStore.pay();
+        if (name === 'refund') phone.appStore.refund();
+        if (name === 'purge') app = await purgeCache(phone, app);
+        if (name === 'resync') await resync(app);
+        if (name === 'unassign') await app.routes.assign(run, routeByRun.set(run.id, null).get(run.id));
+        if (route && name === 'assign') await app.routes.assign(run, routeByRun.set(run.id, other.number).get(run.id));
+        if (route && name === 'rename')
+          await app.routes.rename(route.number, names.set(route.number, `Loop ${index}`).get(route.number));
+        if (route && name === 'delete') await app.routes.delete(route.number).then(() => moveAll(null));
+        if (route !== other && name === 'merge')
+          await app.routes.merge(route.number, other.number).then(() => moveAll(other.number));
+        await returnToApp(phone, app);
+
+        const listed = app.routes.list.flatMap(({ runs }) => runs);
+        expect(new Set(listed).size).toBe(listed.length);
+        for (const { number, name } of app.routes.list)
+          expect([gone.has(number), name]).toEqual([false, names.get(number) ?? `Route ${number}`]);
+        for (const run of app.runs.visible.filter(({ id }) => routeByRun.has(id)))
+          expect(app.routes.of(run)?.number ?? null).toBe(routeByRun.get(run.id));
+      }
+      await cleanUp();
+    }),
+    { numRuns: 30 },
+  );
+});
