@@ -1,10 +1,14 @@
-import { dailyRuns, DAY, run } from '../../tests/support/builders';
-import { install, returnToApp } from '../../tests/support/phone';
+import { range } from 'ramda';
+import { describeTabs } from '../../scripts/buildReport';
+import { dailyRuns, DAY, daysAgo, run } from '../../tests/support/builders';
+import { install, launch, newPhone, openRun, returnToApp } from '../../tests/support/phone';
+import { formatPeerComparison, formatPeriodChange } from '../modules/format/takeaways';
 
 const unlocked = { unlocked: true };
 const runsOn = (month, days, overrides) =>
   days.map((day) => run({ start: `2026-${month}-${day}T07:00:00Z`, ...overrides }));
-const about = (app, words) => app.overview.takeaways.find((text) => text.includes(words));
+const takeawaysOf = (app) => describeTabs(app).takeaways;
+const about = (app, words) => takeawaysOf(app).find((text) => text.includes(words));
 
 test('totals and averages', async () => {
   const { app } = await install([run({ start: '2026-05-01', distanceM: 10_000, durationSec: 3100 }), run()]);
@@ -14,7 +18,7 @@ test('totals and averages', async () => {
 
 test('runs in January and March give three bars', async () => {
   const { app } = await install([...runsOn('01', [10, 31]), ...runsOn('03', [15])]);
-  expect(app.overview.months).toEqual([
+  expect(describeTabs(app).months).toEqual([
     { month: '2026-01', distanceM: 10_000, partial: false },
     { month: '2026-02', distanceM: 0, partial: false },
     { month: '2026-03', distanceM: 5000, partial: false },
@@ -24,7 +28,7 @@ test('runs in January and March give three bars', async () => {
 test('a month is partial only if the limit cuts it', async () => {
   const twenty = dailyRuns(20);
   const partials = async (locked) =>
-    (await install([...twenty, ...locked])).app.overview.months.map(({ partial }) => partial);
+    (await install([...twenty, ...locked])).app.overview.bars.map(({ partial }) => partial);
   expect(await partials(runsOn('06', ['01']))).toEqual([true]);
   expect(await partials(runsOn('05', [31]))).toEqual([false]);
 });
@@ -87,8 +91,74 @@ describe('the last 28 days’ distance', () => {
 
 test('the latest five runs are compared with the five before, adjusted for length', async () => {
   const entries = dailyRuns(10, (age) => ({ distanceM: 10_000, durationSec: age < 5 ? 3100 : 3000 }));
-  expect((await install(entries)).app.overview.takeaways).toEqual([
+  expect(takeawaysOf((await install(entries)).app)).toEqual([
     'Adjusted for length, your latest 5 runs were 0:10/km slower than the 5 before.',
   ]);
-  expect((await install(entries.slice(1))).app.overview.takeaways).toEqual([]);
+  expect(takeawaysOf((await install(entries.slice(1))).app)).toEqual([]);
+});
+
+async function appOn(now, entries, options = unlocked) {
+  const phone = newPhone(entries, { inMemory: true, ...options });
+  phone.nowMs = Date.parse(now);
+  return launch(phone);
+}
+const everyMorningBefore = (day, count) =>
+  range(1, count + 1).map((age) => run({ start: Date.parse(`${day}T07:00Z`) - age * DAY }));
+const changeOf = (app, unit) => formatPeriodChange(app.overview.periodOf(unit), 'km');
+
+test.each(['2026-06-24', '2026-06-22', '2026-06-01', '2026-03-31'])(
+  '5 km every morning, opened before the run of %s, is about the same',
+  async (day) => {
+    const app = await appOn(`${day}T05:00Z`, everyMorningBefore(day, 120));
+    expect([about(app, '28 days'), changeOf(app, 'week'), changeOf(app, 'month')]).toEqual(
+      Array(3).fill(expect.stringMatching(/about the same/i)),
+    );
+  },
+);
+
+test('a period in progress is compared with the one before it up to the same day', async () => {
+  const app = await appOn('2026-06-24T12:00Z', [
+    ...everyMorningBefore('2026-06-24', 600),
+    daysAgo(0, { distanceM: 12_000, durationSec: 3600 }),
+  ]);
+  expect(app.overview.periodOf('week')).toMatchObject({
+    current: { distanceM: 22_000, durationSec: 6600, runs: 3, longest: { distanceM: 12_000 } },
+    earlier: { distanceM: 15_000, durationSec: 4500, runs: 3, longest: { distanceM: 5000 } },
+  });
+  expect(['week', 'month', 'year'].map((unit) => changeOf(app, unit))).toEqual(
+    ['week', 'month', 'year'].map((unit) => `7.0 km ahead of last ${unit} by this day.`),
+  );
+});
+
+test('no period is compared across the free limit, or with a time before the first run', async () => {
+  const limited = await appOn('2026-06-24T12:00Z', dailyRuns(100), {});
+  expect(['week', 'month'].map((unit) => changeOf(limited, unit))).toEqual([
+    expect.stringContaining('same'),
+    expect.stringContaining('Partial'),
+  ]);
+  expect(describeTabs(limited).periods.month.earlierM).toBeNull();
+  expect(changeOf(await appOn('2026-06-24T12:00Z', dailyRuns(3)), 'year')).toBeNull();
+});
+
+test('ten runs from 27 December to 5 January speak of December, and not of the three months before', async () => {
+  const app = await appOn('2027-01-05T20:00Z', everyMorningBefore('2027-01-06', 10));
+  expect(takeawaysOf(app)).toEqual([
+    'Your median pace this month is the same as in December.',
+    expect.stringContaining('latest 5 runs'),
+  ]);
+});
+
+test('a history that begins within the earlier 28 days is not said to have risen', async () => {
+  expect(about(await appOn('2026-06-24T12:00Z', dailyRuns(35)), '28 days')).toBeUndefined();
+});
+
+test.each([
+  [4, 'This run’s pace is 0:12/km faster than the median of your 4 runs of about this length in the 90 days before.'],
+  [3, null],
+])('a run with %s others of about its length in the 90 days before', async (count, text) => {
+  const [entry, slower] = [daysAgo(5), { durationSec: 1560 }];
+  const others = [daysAgo(0, slower), daysAgo(96, slower), daysAgo(9, { distanceM: 6100 })];
+  const { app } = await install([entry, ...others, ...range(0, count).map((index) => daysAgo(95 - index, slower))]);
+  const { comparison } = await openRun(app, entry);
+  expect(comparison && formatPeerComparison(comparison, 'km')).toBe(text);
 });

@@ -1,47 +1,55 @@
-import { makeAutoObservable } from 'mobx';
-import type { MonthDistance, Takeaway, Totals } from '../interfaces/analysis';
-import type { Clock } from '../interfaces/ports';
-import type { Day, Effort } from '../interfaces/run';
-import { findTakeaways } from '../modules/analysis/takeaways';
-import { monthlyDistances, totalsOf } from '../modules/analysis/volume';
-import { formatTakeaway } from '../modules/format/takeaways';
+import { computed, makeAutoObservable } from 'mobx';
+import type { Bar, Period, PeriodUnit, Takeaway, Totals } from '../interfaces/analysis';
+import type { TimedDistance } from '../interfaces/run';
+import { findTakeaways } from '../modules/takeaways/takeaways';
+import { barsOf, periodOf } from '../modules/volume/periods';
+import { totalsOf } from '../modules/volume/totals';
 import type { RunsStore } from './RunsStore';
-import type { SettingsStore } from './SettingsStore';
+
+const kept = computed({ keepAlive: true });
 
 export class OverviewStore {
-  private today: Day;
+  periodUnit: PeriodUnit = 'week';
+  barUnit: PeriodUnit = 'month';
 
-  constructor(
-    private readonly runs: RunsStore,
-    private readonly settings: SettingsStore,
-    private readonly clock: Clock,
-  ) {
-    this.today = clock.dayOf(clock.nowMs());
-    makeAutoObservable<this, 'runs' | 'settings' | 'clock'>(this, { runs: false, settings: false, clock: false });
+  constructor(private readonly runs: RunsStore) {
+    makeAutoObservable<this, 'runs'>(this, { runs: false, period: kept, bars: kept, takeaways: kept });
+  }
+
+  get period(): Period {
+    return this.periodOf(this.periodUnit);
+  }
+
+  get bars(): Bar[] {
+    return this.barsOf(this.barUnit);
+  }
+
+  get takeaways(): Takeaway[] {
+    return findTakeaways(this.runs.visible, this.runs.horizon);
   }
 
   get totals(): Totals {
     return totalsOf(this.runs.visible);
   }
 
-  get average(): Effort | null {
+  get average(): TimedDistance | null {
     const { runs, distanceM, durationSec } = this.totals;
     return runs > 0 ? { distanceM: distanceM / runs, durationSec: durationSec / runs } : null;
   }
 
-  get months(): MonthDistance[] {
-    return monthlyDistances(this.runs.visible, this.runs.lastLockedDay);
+  periodOf(unit: PeriodUnit): Period {
+    return periodOf(this.runs.visible, unit, this.runs.horizon);
   }
 
-  get takeaways(): string[] {
-    return this.findings.map((takeaway) => formatTakeaway(takeaway, this.settings.units));
+  barsOf(unit: PeriodUnit): Bar[] {
+    return barsOf(this.runs.visible, unit, this.runs.horizon);
   }
 
-  private get findings(): Takeaway[] {
-    return findTakeaways(this.runs.visible, this.today, this.runs.lastLockedDay);
+  setPeriodUnit(unit: PeriodUnit): void {
+    this.periodUnit = unit;
   }
 
-  updateToday(): void {
-    this.today = this.clock.dayOf(this.clock.nowMs());
+  setBarUnit(unit: PeriodUnit): void {
+    this.barUnit = unit;
   }
 }

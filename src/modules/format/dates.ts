@@ -1,13 +1,45 @@
 import moment from 'moment';
-import type { Day, Month } from '../../interfaces/run';
+import type { PeriodUnit } from '../../interfaces/analysis';
+import type { Day, DayRange, Month } from '../../interfaces/run';
 
-export const formatDay = (day: Day): string => moment.utc(day).format('ddd D MMM YYYY');
+const format = (day: Day | Month, pattern: string) => moment.utc(day).format(pattern);
 
-export const formatLongDay = (day: Day): string => moment.utc(day).format('dddd D MMMM YYYY');
+export const formatDay = (day: Day): string => format(day, 'ddd D MMM YYYY');
 
-export const formatMonth = (month: Month): string => moment.utc(month).format('MMM YYYY');
+export const formatDate = (day: Day): string => format(day, 'D MMM YYYY');
 
-export const formatMonthName = (month: Month): string => moment.utc(month).format('MMM');
+export const formatShortDate = (day: Day): string => format(day, 'D MMM');
+
+export const formatLongDay = (day: Day): string => format(day, 'dddd D MMMM YYYY');
+
+export const formatShortMonth = (month: Month | Day): string => format(month, 'MMM YYYY');
+
+export const formatLongMonth = (month: Month | Day): string => format(month, 'MMMM YYYY');
+
+export const formatMonthName = (month: Month | Day, pattern: 'MMM' | 'MMMM' = 'MMM'): string => format(month, pattern);
+
+/** One of the 366 dates of a year, from 0. */
+export const formatDateIndex = (index: number): string => moment.utc('2024-01-01').add(index, 'days').format('D MMM');
+
+/** 0 is Sunday. */
+export const weekdayName = (weekday: number): string => moment.weekdays(weekday % 7);
+
+export function formatTimeOfDay(minute: number, uses24Hours: boolean): string {
+  const [hour, minutes] = [Math.floor(minute / 60), String(minute % 60).padStart(2, '0')];
+  return uses24Hours ? `${hour}:${minutes}` : `${hour % 12 || 12}:${minutes}\u00A0${hour < 12 ? 'AM' : 'PM'}`;
+}
+
+export const formatHour = (hour: number, uses24Hours: boolean): string =>
+  formatTimeOfDay(hour * 60, uses24Hours).replace(uses24Hours ? /^$/ : ':00', '');
+
+/** The day, and the time where it is known. */
+export const formatStart = (run: { day: Day; startMinute: number | null }, uses24Hours: boolean): string =>
+  formatDay(run.day) + (run.startMinute === null ? '' : `, ${formatTimeOfDay(run.startMinute, uses24Hours)}`);
+
+export function formatPeriod({ from }: DayRange, unit: PeriodUnit): string {
+  if (unit === 'week') return `Week of ${formatDate(from)}`;
+  return unit === 'month' ? formatLongMonth(from) : from.slice(0, 4);
+}
 
 const TICK_UNITS = [
   { unit: 'day', steps: [1, 2, 4, 7, 14], format: 'D MMM' },
@@ -20,11 +52,11 @@ export function timeTicks(fromMs: number, toMs: number, most: number): { timeMs:
   const choices = TICK_UNITS.flatMap(({ unit, steps, format }) => steps.map((step) => ({ unit, step, format })));
   const fits = ({ unit, step }: (typeof choices)[number]) =>
     moment.duration(step * most, unit).asMilliseconds() > toMs - fromMs;
-  const { unit, step, format } = choices.find(fits) ?? choices[choices.length - 1];
-  const tick = moment(fromMs).startOf(unit);
+  const { unit, step, format: pattern } = choices.find(fits) ?? choices[choices.length - 1];
+  const tick = moment.utc(fromMs).startOf(unit);
   if (tick.valueOf() < fromMs) tick.add(1, unit);
   const ticks = [];
   for (; tick.valueOf() <= toMs; tick.add(step, unit))
-    ticks.push({ timeMs: tick.valueOf(), label: tick.format(format) });
+    ticks.push({ timeMs: tick.valueOf(), label: tick.format(pattern) });
   return ticks;
 }

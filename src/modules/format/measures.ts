@@ -1,12 +1,10 @@
 import type { Units } from '../../interfaces/settings';
-import { inUnits, secPerUnit } from './units';
+import { inUnits, METRES_PER_FOOT, secPerUnit } from './units';
 
 /** A figure in parts, so that its units can be set smaller: 163 h 7 min. */
 export type Measure = readonly { readonly value: string; readonly unit?: string }[];
 
 export const MISSING = '–';
-
-const METRES_PER_FOOT = 0.3048;
 
 const twoDigits = (value: number) => String(value).padStart(2, '0');
 
@@ -45,8 +43,9 @@ export const clockMeasure = (durationSec: number): Measure => [{ value: formatCl
 export const paceMeasure = (secPerKm: number | null, units: Units): Measure =>
   secPerKm === null ? measure(null) : [{ value: formatPace(secPerKm, units), unit: `/${units}` }];
 
-export const strideMeasure = (strideM: number, units: Units): Measure =>
-  units === 'km' ? measure(strideM, 'm', 2) : measure(strideM / METRES_PER_FOOT, 'ft', 2);
+/** In metres or feet. */
+export const lengthMeasure = (lengthM: number, units: Units, decimals = 2): Measure =>
+  units === 'km' ? measure(lengthM, 'm', decimals) : measure(lengthM / METRES_PER_FOOT, 'ft', decimals);
 
 /** A long time, to the minute. */
 export function timeMeasure(durationSec: number): Measure {
@@ -57,3 +56,6 @@ export function timeMeasure(durationSec: number): Measure {
 
 export const measureText = (parts: Measure): string =>
   parts.map(({ value, unit }) => (unit ? `${value}${unit.startsWith('/') ? '' : ' '}${unit}` : value)).join(' ');
+
+export const formatDistance = (distanceM: number, units: Units, decimals = 2): string =>
+  measureText(distanceMeasure(distanceM, units, decimals));

@@ -2,6 +2,8 @@ import type { Units } from '../../interfaces/settings';
 
 export const METRES_PER_UNIT: Record<Units, number> = { km: 1000, mi: 1609.344 };
 
+export const METRES_PER_FOOT = 0.3048;
+
 export const UNIT_NAMES: Record<Units, { readonly one: string; readonly many: string }> = {
   km: { one: 'kilometre', many: 'kilometres' },
   mi: { one: 'mile', many: 'miles' },

@@ -1,0 +1,116 @@
+import type { Units } from '../../interfaces/settings';
+import type { Metric, Trend, TrendRange } from '../../interfaces/trends';
+import { clockMeasure, lengthMeasure, measure, measureText, paceMeasure, type Measure } from './measures';
+import { METRES_PER_FOOT, secPerUnit } from './units';
+
+export interface MetricFormat {
+  readonly name: string;
+  /** One or two sentences, for the info button. */
+  readonly meaning: string;
+  readonly measureOf: (value: number, units: Units) => Measure;
+  /** From the stored unit to the one shown. */
+  readonly factorOf?: (units: Units) => number;
+  /** A time, which reads as minutes and seconds, and is drawn with the fastest on top. */
+  readonly isTime?: boolean;
+  /** The words for a rise and for a fall. */
+  readonly directions: readonly [string, string];
+}
+
+const HIGHER = ['higher', 'lower'] as const;
+const LONGER = ['longer', 'shorter'] as const;
+const SLOWER = ['slower', 'faster'] as const;
+
+const asPace = {
+  measureOf: paceMeasure,
+  factorOf: (units: Units) => secPerUnit(1, units),
+  isTime: true,
+  directions: SLOWER,
+};
+const asLength = {
+  measureOf: (lengthM: number, units: Units) => lengthMeasure(lengthM, units),
+  factorOf: (units: Units) => (units === 'km' ? 1 : 1 / METRES_PER_FOOT),
+};
+const inUnit = (unit: string, decimals = 0) => ({
+  measureOf: (value: number) => measure(value, unit, decimals),
+  directions: HIGHER,
+});
+
+export const METRICS: Record<Metric, MetricFormat> = {
+  pace: {
+    ...asPace,
+    name: 'Pace',
+    meaning: 'Each dot is a run, and the line is their smoothed trend. Faster is higher.',
+  },
+  adjustedPace: {
+    ...asPace,
+    name: 'Length-adjusted pace',
+    meaning: 'The pace of each run as if it were 10 km long, by Riegel’s formula, so that short and long runs compare.',
+  },
+  heartRate: {
+    ...inUnit('bpm'),
+    name: 'Average heart rate',
+    meaning: 'Each run’s average. It rises with effort and heat, so read it together with pace.',
+  },
+  beatDistance: {
+    ...asLength,
+    directions: ['further', 'less'],
+    name: 'Distance per heartbeat',
+    meaning:
+      'How far each beat carries you, in runs of 20 minutes or more. It rises as you get fitter, whether you run easy or hard.',
+  },
+  vo2max: {
+    ...inUnit('ml/kg/min', 1),
+    name: 'VO₂max',
+    meaning: 'Your watch’s estimate of how much oxygen you can use at full effort. It rises slowly as you get fitter.',
+  },
+  restingHr: {
+    ...inUnit('bpm'),
+    name: 'Resting heart rate',
+    meaning: 'Your pulse at rest. It tends to fall as you get fitter, and to rise when you are tired or ill.',
+  },
+  cadence: { ...inUnit('spm'), name: 'Cadence', meaning: 'Steps per minute, counting both feet. It rises with speed.' },
+  strideLength: {
+    ...asLength,
+    directions: LONGER,
+    name: 'Stride length',
+    meaning: 'The ground that one step covers. Together with cadence it makes your speed.',
+  },
+  groundContact: {
+    ...inUnit('ms'),
+    directions: LONGER,
+    name: 'Ground contact time',
+    meaning: 'How long each foot stays on the ground. It gets shorter as you run faster.',
+  },
+  power: {
+    ...inUnit('W'),
+    name: 'Power',
+    meaning: 'Your watch’s estimate of the work that you do. Unlike pace, it allows for hills.',
+  },
+  time: {
+    name: 'Best time',
+    meaning: 'Each dot is a run that beat the best before it. Faster is higher.',
+    measureOf: clockMeasure,
+    isTime: true,
+    directions: SLOWER,
+  },
+};
+
+export const RANGE_NAMES: Record<TrendRange, string> = { '3months': '3 months', year: '1 year', all: 'All' };
+
+const RANGE_WORDS: Record<TrendRange, { readonly within: string; readonly before: string }> = {
+  '3months': { within: 'in the last 3 months', before: 'the 3 months before' },
+  year: { within: 'in the last year', before: 'the year before' },
+  all: { within: 'over all time', before: 'before' },
+};
+
+export const withinRange = (range: TrendRange): string => RANGE_WORDS[range].within;
+
+/** How the median has changed from the range before. */
+export function formatChange(metric: Metric, { range, change }: Trend, units: Units): string | null {
+  if (!change) return null;
+  const { measureOf, directions } = METRICS[metric];
+  const size = measureOf(Math.abs(change.amount), units);
+  const before = change.isWholeRange ? RANGE_WORDS[range].before : 'before';
+  if (!/[1-9]/.test(size[0].value)) return `The same as ${before}`;
+  return `${measureText(size)} ${directions[change.amount > 0 ? 0 : 1]} than ${before}`;
+}

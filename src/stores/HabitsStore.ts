@@ -1,0 +1,71 @@
+import { computed, makeAutoObservable } from 'mobx';
+import { clamp, findLastIndex } from 'ramda';
+import type { Bar } from '../interfaces/analysis';
+import type { BusiestHour, CalendarYear, Frequency } from '../interfaces/habits';
+import { yearOf } from '../modules/calendar/days';
+import { calendarYear, longDayM } from '../modules/habits/calendarYear';
+import { frequencyOf } from '../modules/habits/frequency';
+import { busiestHour, weekdayHours } from '../modules/habits/weekdayHours';
+import { barsOf } from '../modules/volume/periods';
+import type { RunsStore } from './RunsStore';
+
+const LONG_BREAK_WEEKS = 8;
+const kept = computed({ keepAlive: true });
+
+export class HabitsStore {
+  private chosenYear: number | null = null;
+
+  constructor(private readonly runs: RunsStore) {
+    makeAutoObservable<this, 'runs'>(this, {
+      runs: false,
+      calendar: kept,
+      longDayM: kept,
+      weekdayHours: kept,
+      weeks: kept,
+    });
+  }
+
+  get years(): { readonly first: number; readonly last: number } {
+    const { horizon, visible } = this.runs;
+    return { first: yearOf(horizon.firstDay), last: Math.max(yearOf(horizon.today), yearOf(visible[0]?.day ?? '0')) };
+  }
+
+  /** Of the chosen year, at first that of the latest run. */
+  get calendar(): CalendarYear {
+    const { visible, horizon } = this.runs;
+    const year = clamp(this.years.first, this.years.last, this.chosenYear ?? yearOf(visible[0]?.day ?? horizon.today));
+    return calendarYear(visible, year, horizon);
+  }
+
+  get longDayM(): number {
+    return longDayM(this.runs.visible);
+  }
+
+  get weekdayHours(): number[][] {
+    return weekdayHours(this.runs.visible);
+  }
+
+  get busiestHour(): BusiestHour {
+    return busiestHour(this.weekdayHours);
+  }
+
+  /** From the first run's week to this one. */
+  get weeks(): Bar[] {
+    const { visible, horizon } = this.runs;
+    return barsOf(visible, 'week', horizon, horizon.today);
+  }
+
+  /** After a long break, the chart ends with the last run and not in a page of nothing. */
+  get recentWeeks(): Bar[] {
+    const last = findLastIndex(({ runs }) => runs > 0, this.weeks);
+    return this.weeks.length - last > LONG_BREAK_WEEKS ? this.weeks.slice(0, last + 1) : this.weeks;
+  }
+
+  get frequency(): Frequency {
+    return frequencyOf(this.weeks, this.runs.horizon.today);
+  }
+
+  setYear(year: number): void {
+    this.chosenYear = year;
+  }
+}

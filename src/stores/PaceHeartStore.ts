@@ -1,0 +1,67 @@
+import { computed, makeAutoObservable } from 'mobx';
+import type { Zone } from '../interfaces/analysis';
+import type { Run } from '../interfaces/run';
+import type { TimeByBpm } from '../interfaces/samples';
+import type { PaceView } from '../interfaces/trends';
+import { metresPerBeat, sumTimeByBpm } from '../modules/heartRate/heartRate';
+import { zonesOf } from '../modules/heartRate/zones';
+import { adjustedPaceSecPerKm, paceSecPerKm } from '../modules/runs/pace';
+import { pointsOfRuns } from '../modules/trends/trend';
+import type { CalendarStore } from './CalendarStore';
+import type { RunsStore } from './RunsStore';
+import type { SettingsStore } from './SettingsStore';
+import type { SummaryStore } from './SummaryStore';
+import { TrendsStore } from './TrendsStore';
+
+interface Dependencies {
+  readonly calendar: CalendarStore;
+  readonly settings: SettingsStore;
+  readonly runs: RunsStore;
+  readonly summaries: SummaryStore;
+}
+
+export class PaceHeartStore {
+  view: PaceView = 'raw';
+  /** Paces are in seconds per km, whatever the units. */
+  readonly trends: TrendsStore<'pace' | 'adjustedPace' | 'heartRate' | 'beatDistance'>;
+
+  constructor(private readonly dependencies: Dependencies) {
+    const { calendar, runs, summaries } = dependencies;
+    const ofRuns = (valueOf: (run: Run) => number | null) => () => pointsOfRuns(runs.visible, valueOf);
+    this.trends = new TrendsStore(calendar, {
+      pace: ofRuns(paceSecPerKm),
+      adjustedPace: ofRuns(adjustedPaceSecPerKm),
+      heartRate: ofRuns((run) => summaries.avgHrOf(run)),
+      beatDistance: ofRuns((run) => this.metresPerBeatOf(run)),
+    });
+    makeAutoObservable<this, 'dependencies'>(this, {
+      dependencies: false,
+      trends: false,
+      zoneTime: computed({ keepAlive: true }),
+    });
+  }
+
+  /** Within the range. Null without a maximum heart rate. */
+  get zones(): Zone[] | null {
+    const { maxHr } = this.dependencies.settings;
+    return maxHr === null ? null : zonesOf(this.zoneTime.timeByBpm, maxHr);
+  }
+
+  get zoneTime(): { readonly timeByBpm: TimeByBpm; readonly coveredRuns: number; readonly runs: number } {
+    const { runs, summaries } = this.dependencies;
+    const { firstDay } = this.trends;
+    const inRange = runs.visible.filter(({ day }) => day >= firstDay);
+    const parts = inRange
+      .map((run) => summaries.of(run)?.timeByBpm)
+      .filter((part): part is TimeByBpm => Boolean(part?.bpm.length));
+    return { timeByBpm: sumTimeByBpm(parts), coveredRuns: parts.length, runs: inRange.length };
+  }
+
+  metresPerBeatOf(run: Run): number | null {
+    return metresPerBeat(run, this.dependencies.summaries.avgHrOf(run));
+  }
+
+  setView(view: PaceView): void {
+    this.view = view;
+  }
+}

@@ -1,0 +1,53 @@
+import { makeAutoObservable } from 'mobx';
+import type { RunListItem, RunOrder, RunScope } from '../interfaces/analysis';
+import type { Run } from '../interfaces/run';
+import { yearOf } from '../modules/calendar/days';
+import { byMonth, sorted } from '../modules/runs/runList';
+import { runsWithin } from '../modules/volume/totals';
+import type { RunsStore } from './RunsStore';
+
+/** One open list of runs. */
+export class RunListStore {
+  order: RunOrder = 'newest';
+  private chosenYear: number | null = null;
+
+  constructor(
+    private readonly runs: RunsStore,
+    private readonly scope: RunScope,
+  ) {
+    makeAutoObservable<this, 'runs' | 'scope'>(this, { runs: false, scope: false });
+  }
+
+  /** Those with a run, newest first. */
+  get years(): number[] {
+    return [...new Set(this.inScope.map(({ day }) => yearOf(day)))].sort((a, b) => b - a);
+  }
+
+  get year(): number | null {
+    return this.years.find((year) => year === this.chosenYear) ?? null;
+  }
+
+  /** Locked runs are listed by date only, as their place in another order would be analysis. */
+  get items(): RunListItem[] {
+    const { year, order, runs } = this;
+    const listed =
+      year === null ? this.inScope : runsWithin(this.inScope, { from: `${year}-01-01`, to: `${year}-12-31` });
+    const isVisible = runs.isLimited ? (run: Run) => runs.isVisible(run) : () => true;
+    return order === 'newest' ? byMonth(listed, isVisible) : sorted(listed.filter(isVisible), order);
+  }
+
+  private get inScope(): readonly Run[] {
+    const { runs } = this;
+    const { days, shoeId } = this.scope;
+    const inDays = days ? runsWithin(runs.counted, days) : runs.counted;
+    return shoeId === undefined ? inDays : inDays.filter((run) => runs.entryOf('shoe', run) === shoeId);
+  }
+
+  setOrder(order: RunOrder): void {
+    this.order = order;
+  }
+
+  setYear(year: number | null): void {
+    this.chosenYear = year;
+  }
+}
