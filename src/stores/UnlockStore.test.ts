@@ -1,4 +1,4 @@
-import { dailyRuns } from '../../tests/support/builders';
+import { dailyRuns, DAY } from '../../tests/support/builders';
 import { gate, install, launch, newPhone, nextTick, relaunch, returnToApp } from '../../tests/support/phone';
 
 const installLocked = () => install(dailyRuns(25));
@@ -26,14 +26,17 @@ test('listeners come before the connection, and no launch asks for a sign-in', a
   ]);
 });
 
-test('the price is the store’s own, or none', async () => {
-  const { phone, app } = await installLocked();
-  phone.appStore.displayPrice = '¥1,500';
-  await app.unlock.loadPrice();
-  expect(app.unlock.price).toBe('¥1,500');
-  phone.appStore.displayPrice = null;
-  await app.unlock.loadPrice();
-  expect(app.unlock.price).toBeNull();
+test.each([
+  ['success', { price: '¥1,500' }],
+  ['unreachable', { problem: 'unreachable' }],
+  ['payments restricted', { problem: 'restricted' }],
+  ['product not listed', { problem: 'notListed' }],
+])('the offer, when the store answers with %s', async (answer, offer) => {
+  const phone = newPhone([]);
+  Object.assign(phone.appStore, { answer, displayPrice: '¥1,500' });
+  const app = await launch(phone);
+  await app.unlock.loadOffer();
+  expect(app.unlock.offer).toEqual(offer);
 });
 
 test.each([
@@ -42,6 +45,9 @@ test.each([
   ['awaiting approval', 'awaitingApproval', 20],
   ['unreachable', 'unreachable', 20],
   ['error', 'error', 20],
+  ['nothing', 'unconfirmed', 20],
+  ['payments restricted', 'restricted', 20],
+  ['product not listed', 'notListed', 20],
 ])('buying, when the store answers with %s', async (answer, outcome, runs) => {
   const { phone, app } = await installLocked();
   phone.appStore.answer = answer;
@@ -51,9 +57,9 @@ test.each([
 
 test.each([
   ['success', 'nothingToRestore'],
-  ['cancelled', 'cancelled'],
-  ['unreachable', 'unreachable'],
-  ['error', 'error'],
+  ['cancelled', 'restoreUnfinished'],
+  ['unreachable', 'restoreUnfinished'],
+  ['error', 'restoreUnfinished'],
 ])('restoring without a purchase, when the store answers with %s', async (answer, outcome) => {
   const { phone, app } = await installLocked();
   phone.appStore.answer = answer;
@@ -185,4 +191,62 @@ test('a refund locks again, for good, until a new purchase', async () => {
   await app.unlock.buy();
   await returnToApp(phone, app);
   expect(app.overview.totals.runs).toBe(25);
+});
+
+test('a restore that does not finish still reads the entitlement', async () => {
+  const { phone, app } = await installLocked();
+  phone.appStore.account = (await installBought()).phone.appStore.account;
+  phone.appStore.answer = 'cancelled';
+  await app.unlock.restore();
+  expect([app.unlock.outcome, app.unlock.unlocked]).toEqual(['success', true]);
+});
+
+test('after a refund, restoring says that it was refunded', async () => {
+  const { phone, app } = await installBought();
+  phone.appStore.refund();
+  await app.unlock.restore();
+  expect([app.unlock.outcome, app.unlock.unlocked]).toEqual(['refunded', false]);
+});
+
+test('a request for approval stands through a restore and a restart, for a day', async () => {
+  const { phone, app: first } = await installLocked();
+  phone.appStore.answer = 'awaiting approval';
+  await first.unlock.buy();
+  const app = await relaunch(phone, first);
+  await app.unlock.restore();
+  expect(app.unlock.outcome).toBe('awaitingApproval');
+  phone.letTimePass(DAY);
+  expect((await relaunch(phone, app)).unlock.outcome).toBeNull();
+});
+
+test.each([
+  ['pays', (appStore) => appStore.pay(), true, /^Unlocked/],
+  ['fails', (appStore) => appStore.failLate('purchase-error'), false, /reported an error/],
+])(
+  'a purchase that resolves to nothing and %s after the sheet is closed is told',
+  async (_, answer, unlocked, message) => {
+    const { phone, app } = await installLocked();
+    const close = app.unlock.watch();
+    phone.appStore.answer = 'nothing';
+    await app.unlock.buy();
+    close();
+    answer(phone.appStore);
+    await nextTick();
+    expect([app.unlock.unlocked, app.notices.message]).toEqual([unlocked, expect.stringMatching(message)]);
+  },
+);
+
+test('leaving the sheet frees the buttons from a restore that hangs, and its late answer still counts', async () => {
+  const { phone, app } = await installLocked();
+  phone.appStore.account = { ...(await installBought()).phone.appStore.account, isKnownToPhone: false };
+  const slowAnswer = gate();
+  phone.appStore.beforeCall = (call) => (call === 'restorePurchases' ? slowAnswer.opened : undefined);
+  const close = app.unlock.watch();
+  const restoring = app.unlock.restore();
+  expect(app.unlock.busyWith).toBe('restore');
+  close();
+  expect(app.unlock.busyWith).toBeNull();
+  slowAnswer.open();
+  await restoring;
+  expect([app.unlock.unlocked, app.notices.message]).toEqual([true, 'Unlocked. Every run now counts.']);
 });

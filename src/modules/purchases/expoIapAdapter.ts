@@ -1,5 +1,7 @@
 import type * as Iap from 'expo-iap';
-import type { EntitlementListener, PurchaseOutcome, PurchasesPort } from '../../interfaces/purchases';
+import type { Offer, PurchaseListener, PurchaseOutcome, PurchasesPort } from '../../interfaces/purchases';
+import { logFailure } from '../failures/failureOf';
+import { codeOf, outcomeOf, problemOf } from './outcomes';
 
 /** All that the app may call. The library's receipt service, a third party's, is left out. */
 export type IapLibrary = Pick<
@@ -14,30 +16,17 @@ export type IapLibrary = Pick<
   | 'restorePurchases'
 >;
 
-type ErrorCode = `${Iap.ErrorCode}`;
+type Entitlement = 'owned' | 'refunded' | 'none';
 
-const OUTCOMES: Partial<Record<ErrorCode, PurchaseOutcome>> = {
-  'user-cancelled': 'cancelled',
-  'deferred-payment': 'awaitingApproval',
-  pending: 'awaitingApproval',
-  'connection-closed': 'unreachable',
-  'init-connection': 'unreachable',
-  'network-error': 'unreachable',
-  'not-prepared': 'unreachable',
-  'service-disconnected': 'unreachable',
-  'service-timeout': 'unreachable',
-};
-
-const codeOf = (error: unknown) => (error as { code?: ErrorCode } | null)?.code ?? 'unknown';
-const outcomeOf = (error: unknown) => OUTCOMES[codeOf(error)] ?? 'error';
 const isRevoked = (purchase: Iap.Purchase) => 'revocationDateIOS' in purchase && Boolean(purchase.revocationDateIOS);
 const isPaid = (purchase: Iap.Purchase) => purchase.purchaseState === 'purchased' && !isRevoked(purchase);
 
 export class ExpoIapAdapter implements PurchasesPort {
-  private onEntitlement: EntitlementListener | null = null;
-  private connection: Promise<void> | null = null;
+  private listener: PurchaseListener | null = null;
+  private isConnected = false;
   /** By transaction, as each one arrives through both the promise and the listener. */
   private readonly deliveries = new Map<string, Promise<void>>();
+  /** Takes the outcome of the latest purchase, until it has one. */
   private settleBuy: ((outcome: PurchaseOutcome) => void) | null = null;
 
   constructor(
@@ -45,8 +34,8 @@ export class ExpoIapAdapter implements PurchasesPort {
     private readonly productId: string,
   ) {}
 
-  listen(onEntitlement: EntitlementListener): () => void {
-    this.onEntitlement = onEntitlement;
+  listen(listener: PurchaseListener): () => void {
+    this.listener = listener;
     const subscriptions = [
       this.library.purchaseUpdatedListener((purchase) => void this.receive(purchase)),
       this.library.purchaseErrorListener((error) => void this.fail(error)),
@@ -54,70 +43,98 @@ export class ExpoIapAdapter implements PurchasesPort {
     return () => subscriptions.forEach((subscription) => subscription.remove());
   }
 
-  async fetchPrice(): Promise<string | null> {
+  async fetchOffer(): Promise<Offer> {
     try {
       await this.connect();
       const products = await this.library.fetchProducts({ skus: [this.productId], type: 'in-app' });
-      return products?.find(({ id }) => id === this.productId)?.displayPrice ?? null;
-    } catch {
-      return null;
+      const price = products?.find(({ id }) => id === this.productId)?.displayPrice;
+      return price === undefined ? { problem: 'notListed' } : { price };
+    } catch (error) {
+      logFailure('asking for the price', error);
+      return { problem: problemOf(error) };
     }
   }
 
   buy(): Promise<PurchaseOutcome> {
     return new Promise((resolve) => {
       // Whichever of the promise and the listeners reports first settles it.
-      this.settleBuy = resolve;
+      let isSettled = false;
+      let report: (outcome: PurchaseOutcome) => void = resolve;
+      const settle = (outcome: PurchaseOutcome) => {
+        if (isSettled) return;
+        report(outcome);
+        // The promise can end with nothing, and a listener still report afterwards.
+        isSettled = outcome !== 'unconfirmed';
+        report = (late) => this.listener?.onLateOutcome(late);
+      };
+      this.settleBuy = settle;
       this.connect()
         .then(() => this.library.requestPurchase({ type: 'in-app', request: { apple: { sku: this.productId } } }))
-        .then((result) => Promise.all([result ?? []].flat().map((purchase) => this.receive(purchase))))
-        .catch((error: unknown) => this.fail(error, resolve));
+        .then((result) => Promise.all([result ?? []].flat().map((purchase) => this.receive(purchase, settle))))
+        .then(() => settle('unconfirmed'))
+        .catch((error: unknown) => this.fail(error, settle));
     });
   }
 
   async restore(): Promise<PurchaseOutcome> {
     try {
       await this.connect();
-      await this.library.restorePurchases();
-      return (await this.readEntitlement()) ? 'success' : 'nothingToRestore';
     } catch (error) {
-      return outcomeOf(error);
+      logFailure('connecting to the App Store', error);
+      return problemOf(error);
     }
+    // On iOS a cancelled sign-in and a lost connection reject alike, and the phone may know of the purchase anyway.
+    const hasFinished = await this.library.restorePurchases().then(
+      () => true,
+      (error: unknown) => !logFailure('restoring purchases', error),
+    );
+    const entitlement = await this.readEntitlement();
+    if (entitlement === 'owned') return 'success';
+    if (!hasFinished || entitlement === null) return 'restoreUnfinished';
+    return entitlement === 'refunded' ? 'refunded' : 'nothingToRestore';
   }
 
   async checkEntitlement(): Promise<void> {
-    await this.readEntitlement().catch(() => undefined);
+    await this.readEntitlement();
   }
 
-  private connect(): Promise<void> {
-    this.connection ??= this.library
-      .initConnection()
-      .then((connected) => {
-        if (!connected) throw Object.assign(new Error('No connection to the App Store.'), { code: 'init-connection' });
-      })
-      .catch((error: unknown) => {
-        this.connection = null;
-        throw error;
-      });
-    return this.connection;
+  /** An attempt that hangs is not remembered, so that it holds up no later one. */
+  private async connect(): Promise<void> {
+    this.isConnected ||= await this.library.initConnection();
+    if (!this.isConnected) throw Object.assign(new Error('Payments are restricted.'), { code: 'iap-not-available' });
   }
 
-  /** An empty answer may be a signed-out account, so only a refund of every purchase locks. */
-  private async readEntitlement(): Promise<boolean> {
-    await this.connect();
-    const deliveredBefore = this.deliveries.size;
-    const all = await this.library.getAvailablePurchases({ onlyIncludeActiveItemsIOS: false });
-    const purchases = all.filter(({ productId }) => productId === this.productId);
-    const owned = purchases.some(isPaid);
-    // An answer that was under way during a new purchase knows only of the refund before it.
-    const refunded = purchases.length > 0 && purchases.every(isRevoked) && this.deliveries.size === deliveredBefore;
-    if (owned || refunded) await this.onEntitlement?.(owned).catch(() => undefined);
-    return owned;
+  /** An empty answer may be a signed-out account, so only a refund of every purchase locks. Null when it cannot be read. */
+  private async readEntitlement(): Promise<Entitlement | null> {
+    try {
+      await this.connect();
+      const deliveredBefore = this.deliveries.size;
+      const all = await this.library.getAvailablePurchases({ onlyIncludeActiveItemsIOS: false });
+      const purchases = all.filter(({ productId }) => productId === this.productId);
+      const owned = purchases.some(isPaid);
+      // An answer that was under way during a new purchase knows only of the refund before it.
+      const refunded = purchases.length > 0 && purchases.every(isRevoked) && this.deliveries.size === deliveredBefore;
+      if (owned || refunded) await this.report(owned);
+      return owned ? 'owned' : refunded ? 'refunded' : 'none';
+    } catch (error) {
+      logFailure('reading the entitlement', error);
+      return null;
+    }
   }
 
-  private async receive(purchase: Iap.Purchase): Promise<void> {
+  /** Resolves to whether it was saved. */
+  private async report(owned: boolean): Promise<boolean> {
+    try {
+      await this.listener?.onEntitlement(owned);
+      return true;
+    } catch (error) {
+      logFailure('saving the unlock', error);
+      return false;
+    }
+  }
+
+  private async receive(purchase: Iap.Purchase, settle = this.settleBuy): Promise<void> {
     if (purchase.productId !== this.productId) return;
-    const settle = this.settleBuy;
     if (isRevoked(purchase)) return this.checkEntitlement();
     if (!isPaid(purchase)) return settle?.(purchase.purchaseState === 'pending' ? 'awaitingApproval' : 'error');
     if (!this.deliveries.has(purchase.id)) this.deliveries.set(purchase.id, this.deliver(purchase));
@@ -127,16 +144,15 @@ export class ExpoIapAdapter implements PurchasesPort {
 
   /** Whatever fails here leaves the transaction unfinished, and the App Store brings it again at the next launch. */
   private async deliver(purchase: Iap.Purchase): Promise<void> {
-    try {
-      await this.onEntitlement?.(true);
-    } catch {
-      return;
-    }
-    this.library.finishTransaction({ purchase, isConsumable: false }).catch(() => undefined);
+    if (!(await this.report(true))) return;
+    this.library
+      .finishTransaction({ purchase, isConsumable: false })
+      .catch((error: unknown) => logFailure('finishing a transaction', error));
   }
 
   private async fail(error: unknown, settle = this.settleBuy): Promise<void> {
-    const owned = codeOf(error) === 'already-owned' && (await this.readEntitlement().catch(() => false));
+    logFailure('buying', error);
+    const owned = codeOf(error) === 'already-owned' && (await this.readEntitlement()) === 'owned';
     settle?.(owned ? 'success' : outcomeOf(error));
   }
 }
