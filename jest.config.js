@@ -24,7 +24,7 @@ module.exports = {
       testMatch: ['<rootDir>/src/**/*.test.tsx'],
       setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/nativeModules.ts'],
       transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-        pattern.replace('(?!(', '(?!(mobx|gifted-charts-core|'),
+        pattern.replace('(?!(', '(?!(mobx|gifted-charts-core|react-error-boundary|'),
       ),
     },
     inNode('browser', 'tests/browser/*.test.ts'),

@@ -1,43 +1,62 @@
+import type { ObjectTypeIdentifier } from '@kingstinct/react-native-healthkit/types';
 import storage from '@react-native-async-storage/async-storage';
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 import { createStores } from '../createStores';
-import { generateHistory } from '../history/generatedHistory';
+import { FAVOURITES, generateHistory } from '../history/generatedHistory';
 import { generateRun } from '../history/generatedRun';
 import type { History } from '../history/types';
-import { DATABASE_NAME } from '../src/modules/database/expoSqliteAdapter';
+import { RUNS_DATABASE } from '../src/modules/cache/format';
+import { ENTRIES_DATABASE } from '../src/modules/entries/format';
+import { READ_TYPES } from '../src/modules/health/healthKitTypes';
 import { SETTINGS_KEY, UNLOCKED_KEY } from '../src/modules/settings/settingsStorage';
 import type { RootStore } from '../src/stores/RootStore';
 import { AppStateStandIn } from '../stand-ins/AppStateStandIn';
 import { HealthKitStandIn } from '../stand-ins/HealthKitStandIn';
 import { IapStandIn } from '../stand-ins/IapStandIn';
+import { NotificationsStandIn } from '../stand-ins/NotificationsStandIn';
 import { keptRecording } from './recordingFile';
-import { loadState, newState, saveState, type HealthEdit, type SavedState } from './savedState';
+import {
+  loadState,
+  newState,
+  saveState,
+  type AddedRun,
+  type HealthEdit,
+  type SavedState,
+  type World,
+} from './savedState';
 import { webSqlite } from './webSqlite';
 
 /** A browser tells its region, but not its measurement system. */
 const MILE_REGIONS = ['US', 'GB', 'LR', 'MM'];
 
+async function historyOf({ history, createdMs, seed }: SavedState): Promise<History> {
+  if (typeof history === 'string') return keptRecording(history);
+  return generateHistory({
+    runs: history,
+    endMs: createdMs,
+    seed,
+    utcOffsetMs: -new Date().getTimezoneOffset() * 60_000,
+  });
+}
+
 /** The phone that the preview plays. SQLite and async-storage are the real libraries' web builds. */
 export class BrowserPhone {
   readonly stores: RootStore;
+  readonly notifications: NotificationsStandIn;
   private readonly health: HealthKitStandIn;
   private readonly appStore = new IapStandIn();
   private readonly appState = new AppStateStandIn();
 
   static async launch(): Promise<BrowserPhone> {
     const state = loadState();
-    const { history, createdMs } = state;
-    const contents =
-      typeof history === 'string' ? await keptRecording(history) : generateHistory({ runs: history, endMs: createdMs });
+    const history = await historyOf(state);
     // Fails here, with a message, when another tab holds the database.
-    await (await webSqlite.openDatabaseAsync(DATABASE_NAME, undefined)).closeAsync();
-    if (state.isNewInstall) {
-      await Promise.all([
-        webSqlite.deleteDatabaseAsync(DATABASE_NAME),
-        storage.multiRemove([SETTINGS_KEY, UNLOCKED_KEY]),
-      ]);
-    }
-    const phone = new BrowserPhone({ ...state, isNewInstall: false }, contents);
+    const lost = { nothing: [], cache: [RUNS_DATABASE], everything: [RUNS_DATABASE, ENTRIES_DATABASE] }[state.loses];
+    for (const name of new Set([RUNS_DATABASE, ...lost]))
+      await (await webSqlite.openDatabaseAsync(name, undefined)).closeAsync();
+    for (const name of lost) await webSqlite.deleteDatabaseAsync(name);
+    if (state.loses === 'everything') await storage.multiRemove([SETTINGS_KEY, UNLOCKED_KEY]);
+    const phone = new BrowserPhone({ ...state, loses: 'nothing' }, history);
     void phone.stores.start();
     return phone;
   }
@@ -54,38 +73,62 @@ export class BrowserPhone {
     history: History,
   ) {
     this.health = new HealthKitStandIn(history, Date.now);
-    this.health.promptAnswered = state.promptAnswered;
+    this.health.askedTypes = new Set(state.askedTypes as ObjectTypeIdentifier[]);
     this.appStore.account = state.account;
+    this.notifications = new NotificationsStandIn(() => this.appState.currentState === 'active');
+    this.notifications.permission = state.notifyPermission;
+    if (state.launchTap) this.notifications.tap(state.launchTap);
+    state.launchTap = null;
     state.edits.forEach((edit, index) => this.apply(edit, index));
     this.set({});
     saveState(state);
-    onpagehide = () => saveState({ ...this.state, promptAnswered: this.health.promptAnswered });
+    onpagehide = () =>
+      saveState({
+        ...this.state,
+        askedTypes: [...this.health.askedTypes],
+        notifyPermission: this.notifications.permission,
+      });
 
     this.stores = createStores({
       healthKit: this.health.library,
       iap: this.appStore.library,
+      notifications: this.notifications.library,
       sqlite: webSqlite,
+      // A browser's SQLite has no files to rename.
+      renameDatabase: (name) => webSqlite.deleteDatabaseAsync(name),
       storage,
       locale: { measurementSystem: MILE_REGIONS.includes(getLocales()[0].regionCode ?? '') ? 'us' : 'metric' },
+      getCalendars,
       appState: this.appState,
       openSettings: async () => alert('On an iPhone, the system settings open here.'),
     });
   }
 
-  set(change: Partial<Pick<SavedState, 'denied' | 'locked' | 'storeAnswer'>>): void {
-    const { denied, locked, storeAnswer } = Object.assign(this.state, change);
-    this.health.denied = new Set(denied ? ['workouts'] : []);
+  set(change: Partial<World>): void {
+    const { denied, deniedDetail, locked, hangs, storeAnswer, notifyAnswer } = Object.assign(this.state, change);
+    this.health.denied = new Set(denied ? ['workouts'] : deniedDetail ? ['distance', 'route'] : []);
     this.health.locked = locked;
+    this.health.beforeQuery = hangs ? () => new Promise(() => undefined) : null;
     this.appStore.answer = storeAnswer;
+    this.notifications.answer = notifyAnswer;
   }
 
-  addRun(): void {
-    this.edit({ addedAtMs: Date.now() });
+  addRun(run: Omit<AddedRun, 'addedAtMs'>): void {
+    this.edit({ ...run, addedAtMs: Date.now() });
   }
 
-  deleteNewestRun(): void {
+  /** While the app is closed, it learns of the deletion only when it next opens. */
+  deleteNewestRun(whileClosed = false): void {
     const newest = this.stores.runs.counted.at(0);
-    if (newest) this.edit({ deletedUuid: newest.id });
+    if (!newest) return;
+    if (!whileClosed) return this.edit({ deletedUuid: newest.id });
+    this.state.edits.push({ deletedUuid: newest.id });
+    location.reload();
+  }
+
+  /** As for someone who answered the prompt of 0.1.0. */
+  forgetDailyPrompt(): void {
+    for (const type of READ_TYPES.daily) this.health.askedTypes.delete(type);
   }
 
   approvePurchase(): void {
@@ -101,11 +144,16 @@ export class BrowserPhone {
     this.appState.change('active');
   }
 
+  reopen(change: Partial<Pick<SavedState, 'loses' | 'launchTap'>> = {}): void {
+    Object.assign(this.state, change);
+    location.reload();
+  }
+
   reinstall(): void {
     this.health.promptAnswered = false;
+    this.notifications.permission = 'not determined';
     this.state.account.isKnownToPhone = false;
-    this.state.isNewInstall = true;
-    location.reload();
+    this.reopen({ loses: 'everything' });
   }
 
   private edit(edit: HealthEdit): void {
@@ -114,8 +162,10 @@ export class BrowserPhone {
 
   private apply(edit: HealthEdit, index: number): void {
     if ('deletedUuid' in edit) return this.health.delete(edit.deletedUuid);
+    const { addedAtMs, distanceM, durationSec, favourite } = edit;
     // After every other workout, so that it is no duplicate of one.
-    const startMs = this.health.workouts.reduce((latest, { end }) => Math.max(latest, end || 0), edit.addedAtMs);
-    this.health.add(generateRun({ serial: index, startMs, distanceM: 5000, durationSec: 1500, heartRate: 150 }));
+    const startMs = this.health.workouts.reduce((latest, { end }) => Math.max(latest, end || 0), addedAtMs);
+    const ground = favourite === null ? 1000 + index : FAVOURITES[favourite].ground;
+    this.health.add(generateRun({ serial: index, startMs, distanceM, durationSec, heartRate: 150, ground }));
   }
 }

@@ -1,6 +1,9 @@
-import { STORE_ANSWERS, type StoreAnswer } from '../stand-ins/IapStandIn';
+import { STORE_ANSWERS } from '../stand-ins/IapStandIn';
+import { PERMISSION_STATES, type PermissionState } from '../stand-ins/NotificationsStandIn';
+import { AddRunForm } from './AddRunForm';
 import { BrowserPhone } from './BrowserPhone';
 import { keepRecording } from './recordingFile';
+import type { World } from './savedState';
 
 const HISTORY_SIZES = [0, 1, 21, 143, 2000];
 
@@ -32,7 +35,22 @@ export function PhoneControls({ phone }: { phone: BrowserPhone }) {
     change();
     phone.returnToApp();
   };
-  const toggle = (name: 'denied' | 'locked', label: string) => (
+  const choice = <Name extends 'storeAnswer' | 'notifyAnswer'>(
+    name: Name,
+    label: string,
+    options: readonly World[Name][],
+  ) => (
+    <label>
+      {label}{' '}
+      <select defaultValue={phone.state[name]} onChange={({ target }) => phone.set({ [name]: target.value })}>
+        {options.map((option) => (
+          <option key={option}>{option}</option>
+        ))}
+      </select>
+    </label>
+  );
+  const permit = (permission: PermissionState) => andReturn(() => Object.assign(phone.notifications, { permission }));
+  const toggle = (name: 'denied' | 'deniedDetail' | 'locked' | 'hangs', label: string) => (
     <label>
       <input
         type="checkbox"
@@ -47,30 +65,34 @@ export function PhoneControls({ phone }: { phone: BrowserPhone }) {
       <fieldset>
         <legend>Health</legend>
         {toggle('denied', 'Permission denied')}
+        {toggle('deniedDetail', 'Distance and routes not allowed')}
         {toggle('locked', 'Phone locked')}
-        <button onClick={() => phone.addRun()}>Add a run</button>
+        {toggle('hangs', 'Health never answers')}
         <button onClick={() => andReturn(() => phone.deleteNewestRun())}>Delete the newest run</button>
+        <button onClick={() => phone.deleteNewestRun(true)}>Delete it while the app is closed</button>
+        <button onClick={() => andReturn(() => phone.forgetDailyPrompt())}>Keep only the permissions of 0.1.0</button>
+      </fieldset>
+      <AddRunForm phone={phone} />
+      <fieldset>
+        <legend>Notifications</legend>
+        {choice('notifyAnswer', 'The prompt ends as', PERMISSION_STATES.slice(1))}
+        <button onClick={() => permit('allowed')}>Allow in Settings</button>
+        <button onClick={() => permit('denied')}>Block in Settings</button>
+        <button onClick={() => phone.reopen({ launchTap: phone.notifications.shown.at(-1) ?? null })}>
+          Quit, then tap the last one
+        </button>
       </fieldset>
       <fieldset>
         <legend>App Store</legend>
-        <label>
-          Answers with{' '}
-          <select
-            defaultValue={phone.state.storeAnswer}
-            onChange={({ target }) => phone.set({ storeAnswer: target.value as StoreAnswer })}
-          >
-            {STORE_ANSWERS.map((answer) => (
-              <option key={answer}>{answer}</option>
-            ))}
-          </select>
-        </label>
+        {choice('storeAnswer', 'Answers with', STORE_ANSWERS)}
         <button onClick={() => phone.approvePurchase()}>Approve a purchase</button>
         <button onClick={() => andReturn(() => phone.refund())}>Refund</button>
       </fieldset>
       <fieldset>
         <legend>App</legend>
         <button onClick={() => phone.returnToApp()}>Leave and return</button>
-        <button onClick={() => location.reload()}>Quit and reopen</button>
+        <button onClick={() => phone.reopen()}>Quit and reopen</button>
+        <button onClick={() => phone.reopen({ loses: 'cache' })}>Purge the cache</button>
         <button onClick={() => phone.reinstall()}>Reinstall</button>
       </fieldset>
     </>

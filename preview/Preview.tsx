@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { App } from '../src/pages/App';
+import { Banner } from './Banner';
 import { BrowserPhone } from './BrowserPhone';
 import { HistoryControls, PhoneControls } from './Controls';
 import './preview.css';
@@ -15,7 +16,10 @@ export function Preview() {
     <div className="preview">
       <main>
         {phone ? (
-          <App stores={phone.stores} />
+          <>
+            <App stores={phone.stores} />
+            <Banner phone={phone} />
+          </>
         ) : (
           error && (
             <p role="alert">The preview cannot start. If it is open in another tab, close that one. {error.message}</p>

@@ -11,6 +11,7 @@
     sans-serif;
 }
 .preview main {
+  position: relative;
   display: flex;
   flex-direction: column;
   height: 100%;
@@ -39,6 +40,30 @@
   min-height: 32px;
 }
 
+.preview .banner {
+  position: absolute;
+  z-index: 1;
+  inset: 8px 8px auto;
+  display: flex;
+  border-radius: 18px;
+  background: light-dark(#e4e4ea, #3a3a3e);
+  box-shadow: 0 4px 16px #0005;
+}
+.preview .banner button {
+  min-width: 44px;
+  padding: 12px 16px;
+  border: 0;
+  background: none;
+  font: inherit;
+  text-align: left;
+}
+.preview .banner button:first-child {
+  flex: 1;
+}
+.preview .banner b {
+  display: block;
+}
+
 @media (min-width: 760px) {
   .preview {
     display: flex;
@@ -53,6 +78,8 @@
     border-radius: 28px;
   }
   .preview aside {
-    width: 320px;
+    width: 340px;
+    max-height: calc(100% - 32px);
+    overflow-y: auto;
   }
 }

@@ -18,13 +18,15 @@ export const webSqlite: SqliteLibrary = {
   deleteDatabaseAsync,
   async openDatabaseAsync(name) {
     const database = await openDatabaseAsync(name);
+    // A browser's SQLite has a write-ahead log only under this lock, and is several times slower without one.
+    await database.execAsync('PRAGMA locking_mode = EXCLUSIVE');
     return {
       closeAsync: () => database.closeAsync(),
       execAsync: (sql) => database.execAsync(sql),
       withTransactionAsync: (task) => database.withTransactionAsync(task),
       runAsync: (sql, values) => database.runAsync(sql, values.map(encode)),
       async getAllAsync<Row>(sql: string, values: SqlValue[]) {
-        const rows = await database.getAllAsync<Record<string, SqlValue>>(sql, values);
+        const rows = await database.getAllAsync<Record<string, SqlValue>>(sql, values.map(encode));
         return rows.map((row) => mapObjIndexed(decode, row) as Row);
       },
     };

@@ -1,3 +1,5 @@
+import type { Metric } from '../interfaces/trends';
+
 const scales = {
   space: { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 },
   radius: { sm: 4, md: 10, lg: 16 },
@@ -18,6 +20,7 @@ const lightColors = {
   background: '#F2F2F7',
   card: '#FFFFFF',
   fill: '#E9E9EE',
+  inset: '#F4F4F8',
   raised: '#FFFFFF',
   separator: '#DCDCE1',
   text: '#111114',
@@ -25,16 +28,37 @@ const lightColors = {
   accent: '#C23A0A',
   onAccent: '#FFFFFF',
   accentWash: '#FDECE3',
-  accentSoft: '#EBA07E',
   error: '#C4162A',
+  veil: '#00000066',
+  /** Lines and cells that stand back. */
+  muted: '#C3C3CA',
+
+  // One hue for each metric, each dark enough for text.
+  distance: '#0A66CC',
+  pace: '#007A78',
+  heartRate: '#D11A4F',
+  beatDistance: '#8438C9',
+  vo2max: '#1B7F35',
+  restingHr: '#B5279E',
+  cadence: '#4B49D1',
+  strideLength: '#00739E',
+  groundContact: '#8A5A2B',
+  power: '#6B7500',
+  best: '#8F6400',
+
   /** Below Z1, then Z1 to Z5. */
-  zones: ['#AEAEB5', '#F8CDB6', '#F2A177', '#E5703A', '#C23A0A', '#7A2104'],
+  zones: ['#AEAEB5', '#3B8EEA', '#1FB5A8', '#E5B800', '#F57C14', '#DC1F35'],
+  /** From the least to the most. */
+  distanceShades: ['#B3D4F7', '#6FAEF0', '#2B7FDE', '#084C99'],
+  /** From the slowest to the fastest. */
+  paceShades: ['#A5D8D3', '#62BDB6', '#219C96', '#007370', '#00403F'],
 };
 
 const darkColors: typeof lightColors = {
   background: '#000000',
   card: '#1C1C1E',
   fill: '#2C2C2F',
+  inset: '#29292C',
   raised: '#56565B',
   separator: '#38383B',
   text: '#F5F5F7',
@@ -42,15 +66,39 @@ const darkColors: typeof lightColors = {
   accent: '#FF8549',
   onAccent: '#1A0900',
   accentWash: '#33190C',
-  accentSoft: '#A3562E',
   error: '#FF7B80',
-  zones: ['#636369', '#6B3519', '#A34C1E', '#DB6427', '#FF8F57', '#FFCDB0'],
+  veil: '#000000A6',
+  muted: '#5A5A60',
+
+  distance: '#55A8FF',
+  pace: '#3DD6CD',
+  heartRate: '#FF6488',
+  beatDistance: '#C592FF',
+  vo2max: '#55D673',
+  restingHr: '#F583E0',
+  cadence: '#9C9BFF',
+  strideLength: '#5CCBF5',
+  groundContact: '#D9A873',
+  power: '#C6D64A',
+  best: '#FFCB45',
+
+  zones: ['#76767D', '#4D9FFF', '#2CCFC0', '#F5CE29', '#FF9029', '#FF3B4E'],
+  distanceShades: ['#1B4573', '#2268B5', '#3F97F5', '#A3D0FF'],
+  paceShades: ['#245755', '#22807C', '#26ADA6', '#4FE0D6', '#C2FFF9'],
 };
 
 export const lightTheme = { ...scales, colors: lightColors };
 export const darkTheme = { ...scales, colors: darkColors };
 
 export type Theme = typeof lightTheme;
+
+/** The name of a single colour. */
+export type Tone = {
+  [Name in keyof Theme['colors']]: Theme['colors'][Name] extends string ? Name : never;
+}[keyof Theme['colors']];
+
+export const toneOf = (metric: Metric): Tone =>
+  metric === 'adjustedPace' ? 'pace' : metric === 'time' ? 'best' : metric;
 
 declare module 'styled-components/native' {
   export interface DefaultTheme extends Theme {

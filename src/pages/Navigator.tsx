@@ -1,54 +1,37 @@
-import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
 import { useTheme } from 'styled-components/native';
-import { IconButton } from '../components/Button';
-import { Icon, type IconName } from '../components/Icon';
-import { Inert } from '../components/Inert';
-import { OverviewPage } from './OverviewPage';
-import { PaceHeartPage } from './PaceHeartPage';
-import type { StackRoutes, TabRoutes } from './routes';
-import { RunDetailPage } from './RunDetailPage';
-import { RunListPage } from './RunListPage';
-import { SettingsPage } from './SettingsPage';
-import { UnlockPage } from './UnlockPage';
+import { IconButton } from '../components/controls/Button';
+import { Inert } from '../components/layout/Inert';
+import { distanceTitle } from '../modules/format/bests';
+import { DistancePage } from './bests/DistancePage';
+import { ShoeFormPage } from './habits/ShoeFormPage';
+import type { StackScreens } from './navigation';
+import { Boundary } from './parts/Boundary';
+import { AssignRoutePage } from './routes/AssignRoutePage';
+import { MergeRoutePage } from './routes/MergeRoutePage';
+import { RouteDetailPage } from './routes/RouteDetailPage';
+import { RunDetailPage } from './runDetail/RunDetailPage';
+import { RunListPage } from './runList/RunListPage';
+import { SettingsPage } from './settings/SettingsPage';
+import { Tabs } from './Tabs';
+import { UnlockPage } from './unlock/UnlockPage';
 
-const Tab = createBottomTabNavigator<TabRoutes>();
-const Stack = createStackNavigator<StackRoutes>();
-
-const tabOptions = (title: string, icon: IconName): BottomTabNavigationOptions => ({
-  title,
-  tabBarAccessibilityLabel: title,
-  tabBarIcon: ({ focused }) => <Icon name={icon} tone={focused ? 'accent' : 'secondary'} />,
-});
+const Stack = createStackNavigator<StackScreens>();
 
 function ScreenLayer({ children }: { children: ReactNode }) {
   return (
     <Inert when={!useIsFocused()} style={{ flex: 1 }}>
-      {children}
+      <Boundary>{children}</Boundary>
     </Inert>
   );
 }
 
 const screenLayout = ({ children }: { children: ReactNode }) => <ScreenLayer>{children}</ScreenLayer>;
 
-function Tabs() {
-  const { colors } = useTheme();
-  return (
-    <Tab.Navigator
-      screenLayout={screenLayout}
-      screenOptions={{
-        headerShown: false,
-        tabBarInactiveTintColor: colors.secondary,
-        tabBarLabelPosition: 'below-icon',
-      }}
-    >
-      <Tab.Screen name="Overview" component={OverviewPage} options={tabOptions('Overview', 'bars')} />
-      <Tab.Screen name="PaceHeart" component={PaceHeartPage} options={tabOptions('Pace & Heart', 'heart')} />
-    </Tab.Navigator>
-  );
-}
+/** One screen for each run, route or list, so that a second tap opens no copy. */
+const byParams = ({ params }: { params?: object }) => JSON.stringify(params ?? null);
 
 export function Navigator({ isDark }: { isDark: boolean }) {
   const { colors, space } = useTheme();
@@ -72,8 +55,26 @@ export function Navigator({ isDark }: { isDark: boolean }) {
         })}
       >
         <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
-        <Stack.Screen name="RunList" component={RunListPage} options={{ title: 'Runs' }} />
-        <Stack.Screen name="RunDetail" component={RunDetailPage} options={{ title: 'Run' }} />
+        <Stack.Screen
+          name="RunList"
+          component={RunListPage}
+          getId={byParams}
+          options={({ route }) => ({ title: route.params?.title ?? 'Runs' })}
+        />
+        <Stack.Screen name="RunDetail" component={RunDetailPage} getId={byParams} options={{ title: 'Run' }} />
+        <Stack.Screen
+          name="Distance"
+          component={DistancePage}
+          options={({ route }) => ({ title: distanceTitle(route.params.distance) })}
+        />
+        <Stack.Screen name="RouteDetail" component={RouteDetailPage} getId={byParams} options={{ title: 'Route' }} />
+        <Stack.Screen name="AssignRoute" component={AssignRoutePage} options={{ title: 'Assign to route' }} />
+        <Stack.Screen name="MergeRoute" component={MergeRoutePage} options={{ title: 'Merge with' }} />
+        <Stack.Screen
+          name="ShoeForm"
+          component={ShoeFormPage}
+          options={({ route }) => ({ title: route.params ? 'Shoe' : 'New shoe' })}
+        />
         <Stack.Screen name="Settings" component={SettingsPage} />
         <Stack.Screen
           name="Unlock"

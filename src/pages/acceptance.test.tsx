@@ -1,7 +1,17 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { dailyRuns, idOf, readings, run } from '../../tests/support/builders';
-import { newPhone } from '../../tests/support/phone';
-import { openApp, reopenApp, runRows } from '../../tests/support/screens';
+import { rmSync } from 'node:fs';
+import { along, dailyRuns, daysAgo, even, HOUR, idOf, NOW, readings, run, square } from '../../tests/support/builders';
+import { cachePath, newPhone } from '../../tests/support/phone';
+import {
+  button,
+  labelsOf,
+  meanwhile,
+  openApp,
+  reopenApp,
+  returnOnScreen,
+  runRows,
+  type,
+} from '../../tests/support/screens';
 
 test('1: with permission denied, Overview shows the empty state and the settings button', async () => {
   const phone = newPhone(dailyRuns(3));
@@ -50,18 +60,126 @@ test('5: the zone chart asks for a maximum heart rate, and refuses 250', async (
   expect(screen.getByLabelText('Z3, 140–159 bpm, 25 min, 100%')).toBeVisible();
 });
 
-test('11: a run deleted in Health is gone from totals and list after reopening', async () => {
-  const entries = dailyRuns(3, (age) => ({ distanceM: 5000 + age * 1000 }));
+test('6: a 24:10 after a best of 25:00 is announced and listed, and a tap opens its run', async () => {
+  const phone = newPhone([daysAgo(9)]);
+  const { app, press } = await openApp(phone);
+  await press('Bests & Routes');
+  await press('Notify me');
+  expect(screen.queryByText('Notify me')).toBeNull();
+  await returnOnScreen(phone, app, () => phone.health.add(daysAgo(0, { durationSec: 1450 })));
+  expect(phone.notifications.shown).toMatchObject([{ body: 'New 5 km best: 24:10.' }]);
+  expect(button('5 km, 24:10, Estimated, 4:50/km, 24 Jun 2026')).toBeVisible();
+
+  await reopenApp(phone, app, () => phone.notifications.tap(phone.notifications.shown[0]));
+  expect(await screen.findByLabelText('Duration: 24:10')).toBeOnTheScreen();
+  expect(screen.getByText('Best 5 km')).toBeOnTheScreen();
+});
+
+/** Checks now, after a restart, and after the cache is purged. */
+async function lasts(phone, opened, check) {
+  await check(opened);
+  const restarted = await reopenApp(phone, opened.app);
+  await check(restarted);
+  await check(await reopenApp(phone, restarted.app, () => rmSync(cachePath(phone))));
+}
+
+const onLoop = (days, east = 1) => daysAgo(days, along(square(east)));
+
+async function renameFirstRoute({ press }) {
+  await press('Bests & Routes');
+  await press(/Route 1, /);
+  await type('Name', ' River loop ');
+  await press('Save');
+  await press('Back');
+}
+
+const listsRuns =
+  (name, count) =>
+  async ({ press }) => {
+    await press('Overview');
+    await press('All runs');
+    expect(labelsOf(runRows()).filter((label) => label.includes(name))).toHaveLength(count);
+  };
+
+test('7: three runs on a loop are one route, whose new name shows on each', async () => {
+  const phone = newPhone([4, 5, 6].map((days) => onLoop(days)));
+  const opened = await openApp(phone);
+  await renameFirstRoute(opened);
+  expect(await screen.findByRole('button', { name: /River loop, 5.0 km, 3 runs, Best 25:00$/ })).toBeVisible();
+  await lasts(phone, opened, listsRuns('River loop', 3));
+});
+
+test('8: a run assigned by hand stays on its route after "Resync all"', async () => {
+  const phone = newPhone([daysAgo(4, { durationSec: 1490 }), onLoop(5), onLoop(6)]);
+  const opened = await openApp(phone);
+  const { press } = opened;
+  await renameFirstRoute(opened);
+  await press('Overview');
+  await press(/^Sat 20 Jun/);
+  await press('Assign to route…');
+  await press(/River loop/);
+  expect(await screen.findByRole('button', { name: 'River loop, Fastest of 3' })).toBeOnTheScreen();
+  await press('Back');
+  await press('Settings');
+  await press('Resync all');
+  await press('Back');
+  await lasts(phone, opened, listsRuns('River loop', 3));
+});
+
+test('9: after merging A into B, B lists all runs and A is gone', async () => {
+  const phone = newPhone([onLoop(4), onLoop(5), onLoop(6, -1), onLoop(7, -1)]);
+  const opened = await openApp(phone);
+  await opened.press('Bests & Routes');
+  await opened.press(/Route 1, /);
+  await opened.press('Merge with…');
+  await opened.press(/Route 2, 5.0 km, 2 runs/);
+  expect(opened.app.routes.list).toHaveLength(2);
+  await opened.press('Merge');
+  expect(await screen.findByRole('heading', { name: 'Route 2' })).toBeOnTheScreen();
+  expect(labelsOf(runRows()).filter((label) => label.includes('Route 2'))).toHaveLength(4);
+  await opened.press('Back');
+  await lasts(phone, opened, async ({ press }) => {
+    await press('Bests & Routes');
+    expect(labelsOf(screen.getAllByRole('button', { name: /Route \d, / }))).toEqual([
+      expect.stringContaining('Route 2, 5.0 km, 4 runs'),
+    ]);
+  });
+});
+
+test('10: a default shoe with a limit of 5 km shows 6 km and its badge after two runs of 3 km', async () => {
+  const phone = newPhone([]);
+  const opened = await openApp(phone);
+  await opened.press('Habits');
+  await opened.press('Add shoe');
+  await type('Name', 'Pegasus');
+  await type('Limit in km', '5');
+  expect(screen.getByRole('switch', { name: 'Default for new runs' })).toBeChecked();
+  await opened.press('Save');
+  const added = [1, 3].map((hours) => run({ start: NOW - hours * HOUR, distanceM: 3000 }));
+  await returnOnScreen(phone, opened.app, () => added.forEach((entry) => phone.health.add(entry)));
+  await meanwhile(opened.app, () => opened.app.sync.resyncAll());
+  await lasts(phone, opened, async ({ press }) => {
+    await press('Habits');
+    expect(button('Pegasus, Limit reached, 2 runs · Default, 6.0 km, of 5.0 km')).toBeVisible();
+  });
+});
+
+test('11: a run deleted in Health while the app is closed is gone from totals, list and bests', async () => {
+  const entries = dailyRuns(3, (age) => even(5000 + age * 1000, [1500, 1440, 2100][age]));
   const phone = newPhone(entries);
-  const { app } = await openApp(phone);
+  const first = await openApp(phone);
   expect(screen.getByLabelText('Total distance: 18.0 km')).toBeVisible();
-  phone.health.delete(idOf(entries[1]));
-  const { press } = await reopenApp(phone, app);
+  await first.press('Bests & Routes');
+  expect(button(/^5 km, 20:00/)).toBeVisible();
+  const { press } = await reopenApp(phone, first.app, () => phone.health.delete(idOf(entries[1])));
   expect(screen.getByLabelText('Total distance: 12.0 km')).toBeVisible();
+  await press('Bests & Routes');
+  expect(button(/^5 km, 25:00/)).toBeVisible();
+  await press('Overview');
   await press('All runs');
-  expect(runRows().map(({ props }) => props.accessibilityLabel)).toEqual([
-    'Wed 24 Jun 2026, 5.00 km, 25:00, 5:00/km',
-    'Mon 22 Jun 2026, 7.00 km, 25:00, 3:34/km',
+  expect(labelsOf(runRows())).toEqual([
+    'Wed 24 Jun 2026, 7:00, 5.00 km, 25:00, 5:00/km',
+    'Mon 22 Jun 2026, 7:00, 7.00 km, Best 1 km, 5 km, 35:00, 5:00/km',
   ]);
 });
 
@@ -71,7 +189,7 @@ test.each([
 ])('12: %s m in %s s has an adjusted pace of 5:00/km', async (distanceM, durationSec, raw) => {
   const { press } = await openApp(newPhone([run({ distanceM, durationSec })]));
   await press('Pace & Heart');
-  expect(screen.getByText(`${raw} /km`)).toBeVisible();
+  expect(screen.getByLabelText(`${raw}/km median`)).toBeVisible();
   await press('Length-adjusted', 'radio');
-  expect(screen.getByText('5:00 /km')).toBeVisible();
+  expect(screen.getByLabelText('5:00/km median')).toBeVisible();
 });

@@ -1,7 +1,30 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import { dailyRuns, idOf, northward, readings, run, spans } from '../../tests/support/builders';
-import { createApp, gate, newPhone, nextTick } from '../../tests/support/phone';
-import { button, endTransition, meanwhile, openApp, runRows } from '../../tests/support/screens';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import {
+  along,
+  dailyRuns,
+  daysAgo,
+  even,
+  idOf,
+  northward,
+  NOW,
+  readings,
+  run,
+  spans,
+  square,
+} from '../../tests/support/builders';
+import { createApp, gate, logged, newPhone, nextTick } from '../../tests/support/phone';
+import {
+  button,
+  endTransition,
+  labelsOf,
+  meanwhile,
+  openApp,
+  returnOnScreen,
+  runRows,
+  type,
+} from '../../tests/support/screens';
+import { READ_TYPES } from '../modules/health/healthKitTypes';
 import { App } from './App';
 
 test('onboarding explains, then shows the first sync’s progress', async () => {
@@ -43,28 +66,146 @@ test('pulling down syncs', async () => {
 test('Settings changes units everywhere, and resyncs', async () => {
   const { app, press } = await openApp(newPhone([run()]));
   await press('Settings');
-  await fireEvent(screen.getByTestId('units'), 'change', { nativeEvent: { newValue: 'mi', newIndex: 1 } });
+  await fireEvent(screen.getByTestId('Units'), 'change', { nativeEvent: { newValue: 'mi', newIndex: 1 } });
   await meanwhile(app, nextTick);
   await press('Resync all');
   expect(screen.getByText('Up to date: 1 run.')).toBeOnTheScreen();
   await press('Back');
-  expect(await screen.findByRole('button', { name: 'Mon 4 May 2026, 3.11 mi, 25:00, 8:03/mi' })).toBeVisible();
+  expect(
+    await screen.findByRole('button', { name: 'Mon 4 May 2026, 7:00, 3.11 mi, Best 5 km, 25:00, 8:03/mi' }),
+  ).toBeVisible();
 });
 
-test('the charts draw with iOS’s components, and show the value under a tap', async () => {
-  const { press } = await openApp(newPhone([run({ start: '2026-03-02', distanceM: 6000 }), run()]));
-  async function tapLeftOf(name) {
-    const chart = screen.getByRole('img', { name });
-    await fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 300 } } });
-    await fireEvent(chart, 'responderRelease', { nativeEvent: { locationX: 50, locationY: 50 } });
-  }
-  await tapLeftOf(/^Monthly distance/);
-  expect(screen.getByText('Apr', { includeHiddenElements: true })).toBeOnTheScreen();
-  expect(screen.getByText('6.0 km')).toBeVisible();
+test('with access withdrawn, "Resync all" says that no run is readable', async () => {
+  const phone = newPhone([run()]);
+  const { press } = await openApp(phone);
+  await press('Settings');
+  phone.health.denied.add('workouts');
+  await press('Resync all');
+  expect(screen.getByRole('alert')).toHaveTextContent(/^No runs readable/);
+});
+
+test('when every run lacks a distance, it says so, and asks for no access that was given', async () => {
+  await openApp(newPhone([run({ distanceM: null })], { loose: { distance: [[-9000, -8000, 70, 'Phone']] } }));
+  expect(screen.getByText('No run has a distance')).toBeVisible();
+  expect(screen.queryByText(/settings/i)).toBeNull();
+});
+
+test('a screen that fails logs its cause, and leaves a way back', async () => {
+  const { app, press } = await openApp(newPhone([run()]));
+  const failing = jest.spyOn(app.bests, 'rankedEffortsOf').mockImplementation(() => null.effort);
+  await press(/^Mon 4 May/);
+  expect([screen.getByText('Something went wrong'), logged()]).toEqual([
+    expect.anything(),
+    expect.stringMatching(/showing a screen: TypeError/),
+  ]);
+  failing.mockRestore();
+  await press('Try again');
+  expect(screen.getByLabelText('Distance: 5.00 km')).toBeOnTheScreen();
+});
+
+test('VoiceOver is told of results', async () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+  const { press } = await openApp(newPhone([run()]));
+  await press('Settings');
+  await press('Resync all');
+  expect(announce).toHaveBeenLastCalledWith('Up to date: 1 run.');
+});
+
+test('blocked notifications say so with a way there, and recover when allowed', async () => {
+  const phone = newPhone([run()]);
+  phone.notifications.answer = 'denied';
+  const { app, press } = await openApp(phone);
+  await press('Settings');
+  expect(screen.getByRole('switch', { name: 'New personal bests' })).not.toBeChecked();
+  await press('New personal bests', 'switch');
+  expect(screen.getByRole('alert')).toHaveTextContent('Blocked in system settings');
+  await press('Open system settings');
+  await returnOnScreen(phone, app, () => (phone.notifications.permission = 'allowed'));
+  expect([phone.settingsOpened, screen.queryByText(/^Blocked/)]).toEqual([1, null]);
+});
+
+test('the maximum heart rate drops an old error when saved elsewhere, folds away, and can be cleared', async () => {
+  const { app, press } = await openApp(newPhone([run()]));
   await press('Pace & Heart');
-  await tapLeftOf(/^Pace of 2 runs/);
-  expect(screen.getByText('4:40', { includeHiddenElements: true })).toBeOnTheScreen();
-  expect(screen.getByText('4:10 /km')).toBeVisible();
+  await type('Enter max heart rate', '250');
+  await press('Save');
+  await meanwhile(app, () => app.settings.setMaxHr('185'));
+  expect([screen.queryByRole('alert'), screen.queryByText('Save')]).toEqual([null, null]);
+  await press('Change');
+  await press('Clear max heart rate');
+  expect([app.settings.maxHr, screen.getByLabelText('Enter max heart rate').props.value]).toEqual([null, '']);
+});
+
+test('while the pass runs, Bests says "so far", and a tab out of sight does not render', async () => {
+  const phone = newPhone(dailyRuns(30, () => even(5000, 1500)));
+  const { app, press } = await openApp(phone);
+  await press('Pace & Heart');
+  await press('Bests & Routes');
+  const slowTracks = gate();
+  phone.health.beforeQuery = (query) => (query === 'route' ? slowTracks.opened : undefined);
+  await act(() => app.unlock.buy().then(nextTick));
+  expect(screen.getByText('Analysed so far: 20 of 30 runs')).toBeVisible();
+  expect(screen.getAllByText('so far')).toHaveLength(3);
+  const renders = jest.spyOn(app.paceHeart.trends, 'latestOf');
+  await meanwhile(app, slowTracks.open);
+  expect([screen.queryByText('so far'), renders.mock.calls]).toEqual([null, []]);
+  await press('Pace & Heart');
+  expect(screen.getByRole('slider', { name: /^Pace of 30 runs/ })).toBeVisible();
+});
+
+test('Form offers the two daily types to someone who was never asked, and says in one line what is not recorded', async () => {
+  const phone = newPhone([run()], { daily: { vo2max: [[NOW, NOW, 48.5, 'Watch']] } });
+  phone.health.askedTypes = new Set(READ_TYPES.runs);
+  const { press } = await openApp(phone);
+  await press('Form');
+  await press('Allow in Health');
+  expect(screen.getByLabelText('Wed 24 Jun 2026, Latest, 48.5 ml/kg/min')).toBeVisible();
+  expect(screen.getAllByText('No data recorded')).toHaveLength(5);
+  await press('About VO₂max');
+  expect(screen.getByText(/how much oxygen/)).toBeVisible();
+});
+
+test('a route that goes away closes its screen from under another, and says why', async () => {
+  const { app, press } = await openApp(newPhone([4, 5].map((days) => daysAgo(days, along(square())))));
+  await press('Bests & Routes');
+  await press(/Route 1, /);
+  await press(/^Sat 20 Jun/);
+  await meanwhile(app, () => app.routes.delete(1));
+  expect(screen.getByRole('alert')).toHaveTextContent('The route was deleted.');
+  expect(screen.getByLabelText('Duration: 25:00')).toBeOnTheScreen();
+  await press('Back');
+  expect(await screen.findByText(/^Run the same way twice/)).toBeVisible();
+});
+
+test('the Shoe form offers past runs, asks before dropping what was typed, and before deleting', async () => {
+  const { app, press } = await openApp(newPhone(dailyRuns(3)));
+  await press('Habits');
+  await press('Add shoe');
+  await type('Name', 'Pegasus');
+  await press('Back');
+  await press('Cancel');
+  await act(() =>
+    screen.getByTestId('date').props.onChange({ nativeEvent: { timestamp: new Date(2026, 5, 23, 12).getTime() } }),
+  );
+  await press('Save');
+  expect(screen.getByText('Also assign the 2 runs since this date that have no shoe?')).toBeOnTheScreen();
+  await press('Save and assign 2 runs');
+  await press(/^Pegasus, 2 runs/);
+  expect(runRows()).toHaveLength(2);
+  await press(/^Wed 24 Jun/);
+  await press('Pegasus');
+  await fireEvent(screen.getByTestId('Shoe'), 'change', { nativeEvent: { newValue: '', newIndex: 0 } });
+  await press('Back');
+  await press('Back');
+  await press('Retired: Pegasus', 'switch');
+  await press('1 retired pair');
+  expect(button('Pegasus, 1 run, 5.0 km')).toBeVisible();
+  await press('Edit Pegasus');
+  await press('Delete shoe');
+  expect(app.entries.shoes).toHaveLength(1);
+  await press('Delete');
+  expect(await screen.findByText(/^Add a pair/)).toBeVisible();
 });
 
 test('the run list draws only a screenful of a long history', async () => {
@@ -91,10 +232,16 @@ describe('run detail', () => {
       'Average heart rate: 150 bpm',
       'Cadence: 180 spm',
     ];
-    for (const label of [...labels, 'kilometre 5, 5:00 per kilometre, 150 bpm', /^Route outline/]) {
+    for (const label of [
+      ...labels,
+      'kilometre 5, 5:00 per kilometre, 150 bpm',
+      /^Outline/,
+      'Maximum heart rate: 150 bpm',
+      'Adjusted pace: 5:13/km',
+    ]) {
       expect(screen.getByLabelText(label)).toBeOnTheScreen();
     }
-    expect(screen.getByText('Recorded by Watch')).toBeOnTheScreen();
+    expect(screen.getByText('7:00 · Recorded by Watch')).toBeOnTheScreen();
     expect(screen.queryByText('Power')).toBeNull();
   });
 
@@ -102,7 +249,46 @@ describe('run detail', () => {
     const { press } = await openApp(newPhone([run({ userEntered: true })]));
     await press(/^Mon 4 May/);
     expect(screen.getByText('This run was typed in, so it has no splits.')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Average heart rate: none')).toBeOnTheScreen();
+    expect(screen.queryByText('Average heart rate')).toBeNull();
+  });
+
+  test('marks the fastest split, and gives a rest of a few metres no row', async () => {
+    const distance = [...spans(0, 300, 3, 10), ...spans(300, 550, 2.5, 10), [550, 555, 8]];
+    const { press } = await openApp(
+      newPhone([run({ distanceM: 2008, durationSec: 555, elapsedSec: 555, indoor: true, samples: { distance } })]),
+    );
+    await press(/^Mon 4 May/);
+    expect(labelsOf(screen.getAllByLabelText(/^(kilometre|last) /))).toEqual([
+      'kilometre 1, 5:00 per kilometre',
+      'kilometre 2, 4:10 per kilometre, fastest',
+    ]);
+    expect(button('1 km, 4:10, Treadmill, The only one so far')).toBeOnTheScreen();
+  });
+
+  test('hints at the permission when distance and routes are not allowed', async () => {
+    const phone = newPhone([run({ samples })]);
+    phone.health.denied = new Set(['distance', 'route']);
+    const { press } = await openApp(phone);
+    await press(/^Mon 4 May/);
+    expect(screen.getByText(/may not be allowed to read distance and routes/)).toBeOnTheScreen();
+  });
+
+  test('counts another recording instead, and leaves a run out of bests until that is undone', async () => {
+    const { press } = await openApp(newPhone([run({ distanceM: 8050, source: 'Treadmill' }), run({ samples })]));
+    await press(/^Mon 4 May/);
+    expect(screen.getByLabelText('Mon 4 May 2026, 7:00, 5.00 km, 25:00, 5:00/km')).toBeOnTheScreen();
+    await press('Count that one instead');
+    for (const label of ['Distance: 5.00 km', 'Cadence: 180 spm'])
+      expect(screen.getByLabelText(label)).toBeOnTheScreen();
+    expect(screen.getByText('Also recorded by Treadmill')).toBeOnTheScreen();
+    await press('Leave out of bests', 'switch');
+    await press('Back');
+    await press('Bests & Routes');
+    expect(screen.getByLabelText('5 km, Not run yet')).toBeVisible();
+    await press('1 run left out of bests');
+    await press('Count it again');
+    await press('Top ten: 5 km');
+    expect(button(/^1st, 25:00/)).toBeOnTheScreen();
   });
 
   test('closes when its run is deleted', async () => {
@@ -115,13 +301,16 @@ describe('run detail', () => {
     await endTransition(app);
     expect(await screen.findByLabelText('Runs: 1')).toBeVisible();
     expect(screen.queryByText('Splits')).toBeNull();
+    expect(screen.getByRole('alert')).toHaveTextContent('That run is no longer in Health.');
   });
 });
 
 describe('the Unlock sheet', () => {
   test.each([
     ['cancelled', /^Buy/, /^Cancelled/],
-    ['awaiting approval', /^Buy/, /^Awaiting approval/],
+    ['awaiting approval', /^Buy/, /waiting for approval/],
+    ['nothing', /^Buy/, /has not confirmed/],
+    ['cancelled', 'Restore purchase', /^Restore didn’t finish/],
     ['unreachable', /^Buy/, /can’t be reached/],
     ['error', /^Buy/, /reported an error/],
     ['success', 'Restore purchase', /^Nothing to restore/],
@@ -134,15 +323,55 @@ describe('the Unlock sheet', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(message);
   });
 
-  test('offers nothing to buy until the store gives a price', async () => {
-    const phone = newPhone(dailyRuns(21));
-    phone.appStore.answer = 'unreachable';
-    const { press } = await openApp(phone);
-    await press(/^Analysing latest/);
-    expect(screen.getByRole('alert')).toHaveTextContent(/can’t be reached/);
+  async function openSheet(answer) {
+    const phone = newPhone(dailyRuns(45));
+    phone.appStore.answer = answer;
+    const opened = await openApp(phone);
+    await opened.press(/^Analysing latest/);
+    const reopen = () => opened.press('Close').then(() => opened.press(/^Analysing latest/));
+    return { phone, reopen, ...opened };
+  }
+
+  test('shows what this runner would gain', async () => {
+    await openSheet('success');
+    expect(screen.getByText('25 more runs, back to May 2026')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['unreachable', /can’t be reached/],
+    ['payments restricted', /^Payments are restricted/],
+    ['product not listed', /does not list/],
+  ])('names the cause when the store is %s, and "Try again" clears every error', async (answer, message) => {
+    const { phone, press } = await openSheet(answer);
+    expect(screen.getByRole('alert')).toHaveTextContent(message);
     expect(screen.queryByText(/^Buy/)).toBeNull();
+    await press('Restore purchase');
     phone.appStore.answer = 'success';
     await press('Try again');
     expect(button('Buy for €9.99')).toBeEnabled();
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  test.each([/^Buy/, 'Restore purchase'])('works again when reopened after %s never answered', async (action) => {
+    const { press, reopen } = await openSheet('never');
+    await press(action);
+    expect(button(/^Buy/)).toBeDisabled();
+    await reopen();
+    for (const name of [/^Buy/, 'Restore purchase']) expect(button(name)).toBeEnabled();
+  });
+
+  test('says when reopened that a request is waiting', async () => {
+    const { press, reopen } = await openSheet('awaiting approval');
+    await press(/^Buy/);
+    await reopen();
+    expect(screen.getByRole('alert')).toHaveTextContent(/waiting for approval/);
+  });
+
+  test('tells of a failure that comes after it was closed', async () => {
+    const { phone, app, press } = await openSheet('never');
+    await press(/^Buy/);
+    await press('Close');
+    await meanwhile(app, () => phone.appStore.failLate('purchase-error'));
+    expect(screen.getByRole('alert')).toHaveTextContent(/reported an error/);
   });
 });

@@ -1,6 +1,6 @@
 import { source as axeSource } from 'axe-core';
 import { button, connect, runRows, tab } from '../../scripts/previewBrowser';
-import { withPreview } from './support';
+import { goBack, withPreview } from './support';
 
 const open = withPreview();
 
@@ -11,10 +11,12 @@ const AXE_FAULTS = `axe.run().then(({ violations }) => violations
 
 const LAYOUT_FAULTS = `[...document.querySelectorAll('main *')]
   .filter((node) => !node.closest('[aria-hidden=true]') && node.checkVisibility())
+  // A row of years scrolls sideways.
+  .filter((node) => !node.matches('[aria-label=Year] [dir], [aria-label="Compare with"] [dir]'))
   .flatMap((node) => {
     const { left, right, width, height } = node.getBoundingClientRect();
-    const isText = node.matches('[dir=auto]');
-    const isControl = node.matches('button, input, select, [role=button], [role=radio], [role=tab]');
+    const isText = node.matches('[dir=auto]:not(input)');
+    const isControl = node.matches('button, input, select, [role=button], [role=radio], [role=tab], [role=switch]');
     const name = node.getAttribute('aria-label') ?? node.textContent;
     if (isText && (left < 0 || right > innerWidth || node.scrollWidth > node.clientWidth + 1)) return ['clipped: ' + name];
     return isControl && Math.min(width, height) < 44 ? ['small: ' + name] : [];
@@ -46,22 +48,52 @@ test.each(CASES)(
     await button(page, 'Settings').click();
     await page.getByLabel('Enter max heart rate').fill('190');
     await button(page, 'Save').click();
-    await check('Settings', page.getByText('Saved.', { exact: true }));
+    await check('Settings', button(page, 'Change'));
     await button(page, 'Unlock all runs').click();
     await check('Unlock', button(page, /^Buy for/));
     if (runs > 21) await button(page, /^Buy for/).click();
     await button(page, runs > 21 ? 'Done' : 'Close').click();
-    await button(page, 'Back').click();
+    await goBack(page);
+
+    await tab(page, 'Habits').click();
+    await button(page, 'Add shoe').click();
+    await page.getByLabel('Name').fill('“Wwwwwwwwwwwwwwwwwwwwwwwwwww” 👟 נעלי');
+    await page.getByLabel('Start date').fill('2020-01-01');
+    await page.getByLabel(/^Limit/).fill('1,000');
+    await button(page, 'Save').click();
+    await check('Shoe form', page.getByRole('alert'));
+    await page.getByLabel(/^Limit/).fill('5');
+    await button(page, 'Save').click();
+    if (runs > 0) await check('Past runs', button(page, /^Save and assign/));
+    if (runs > 0) await button(page, /^Save and assign/).click();
+    await check('Habits', button(page, /^Edit/));
     if (runs === 0) return;
 
+    await tab(page, 'Pace & Heart').click();
+    await check('Pace & Heart', page.getByRole('img', { name: /^Time in heart rate zones/ }));
+    await tab(page, 'Form').click();
+    await check('Form', page.getByRole('slider', { name: /^Power/ }));
+    await tab(page, 'Bests & Routes').click();
+    await check('Bests & Routes', button(page, 'Top ten: 1 km'));
+    await button(page, 'Top ten: 1 km').click();
+    await check('A distance', page.getByRole('heading', { name: 'Top ten' }));
+    await goBack(page);
+    if (runs > 1) {
+      await button(page, /Route \d+, /)
+        .first()
+        .click();
+      await check('Route detail', page.getByRole('img', { name: /^Outline/ }));
+      await button(page, 'Merge with…').click();
+      await check('Merge with', page.getByText(/^Choose the route/));
+      await goBack(page);
+      await goBack(page);
+    }
+    await tab(page, 'Overview').click();
     await check('Overview again', runRows(page).first());
     await button(page, 'All runs').click();
     await check('Run list', page.getByTestId('run-list'));
     await runRows(page).first().click();
     await check('Run detail', page.getByRole('heading', { name: 'Splits' }));
-    await button(page, 'Back').click();
-    await button(page, 'Back').click();
-    await tab(page, 'Pace & Heart').click();
-    await check('Pace & Heart', page.getByRole('img', { name: /^Time in heart rate zones/ }));
   },
+  300_000,
 );

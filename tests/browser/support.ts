@@ -3,6 +3,9 @@ import { join } from 'node:path';
 import { button, startPreviewBrowser } from '../../scripts/previewBrowser';
 import { afterTest, scratchDirectory } from '../support/cleanUp';
 
+/** What the app logs of the failures that the preview's controls play. */
+const PLAYED_FAILURE = /^Failed while .*(Code=6|deferred-payment)/s;
+
 /** Returns the function that opens a new phone. Each test fails on a page error, or a request that leaves localhost. */
 export function withPreview() {
   let browser;
@@ -18,7 +21,10 @@ export function withPreview() {
     page.context().on('request', (request) => check(request.url()));
     page.on('websocket', (socket) => check(socket.url()));
     page.on('pageerror', (error) => faults.push(error.message));
-    page.on('console', (message) => message.type() === 'error' && faults.push(message.text()));
+    page.on(
+      'console',
+      (message) => message.type() === 'error' && !PLAYED_FAILURE.test(message.text()) && faults.push(message.text()),
+    );
     afterTest(() => page.close());
   }
   return (options) => browser.open({ ...options, prepare: watch });
@@ -37,6 +43,29 @@ export async function loadRecording(page, path) {
 
 export function recordingOf(entries) {
   const path = join(scratchDirectory(), 'recording.json');
-  writeFileSync(path, JSON.stringify({ workouts: entries.map(({ workout }) => workout) }));
+  writeFileSync(
+    path,
+    JSON.stringify({ workouts: entries.map(({ workout, route }) => ({ ...workout, route: route() })) }),
+  );
   return path;
 }
+
+/** Uses a control that reloads the page, and waits for the app to be back. */
+export async function reopenBy(page, control) {
+  await Promise.all([page.waitForEvent('load'), button(page, control).click()]);
+  await page.getByRole('tab').or(button(page, 'Back')).first().waitFor();
+}
+
+export async function addRun(page, km, time) {
+  await page.getByLabel('Kilometres').fill(km);
+  await page.getByLabel('Time taken').fill(time);
+  await button(page, 'Add a run').click();
+}
+
+/** Waits until the screen before has gone. */
+export async function goBack(page) {
+  await button(page, 'Back').click();
+  await page.waitForTimeout(100);
+}
+
+export const labelOf = (locator) => locator.first().getAttribute('aria-label');

@@ -1,60 +1,75 @@
-import { useState } from 'react';
-import type { Trend } from '../../interfaces/analysis';
-import { formatDay } from '../../modules/format/dates';
-import { formatCount, measureText, type Measure } from '../../modules/format/measures';
-import { Column } from '../layout';
-import { Text } from '../Text';
-import { Canvas } from './Canvas';
+import { useMemo, useState } from 'react';
+import type { Run } from '../../interfaces/run';
+import type { Units } from '../../interfaces/settings';
+import type { Metric, Trend } from '../../interfaces/trends';
+import { formatDate, formatDay, formatStart } from '../../modules/format/dates';
+import { formatCount, formatDistance, measureText } from '../../modules/format/measures';
+import { METRICS } from '../../modules/format/metrics';
+import { Column } from '../layout/flex';
+import { toneOf } from '../theme';
+import { Canvas, useWidth, type Spot } from './Canvas';
+import { Marker } from './markers';
 import { Readout } from './Readout';
 import { TrendPlot } from './TrendPlot';
-import { TREND_HEIGHT, trendScale, type ValueAxis } from './trendScale';
+import { TREND_HEIGHT, trendScale, type TrendScale } from './trendScale';
 
 interface Props {
-  name: string;
+  metric: Metric;
   trend: Trend;
-  axis: ValueAxis;
-  measureOf: (value: number) => Measure;
-  /** Says what the value axis shows. */
-  note: string;
+  units: Units;
+  uses24Hours: boolean;
+  onOpenRun: (run: Run) => void;
 }
 
-/** A value per run, on a time axis that is to scale. */
-export function TrendChart({ name, trend, axis, measureOf, note }: Props) {
+function nearestIndex({ points }: Trend, { x, y }: TrendScale, spot: Spot, isTap: boolean): number {
+  // Under a tap height counts too, but for less, so that a tap above or below a run still finds it.
+  const heightWeight = isTap ? 0.25 : 0.01;
+  const misses = points.map(({ timeMs, value }) => Math.hypot(x(timeMs) - spot.x, (y(value) - spot.y) * heightWeight));
+  return misses.reduce((best, miss, index) => (miss < misses[best] ? index : best), 0);
+}
+
+/** Any metric over time, with the value under a finger beneath it. */
+export function TrendChart({ metric, trend, units, uses24Hours, onOpenRun }: Props) {
+  const box = useWidth();
+  const scale = useMemo(() => trendScale(trend, metric, units, box.width), [trend, metric, units, box.width]);
   const [chosenMs, setChosenMs] = useState<number | null>(null);
-  const { points, medians, median, low, high } = trend;
+  const { points } = trend;
+  const found = chosenMs === null ? -1 : points.findIndex(({ timeMs }) => timeMs === chosenMs);
+  const index = found < 0 ? points.length - 1 : found;
+  const choose = (next: number) => setChosenMs(points[next].timeMs);
+
+  const { name, measureOf } = METRICS[metric];
+  const textOf = (value: number) => measureText(measureOf(value, units));
+  const { run, day, value } = points[index];
   const latest = points[points.length - 1];
-  const chosen = points.find(({ timeMs }) => timeMs === chosenMs) ?? latest;
-  const hasOutliers = points.some(({ value }) => value < low || value > high);
-
-  function chooseAt(tapX: number, tapY: number, width: number) {
-    const { x, y } = trendScale(trend, axis, width);
-    // Height counts for less, so that a tap above or below a run still finds it.
-    const misses = points.map(({ timeMs, value }) => Math.hypot(x(timeMs) - tapX, (y(value) - tapY) / 4));
-    setChosenMs(points[misses.reduce((best, miss, index) => (miss < misses[best] ? index : best), 0)].timeMs);
-  }
-
+  const when = run ? formatStart(run, uses24Hours) : formatDay(day);
+  const notes = [
+    found < 0 && 'Latest',
+    run && formatDistance(run.distanceM, units),
+    scale.isOff(value) && 'Off the scale',
+  ];
   const summary =
-    `${name} of ${formatCount(points.length, 'run')}, ${formatDay(points[0].day)} to ${formatDay(latest.day)}. ` +
-    `Median ${measureText(measureOf(median))}, latest ${measureText(measureOf(latest.value))}.`;
+    `${name} of ${formatCount(points.length, run ? 'run' : 'day')}, ${formatDate(points[0].day)} to ${formatDate(latest.day)}. ` +
+    `Median ${textOf(trend.median)}, latest ${textOf(latest.value)}.`;
+  const tone = toneOf(metric);
   return (
-    <Column $gap="sm">
-      <Readout caption={formatDay(chosen.day)} measure={measureOf(chosen.value)} />
-      <Canvas summary={summary} height={TREND_HEIGHT} onTap={chooseAt}>
-        {(width) => (
-          <TrendPlot
-            trend={trend}
-            scale={trendScale(trend, axis, width)}
-            width={width}
-            chosen={chosen}
-            formatTick={(value) => measureOf(value)[0].value}
-          />
-        )}
+    <Column>
+      <Canvas
+        summary={summary}
+        box={box}
+        height={TREND_HEIGHT}
+        onPoint={(spot, isTap) => choose(nearestIndex(trend, scale, spot, isTap))}
+        steps={{ index, count: points.length, text: `${when}, ${textOf(value)}`, onStep: choose }}
+      >
+        <TrendPlot trend={trend} scale={scale} tone={tone} />
+        <Marker {...scale.place(points[index])} tone={tone} />
       </Canvas>
-      <Text variant="caption" tone="secondary">
-        {note}
-        {medians && ' Each dot is a run, and the line is their median.'}
-        {hasOutliers && ' Runs far off the scale sit on its edge.'}
-      </Text>
+      <Readout
+        title={when}
+        note={notes.filter(Boolean).join(' · ')}
+        value={textOf(value)}
+        onPress={run && (() => onOpenRun(run))}
+      />
     </Column>
   );
 }

@@ -1,97 +1,59 @@
-import { Circle, Path, Svg } from 'react-native-svg';
-import { styled, useTheme } from 'styled-components/native';
-import type { TimeValue, Trend } from '../../interfaces/analysis';
-import { timeTicks } from '../../modules/format/dates';
-import { Digits } from '../Text';
-import { linePath } from './Canvas';
-import { MARGIN, TREND_HEIGHT, type TrendScale } from './trendScale';
+import { memo } from 'react';
+import { Path } from 'react-native-svg';
+import { useTheme } from 'styled-components/native';
+import type { Trend } from '../../interfaces/trends';
+import type { Tone } from '../theme';
+import { Axes } from './Axes';
+import { MARGIN } from './axis';
+import { linePath, ROUND_LINE, tenths } from './paths';
+import { TREND_HEIGHT, type TrendScale } from './trendScale';
 
-const TIME_LABEL_WIDTH = 56;
-/** Half of the widest time label, so that the last one stays inside the chart. */
-const LAST_LABEL_INSET = 22;
-const DOT_GRID = 2;
+/** From this many points on, dots are small, and those that fall together are drawn once. */
+const MANY_POINTS = 100;
+const DOT_GRID = 3;
 
-/** One path for all dots. On a long history many fall on the same spot, and are drawn once. */
-function dotsPath({ points, medians }: Trend, { x, y }: TrendScale): string {
-  const grid = medians ? DOT_GRID : 0.1;
+/** One path for all dots, and one for the arrowheads of those that are off the scale. */
+function pointPaths({ points }: Trend, { x, y, isOff }: TrendScale) {
+  const grid = points.length > MANY_POINTS ? DOT_GRID : 0.5;
   const taken = new Set<number>();
-  let path = '';
+  let [dots, arrows] = ['', ''];
   for (const { timeMs, value } of points) {
-    const left = Math.round(x(timeMs) * 10) / 10;
-    const top = Math.round(y(value) * 10) / 10;
-    const spot = Math.round(left / grid) * 4096 + Math.round(top / grid);
-    if (taken.has(spot)) continue;
-    taken.add(spot);
-    path += `M${left} ${top}h.01`;
+    const left = x(timeMs);
+    const top = y(value);
+    const spot = ((left / grid) | 0) * 4096 + ((top / grid) | 0);
+    if (isOff(value)) arrows += `M${tenths(left - 4)} ${top}h8l-4 ${top > MARGIN.top ? 7 : -7}z`;
+    else if (taken.size < taken.add(spot).size) dots += `M${tenths(left)} ${tenths(top)}h.01`;
   }
-  return path;
+  return { dots, arrows };
 }
 
-interface Props {
+export const TrendPlot = memo(function TrendPlot({
+  trend,
+  scale,
+  tone,
+}: {
   trend: Trend;
   scale: TrendScale;
-  width: number;
-  chosen: TimeValue;
-  formatTick: (value: number) => string;
-}
-
-export function TrendPlot({ trend, scale, width, chosen, formatTick }: Props) {
-  const { colors } = useTheme();
-  const { medians, points } = trend;
-  const bottom = TREND_HEIGHT - MARGIN.bottom;
-  const times = timeTicks(scale.fromMs, scale.toMs, Math.floor((width - MARGIN.left) / TIME_LABEL_WIDTH));
-  const grid = [
-    ...scale.ticks.map((tick) => `M${MARGIN.left} ${scale.y(tick)}H${width}`),
-    ...times.map(({ timeMs }) => `M${scale.x(timeMs)} ${bottom}v5`),
-  ];
-  const marker = scale.place(chosen);
-  const round = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
-  const dots = (
-    <Path
-      d={dotsPath(trend, scale)}
-      stroke={medians ? colors.accentSoft : colors.accent}
-      strokeWidth={medians ? 3 : 6}
-      {...round}
-    />
-  );
+  tone: Tone;
+}) {
+  const color = useTheme().colors[tone];
+  const { dots, arrows } = pointPaths(trend, scale);
   return (
-    <>
-      <Svg width={width} height={TREND_HEIGHT}>
-        <Path d={grid.join('')} stroke={colors.separator} />
-        {medians && dots}
-        <Path
-          d={linePath((medians ?? points).map(scale.place))}
-          stroke={medians ? colors.accent : colors.accentSoft}
-          strokeWidth={2.5}
-          {...round}
-        />
-        {!medians && dots}
-        <Circle cx={marker.x} cy={marker.y} r={5.5} fill={colors.card} stroke={colors.text} strokeWidth={2.5} />
-      </Svg>
-      {scale.ticks.map((tick, index) => (
-        <Label key={index} variant="axis" tone="secondary" style={{ left: 0, top: scale.y(tick) - 7 }}>
-          {formatTick(tick)}
-        </Label>
-      ))}
-      {times.map(({ timeMs, label }) => (
-        <Label
-          key={timeMs}
-          variant="axis"
-          tone="secondary"
-          align="center"
-          style={{
-            left: Math.min(scale.x(timeMs), width - LAST_LABEL_INSET) - TIME_LABEL_WIDTH / 2,
-            top: bottom + 8,
-            width: TIME_LABEL_WIDTH,
-          }}
-        >
-          {label}
-        </Label>
-      ))}
-    </>
+    <Axes width={scale.width} height={TREND_HEIGHT} across={scale.across} up={scale.ticks}>
+      <Path
+        d={dots}
+        stroke={color}
+        strokeOpacity={trend.lines.length > 0 ? 0.4 : 1}
+        strokeWidth={trend.points.length > MANY_POINTS ? 3 : 6}
+        {...ROUND_LINE}
+      />
+      <Path d={arrows} fill="none" stroke={color} strokeWidth={1.5} strokeLinejoin="round" />
+      <Path
+        d={trend.lines.map((line) => linePath(line.map(scale.place))).join('')}
+        stroke={color}
+        strokeWidth={2.5}
+        {...ROUND_LINE}
+      />
+    </Axes>
   );
-}
-
-const Label = styled(Digits)`
-  position: absolute;
-`;
+});

@@ -2,11 +2,13 @@ import { View } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 import type { Zone } from '../../interfaces/analysis';
 import { formatShare, measureText, timeMeasure } from '../../modules/format/measures';
-import { Column, Row } from '../layout';
-import { Sides } from '../Sides';
-import { Digits, Text } from '../Text';
+import { Column, Row } from '../layout/flex';
+import { Sides } from '../layout/Sides';
+import { Caption } from '../text/messages';
+import { Digits } from '../text/Text';
+import { Swatch } from './Legend';
 
-const nameOf = ({ zone }: Zone) => (zone === 0 ? 'Below Z1' : `Z${zone}`);
+export const zoneName = ({ zone }: Zone): string => (zone === 0 ? 'Below Z1' : `Z${zone}`);
 
 function rangeOf({ fromBpm, toBpm }: Zone): string {
   if (fromBpm === null) return `up to ${toBpm} bpm`;
@@ -17,39 +19,37 @@ const timeOf = ({ timeSec }: Zone) => measureText(timeMeasure(timeSec));
 
 export function ZoneBar({ zones }: { zones: readonly Zone[] }) {
   const { colors } = useTheme();
-  const summary = zones.map((zone) => `${nameOf(zone)} ${formatShare(zone.share)}`).join(', ');
+  const summary = zones.map((zone) => `${zoneName(zone)} ${formatShare(zone.share)}`).join(', ');
   return (
-    <Column $gap="md">
-      <Bar accessible role="img" aria-label={`Time in heart rate zones: ${summary}.`}>
+    <Column $gap="sm">
+      <Stack accessible role="img" aria-label={`Time in heart rate zones: ${summary}.`}>
         {zones.map(
           ({ zone, share }) =>
             share > 0 && <View key={zone} style={{ flex: share * 100, backgroundColor: colors.zones[zone] }} />,
         )}
-      </Bar>
+      </Stack>
       {zones.map((zone) => (
         <Row
           key={zone.zone}
           accessible
           role="group"
-          aria-label={[nameOf(zone), rangeOf(zone), timeOf(zone), formatShare(zone.share)].join(', ')}
+          aria-label={[zoneName(zone), rangeOf(zone), timeOf(zone), formatShare(zone.share)].join(', ')}
         >
           <Swatch style={{ backgroundColor: colors.zones[zone.zone] }} />
           <Sides
             left={
-              <>
-                <Text variant="callout">{nameOf(zone)}</Text>
-                <Digits variant="caption" tone="secondary">
-                  {rangeOf(zone)}
-                </Digits>
-              </>
+              <Digits variant="callout">
+                {`${zoneName(zone)}  `}
+                <Caption>{rangeOf(zone).replaceAll(' ', '\u00A0')}</Caption>
+              </Digits>
             }
             right={
-              <>
-                <Digits variant="headline">{formatShare(zone.share)}</Digits>
-                <Digits variant="caption" tone="secondary">
-                  {timeOf(zone)}
+              <Row>
+                <Caption>{timeOf(zone)}</Caption>
+                <Digits variant="callout" align="right" style={{ minWidth: 40, fontWeight: '600' }}>
+                  {formatShare(zone.share)}
                 </Digits>
-              </>
+              </Row>
             }
           />
         </Row>
@@ -58,16 +58,11 @@ export function ZoneBar({ zones }: { zones: readonly Zone[] }) {
   );
 }
 
-const Bar = styled.View`
+const Stack = styled.View`
   flex-direction: row;
   gap: 2px;
-  height: ${({ theme }) => theme.space.xxl}px;
+  height: ${({ theme }) => theme.space.xl}px;
+  margin-bottom: ${({ theme }) => theme.space.xs}px;
   overflow: hidden;
   border-radius: ${({ theme }) => theme.radius.md}px;
-`;
-
-const Swatch = styled.View`
-  align-self: stretch;
-  width: ${({ theme }) => theme.space.sm}px;
-  border-radius: ${({ theme }) => theme.radius.sm}px;
 `;

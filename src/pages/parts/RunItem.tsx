@@ -1,12 +1,43 @@
 import { observer } from 'mobx-react';
-import { RunRow } from '../../components/RunRow';
+import { ListRow } from '../../components/controls/ListRow';
+import { Thumbnail } from '../../components/runs/Thumbnail';
 import type { Run } from '../../interfaces/run';
+import { formatHeldBests } from '../../modules/format/bests';
+import { formatStart } from '../../modules/format/dates';
+import { distanceMeasure, formatClock, measureText, paceMeasure } from '../../modules/format/measures';
 import { useStores } from '../../stores/useStores';
-import { useStack } from '../routes';
+import { useStack } from '../navigation';
 
-export const RunItem = observer(function RunItem({ run, locked = false }: { run: Run; locked?: boolean }) {
-  const { runs, settings } = useStores();
+/** A run as a row, wherever runs are listed. */
+export const RunItem = observer(function RunItem({ run, isLocked = false }: { run: Run; isLocked?: boolean }) {
+  const { runs, settings, calendar, summaries, bests, routes, shoes } = useStores();
   const stack = useStack();
-  const open = () => (locked ? stack.navigate('Unlock') : stack.navigate('RunDetail', { runId: run.id }));
-  return <RunRow run={run} paceSecPerKm={runs.paceOf(run)} units={settings.units} locked={locked} onPress={open} />;
+  const { units } = settings;
+  const pace = runs.paceOf(run);
+  const row = {
+    caption: formatStart(run, calendar.style.uses24Hours),
+    title: distanceMeasure(run.distanceM, units),
+    values: [formatClock(run.durationSec), pace === null ? 'No pace' : measureText(paceMeasure(pace, units))],
+  };
+  if (isLocked) {
+    return (
+      <ListRow
+        {...row}
+        leading={<Thumbnail icon="lock" />}
+        tone="secondary"
+        note="Locked"
+        onPress={() => stack.navigate('Unlock')}
+      />
+    );
+  }
+  const held = bests.heldBy(run);
+  return (
+    <ListRow
+      {...row}
+      leading={<Thumbnail signature={summaries.of(run)?.signature} />}
+      badge={held.length > 0 && { icon: 'medal', tone: 'best', text: formatHeldBests(held) }}
+      note={[routes.nameOf(run), shoes.of(run)?.name].filter(Boolean).join(' · ')}
+      onPress={() => stack.navigate('RunDetail', { runId: run.id })}
+    />
+  );
 });

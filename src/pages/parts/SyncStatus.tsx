@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react';
-import { Notice } from '../../components/Notice';
-import { Progress } from '../../components/Progress';
+import { Notice } from '../../components/feedback/Notice';
+import { Progress } from '../../components/feedback/Progress';
 import { formatCount } from '../../modules/format/measures';
 import { FAILURE_MESSAGES } from '../../modules/format/messages';
 import { useStores } from '../../stores/useStores';
@@ -16,5 +16,5 @@ export const SyncFailureNotice = observer(function SyncFailureNotice() {
   const { sync } = useStores();
   if (!sync.failure) return null;
   const message = `The sync failed, so runs may be missing. ${FAILURE_MESSAGES[sync.failure]}`;
-  return <Notice message={message} busy={sync.isSyncing} onRetry={() => void sync.sync()} />;
+  return <Notice message={message} busy={sync.isSyncing} onPress={() => void sync.sync()} />;
 });

@@ -1,0 +1,95 @@
+import { clamp } from 'ramda';
+import { useCallback, useMemo, useState } from 'react';
+import type { Bar, PeriodUnit } from '../../interfaces/analysis';
+import type { Units } from '../../interfaces/settings';
+import { formatPeriod, formatShortMonth } from '../../modules/format/dates';
+import { formatCount, formatDistance } from '../../modules/format/measures';
+import { inUnits } from '../../modules/format/units';
+import { Pager } from '../controls/Button';
+import { Column, Row } from '../layout/flex';
+import { Caption } from '../text/messages';
+import { axisTicks, WHOLE_STEPS } from './axis';
+import { BarBand, BARS_AXIS_WIDTH, BARS_HEIGHT, BarsPlot } from './BarsPlot';
+import { Canvas, useWidth } from './Canvas';
+import { Readout } from './Readout';
+
+const BARS_PER_PAGE = 12;
+
+interface Props {
+  /** Oldest first, and not empty. */
+  bars: readonly Bar[];
+  unit: PeriodUnit;
+  shows: 'distance' | 'runs';
+  units: Units;
+  onOpen: (bar: Bar) => void;
+}
+
+/** Twelve at a time, the newest first in view, so that ten years draw as fast as one. Give it its unit as its key. */
+export function PeriodBars({ bars, unit, shows, units, onOpen }: Props) {
+  const box = useWidth();
+  // Both count back from the newest bar, and so stay put when older runs are unlocked.
+  const [view, setView] = useState({ pageBack: 0, chosenBack: 0 });
+  const size = Math.min(BARS_PER_PAGE, bars.length);
+  // The oldest page overlaps the one after it, and so is full too.
+  const pageBack = Math.min(view.pageBack, bars.length - size);
+  const chosenBack = clamp(pageBack, pageBack + size - 1, view.chosenBack);
+  const page = useMemo(() => bars.slice(bars.length - pageBack - size, bars.length - pageBack), [bars, pageBack, size]);
+  const chosen = bars[bars.length - 1 - chosenBack];
+
+  const valueOf = useCallback(
+    (bar: Bar) => (shows === 'runs' ? bar.runs : inUnits(bar.distanceM, units)),
+    [shows, units],
+  );
+  const ticks = useMemo(() => axisTicks(0, Math.max(...bars.map(valueOf)), WHOLE_STEPS), [bars, valueOf]);
+
+  function choose(index: number) {
+    const back = bars.length - 1 - index;
+    setView({ pageBack: clamp(back - size + 1, back, pageBack), chosenBack: back });
+  }
+  function turn(step: number) {
+    const back = clamp(0, bars.length - size, pageBack - step * size);
+    setView({ pageBack: back, chosenBack: back });
+  }
+  const placeAt = (x: number) =>
+    clamp(0, size - 1, Math.floor(((x - BARS_AXIS_WIDTH) / (box.width - BARS_AXIS_WIDTH)) * size));
+
+  /** The figure that the bars show, then the other one. */
+  function figuresOf(bar: Bar): string[] {
+    const figures = [formatDistance(bar.distanceM, units, 1), formatCount(bar.runs, 'run')];
+    return shows === 'runs' ? figures.reverse() : figures;
+  }
+  const spoken = (bar: Bar) => `${formatPeriod(bar, unit)}${bar.partial ? ' (partial)' : ''}: ${figuresOf(bar)[0]}`;
+  const [value, other] = figuresOf(chosen);
+  const name = `${shows === 'runs' ? 'Runs' : 'Distance'} by ${unit}`;
+  return (
+    <Column $gap="xs">
+      <Canvas
+        summary={`${name}. ${page.map(spoken).join('. ')}.`}
+        box={box}
+        height={BARS_HEIGHT}
+        onPoint={({ x }) => choose(bars.length - pageBack - size + placeAt(x))}
+        steps={{ index: bars.length - 1 - chosenBack, count: bars.length, text: spoken(chosen), onStep: choose }}
+      >
+        <BarBand index={size - 1 - (chosenBack - pageBack)} count={size} width={box.width} />
+        <BarsPlot page={page} unit={unit} valueOf={valueOf} ticks={ticks} width={box.width} />
+      </Canvas>
+      <Readout
+        title={formatPeriod(chosen, unit)}
+        note={chosen.partial ? `${other} · Partial` : other}
+        value={value}
+        onPress={chosen.runs > 0 ? () => onOpen(chosen) : undefined}
+      />
+      {bars.length > size && (
+        <Row $spread>
+          <Caption>{[page[0].from, page[size - 1].to].map(formatShortMonth).join(' – ')}</Caption>
+          <Pager
+            labels={[`Earlier ${unit}s`, `Later ${unit}s`]}
+            canGo={[pageBack + size < bars.length, pageBack > 0]}
+            go={turn}
+          />
+        </Row>
+      )}
+      {page.some(({ partial }) => partial) && <Caption>* Partial: its older runs are locked.</Caption>}
+    </Column>
+  );
+}

@@ -1,0 +1,125 @@
+import { clamp } from 'ramda';
+import { memo, useMemo, useState } from 'react';
+import { Path } from 'react-native-svg';
+import { useTheme } from 'styled-components/native';
+import type { YearLine } from '../../interfaces/analysis';
+import type { Units } from '../../interfaces/settings';
+import { formatDateIndex } from '../../modules/format/dates';
+import { distanceMeasure, formatDistance, formatNumber, measure, measureText } from '../../modules/format/measures';
+import { inUnits } from '../../modules/format/units';
+import { Column } from '../layout/flex';
+import { FigureGrid } from '../text/Figure';
+import { Axes, type Tick } from './Axes';
+import { axisTicks, MARGIN, WHOLE_STEPS } from './axis';
+import { Canvas, useWidth } from './Canvas';
+import { Cursor, Marker } from './markers';
+import { linePath, ROUND_LINE } from './paths';
+
+const HEIGHT = 190;
+const LAST_DATE = 365;
+const QUARTERS = [0, 91, 182, 274];
+
+interface Props {
+  /** Oldest first. The last is this year. */
+  years: readonly YearLine[];
+  compared: YearLine | null;
+  units: Units;
+}
+
+function yearScale(years: readonly YearLine[], units: Units, width: number) {
+  const ticks = axisTicks(0, Math.max(...years.map(({ distanceM }) => inUnits(distanceM, units))), WHOLE_STEPS);
+  const plotWidth = width - MARGIN.left - MARGIN.right;
+  const heightOf = (length: number) =>
+    MARGIN.top + (1 - length / ticks[ticks.length - 1]) * (HEIGHT - MARGIN.top - MARGIN.bottom);
+  return {
+    width,
+    up: ticks.map((tick): Tick => ({ at: heightOf(tick), label: formatNumber(tick) })),
+    x: (date: number) => MARGIN.left + (date / LAST_DATE) * plotWidth,
+    y: (distanceM: number) => heightOf(inUnits(distanceM, units)),
+    dateAt: (x: number) => clamp(0, LAST_DATE, Math.round(((x - MARGIN.left) / plotWidth) * LAST_DATE)),
+  };
+}
+
+const Plot = memo(function Plot({
+  years,
+  compared,
+  scale,
+}: Omit<Props, 'units'> & { scale: ReturnType<typeof yearScale> }) {
+  const { colors } = useTheme();
+  const current = years[years.length - 1];
+  // Every third date is a point or two apart.
+  const pathOf = ({ cumulativeM }: YearLine) =>
+    linePath(
+      cumulativeM.flatMap((distanceM, date) =>
+        date % 3 === 0 || date === cumulativeM.length - 1 ? [{ x: scale.x(date), y: scale.y(distanceM) }] : [],
+      ),
+    );
+  const line = (lines: readonly YearLine[], stroke: string, strokeWidth: number) => (
+    <Path
+      d={lines.map(pathOf).join('')}
+      {...{ stroke, strokeWidth }}
+      strokeDasharray={lines.some(({ partial }) => partial) ? '1 5' : undefined}
+      {...ROUND_LINE}
+    />
+  );
+  const across = QUARTERS.map((date) => ({ at: scale.x(date), label: formatDateIndex(date).slice(2) }));
+  return (
+    <Axes width={scale.width} height={HEIGHT} across={across} up={scale.up}>
+      {line(
+        years.filter((year) => year !== current && year !== compared),
+        colors.muted,
+        1,
+      )}
+      {compared && line([compared], colors.text, 2)}
+      {line([current], colors.distance, 3)}
+    </Axes>
+  );
+});
+
+/** Distance through the year, a line for each. */
+export function YearChart({ years, compared, units }: Props) {
+  const box = useWidth();
+  const scale = useMemo(() => yearScale(years, units, box.width), [years, units, box.width]);
+  const current = years[years.length - 1];
+  const [chosen, setChosen] = useState<number | null>(null);
+  const date = chosen ?? current.cumulativeM.length - 1;
+
+  const shown = [current, ...(compared ? [compared] : [])].map((line) => ({
+    line,
+    tone: line === current ? ('distance' as const) : ('text' as const),
+    distanceM: line.cumulativeM[date] as number | undefined,
+  }));
+  const nameOf = ({ year, partial }: YearLine) => `${year}${partial ? ' (partial)' : ''}`;
+  const figures = shown.map(({ line, tone, distanceM }) => ({
+    label: `${nameOf(line)} by ${formatDateIndex(date)}`,
+    measure: distanceM === undefined ? measure(null) : distanceMeasure(distanceM, units, 0),
+    tone,
+  }));
+  return (
+    <Column $gap="sm">
+      <Canvas
+        summary={`Distance through the year. ${years.map((line) => `${nameOf(line)}: ${formatDistance(line.distanceM, units, 0)}`).join('. ')}.`}
+        box={box}
+        height={HEIGHT}
+        onPoint={({ x }) => setChosen(scale.dateAt(x))}
+        steps={{
+          // A week at a time, or it would take 365 swipes.
+          index: Math.round(date / 7),
+          count: 53,
+          text: figures.map(({ label, measure }) => `${label}: ${measureText(measure)}`).join('. '),
+          onStep: (week) => setChosen(week * 7),
+        }}
+      >
+        <Cursor x={scale.x(date)} height={HEIGHT} />
+        <Plot years={years} compared={compared} scale={scale} />
+        {shown
+          .map(
+            ({ tone, distanceM }) =>
+              distanceM !== undefined && <Marker key={tone} x={scale.x(date)} y={scale.y(distanceM)} tone={tone} />,
+          )
+          .reverse()}
+      </Canvas>
+      <FigureGrid figures={figures} />
+    </Column>
+  );
+}

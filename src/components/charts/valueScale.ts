@@ -1,0 +1,38 @@
+import type { Units } from '../../interfaces/settings';
+import type { Metric } from '../../interfaces/trends';
+import { METRICS } from '../../modules/format/metrics';
+import type { Tick } from './Axes';
+import { axisTicks, CLOCK_STEPS, WHOLE_STEPS } from './axis';
+
+/** So that a difference of a second or a beat does not fill the chart. */
+const MIN_RANGE_SHARE = 0.06;
+
+interface Options {
+  readonly metric: Metric;
+  readonly units: Units;
+  readonly top: number;
+  readonly bottom: number;
+  readonly mostSections?: number;
+}
+
+/** Where a metric's values fall between two heights. A value off the scale sits on its edge. */
+export function valueScale(low: number, high: number, { metric, units, top, bottom, mostSections }: Options) {
+  const { factorOf, isTime, measureOf } = METRICS[metric];
+  const factor = factorOf?.(units) ?? 1;
+  const padding = Math.max(0, high * MIN_RANGE_SHARE - (high - low)) / 2;
+  const steps = isTime ? CLOCK_STEPS : high * factor > 20 ? WHOLE_STEPS : undefined;
+  const values = axisTicks((low - padding) * factor, (high + padding) * factor, steps, mostSections).map(
+    (tick) => tick / factor,
+  );
+  const [lowest, highest] = [values[0], values[values.length - 1]];
+  function y(value: number) {
+    const share = value < lowest ? 0 : value > highest ? 1 : (value - lowest) / (highest - lowest);
+    return top + (isTime ? share : 1 - share) * (bottom - top);
+  }
+  const labelOf = (value: number) => measureOf(value, units)[0].value.replace(/\.0$/, '');
+  return {
+    y,
+    isOff: (value: number) => value < lowest || value > highest,
+    ticks: values.map((value): Tick => ({ at: y(value), label: labelOf(value) })),
+  };
+}

@@ -1,0 +1,73 @@
+import { ActivityIndicator } from 'react-native';
+import { styled, useTheme } from 'styled-components/native';
+import { Row } from '../layout/flex';
+import { Icon, type IconName } from '../text/Icon';
+import { Text } from '../text/Text';
+import { Touchable } from './Touchable';
+
+interface Action {
+  label: string;
+  onPress: () => void;
+  disabled?: boolean;
+  'aria-expanded'?: boolean;
+}
+
+const KINDS = {
+  filled: { tone: 'onAccent', ground: 'accent' },
+  tinted: { tone: 'accent', ground: 'accentWash' },
+  destructive: { tone: 'error', ground: 'fill' },
+} as const;
+
+export function Button({
+  kind = 'filled',
+  busy,
+  disabled,
+  ...action
+}: Action & { kind?: keyof typeof KINDS; busy?: boolean }) {
+  const { colors } = useTheme();
+  const { tone, ground } = KINDS[kind];
+  return (
+    <Body $color={colors[ground]} disabled={disabled || busy} aria-busy={busy} {...action}>
+      {busy && <ActivityIndicator aria-hidden color={colors[tone]} />}
+      <Text variant="headline" tone={tone} align="center">
+        {action.label}
+      </Text>
+    </Body>
+  );
+}
+
+export const IconButton = ({ icon, ...action }: Action & { icon: IconName }) => (
+  <Centred {...action}>
+    <Icon name={icon} />
+  </Centred>
+);
+
+export const TextButton = (action: Action) => (
+  <Touchable {...action}>
+    <Text tone="accent">{action.label}</Text>
+  </Touchable>
+);
+
+/** Back and forward through a row of pages. `go` is given −1 or 1. */
+export const Pager = (props: {
+  labels: readonly [string, string];
+  canGo: readonly [boolean, boolean];
+  go: (step: number) => void;
+}) => (
+  <Row $gap="xs">
+    <IconButton icon="back" label={props.labels[0]} disabled={!props.canGo[0]} onPress={() => props.go(-1)} />
+    <IconButton icon="forward" label={props.labels[1]} disabled={!props.canGo[1]} onPress={() => props.go(1)} />
+  </Row>
+);
+
+const Centred = styled(Touchable)`
+  align-items: center;
+`;
+
+const Body = styled(Centred)<{ $color: string }>`
+  flex-direction: row;
+  gap: ${({ theme }) => theme.space.sm}px;
+  padding: ${({ theme }) => `${theme.space.md}px ${theme.space.lg}px`};
+  border-radius: ${({ theme }) => theme.radius.md}px;
+  background-color: ${({ $color }) => $color};
+`;

@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { styled } from 'styled-components/native';
+import { measureText, type Measure } from '../../modules/format/measures';
+import { Sides } from '../layout/Sides';
+import { Badge } from '../text/Badge';
+import { Figure } from '../text/Figure';
+import { Icon, type IconName } from '../text/Icon';
+import { Caption } from '../text/messages';
+import { Digits, Text } from '../text/Text';
+import type { Tone } from '../theme';
+import { Touchable } from './Touchable';
+
+export interface ListRowProps {
+  leading?: ReactNode;
+  caption?: string;
+  title: string | Measure;
+  tone?: Tone;
+  badge?: { icon: IconName; tone: Tone; text: string } | false;
+  note?: string;
+  /** On the right, one above the other. */
+  values?: readonly string[];
+  /** Only VoiceOver says it. */
+  hint?: string;
+  icon?: IconName;
+  /** Without it, the row is plain text. */
+  onPress?: () => void;
+}
+
+export function ListRow({
+  leading,
+  caption,
+  title,
+  tone,
+  badge,
+  note,
+  values = [],
+  hint,
+  icon = 'forward',
+  onPress,
+}: ListRowProps) {
+  const isFigure = typeof title !== 'string';
+  const label = [caption, isFigure ? measureText(title) : title, badge && badge.text, note, ...values, hint]
+    .filter(Boolean)
+    .join(', ');
+  // The spaces keep the texts apart for voice control, which matches what it sees with the label.
+  const content = (
+    <Body>
+      {leading}
+      <Sides
+        left={
+          <>
+            {caption ? <Caption>{`${caption} `}</Caption> : null}
+            {isFigure ? <Figure measure={title} tone={tone} /> : <Text tone={tone}>{`${title} `}</Text>}
+            {badge && <Badge icon={badge.icon} tone={badge.tone}>{`${badge.text} `}</Badge>}
+            {note ? <Caption>{`${note} `}</Caption> : null}
+          </>
+        }
+        right={values.map((value, index) => (
+          <Digits key={index} variant="callout" tone={index > 0 || tone === 'secondary' ? 'secondary' : 'text'}>
+            {` ${value}`}
+          </Digits>
+        ))}
+      />
+      {onPress && <Icon name={icon} tone="secondary" size={16} />}
+    </Body>
+  );
+  return onPress ? (
+    <Touchable label={label} onPress={onPress}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible role="group" aria-label={label}>
+      {content}
+    </View>
+  );
+}
+
+const Body = styled.View`
+  flex-direction: row;
+  align-items: center;
+  gap: ${({ theme }) => theme.space.sm}px;
+  padding: ${({ theme }) => theme.space.sm}px 0;
+`;

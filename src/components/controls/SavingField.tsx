@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { Keyboard, type TextInputProps } from 'react-native';
+import { Column } from '../layout/flex';
+import { Status } from '../text/messages';
+import { Button } from './Button';
+import { Field } from './Field';
+
+interface Props extends Pick<TextInputProps, 'inputMode' | 'placeholder' | 'autoFocus'> {
+  label: string;
+  saved: string;
+  /** Resolves to the message to show when nothing was saved. */
+  onSave: (text: string) => Promise<string | null>;
+}
+
+/** A field that is saved by itself: by its button, by the return key, or on leaving it. */
+export function SavingField({ saved, onSave, ...field }: Props) {
+  /** Null until the runner types. */
+  const [draft, setDraft] = useState<string | null>(null);
+  const [result, setResult] = useState<{ error: string | null } | null>(null);
+
+  async function save() {
+    const error = await onSave(draft ?? saved);
+    setResult({ error });
+    if (error !== null) return;
+    setDraft(null);
+    Keyboard.dismiss();
+  }
+
+  return (
+    <Column $gap="sm">
+      <Field
+        {...field}
+        value={draft ?? saved}
+        error={result?.error}
+        onChangeText={(typed) => {
+          setDraft(typed);
+          setResult(null);
+        }}
+        onSubmitEditing={() => void save()}
+        // The number pad has no return key, and leaving the field must not lose what was typed.
+        onEndEditing={() => void (draft !== null && save())}
+        action={<Button label="Save" onPress={() => void save()} />}
+      />
+      {result?.error === null && <Status tone="secondary">Saved.</Status>}
+    </Column>
+  );
+}

@@ -1,0 +1,63 @@
+import { useState, type ReactNode } from 'react';
+import { RefreshControl, ScrollView, type ScrollViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { styled, useTheme } from 'styled-components/native';
+import { Row } from './flex';
+import { Text } from '../text/Text';
+
+/** The props that make any scrolling screen refresh when pulled. */
+export function usePullToRefresh(onRefresh?: () => Promise<void>): Pick<ScrollViewProps, 'refreshControl'> {
+  const [refreshing, setRefreshing] = useState(false);
+  if (!onRefresh) return {};
+  const refresh = () => {
+    setRefreshing(true);
+    void onRefresh().finally(() => setRefreshing(false));
+  };
+  return { refreshControl: <RefreshControl refreshing={refreshing} onRefresh={refresh} /> };
+}
+
+interface Props {
+  /** The side that no header or tab bar keeps clear of the system's bars. */
+  bare: 'top' | 'bottom' | 'both';
+  title?: string;
+  action?: ReactNode;
+  onRefresh?: () => Promise<void>;
+  children: ReactNode;
+}
+
+export function Screen({ bare, title, action, onRefresh, children }: Props) {
+  const { space } = useTheme();
+  const insets = useSafeAreaInsets();
+  const paddingBottom = space.xl + (bare === 'top' ? 0 : insets.bottom);
+  return (
+    <Ground style={{ paddingTop: bare === 'bottom' ? 0 : insets.top }}>
+      <ScrollView
+        testID="screen"
+        tabIndex={0}
+        automaticallyAdjustKeyboardInsets
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ flexGrow: 1, gap: space.md, padding: space.lg, paddingBottom }}
+        {...usePullToRefresh(onRefresh)}
+      >
+        {title !== undefined && (
+          <TitleRow $spread>
+            <Text variant="largeTitle" role="heading">
+              {title}
+            </Text>
+            {action}
+          </TitleRow>
+        )}
+        {children}
+      </ScrollView>
+    </Ground>
+  );
+}
+
+export const Ground = styled.View`
+  flex: 1;
+  background-color: ${({ theme }) => theme.colors.background};
+`;
+
+const TitleRow = styled(Row)`
+  min-height: ${({ theme }) => theme.touchTarget}px;
+`;

@@ -1,0 +1,77 @@
+import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import { useNavigationState, useRoute } from '@react-navigation/native';
+import { observer } from 'mobx-react';
+import { Activity, useEffect, type ReactNode } from 'react';
+import { useTheme } from 'styled-components/native';
+import { Icon, type IconName } from '../components/text/Icon';
+import { useStores } from '../stores/useStores';
+import { BestsRoutesPage } from './bests/BestsRoutesPage';
+import { FormPage } from './form/FormPage';
+import { HabitsPage } from './habits/HabitsPage';
+import { useStack, type TabScreens } from './navigation';
+import { OverviewPage } from './overview/OverviewPage';
+import { PaceHeartPage } from './paceHeart/PaceHeartPage';
+import { Boundary } from './parts/Boundary';
+import { whyRunIsGone } from './parts/whyRunIsGone';
+
+const Tab = createBottomTabNavigator<TabScreens>();
+
+const tabOptions = (title: string, icon: IconName): BottomTabNavigationOptions => ({
+  title,
+  tabBarAccessibilityLabel: title,
+  tabBarIcon: ({ focused }) => <Icon name={icon} tone={focused ? 'accent' : 'secondary'} />,
+  // Five equal tabs would cut the long titles short on a narrow phone.
+  tabBarItemStyle: { flexGrow: 1, flexBasis: title.length > 8 ? 86 : title.length > 6 ? 58 : 45 },
+});
+
+/** A tab out of sight keeps its state but hears of no change, so the pass does not make it render. */
+function TabLayer({ children }: { children: ReactNode }) {
+  const { key } = useRoute();
+  const isChosen = useNavigationState(({ routes, index }) => routes[index].key === key);
+  return (
+    <Activity mode={isChosen ? 'visible' : 'hidden'}>
+      <Boundary>{children}</Boundary>
+    </Activity>
+  );
+}
+
+const tabLayout = ({ children }: { children: ReactNode }) => <TabLayer>{children}</TabLayer>;
+
+/** Opens the run of a tapped notification, also the one that launched the app. */
+const TapOpener = observer(function TapOpener() {
+  const { notifications, runs, notices, sync } = useStores();
+  const stack = useStack();
+  const runId = notifications.tappedRunId;
+  // After a purge, the run is there only once the sync has ended.
+  const isReady = runId !== null && (runs.countedFor(runId) !== null || sync.finishedCount > 0);
+  useEffect(() => {
+    if (!isReady) return;
+    notifications.clearTap();
+    if (runs.visibleFor(runId)) stack.navigate('RunDetail', { runId });
+    else notices.show(whyRunIsGone(runs, runId));
+  }, [isReady, runId, notifications, runs, notices, stack]);
+  return null;
+});
+
+export function Tabs() {
+  const { colors } = useTheme();
+  return (
+    <>
+      <TapOpener />
+      <Tab.Navigator
+        screenLayout={tabLayout}
+        screenOptions={{
+          headerShown: false,
+          tabBarInactiveTintColor: colors.secondary,
+          tabBarLabelPosition: 'below-icon',
+        }}
+      >
+        <Tab.Screen name="Overview" component={OverviewPage} options={tabOptions('Overview', 'bars')} />
+        <Tab.Screen name="PaceHeart" component={PaceHeartPage} options={tabOptions('Pace & Heart', 'heart')} />
+        <Tab.Screen name="Form" component={FormPage} options={tabOptions('Form', 'pulse')} />
+        <Tab.Screen name="BestsRoutes" component={BestsRoutesPage} options={tabOptions('Bests & Routes', 'medal')} />
+        <Tab.Screen name="Habits" component={HabitsPage} options={tabOptions('Habits', 'calendar')} />
+      </Tab.Navigator>
+    </>
+  );
+}

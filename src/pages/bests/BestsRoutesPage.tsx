@@ -1,0 +1,16 @@
+import { PassStatus } from '../parts/PassStatus';
+import { RunsScreen } from '../parts/RunsScreen';
+import { RoutesCard } from '../routes/RoutesCard';
+import { BestsCard } from './BestsCard';
+import { EstimatesCard } from './EstimatesCard';
+import { NotifyOffer } from './NotifyOffer';
+
+export const BestsRoutesPage = () => (
+  <RunsScreen title="Bests & Routes">
+    <PassStatus />
+    <BestsCard />
+    <NotifyOffer />
+    <EstimatesCard />
+    <RoutesCard />
+  </RunsScreen>
+);

@@ -1,0 +1,34 @@
+import { observer } from 'mobx-react';
+import { Button } from '../../components/controls/Button';
+import { Notice } from '../../components/feedback/Notice';
+import { Card } from '../../components/layout/Card';
+import { Hint } from '../../components/text/messages';
+import { FAILURE_MESSAGES } from '../../modules/format/messages';
+import { useStores } from '../../stores/useStores';
+import { TrendCard } from '../parts/Trends';
+
+export const DailyCards = observer(function DailyCards() {
+  const { daily, form, sync } = useStores();
+  const shared = { trends: form.trends, isPending: daily.isSyncing || daily.failure !== null };
+  return (
+    <>
+      {daily.failure && !sync.failure && (
+        <Notice
+          message={`VO₂max and resting heart rate couldn’t be read. ${FAILURE_MESSAGES[daily.failure]}`}
+          onPress={() => void daily.sync()}
+        />
+      )}
+      {daily.needsPrompt ? (
+        <Card title="VO₂max and resting heart rate">
+          <Hint>Both show how your fitness changes. Health asks you before the app may read them.</Hint>
+          <Button label="Allow in Health" onPress={() => void daily.connect()} />
+        </Card>
+      ) : (
+        <>
+          <TrendCard {...shared} metric="vo2max" />
+          <TrendCard {...shared} metric="restingHr" />
+        </>
+      )}
+    </>
+  );
+});

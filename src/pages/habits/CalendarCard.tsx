@@ -1,0 +1,54 @@
+import { observer } from 'mobx-react';
+import { sum } from 'ramda';
+import { Pager } from '../../components/controls/Button';
+import { Heatmap } from '../../components/grids/Heatmap';
+import { Card, Corner } from '../../components/layout/Card';
+import { Headline } from '../../components/text/Figure';
+import type { CalendarDay } from '../../interfaces/habits';
+import { formatDay } from '../../modules/format/dates';
+import { formatDistance, measure } from '../../modules/format/measures';
+import { useStores } from '../../stores/useStores';
+import { useStack } from '../navigation';
+
+export const CalendarCard = observer(function CalendarCard() {
+  const { habits, runs, settings } = useStores();
+  const stack = useStack();
+  const { calendar, years } = habits;
+  const { year } = calendar;
+  const { units } = settings;
+  const runDays = calendar.days.filter(({ state }) => state === 'run');
+
+  function open({ day, runs: itsRuns }: CalendarDay) {
+    if (itsRuns.length === 0) stack.navigate('Unlock');
+    else if (itsRuns.length === 1) stack.navigate('RunDetail', { runId: itsRuns[0].id });
+    else stack.navigate('RunList', { title: formatDay(day), scope: { days: { from: day, to: day } } });
+  }
+  const pager = years.first < years.last && (
+    <Corner>
+      <Pager
+        labels={['Earlier year', 'Later year']}
+        canGo={[year > years.first, year < years.last]}
+        go={(step) => habits.setYear(year + step)}
+      />
+    </Corner>
+  );
+  return (
+    <Card title={String(year)} aside={pager}>
+      <Headline
+        tone="distance"
+        measure={measure(runDays.length, runDays.length === 1 ? 'day with a run' : 'days with a run')}
+        note={
+          formatDistance(sum(runDays.map(({ distanceM }) => distanceM)), units, 1) +
+          (calendar.days[0].state === 'locked' ? ', without the locked days' : '')
+        }
+      />
+      <Heatmap
+        calendar={calendar}
+        longDayM={habits.longDayM}
+        firstWeekday={runs.horizon.firstWeekday}
+        units={units}
+        onOpen={open}
+      />
+    </Card>
+  );
+});

@@ -1,0 +1,52 @@
+import { CommonActions, useNavigation, useRoute } from '@react-navigation/native';
+import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
+import { useEffect } from 'react';
+import type { RunScope } from '../interfaces/analysis';
+import type { Run } from '../interfaces/run';
+import type { BestDistance } from '../interfaces/summary';
+import { useStores } from '../stores/useStores';
+
+export type TabScreens = {
+  Overview: undefined;
+  PaceHeart: undefined;
+  Form: undefined;
+  BestsRoutes: undefined;
+  Habits: undefined;
+};
+
+export type StackScreens = {
+  Tabs: undefined;
+  RunList: { title: string; scope: RunScope } | undefined;
+  RunDetail: { runId: string };
+  Distance: { distance: BestDistance };
+  RouteDetail: { number: number };
+  AssignRoute: { runId: string };
+  MergeRoute: { number: number };
+  ShoeForm: { shoeId: number } | undefined;
+  Settings: undefined;
+  Unlock: undefined;
+};
+
+export type PageProps<Name extends keyof StackScreens> = StackScreenProps<StackScreens, Name>;
+
+export const useStack = () => useNavigation<StackNavigationProp<StackScreens>>();
+
+export function useOpenRun(): (run: Run) => void {
+  const stack = useStack();
+  return (run) => stack.navigate('RunDetail', { runId: run.id });
+}
+
+/** Takes this screen off the stack once what it shows is gone, also from under another, and says why. */
+export function useClosesWhenGone(isGone: boolean, reason: string | null): void {
+  const { notices } = useStores();
+  const stack = useStack();
+  const { key } = useRoute();
+  useEffect(() => {
+    if (!isGone) return;
+    if (reason !== null) notices.show(reason);
+    stack.dispatch((state) => {
+      const routes = state.routes.filter((route) => route.key !== key);
+      return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
+    });
+  }, [isGone, reason, notices, stack, key]);
+}

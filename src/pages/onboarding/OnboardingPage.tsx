@@ -1,0 +1,45 @@
+import { observer } from 'mobx-react';
+import { Button } from '../../components/controls/Button';
+import { Card } from '../../components/layout/Card';
+import { Fill } from '../../components/layout/flex';
+import { Screen } from '../../components/layout/Screen';
+import { Hero, Point } from '../../components/text/Hero';
+import { Status } from '../../components/text/messages';
+import { Text } from '../../components/text/Text';
+import { DISCLAIMER, FAILURE_MESSAGES } from '../../modules/format/messages';
+import { useStores } from '../../stores/useStores';
+import { SyncProgress } from '../parts/SyncStatus';
+
+export const OnboardingPage = observer(function OnboardingPage() {
+  const { sync, system } = useStores();
+  return (
+    <Screen bare="both">
+      <Fill />
+      <Hero icon="bars" title={system.appName}>
+        Charts and analysis of the runs that are already in Apple Health.
+      </Hero>
+      <Card>
+        <Point icon="eye" title="Read-only">
+          The app reads your workouts, routes, heart rate, VO₂max and running form. It never changes Health.
+        </Point>
+        <Point icon="phone" title="Stays on your phone">
+          No account, no ads, no tracking.
+        </Point>
+      </Card>
+      <Fill />
+      <Text variant="caption" tone="secondary" align="center">
+        {DISCLAIMER}
+      </Text>
+      {sync.failure && !sync.isConnecting && (
+        <Status tone="error" align="center">
+          {`${FAILURE_MESSAGES[sync.failure]} Try again.`}
+        </Status>
+      )}
+      {sync.isConnecting ? (
+        <SyncProgress />
+      ) : (
+        <Button label="Connect health data" onPress={() => void sync.connect()} />
+      )}
+    </Screen>
+  );
+});

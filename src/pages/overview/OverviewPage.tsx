@@ -1,0 +1,48 @@
+import { observer } from 'mobx-react';
+import { IconButton, TextButton } from '../../components/controls/Button';
+import { Card, Corner } from '../../components/layout/Card';
+import { Rows } from '../../components/layout/Rows';
+import { useStores } from '../../stores/useStores';
+import { useStack } from '../navigation';
+import { RunItem } from '../parts/RunItem';
+import { RunsScreen } from '../parts/RunsScreen';
+import { DistanceCard } from './DistanceCard';
+import { PeriodCard } from './PeriodCard';
+import { TakeawaysCard } from './TakeawaysCard';
+import { TotalsCard } from './TotalsCard';
+
+const LatestRun = observer(function LatestRun() {
+  const [run] = useStores().runs.visible;
+  const stack = useStack();
+  if (!run) return null;
+  return (
+    <Card
+      title="Latest run"
+      aside={
+        <Corner style={{ marginRight: 0 }}>
+          <TextButton label="All runs" onPress={() => stack.navigate('RunList')} />
+        </Corner>
+      }
+    >
+      <Rows>
+        <RunItem run={run} />
+      </Rows>
+    </Card>
+  );
+});
+
+export function OverviewPage() {
+  const stack = useStack();
+  return (
+    <RunsScreen
+      title="Overview"
+      action={<IconButton icon="gear" label="Settings" onPress={() => stack.navigate('Settings')} />}
+    >
+      <PeriodCard />
+      <LatestRun />
+      <TakeawaysCard />
+      <DistanceCard />
+      <TotalsCard />
+    </RunsScreen>
+  );
+}

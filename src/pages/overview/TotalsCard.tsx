@@ -1,0 +1,25 @@
+import { observer } from 'mobx-react';
+import { Card } from '../../components/layout/Card';
+import { FigureGrid } from '../../components/text/Figure';
+import { clockMeasure, distanceMeasure, measure, timeMeasure } from '../../modules/format/measures';
+import { useStores } from '../../stores/useStores';
+
+export const TotalsCard = observer(function TotalsCard() {
+  const { overview, runs, settings } = useStores();
+  const { totals, average } = overview;
+  const { units } = settings;
+  if (!average) return null;
+  return (
+    <Card title={runs.isLimited ? `Latest ${runs.freeRuns} runs` : 'All time'}>
+      <FigureGrid
+        figures={[
+          { label: 'Total distance', measure: distanceMeasure(totals.distanceM, units, 1), tone: 'distance' },
+          { label: 'Total time', measure: timeMeasure(totals.durationSec) },
+          { label: 'Average distance', measure: distanceMeasure(average.distanceM, units) },
+          { label: 'Average duration', measure: clockMeasure(average.durationSec) },
+          { label: 'Runs', measure: measure(totals.runs) },
+        ]}
+      />
+    </Card>
+  );
+});

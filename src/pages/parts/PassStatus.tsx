@@ -1,0 +1,32 @@
+import { observer } from 'mobx-react';
+import { Notice } from '../../components/feedback/Notice';
+import { Progress } from '../../components/feedback/Progress';
+import { Card } from '../../components/layout/Card';
+import { Caption } from '../../components/text/messages';
+import { formatCount, formatNumber } from '../../modules/format/measures';
+import { FAILURE_MESSAGES } from '../../modules/format/messages';
+import { useStores } from '../../stores/useStores';
+
+/** How far the pass has got, or why it has stopped. */
+export const PassStatus = observer(function PassStatus() {
+  const { summaries, sync } = useStores();
+  const { progress, failure } = summaries;
+  if (progress) {
+    const label = `Analysed so far: ${formatNumber(progress.done)} of ${formatCount(progress.total, 'run')}`;
+    return (
+      <Card>
+        <Progress label={label} share={progress.done / progress.total} />
+      </Card>
+    );
+  }
+  // A failed sync has its own notice above.
+  if (!failure || sync.failure) return null;
+  return (
+    <Notice message={`Some runs couldn’t be analysed. ${FAILURE_MESSAGES[failure]}`} onPress={() => void sync.sync()} />
+  );
+});
+
+/** Marks figures that the pass may still change. */
+export const SoFar = observer(function SoFar() {
+  return !useStores().summaries.isComplete && <Caption>so far</Caption>;
+});

@@ -1,0 +1,23 @@
+import { observer } from 'mobx-react';
+import { ListRow } from '../../components/controls/ListRow';
+import { Thumbnail } from '../../components/runs/Thumbnail';
+import type { Route } from '../../interfaces/routes';
+import { formatDate } from '../../modules/format/dates';
+import { formatClock, formatCount, formatDistance } from '../../modules/format/measures';
+import { useStores } from '../../stores/useStores';
+
+/** With its shape, length and last run, so that "Route 17" can be told from the others. */
+export const RouteItem = observer(function RouteItem({ route, onPress }: { route: Route; onPress: () => void }) {
+  const { units } = useStores().settings;
+  const [best] = route.ranked;
+  return (
+    <ListRow
+      leading={<Thumbnail signature={route.shape?.signature} icon="route" />}
+      caption={`Last run ${formatDate(route.runs[0].day)}`}
+      title={route.name}
+      note={formatDistance(route.lengthM, units, 1)}
+      values={[formatCount(route.runs.length, 'run'), ...(best ? [`Best ${formatClock(best.durationSec)}`] : [])]}
+      onPress={onPress}
+    />
+  );
+});

@@ -1,0 +1,37 @@
+import { observer } from 'mobx-react';
+import { ZoneBar } from '../../components/charts/ZoneBar';
+import { Card } from '../../components/layout/Card';
+import { FigureGrid } from '../../components/text/Figure';
+import { METRICS } from '../../modules/format/metrics';
+import type { RunDetailStore } from '../../stores/RunDetailStore';
+import { useStores } from '../../stores/useStores';
+import { MaxHr } from '../parts/MaxHr';
+
+const FORM_METRICS = [
+  ['cadence', 'cadenceSpm'],
+  ['strideLength', 'strideLengthM'],
+  ['groundContact', 'groundContactMs'],
+  ['power', 'powerW'],
+] as const;
+
+/** The run's zones and its form, where recorded. */
+export const BodyCards = observer(function BodyCards({ detail }: { detail: RunDetailStore }) {
+  const { units } = useStores().settings;
+  const { zones, form, hasHeartRateSamples } = detail;
+  const figures = FORM_METRICS.flatMap(([metric, field]) => {
+    const value = form?.[field] ?? null;
+    return value === null
+      ? []
+      : [{ label: METRICS[metric].name, measure: METRICS[metric].measureOf(value, units), tone: metric }];
+  });
+  return (
+    <>
+      {hasHeartRateSamples && <Card title="Heart rate zones">{zones ? <ZoneBar zones={zones} /> : <MaxHr />}</Card>}
+      {figures.length > 0 && (
+        <Card title="Running form">
+          <FigureGrid figures={figures} />
+        </Card>
+      )}
+    </>
+  );
+});

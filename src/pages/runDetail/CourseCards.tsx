@@ -1,0 +1,26 @@
+import { observer } from 'mobx-react';
+import { ProfileChart } from '../../components/charts/ProfileChart';
+import { Card } from '../../components/layout/Card';
+import { TrackOutline } from '../../components/runs/TrackOutline';
+import type { RunDetailStore } from '../../stores/RunDetailStore';
+import { useStores } from '../../stores/useStores';
+
+/** The run along its ground, and along its distance. */
+export const CourseCards = observer(function CourseCards({ detail }: { detail: RunDetailStore }) {
+  const { units } = useStores().settings;
+  const { outline, profile, splits } = detail;
+  return (
+    <>
+      {outline && (
+        <Card title="Track">
+          <TrackOutline outline={outline} profile={profile} splits={splits?.splits} units={units} />
+        </Card>
+      )}
+      {profile && (
+        <Card title="Along the way">
+          <ProfileChart profile={profile} units={units} />
+        </Card>
+      )}
+    </>
+  );
+});

@@ -1,0 +1,32 @@
+import { observer } from 'mobx-react';
+import { Button } from '../../components/controls/Button';
+import { ListRow } from '../../components/controls/ListRow';
+import { Card } from '../../components/layout/Card';
+import { Rows } from '../../components/layout/Rows';
+import type { Run } from '../../interfaces/run';
+import { formatStart } from '../../modules/format/dates';
+import { distanceMeasure, formatClock, measure, measureText, paceMeasure } from '../../modules/format/measures';
+import { useStores } from '../../stores/useStores';
+
+/** No rule can tell which recording is right, so the runner can. */
+export const DuplicatesCard = observer(function DuplicatesCard({ run }: { run: Run }) {
+  const { runs, settings, calendar, notices } = useStores();
+  const { units } = settings;
+  return runs.duplicatesOf(run).map((duplicate) => (
+    <Card key={duplicate.id} title={`Also recorded by ${duplicate.sourceName}`}>
+      <Rows>
+        <ListRow
+          caption={formatStart(duplicate, calendar.style.uses24Hours)}
+          title={distanceMeasure(duplicate.distanceM, units)}
+          note={duplicate.avgHr === null ? undefined : measureText(measure(duplicate.avgHr, 'bpm'))}
+          values={[formatClock(duplicate.durationSec), measureText(paceMeasure(runs.paceOf(duplicate), units))]}
+        />
+      </Rows>
+      <Button
+        kind="tinted"
+        label="Count that one instead"
+        onPress={() => void notices.ifFailed(runs.choose(duplicate))}
+      />
+    </Card>
+  ));
+});

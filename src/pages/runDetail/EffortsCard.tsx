@@ -1,0 +1,41 @@
+import { observer } from 'mobx-react';
+import { ListRow } from '../../components/controls/ListRow';
+import { Toggle } from '../../components/controls/Toggle';
+import { Card } from '../../components/layout/Card';
+import { Rows } from '../../components/layout/Rows';
+import type { Run } from '../../interfaces/run';
+import { distanceTitle, effortMarks, formatRank } from '../../modules/format/bests';
+import { clockMeasure } from '../../modules/format/measures';
+import { useStores } from '../../stores/useStores';
+import { useStack } from '../navigation';
+import { SoFar } from '../parts/PassStatus';
+
+export const EffortsCard = observer(function EffortsCard({ run }: { run: Run }) {
+  const { bests, notices } = useStores();
+  const stack = useStack();
+  const efforts = bests.rankedEffortsOf(run);
+  const isLeftOut = bests.isLeftOut(run);
+  if (efforts.length === 0 && !isLeftOut) return null;
+  return (
+    <Card title="Fastest efforts" aside={<SoFar />}>
+      <Rows>
+        {efforts.map((effort) => (
+          <ListRow
+            key={effort.distance}
+            caption={distanceTitle(effort.distance)}
+            title={clockMeasure(effort.durationSec)}
+            tone={effort.rank === 1 ? 'best' : undefined}
+            note={effortMarks(effort).join(' · ')}
+            values={[formatRank(effort.rank, effort.of)]}
+            onPress={() => stack.navigate('Distance', { distance: effort.distance })}
+          />
+        ))}
+        <Toggle
+          label="Leave out of bests"
+          isOn={isLeftOut}
+          onChange={(isOn) => void notices.ifFailed(bests.setLeftOut(run, isOn))}
+        />
+      </Rows>
+    </Card>
+  );
+});

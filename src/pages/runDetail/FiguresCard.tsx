@@ -1,0 +1,50 @@
+import { observer } from 'mobx-react';
+import { Card } from '../../components/layout/Card';
+import { Separator } from '../../components/layout/flex';
+import { FigureGrid } from '../../components/text/Figure';
+import { Hint } from '../../components/text/messages';
+import { Text } from '../../components/text/Text';
+import type { Run } from '../../interfaces/run';
+import { clockMeasure, distanceMeasure, lengthMeasure, measure, paceMeasure } from '../../modules/format/measures';
+import { formatPeerComparison } from '../../modules/format/takeaways';
+import type { RunDetailStore } from '../../stores/RunDetailStore';
+import { useStores } from '../../stores/useStores';
+
+export const FiguresCard = observer(function FiguresCard({ run, detail }: { run: Run; detail: RunDetailStore }) {
+  const { runs, settings } = useStores();
+  const { units } = settings;
+  const { avgHr, maxHr, elapsedSec, comparison } = detail;
+  const pace = runs.paceOf(run);
+  return (
+    <Card>
+      <FigureGrid
+        figures={[
+          { label: 'Distance', measure: distanceMeasure(run.distanceM, units), tone: 'distance', isMain: true },
+          { label: 'Duration', measure: clockMeasure(run.durationSec) },
+          { label: 'Pace', measure: paceMeasure(pace, units), tone: 'pace' },
+          elapsedSec !== null && { label: 'Elapsed time', measure: clockMeasure(elapsedSec) },
+          pace !== null && {
+            label: 'Adjusted pace',
+            measure: paceMeasure(runs.adjustedPaceOf(run), units),
+            tone: 'pace',
+          },
+          avgHr !== null && { label: 'Average heart rate', measure: measure(avgHr, 'bpm'), tone: 'heartRate' },
+          maxHr !== null && { label: 'Maximum heart rate', measure: measure(maxHr, 'bpm'), tone: 'heartRate' },
+          run.elevationGainM !== null && {
+            label: 'Elevation gain',
+            measure: lengthMeasure(run.elevationGainM, units, 0),
+          },
+        ]}
+      />
+      {pace === null && (
+        <Hint>No pace is shown, because nobody runs this far in this time. It may be a typing error.</Hint>
+      )}
+      {comparison && (
+        <>
+          <Separator />
+          <Text variant="callout">{formatPeerComparison(comparison, units)}</Text>
+        </>
+      )}
+    </Card>
+  );
+});

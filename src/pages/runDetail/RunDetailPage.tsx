@@ -1,0 +1,81 @@
+import { observer } from 'mobx-react';
+import { useEffect, useMemo } from 'react';
+import { Notice } from '../../components/feedback/Notice';
+import { Column } from '../../components/layout/flex';
+import { Screen } from '../../components/layout/Screen';
+import { Badge } from '../../components/text/Badge';
+import { Hint } from '../../components/text/messages';
+import { Text } from '../../components/text/Text';
+import type { Run } from '../../interfaces/run';
+import { formatHeldBests } from '../../modules/format/bests';
+import { formatLongDay, formatTimeOfDay } from '../../modules/format/dates';
+import { FAILURE_MESSAGES, leftOutMessage } from '../../modules/format/messages';
+import { useStores } from '../../stores/useStores';
+import { useClosesWhenGone, type PageProps } from '../navigation';
+import { whyRunIsGone } from '../parts/whyRunIsGone';
+import { BodyCards } from './BodyCards';
+import { CourseCards } from './CourseCards';
+import { DuplicatesCard } from './DuplicatesCard';
+import { EffortsCard } from './EffortsCard';
+import { FiguresCard } from './FiguresCard';
+import { RouteCard } from './RouteCard';
+import { ShoeCard } from './ShoeCard';
+import { SplitsCard } from './SplitsCard';
+
+const RunHeading = observer(function RunHeading({ run }: { run: Run }) {
+  const { bests, calendar } = useStores();
+  const held = bests.heldBy(run);
+  const facts = [
+    run.startMinute !== null && formatTimeOfDay(run.startMinute, calendar.style.uses24Hours),
+    run.isIndoor && 'Indoor',
+    `${run.userEntered ? 'Typed into' : 'Recorded by'} ${run.sourceName}`,
+  ];
+  return (
+    <Column $gap="xs">
+      <Text variant="title" role="heading">
+        {formatLongDay(run.day)}
+      </Text>
+      <Hint>{facts.filter(Boolean).join(' · ')}</Hint>
+      {held.length > 0 && (
+        <Badge icon="medal" tone="best">
+          {formatHeldBests(held)}
+        </Badge>
+      )}
+    </Column>
+  );
+});
+
+export const RunDetailPage = observer(function RunDetailPage({ route }: PageProps<'RunDetail'>) {
+  const stores = useStores();
+  const { runId } = route.params;
+  const detail = useMemo(() => stores.openRun(runId), [stores, runId]);
+  const { run, failure, leftOutKinds } = detail;
+
+  // Again after each sync and each read by the pass, as samples and tracks can arrive late.
+  const { finishedCount } = stores.sync;
+  const record = run && stores.summaries.records.get(run.id);
+  useEffect(() => void detail.load(), [detail, finishedCount, run?.id, record?.summary]);
+
+  useClosesWhenGone(!run, run ? null : whyRunIsGone(stores.runs, runId));
+  if (!run) return null;
+  return (
+    <Screen bare="bottom">
+      <RunHeading run={run} />
+      <FiguresCard run={run} detail={detail} />
+      {failure && (
+        <Notice
+          message={`This run’s details couldn’t be read. ${FAILURE_MESSAGES[failure]}`}
+          onPress={() => void detail.load()}
+        />
+      )}
+      {leftOutKinds.length > 0 && <Hint>{leftOutMessage(leftOutKinds)}</Hint>}
+      <CourseCards detail={detail} />
+      <SplitsCard detail={detail} />
+      <BodyCards detail={detail} />
+      <EffortsCard run={run} />
+      <RouteCard run={run} />
+      <ShoeCard run={run} />
+      <DuplicatesCard run={run} />
+    </Screen>
+  );
+});
