@@ -1,9 +1,13 @@
+import { mapObjIndexed } from 'ramda';
+import { condenseAll } from '../history/condense';
 import type { History } from '../history/types';
+import type { PeriodUnit } from '../src/interfaces/analysis';
 import type { Run } from '../src/interfaces/run';
 import type { Units } from '../src/interfaces/settings';
-import { adjustedPaceSecPerKm } from '../src/modules/analysis/pace';
+import { monthOf, yearOf } from '../src/modules/calendar/days';
 import { formatPace } from '../src/modules/format/measures';
 import { NO_SPLITS_MESSAGES } from '../src/modules/format/messages';
+import { formatTakeaway } from '../src/modules/format/takeaways';
 import type { RootStore } from '../src/stores/RootStore';
 import { NodePhone } from '../stand-ins/NodePhone';
 
@@ -12,40 +16,91 @@ export interface ReportOptions {
   readonly maxHr?: string;
   readonly units: Units;
   readonly nowMs: number;
+  readonly condensed?: boolean;
+  readonly weekStart?: 'mon' | 'sun';
 }
 
-async function describeRun(app: RootStore, run: Run) {
-  const detail = app.openRun(run.id);
+const orNull = <Key extends string>(keys: readonly Key[], valueOf: (key: Key) => number | undefined) =>
+  Object.fromEntries(keys.map((key) => [key, valueOf(key) ?? null]));
+
+async function describeRun(app: RootStore, { id }: Run) {
+  const detail = app.openRun(id);
   await detail.load();
-  if (detail.failure) throw new Error(`Run ${run.id} could not be read (${detail.failure}).`);
-  const { splits, form } = detail;
+  const { run, splits, form, failure } = detail;
+  if (failure || !run) throw new Error(`Run ${id} could not be read (${failure}).`);
   const displayed = (secPerKm: number | null) => (secPerKm === null ? null : formatPace(secPerKm, app.settings.units));
+  const efforts = app.bests.effortsOf(run);
   return {
-    id: run.id,
+    id,
     day: run.day,
     source: run.sourceName,
     distanceM: run.distanceM,
     durationSec: run.durationSec,
     pace: displayed(app.runs.paceOf(run)),
-    adjustedPace: displayed(adjustedPaceSecPerKm(run)),
+    adjustedPace: displayed(app.runs.adjustedPaceOf(run)),
     avgHr: detail.avgHr,
     cadence: form?.cadenceSpm ?? null,
+    metresPerBeat: app.paceHeart.metresPerBeatOf(run),
     strideLengthM: form?.strideLengthM ?? null,
     groundContactMs: form?.groundContactMs ?? null,
     powerW: form?.powerW ?? null,
     hasRoute: detail.outline !== null,
+    effortsSec: orNull(app.bests.distances, (key) => efforts.find(({ distance }) => distance === key)?.durationSec),
     splits: (splits?.splits ?? []).map(({ distanceM, durationSec, medianHr }) => ({
       distanceM,
       durationSec,
       medianHr,
     })),
+    splitsFrom: splits?.basis ?? null,
     noSplitsReason: splits?.reason ? NO_SPLITS_MESSAGES[splits.reason] : null,
   };
 }
 
+/** What the five tabs show, over all of the visible history. */
+export function describeTabs({ runs, settings, overview, paceHeart, daily, bests, routes, habits }: RootStore) {
+  paceHeart.trends.setRange('all');
+  const periodOf = (unit: PeriodUnit) => {
+    const { current, earlier } = overview.periodOf(unit);
+    const { distanceM, durationSec } = current;
+    return { distanceM, durationSec, runs: current.runs, earlierM: earlier?.distanceM ?? null };
+  };
+  const { estimates } = bests;
+  return {
+    runCount: runs.counted.length,
+    totals: overview.totals,
+    periods: { week: periodOf('week'), month: periodOf('month'), year: periodOf('year') },
+    months: overview
+      .barsOf('month')
+      .map(({ from, distanceM, partial }) => ({ month: monthOf(from), distanceM, partial })),
+    weeks: overview
+      .barsOf('week')
+      .map(({ from, runs: count, distanceM, partial }) => ({ start: from, runs: count, distanceM, partial })),
+    years: overview.barsOf('year').map(({ from, distanceM, partial }) => ({ year: yearOf(from), distanceM, partial })),
+    weekdayHours: habits.weekdayHours,
+    streakWeeks: habits.frequency.streakWeeks,
+    takeaways: overview.takeaways.map((takeaway) => formatTakeaway(takeaway, settings.units)),
+    zonesSec: paceHeart.zones?.map(({ timeSec }) => timeSec) ?? null,
+    bests: mapObjIndexed(
+      (_, key) => bests.topOf(key).map(({ run, durationSec }) => ({ runId: run.id, timeSec: durationSec })),
+      bests.rankings,
+    ),
+    estimatesSec: orNull(
+      bests.distances.slice(1),
+      (key) => estimates.find(({ distance }) => distance === key)?.durationSec,
+    ),
+    routes: routes.list.map((route) => ({ name: route.name, runIds: route.runs.map(({ id }) => id) })),
+    daily: { vo2max: daily.valuesOf('vo2max'), restingHr: daily.valuesOf('restingHr') },
+  };
+}
+
 /** Uses the app as a runner would, and returns what its screens would show. */
-export async function buildReport(history: History, { unlocked, maxHr, units, nowMs }: ReportOptions) {
-  const app = new NodePhone(history, nowMs).createApp();
+export async function buildReport(
+  history: History,
+  { unlocked, maxHr, units, nowMs, condensed, weekStart }: ReportOptions,
+) {
+  const phone = new NodePhone(condensed ? condenseAll(history) : history, nowMs);
+  phone.calendar.firstWeekday = weekStart === 'sun' ? 1 : 2;
+  const app = phone.createApp();
   try {
     await app.start();
     await app.settings.setUnits(units);
@@ -54,19 +109,14 @@ export async function buildReport(history: History, { unlocked, maxHr, units, no
     if (unlocked) await app.unlock.buy();
     await app.sync.connect();
     await app.idle();
-    const failure = app.sync.failure ?? app.heartRate.failure;
+    const failure = app.sync.failure ?? app.summaries.failure ?? app.daily.failure;
     if (failure) throw new Error(`The sync failed (${failure}).`);
 
+    // First, as opening a run reads in full what a long history left by the minute.
     const runs = [];
     for (const run of app.runs.visible) runs.push(await describeRun(app, run));
-    return {
-      runCount: app.runs.counted.length,
-      totals: app.overview.totals,
-      months: app.overview.months,
-      takeaways: app.overview.takeaways,
-      zonesSec: app.heartRate.zones?.map(({ timeSec }) => timeSec) ?? null,
-      runs,
-    };
+    await app.idle();
+    return { ...describeTabs(app), runs };
   } finally {
     await app.stop();
   }

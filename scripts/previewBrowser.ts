@@ -14,25 +14,26 @@ const CHROMIUM_FLAGS = [
 
 export interface PreviewOptions extends BrowserContextOptions {
   readonly runs: number;
+  readonly seed?: number;
   /** Runs before the first request. */
   readonly prepare?: (page: Page) => void;
 }
 
 /** Serves the exported preview (`npm run build:preview`) on localhost, and opens it in Chromium as new phones. */
-export async function startPreviewBrowser() {
+export async function startPreviewBrowser(directory = 'dist/preview') {
   const browser = await chromium.launch({
     executablePath: process.env.CHROMIUM ?? which.sync('chromium'),
     args: CHROMIUM_FLAGS,
   });
-  const server = createServer(sirv('dist/preview'));
+  const server = createServer(sirv(directory));
   await new Promise<void>((resolve) => server.listen(0, '127.0.0.1', resolve));
   const origin = `http://localhost:${(server.address() as AddressInfo).port}`;
   return {
     origin,
-    async open({ runs, prepare, ...options }: PreviewOptions): Promise<Page> {
+    async open({ runs, seed = 1, prepare, ...options }: PreviewOptions): Promise<Page> {
       const page = await browser.newPage({ viewport: { width: 390, height: 844 }, locale: 'de-DE', ...options });
       prepare?.(page);
-      await page.goto(`${origin}/?runs=${runs}`);
+      await page.goto(`${origin}/?runs=${runs}&seed=${seed}`);
       return page;
     },
     async close(): Promise<void> {
@@ -58,4 +59,17 @@ export async function buyUnlock(page: Page): Promise<void> {
   await button(page, /^Analysing latest/).click();
   await button(page, /^Buy for/).click();
   await button(page, 'Done').click();
+}
+
+export const radio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
+
+/** Opens Bests & Routes, and waits until no figure says "so far". */
+export async function awaitPass(page: Page): Promise<void> {
+  await tab(page, 'Bests & Routes').click();
+  await page.getByRole('heading', { name: 'Routes', exact: true }).waitFor();
+  await page
+    .getByText('so far', { exact: true })
+    .filter({ visible: true })
+    .first()
+    .waitFor({ state: 'hidden', timeout: 900_000 });
 }

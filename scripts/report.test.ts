@@ -49,6 +49,34 @@ test('takes a gzipped file and each flag', () => {
   expect([report.totals.runs, report.zonesSec, report.runs[0].pace]).toEqual([21, [0, 0, 0, 31_500, 0, 0], '8:03']);
 });
 
+test('prints every field of the five tabs, with null for what is missing', () => {
+  const report = JSON.parse(
+    runReport(fileWith('a.json', RECORDING), '--now', '2026-06-24T12:00:00Z', '--week-start', ' Sunday ').stdout,
+  );
+  expect(report).toMatchObject({
+    periods: { week: { distanceM: 20_000, earlierM: 20_000 }, year: { distanceM: 100_000, earlierM: null } },
+    years: [{ year: 2026, distanceM: 100_000 }],
+    streakWeeks: 4,
+    bests: { '5k': { length: 10, 0: { timeSec: 1500 } }, half: [] },
+    estimatesSec: { '5k': 1500, full: null },
+    routes: [],
+    daily: { vo2max: [], restingHr: [] },
+  });
+  expect([report.weeks.at(-1), report.weekdayHours[2][7]]).toMatchObject([
+    { start: '2026-06-21', runs: 4, distanceM: 20_000 },
+    3,
+  ]);
+  expect(report.runs[0]).toMatchObject({
+    metresPerBeat: expect.closeTo(1.333),
+    effortsSec: { '1k': 300, '5k': 1500, '10k': null },
+  });
+});
+
+test('--condensed leaves an even run nothing to see by the minute', () => {
+  const { runs } = JSON.parse(runReport(fileWith('a.json', RECORDING), '--condensed').stdout);
+  expect(runs[0]).toMatchObject({ splits: [], avgHr: 150 });
+});
+
 test('reads an activity’s name however it is spelled', () => {
   const { stdout } = runReport(fileWith('a.json', RECORDING.replaceAll('"running"', '" Running "')));
   expect(JSON.parse(stdout).runCount).toBe(21);
@@ -60,6 +88,7 @@ test.each([
   ['of another shape', 'a.json', '{"workouts":[{"uuid":7}]}', [], /workouts\.0\.uuid/],
   ['with a bad maximum', 'a.json', RECORDING, ['--max-hr', '250'], /100–230/],
   ['with bad units', 'a.json', RECORDING, ['--units', 'yd'], /km or mi/],
+  ['with a bad week', 'a.json', RECORDING, ['--week-start', 'sat'], /mon or sun/],
   ['with a bad date', 'a.json', RECORDING, ['--now', '01/02/2026'], /ISO/],
 ])('a recording %s gets one line and a non-zero exit', (_, name, contents, flags, message) => {
   const { status, stdout, stderr } = runReport(fileWith(name, contents), ...flags);

@@ -4,7 +4,8 @@ import { parseArgs } from 'node:util';
 import { readRecordingFile } from '../history/readRecordingFile';
 import { buildReport } from './buildReport';
 
-const USAGE = 'Usage: npm run -s report -- RECORDING [--unlocked] [--max-hr N] [--units km|mi] [--now ISO]';
+const USAGE =
+  'Usage: npm run -s report -- RECORDING [--unlocked] [--max-hr N] [--units km|mi] [--now ISO] [--condensed] [--week-start mon|sun]';
 
 async function main(): Promise<void> {
   const { values, positionals } = parseArgs({
@@ -14,11 +15,16 @@ async function main(): Promise<void> {
       'max-hr': { type: 'string' },
       units: { type: 'string', default: 'km' },
       now: { type: 'string' },
+      condensed: { type: 'boolean', default: false },
+      'week-start': { type: 'string', default: 'mon' },
     },
   });
   if (positionals.length !== 1) throw new Error(USAGE);
   const units = values.units.trim().toLowerCase();
   if (units !== 'km' && units !== 'mi') throw new Error(`--units "${values.units}": use km or mi.`);
+  const weekStart = values['week-start'].trim().toLowerCase().replace(/day$/, '');
+  if (weekStart !== 'mon' && weekStart !== 'sun')
+    throw new Error(`--week-start "${values['week-start']}": use mon or sun.`);
   const now = values.now === undefined ? moment() : moment(values.now.trim(), moment.ISO_8601, true);
   if (!now.isValid()) throw new Error(`--now "${values.now}": use an ISO date, such as 2026-01-31T12:00:00Z.`);
 
@@ -29,6 +35,8 @@ async function main(): Promise<void> {
     maxHr: values['max-hr'],
     units,
     nowMs: now.valueOf(),
+    condensed: values.condensed,
+    weekStart,
   });
   console.log(JSON.stringify(report, null, 2));
 }

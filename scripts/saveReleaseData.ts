@@ -1,11 +1,31 @@
-// Saves what this version stores, so that a test can prove that every later version opens it.
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import config from '../app.json';
 import { generateHistory } from '../history/generatedHistory';
+import type { RootStore } from '../src/stores/RootStore';
 import { NodePhone } from '../stand-ins/NodePhone';
+import { describeStored } from './describeStored';
+
+// Saves what this version stores, so that a test can prove that every later version opens it.
 
 const NOW_MS = Date.UTC(2026, 5, 24, 12);
+
+/** One entry of every kind. */
+async function makeEntries(app: RootStore): Promise<void> {
+  const { runs, routes, bests, notifications } = app;
+  const [first, second] = routes.list;
+  const contested = runs.visible.find((run) => runs.duplicatesOf(run).length > 0) ?? runs.visible[0];
+  await routes.rename(first.number, 'River loop');
+  await routes.merge(second.number, first.number);
+  await routes.assign(first.runs[0], null);
+  await routes.assign(contested, first.number);
+  await bests.setLeftOut(bests.topOf('5k')[0].run, true);
+  await runs.choose(runs.duplicatesOf(contested)[0]);
+  await notifications.setOn(true);
+  const form = app.editShoe();
+  form.change({ name: 'Pegasus', startDay: '2026-06-01', limit: '400', starting: '12.5' });
+  await form.submit(true);
+}
 
 async function main(): Promise<void> {
   const directory = join('tests', 'releases', config.expo.version);
@@ -18,16 +38,13 @@ async function main(): Promise<void> {
   await Promise.all([app.settings.setUnits('mi'), app.settings.setMaxHr('188'), app.unlock.buy()]);
   await app.sync.connect();
   await app.idle();
-  const detail = app.openRun(app.runs.visible[2].id);
-  await detail.load();
+  await makeEntries(app);
+  await app.idle();
 
-  const { totals, months } = app.overview;
-  const { run, avgHr, splits, form, outline } = detail;
-  const opened = { id: run?.id, avgHr, splits, form, routeWidthM: outline?.widthM };
   const save = (name: string, value: unknown) =>
     writeFileSync(join(directory, name), `${JSON.stringify(value, null, 2)}\n`);
   save('storage.json', Object.fromEntries(phone.stored));
-  save('shown.json', { totals, months, zones: app.heartRate.zones, opened });
+  save('shown.json', await describeStored(app, app.runs.visible[2].id));
   await app.stop();
 }
 

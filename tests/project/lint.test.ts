@@ -20,13 +20,13 @@ test.each([
     [PATHS, PATHS, '@typescript-eslint/no-restricted-imports'],
   ],
   [
-    'components/layout.ts',
-    reexports('../modules/format/units', '../modules/runs/limits', '../stores/RunsStore'),
+    'components/layout/flex.ts',
+    reexports('../../modules/format/units', '../../modules/runs/limits', '../../stores/RunsStore'),
     [PATHS, PATHS],
   ],
   ['stores/useStores.ts', reexports('../modules/runs/limits', '../components/theme'), [PATHS]],
   [
-    'pages/routes.ts',
+    'pages/navigation.ts',
     `${reexports('../stores/RunsStore', '../modules/runs/limits')}\nfetch('/');`,
     [PATHS, 'no-restricted-syntax'],
   ],

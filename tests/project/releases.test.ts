@@ -1,7 +1,15 @@
-import { copyFileSync, readdirSync, readFileSync } from 'node:fs';
+import { autorun } from 'mobx';
+import { cpSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { sum } from 'ramda';
 import config from '../../app.json';
-import { launch, newPhone } from '../support/phone';
+import { generateRun } from '../../history/generatedRun';
+import { describeTabs } from '../../scripts/buildReport';
+import { describeStored } from '../../scripts/describeStored';
+import { seriesCodec } from '../../src/modules/cache/packing';
+import { READ_TYPES } from '../../src/modules/health/healthKitTypes';
+import { DAY, even, HOUR, NOW, run, withSamples } from '../support/builders';
+import { addRuns, cachePath, createApp, inFile, launch, logged, newPhone, settle } from '../support/phone';
 
 const RELEASES = join(__dirname, '../releases');
 const versions = readdirSync(RELEASES).filter((name) => /^\d/.test(name));
@@ -10,26 +18,147 @@ const versions = readdirSync(RELEASES).filter((name) => /^\d/.test(name));
 const rounded = (value) =>
   JSON.parse(JSON.stringify(value, (_, item) => (typeof item === 'number' ? Number(item.toFixed(4)) : item)));
 
+const read = (version, name) => JSON.parse(readFileSync(join(RELEASES, version, name), 'utf8'));
+
+/** A phone that holds a copy of what the release stored. */
+function phoneOf(version) {
+  const phone = newPhone([]);
+  cpSync(join(RELEASES, version), phone.databaseDirectory, { recursive: true });
+  for (const [key, value] of Object.entries(read(version, 'storage.json'))) phone.stored.set(key, value);
+  phone.health.askedTypes = new Set(READ_TYPES.runs);
+  phone.appStore.answer = 'unreachable';
+  return phone;
+}
+
+/** With the Health store that 0.1.0 had read, as far as its rows tell, and daily figures that it never asked for. */
+function phoneOfFirstRelease() {
+  const phone = phoneOf('0.1.0');
+  for (const row of inFile(cachePath(phone), 'SELECT * FROM runs')) {
+    const entry = generateRun({
+      serial: parseInt(row.id.slice(-12), 16),
+      startMs: row.start_ms,
+      distanceM: row.distance_m,
+      durationSec: row.duration_sec,
+      pauseSec: (row.end_ms - row.start_ms) / 1000 - row.duration_sec,
+      heartRate: 150,
+      ground: 11,
+    });
+    const workout = { ...entry.workout, source: row.source_name, userEntered: row.user_entered === 1 };
+    phone.health.add(row.avg_hr === null ? withSamples({ workout }, {}) : { ...entry, workout });
+  }
+  for (const kind of ['vo2max', 'restingHr']) phone.health.daily[kind].add(kind, [NOW, NOW, 50, 'Watch']);
+  return phone;
+}
+
 test('this version’s data is saved', () => {
   expect(versions).toContain(config.expo.version);
 });
 
 test.each(versions)('what %s stored opens whole, without help from Health or the App Store', async (version) => {
-  const read = (name) => JSON.parse(readFileSync(join(RELEASES, version, name), 'utf8'));
-  const phone = newPhone([]);
-  copyFileSync(join(RELEASES, version, 'runs.db'), join(phone.databaseDirectory, 'runs.db'));
-  for (const [key, value] of Object.entries(read('storage.json'))) phone.stored.set(key, value);
-  Object.assign(phone.health, { promptAnswered: true, locked: true });
-  phone.appStore.answer = 'unreachable';
-
-  const shown = read('shown.json');
+  const phone = phoneOf(version);
+  phone.health.locked = true;
+  const shown = read(version, 'shown.json');
   const app = await launch(phone);
-  const detail = app.openRun(shown.opened.id);
-  await detail.load();
-  const { totals, months } = app.overview;
-  const { run, avgHr, splits, form, outline } = detail;
-  expect([app.settings.units, app.settings.maxHr, app.unlock.unlocked, totals.runs]).toEqual(['mi', 188, true, 22]);
-  expect(splits.splits.length).toBeGreaterThan(2);
-  const opened = { id: run.id, avgHr, splits, form, routeWidthM: outline.widthM };
-  expect(rounded({ totals, months, zones: app.heartRate.zones, opened })).toEqual(rounded(shown));
+  expect([app.settings.units, app.settings.maxHr, app.unlock.unlocked, app.overview.totals.runs]).toEqual([
+    'mi',
+    188,
+    true,
+    22,
+  ]);
+  expect(shown.opened.splits.splits.length).toBeGreaterThan(2);
+  expect(rounded(await describeStored(app, shown.opened.id))).toMatchObject(rounded(shown));
+});
+
+describe('the upgrade from 0.1.0', () => {
+  test('fills all five tabs, with no onboarding and no notification, and keeps settings and unlock', async () => {
+    const phone = phoneOfFirstRelease();
+    // A best that 0.1.0 never saw, on a phone that would show it.
+    phone.health.add(run({ start: NOW + HOUR, ...even(5000, 1100) }));
+    phone.notifications.permission = 'allowed';
+    const app = createApp(phone);
+    const stages = new Set();
+    autorun(() => stages.add(app.stage));
+    await app.notifications.setOn(true);
+    await app.start();
+    await settle(app);
+
+    expect([[...stages], phone.notifications.shown, logged().includes('Damaged')]).toEqual([
+      ['launching', 'ready'],
+      [],
+      false,
+    ]);
+    expect([app.settings.units, app.settings.maxHr, app.unlock.unlocked, app.summaries.isComplete]).toEqual([
+      'mi',
+      188,
+      true,
+      true,
+    ]);
+    const tabs = describeTabs(app);
+    expect([tabs.totals.runs, sum(tabs.weekdayHours.flat()), tabs.bests['5k'][0].timeSec]).toEqual([23, 23, 1100]);
+    expect(sum(tabs.zonesSec)).toBeCloseTo(sum(read('0.1.0', 'shown.json').zones.map(({ timeSec }) => timeSec)), 0);
+    expect([
+      tabs.routes.length > 0,
+      app.form.trends.of('power').points.length,
+      app.form.trends.of('cadence').points.length,
+    ]).toEqual([true, 21, 21]);
+    expect(app.runs.visible.filter(({ elevationGainM }) => elevationGainM > 0)).toHaveLength(22);
+    expect(
+      inFile(
+        cachePath(phone),
+        'SELECT 1 FROM runs WHERE checksum IS NULL UNION SELECT 1 FROM details WHERE checksum IS NULL',
+      ),
+    ).toEqual([]);
+  });
+
+  test('reads again what 0.1.0 stored coarse, and no fine samples', async () => {
+    const phone = phoneOfFirstRelease();
+    const [{ id, start_ms: startMs, end_ms: endMs }] = inFile(
+      cachePath(phone),
+      'SELECT * FROM runs WHERE avg_hr ORDER BY start_ms',
+    );
+    const coarse = seriesCodec.pack({ startMs: [startMs], endMs: [endMs], value: [99] });
+    inFile(
+      cachePath(phone),
+      "UPDATE details SET content = ?, count = 1, average = 99 WHERE run_id = ? AND kind = 'heartRate'",
+      coarse,
+      id,
+    );
+    phone.nowMs += 9 * DAY;
+    const queries = jest.spyOn(phone.health.library, 'queryQuantitySamples');
+    const app = await launch(phone);
+    const withSamplesRead = queries.mock.calls
+      .filter(([type]) => /HeartRate/.test(type))
+      .map(([, { filter }]) => filter.workout?.uuid);
+    // The two newest were under three days old when 0.1.0 read them.
+    const fineIds = app.runs.visible
+      .slice(2)
+      .filter((run) => run.avgHr && run.id !== id)
+      .map((run) => run.id);
+    expect([withSamplesRead.includes(id), fineIds.filter((fineId) => withSamplesRead.includes(fineId))]).toEqual([
+      true,
+      [],
+    ]);
+    expect(app.summaries.of(app.runs.countedFor(id)).avgHr).toBeGreaterThan(140);
+  });
+
+  test('keeps syncing with the two daily types never asked for, then denied, then allowed', async () => {
+    const phone = phoneOfFirstRelease();
+    const app = await launch(phone);
+    const stateAfterRun = async (hours) => {
+      await addRuns(phone, app, run({ start: NOW + hours * HOUR, distanceM: 5000 + hours * 9 }));
+      return [
+        app.stage,
+        app.runs.counted.length,
+        app.daily.needsPrompt,
+        app.daily.failure,
+        app.daily.valuesOf('vo2max').length,
+      ];
+    };
+    expect(await stateAfterRun(1)).toEqual(['ready', 23, true, null, 0]);
+    phone.health.denied = new Set(['vo2max', 'restingHr']);
+    await app.daily.connect();
+    expect(await stateAfterRun(2)).toEqual(['ready', 24, false, null, 0]);
+    phone.health.denied.clear();
+    expect(await stateAfterRun(3)).toEqual(['ready', 25, false, null, 1]);
+  });
 });

@@ -1,16 +1,9 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { median, memoizeWith, sum } from 'ramda';
-import { readRecordingFile } from '../../history/readRecordingFile';
-import { runReport } from '../support/report';
+import { sum } from 'ramda';
+import { buildReport } from '../../scripts/buildReport';
+import { formatClock } from '../../src/modules/format/measures';
+import { deviceOf, historyOf, lapErrors, reportOf } from './support';
 
-const pathOf = (file) => join(process.env.RECORDINGS ?? '../shared/recordings', file);
-
-const reportOf = memoizeWith(String, (name) => {
-  const { stdout, stderr } = runReport(pathOf(`${name}.json.gz`), '--unlocked', '--max-hr', '190');
-  if (!stdout) throw new Error(stderr);
-  return JSON.parse(stdout);
-});
+const WATCH = 'watch-nrc-history';
 
 /** Between 5:00 and 8:00 a km, which a pause or a long sample counted wrongly would break. */
 const steadySplits = (count) => [
@@ -26,6 +19,7 @@ test.each([
   ['fit-two-watches', 6, 33_933, 8773],
   ['fit-km-laps', 2, 32_071, 10_574],
   ['fit-dynamics', 2, 16_616, 6168],
+  ['garmin-daily', 18, 104_193, 52_063],
 ])('%s has %s runs, %s m and %s s, and its splits and zones add up', (name, count, distanceM, durationSec) => {
   const { runCount, totals, months, zonesSec, runs } = reportOf(name);
   expect([runCount, Math.round(totals.distanceM), Math.round(totals.durationSec)]).toEqual([
@@ -44,30 +38,83 @@ test.each([
   ['watch-nrc-history', 950],
   ['fit-km-laps', 32],
 ])('km splits of %s match the device’s laps', (name, leastLaps) => {
-  const device = JSON.parse(readFileSync(pathOf(`${name}.device.json`), 'utf8'));
-  const { entries } = readRecordingFile(pathOf(`${name}.json.gz`));
-  const resumes = (id) =>
-    entries.find(({ workout }) => workout.uuid === id).workout.events.some(({ type }) => type === 'resume');
-  const errorsSec = reportOf(name)
-    .runs.filter(({ splits }) => splits.length > 0)
-    .flatMap(({ id, splits }) =>
-      device[id].laps.flatMap(({ distanceM, timerSec, elapsedSec }, index) =>
-        // Elapsed time includes pauses, so it can be compared only in a run that never resumes.
-        distanceM === 1000 && (timerSec !== null || !resumes(id))
-          ? [Math.abs(splits[index].durationSec - (timerSec ?? elapsedSec))]
-          : [],
-      ),
-    )
-    .sort((a, b) => a - b);
-  expect(errorsSec.length).toBeGreaterThanOrEqual(leastLaps);
-  expect(median(errorsSec)).toBeLessThanOrEqual(0.1);
-  expect(errorsSec[Math.ceil(errorsSec.length * 0.99) - 1]).toBeLessThanOrEqual(1);
+  const { laps, medianSec, percentile99Sec } = lapErrors(name, reportOf(name));
+  expect(laps).toBeGreaterThanOrEqual(leastLaps);
+  expect(medianSec).toBeLessThanOrEqual(0.1);
+  expect(percentile99Sec).toBeLessThanOrEqual(1);
 });
 
 test('at least 305 runs of watch-nrc-history have splits', () => {
-  expect(reportOf('watch-nrc-history').runs.filter(({ splits }) => splits.length > 0).length).toBeGreaterThanOrEqual(
-    305,
+  expect(lapErrors(WATCH, reportOf(WATCH)).runs).toBeGreaterThanOrEqual(305);
+});
+
+describe('watch-nrc-history in other forms', () => {
+  function reportWith(change, options) {
+    const history = historyOf(WATCH);
+    const entries = history.entries.map((entry) => ({ ...entry, ...change(entry) }));
+    return buildReport(
+      { ...history, entries },
+      { unlocked: true, maxHr: '190', units: 'km', nowMs: Date.now(), ...options },
+    );
+  }
+
+  test('condensed, without tracks', async () => {
+    const report = await reportWith(() => ({ route: () => [] }), { condensed: true });
+    const { runs, medianSec, percentile99Sec } = lapErrors(WATCH, report);
+    expect(runs).toBeGreaterThanOrEqual(300);
+    expect(medianSec).toBeLessThanOrEqual(1.2);
+    expect(percentile99Sec).toBeLessThanOrEqual(8);
+    const [fine, condensed] = [reportOf(WATCH), report].map(({ zonesSec }) =>
+      zonesSec.map((sec) => (100 * sec) / sum(zonesSec)),
+    );
+    fine.forEach((percent, zone) => expect(Math.abs(percent - condensed[zone])).toBeLessThanOrEqual(1));
+  });
+
+  test('with one distance sample per run, and tracks', async () => {
+    const report = await reportWith(({ workout: { start, end, distanceM, source }, samples }) => ({
+      samples: (kind) => (kind === 'distance' ? [[start, end, distanceM, source]] : samples(kind)),
+    }));
+    const { runs, over30Sec } = lapErrors(WATCH, report);
+    expect(runs).toBeGreaterThanOrEqual(285);
+    expect(over30Sec).toBeLessThanOrEqual(5);
+    expect(new Set(report.runs.map(({ splitsFrom }) => splitsFrom))).toEqual(new Set(['track', null]));
+  });
+});
+
+test.each(['fit-km-laps', 'fit-dynamics'])('the efforts of %s are within 1.5 s of the watch’s own', (name) => {
+  const pairs = reportOf(name).runs.flatMap(({ id, effortsSec }) =>
+    Object.entries(deviceOf(name)[id].bestsSec).map(([distance, sec]) => Math.abs(effortsSec[distance] - sec)),
   );
+  expect(pairs.length).toBeGreaterThanOrEqual(5);
+  expect(Math.max(...pairs)).toBeLessThanOrEqual(1.5);
+});
+
+test('watch-nrc-history has its bests, years and busiest hour', () => {
+  const { bests, years, weekdayHours } = reportOf(WATCH);
+  expect(
+    Object.values(bests).map(([best]) => best && `${formatClock(best.timeSec)} ${best.runId.slice(0, 8)}`),
+  ).toEqual(['4:06 EA3E7E7D', '21:39 5F8BBFE2', '45:22 3EB735B5', undefined, undefined]);
+  expect(years.map(({ year, distanceM }) => [year, Math.round(distanceM)])).toEqual([
+    [2020, 238_457],
+    [2021, 964_866],
+    [2022, 534_371],
+  ]);
+  expect([weekdayHours[1][6], weekdayHours.flat().filter((runs) => runs >= 31)]).toEqual([31, [31]]);
+});
+
+test('watch-nrc-history has about 30 routes, and its athletics track is one', () => {
+  const { routes, runs } = reportOf(WATCH);
+  const held = routes.flatMap(({ runIds }) => runIds).length;
+  expect([routes.length >= 27 && routes.length <= 33, held >= 178 && held <= 194]).toEqual([true, true]);
+  // 65 by the raw points, and one more whose first fixes lie out of a runner's reach.
+  const onTrack = runs.filter(({ id }) => routes[0].runIds.includes(id));
+  expect(onTrack.map(({ distanceM }) => Math.round(distanceM / 1000))).toEqual(Array(66).fill(5));
+});
+
+test('garmin-daily has its days', () => {
+  const { vo2max, restingHr } = reportOf('garmin-daily').daily;
+  expect([vo2max.length, vo2max.at(-1)]).toEqual([888, { day: '2023-01-30', value: 36 }]);
+  expect([restingHr.length, restingHr.at(-1)]).toEqual([2189, { day: '2023-01-31', value: 68 }]);
 });
 
 test.each([
@@ -81,6 +128,7 @@ test.each([
   ],
   ['FB95E4E1', 'health-export-apps', { distanceM: 7366.53, splits: [], cadence: null }],
   ['91067AA4', 'health-export-apps', { distanceM: 16_000, splits: [] }],
+  ['441F2C0B', 'health-export-apps', { cadence: expect.closeTo(154, 0), avgHr: expect.closeTo(136, 0) }],
   ['686D8B3A', 'health-export-apps', { pace: '4:36', avgHr: null }],
   ['68D1CAF9', 'health-export-apps', { distanceM: 5500, pace: null, adjustedPace: null, splits: [] }],
 ])('the odd run %s of %s shows something true', (idStart, name, expected) => {

@@ -1,0 +1,18 @@
+import type { RootStore } from '../src/stores/RootStore';
+import { describeTabs } from './buildReport';
+
+/** What the app shows of its stored data. A release saves this, and later ones must show at least the same. */
+export async function describeStored(app: RootStore, openedId: string) {
+  const detail = app.openRun(openedId);
+  await detail.load();
+  const { run, avgHr, splits, form, outline } = detail;
+  const { notifyBests, notifyWasOffered } = app.settings;
+  return {
+    ...describeTabs(app),
+    zones: app.paceHeart.zones,
+    shoes: app.shoes.wear,
+    leftOut: app.bests.leftOut.map(({ id }) => id),
+    notifications: { notifyBests, notifyWasOffered },
+    opened: { id: run?.id, avgHr, splits, form, routeWidthM: outline?.widthM },
+  };
+}

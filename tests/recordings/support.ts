@@ -1,0 +1,45 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { median, memoizeWith } from 'ramda';
+import { readRecordingFile } from '../../history/readRecordingFile';
+import { runReportIn } from '../support/report';
+
+export const pathOf = (file) => join(process.env.RECORDINGS ?? '../shared/recordings', file);
+
+export const historyOf = memoizeWith(String, (name) => readRecordingFile(pathOf(`${name}.json.gz`)));
+
+export const deviceOf = (name) => JSON.parse(readFileSync(pathOf(`${name}.device.json`), 'utf8'));
+
+export const reportOf = memoizeWith(String, (name) => {
+  const zone = name === 'watch-nrc-history' ? 'Asia/Shanghai' : 'UTC';
+  const { stdout, stderr } = runReportIn(zone, pathOf(`${name}.json.gz`), '--unlocked', '--max-hr', '190');
+  if (!stdout) throw new Error(stderr);
+  return JSON.parse(stdout);
+});
+
+/** How far the report's km splits are from the device's laps. */
+export function lapErrors(name, { runs }) {
+  const device = deviceOf(name);
+  const resumes = (id) =>
+    historyOf(name)
+      .entries.find(({ workout }) => workout.uuid === id)
+      .workout.events.some(({ type }) => type === 'resume');
+  const withSplits = runs.filter(({ splits }) => splits.length > 0);
+  const errorsSec = withSplits
+    .flatMap(({ id, splits }) =>
+      device[id].laps.flatMap(({ distanceM, timerSec, elapsedSec }, index) =>
+        // Elapsed time includes pauses, so it can be compared only in a run that never resumes.
+        distanceM === 1000 && (timerSec !== null || !resumes(id))
+          ? [Math.abs(splits[index].durationSec - (timerSec ?? elapsedSec))]
+          : [],
+      ),
+    )
+    .sort((a, b) => a - b);
+  return {
+    runs: withSplits.length,
+    laps: errorsSec.length,
+    medianSec: median(errorsSec),
+    percentile99Sec: errorsSec[Math.ceil(errorsSec.length * 0.99) - 1],
+    over30Sec: errorsSec.filter((errorSec) => errorSec > 30).length,
+  };
+}
