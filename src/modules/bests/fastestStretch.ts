@@ -12,13 +12,15 @@ const ROUNDING_M = 1e-6;
 
 /** Puts steps of the moving clock back on the clock that runs through pauses. */
 export function onWallClock({ startMs, endMs, value }: Series, run: RunWindow): ClockCurve {
-  const timeMs = [] as number[];
-  const distanceM = [] as number[];
+  // Overwritten from the start. There is a point more than there are steps, and more for gaps and pauses.
+  const timeMs = endMs.concat(0, 0, 0, 0);
+  const distanceM = timeMs.concat();
+  let size = 0;
   const { pauses } = run;
   let pause = 0;
   let pausedMs = 0;
   let pauseAtMs = pauses.length > 0 ? pauses[0].startMs - run.startMs : Infinity;
-  for (let index = 0, count = value.length, size = 0, totalM = 0, reachedMs = -1; index < count; index++) {
+  for (let index = 0, count = value.length, totalM = 0, reachedMs = -1; index < count; index++) {
     const start = startMs[index];
     const end = endMs[index];
     const stepM = value[index];
@@ -35,8 +37,10 @@ export function onWallClock({ startMs, endMs, value }: Series, run: RunWindow): 
         const pauseMs = pauses[pause].endMs - pauses[pause].startMs;
         if (isDuringStep) {
           const atM = totalM + (stepM * (pauseAtMs - start)) / (end - start);
-          timeMs.push(pauseAtMs + pausedMs, pauseAtMs + pausedMs + pauseMs);
-          size = distanceM.push(atM, atM);
+          for (const atMs of [pauseAtMs, pauseAtMs + pauseMs]) {
+            timeMs[size] = atMs + pausedMs;
+            distanceM[size++] = atM;
+          }
         }
         pausedMs += pauseMs;
         pauseAtMs = pause + 1 < pauses.length ? pauses[pause + 1].startMs - run.startMs - pausedMs : Infinity;
@@ -45,7 +49,24 @@ export function onWallClock({ startMs, endMs, value }: Series, run: RunWindow): 
     timeMs[size] = (reachedMs = end) + pausedMs;
     distanceM[size++] = totalM += stepM;
   }
+  timeMs.length = distanceM.length = size;
   return { timeMs, distanceM };
+}
+
+/** The first index from `low` on whose value is at least `least`, or the length. */
+function firstAtLeast(ascending: readonly number[], least: number, low: number): number {
+  let high = low;
+  // Mostly it is near, so the reach doubles before it halves.
+  for (let reach = 1; ascending[high] < least; reach *= 2) {
+    low = high + 1;
+    high += reach;
+  }
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (ascending[middle] < least) low = middle + 1;
+    else high = middle;
+  }
+  return low;
 }
 
 /**
@@ -53,29 +74,24 @@ export function onWallClock({ startMs, endMs, value }: Series, run: RunWindow): 
  * indexes that chase each other along the curve meet every candidate.
  */
 export function fastestStretchMs({ timeMs, distanceM }: ClockCurve, lengthM: number): number {
-  const count = timeMs.length;
   const spanM = lengthM - ROUNDING_M;
+  const timeAt = (after: number, atM: number) =>
+    timeMs[after] -
+    ((timeMs[after] - timeMs[after - 1]) * (distanceM[after] - atM)) / (distanceM[after] - distanceM[after - 1]);
   let bestMs = Infinity;
-  let from = 0;
-  let to = 1;
-  while (to < count && distanceM[to] < spanM) to++;
-  for (let nextM = distanceM[0] + spanM; to < count; to++) {
-    const toM = distanceM[to];
-    const toMs = timeMs[to];
-    // Each start on a point whose stretch ends in this segment.
-    for (; nextM <= toM; nextM = distanceM[++from] + spanM) {
-      const beforeMs = timeMs[to - 1];
-      const fromMs = timeMs[from];
-      if (beforeMs - fromMs >= bestMs) continue;
-      const stretchMs = toMs - ((toMs - beforeMs) * (toM - nextM)) / (toM - distanceM[to - 1]) - fromMs;
-      if (stretchMs < bestMs) bestMs = stretchMs;
+  for (let from = 0, to = 1; (to = firstAtLeast(distanceM, distanceM[from] + spanM, to)) < timeMs.length;) {
+    const endMs = timeAt(to, distanceM[from] + spanM);
+    bestMs = Math.min(bestMs, endMs - timeMs[from]);
+    // No later stretch ends sooner, so one that starts over the best time before this end cannot beat it.
+    const worthwhile = firstAtLeast(timeMs, endMs - bestMs, from + 1) - 1;
+    if (worthwhile > from) {
+      from = worthwhile;
+      continue;
     }
-    // The stretch that ends on this point.
-    const afterMs = timeMs[from];
-    if (toMs - afterMs >= bestMs) continue;
-    const stretchMs =
-      toMs - afterMs + ((afterMs - timeMs[from - 1]) * (nextM - toM)) / (distanceM[from] - distanceM[from - 1]);
-    if (stretchMs < bestMs) bestMs = stretchMs;
+    // The stretches that start between this point and the next, and end on a point.
+    for (const untilM = distanceM[++from] + spanM; distanceM[to] < untilM; to++) {
+      bestMs = Math.min(bestMs, timeMs[to] - timeAt(from, distanceM[to] - spanM));
+    }
   }
   return bestMs;
 }

@@ -46,7 +46,7 @@ export class DailyRepository {
   /** Rows and anchor are saved together or not at all. */
   commit(kind: DailyKind, { readings = [], deletedIds = [], anchor }: DailyChange): Promise<void> {
     return this.database.transaction(async (sql) => {
-      await upsert(sql, 'daily', 'id', readings.map(toRow));
+      await upsert(sql, 'daily', readings.map(toRow));
       await deleteByIds(sql, 'daily', deletedIds);
       if (anchor !== undefined) await writeSyncState(sql, { [`${kind}Anchor`]: anchor });
     });

@@ -45,7 +45,7 @@ export class RunRepository {
       ]);
       const ids = new Set(found.map(({ id }) => id));
       this.loaded = null;
-      await upsert(sql, 'runs', 'id', runs.filter(({ id }) => ids.has(id)).map(toRunRow));
+      await upsert(sql, 'runs', runs.filter(({ id }) => ids.has(id)).map(toRunRow), 'id');
     });
   }
 
@@ -54,7 +54,7 @@ export class RunRepository {
     if (runs.length + deletedIds.length === 0 && !state) return;
     await this.database.transaction(async (sql) => {
       if (runs.length + deletedIds.length > 0) this.loaded = null;
-      await upsert(sql, 'runs', 'id', runs.map(toRunRow));
+      await upsert(sql, 'runs', runs.map(toRunRow), 'id');
       await deleteByIds(sql, 'runs', deletedIds);
       await writeSyncState(sql, state ?? {});
     });

@@ -69,11 +69,10 @@ export class SummaryRepository {
         await upsert(
           sql,
           'details',
-          'run_id, kind',
           batch.map((part) => ({ run_id: runId, ...toDetailRow(part) })),
         );
       }
-      await upsert(sql, 'summaries', 'run_id', [toSummaryRow(runId, record, this.version)]);
+      await upsert(sql, 'summaries', [toSummaryRow(runId, record, this.version)]);
     });
   }
 

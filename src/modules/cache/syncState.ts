@@ -30,6 +30,5 @@ export const writeSyncState = (sql: SqlConnection, change: Partial<SyncState>): 
   upsert(
     sql,
     'sync_state',
-    'key',
     Object.entries(change).map(([key, value]) => ({ key, value: JSON.stringify(value) })),
   );

@@ -1,6 +1,6 @@
 import type { RunWindow } from '../../interfaces/run';
 import type { Series, Track } from '../../interfaces/samples';
-import { append, emptySeries } from '../samples/series';
+import { append, emptySeries, joined } from '../samples/series';
 import { stepLengthsM, stretchesOf } from '../tracks/geometry';
 
 /** Samples that overlap, recut into steps that do not. Each sample still spreads evenly over its own time. */
@@ -31,7 +31,7 @@ export function flatten({ startMs, endMs, value }: Series): Series {
 export function trackSteps(track: Track, run: RunWindow): Series {
   const stretches = stretchesOf(track, run);
   const lengthsM = stepLengthsM(track);
-  const joined = (column: number[], shift: number) =>
-    ([] as number[]).concat(...stretches.map(({ first, last }) => column.slice(first + shift, last + shift)));
-  return { startMs: joined(track.timeMs, 0), endMs: joined(track.timeMs, 1), value: joined(lengthsM, 1) };
+  const cut = (column: number[], shift: number) =>
+    joined(stretches.map(({ first, last }) => column.slice(first + shift, last + shift)));
+  return { startMs: cut(track.timeMs, 0), endMs: cut(track.timeMs, 1), value: cut(lengthsM, 1) };
 }

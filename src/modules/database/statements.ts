@@ -6,16 +6,19 @@ const ROWS_PER_STATEMENT = 500;
 
 export type Row = Record<string, SqlValue>;
 
-/** Adds the rows, or updates those whose `key` is there. REPLACE would delete what refers to them. */
-export async function upsert(sql: SqlConnection, table: string, key: string, rows: readonly Row[]): Promise<void> {
+/**
+ * Adds the rows, or replaces those that are there. Give the `key` of a table that others refer to, and its rows
+ * are updated instead: that is slower to prepare, but REPLACE would delete what refers to them.
+ */
+export async function upsert(sql: SqlConnection, table: string, rows: readonly Row[], key?: string): Promise<void> {
   if (rows.length === 0) return;
   const columns = Object.keys(rows[0]);
   const placeholders = `(${columns.map(() => '?').join()})`;
-  const updates = columns.map((column) => `${column} = excluded.${column}`).join();
+  const update =
+    key && `ON CONFLICT (${key}) DO UPDATE SET ${columns.map((column) => `${column} = excluded.${column}`).join()}`;
   for (const batch of splitEvery(ROWS_PER_STATEMENT, rows)) {
     await sql.run(
-      `INSERT INTO ${table} (${columns.join()}) VALUES ${batch.map(() => placeholders).join()}
-       ON CONFLICT (${key}) DO UPDATE SET ${updates}`,
+      `INSERT ${update ? '' : 'OR REPLACE'} INTO ${table} (${columns.join()}) VALUES ${batch.map(() => placeholders).join()} ${update ?? ''}`,
       batch.flatMap((row) => Object.values(row)),
     );
   }

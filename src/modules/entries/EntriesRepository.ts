@@ -75,12 +75,11 @@ export class EntriesRepository {
   save({ runEntries = [], routes = [], shoes = [], deletedShoeId, wasSetAside }: EntriesChange): Promise<void> {
     return this.database.transaction(async (sql) => {
       const rows = runEntries.map(({ kind, runId, value }) => ({ kind, run_id: runId, value }));
-      await upsert(sql, 'run_entries', 'kind, run_id', rows);
-      await upsert(sql, 'routes', 'number', routes.map(toRouteRow));
-      await upsert(sql, 'shoes', 'id', shoes.map(toShoeRow));
+      await upsert(sql, 'run_entries', rows);
+      await upsert(sql, 'routes', routes.map(toRouteRow));
+      await upsert(sql, 'shoes', shoes.map(toShoeRow));
       if (deletedShoeId !== undefined) await sql.run('DELETE FROM shoes WHERE id = ?', [deletedShoeId]);
-      if (wasSetAside !== undefined)
-        await upsert(sql, 'flags', 'name', [{ name: 'wasSetAside', value: Number(wasSetAside) }]);
+      if (wasSetAside !== undefined) await upsert(sql, 'flags', [{ name: 'wasSetAside', value: Number(wasSetAside) }]);
     });
   }
 }

@@ -27,25 +27,26 @@ export interface WeighedReadings {
  */
 export function weighReadings(moving: Series, run: RunWindow, maxValue: number): WeighedReadings | null {
   const { startMs, endMs, value } = moving;
-  const last = startMs.length - 1;
+  const count = startMs.length;
   const capMs = gapCapMs(moving);
   const movingMs = movingTimeMs(run);
   const timesMs = new Array<number>(maxValue + 1).fill(0);
   let totalMs = 0;
   let weighted = 0;
-  for (let index = 0, reachedMs = 0, start = startMs[0]; index <= last; index++) {
-    const nextMs = index < last ? startMs[index + 1] : movingMs;
+  for (let index = 0, reachedMs = startMs[0]; index < count; index++) {
+    const nextMs = startMs[index + 1] ?? movingMs;
     const end = endMs[index];
     const untilMs = nextMs <= end ? end : nextMs - end > capMs ? end + capMs : nextMs;
-    const weightMs = untilMs - (start > reachedMs ? start : reachedMs);
-    start = nextMs;
-    if (weightMs <= 0) continue;
-    const reading = value[index];
-    // `| 0` rounds down without a call to Math, which is slow on Hermes.
-    timesMs[(reading + 0.5) | 0] += weightMs;
-    weighted += reading * weightMs;
-    totalMs += weightMs;
-    reachedMs = untilMs;
+    if (untilMs > reachedMs) {
+      const weightMs = untilMs - reachedMs;
+      const reading = value[index];
+      // `| 0` rounds down without a call to Math, which is slow on Hermes.
+      timesMs[(reading + 0.5) | 0] += weightMs;
+      weighted += reading * weightMs;
+      totalMs += weightMs;
+      reachedMs = untilMs;
+    }
+    if (nextMs > reachedMs) reachedMs = nextMs;
   }
   return totalMs > 0 && totalMs >= runningTimeMs(run) * MIN_READING_SHARE
     ? { mean: weighted / totalMs, timesMs }

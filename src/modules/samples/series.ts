@@ -1,3 +1,4 @@
+import { splitEvery } from 'ramda';
 import type { Series } from '../../interfaces/samples';
 
 export const emptySeries = (): Series => ({ startMs: [], endMs: [], value: [] });
@@ -21,3 +22,15 @@ export function coveredMs({ startMs, endMs }: Series, fromMs: number, toMs: numb
   }
   return totalMs;
 }
+
+/** `rows` are ascending. The series itself when there are none. */
+export function withoutRows(series: Series, rows: readonly number[]): Series {
+  if (rows.length === 0) return series;
+  const bounds = [-1, ...rows].map((row, at) => [row + 1, rows[at] ?? Infinity]).filter(([from, to]) => from < to);
+  const kept = (column: number[]) => joined(bounds.map(([from, to]) => column.slice(from, to)));
+  return { startMs: kept(series.startMs), endMs: kept(series.endMs), value: kept(series.value) };
+}
+
+/** As `flat`, which is many times slower than `concat`. In batches, as a call takes only so many arguments. */
+export const joined = (parts: readonly number[][]): number[] =>
+  splitEvery(1000, parts).reduce<number[]>((all, batch) => all.concat(...batch), []);

@@ -4,7 +4,7 @@ import type { Series } from '../../interfaces/samples';
 import type { FormFigures } from '../../interfaces/summary';
 import { movingTimeMs, runningTimeMs } from '../runs/movingTime';
 import { onMovingClock } from '../samples/movingClock';
-import { coveredMs } from '../samples/series';
+import { coveredMs, withoutRows } from '../samples/series';
 
 const MIN_CADENCE_SPM = 100;
 const MAX_CADENCE_SPM = 250;
@@ -15,16 +15,14 @@ const MAX_OUTSIDE_SHARE = 0.1;
 
 function insideRun(steps: Series, run: RunWindow): Series {
   const { startMs, endMs } = steps;
-  const outside = new Set<number>();
+  const outside = [] as number[];
   for (let index = 0, { startMs: fromMs, endMs: toMs } = run; index < startMs.length; index++) {
     const start = startMs[index];
     const end = endMs[index];
     if (start >= fromMs && end <= toMs) continue;
-    if (Math.max(0, fromMs - start) + Math.max(0, end - toMs) > (end - start) * MAX_OUTSIDE_SHARE) outside.add(index);
+    if (Math.max(0, fromMs - start) + Math.max(0, end - toMs) > (end - start) * MAX_OUTSIDE_SHARE) outside.push(index);
   }
-  if (outside.size === 0) return steps;
-  const kept = (column: number[]) => column.filter((_, index) => !outside.has(index));
-  return { startMs: kept(startMs), endMs: kept(endMs), value: kept(steps.value) };
+  return withoutRows(steps, outside);
 }
 
 function cadenceSpm(steps: Series, run: RunWindow): number | null {

@@ -1,5 +1,6 @@
 import type { RunWindow } from '../../interfaces/run';
 import type { RawTrack, Track } from '../../interfaces/samples';
+import { joined } from '../samples/series';
 import { distanceBetweenM, stepLengthsM, stretchesOf, type Stretch } from './geometry';
 
 const MAX_INACCURACY_M = 50;
@@ -89,7 +90,7 @@ export function cleanTrack(raw: RawTrack, run: RunWindow): Track {
   const track = soundPoints(raw, run);
   const lengthsM = stepLengthsM(track);
   const parts = stretchesOf(track, run).flatMap((stretch) => reachableParts(track, piecesOf(track, lengthsM, stretch)));
-  const keep = (column: number[]) => parts.flatMap(({ first, last }) => column.slice(first, last + 1));
+  const keep = (column: number[]) => joined(parts.map(({ first, last }) => column.slice(first, last + 1)));
   const keepsAll = parts.reduce((count, { first, last }) => count + last - first + 1, 0) === track.timeMs.length;
   return keepsAll
     ? track
