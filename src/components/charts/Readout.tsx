@@ -1,6 +1,5 @@
-import { View } from 'react-native';
 import { styled } from 'styled-components/native';
-import { Touchable } from '../controls/Touchable';
+import { MaybeTouchable } from '../controls/Touchable';
 import { Fill, Row } from '../layout/flex';
 import { Icon } from '../text/Icon';
 import { Caption } from '../text/messages';
@@ -17,26 +16,19 @@ interface Props {
 /** The chosen value of a chart. It keeps its height, so that nothing moves under a dragging finger. */
 export function Readout({ title, note, value, onPress }: Props) {
   const label = [title, note, value].filter(Boolean).join(', ');
-  const content = (
-    <Panel>
-      <Fill>
-        <Digits variant="caption">{`${title} `}</Digits>
-        {note !== '' && <Caption>{`${note} `}</Caption>}
-      </Fill>
-      <Digits variant="callout" style={{ fontWeight: '600', flexShrink: 0 }} maxFontSizeMultiplier={1.4}>
-        {value}
-      </Digits>
-      {onPress && <Icon name="forward" size={16} />}
-    </Panel>
-  );
-  return onPress ? (
-    <Touchable label={label} onPress={onPress}>
-      {content}
-    </Touchable>
-  ) : (
-    <View accessible role="group" aria-label={label}>
-      {content}
-    </View>
+  return (
+    <MaybeTouchable label={label} onPress={onPress}>
+      <Panel>
+        <Fill>
+          <Digits variant="caption">{`${title} `}</Digits>
+          {note !== '' && <Caption>{`${note} `}</Caption>}
+        </Fill>
+        <Digits variant="callout" style={{ fontWeight: '600', flexShrink: 0 }} maxFontSizeMultiplier={1.4}>
+          {value}
+        </Digits>
+        {onPress && <Icon name="forward" size={16} />}
+      </Panel>
+    </MaybeTouchable>
   );
 }
 

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 import { measureText, type Measure } from '../../modules/format/measures';
 import { Sides } from '../layout/Sides';
@@ -9,7 +8,7 @@ import { Icon, type IconName } from '../text/Icon';
 import { Caption } from '../text/messages';
 import { Digits, Text } from '../text/Text';
 import type { Tone } from '../theme';
-import { Touchable } from './Touchable';
+import { MaybeTouchable } from './Touchable';
 
 export interface ListRowProps {
   leading?: ReactNode;
@@ -20,59 +19,38 @@ export interface ListRowProps {
   note?: string;
   /** On the right, one above the other. */
   values?: readonly string[];
-  /** Only VoiceOver says it. */
-  hint?: string;
-  icon?: IconName;
   /** Without it, the row is plain text. */
   onPress?: () => void;
 }
 
-export function ListRow({
-  leading,
-  caption,
-  title,
-  tone,
-  badge,
-  note,
-  values = [],
-  hint,
-  icon = 'forward',
-  onPress,
-}: ListRowProps) {
+export function ListRow({ leading, caption, title, tone, badge, note, values = [], onPress }: ListRowProps) {
   const isFigure = typeof title !== 'string';
-  const label = [caption, isFigure ? measureText(title) : title, badge && badge.text, note, ...values, hint]
+  const label = [caption, isFigure ? measureText(title) : title, badge && badge.text, note, ...values]
     .filter(Boolean)
     .join(', ');
   // The spaces keep the texts apart for voice control, which matches what it sees with the label.
-  const content = (
-    <Body>
-      {leading}
-      <Sides
-        left={
-          <>
-            {caption ? <Caption>{`${caption} `}</Caption> : null}
-            {isFigure ? <Figure measure={title} tone={tone} /> : <Text tone={tone}>{`${title} `}</Text>}
-            {badge && <Badge icon={badge.icon} tone={badge.tone}>{`${badge.text} `}</Badge>}
-            {note ? <Caption>{`${note} `}</Caption> : null}
-          </>
-        }
-        right={values.map((value, index) => (
-          <Digits key={index} variant="callout" tone={index > 0 || tone === 'secondary' ? 'secondary' : 'text'}>
-            {` ${value}`}
-          </Digits>
-        ))}
-      />
-      {onPress && <Icon name={icon} tone="secondary" size={16} />}
-    </Body>
-  );
-  return onPress ? (
-    <Touchable label={label} onPress={onPress}>
-      {content}
-    </Touchable>
-  ) : (
-    <View accessible role="group" aria-label={label}>
-      {content}
-    </View>
+  return (
+    <MaybeTouchable label={label} onPress={onPress}>
+      <Body>
+        {leading}
+        <Sides
+          left={
+            <>
+              {caption ? <Caption>{`${caption} `}</Caption> : null}
+              {isFigure ? <Figure measure={title} tone={tone} /> : <Text tone={tone}>{`${title} `}</Text>}
+              {badge && <Badge icon={badge.icon} tone={badge.tone}>{`${badge.text} `}</Badge>}
+              {note ? <Caption>{`${note} `}</Caption> : null}
+            </>
+          }
+          right={values.map((value, index) => (
+            <Digits key={index} variant="callout" tone={index > 0 || tone === 'secondary' ? 'secondary' : 'text'}>
+              {` ${value}`}
+            </Digits>
+          ))}
+        />
+        {onPress && <Icon name="forward" tone="secondary" size={16} />}
+      </Body>
+    </MaybeTouchable>
   );
 }
 

@@ -1,4 +1,5 @@
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { ReactNode } from 'react';
+import { Pressable, View, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
 interface Props extends Omit<PressableProps, 'style'> {
@@ -21,3 +22,23 @@ export function Touchable({ label, style, disabled, ...props }: Props) {
     />
   );
 }
+
+/** One element to VoiceOver, and a button if it leads somewhere. */
+export const MaybeTouchable = ({
+  label,
+  onPress,
+  children,
+}: {
+  label: string;
+  onPress?: () => void;
+  children: ReactNode;
+}) =>
+  onPress ? (
+    <Touchable label={label} onPress={onPress}>
+      {children}
+    </Touchable>
+  ) : (
+    <View accessible role="group" aria-label={label}>
+      {children}
+    </View>
+  );

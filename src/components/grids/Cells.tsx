@@ -12,7 +12,7 @@ export interface Cell extends Spot {
 export const HATCHED = 'hatched';
 export const HOLLOW = 'hollow';
 
-export const CELL_GAP = 2;
+const CELL_GAP = 2;
 
 interface Props {
   cells: readonly Cell[];

@@ -11,7 +11,7 @@ export const DISTANCE_NAMES: Record<BestDistance, string> = {
   full: 'marathon',
 };
 
-export const capitalised = (text: string): string => text[0].toUpperCase() + text.slice(1);
+const capitalised = (text: string): string => text[0].toUpperCase() + text.slice(1);
 
 export const distanceTitle = (distance: BestDistance): string => capitalised(DISTANCE_NAMES[distance]);
 

@@ -40,7 +40,7 @@ const KIND_NAMES: Record<DetailKind, string> = {
 };
 
 export const leftOutMessage = (kinds: readonly DetailKind[]): string =>
-  `Left out, as Health holds more of it than the app can read: ${kinds.map((kind) => KIND_NAMES[kind]).join(', ')}.`;
+  `Left out, as it is too large or couldn’t be read: ${kinds.map((kind) => KIND_NAMES[kind]).join(', ')}.`;
 
 export const FAILURE_MESSAGES: Record<Failure, string> = {
   locked: 'Health can’t be read while the phone is locked.',

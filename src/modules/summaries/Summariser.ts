@@ -16,7 +16,7 @@ import { cleanAgain, toDetail, type Parts } from './storedDetail';
 import { fingerprintOf, summarise } from './summarise';
 
 /** The library leaks about 120 bytes for each sample read, until the app ends. */
-export const SAMPLE_BUDGET = 1_000_000;
+const SAMPLE_BUDGET = 1_000_000;
 
 /** `unfinished` reads only the kinds that are missing or due, and `opened` reads all in full whatever the budget. */
 export type ReadMode = 'unfinished' | 'scheduled' | 'opened';
