@@ -166,6 +166,13 @@ test('Form offers the two daily types to someone who was never asked, and says i
   expect(screen.getByText(/how much oxygen/)).toBeVisible();
 });
 
+test('while runs are locked, Bests says whose bests they are, and calls no distance unrun', async () => {
+  const { press } = await openApp(newPhone([...dailyRuns(20), daysAgo(30, even(10_000, 3000))]));
+  await press('Bests & Routes');
+  expect(screen.getByText('Bests of your latest 20 runs')).toBeVisible();
+  expect(screen.getByLabelText('10 km, Not among them')).toBeVisible();
+});
+
 test('a route that goes away closes its screen from under another, and says why', async () => {
   const { app, press } = await openApp(newPhone([4, 5].map((days) => daysAgo(days, along(square())))));
   await press('Bests & Routes');

@@ -22,6 +22,7 @@ export function trendScale(trend: Trend, metric: Metric, units: Units, width: nu
     units,
     top: MARGIN.top,
     bottom: TREND_HEIGHT - MARGIN.bottom,
+    mostSections: 5,
   });
   const times = timeTicks(fromMs, fromMs + spanMs, mostLabelsIn(width));
   return {

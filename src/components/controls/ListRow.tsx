@@ -19,11 +19,23 @@ export interface ListRowProps {
   note?: string;
   /** On the right, one above the other. */
   values?: readonly string[];
+  /** For a row with a button beside it, which needs the room. */
+  hidesChevron?: boolean;
   /** Without it, the row is plain text. */
   onPress?: () => void;
 }
 
-export function ListRow({ leading, caption, title, tone, badge, note, values = [], onPress }: ListRowProps) {
+export function ListRow({
+  leading,
+  caption,
+  title,
+  tone,
+  badge,
+  note,
+  values = [],
+  hidesChevron,
+  onPress,
+}: ListRowProps) {
   const isFigure = typeof title !== 'string';
   const label = [caption, isFigure ? measureText(title) : title, badge && badge.text, note, ...values]
     .filter(Boolean)
@@ -48,7 +60,7 @@ export function ListRow({ leading, caption, title, tone, badge, note, values = [
             </Digits>
           ))}
         />
-        {onPress && <Icon name="forward" tone="secondary" size={16} />}
+        {onPress && !hidesChevron && <Icon name="forward" tone="secondary" size={16} />}
       </Body>
     </MaybeTouchable>
   );

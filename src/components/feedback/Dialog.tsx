@@ -15,7 +15,7 @@ export interface DialogProps {
 /** A question that is answered before anything else. It is open for as long as it is rendered. */
 export const Dialog = ({ title, message, actions, onCancel }: DialogProps) => (
   <Modal transparent animationType="fade" aria-label={title} onRequestClose={onCancel}>
-    <Veil aria-modal onAccessibilityEscape={onCancel}>
+    <Veil onAccessibilityEscape={onCancel}>
       <ScrollView style={{ flexGrow: 0, width: '100%', maxWidth: 340 }}>
         <Card title={title}>
           {message !== undefined && <Hint>{message}</Hint>}

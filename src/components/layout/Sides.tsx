@@ -11,7 +11,7 @@ export const Sides = ({ left, right }: { left: ReactNode; right: ReactNode }) =>
   </Both>
 );
 
-const LEAST_LEFT_WIDTH = 100;
+const LEAST_LEFT_WIDTH = 90;
 
 const Both = styled(Row)`
   flex: 1;

@@ -18,7 +18,9 @@ export const Figure = ({ measure, variant = 'title', tone }: FigureProps) => (
     {measure.map(({ value, unit }, index) => (
       <Fragment key={index}>
         {value}
-        {unit !== undefined && <Text variant="callout" tone="secondary">{`\u00A0${unit} `}</Text>}
+        <Text variant="callout" tone="secondary">
+          {unit === undefined ? ' ' : `\u00A0${unit} `}
+        </Text>
       </Fragment>
     ))}
   </Digits>

@@ -19,7 +19,7 @@ export function Text({ variant = 'body', tone = 'text', align, style, ...props }
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_SCALE[variant] ?? DEFAULT_MAX_SCALE}
-      style={[type[variant], { color: colors[tone], textAlign: align, flexShrink: 1 }, style]}
+      style={[type[variant], { color: colors[tone], textAlign: align, flexShrink: 1, minWidth: 0 }, style]}
       {...props}
     />
   );

@@ -4,6 +4,9 @@ import { DAY_MS } from '../calendar/days';
 
 const MIN_POINTS = 8;
 
+/** Through fewer, a line is a speck that looks like one more run. */
+const MIN_POINTS_OF_A_PIECE = 4;
+
 /** A line across a longer gap would show progress where nothing was measured. */
 const MAX_GAP_MS = 28 * DAY_MS;
 
@@ -49,6 +52,6 @@ export function smoothedLines(points: readonly TimeValue[]): TimeValue[][] {
   const stride = Math.ceil(points.length / MOST_KNOTS);
   const reach = Math.max(stride, clamp(2, 8, Math.round(points.length / 10)));
   return piecesOf(points)
-    .filter((piece) => piece.length > 1)
+    .filter((piece) => piece.length >= MIN_POINTS_OF_A_PIECE)
     .map((piece) => smooth(piece, reach, stride));
 }

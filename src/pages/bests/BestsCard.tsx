@@ -18,16 +18,18 @@ const METHOD =
   'Your fastest stretch of each distance, anywhere in a run. The clock runs through pauses, and leaps of the GPS do not count. An estimated time comes from the track, from minutes or from the whole run.';
 
 const BestRow = observer(function BestRow({ distance }: { distance: BestDistance }) {
-  const { bests, summaries } = useStores();
+  const { bests, runs, summaries } = useStores();
   const stack = useStack();
   const [best] = bests.rankings[distance];
   const title = distanceTitle(distance);
+  // A locked run may well have covered it.
+  const absence = runs.isLimited ? 'Not among them' : 'Not run yet';
   if (!best)
-    return <ListRow title={title} tone="secondary" values={[summaries.isComplete ? 'Not run yet' : 'None so far']} />;
+    return <ListRow title={title} tone="secondary" values={[summaries.isComplete ? absence : 'None so far']} />;
   return (
     <Row $gap="xs">
       <Fill>
-        <EffortItem effort={best} caption={title} tone="best" />
+        <EffortItem effort={best} caption={title} tone="best" hidesChevron />
       </Fill>
       <IconButton icon="list" label={`Top ten: ${title}`} onPress={() => stack.navigate('Distance', { distance })} />
     </Row>

@@ -11,7 +11,7 @@ import { useOpenRun } from '../navigation';
 export const EffortItem = observer(function EffortItem({
   effort,
   ...row
-}: { effort: Effort } & Pick<ListRowProps, 'caption' | 'tone'>) {
+}: { effort: Effort } & Pick<ListRowProps, 'caption' | 'tone' | 'hidesChevron'>) {
   const { runs, settings } = useStores();
   const openRun = useOpenRun();
   return (

@@ -26,7 +26,7 @@ export const EffortsCard = observer(function EffortsCard({ run }: { run: Run }) 
             title={clockMeasure(effort.durationSec)}
             tone={effort.rank === 1 ? 'best' : undefined}
             note={effortMarks(effort).join(' · ')}
-            values={[formatRank(effort.rank, effort.of)]}
+            values={formatRank(effort.rank, effort.of).split(/ (?=of \d)/)}
             onPress={() => stack.navigate('Distance', { distance: effort.distance })}
           />
         ))}
