@@ -5,9 +5,15 @@ import { goBack, withPreview } from './support';
 const open = withPreview();
 
 // As text, so that Babel leaves what runs in the page alone.
-const AXE_FAULTS = `axe.run().then(({ violations }) => violations
+const AXE_FAULTS = `axe.run({ elementRef: true }).then(({ violations }) => violations
   .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-  .flatMap(({ id, nodes }) => nodes.map(({ html }) => id + ': ' + html.slice(0, 160))))`;
+  .flatMap(({ id, nodes }) => nodes
+    // Of a row that the screen's lower edge cuts, axe compares only the upper texts with the whole label.
+    .filter(({ element }) => {
+      const { left, width, bottom } = element.getBoundingClientRect();
+      return id !== 'label-content-name-mismatch' || element.contains(document.elementFromPoint(left + width / 2, bottom - 1));
+    })
+    .map(({ html }) => id + ': ' + html.slice(0, 160))))`;
 
 const LAYOUT_FAULTS = `[...document.querySelectorAll('main *')]
   .filter((node) => !node.closest('[aria-hidden=true]') && node.checkVisibility())
