@@ -60,7 +60,7 @@ export class RootStore {
   readonly logFailure = logFailure;
 
   private isLoaded = false;
-  private readonly databases: readonly Database[];
+  private readonly databases: Readonly<Record<'cache' | 'entries', Database>>;
   private readonly summariser: Summariser;
   private readonly arrivals: ArrivalsStore;
   private readonly matching: MatchingStore;
@@ -70,7 +70,7 @@ export class RootStore {
   constructor(ports: Ports) {
     const cache = new Database(ports.runsSql, RUNS_FORMAT);
     const entriesDatabase = new Database(ports.entriesSql, ENTRIES_FORMAT);
-    this.databases = [cache, entriesDatabase];
+    this.databases = { cache, entries: entriesDatabase };
     const storedRuns = new RunRepository(cache);
     const workoutSync = new WorkoutSync(ports.health, storedRuns, ports.clock);
     const summariser = new Summariser(ports, new SummaryRepository(cache, SUMMARY_VERSION), new TrackGuard(cache));
@@ -171,7 +171,7 @@ export class RootStore {
     this.summaries.stop();
     await this.idle();
     this.sync.stop();
-    await Promise.all(this.databases.map((database) => database.close()));
+    await Promise.all(Object.values(this.databases).map((database) => database.close()));
   }
 
   /** Resolves once no sync, and nothing that follows one, is under way. */
@@ -217,6 +217,7 @@ export class RootStore {
       await this.summaries.pass();
       await this.matching.match();
       await this.notifications.announce();
+      await this.databases.cache.emptyLog();
     };
     const work: Promise<unknown> = steps().finally(() => this.catchingUp.delete(work));
     this.catchingUp.add(work);

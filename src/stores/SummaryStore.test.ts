@@ -1,7 +1,9 @@
 import { autorun } from 'mobx';
+import { statSync } from 'node:fs';
 import { condense } from '../../history/condense';
 import { dailyRuns, daysAgo, idOf, northward, readings, run, spans, withSamples } from '../../tests/support/builders';
 import {
+  cachePath,
   createApp,
   gate,
   install,
@@ -308,4 +310,10 @@ describe('size', () => {
     expect(basesIn(await relaunch(phone, app))).toBe('ssssssssss');
     expect(phone.health.queries.samples - reads).toBe(2 * 2);
   });
+});
+
+test('the pass leaves no write-ahead log for the next launch to read', async () => {
+  const { app, phone } = await install(oldRuns(3));
+  expect(summarisedCount(app)).toBe(3);
+  expect(statSync(`${cachePath(phone)}-wal`).size).toBe(0);
 });

@@ -48,6 +48,13 @@ export class Database {
     return this.use((sql) => sql.transaction(() => work(sql)));
   }
 
+  /** iOS ends an app without closing its files, and the next launch reads all that the log holds. Never rejects. */
+  emptyLog(): Promise<void> {
+    return this.use((sql) => sql.exec('PRAGMA wal_checkpoint(TRUNCATE)')).catch(
+      (error: unknown) => void logFailure('emptying the write-ahead log', error),
+    );
+  }
+
   close(): Promise<void> {
     return this.queue.runExclusive(() => this.disconnect());
   }
