@@ -67,3 +67,6 @@ export async function chartNamed(name) {
     spoken: () => chart().props['aria-valuetext'],
   };
 }
+
+// The bar chart never cancels its labels' fade, which starts after 800 ms and lasts 500. It would fail the next suite.
+afterAll(() => new Promise((resolve) => setTimeout(resolve, 1500)));
