@@ -1,4 +1,4 @@
-import { computed, makeAutoObservable } from 'mobx';
+import { makeAutoObservable } from 'mobx';
 import type { Effort, RaceEstimate, RankedEffort, Rankings } from '../interfaces/bests';
 import type { Run } from '../interfaces/run';
 import type { BestDistance } from '../interfaces/summary';
@@ -8,11 +8,11 @@ import { ESTIMATE_DAYS, raceEstimates } from '../modules/bests/estimates';
 import { effortsOfRun, progression, rank, yearlyBests } from '../modules/bests/rankings';
 import { pointOfRun, recordTrend } from '../modules/trends/trend';
 import type { EntriesStore } from './EntriesStore';
+import { kept } from './kept';
 import type { RunsStore } from './RunsStore';
 import type { SummaryStore } from './SummaryStore';
 
 const TOP = 10;
-const kept = computed({ keepAlive: true });
 
 interface Dependencies {
   readonly runs: RunsStore;

@@ -1,4 +1,4 @@
-import { computed, makeAutoObservable } from 'mobx';
+import { makeAutoObservable } from 'mobx';
 import type { YearLine } from '../interfaces/analysis';
 import type { FormFigures } from '../interfaces/summary';
 import type { FormMetric } from '../interfaces/trends';
@@ -6,6 +6,7 @@ import { pointsOfDays, pointsOfRuns } from '../modules/trends/trend';
 import { dateIndexOf, leadM, yearLines } from '../modules/volume/years';
 import type { CalendarStore } from './CalendarStore';
 import type { DailyStore } from './DailyStore';
+import { kept } from './kept';
 import type { RunsStore } from './RunsStore';
 import type { SummaryStore } from './SummaryStore';
 import { TrendsStore } from './TrendsStore';
@@ -36,7 +37,7 @@ export class FormStore {
     makeAutoObservable<this, 'dependencies'>(this, {
       dependencies: false,
       trends: false,
-      years: computed({ keepAlive: true }),
+      years: kept,
     });
   }
 

@@ -1,4 +1,4 @@
-import { computed, makeAutoObservable } from 'mobx';
+import { makeAutoObservable } from 'mobx';
 import { clamp, findLastIndex } from 'ramda';
 import type { Bar } from '../interfaces/analysis';
 import type { BusiestHour, CalendarYear, Frequency } from '../interfaces/habits';
@@ -7,10 +7,10 @@ import { calendarYear, longDayM } from '../modules/habits/calendarYear';
 import { frequencyOf } from '../modules/habits/frequency';
 import { busiestHour, weekdayHours } from '../modules/habits/weekdayHours';
 import { barsOf } from '../modules/volume/periods';
+import { kept } from './kept';
 import type { RunsStore } from './RunsStore';
 
 const LONG_BREAK_WEEKS = 8;
-const kept = computed({ keepAlive: true });
 
 export class HabitsStore {
   private chosenYear: number | null = null;

@@ -1,12 +1,11 @@
-import { computed, makeAutoObservable } from 'mobx';
+import { makeAutoObservable } from 'mobx';
 import type { Bar, Period, PeriodUnit, Takeaway, Totals } from '../interfaces/analysis';
 import type { TimedDistance } from '../interfaces/run';
 import { findTakeaways } from '../modules/takeaways/takeaways';
 import { barsOf, periodOf } from '../modules/volume/periods';
 import { totalsOf } from '../modules/volume/totals';
+import { kept } from './kept';
 import type { RunsStore } from './RunsStore';
-
-const kept = computed({ keepAlive: true });
 
 export class OverviewStore {
   periodUnit: PeriodUnit = 'week';

@@ -1,4 +1,4 @@
-import { computed, makeAutoObservable } from 'mobx';
+import { makeAutoObservable } from 'mobx';
 import type { Zone } from '../interfaces/analysis';
 import type { Run } from '../interfaces/run';
 import type { TimeByBpm } from '../interfaces/samples';
@@ -8,6 +8,7 @@ import { zonesOf } from '../modules/heartRate/zones';
 import { adjustedPaceSecPerKm, paceSecPerKm } from '../modules/runs/pace';
 import { pointsOfRuns } from '../modules/trends/trend';
 import type { CalendarStore } from './CalendarStore';
+import { kept } from './kept';
 import type { RunsStore } from './RunsStore';
 import type { SettingsStore } from './SettingsStore';
 import type { SummaryStore } from './SummaryStore';
@@ -37,7 +38,7 @@ export class PaceHeartStore {
     makeAutoObservable<this, 'dependencies'>(this, {
       dependencies: false,
       trends: false,
-      zoneTime: computed({ keepAlive: true }),
+      zoneTime: kept,
     });
   }
 

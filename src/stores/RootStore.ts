@@ -106,7 +106,7 @@ export class RootStore {
     }));
     const daily = (this.daily = new DailyStore({ ...ports, repository: new DailyRepository(cache), runs, sync }));
     const bests = (this.bests = new BestsStore({ runs, summaries, entries }));
-    const routes = (this.routes = new RoutesStore({ runs, summaries, entries }));
+    const routes = (this.routes = new RoutesStore({ runs, summaries, entries, bests }));
     this.overview = new OverviewStore(runs);
     this.paceHeart = new PaceHeartStore({ calendar, settings, runs, summaries });
     this.form = new FormStore({ calendar, runs, summaries, daily });

@@ -1,4 +1,4 @@
-import { computed, makeAutoObservable } from 'mobx';
+import { makeAutoObservable } from 'mobx';
 import type { RouteEntry } from '../interfaces/entries';
 import type { Route, Shape } from '../interfaces/routes';
 import type { Run } from '../interfaces/run';
@@ -8,16 +8,17 @@ import { describeRoute, nameOfRoute } from '../modules/routes/describeRoute';
 import { hasLengthOf } from '../modules/routes/matching';
 import { paceSecPerKm } from '../modules/runs/pace';
 import { pointsOfRuns, trendOf } from '../modules/trends/trend';
+import type { BestsStore } from './BestsStore';
 import type { EntriesStore } from './EntriesStore';
+import { kept } from './kept';
 import type { RunsStore } from './RunsStore';
 import type { SummaryStore } from './SummaryStore';
-
-const kept = computed({ keepAlive: true });
 
 interface Dependencies {
   readonly runs: RunsStore;
   readonly summaries: SummaryStore;
   readonly entries: EntriesStore;
+  readonly bests: BestsStore;
 }
 
 /** The routes as they stand, and the runner's changes to them. Each change resolves to the message to show when nothing was saved. */
@@ -33,13 +34,13 @@ export class RoutesStore {
 
   /** Those with a visible run, most run first. */
   get list(): Route[] {
-    const { runs } = this.dependencies;
+    const { runs, bests } = this.dependencies;
     const members = new Map<RouteEntry, Run[]>();
     for (const run of runs.visible) {
       const entry = this.entryOf(run);
       if (entry && !members.get(entry)?.push(run)) members.set(entry, [run]);
     }
-    const isLeftOut = (run: Run) => Boolean(runs.entryOf('leftOut', run));
+    const isLeftOut = (run: Run) => bests.isLeftOut(run);
     return [...members]
       .map(([entry, itsRuns]) => describeRoute(entry, this.shapeOf(entry.number), itsRuns, isLeftOut))
       .sort((a, b) => b.runs.length - a.runs.length || b.runs[0].startMs - a.runs[0].startMs);

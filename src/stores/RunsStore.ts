@@ -1,4 +1,4 @@
-import { computed, makeAutoObservable, observableRef } from 'mobx';
+import { makeAutoObservable, observableRef } from 'mobx';
 import type { Horizon } from '../interfaces/analysis';
 import type { RunEntry, RunEntryKind } from '../interfaces/entries';
 import type { CountedRuns, Day, Run, StoredRun } from '../interfaces/run';
@@ -8,10 +8,10 @@ import { FREE_RUNS } from '../modules/runs/limits';
 import { adjustedPaceSecPerKm, paceSecPerKm } from '../modules/runs/pace';
 import type { CalendarStore } from './CalendarStore';
 import type { EntriesStore } from './EntriesStore';
+import { kept } from './kept';
 import type { UnlockStore } from './UnlockStore';
 
 const NONE: readonly Run[] = [];
-const kept = computed({ keepAlive: true });
 
 interface Dependencies {
   readonly unlock: Pick<UnlockStore, 'unlocked'>;

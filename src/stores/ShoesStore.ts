@@ -1,9 +1,10 @@
-import { computed, makeAutoObservable } from 'mobx';
+import { makeAutoObservable } from 'mobx';
 import type { Shoe } from '../interfaces/entries';
 import type { ShoeDraft, ShoeWear } from '../interfaces/habits';
 import type { Day, Run } from '../interfaces/run';
 import { draftOf, parseShoe, type ShoeFields } from '../modules/shoes/shoeForm';
 import type { EntriesStore } from './EntriesStore';
+import { kept } from './kept';
 import type { RunsStore } from './RunsStore';
 import type { SettingsStore } from './SettingsStore';
 
@@ -19,7 +20,7 @@ interface Dependencies {
 /** Each change resolves to the message to show when nothing was saved. */
 export class ShoesStore {
   constructor(private readonly dependencies: Dependencies) {
-    makeAutoObservable<this, 'dependencies'>(this, { dependencies: false, wear: computed({ keepAlive: true }) });
+    makeAutoObservable<this, 'dependencies'>(this, { dependencies: false, wear: kept });
   }
 
   /** Newest pair first. Locked and hidden runs count too, as wear must not shrink. */
