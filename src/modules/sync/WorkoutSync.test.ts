@@ -1,4 +1,4 @@
-import { when , autorun } from 'mobx';
+import { when, autorun } from 'mobx';
 import { dailyRuns, DAY, daysAgo, idOf, NOW, readings, run, spans, withSamples } from '../../../tests/support/builders';
 import {
   addRuns,
