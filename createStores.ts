@@ -1,18 +1,22 @@
 import config from './app.json';
 import type { Clock } from './src/interfaces/ports';
-import { RUNS_DATABASE } from './src/modules/cache/format';
-import { systemClock } from './src/modules/calendar/systemClock';
-import { createExpoSqliteAdapter, type SqliteLibrary } from './src/modules/database/expoSqliteAdapter';
-import { ENTRIES_DATABASE } from './src/modules/entries/format';
-import { createHealthKitAdapter } from './src/modules/health/healthKitAdapter';
-import type { HealthKitLibrary } from './src/modules/health/healthKitTypes';
+import { createHealthKitAdapter } from './src/modules/device/health/healthKitAdapter';
+import type { HealthKitLibrary } from './src/modules/device/health/healthKitTypes';
 import {
   createNotificationsAdapter,
   type NotificationsLibrary,
-} from './src/modules/notifications/expoNotificationsAdapter';
-import { ExpoIapAdapter, type IapLibrary } from './src/modules/purchases/expoIapAdapter';
-import { createSettingsStorage, unitsOfLocale, type KeyValueLibrary } from './src/modules/settings/settingsStorage';
-import { createSystemAdapter, type SystemLibraries } from './src/modules/system/systemAdapter';
+} from './src/modules/device/notifications/expoNotificationsAdapter';
+import { ExpoIapAdapter, type IapLibrary } from './src/modules/device/purchases/expoIapAdapter';
+import { createSystemAdapter, type SystemLibraries } from './src/modules/device/system/systemAdapter';
+import { systemClock } from './src/modules/device/system/systemClock';
+import { RUNS_DATABASE } from './src/modules/storage/cache/format';
+import { createExpoSqliteAdapter, type SqliteLibrary } from './src/modules/storage/database/expoSqliteAdapter';
+import { ENTRIES_DATABASE } from './src/modules/storage/entries/format';
+import {
+  createSettingsStorage,
+  unitsOfLocale,
+  type KeyValueLibrary,
+} from './src/modules/storage/settings/settingsStorage';
 import { RootStore } from './src/stores/RootStore';
 
 export interface Libraries extends SystemLibraries {

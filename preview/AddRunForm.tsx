@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { FAVOURITES } from '../history/generatedHistory';
-import { parseDecimal } from '../src/modules/input/numbers';
+import { parseDecimal } from '../src/modules/basics/input/numbers';
 import type { BrowserPhone } from './BrowserPhone';
 
 const KNOWN = FAVOURITES.map(({ ground, distanceM }, index) => ({ index, ground, distanceM })).filter(

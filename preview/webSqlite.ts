@@ -2,7 +2,7 @@ import { fromByteArray, toByteArray } from 'base64-js';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { mapObjIndexed } from 'ramda';
 import type { SqlValue } from '../src/interfaces/sql';
-import type { SqliteLibrary } from '../src/modules/database/expoSqliteAdapter';
+import type { SqliteLibrary } from '../src/modules/storage/database/expoSqliteAdapter';
 
 const BLOB_MARK = '\u0001';
 

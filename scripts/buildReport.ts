@@ -4,7 +4,7 @@ import type { History } from '../history/types';
 import type { PeriodUnit } from '../src/interfaces/analysis';
 import type { Run } from '../src/interfaces/run';
 import type { Units } from '../src/interfaces/settings';
-import { monthOf, yearOf } from '../src/modules/calendar/days';
+import { monthOf, yearOf } from '../src/modules/basics/calendar/days';
 import { formatPace } from '../src/modules/format/measures';
 import { NO_SPLITS_MESSAGES } from '../src/modules/format/messages';
 import { formatTakeaway } from '../src/modules/format/takeaways';

@@ -1,4 +1,4 @@
-import type { SystemLibraries } from '../src/modules/system/systemAdapter';
+import type { SystemLibraries } from '../src/modules/device/system/systemAdapter';
 
 type AppState = SystemLibraries['appState'];
 

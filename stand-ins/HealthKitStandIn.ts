@@ -9,7 +9,7 @@ import { condense } from '../history/condense';
 import type { History, HistoryEntry, RecordedSample } from '../history/types';
 import type { DailyKind } from '../src/interfaces/daily';
 import type { SampleKind } from '../src/interfaces/samples';
-import { READ_TYPES, type HealthKitLibrary, type WorkoutProxy } from '../src/modules/health/healthKitTypes';
+import { READ_TYPES, type HealthKitLibrary, type WorkoutProxy } from '../src/modules/device/health/healthKitTypes';
 import { AnchoredLog } from './AnchoredLog';
 import { quantityOf, sourceRevisionOf, toQuantitySample, toRoutePieces, toWorkoutProxy } from './healthKitObjects';
 import { minuteStatistics, seriesOf, statisticOf } from './healthKitStatistics';

@@ -1,6 +1,6 @@
 import type { ErrorCode, Product, Purchase, PurchaseIOS } from 'expo-iap';
 import config from '../app.json';
-import type { IapLibrary } from '../src/modules/purchases/expoIapAdapter';
+import type { IapLibrary } from '../src/modules/device/purchases/expoIapAdapter';
 
 const PRODUCT_ID = config.expo.extra.unlockProductId;
 

@@ -4,7 +4,7 @@ import type {
   NotificationRequestInput,
   NotificationResponse,
 } from 'expo-notifications';
-import type { NotificationsLibrary } from '../src/modules/notifications/expoNotificationsAdapter';
+import type { NotificationsLibrary } from '../src/modules/device/notifications/expoNotificationsAdapter';
 
 /** In the order of `IosAuthorizationStatus`. */
 export const PERMISSION_STATES = ['not determined', 'denied', 'allowed', 'provisional'] as const;

@@ -2,7 +2,7 @@ import BetterSqlite from 'better-sqlite3';
 import { renameSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import type { SqlValue } from '../src/interfaces/sql';
-import type { SqliteLibrary } from '../src/modules/database/expoSqliteAdapter';
+import type { SqliteLibrary } from '../src/modules/storage/database/expoSqliteAdapter';
 
 /** Takes the place of expo-sqlite in Node, on a real SQLite. Without a directory the database is in memory. */
 export class SqliteStandIn {

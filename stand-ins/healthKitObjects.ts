@@ -10,7 +10,7 @@ import { memoizeWith } from 'ramda';
 import type { RecordedPoint, RecordedSample, RecordedWorkout } from '../history/types';
 import type { DailyKind } from '../src/interfaces/daily';
 import type { SampleKind } from '../src/interfaces/samples';
-import type { WorkoutProxy } from '../src/modules/health/healthKitTypes';
+import type { WorkoutProxy } from '../src/modules/device/health/healthKitTypes';
 
 /** Written apart from the adapter's table, so that a slip in either shows. The first unit is the user's preferred one. */
 const QUANTITY_TYPES: Partial<

@@ -24,7 +24,7 @@ import {
   runRows,
   type,
 } from '../../tests/support/screens';
-import { READ_TYPES } from '../modules/health/healthKitTypes';
+import { READ_TYPES } from '../modules/device/health/healthKitTypes';
 import { App } from './App';
 
 test('onboarding explains, then shows the first sync’s progress', async () => {

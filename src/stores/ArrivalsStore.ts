@@ -1,5 +1,5 @@
 import type { RunEntry, RunEntryKind } from '../interfaces/entries';
-import { ARRIVAL } from '../modules/entries/arrivals';
+import { ARRIVAL } from '../modules/storage/entries/arrivals';
 import type { EntriesStore } from './EntriesStore';
 import type { RunsStore } from './RunsStore';
 

@@ -3,10 +3,10 @@ import type { Effort, RaceEstimate, RankedEffort, Rankings } from '../interfaces
 import type { Run } from '../interfaces/run';
 import type { BestDistance } from '../interfaces/summary';
 import type { Trend } from '../interfaces/trends';
-import { BEST_DISTANCES } from '../modules/bests/distances';
-import { ESTIMATE_DAYS, raceEstimates } from '../modules/bests/estimates';
-import { effortsOfRun, progression, rank, yearlyBests } from '../modules/bests/rankings';
-import { pointOfRun, recordTrend } from '../modules/trends/trend';
+import { ESTIMATE_DAYS, raceEstimates } from '../modules/manyRuns/bests/estimates';
+import { effortsOfRun, progression, rank, yearlyBests } from '../modules/manyRuns/bests/rankings';
+import { pointOfRun, recordTrend } from '../modules/manyRuns/trends/trend';
+import { BEST_DISTANCES } from '../modules/oneRun/efforts/distances';
 import type { EntriesStore } from './EntriesStore';
 import { kept } from './kept';
 import type { RunsStore } from './RunsStore';

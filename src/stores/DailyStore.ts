@@ -2,13 +2,13 @@ import { makeObservable, observableRef, observableShallow, runInAction } from 'm
 import type { DailyKind, DailyReading, DayValue } from '../interfaces/daily';
 import type { Failure } from '../interfaces/health';
 import type { Ports } from '../interfaces/ports';
-import type { DailyRepository } from '../modules/cache/DailyRepository';
-import { addDays } from '../modules/calendar/days';
-import { dailyValues } from '../modules/daily/dailyValues';
-import { syncDaily } from '../modules/daily/syncDaily';
-import { logFailure } from '../modules/failures/failureOf';
-import { readEach } from '../modules/failures/readEach';
-import { SingleFlight } from '../modules/tasks/singleFlight';
+import { addDays } from '../modules/basics/calendar/days';
+import { logFailure } from '../modules/basics/failures/failureOf';
+import { readEach } from '../modules/basics/failures/readEach';
+import { SingleFlight } from '../modules/basics/tasks/singleFlight';
+import { dailyValues } from '../modules/manyRuns/daily/dailyValues';
+import { syncDaily } from '../modules/pipeline/sync/syncDaily';
+import type { DailyRepository } from '../modules/storage/cache/DailyRepository';
 import type { RunsStore } from './RunsStore';
 import type { SyncStore } from './SyncStore';
 

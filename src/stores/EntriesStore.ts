@@ -1,11 +1,11 @@
 import { Mutex } from 'async-mutex';
 import { action, makeObservable, observableRef, observableShallow, runInAction } from 'mobx';
 import type { Entries, EntriesChange, RunEntryKind } from '../interfaces/entries';
-import type { Database } from '../modules/database/Database';
-import { applyChange, isEmptyChange, NO_ENTRIES } from '../modules/entries/applyChange';
-import { EntriesRepository } from '../modules/entries/EntriesRepository';
-import { logFailure } from '../modules/failures/failureOf';
+import { logFailure } from '../modules/basics/failures/failureOf';
 import { SAVE_FAILED } from '../modules/format/messages';
+import type { Database } from '../modules/storage/database/Database';
+import { applyChange, isEmptyChange, NO_ENTRIES } from '../modules/storage/entries/applyChange';
+import { EntriesRepository } from '../modules/storage/entries/EntriesRepository';
 
 /** The runner's own entries. Nothing shows as changed until it is saved. */
 export class EntriesStore {

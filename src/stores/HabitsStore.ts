@@ -2,11 +2,11 @@ import { makeAutoObservable } from 'mobx';
 import { clamp, findLastIndex } from 'ramda';
 import type { Bar } from '../interfaces/analysis';
 import type { BusiestHour, CalendarYear, Frequency } from '../interfaces/habits';
-import { yearOf } from '../modules/calendar/days';
-import { calendarYear, longDayM } from '../modules/habits/calendarYear';
-import { frequencyOf } from '../modules/habits/frequency';
-import { busiestHour, weekdayHours } from '../modules/habits/weekdayHours';
-import { barsOf } from '../modules/volume/periods';
+import { yearOf } from '../modules/basics/calendar/days';
+import { calendarYear, longDayM } from '../modules/manyRuns/habits/calendarYear';
+import { frequencyOf } from '../modules/manyRuns/habits/frequency';
+import { busiestHour, weekdayHours } from '../modules/manyRuns/habits/weekdayHours';
+import { barsOf } from '../modules/manyRuns/volume/periods';
 import { kept } from './kept';
 import type { RunsStore } from './RunsStore';
 

@@ -17,7 +17,7 @@ import {
   returnToApp,
   runOf,
 } from '../../tests/support/phone';
-import { PAGE_SIZE } from '../modules/sync/WorkoutSync';
+import { PAGE_SIZE } from '../modules/pipeline/sync/WorkoutSync';
 
 const textsOn = (phone) => phone.notifications.shown.map(({ body }) => body);
 const fiveKm = (days, durationSec, fields) => daysAgo(days, { durationSec, ...fields });

@@ -1,9 +1,9 @@
 import { makeAutoObservable } from 'mobx';
 import type { Bar, Period, PeriodUnit, Takeaway, Totals } from '../interfaces/analysis';
 import type { TimedDistance } from '../interfaces/run';
-import { findTakeaways } from '../modules/takeaways/takeaways';
-import { barsOf, periodOf } from '../modules/volume/periods';
-import { totalsOf } from '../modules/volume/totals';
+import { findTakeaways } from '../modules/manyRuns/takeaways/takeaways';
+import { barsOf, periodOf } from '../modules/manyRuns/volume/periods';
+import { totalsOf } from '../modules/manyRuns/volume/totals';
 import { kept } from './kept';
 import type { RunsStore } from './RunsStore';
 

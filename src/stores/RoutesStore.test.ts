@@ -13,7 +13,7 @@ import {
   runOf,
   settle,
 } from '../../tests/support/phone';
-import * as matching from '../modules/routes/matching';
+import * as matching from '../modules/manyRuns/routes/matching';
 
 const GROUNDS = [square(), square(-1), square(1, -1)].map((corners) => along(corners));
 const [EAST, WEST] = GROUNDS;

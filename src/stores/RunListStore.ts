@@ -1,9 +1,9 @@
 import { makeAutoObservable } from 'mobx';
 import type { RunListItem, RunOrder, RunScope } from '../interfaces/analysis';
 import type { Run } from '../interfaces/run';
-import { yearOf } from '../modules/calendar/days';
-import { byMonth, sorted } from '../modules/runs/runList';
-import { runsWithin } from '../modules/volume/totals';
+import { yearOf } from '../modules/basics/calendar/days';
+import { byMonth, sorted } from '../modules/manyRuns/runList/runList';
+import { runsWithin } from '../modules/manyRuns/volume/totals';
 import type { RunsStore } from './RunsStore';
 
 /** One open list of runs. */

@@ -1,8 +1,8 @@
 import { makeAutoObservable } from 'mobx';
 import type { Settings, SettingsPort, Units } from '../interfaces/settings';
-import { logFailure } from '../modules/failures/failureOf';
+import { logFailure } from '../modules/basics/failures/failureOf';
 import { SAVE_FAILED } from '../modules/format/messages';
-import { MAX_MAX_HR, MIN_MAX_HR, parseMaxHr } from '../modules/settings/maxHr';
+import { MAX_MAX_HR, MIN_MAX_HR, parseMaxHr } from '../modules/oneRun/heartRate/maxHr';
 
 /** Each change resolves to the message to show when nothing was saved. */
 export class SettingsStore implements Settings {

@@ -2,7 +2,7 @@ import { makeAutoObservable } from 'mobx';
 import type { Shoe } from '../interfaces/entries';
 import type { ShoeDraft, ShoeWear } from '../interfaces/habits';
 import type { Day, Run } from '../interfaces/run';
-import { draftOf, parseShoe, type ShoeFields } from '../modules/shoes/shoeForm';
+import { draftOf, parseShoe, type ShoeFields } from '../modules/manyRuns/shoes/shoeForm';
 import type { EntriesStore } from './EntriesStore';
 import { kept } from './kept';
 import type { RunsStore } from './RunsStore';

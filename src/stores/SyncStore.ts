@@ -3,12 +3,12 @@ import { equals } from 'ramda';
 import type { DetailKind } from '../interfaces/details';
 import type { Failure } from '../interfaces/health';
 import type { Ports } from '../interfaces/ports';
-import type { RunRepository } from '../modules/cache/RunRepository';
-import { logFailure } from '../modules/failures/failureOf';
-import { DETAIL_KINDS } from '../modules/summaries/kinds';
-import { findHiddenKinds } from '../modules/sync/hiddenKinds';
-import type { WorkoutSync } from '../modules/sync/WorkoutSync';
-import { SingleFlight } from '../modules/tasks/singleFlight';
+import { logFailure } from '../modules/basics/failures/failureOf';
+import { SingleFlight } from '../modules/basics/tasks/singleFlight';
+import { DETAIL_KINDS } from '../modules/oneRun/summary/kinds';
+import { findHiddenKinds } from '../modules/pipeline/sync/hiddenKinds';
+import type { WorkoutSync } from '../modules/pipeline/sync/WorkoutSync';
+import type { RunRepository } from '../modules/storage/cache/RunRepository';
 import type { CalendarStore } from './CalendarStore';
 import type { RunsStore } from './RunsStore';
 

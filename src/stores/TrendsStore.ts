@@ -2,8 +2,8 @@ import { computed, makeAutoObservable, type IComputedValue } from 'mobx';
 import { mapObjIndexed } from 'ramda';
 import type { Day } from '../interfaces/run';
 import type { Trend, TrendPoint, TrendRange } from '../interfaces/trends';
-import { rangeStart, shortestFilledRange } from '../modules/trends/ranges';
-import { trendOf } from '../modules/trends/trend';
+import { rangeStart, shortestFilledRange } from '../modules/manyRuns/trends/ranges';
+import { trendOf } from '../modules/manyRuns/trends/trend';
 import type { CalendarStore } from './CalendarStore';
 
 const keep = <T>(compute: () => T) => computed(compute, { keepAlive: true });

@@ -1,7 +1,7 @@
 import { makeAutoObservable, observableRef, runInAction } from 'mobx';
 import type { Ports } from '../interfaces/ports';
 import type { Offer, PurchaseOutcome } from '../interfaces/purchases';
-import { DAY_MS } from '../modules/calendar/days';
+import { DAY_MS } from '../modules/basics/calendar/days';
 import { PURCHASE_MESSAGES } from '../modules/format/messages';
 import type { NoticeStore } from './NoticeStore';
 import type { SettingsStore } from './SettingsStore';

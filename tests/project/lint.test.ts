@@ -13,21 +13,21 @@ const PATHS = 'import/no-restricted-paths';
 const reexports = (...paths) => paths.map((path) => `export * from '${path}';`).join('\n');
 
 test.each([
-  ['interfaces/run.ts', reexports('../modules/runs/limits'), [PATHS]],
+  ['interfaces/run.ts', reexports('../modules/oneRun/workout/limits'), [PATHS]],
   [
-    'modules/runs/limits.ts',
-    reexports('../../stores/SettingsStore', '../../../history/random', 'mobx'),
+    'modules/oneRun/workout/limits.ts',
+    reexports('../../../stores/SettingsStore', '../../../../history/random', 'mobx'),
     [PATHS, PATHS, '@typescript-eslint/no-restricted-imports'],
   ],
   [
     'components/layout/flex.ts',
-    reexports('../../modules/format/units', '../../modules/runs/limits', '../../stores/RunsStore'),
+    reexports('../../modules/format/units', '../../modules/oneRun/workout/limits', '../../stores/RunsStore'),
     [PATHS, PATHS],
   ],
-  ['stores/useStores.ts', reexports('../modules/runs/limits', '../components/theme'), [PATHS]],
+  ['stores/useStores.ts', reexports('../modules/oneRun/workout/limits', '../components/theme'), [PATHS]],
   [
     'pages/navigation.ts',
-    `${reexports('../stores/RunsStore', '../modules/runs/limits')}\nfetch('/');`,
+    `${reexports('../stores/RunsStore', '../modules/oneRun/workout/limits')}\nfetch('/');`,
     [PATHS, 'no-restricted-syntax'],
   ],
 ])('ESLint keeps src/%s within its bounds', (file, code, rules) => {

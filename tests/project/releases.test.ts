@@ -6,8 +6,8 @@ import config from '../../app.json';
 import { generateRun } from '../../history/generatedRun';
 import { describeTabs } from '../../scripts/buildReport';
 import { describeStored } from '../../scripts/describeStored';
-import { seriesCodec } from '../../src/modules/cache/packing';
-import { READ_TYPES } from '../../src/modules/health/healthKitTypes';
+import { READ_TYPES } from '../../src/modules/device/health/healthKitTypes';
+import { seriesCodec } from '../../src/modules/storage/cache/packing';
 import { DAY, even, HOUR, NOW, run, withSamples } from '../support/builders';
 import { addRuns, cachePath, createApp, inFile, launch, logged, newPhone, settle } from '../support/phone';
 

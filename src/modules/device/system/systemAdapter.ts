@@ -1,0 +1,34 @@
+import type { Calendar } from 'expo-localization';
+import type { SystemPort } from '../../../interfaces/ports';
+import { logFailure } from '../../basics/failures/failureOf';
+
+/** The parts of React Native's AppState, expo-linking and expo-localization that the app calls. */
+export interface SystemLibraries {
+  readonly appState: {
+    readonly currentState: string | null | undefined;
+    addEventListener(type: 'change', listener: (state: string) => void): { remove(): void };
+  };
+  readonly openSettings: () => Promise<void>;
+  readonly getCalendars: () => readonly Pick<Calendar, 'firstWeekday' | 'uses24hourClock'>[];
+}
+
+const MONDAY = 2;
+
+export const createSystemAdapter = (
+  { appState, openSettings, getCalendars }: SystemLibraries,
+  app: { readonly name: string; readonly version: string },
+): SystemPort => ({
+  appName: app.name,
+  appVersion: app.version,
+  calendarStyle() {
+    const [{ firstWeekday, uses24hourClock }] = getCalendars();
+    // The library counts from Sunday as 1.
+    return { firstWeekday: ((firstWeekday ?? MONDAY) - 1) % 7, uses24Hours: uses24hourClock ?? true };
+  },
+  isForeground: () => appState.currentState === 'active',
+  onForeground(listener) {
+    const subscription = appState.addEventListener('change', (state) => state === 'active' && listener());
+    return () => subscription.remove();
+  },
+  openSettings: () => void openSettings().catch((error: unknown) => logFailure('opening the system settings', error)),
+});

@@ -1,0 +1,45 @@
+import type { DailyKind, DailyReading, DailySample, DayValue } from '../../../interfaces/daily';
+import type { Clock } from '../../../interfaces/ports';
+import type { Day, Month } from '../../../interfaces/run';
+import { monthOf } from '../../basics/calendar/days';
+
+const VALID: Record<DailyKind, { min: number; max: number }> = {
+  vo2max: { min: 10, max: 100 },
+  restingHr: { min: 25, max: 150 },
+};
+
+const LAST_VALID_MS = Date.UTC(9999, 0, 1);
+
+/** A reading belongs to the day of its middle. Null for one that no body gives. */
+export function importReading(kind: DailyKind, sample: DailySample, clock: Clock): DailyReading | null {
+  const { id, startMs, endMs, value, sourceId } = sample;
+  // Written so that NaN fails.
+  if (!(
+    value >= VALID[kind].min &&
+    value <= VALID[kind].max &&
+    startMs >= 0 &&
+    endMs >= startMs &&
+    endMs < LAST_VALID_MS
+  )) {
+    return null;
+  }
+  return { id, kind, day: clock.localTimeOf((startMs + endMs) / 2).day, value, sourceId };
+}
+
+/** The mean of each day's readings. Sources measure differently, so each month takes the one with the most days. */
+export function dailyValues(oldestFirst: readonly DailyReading[]): DayValue[] {
+  const months = new Map<Month, Map<string, Map<Day, { sum: number; count: number }>>>();
+  for (const { day, value, sourceId } of oldestFirst) {
+    const month = monthOf(day);
+    let sources = months.get(month);
+    if (!sources) months.set(month, (sources = new Map()));
+    let days = sources.get(sourceId);
+    if (!days) sources.set(sourceId, (days = new Map()));
+    const before = days.get(day);
+    days.set(day, { sum: (before?.sum ?? 0) + value, count: (before?.count ?? 0) + 1 });
+  }
+  return [...months.values()].flatMap((sources) => {
+    const [[, days]] = [...sources].sort(([a, aDays], [b, bDays]) => bDays.size - aDays.size || (a < b ? -1 : 1));
+    return [...days].map(([day, { sum, count }]) => ({ day, value: sum / count }));
+  });
+}

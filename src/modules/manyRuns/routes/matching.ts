@@ -1,0 +1,80 @@
+import type { Shape } from '../../../interfaces/routes';
+import type { Run } from '../../../interfaces/run';
+import { degreesEast, METRES_PER_DEGREE, metresPerDegreeEast } from '../../oneRun/tracks/geometry';
+import { lineOf, meanDistanceM, reachesFarPast } from './lineDistance';
+
+export const MIN_ROUTE_M = 500;
+export const MAX_START_GAP_M = 150;
+export const MAX_MEAN_DISTANCE_M = 60;
+const LENGTH_TOLERANCE = 0.1;
+
+export const hasLengthOf = ({ distanceM }: Pick<Run, 'distanceM'>, routeM: number): boolean =>
+  distanceM >= routeM - routeM * LENGTH_TOLERANCE && distanceM <= routeM + routeM * LENGTH_TOLERANCE;
+
+export type ClosestFinder = <Candidate extends Shape>(
+  shape: Shape,
+  candidates: readonly Candidate[],
+) => Candidate | null;
+
+/** The closest candidate with the same start, about the same length, and a line that stays near both ways. */
+export const closestMatch: ClosestFinder = ({ run, signature }, candidates) => {
+  const line = lineOf(signature);
+  const eastScale = metresPerDegreeEast(signature.latitude);
+  let closest = null;
+  let limitM = MAX_MEAN_DISTANCE_M;
+  // A wider test first, in place, as most candidates are of another length and a call costs more than it does.
+  const [shortestM, longestM] = [run.distanceM / (1.01 + LENGTH_TOLERANCE), run.distanceM / (0.99 - LENGTH_TOLERANCE)];
+  for (let index = 0, count = candidates.length; index < count; index++) {
+    const candidate = candidates[index];
+    const routeM = candidate.run.distanceM;
+    if (routeM < shortestM || routeM > longestM || !hasLengthOf(run, routeM)) continue;
+    const x = degreesEast(candidate.signature.longitude, signature.longitude) * eastScale;
+    const y = (candidate.signature.latitude - signature.latitude) * METRES_PER_DEGREE;
+    if (x * x + y * y > MAX_START_GAP_M * MAX_START_GAP_M) continue;
+    const other = lineOf(candidate.signature);
+    if (reachesFarPast(line, other, x, y, limitM)) continue;
+    const thereM = meanDistanceM(line, other, x, y, limitM);
+    const distanceM = thereM > limitM ? thereM : Math.max(thereM, meanDistanceM(other, line, -x, -y, limitM));
+    if (distanceM < limitM || (distanceM === limitM && !closest)) [closest, limitM] = [candidate, distanceM];
+  }
+  return closest;
+};
+
+export interface RouteShape extends Shape {
+  readonly number: number;
+}
+
+export interface Matches {
+  readonly joined: { readonly run: Run; readonly number: number }[];
+  readonly newRoutes: RouteShape[];
+  readonly unmatched: Run[];
+}
+
+/**
+ * Each pending run joins the closest route, else founds one with the closest run in the `pool` of those that
+ * have matched nothing, else joins that pool. The run from the pool gives a new route its shape: it has been
+ * compared with the rest of the pool already.
+ */
+export function matchRuns(
+  pending: readonly Shape[],
+  known: { readonly routes: readonly RouteShape[]; readonly pool: readonly Shape[]; readonly nextNumber: number },
+  findClosest = closestMatch,
+): Matches {
+  const [routes, pool] = [[...known.routes], [...known.pool]];
+  const matches: Omit<Matches, 'unmatched'> = { joined: [], newRoutes: [] };
+  for (const shape of pending) {
+    let route = findClosest(shape, routes);
+    const partner = route ? null : findClosest(shape, pool);
+    if (partner) {
+      route = { ...partner, number: known.nextNumber + matches.newRoutes.length };
+      pool.splice(pool.indexOf(partner), 1);
+      routes.push(route);
+      matches.newRoutes.push(route);
+      matches.joined.push({ run: partner.run, number: route.number });
+    }
+    if (route) matches.joined.push({ run: shape.run, number: route.number });
+    else pool.push(shape);
+  }
+  const stillInPool = new Set(pool);
+  return { ...matches, unmatched: pending.filter((shape) => stillInPool.has(shape)).map(({ run }) => run) };
+}

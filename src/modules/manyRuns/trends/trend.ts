@@ -1,0 +1,98 @@
+import type { DayValue } from '../../../interfaces/daily';
+import type { Day, Run } from '../../../interfaces/run';
+import type { Trend, TrendChange, TrendPoint, TrendRange } from '../../../interfaces/trends';
+import { addDays, DAY_MS, dayNumberOf } from '../../basics/calendar/days';
+import { medianInPlace } from '../../basics/maths/median';
+import { spanWithoutOutliers } from '../../basics/maths/outliers';
+import { MIN_RUNS_PER_WINDOW } from '../../oneRun/workout/limits';
+import { rangeStart } from './ranges';
+import { smoothedLines } from './smoothing';
+
+const NOON = 720;
+
+/** Values that begin this soon after a range does cover it. */
+const LATE_START_DAYS = 14;
+
+const timeOf = (day: Day, minute = NOON) => dayNumberOf(day) * DAY_MS + minute * 60_000;
+
+/** Every chart of a history asks for the time of each run. */
+const runTimes = new WeakMap<Run, number>();
+
+export function pointOfRun(run: Run, value: number): TrendPoint {
+  let timeMs = runTimes.get(run);
+  if (timeMs === undefined) runTimes.set(run, (timeMs = timeOf(run.day, run.startMinute ?? NOON)));
+  return { timeMs, day: run.day, value, run };
+}
+
+/** Oldest first, without the runs that lack a value. */
+export function pointsOfRuns(newestFirst: readonly Run[], valueOf: (run: Run) => number | null): TrendPoint[] {
+  const points: TrendPoint[] = [];
+  for (let index = newestFirst.length - 1; index >= 0; index--) {
+    const value = valueOf(newestFirst[index]);
+    if (value !== null) points.push(pointOfRun(newestFirst[index], value));
+  }
+  return points;
+}
+
+export const pointsOfDays = (values: readonly DayValue[]): TrendPoint[] =>
+  values.map(({ day, value }) => ({ timeMs: timeOf(day), day, value }));
+
+const valuesOf = (points: readonly TrendPoint[]) => points.map(({ value }) => value);
+
+/** Walks back from the end, so that a short range of a long history costs little. */
+function indexFrom(points: readonly TrendPoint[], day: Day): number {
+  let index = day === '' ? 0 : points.length;
+  while (index > 0 && points[index - 1].day >= day) index--;
+  return index;
+}
+
+function changeOf(all: readonly TrendPoint[], first: number, median: number, earlierFrom: Day): TrendChange | null {
+  const earlier = all.slice(indexFrom(all, earlierFrom), first);
+  if (Math.min(earlier.length, all.length - first) < MIN_RUNS_PER_WINDOW) return null;
+  return {
+    amount: median - medianInPlace(valuesOf(earlier)),
+    isWholeRange: all[0].day <= addDays(earlierFrom, LATE_START_DAYS),
+  };
+}
+
+/** Null when the range holds no point. `all` is oldest first. */
+export function trendOf(all: readonly TrendPoint[], range: TrendRange, today: Day): Trend | null {
+  const from = rangeStart(range, today);
+  const first = indexFrom(all, from);
+  const points = all.slice(first);
+  if (points.length === 0) return null;
+  const span = spanWithoutOutliers(valuesOf(points));
+  const lastMs = points[points.length - 1].timeMs;
+  return {
+    range,
+    fromMs: first > 0 ? timeOf(from, 0) : points[0].timeMs,
+    toMs: range === 'all' ? lastMs : Math.max(lastMs, timeOf(today)),
+    points,
+    lines: smoothedLines(points),
+    change: first > 0 ? changeOf(all, first, span.median, rangeStart(range, today, 2)) : null,
+    ...span,
+  };
+}
+
+/** Records as steps: each holds until the next, and the last until `lastDay`. Null without one. */
+export function recordTrend(points: readonly TrendPoint[], lastDay: Day): Trend | null {
+  if (points.length === 0) return null;
+  const values = valuesOf(points);
+  const toMs = Math.max(timeOf(lastDay), points[points.length - 1].timeMs);
+  const steps = points.flatMap((point, index) => [
+    point,
+    { timeMs: points[index + 1]?.timeMs ?? toMs, value: point.value },
+  ]);
+  const [low, high] = [Math.min(...values), Math.max(...values)];
+  return {
+    range: 'all',
+    fromMs: points[0].timeMs,
+    toMs,
+    points,
+    lines: [steps],
+    median: medianInPlace(values),
+    change: null,
+    low,
+    high,
+  };
+}

@@ -1,0 +1,77 @@
+import type { Bar, Horizon, Period, PeriodTotals, PeriodUnit } from '../../../interfaces/analysis';
+import type { Day, DayRange, Run } from '../../../interfaces/run';
+import {
+  addDays,
+  addMonths,
+  dayNumberOf,
+  dayOfNumber,
+  lastDayOf,
+  monthOf,
+  sameDayIn,
+  weekStartOf,
+} from '../../basics/calendar/days';
+import { isCut, lastComparedDay, runsWithin, totalsOf } from './totals';
+
+function periodAround(day: Day, unit: PeriodUnit, firstWeekday: number): DayRange {
+  if (unit === 'year') return { from: `${day.slice(0, 4)}-01-01`, to: `${day.slice(0, 4)}-12-31` };
+  if (unit === 'month') return { from: `${monthOf(day)}-01`, to: lastDayOf(monthOf(day)) };
+  const start = weekStartOf(dayNumberOf(day), firstWeekday);
+  return { from: dayOfNumber(start), to: dayOfNumber(start + 6) };
+}
+
+/** Every period from the first run's to the last's, or on to `throughDay`. Oldest first, empty ones too. */
+export function barsOf(newestFirst: readonly Run[], unit: PeriodUnit, horizon: Horizon, throughDay = ''): Bar[] {
+  if (newestFirst.length === 0) return [];
+  const bars: { -readonly [Field in keyof Bar]: Bar[Field] }[] = [];
+  const extendTo = (day: Day) => {
+    while (bars.length === 0 || bars[bars.length - 1].to < day) {
+      const next = bars.length === 0 ? horizon.firstDay : addDays(bars[bars.length - 1].to, 1);
+      const { from, to } = periodAround(next, unit, horizon.firstWeekday);
+      bars.push({ from, to, distanceM: 0, runs: 0, partial: isCut(from, horizon) });
+    }
+  };
+  for (let index = newestFirst.length - 1; index >= 0; index--) {
+    const { day, distanceM } = newestFirst[index];
+    extendTo(day);
+    // Across time zones, a later run can have an earlier day.
+    let at = bars.length - 1;
+    while (bars[at].from > day) at--;
+    bars[at].distanceM += distanceM;
+    bars[at].runs++;
+  }
+  extendTo(throughDay);
+  return bars;
+}
+
+function totalsWithin(runs: readonly Run[], days: DayRange): PeriodTotals {
+  const within = runsWithin(runs, days);
+  const longest = within.reduce<Run | null>(
+    (found, run) => (found && found.distanceM >= run.distanceM ? found : run),
+    null,
+  );
+  return { ...totalsOf(within), ...days, longest };
+}
+
+const dayBefore = (day: Day, unit: PeriodUnit) =>
+  unit === 'week' ? addDays(day, -7) : sameDayIn(addMonths(monthOf(day), unit === 'month' ? -1 : -12), day);
+
+/** The period in progress, against the one before it up to the same day. */
+export function periodOf(runs: readonly Run[], unit: PeriodUnit, horizon: Horizon): Period {
+  const days = periodAround(horizon.today, unit, horizon.firstWeekday);
+  const current = totalsWithin(runs, days);
+  const lastDay = lastComparedDay(runs, horizon);
+  const from = dayBefore(days.from, unit);
+  const to = lastDay < days.from ? addDays(from, -1) : dayBefore(lastDay, unit);
+  const isComparable = !isCut(from, horizon) && horizon.firstDay <= (to < from ? from : to);
+  // On 30 March, February has only 28 days to hold against this month's.
+  const isShorter = unit === 'month' && lastDay >= days.from && to.slice(8) < lastDay.slice(8);
+  return {
+    unit,
+    current,
+    partial: isCut(days.from, horizon),
+    earlier: isComparable ? totalsWithin(runs, { from, to }) : null,
+    comparedM: isShorter
+      ? totalsWithin(runs, { from: days.from, to: sameDayIn(monthOf(lastDay), to) }).distanceM
+      : current.distanceM,
+  };
+}

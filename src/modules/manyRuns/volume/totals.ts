@@ -1,0 +1,24 @@
+import type { Horizon, Totals } from '../../../interfaces/analysis';
+import type { Day, DayRange, Run } from '../../../interfaces/run';
+import { addDays } from '../../basics/calendar/days';
+
+export function totalsOf(runs: readonly Run[]): Totals {
+  let distanceM = 0;
+  let durationSec = 0;
+  for (let index = 0; index < runs.length; index++) {
+    distanceM += runs[index].distanceM;
+    durationSec += runs[index].durationSec;
+  }
+  return { runs: runs.length, distanceM, durationSec };
+}
+
+export const runsWithin = (runs: readonly Run[], { from, to }: DayRange): Run[] =>
+  runs.filter(({ day }) => day >= from && day <= to);
+
+/** Whether the free limit hides runs of a window that starts on this day. */
+export const isCut = (from: Day, { lastLockedDay }: Horizon): boolean =>
+  lastLockedDay !== null && lastLockedDay >= from;
+
+/** Where a comparison ends. Today counts on either side only once it has a run. */
+export const lastComparedDay = (runs: readonly Run[], { today }: Horizon): Day =>
+  runs.some(({ day }) => day >= today) ? today : addDays(today, -1);

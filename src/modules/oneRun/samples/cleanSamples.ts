@@ -1,0 +1,73 @@
+import type { Interval, StoredRun } from '../../../interfaces/run';
+import type { SampleKind, Series, SourceSeries } from '../../../interfaces/samples';
+import { lastMovementMs } from '../workout/movingTime';
+import { isAmount, MAX_GAP_MS, MAX_OWN_SPAN_IN_RUNS, VALID } from './limits';
+import { gapCapMs } from './readings';
+import { append, coveredMs, emptySeries } from './series';
+
+/** The time in which samples that a workout does not own can belong to it. */
+export const windowOf = (run: StoredRun): Interval => ({ startMs: run.startMs, endMs: lastMovementMs(run) });
+
+/** Sorted, without faulty samples and exact repeats. A series that is so already is returned as it is. */
+function tidy(series: Series, kind: SampleKind, maxSpanMs: number): Series {
+  const { startMs, endMs, value } = series;
+  const count = value.length;
+  const { min: minValue, max: maxValue } = VALID[kind];
+
+  const faulty = new Set<number>();
+  let isAscending = true;
+  for (let index = 0, previousMs = -Infinity; index < count; index++) {
+    const start = startMs[index];
+    const spanMs = endMs[index] - start;
+    const amount = value[index];
+    // Written so that NaN fails.
+    if (spanMs >= 0 && spanMs <= maxSpanMs && amount >= minValue && amount <= maxValue) {
+      if (start <= previousMs) isAscending = false;
+      previousMs = start;
+    } else {
+      faulty.add(index);
+    }
+  }
+  if (isAscending && faulty.size === 0) return series;
+
+  const compare = (a: number, b: number) => startMs[a] - startMs[b] || endMs[a] - endMs[b] || value[a] - value[b];
+  const order = value.map((_, index) => index).filter((index) => !faulty.has(index));
+  if (!isAscending) order.sort(compare);
+  const tidied = emptySeries();
+  order.forEach((index, position) => {
+    if (position === 0 || compare(order[position - 1], index) !== 0)
+      append(tidied, startMs[index], endMs[index], value[index]);
+  });
+  return tidied;
+}
+
+/**
+ * The one source's samples that stand for a run: the source that covers most of it, then the run's own
+ * source, then the lower bundle id. Sources are never added up.
+ */
+export function cleanSamples(
+  kind: SampleKind,
+  sources: readonly SourceSeries[],
+  run: StoredRun,
+  origin: 'own' | 'window',
+): Series {
+  const window = origin === 'own' ? run : windowOf(run);
+  const elapsedMs = window.endMs - window.startMs;
+  const maxSpanMs = origin === 'own' ? Math.max(elapsedMs, run.durationSec * 1000) * MAX_OWN_SPAN_IN_RUNS : elapsedMs;
+  const candidates = sources
+    .map(({ sourceId, series }) => ({ sourceId, series: tidy(series, kind, maxSpanMs) }))
+    .filter(({ series }) => series.value.length > 0);
+  if (candidates.length <= 1) return candidates[0]?.series ?? emptySeries();
+
+  const coverageOf = (series: Series) =>
+    coveredMs(series, window.startMs, window.endMs, isAmount(kind) ? MAX_GAP_MS : gapCapMs(series));
+  const [best] = candidates
+    .map((source) => ({ ...source, coverageMs: coverageOf(source.series) }))
+    .sort(
+      (a, b) =>
+        b.coverageMs - a.coverageMs ||
+        Number(b.sourceId === run.sourceId) - Number(a.sourceId === run.sourceId) ||
+        (a.sourceId < b.sourceId ? -1 : 1),
+    );
+  return best.series;
+}

@@ -1,0 +1,36 @@
+import { splitEvery } from 'ramda';
+import type { Series } from '../../../interfaces/samples';
+
+export const emptySeries = (): Series => ({ startMs: [], endMs: [], value: [] });
+
+export function append(series: Series, startMs: number, endMs: number, value: number): void {
+  series.startMs.push(startMs);
+  series.endMs.push(endMs);
+  series.value.push(value);
+}
+
+/** How much of a stretch of time a sorted series covers. A sample without a span covers `instantMs`. */
+export function coveredMs({ startMs, endMs }: Series, fromMs: number, toMs: number, instantMs: number): number {
+  let totalMs = 0;
+  let reachedMs = fromMs;
+  for (let index = 0; index < startMs.length; index++) {
+    const start = startMs[index];
+    const end = Math.min(endMs[index] > start ? endMs[index] : start + instantMs, toMs);
+    if (end <= reachedMs || end <= start) continue;
+    totalMs += end - Math.max(start, reachedMs);
+    reachedMs = end;
+  }
+  return totalMs;
+}
+
+/** `rows` are ascending. The series itself when there are none. */
+export function withoutRows(series: Series, rows: readonly number[]): Series {
+  if (rows.length === 0) return series;
+  const bounds = [-1, ...rows].map((row, at) => [row + 1, rows[at] ?? Infinity]).filter(([from, to]) => from < to);
+  const kept = (column: number[]) => joined(bounds.map(([from, to]) => column.slice(from, to)));
+  return { startMs: kept(series.startMs), endMs: kept(series.endMs), value: kept(series.value) };
+}
+
+/** As `flat`, which is many times slower than `concat`. In batches, as a call takes only so many arguments. */
+export const joined = (parts: readonly number[][]): number[] =>
+  splitEvery(1000, parts).reduce<number[]>((all, batch) => all.concat(...batch), []);

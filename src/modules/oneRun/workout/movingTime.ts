@@ -1,0 +1,42 @@
+import type { Interval, RunWindow } from '../../../interfaces/run';
+
+type Window = Omit<RunWindow, 'durationSec'>;
+
+/** Moving for this many times its duration, a workout was left open or saved with a wrong end. */
+const MAX_MOVING_IN_DURATIONS = 2;
+
+/** The moving time from the run's start up to an instant. */
+export function movingMsAt(run: Window, timeMs: number): number {
+  const untilMs = Math.min(Math.max(timeMs, run.startMs), run.endMs);
+  let movingMs = untilMs - run.startMs;
+  for (const pause of run.pauses) {
+    if (pause.startMs >= untilMs) break;
+    movingMs -= Math.min(pause.endMs, untilMs) - pause.startMs;
+  }
+  return movingMs;
+}
+
+export const movingTimeMs = (run: Window): number => movingMsAt(run, run.endMs);
+
+/** How long the runner ran at most, whichever of the workout's end and duration is wrong. */
+export const runningTimeMs = (run: RunWindow): number => Math.min(movingTimeMs(run), run.durationSec * 1000);
+
+/** The stretches between pauses, up to the workout's end or until `mostMs` of them is used up. */
+export function movingIntervals({ startMs, endMs, pauses }: Window, mostMs = Infinity): Interval[] {
+  const intervals: Interval[] = [];
+  for (let index = 0, fromMs = startMs, leftMs = mostMs; index <= pauses.length && leftMs > 0; index++) {
+    const toMs = Math.min(index < pauses.length ? pauses[index].startMs : endMs, fromMs + leftMs);
+    if (toMs > fromMs) intervals.push({ startMs: fromMs, endMs: toMs });
+    leftMs -= toMs - fromMs;
+    fromMs = pauses[index]?.endMs;
+  }
+  return intervals;
+}
+
+/** The run's end, without a last pause, and without the weeks that a wrong end adds. */
+export function lastMovementMs(run: RunWindow): number {
+  const durationMs = run.durationSec * 1000;
+  const endIsWrong = movingTimeMs(run) > durationMs * MAX_MOVING_IN_DURATIONS;
+  const intervals = movingIntervals(run, endIsWrong ? durationMs : Infinity);
+  return intervals.length > 0 ? intervals[intervals.length - 1].endMs : run.endMs;
+}

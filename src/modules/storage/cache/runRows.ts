@@ -1,0 +1,97 @@
+import * as v from 'valibot';
+import type { Interval, StoredRun } from '../../../interfaces/run';
+import { DAY_MS, dayNumberOf } from '../../basics/calendar/days';
+import { isPossible } from '../../oneRun/workout/importWorkout';
+import { checksumOf } from './checksum';
+
+const columnsOf = (run: StoredRun) => ({
+  id: run.id,
+  start_ms: run.startMs,
+  end_ms: run.endMs,
+  pauses: JSON.stringify(run.pauses),
+  day: run.day,
+  start_minute: run.startMinute,
+  duration_sec: run.durationSec,
+  distance_m: run.distanceM,
+  has_total: Number(run.hasTotal),
+  next_distance_read_ms: run.nextDistanceReadMs,
+  avg_hr: run.avgHr,
+  has_own_hr: Number(run.hasOwnHr),
+  next_own_hr_read_ms: run.nextOwnHrReadMs,
+  elevation_gain_m: run.elevationGainM,
+  is_indoor: Number(run.isIndoor),
+  source_id: run.sourceId,
+  source_name: run.sourceName,
+  user_entered: Number(run.userEntered),
+  arrived_at_ms: run.arrivedAtMs,
+});
+
+type Columns = ReturnType<typeof columnsOf>;
+export type RunRow = Columns & { checksum: number | null };
+
+/** Of what a screen shows. Damage to the rest costs at most a read of Health. */
+const checksumOfRow = (row: Columns) =>
+  checksumOf([
+    row.start_ms,
+    row.end_ms - row.start_ms,
+    row.pauses,
+    row.day,
+    row.start_minute,
+    row.duration_sec,
+    row.distance_m,
+    row.avg_hr,
+    row.elevation_gain_m,
+    row.has_own_hr + 2 * row.is_indoor + 4 * row.user_entered,
+  ]);
+
+export function toRunRow(run: StoredRun): RunRow {
+  const columns = columnsOf(run);
+  return { ...columns, checksum: checksumOfRow(columns) };
+}
+
+const pausesText = v.pipe(v.string(), v.parseJson(), v.array(v.object({ startMs: v.number(), endMs: v.number() })));
+
+/** A row of format 1 has no checksum, and is judged by its values. */
+function looksSound(row: RunRow): boolean {
+  const pauses = v.safeParse(pausesText, row.pauses);
+  const times = pauses.success ? pauses.output.flatMap(({ startMs, endMs }) => [startMs, endMs]) : [NaN];
+  return (
+    isPossible({
+      startMs: row.start_ms,
+      endMs: row.end_ms,
+      durationSec: row.duration_sec,
+      distanceM: row.distance_m,
+    }) &&
+    [...times, row.end_ms].every((atMs, index) => atMs >= (times[index - 1] ?? row.start_ms)) &&
+    v.is(v.pipe(v.string(), v.isoDate()), row.day) &&
+    Math.abs((dayNumberOf(row.day) + 0.5) * DAY_MS - row.start_ms) < 1.1 * DAY_MS
+  );
+}
+
+const NO_PAUSES: readonly Interval[] = [];
+
+/** Null for a damaged row. */
+export function toRun(row: RunRow): StoredRun | null {
+  if (row.checksum === null ? !looksSound(row) : row.checksum !== checksumOfRow(row)) return null;
+  return {
+    id: row.id,
+    startMs: row.start_ms,
+    endMs: row.end_ms,
+    pauses: row.pauses === '[]' ? NO_PAUSES : (JSON.parse(row.pauses) as Interval[]),
+    day: row.day,
+    startMinute: row.start_minute,
+    durationSec: row.duration_sec,
+    distanceM: row.distance_m,
+    hasTotal: row.has_total === 1,
+    nextDistanceReadMs: row.next_distance_read_ms,
+    avgHr: row.avg_hr,
+    hasOwnHr: row.has_own_hr === 1,
+    nextOwnHrReadMs: row.next_own_hr_read_ms,
+    elevationGainM: row.elevation_gain_m,
+    isIndoor: row.is_indoor === 1,
+    sourceId: row.source_id,
+    sourceName: row.source_name,
+    userEntered: row.user_entered === 1,
+    arrivedAtMs: row.arrived_at_ms,
+  };
+}

@@ -1,0 +1,86 @@
+import { Mutex } from 'async-mutex';
+import type { SqlConnection, SqlPort } from '../../../interfaces/sql';
+import { StorageError } from '../../basics/failures/errors';
+import { logFailure } from '../../basics/failures/failureOf';
+import { migrate } from './migrate';
+
+/** SQLite's words for a damaged file. */
+const DAMAGE = /malformed|not a database|unsupported file format|no such (table|column)|has no column|already exists/;
+
+/** Per launch. Storage that damages each new file must not make the app sync without end. */
+const MAX_RESETS = 3;
+
+export interface DatabaseFormat {
+  readonly pragmas: string;
+  readonly migrations: readonly string[];
+}
+
+/** The one connection to a file. Work is queued, because expo-sqlite lets other statements into an open transaction. */
+export class Database {
+  private connection: SqlConnection | null = null;
+  private resets = 0;
+  private readonly queue = new Mutex();
+  private readonly resetListeners: (() => void)[] = [];
+
+  constructor(
+    private readonly port: SqlPort,
+    private readonly format: DatabaseFormat,
+  ) {}
+
+  /** A damaged file is discarded, and an empty one takes its place. The work that met the damage still fails. */
+  onReset(listener: () => void): void {
+    this.resetListeners.push(listener);
+  }
+
+  use<T>(work: (sql: SqlConnection) => Promise<T>): Promise<T> {
+    return this.queue.runExclusive(async () => {
+      try {
+        return await work(this.connection ?? (await this.connect()));
+      } catch (error) {
+        const isDamage = error instanceof StorageError && DAMAGE.test(error.message);
+        if (isDamage && this.resets++ < MAX_RESETS) await this.reset(error);
+        throw error;
+      }
+    });
+  }
+
+  transaction(work: (sql: SqlConnection) => Promise<void>): Promise<void> {
+    return this.use((sql) => sql.transaction(() => work(sql)));
+  }
+
+  /** iOS ends an app without closing its files, and the next launch reads all that the log holds. Never rejects. */
+  emptyLog(): Promise<void> {
+    return this.use((sql) => sql.exec('PRAGMA wal_checkpoint(TRUNCATE)')).catch(
+      (error: unknown) => void logFailure('emptying the write-ahead log', error),
+    );
+  }
+
+  close(): Promise<void> {
+    return this.queue.runExclusive(() => this.disconnect());
+  }
+
+  private async connect(): Promise<SqlConnection> {
+    const sql = await this.port.open();
+    try {
+      await sql.exec(this.format.pragmas);
+      await migrate(sql, this.format.migrations);
+    } catch (error) {
+      await sql.close();
+      throw error;
+    }
+    return (this.connection = sql);
+  }
+
+  private async disconnect(): Promise<void> {
+    const connection = this.connection;
+    this.connection = null;
+    await connection?.close();
+  }
+
+  private async reset(damage: StorageError): Promise<void> {
+    logFailure('using a damaged database', damage);
+    await this.disconnect();
+    await this.port.discard();
+    for (const listener of this.resetListeners) listener();
+  }
+}

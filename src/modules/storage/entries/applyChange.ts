@@ -1,0 +1,39 @@
+import { groupBy, uniqBy } from 'ramda';
+import type { Entries, EntriesChange } from '../../../interfaces/entries';
+
+export const NO_ENTRIES: Entries = {
+  byRun: {
+    chosen: new Map(),
+    leftOut: new Map(),
+    arrival: new Map(),
+    matchedRoute: new Map(),
+    assignedRoute: new Map(),
+    shoe: new Map(),
+  },
+  routes: [],
+  shoes: [],
+  wasSetAside: false,
+};
+
+export const isEmptyChange = (change: EntriesChange): boolean =>
+  Object.values(change).every((part) => Array.isArray(part) && part.length === 0);
+
+const merged = <Row>(rows: readonly Row[], changed: readonly Row[] = [], keyOf: (row: Row) => number) =>
+  changed.length === 0 ? rows : uniqBy(keyOf, [...changed, ...rows]).sort((a, b) => keyOf(a) - keyOf(b));
+
+/** What the database holds after the change. The parts that it leaves alone stay the same objects. */
+export function applyChange(entries: Entries, change: EntriesChange): Entries {
+  const byRun = { ...entries.byRun };
+  for (const rows of Object.values(groupBy(({ kind }) => kind, change.runEntries ?? []))) {
+    const values = new Map(byRun[rows[0].kind]);
+    for (const { runId, value } of rows) values.set(runId, value);
+    byRun[rows[0].kind] = values;
+  }
+  const shoes = merged(entries.shoes, change.shoes, ({ id }) => id);
+  return {
+    byRun,
+    routes: merged(entries.routes, change.routes, ({ number }) => number),
+    shoes: change.deletedShoeId === undefined ? shoes : shoes.filter(({ id }) => id !== change.deletedShoeId),
+    wasSetAside: change.wasSetAside ?? entries.wasSetAside,
+  };
+}
