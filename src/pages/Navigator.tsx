@@ -6,7 +6,6 @@ import { IconButton } from '../components/controls/Button';
 import { Inert } from '../components/layout/Inert';
 import { distanceTitle } from '../modules/format/bests';
 import { DistancePage } from './bests/DistancePage';
-import { ShoeFormPage } from './habits/ShoeFormPage';
 import type { StackScreens } from './navigation';
 import { Boundary } from './parts/Boundary';
 import { AssignRoutePage } from './routes/AssignRoutePage';
@@ -15,6 +14,7 @@ import { RouteDetailPage } from './routes/RouteDetailPage';
 import { RunDetailPage } from './runDetail/RunDetailPage';
 import { RunListPage } from './runList/RunListPage';
 import { SettingsPage } from './settings/SettingsPage';
+import { ShoeFormPage } from './shoes/ShoeFormPage';
 import { Tabs } from './Tabs';
 import { UnlockPage } from './unlock/UnlockPage';
 

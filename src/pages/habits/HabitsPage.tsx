@@ -1,7 +1,7 @@
 import { RunsScreen } from '../parts/RunsScreen';
+import { ShoesCard } from '../shoes/ShoesCard';
 import { CalendarCard } from './CalendarCard';
 import { HowOftenCard } from './HowOftenCard';
-import { ShoesCard } from './ShoesCard';
 import { WhenCard } from './WhenCard';
 
 export const HabitsPage = () => (
