@@ -20,8 +20,25 @@ const zones = Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
   message: `src/${folder} may import only: ${allowed.join(', ') || 'nothing of ours'}.`,
 }));
 
-const strayFolders = readdirSync(join(__dirname, 'src')).filter((name) => !(name in MAY_IMPORT) && name[0] !== '.');
-if (strayFolders.length > 0) throw new Error(`src/ holds five folders and nothing else. Move: ${strayFolders}`);
+/** The groups of src/modules, from the top. Each may import only those of a later row. */
+const GROUP_ROWS = [['pipeline'], ['device', 'storage'], ['manyRuns'], ['oneRun'], ['format'], ['basics']];
+
+const groupZones = GROUP_ROWS.flatMap((row, index) => {
+  const below = GROUP_ROWS.slice(index + 1).flat();
+  return row.map((group) => ({
+    target: `src/modules/${group}`,
+    from: 'src/modules',
+    except: [group, ...below],
+    message: `Of the modules, ${group} may import only: ${below.join(', ') || 'itself'}.`,
+  }));
+});
+
+function allowOnly(folder, names) {
+  const strays = readdirSync(join(__dirname, folder)).filter((name) => !names.includes(name) && name[0] !== '.');
+  if (strays.length > 0) throw new Error(`${folder} holds only ${names.join(', ')}. Move: ${strays}`);
+}
+allowOnly('src', Object.keys(MAY_IMPORT));
+allowOnly('src/modules', GROUP_ROWS.flat());
 
 const TESTS = ['**/*.test.{ts,tsx}', 'tests/**'];
 const NETWORK = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
@@ -51,7 +68,7 @@ module.exports = defineConfig([
     files: ['src/**', 'index.ts', 'Root.tsx', 'createStores.ts'],
     ignores: TESTS,
     rules: {
-      'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: [...zones, ...groupZones] }],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'no-restricted-syntax': [
         'error',

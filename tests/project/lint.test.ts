@@ -24,6 +24,12 @@ test.each([
     reexports('../../modules/format/units', '../../modules/oneRun/workout/limits', '../../stores/RunsStore'),
     [PATHS, PATHS],
   ],
+  [
+    'modules/storage/cache/checksum.ts',
+    reexports('../../oneRun/workout/limits', '../../device/system/systemAdapter', '../../pipeline/sync/hiddenKinds'),
+    [PATHS, PATHS],
+  ],
+  ['modules/format/units.ts', reexports('../basics/calendar/days', '../oneRun/workout/limits'), [PATHS]],
   ['stores/useStores.ts', reexports('../modules/oneRun/workout/limits', '../components/theme'), [PATHS]],
   [
     'pages/navigation.ts',
