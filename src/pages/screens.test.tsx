@@ -13,7 +13,8 @@ import {
   spans,
   square,
 } from '../../tests/support/builders';
-import { createApp, gate, logged, newPhone, nextTick } from '../../tests/support/phone';
+import { APP_STORE, LOCKED, logged, mayLog } from '../../tests/support/log';
+import { createApp, gate, newPhone, nextTick } from '../../tests/support/phone';
 import {
   button,
   endTransition,
@@ -45,6 +46,7 @@ test('onboarding explains, then shows the first sync’s progress', async () => 
 });
 
 test('a failed first sync is not the empty state, and can be retried', async () => {
+  mayLog(LOCKED);
   const phone = newPhone([run()]);
   phone.health.locked = true;
   const { press } = await openApp(phone);
@@ -92,6 +94,7 @@ test('when every run lacks a distance, it says so, and asks for no access that w
 });
 
 test('a screen that fails logs its cause, and leaves a way back', async () => {
+  mayLog(/TypeError/);
   const { app, press } = await openApp(newPhone([run()]));
   const failing = jest.spyOn(app.bests, 'rankedEffortsOf').mockImplementation(() => null.effort);
   await press(/^Mon 4 May/);
@@ -322,6 +325,7 @@ describe('the Unlock sheet', () => {
     ['error', /^Buy/, /reported an error/],
     ['success', 'Restore purchase', /^Nothing to restore/],
   ])('tells the store’s answer "%s" to %s', async (answer, action, message) => {
+    mayLog(APP_STORE);
     const phone = newPhone(dailyRuns(21));
     const { press } = await openApp(phone);
     await press(/^Analysing latest/);
@@ -349,6 +353,7 @@ describe('the Unlock sheet', () => {
     ['payments restricted', /^Payments are restricted/],
     ['product not listed', /does not list/],
   ])('names the cause when the store is %s, and "Try again" clears every error', async (answer, message) => {
+    mayLog(APP_STORE);
     const { phone, press } = await openSheet(answer);
     expect(screen.getByRole('alert')).toHaveTextContent(message);
     expect(screen.queryByText(/^Buy/)).toBeNull();
@@ -368,6 +373,7 @@ describe('the Unlock sheet', () => {
   });
 
   test('says when reopened that a request is waiting', async () => {
+    mayLog(APP_STORE);
     const { press, reopen } = await openSheet('awaiting approval');
     await press(/^Buy/);
     await reopen();
@@ -375,6 +381,7 @@ describe('the Unlock sheet', () => {
   });
 
   test('tells of a failure that comes after it was closed', async () => {
+    mayLog(APP_STORE);
     const { phone, app, press } = await openSheet('never');
     await press(/^Buy/);
     await press('Close');

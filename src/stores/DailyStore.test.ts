@@ -1,5 +1,6 @@
 import { range } from 'ramda';
 import { dailyRuns, DAY, NOW, run } from '../../tests/support/builders';
+import { mayLog } from '../../tests/support/log';
 import { install, relaunch, resync, returnToApp } from '../../tests/support/phone';
 
 const at = (time, value, source = 'Watch') => [Date.parse(time), Date.parse(time), value, source];
@@ -57,6 +58,7 @@ test('a reading that is replaced or deleted in Health goes, with a record or by 
 });
 
 test('a failed read keeps what is stored, and holds up no run', async () => {
+  mayLog(/broken/);
   const { phone, app: first } = await install([run()], { daily: { vo2max: may(2, 50) } });
   phone.health.beforeQuery = (query) => (query === 'daily' ? Promise.reject(new Error('broken')) : undefined);
   const app = await relaunch(phone, first);

@@ -1,6 +1,7 @@
 import { copyFileSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { along, dailyRuns, daysAgo, idOf, NOW, readings, run, square } from '../../tests/support/builders';
+import { DAMAGED_FILE, mayLog } from '../../tests/support/log';
 import {
   addRuns,
   addShoe,
@@ -91,6 +92,7 @@ test.each([
     },
   ],
 ])('the runner’s entries survive %s', async (_, event) => {
+  mayLog(DAMAGED_FILE);
   const installed = await installWithEntries();
   expect(shownBy(await event(installed))).toEqual(installed.expected);
 });
@@ -123,6 +125,7 @@ test.each([
   ['is not a database', (bytes) => bytes.fill(7)],
   ['has a damaged page', (bytes) => bytes.fill(0xab, 4096, 8192)],
 ])('a file that %s is set aside, never deleted, and the runner is told until they take note', async (_, damage) => {
+  mayLog(DAMAGED_FILE);
   const { phone, app: first } = await installWithEntries();
   await first.stop();
   const damaged = damage(readFileSync(entriesPath(phone)));
@@ -135,6 +138,7 @@ test.each([
 });
 
 test('a file that cannot be read for now is left alone, and nothing is saved over it', async () => {
+  mayLog(/disk I.O error/);
   const { phone, app: first, expected } = await installWithEntries();
   phone.sqlite.beforeStatement = (_, name) => {
     if (name === 'entries.db') throw new Error('disk I/O error');
@@ -147,6 +151,7 @@ test('a file that cannot be read for now is left alone, and nothing is saved ove
 });
 
 test('a save that fails says so, and is never shown as done', async () => {
+  mayLog(/disk is full/);
   const { phone, app, expected } = await installWithEntries();
   phone.sqlite.beforeStatement = (sql) => {
     if (sql === 'COMMIT') throw new Error('database or disk is full');

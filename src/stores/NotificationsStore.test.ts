@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 import { rmSync } from 'node:fs';
 import { dailyRuns, daysAgo, even, idOf, withSamples } from '../../tests/support/builders';
 import { cleanUp } from '../../tests/support/cleanUp';
+import { LOCKED, mayLog } from '../../tests/support/log';
 import {
   addRuns,
   cachePath,
@@ -59,6 +60,7 @@ describe('a new best is announced', () => {
   });
 
   test('only once every visible run is summarised', async () => {
+    mayLog(/broken/);
     const unread = daysAgo(9, even(6000, 1500));
     const phone = newPhone([unread, fiveKm(8, 1500)]);
     phone.health.beforeQuery = (query, uuid) =>
@@ -100,6 +102,7 @@ describe('nothing is announced', () => {
   });
 
   test('by the first sync', async () => {
+    mayLog(LOCKED);
     const phone = newPhone(dailyRuns(PAGE_SIZE + 5, (age) => ({ durationSec: 1400 + age })).reverse());
     phone.stored.set('settings', '{"notifyBests":true}');
     phone.notifications.permission = 'allowed';

@@ -1,4 +1,5 @@
 import { run } from '../../tests/support/builders';
+import { mayLog } from '../../tests/support/log';
 import { install, launch, newPhone, relaunch } from '../../tests/support/phone';
 
 const settingsOf = ({ settings }) => [settings.units, settings.maxHr];
@@ -59,6 +60,7 @@ test.each(['99', '231', '250', '', ' ', '185.5', '185,5', '-185', '1e2', '0xB9',
 );
 
 test('a failed save is reported, and not shown as saved', async () => {
+  mayLog(/full/);
   const { phone, app } = await install([]);
   jest.spyOn(phone.storage, 'setItem').mockRejectedValue(new Error('full'));
   expect(await app.settings.setUnits('mi')).toContain('couldn’t be saved');
@@ -66,6 +68,7 @@ test('a failed save is reported, and not shown as saved', async () => {
 });
 
 test('a failed read does not overwrite what is stored', async () => {
+  mayLog(/busy/);
   const { phone, app } = await install([]);
   await app.settings.setMaxHr('185');
   const reading = jest.spyOn(phone.storage, 'getItem').mockRejectedValue(new Error('busy'));

@@ -3,6 +3,7 @@ import { range } from 'ramda';
 import { condense } from '../../history/condense';
 import { along, daysAgo, idOf, readings, spans, square } from '../../tests/support/builders';
 import { cleanUp } from '../../tests/support/cleanUp';
+import { LOCKED, mayLog } from '../../tests/support/log';
 import { install, launch, newPhone, summariesOf } from '../../tests/support/phone';
 
 const RUNS = 23;
@@ -26,6 +27,8 @@ const mishap = fc.tuple(
   fc.nat(150),
   fc.nat(RUNS - 1),
 );
+
+beforeEach(() => mayLog(LOCKED, /ended/, /disk is full/));
 
 test('property: however the pass is interrupted, it ends with the summaries of one that was not', () =>
   fc.assert(

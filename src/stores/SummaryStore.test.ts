@@ -2,6 +2,7 @@ import { autorun } from 'mobx';
 import { statSync } from 'node:fs';
 import { condense } from '../../history/condense';
 import { dailyRuns, daysAgo, idOf, northward, readings, run, spans, withSamples } from '../../tests/support/builders';
+import { LOCKED, mayLog } from '../../tests/support/log';
 import {
   cachePath,
   createApp,
@@ -67,6 +68,7 @@ describe('the pass', () => {
   });
 
   test('resumes after an interruption, reading nothing twice', async () => {
+    mayLog(LOCKED);
     const phone = newPhone(oldRuns(6));
     phone.health.beforeQuery = () => void (phone.health.locked = phone.health.queries.samples >= 8);
     const first = await launch(phone);
@@ -83,6 +85,7 @@ describe('the pass', () => {
   });
 
   test('shows its results at the next launch, whether or not Health answers', async () => {
+    mayLog(/broken/);
     const { phone, app: first } = await installWithZones(oldRuns(2));
     jest.spyOn(phone.health.library, 'getRequestStatusForAuthorization').mockRejectedValue(new Error('broken'));
     const app = await relaunch(phone, first);
@@ -93,6 +96,7 @@ describe('the pass', () => {
     ['fails', 'health', () => Promise.reject(new Error('broken'))],
     ['never answers', 'timeout', (phone) => new Promise(() => setTimeout(() => phone.letTimePass(30_000)))],
   ])('goes past a run whose read %s, and tries it again on the next foreground', async (_, failure, answer) => {
+    mayLog(/broken/, /No answer/);
     const entries = oldRuns(3);
     const phone = newPhone(entries);
     phone.health.beforeQuery = (query, uuid) =>
@@ -107,6 +111,7 @@ describe('the pass', () => {
   });
 
   test('stops on a full disk, and each foreground tries only one run', async () => {
+    mayLog(/disk is full/);
     const phone = newPhone(oldRuns(9));
     phone.sqlite.beforeStatement = (sql) => {
       if (sql.includes('INTO details')) throw new Error('database or disk is full');
@@ -214,6 +219,7 @@ describe('a run is read again', () => {
 
 describe('an opened run', () => {
   test('comes from the database while Health is locked', async () => {
+    mayLog(LOCKED);
     const entry = run({ samples: FINE, route: TRACK });
     const { phone, app } = await install([entry]);
     phone.health.locked = true;
@@ -226,6 +232,7 @@ describe('an opened run', () => {
   });
 
   test('that cannot be read is a failure, not "no splits"', async () => {
+    mayLog(LOCKED);
     const entry = run({ samples: FINE });
     const phone = newPhone([entry]);
     phone.health.beforeQuery = (query) => void (phone.health.locked ||= query === 'samples');

@@ -1,4 +1,5 @@
 import { dailyRuns, DAY } from '../../tests/support/builders';
+import { APP_STORE, mayLog } from '../../tests/support/log';
 import { gate, install, launch, newPhone, nextTick, relaunch, returnToApp } from '../../tests/support/phone';
 
 const installLocked = () => install(dailyRuns(25));
@@ -15,6 +16,8 @@ async function installBought() {
   await nextTick();
   return { phone, app };
 }
+
+beforeEach(() => mayLog(APP_STORE));
 
 test('listeners come before the connection, and no launch asks for a sign-in', async () => {
   const { phone } = await installLocked();
@@ -154,6 +157,7 @@ describe('a buyer keeps the unlock', () => {
   });
 
   test('when saving fails, by leaving the transaction open', async () => {
+    mayLog(/full/);
     const { phone, app } = await installLocked();
     jest.spyOn(phone.storage, 'setItem').mockRejectedValueOnce(new Error('full'));
     await app.unlock.buy();

@@ -9,7 +9,8 @@ import { describeStored } from '../../scripts/describeStored';
 import { READ_TYPES } from '../../src/modules/device/health/healthKitTypes';
 import { seriesCodec } from '../../src/modules/storage/cache/packing';
 import { DAY, even, HOUR, NOW, run, withSamples } from '../support/builders';
-import { addRuns, cachePath, createApp, inFile, launch, logged, newPhone, settle } from '../support/phone';
+import { APP_STORE, LOCKED, logged, mayLog } from '../support/log';
+import { addRuns, cachePath, createApp, inFile, launch, newPhone, settle } from '../support/phone';
 
 const RELEASES = join(__dirname, '../releases');
 const versions = readdirSync(RELEASES).filter((name) => /^\d/.test(name));
@@ -50,11 +51,14 @@ function phoneOfFirstRelease() {
   return phone;
 }
 
+beforeEach(() => mayLog(APP_STORE));
+
 test('this version’s data is saved', () => {
   expect(versions).toContain(config.expo.version);
 });
 
 test.each(versions)('what %s stored opens whole, without help from Health or the App Store', async (version) => {
+  mayLog(LOCKED);
   const phone = phoneOf(version);
   phone.health.locked = true;
   const shown = read(version, 'shown.json');

@@ -1,4 +1,5 @@
 import { run } from '../../../../tests/support/builders';
+import { mayLog } from '../../../../tests/support/log';
 import { launch, newPhone, relaunch } from '../../../../tests/support/phone';
 
 const NEW_YEAR = '2024-12-31T23:00:00Z';
@@ -30,5 +31,6 @@ test.each([
   ['Mars/Olympus', '2024-12-31'],
   ['', '2024-12-31'],
 ])('on a phone in New York, the zone "%s" gives %s', async (timeZone, day) => {
+  mayLog(/Invalid time zone/);
   expect((await importIn('America/New_York', timeZone)).app.runs.visible[0].day).toBe(day);
 });

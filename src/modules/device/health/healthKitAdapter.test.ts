@@ -1,5 +1,6 @@
 import { generateHistory } from '../../../../history/generatedHistory';
 import { idOf, NOW, run } from '../../../../tests/support/builders';
+import { mayLog } from '../../../../tests/support/log';
 import { createApp, install, newPhone, openOnly, queryCount, returnToApp } from '../../../../tests/support/phone';
 import { createHealthKitAdapter } from './healthKitAdapter';
 
@@ -28,6 +29,7 @@ test('nothing is queried until the prompt is answered, and it asks to read ten t
 });
 
 test('a prompt that fails stays on onboarding, and says so', async () => {
+  mayLog(/Code=100/);
   const phone = newPhone([run()]);
   jest.spyOn(phone.health.library, 'requestAuthorization').mockRejectedValue(new Error('Code=100'));
   const app = createApp(phone);
@@ -42,6 +44,7 @@ test('the source’s name is the app’s, and stays text', async () => {
 });
 
 test('every workout is let go, also after a failed read', async () => {
+  mayLog(/broken/);
   const { phone, app } = await install(generateHistory({ runs: 12, endMs: NOW }).entries);
   await app.openRun(app.runs.visible[0].id).load();
   phone.health.beforeQuery = (query) => (query === 'statistic' ? Promise.reject(new Error('broken')) : undefined);

@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 import { omit } from 'ramda';
 import { idOf, readings, run, spans, START } from '../../../../tests/support/builders';
 import { cleanUp } from '../../../../tests/support/cleanUp';
+import { LOCKED, mayLog } from '../../../../tests/support/log';
 import { install, relaunch, returnToApp, settle } from '../../../../tests/support/phone';
 
 const workout = fc.record({
@@ -31,6 +32,8 @@ const toEntry = ({ slot, hasHr, ...fields }) =>
     samples: { distance: spans(0, 1500, 300, 990), heartRate: hasHr ? readings(0, 600, 30, 150) : [] },
     ...fields,
   });
+
+beforeEach(() => mayLog(LOCKED, /disk full/));
 
 test('property: after any mishaps, one good sync leaves the runs of a fresh install', () =>
   fc.assert(

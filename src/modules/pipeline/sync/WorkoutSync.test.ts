@@ -10,6 +10,7 @@ import {
   spans,
   withSamples,
 } from '../../../../tests/support/builders';
+import { LOCKED, logged, mayLog } from '../../../../tests/support/log';
 import {
   addRuns,
   cachePath,
@@ -19,7 +20,6 @@ import {
   inFile,
   install,
   launch,
-  logged,
   newPhone,
   nextTick,
   openRun,
@@ -125,6 +125,7 @@ test('a launch with nothing new shows the runs before Health answers, and writes
 
 describe('the anchor', () => {
   test('commits with its page, so an interrupted sync resumes', async () => {
+    mayLog(/disk full/);
     const phone = newPhone(dailyRuns(PAGE_SIZE + 30));
     let anchorsSaved = 0;
     phone.sqlite.beforeStatement = (sql) => {
@@ -151,6 +152,7 @@ describe('the anchor', () => {
   });
 
   test('is dropped when Health cannot decode it', async () => {
+    mayLog(/Invalid base64/);
     const [added, kept, deleted, oldest] = dailyRuns(4);
     const { phone, app } = await install([oldest, deleted, kept]);
     inDatabase(phone, `UPDATE sync_state SET value = '"?"' WHERE key = 'anchor' RETURNING value`);
@@ -164,6 +166,7 @@ describe('the anchor', () => {
 
 describe('a failed read', () => {
   test('keeps what is stored, says so, and is retried on the next foreground', async () => {
+    mayLog(LOCKED);
     const [added, ...older] = dailyRuns(3);
     const { phone, app } = await install(older);
     phone.health.add(added);
@@ -176,6 +179,7 @@ describe('a failed read', () => {
   });
 
   test('just after unlocking is retried once by itself', async () => {
+    mayLog(LOCKED);
     const phone = newPhone([run()]);
     phone.health.locked = true;
     const app = await launch(phone);
@@ -186,6 +190,7 @@ describe('a failed read', () => {
   });
 
   test('of the listing deletes nothing, and the listing is tried again', async () => {
+    mayLog(/broken/);
     const entries = dailyRuns(3);
     const { phone, app: first } = await install(entries);
     deleteWithoutRecord(phone, entries[1]);
@@ -298,6 +303,7 @@ test('withdrawn access shows no runs from the first frame of later launches', as
 });
 
 test('a query that has not answered in 30 s has failed, and the next foreground tries again', async () => {
+  mayLog(/No answer/);
   const { phone, app } = await install([run()]);
   const lateAnswer = gate();
   phone.health.beforeQuery = () => lateAnswer.opened;
@@ -317,6 +323,7 @@ test('a query that has not answered in 30 s has failed, and the next foreground 
 });
 
 test('a workout whose statistic throws holds up no run, and its cause is logged', async () => {
+  mayLog(/Code=3/);
   const entries = dailyRuns(3);
   const phone = newPhone(entries);
   phone.health.beforeQuery = (query, uuid) =>
@@ -327,6 +334,7 @@ test('a workout whose statistic throws holds up no run, and its cause is logged'
 });
 
 test('a fault in our own code is not blamed on Health or on storage', async () => {
+  mayLog(/TypeError/);
   const phone = newPhone([run()]);
   jest.spyOn(phone.health.library, 'queryWorkoutSamplesWithAnchor').mockResolvedValue({ deletedSamples: [] });
   const app = await launch(phone);

@@ -4,7 +4,8 @@ import { generateHistory } from '../../../../history/generatedHistory';
 import { describeTabs } from '../../../../scripts/buildReport';
 import { SqliteStandIn } from '../../../../stand-ins/SqliteStandIn';
 import { DAY, NOW } from '../../../../tests/support/builders';
-import { cachePath, inFile, install, launch, logged, settle, summariesOf } from '../../../../tests/support/phone';
+import { DAMAGED_FILE, logged, mayLog } from '../../../../tests/support/log';
+import { cachePath, inFile, install, launch, settle, summariesOf } from '../../../../tests/support/phone';
 import { RUNS_FORMAT } from '../cache/format';
 import { ENTRIES_FORMAT } from '../entries/format';
 import { createExpoSqliteAdapter } from './expoSqliteAdapter';
@@ -35,6 +36,7 @@ test.each([
   ['without its sync state', withSql('DELETE FROM sync_state')],
   ['damaged in its sync state', withSql("UPDATE sync_state SET value = '['")],
 ])('a database that is %s is rebuilt from Health, and settings are kept', async (_, damage) => {
+  mayLog(DAMAGED_FILE);
   const { phone, shown, file } = await installAndQuit();
   damage(file);
   const app = await launch(phone);
@@ -57,6 +59,7 @@ describe('a damaged row costs only that row', () => {
     ],
     ['a daily figure', 'UPDATE daily SET value = 58 WHERE ? IS NOT NULL', 0],
   ])('%s', async (_, statement, sampleQueries) => {
+    mayLog(/amaged row/);
     const { phone, shown, file, runId } = await installAndQuit();
     inFile(file, statement, runId);
     const before = phone.health.queries.samples;
@@ -72,6 +75,7 @@ describe('a damaged row costs only that row', () => {
     ['with a flipped bit', (bytes) => bytes.map((byte, at) => (at === 40 ? byte ^ 4 : byte))],
     ['that has become text', () => 'text'],
   ])('a BLOB %s is read again', async (_, damage) => {
+    mayLog(/amaged row/);
     const { phone, shown, file, runId } = await installAndQuit();
     const where = "WHERE run_id = ? AND kind = 'heartRate'";
     inFile(
@@ -89,6 +93,7 @@ describe('a damaged row costs only that row', () => {
 });
 
 test('storage that keeps failing ends in a message, not in a loop', async () => {
+  mayLog(DAMAGED_FILE);
   const { phone } = await installAndQuit();
   phone.sqlite.beforeStatement = (sql, name) => {
     if (name === 'runs.db' && sql.startsWith('SELECT')) throw new Error('database disk image is malformed');
@@ -97,6 +102,7 @@ test('storage that keeps failing ends in a message, not in a loop', async () => 
 });
 
 test('a database from a newer version is left as it is', async () => {
+  mayLog(/format 999/);
   const { phone, file } = await installAndQuit();
   withSql('PRAGMA user_version = 999')(file);
   const before = readFileSync(file);
