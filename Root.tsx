@@ -1,6 +1,6 @@
 import * as healthKit from '@kingstinct/react-native-healthkit';
 import storage from '@react-native-async-storage/async-storage';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import * as iap from 'expo-iap';
 import { openSettings } from 'expo-linking';
 import { getCalendars, getLocales } from 'expo-localization';
@@ -10,14 +10,19 @@ import { AppState } from 'react-native';
 import { createStores } from './createStores';
 import { App } from './src/pages/App';
 
+/** expo-sqlite's default folder, which it makes when it first opens a file there. */
+const sqliteFolder = new Directory(Paths.document, 'SQLite');
+
 const stores = createStores({
   healthKit,
   iap,
   notifications,
   sqlite,
   cacheDirectory: Paths.cache.uri,
-  // expo-sqlite's default folder.
-  renameDatabase: async (name, newName) => new File(Paths.document, 'SQLite', name).rename(newName),
+  databaseFolder: {
+    list: async () => sqliteFolder.list().map(({ name }) => name),
+    rename: async (name, newName) => new File(sqliteFolder, name).rename(newName),
+  },
   storage,
   locale: getLocales()[0],
   appState: AppState,

@@ -10,7 +10,12 @@ import { ExpoIapAdapter, type IapLibrary } from './src/modules/device/purchases/
 import { createSystemAdapter, type SystemLibraries } from './src/modules/device/system/systemAdapter';
 import { systemClock } from './src/modules/device/system/systemClock';
 import { RUNS_DATABASE } from './src/modules/storage/cache/format';
-import { createExpoSqliteAdapter, type SqliteLibrary } from './src/modules/storage/database/expoSqliteAdapter';
+import {
+  createCacheFile,
+  createKeptFile,
+  type DatabaseFolder,
+  type SqliteLibrary,
+} from './src/modules/storage/database/expoSqliteAdapter';
 import { ENTRIES_DATABASE } from './src/modules/storage/entries/format';
 import {
   createSettingsStorage,
@@ -26,8 +31,7 @@ export interface Libraries extends SystemLibraries {
   readonly sqlite: SqliteLibrary;
   /** For the copy of Health. SQLite's default folder goes into the phone's backups, and this one must not. */
   readonly cacheDirectory?: string;
-  /** Of a file in SQLite's default folder. */
-  readonly renameDatabase: (name: string, newName: string) => Promise<void>;
+  readonly databaseFolder: DatabaseFolder;
   readonly storage: KeyValueLibrary;
   readonly locale: Parameters<typeof unitsOfLocale>[0];
   readonly clock?: Clock;
@@ -38,16 +42,8 @@ export function createStores(libraries: Libraries): RootStore {
   const { sqlite, cacheDirectory, clock = systemClock } = libraries;
   return new RootStore({
     health: createHealthKitAdapter(libraries.healthKit, clock),
-    runsSql: createExpoSqliteAdapter(sqlite, {
-      name: RUNS_DATABASE,
-      directory: cacheDirectory,
-      discard: () => sqlite.deleteDatabaseAsync(RUNS_DATABASE, cacheDirectory),
-    }),
-    entriesSql: createExpoSqliteAdapter(sqlite, {
-      name: ENTRIES_DATABASE,
-      // What the runner typed is never deleted.
-      discard: () => libraries.renameDatabase(ENTRIES_DATABASE, `entries-damaged-${clock.nowMs()}.db`),
-    }),
+    runsSql: createCacheFile(sqlite, RUNS_DATABASE, cacheDirectory),
+    entriesSql: createKeptFile(sqlite, ENTRIES_DATABASE, libraries.databaseFolder, clock),
     settings: createSettingsStorage(libraries.storage, unitsOfLocale(libraries.locale)),
     purchases: new ExpoIapAdapter(libraries.iap, config.expo.extra.unlockProductId),
     notifications: createNotificationsAdapter(libraries.notifications),

@@ -95,7 +95,7 @@ export class BrowserPhone {
       notifications: this.notifications.library,
       sqlite: webSqlite,
       // A browser's SQLite has no files to rename.
-      renameDatabase: (name) => webSqlite.deleteDatabaseAsync(name),
+      databaseFolder: { list: async () => [], rename: (name) => webSqlite.deleteDatabaseAsync(name) },
       storage,
       locale: { measurementSystem: MILE_REGIONS.includes(getLocales()[0].regionCode ?? '') ? 'us' : 'metric' },
       getCalendars,

@@ -70,7 +70,7 @@ export class NodePhone {
       notifications: this.notifications.library,
       sqlite: this.sqlite.library,
       cacheDirectory: this.databaseDirectory,
-      renameDatabase: (name, newName) => this.sqlite.rename(name, newName),
+      databaseFolder: this.sqlite.folder,
       storage: this.storage,
       locale: { measurementSystem: this.measurementSystem },
       getCalendars: () => [this.calendar],

@@ -1,8 +1,8 @@
 import BetterSqlite from 'better-sqlite3';
-import { renameSync, rmSync } from 'node:fs';
+import { readdirSync, renameSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import type { SqlValue } from '../src/interfaces/sql';
-import type { SqliteLibrary } from '../src/modules/storage/database/expoSqliteAdapter';
+import type { DatabaseFolder, SqliteLibrary } from '../src/modules/storage/database/expoSqliteAdapter';
 
 /** Takes the place of expo-sqlite in Node, on a real SQLite. Without a directory the database is in memory. */
 export class SqliteStandIn {
@@ -11,9 +11,12 @@ export class SqliteStandIn {
 
   constructor(readonly defaultDirectory?: string) {}
 
-  async rename(name: string, newName: string): Promise<void> {
-    if (this.defaultDirectory) renameSync(join(this.defaultDirectory, name), join(this.defaultDirectory, newName));
-  }
+  readonly folder: DatabaseFolder = {
+    list: async () => (this.defaultDirectory ? readdirSync(this.defaultDirectory) : []),
+    rename: async (name, newName) => {
+      if (this.defaultDirectory) renameSync(join(this.defaultDirectory, name), join(this.defaultDirectory, newName));
+    },
+  };
 
   readonly library: SqliteLibrary = {
     openDatabaseAsync: async (name, _options, directory = this.defaultDirectory) => {

@@ -35,12 +35,21 @@ export interface Shoe {
   readonly isRetired: boolean;
 }
 
+/** What damage has cost the runner. */
+export interface EntriesLoss {
+  /** The file was damaged, and a new one holds what could be read of it. */
+  readonly wasSetAside: boolean;
+  /** How many rows cannot be read. */
+  readonly routes: number;
+  readonly shoes: number;
+}
+
 export interface Entries {
   readonly byRun: Readonly<Record<RunEntryKind, ReadonlyMap<string, RunEntry['value']>>>;
   readonly routes: readonly RouteEntry[];
   readonly shoes: readonly Shoe[];
-  /** A damaged file was set aside, and the runner has yet to take note. */
-  readonly wasSetAside: boolean;
+  /** Null once the runner has taken note. */
+  readonly loss: EntriesLoss | null;
 }
 
 /** Saved whole or not at all. Each row is added, or replaces the one with its key. */
@@ -49,5 +58,5 @@ export interface EntriesChange {
   readonly routes?: readonly RouteEntry[];
   readonly shoes?: readonly Shoe[];
   readonly deletedShoeId?: number;
-  readonly wasSetAside?: boolean;
+  readonly acknowledgesLoss?: true;
 }

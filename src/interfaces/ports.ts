@@ -3,7 +3,7 @@ import type { NotificationsPort } from './notifications';
 import type { PurchasesPort } from './purchases';
 import type { LocalTime } from './run';
 import type { SettingsPort } from './settings';
-import type { SqlPort } from './sql';
+import type { KeptSqlPort, SqlPort } from './sql';
 
 export interface Clock {
   nowMs(): number;
@@ -32,7 +32,7 @@ export interface SystemPort {
 export interface Ports {
   readonly health: HealthPort;
   readonly runsSql: SqlPort;
-  readonly entriesSql: SqlPort;
+  readonly entriesSql: KeptSqlPort;
   readonly settings: SettingsPort;
   readonly purchases: PurchasesPort;
   readonly notifications: NotificationsPort;

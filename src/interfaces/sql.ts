@@ -13,3 +13,9 @@ export interface SqlPort {
   /** Clears a damaged file, which must be closed, out of the way. */
   discard(): Promise<void>;
 }
+
+/** A file that is set aside when it is damaged, and never deleted. */
+export interface KeptSqlPort extends SqlPort {
+  /** The one that was last set aside. Null without one. */
+  openSetAside(): Promise<SqlConnection | null>;
+}

@@ -19,7 +19,9 @@ import {
   runOf,
   settle,
 } from '../../tests/support/phone';
+import { formatLoss } from '../modules/format/entries';
 import { SAVE_FAILED } from '../modules/format/messages';
+import { ENTRIES_FORMAT } from '../modules/storage/entries/format';
 
 const LOOP = along(square());
 
@@ -121,20 +123,83 @@ test('entries.db holds no health figure, time of a run or coordinate', async () 
   expect(readdirSync(phone.sqlite.defaultDirectory)).toEqual(['entries.db']);
 });
 
-test.each([
-  ['is not a database', (bytes) => bytes.fill(7)],
-  ['has a damaged page', (bytes) => bytes.fill(0xab, 4096, 8192)],
-])('a file that %s is set aside, never deleted, and the runner is told until they take note', async (_, damage) => {
+/** Quits the app, and overwrites a table's first page, or else the whole file. Gives the damaged bytes. */
+async function damageFile({ phone, app }, table) {
   mayLog(DAMAGED_FILE);
+  await app.stop();
+  const path = entriesPath(phone);
+  const page = table && inFile(path, 'SELECT rootpage FROM sqlite_schema WHERE name = ?', table)[0].rootpage;
+  const bytes = readFileSync(path);
+  writeFileSync(path, page ? bytes.fill(0xab, (page - 1) * 4096, page * 4096) : bytes.fill(7));
+  return bytes;
+}
+
+describe('a damaged file', () => {
+  test('is set aside, never deleted, and the runner is told until they take note', async () => {
+    const installed = await installWithEntries();
+    const { phone } = installed;
+    const damaged = await damageFile(installed);
+    const app = await relaunch(phone, await launch(phone));
+    expect([app.entries.loss.wasSetAside, app.runs.counted.length, app.routes.list.length]).toEqual([true, 25, 2]);
+    expect(readFileSync(join(phone.sqlite.defaultDirectory, `entries-damaged-${NOW}.db`)).equals(damaged)).toBe(true);
+    await app.entries.acknowledgeLoss();
+    expect((await relaunch(phone, app)).entries.loss).toBeNull();
+  });
+
+  test('gives up what can be read of it, and a new pair inherits no run of a lost one', async () => {
+    const installed = await installWithEntries();
+    await damageFile(installed, 'shoes');
+    const app = await launch(installed.phone);
+    await addShoe(app, { name: 'New' });
+    expect([app.entries.loss.wasSetAside, shownBy(app)]).toEqual([
+      true,
+      { ...installed.expected, shoes: [['New', 0]] },
+    ]);
+  });
+
+  test('is told of, and rescued, though the app ends just after setting it aside', async () => {
+    mayLog(/ended/);
+    const installed = await installWithEntries();
+    const { phone, expected } = installed;
+    await damageFile(installed, 'flags');
+    phone.sqlite.beforeStatement = () => {
+      if (readdirSync(phone.sqlite.defaultDirectory).some((name) => name.includes('damaged'))) throw new Error('ended');
+    };
+    await (await launch(phone)).stop();
+    phone.sqlite.beforeStatement = null;
+    const app = await launch(phone);
+    expect([app.entries.loss.wasSetAside, shownBy(app)]).toEqual([true, expected]);
+  });
+});
+
+test('a shoe whose date is unreadable costs only that row, and the runner is told', async () => {
+  mayLog(/Damaged rows: 1/);
+  const { phone, app: first, expected } = await installWithEntries();
+  await addShoe(first, { name: 'Other' });
+  inFile(entriesPath(phone), "UPDATE shoes SET start_day = '2026-13-0x' WHERE name = 'Other'");
+  const app = await relaunch(phone, first);
+  expect([shownBy(app), formatLoss(app.entries.loss)]).toEqual([
+    expected,
+    'The app’s record of 1 shoe was damaged, and is lost. Everything else is kept.',
+  ]);
+  await app.entries.acknowledgeLoss();
+  expect((await relaunch(phone, app)).entries.loss).toBeNull();
+});
+
+test.each([
+  ['a migration of ours names a wrong column', ['CREATE TABLE later (x)', 'UPDATE shoes SET name = nmae'], 0],
+  ['the file is from a newer version', [], 999],
+])('when %s, loading fails and the file is untouched', async (_, steps, version) => {
+  mayLog(/no such column|unknown format/);
   const { phone, app: first } = await installWithEntries();
   await first.stop();
-  const damaged = damage(readFileSync(entriesPath(phone)));
-  writeFileSync(entriesPath(phone), damaged);
-  const app = await relaunch(phone, await launch(phone));
-  expect([app.entries.wasSetAside, app.runs.counted.length, app.routes.list.length]).toEqual([true, 25, 2]);
-  expect(readFileSync(join(phone.sqlite.defaultDirectory, `entries-damaged-${NOW}.db`)).equals(damaged)).toBe(true);
-  await app.entries.acknowledgeSetAside();
-  expect((await relaunch(phone, app)).entries.wasSetAside).toBe(false);
+  if (version) inFile(entriesPath(phone), `PRAGMA user_version = ${version}`);
+  jest.replaceProperty(ENTRIES_FORMAT, 'migrations', [...ENTRIES_FORMAT.migrations, ...steps]);
+  const before = readFileSync(entriesPath(phone));
+  const app = await launch(phone);
+  expect([app.entries.isUnreadable, app.entries.loss, app.runs.counted.length]).toEqual([true, null, 25]);
+  expect(readdirSync(phone.sqlite.defaultDirectory)).toEqual(['entries.db']);
+  expect(readFileSync(entriesPath(phone)).equals(before)).toBe(true);
 });
 
 test('a file that cannot be read for now is left alone, and nothing is saved over it', async () => {

@@ -11,25 +11,26 @@ import { EntriesRepository } from '../modules/storage/entries/EntriesRepository'
 export class EntriesStore {
   routes = NO_ENTRIES.routes;
   shoes = NO_ENTRIES.shoes;
-  wasSetAside = false;
+  loss = NO_ENTRIES.loss;
   /** The file could not be read, so what is shown lacks the runner's entries. */
   isUnreadable = false;
   private maps = { ...NO_ENTRIES.byRun };
   private loaded: Entries | null = null;
-  private isFreshAfterDamage = false;
-  private readonly repository: EntriesRepository;
+  private resets = 0;
   private readonly queue = new Mutex();
 
-  constructor(database: Database) {
-    this.repository = new EntriesRepository(database);
+  constructor(
+    database: Database,
+    private readonly repository: EntriesRepository,
+  ) {
     database.onReset(() => {
       this.loaded = null;
-      this.isFreshAfterDamage = true;
+      this.resets++;
     });
     makeObservable<this, 'maps' | 'show'>(this, {
       routes: observableRef,
       shoes: observableRef,
-      wasSetAside: observableRef,
+      loss: observableRef,
       isUnreadable: observableRef,
       maps: observableShallow,
       show: action,
@@ -67,18 +68,18 @@ export class EntriesStore {
     });
   }
 
-  acknowledgeSetAside(): Promise<string | null> {
-    return this.save(() => ({ wasSetAside: false }));
+  acknowledgeLoss(): Promise<string | null> {
+    return this.save(() => ({ acknowledgesLoss: true }));
   }
 
-  private async ensureLoaded(isRetry = false): Promise<Entries | null> {
+  private async ensureLoaded(): Promise<Entries | null> {
+    const resetsBefore = this.resets;
     try {
-      if (this.isFreshAfterDamage) await this.repository.save({ wasSetAside: true });
-      this.isFreshAfterDamage = false;
       if (!this.loaded) this.show(await this.repository.load());
     } catch (error) {
       logFailure('loading entries', error);
-      if (this.isFreshAfterDamage && !isRetry) return this.ensureLoaded(true);
+      // A damaged file has just made way for a new one.
+      if (this.resets > resetsBefore) return this.ensureLoaded();
       runInAction(() => (this.isUnreadable = true));
     }
     return this.loaded;
@@ -89,7 +90,7 @@ export class EntriesStore {
     Object.assign(this.maps, entries.byRun);
     this.routes = entries.routes;
     this.shoes = entries.shoes;
-    this.wasSetAside = entries.wasSetAside;
+    this.loss = entries.loss;
     this.isUnreadable = false;
   }
 }

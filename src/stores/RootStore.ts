@@ -14,6 +14,7 @@ import { RunRepository } from '../modules/storage/cache/RunRepository';
 import { SummaryRepository } from '../modules/storage/cache/SummaryRepository';
 import { TrackGuard } from '../modules/storage/cache/TrackGuard';
 import { Database } from '../modules/storage/database/Database';
+import { EntriesRepository } from '../modules/storage/entries/EntriesRepository';
 import { ENTRIES_FORMAT } from '../modules/storage/entries/format';
 import { ArrivalsStore } from './ArrivalsStore';
 import { BestsStore } from './BestsStore';
@@ -80,7 +81,10 @@ export class RootStore {
     const calendar = (this.calendar = new CalendarStore(ports));
     const settings = (this.settings = new SettingsStore(ports.settings));
     const unlock = (this.unlock = new UnlockStore(ports, settings, this.notices));
-    const entries = (this.entries = new EntriesStore(entriesDatabase));
+    const entries = (this.entries = new EntriesStore(
+      entriesDatabase,
+      new EntriesRepository(entriesDatabase, ports.entriesSql),
+    ));
     const runs = (this.runs = new RunsStore({ unlock, calendar, entries }));
     const sync = (this.sync = new SyncStore({
       ...ports,

@@ -2,6 +2,7 @@ import { makeAutoObservable } from 'mobx';
 import type { Shoe } from '../interfaces/entries';
 import type { ShoeDraft, ShoeWear } from '../interfaces/habits';
 import type { Day, Run } from '../interfaces/run';
+import { nextNumber } from '../modules/basics/maths/nextNumber';
 import { draftOf, parseShoe, type ShoeFields } from '../modules/manyRuns/shoes/shoeForm';
 import type { EntriesStore } from './EntriesStore';
 import { kept } from './kept';
@@ -69,9 +70,14 @@ export class ShoesStore {
     const { runs, entries } = this.dependencies;
     return entries.save(() => {
       const isRetired = this.find(id)?.isRetired ?? false;
+      // The runs of a pair that was lost to damage still carry its id.
+      const newId = nextNumber(
+        entries.shoes.map((other) => other.id),
+        entries.byRun('shoe').values(),
+      );
       const shoe = {
         ...fields,
-        id: id ?? (entries.shoes.at(-1)?.id ?? 0) + 1,
+        id: id ?? newId,
         isRetired,
         isDefault: fields.isDefault && !isRetired,
       };

@@ -1,11 +1,10 @@
 import { observer } from 'mobx-react';
 import type { ReactNode } from 'react';
-import { Notice } from '../../components/feedback/Notice';
 import { UnlockBanner } from '../../components/feedback/UnlockBanner';
 import { Screen } from '../../components/layout/Screen';
-import { FAILURE_MESSAGES } from '../../modules/format/messages';
 import { useStores } from '../../stores/useStores';
 import { useStack } from '../navigation';
+import { EntriesNotice } from './EntriesNotice';
 import { NoRuns } from './NoRuns';
 import { SyncFailureNotice } from './SyncStatus';
 
@@ -16,26 +15,6 @@ interface Props {
   children: ReactNode;
   footer?: ReactNode;
 }
-
-const EntriesNotice = observer(function EntriesNotice() {
-  const { entries, notices } = useStores();
-  if (entries.isUnreadable) {
-    return (
-      <Notice
-        message={`Your shoes, routes and choices couldn’t be loaded. ${FAILURE_MESSAGES.storage}`}
-        onPress={() => void entries.load()}
-      />
-    );
-  }
-  if (!entries.wasSetAside) return null;
-  return (
-    <Notice
-      message="The file with your shoes, route names and choices was damaged. It has been set aside, and a new one started. Your runs are not affected."
-      label="OK"
-      onPress={() => void notices.ifFailed(entries.acknowledgeSetAside())}
-    />
-  );
-});
 
 export const LimitBanner = observer(function LimitBanner() {
   const { runs } = useStores();

@@ -16,6 +16,10 @@ export const dayNumberOf = (day: Day): number =>
 
 export const dayOfNumber = (dayNumber: number): Day => new Date(dayNumber * DAY_MS).toISOString().slice(0, 10);
 
+/** Whether the text names a day that exists. */
+export const isDay = (text: unknown): text is Day =>
+  typeof text === 'string' && /^[1-9]\d{3}-\d\d-\d\d$/.test(text) && dayOfNumber(dayNumberOf(text)) === text;
+
 export const addDays = (day: Day, days: number): Day => dayOfNumber(dayNumberOf(day) + days);
 
 export function addMonths(month: Month, months: number): Month {

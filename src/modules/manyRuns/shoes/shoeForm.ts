@@ -1,9 +1,8 @@
-import * as v from 'valibot';
 import type { Shoe } from '../../../interfaces/entries';
 import type { ShoeDraft, ShoeErrors } from '../../../interfaces/habits';
 import type { Day } from '../../../interfaces/run';
 import type { Units } from '../../../interfaces/settings';
-import { dayNumberOf, dayOfNumber } from '../../basics/calendar/days';
+import { isDay } from '../../basics/calendar/days';
 import { parseName } from '../../basics/input/names';
 import { parseDecimal, type Parsed } from '../../basics/input/numbers';
 import { formatNumber } from '../../format/measures';
@@ -33,8 +32,6 @@ function parseDistanceM(typed: string, storedM: number | null, units: Units): Pa
   if (value > MAX_DISTANCE) return { error: `Enter at most ${formatNumber(MAX_DISTANCE)} ${units}.` };
   return { value: value * METRES_PER_UNIT[units] };
 }
-
-const isDay = (text: string) => v.is(v.pipe(v.string(), v.isoDate()), text) && dayOfNumber(dayNumberOf(text)) === text;
 
 export type ShoeFields = Omit<Shoe, 'id' | 'isRetired'>;
 

@@ -83,4 +83,5 @@ const FORMAT_2 = `
 export const RUNS_FORMAT: DatabaseFormat = {
   pragmas: 'PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL',
   migrations: [FORMAT_1, FORMAT_2],
+  isCache: true,
 };

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type { Interval, StoredRun } from '../../../interfaces/run';
-import { DAY_MS, dayNumberOf } from '../../basics/calendar/days';
+import { DAY_MS, dayNumberOf, isDay } from '../../basics/calendar/days';
 import { isPossible } from '../../oneRun/workout/importWorkout';
 import { checksumOf } from './checksum';
 
@@ -63,7 +63,7 @@ function looksSound(row: RunRow): boolean {
       distanceM: row.distance_m,
     }) &&
     [...times, row.end_ms].every((atMs, index) => atMs >= (times[index - 1] ?? row.start_ms)) &&
-    v.is(v.pipe(v.string(), v.isoDate()), row.day) &&
+    isDay(row.day) &&
     Math.abs((dayNumberOf(row.day) + 0.5) * DAY_MS - row.start_ms) < 1.1 * DAY_MS
   );
 }

@@ -4,8 +4,11 @@ import { StorageError } from '../../basics/failures/errors';
 import { logFailure } from '../../basics/failures/failureOf';
 import { migrate } from './migrate';
 
-/** SQLite's words for a damaged file. */
-const DAMAGE = /malformed|not a database|unsupported file format|no such (table|column)|has no column|already exists/;
+/** SQLite's own words for a damaged file. */
+const DAMAGE = /disk image is malformed|malformed database schema|file is not a database|unsupported file format/;
+
+/** The file is not what our SQL takes it for, which may as well be a mistake in that SQL. */
+const MISFIT = /unknown format|no such (table|column)|has no column|duplicate column|already exists/;
 
 /** Per launch. Storage that damages each new file must not make the app sync without end. */
 const MAX_RESETS = 3;
@@ -13,6 +16,8 @@ const MAX_RESETS = 3;
 export interface DatabaseFormat {
   readonly pragmas: string;
   readonly migrations: readonly string[];
+  /** It can be read again from Health, and so is discarded on less than proof of damage. */
+  readonly isCache: boolean;
 }
 
 /** The one connection to a file. Work is queued, because expo-sqlite lets other statements into an open transaction. */
@@ -37,8 +42,7 @@ export class Database {
       try {
         return await work(this.connection ?? (await this.connect()));
       } catch (error) {
-        const isDamage = error instanceof StorageError && DAMAGE.test(error.message);
-        if (isDamage && this.resets++ < MAX_RESETS) await this.reset(error);
+        if (this.showsDamage(error) && this.resets < MAX_RESETS) await this.reset(error);
         throw error;
       }
     });
@@ -77,7 +81,13 @@ export class Database {
     await connection?.close();
   }
 
-  private async reset(damage: StorageError): Promise<void> {
+  private showsDamage(error: unknown): boolean {
+    if (!(error instanceof StorageError)) return false;
+    return DAMAGE.test(error.message) || (this.format.isCache && MISFIT.test(error.message));
+  }
+
+  private async reset(damage: unknown): Promise<void> {
+    this.resets++;
     logFailure('using a damaged database', damage);
     await this.disconnect();
     await this.port.discard();

@@ -1,48 +1,12 @@
-import * as v from 'valibot';
-import type { Entries, EntriesChange, RouteEntry, RunEntry, RunEntryKind, Shoe } from '../../../interfaces/entries';
-import type { SqlConnection } from '../../../interfaces/sql';
+import type { Entries, EntriesChange, RunEntry, RunEntryKind } from '../../../interfaces/entries';
+import type { KeptSqlPort, SqlConnection } from '../../../interfaces/sql';
 import { StorageError } from '../../basics/failures/errors';
-import type { Database } from '../database/Database';
-import { upsert } from '../database/statements';
+import { logFailure } from '../../basics/failures/failureOf';
+import { Database } from '../database/Database';
+import { upsert, type Row } from '../database/statements';
 import { NO_ENTRIES } from './applyChange';
-
-const toRouteRow = (route: RouteEntry) => ({
-  number: route.number,
-  name: route.name,
-  first_run_id: route.firstRunId,
-  merged_into: route.mergedInto,
-  is_deleted: Number(route.isDeleted),
-});
-
-const toRoute = (row: ReturnType<typeof toRouteRow>): RouteEntry => ({
-  number: row.number,
-  name: row.name,
-  firstRunId: row.first_run_id,
-  mergedInto: row.merged_into,
-  isDeleted: row.is_deleted === 1,
-});
-
-const toShoeRow = (shoe: Shoe) => ({
-  id: shoe.id,
-  name: shoe.name,
-  start_day: shoe.startDay,
-  limit_m: shoe.limitM,
-  starting_m: shoe.startingM,
-  is_default: Number(shoe.isDefault),
-  is_retired: Number(shoe.isRetired),
-});
-
-const toShoe = (row: ReturnType<typeof toShoeRow>): Shoe => ({
-  id: row.id,
-  name: row.name,
-  startDay: row.start_day,
-  limitM: row.limit_m,
-  startingM: row.starting_m,
-  isDefault: row.is_default === 1,
-  isRetired: row.is_retired === 1,
-});
-
-const isSoundShoe = (shoe: Shoe) => v.is(v.pipe(v.string(), v.isoDate()), shoe.startDay) && shoe.startingM >= 0;
+import { toRoute, toRouteRow, toRunEntryRow, toShoe, toShoeRow } from './entryRows';
+import { rescueEntries } from './rescue';
 
 /** As JSON, because thousands of rows cost far more than one text on the way out of SQLite. */
 async function readRunEntries(sql: SqlConnection): Promise<Entries['byRun']> {
@@ -53,33 +17,76 @@ async function readRunEntries(sql: SqlConnection): Promise<Entries['byRun']> {
   return { ...NO_ENTRIES.byRun, ...Object.fromEntries(maps) };
 }
 
+async function readTable<Entry>(sql: SqlConnection, table: string, key: string, read: (row: Row) => Entry | null) {
+  const rows = await sql.all<Row>(`SELECT * FROM ${table} ORDER BY ${key}`);
+  const entries = rows.map(read);
+  const lostKeys = rows.filter((_, index) => entries[index] === null).map((row) => row[key]);
+  const dropLost = () =>
+    sql.run(`DELETE FROM ${table} WHERE ${key} IN (SELECT value FROM json_each(?))`, [JSON.stringify(lostKeys)]);
+  return { entries: entries.filter((entry) => entry !== null), lostCount: lostKeys.length, dropLost };
+}
+
+const readRoutes = (sql: SqlConnection) => readTable(sql, 'routes', 'number', toRoute);
+const readShoes = (sql: SqlConnection) => readTable(sql, 'shoes', 'id', toShoe);
+
+const writeSetAside = (sql: SqlConnection, wasSetAside: boolean) =>
+  upsert(sql, 'flags', [{ name: 'wasSetAside', value: Number(wasSetAside) }]);
+
+async function write(sql: SqlConnection, change: EntriesChange): Promise<void> {
+  const { runEntries = [], routes = [], shoes = [], deletedShoeId } = change;
+  await upsert(sql, 'run_entries', runEntries.map(toRunEntryRow));
+  await upsert(sql, 'routes', routes.map(toRouteRow));
+  await upsert(sql, 'shoes', shoes.map(toShoeRow));
+  if (deletedShoeId !== undefined) await sql.run('DELETE FROM shoes WHERE id = ?', [deletedShoeId]);
+  if (!change.acknowledgesLoss) return;
+  await writeSetAside(sql, false);
+  for (const table of [await readRoutes(sql), await readShoes(sql)]) await table.dropLost();
+}
+
+async function isBlank(sql: SqlConnection): Promise<boolean> {
+  const anyRow = ['flags', 'shoes', 'routes', 'run_entries'].map((table) => `SELECT 1 FROM ${table}`);
+  return (await sql.all(`${anyRow.join(' UNION ALL ')} LIMIT 1`)).length === 0;
+}
+
 export class EntriesRepository {
-  constructor(private readonly database: Database) {}
+  constructor(
+    private readonly database: Database,
+    private readonly port: KeptSqlPort,
+  ) {}
 
   /** Checks the whole file, so that damage is found before anything more is written to it. */
   load(): Promise<Entries> {
     return this.database.use(async (sql) => {
       const [{ quick_check: verdict }] = await sql.all<{ quick_check: string }>('PRAGMA quick_check(1)');
-      if (verdict !== 'ok') throw new StorageError(`The entries are malformed: ${verdict}`);
-      const shoes = (await sql.all<Parameters<typeof toShoe>[0]>('SELECT * FROM shoes ORDER BY id')).map(toShoe);
-      if (!shoes.every(isSoundShoe)) throw new StorageError('A shoe is malformed.');
+      if (verdict !== 'ok') throw new StorageError(`The database disk image is malformed: ${verdict}`);
+      if (await isBlank(sql)) await this.takeOverFromSetAside(sql);
+
+      const routes = await readRoutes(sql);
+      const shoes = await readShoes(sql);
+      const lostCount = routes.lostCount + shoes.lostCount;
+      if (lostCount > 0) logFailure('loading entries', `Damaged rows: ${lostCount}`);
+      const wasSetAside = (await sql.all("SELECT 1 FROM flags WHERE name = 'wasSetAside' AND value")).length > 0;
       return {
         byRun: await readRunEntries(sql),
-        routes: (await sql.all<Parameters<typeof toRoute>[0]>('SELECT * FROM routes ORDER BY number')).map(toRoute),
-        shoes,
-        wasSetAside: (await sql.all("SELECT 1 FROM flags WHERE name = 'wasSetAside' AND value")).length > 0,
+        routes: routes.entries,
+        shoes: shoes.entries,
+        loss: wasSetAside || lostCount > 0 ? { wasSetAside, routes: routes.lostCount, shoes: shoes.lostCount } : null,
       };
     });
   }
 
-  save({ runEntries = [], routes = [], shoes = [], deletedShoeId, wasSetAside }: EntriesChange): Promise<void> {
-    return this.database.transaction(async (sql) => {
-      const rows = runEntries.map(({ kind, runId, value }) => ({ kind, run_id: runId, value }));
-      await upsert(sql, 'run_entries', rows);
-      await upsert(sql, 'routes', routes.map(toRouteRow));
-      await upsert(sql, 'shoes', shoes.map(toShoeRow));
-      if (deletedShoeId !== undefined) await sql.run('DELETE FROM shoes WHERE id = ?', [deletedShoeId]);
-      if (wasSetAside !== undefined) await upsert(sql, 'flags', [{ name: 'wasSetAside', value: Number(wasSetAside) }]);
+  save(change: EntriesChange): Promise<void> {
+    return this.database.transaction((sql) => write(sql, change));
+  }
+
+  /** The new file stays blank until this has gone through, so the app may end at any point before. */
+  private async takeOverFromSetAside(sql: SqlConnection): Promise<void> {
+    const damaged = await this.port.openSetAside();
+    if (!damaged) return;
+    const rescued = await rescueEntries(damaged).finally(() => damaged.close());
+    await sql.transaction(async () => {
+      await write(sql, rescued);
+      await writeSetAside(sql, true);
     });
   }
 }

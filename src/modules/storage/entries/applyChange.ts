@@ -12,7 +12,7 @@ export const NO_ENTRIES: Entries = {
   },
   routes: [],
   shoes: [],
-  wasSetAside: false,
+  loss: null,
 };
 
 export const isEmptyChange = (change: EntriesChange): boolean =>
@@ -34,6 +34,6 @@ export function applyChange(entries: Entries, change: EntriesChange): Entries {
     byRun,
     routes: merged(entries.routes, change.routes, ({ number }) => number),
     shoes: change.deletedShoeId === undefined ? shoes : shoes.filter(({ id }) => id !== change.deletedShoeId),
-    wasSetAside: change.wasSetAside ?? entries.wasSetAside,
+    loss: change.acknowledgesLoss ? null : entries.loss,
   };
 }

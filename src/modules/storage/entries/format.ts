@@ -32,4 +32,5 @@ const FORMAT_1 = `
 export const ENTRIES_FORMAT: DatabaseFormat = {
   pragmas: 'PRAGMA journal_mode = DELETE; PRAGMA synchronous = FULL',
   migrations: [FORMAT_1],
+  isCache: false,
 };

@@ -1,0 +1,49 @@
+import type { RouteEntry, RunEntry, RunEntryKind, Shoe } from '../../../interfaces/entries';
+import { isDay } from '../../basics/calendar/days';
+import type { Row } from '../database/statements';
+import { NO_ENTRIES } from './applyChange';
+
+// Each reader gives null for a row that cannot be read.
+
+const isNumber = (value: unknown): value is number => typeof value === 'number' && value >= 0 && value < Infinity;
+
+const isText = (value: unknown): value is string => typeof value === 'string';
+
+export const toRunEntryRow = ({ kind, runId, value }: RunEntry): Row => ({ kind, run_id: runId, value });
+
+export function toRunEntry({ kind, run_id: runId, value }: Row): RunEntry | null {
+  const isSound = isText(kind) && kind in NO_ENTRIES.byRun && isText(runId) && (value === null || isNumber(value));
+  return isSound ? { kind: kind as RunEntryKind, runId, value } : null;
+}
+
+export const toRouteRow = (route: RouteEntry): Row => ({
+  number: route.number,
+  name: route.name,
+  first_run_id: route.firstRunId,
+  merged_into: route.mergedInto,
+  is_deleted: Number(route.isDeleted),
+});
+
+export function toRoute(row: Row): RouteEntry | null {
+  const { number, name, first_run_id: firstRunId, merged_into: mergedInto } = row;
+  if (!isNumber(number) || !isText(firstRunId)) return null;
+  if ((name !== null && !isText(name)) || (mergedInto !== null && !isNumber(mergedInto))) return null;
+  return { number, name, firstRunId, mergedInto, isDeleted: row.is_deleted === 1 };
+}
+
+export const toShoeRow = (shoe: Shoe): Row => ({
+  id: shoe.id,
+  name: shoe.name,
+  start_day: shoe.startDay,
+  limit_m: shoe.limitM,
+  starting_m: shoe.startingM,
+  is_default: Number(shoe.isDefault),
+  is_retired: Number(shoe.isRetired),
+});
+
+export function toShoe(row: Row): Shoe | null {
+  const { id, name, start_day: startDay, limit_m: limitM, starting_m: startingM } = row;
+  if (!isNumber(id) || !isText(name) || !isDay(startDay)) return null;
+  if (!isNumber(startingM) || (limitM !== null && !isNumber(limitM))) return null;
+  return { id, name, startDay, limitM, startingM, isDefault: row.is_default === 1, isRetired: row.is_retired === 1 };
+}

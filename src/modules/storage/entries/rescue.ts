@@ -1,0 +1,37 @@
+import type { EntriesChange } from '../../../interfaces/entries';
+import type { SqlConnection } from '../../../interfaces/sql';
+import { logFailure } from '../../basics/failures/failureOf';
+import type { Row } from '../database/statements';
+import { toRoute, toRunEntry, toShoe } from './entryRows';
+
+const PAGE_SIZE = 50;
+
+/** Page by page, up to the damage. */
+async function readUntilDamage(sql: SqlConnection, query: string): Promise<{ rows: Row[]; isWhole: boolean }> {
+  const rows: Row[] = [];
+  try {
+    for (;;) {
+      const page = await sql.all<Row>(`${query} LIMIT ? OFFSET ?`, [PAGE_SIZE, rows.length]);
+      rows.push(...page);
+      if (page.length < PAGE_SIZE) return { rows, isWhole: true };
+    }
+  } catch (error) {
+    logFailure('reading the damaged entries', error);
+    return { rows, isWhole: false };
+  }
+}
+
+async function rescueTable<Entry>(sql: SqlConnection, table: string, key: string[], read: (row: Row) => Entry | null) {
+  const inOrder = (direction: string) =>
+    readUntilDamage(sql, `SELECT * FROM ${table} ORDER BY ${key.map((column) => `${column} ${direction}`).join()}`);
+  const fromStart = await inOrder('ASC');
+  const fromEnd = fromStart.isWhole ? [] : (await inOrder('DESC')).rows;
+  return [...fromStart.rows, ...fromEnd].map(read).filter((entry) => entry !== null);
+}
+
+/** All that can still be read of a damaged file, which is left as it is. */
+export const rescueEntries = async (sql: SqlConnection): Promise<EntriesChange> => ({
+  runEntries: await rescueTable(sql, 'run_entries', ['kind', 'run_id'], toRunEntry),
+  routes: await rescueTable(sql, 'routes', ['number'], toRoute),
+  shoes: await rescueTable(sql, 'shoes', ['id'], toShoe),
+});
