@@ -3,8 +3,6 @@ import { join } from 'node:path';
 import { createStores } from '../createStores';
 import type { History } from '../history/types';
 import type { Clock } from '../src/interfaces/ports';
-import { localTimeInZone } from '../src/modules/basics/calendar/timeZones';
-import { systemClock } from '../src/modules/device/system/systemClock';
 import type { KeyValueLibrary } from '../src/modules/storage/settings/settingsStorage';
 import type { RootStore } from '../src/stores/RootStore';
 import { AppStateStandIn } from './AppStateStandIn';
@@ -35,8 +33,7 @@ export class NodePhone {
 
   readonly clock: Clock = {
     nowMs: () => this.nowMs,
-    localTimeOf: (timeMs) =>
-      (this.timeZone && localTimeInZone(timeMs, this.timeZone)) || systemClock.localTimeOf(timeMs),
+    nextTurn: () => new Promise((resolve) => setImmediate(resolve)),
     after: (delayMs, call) => {
       const timer = { atMs: this.nowMs + delayMs, call };
       this.timers.add(timer);
@@ -73,7 +70,7 @@ export class NodePhone {
       databaseFolder: this.sqlite.folder,
       storage: this.storage,
       locale: { measurementSystem: this.measurementSystem },
-      getCalendars: () => [this.calendar],
+      getCalendars: () => [{ ...this.calendar, timeZone: this.timeZone }],
       clock: this.clock,
       appState: this.appState,
       openSettings: async () => void this.settingsOpened++,

@@ -1,22 +1,23 @@
 import type { HealthPort } from './health';
 import type { NotificationsPort } from './notifications';
 import type { PurchasesPort } from './purchases';
-import type { LocalTime } from './run';
 import type { SettingsPort } from './settings';
 import type { KeptSqlPort, SqlPort } from './sql';
 
 export interface Clock {
   nowMs(): number;
-  /** An instant in the phone's time zone. */
-  localTimeOf(timeMs: number): LocalTime;
   /** Returns the function that cancels the call. */
   after(delayMs: number, call: () => void): () => void;
+  /** Resolves once the screen has had a turn. */
+  nextTurn(): Promise<void>;
 }
 
 export interface CalendarStyle {
   /** 0 is Sunday. */
   readonly firstWeekday: number;
   readonly uses24Hours: boolean;
+  /** Hermes keeps the zone that it started in, so `Date` is wrong after travel. Null where the system names none. */
+  readonly timeZone: string | null;
 }
 
 export interface SystemPort {

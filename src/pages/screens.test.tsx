@@ -195,9 +195,7 @@ test('the Shoe form offers past runs, asks before dropping what was typed, and b
   await type('Name', 'Pegasus');
   await press('Back');
   await press('Cancel');
-  await act(() =>
-    screen.getByTestId('date').props.onChange({ nativeEvent: { timestamp: new Date(2026, 5, 23, 12).getTime() } }),
-  );
+  await act(() => screen.getByTestId('date').props.onChange({ nativeEvent: { timestamp: Date.UTC(2026, 5, 23, 12) } }));
   await press('Save');
   expect(screen.getByText('Also assign the 2 runs since this date that have no shoe?')).toBeOnTheScreen();
   await press('Save and assign 2 runs');

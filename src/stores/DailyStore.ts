@@ -14,7 +14,7 @@ import type { SyncStore } from './SyncStore';
 
 const KINDS: readonly DailyKind[] = ['vo2max', 'restingHr'];
 
-interface Dependencies extends Pick<Ports, 'health' | 'clock'> {
+interface Dependencies extends Pick<Ports, 'health' | 'system'> {
   readonly repository: DailyRepository;
   readonly runs: RunsStore;
   readonly sync: SyncStore;

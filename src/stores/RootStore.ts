@@ -73,7 +73,7 @@ export class RootStore {
     const entriesDatabase = new Database(ports.entriesSql, ENTRIES_FORMAT);
     this.databases = { cache, entries: entriesDatabase };
     const storedRuns = new RunRepository(cache);
-    const workoutSync = new WorkoutSync(ports.health, storedRuns, ports.clock);
+    const workoutSync = new WorkoutSync(ports.health, storedRuns, ports.clock, ports.system);
     const summariser = new Summariser(ports, new SummaryRepository(cache, SUMMARY_VERSION), new TrackGuard(cache));
     this.summariser = summariser;
     this.system = ports.system;
@@ -150,6 +150,7 @@ export class RootStore {
     runInAction(() => (this.isLoaded = true));
     const wantedRuns = () => [this.sync.finishedCount, this.runs.visible, this.matching.lockedShapeGivers[0]?.id];
     this.disposers.push(
+      this.calendar.follow(),
       this.unlock.listen(),
       this.notifications.listen(),
       this.system.onForeground(() => void this.refresh()),

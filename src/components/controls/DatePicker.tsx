@@ -17,8 +17,10 @@ export function DatePicker({ label, day, onChange }: DatePickerProps) {
       mode="date"
       display="compact"
       accentColor={useTheme().colors.accent}
-      value={moment(day).hour(12).toDate()}
-      onValueChange={(_, date) => onChange(moment(date).format('YYYY-MM-DD'))}
+      // Hermes and the picker may disagree on the phone's zone, so neither is asked.
+      timeZoneName="UTC"
+      value={moment.utc(day).hour(12).toDate()}
+      onValueChange={(_, date) => onChange(moment.utc(date).format('YYYY-MM-DD'))}
     />
   );
 }

@@ -12,12 +12,12 @@ const formatterFor = memoizeWith(String, (timeZone: string) => {
   try {
     return new Intl.DateTimeFormat('en-US', { timeZone, hour12: false, ...DIGITS });
   } catch (error) {
-    logFailure('reading a workout’s time zone', error);
+    logFailure('reading a time zone', error);
     return null;
   }
 });
 
-export const localTimeOfMoment = (time: moment.Moment): LocalTime => ({
+const localTimeOfMoment = (time: moment.Moment): LocalTime => ({
   day: time.format('YYYY-MM-DD'),
   minute: time.hours() * 60 + time.minutes(),
 });
@@ -32,3 +32,7 @@ export function localTimeInZone(timeMs: number, timeZone: string): LocalTime | n
   // Some engines write the hour after midnight as 24.
   return { day: `${year}-${month}-${day}`, minute: (Number(hour) % 24) * 60 + Number(minute) };
 }
+
+/** In the phone's zone, as the system names it. */
+export const localTimeOnPhone = (timeMs: number, timeZone: string | null): LocalTime =>
+  (timeZone ? localTimeInZone(timeMs, timeZone) : null) ?? localTimeOfMoment(moment(timeMs));

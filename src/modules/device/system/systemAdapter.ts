@@ -9,7 +9,7 @@ export interface SystemLibraries {
     addEventListener(type: 'change', listener: (state: string) => void): { remove(): void };
   };
   readonly openSettings: () => Promise<void>;
-  readonly getCalendars: () => readonly Pick<Calendar, 'firstWeekday' | 'uses24hourClock'>[];
+  readonly getCalendars: () => readonly Pick<Calendar, 'firstWeekday' | 'uses24hourClock' | 'timeZone'>[];
 }
 
 const MONDAY = 2;
@@ -21,9 +21,9 @@ export const createSystemAdapter = (
   appName: app.name,
   appVersion: app.version,
   calendarStyle() {
-    const [{ firstWeekday, uses24hourClock }] = getCalendars();
+    const [{ firstWeekday, uses24hourClock, timeZone }] = getCalendars();
     // The library counts from Sunday as 1.
-    return { firstWeekday: ((firstWeekday ?? MONDAY) - 1) % 7, uses24Hours: uses24hourClock ?? true };
+    return { firstWeekday: ((firstWeekday ?? MONDAY) - 1) % 7, uses24Hours: uses24hourClock ?? true, timeZone };
   },
   isForeground: () => appState.currentState === 'active',
   onForeground(listener) {

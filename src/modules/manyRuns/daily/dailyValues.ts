@@ -1,7 +1,7 @@
 import type { DailyKind, DailyReading, DailySample, DayValue } from '../../../interfaces/daily';
-import type { Clock } from '../../../interfaces/ports';
 import type { Day, Month } from '../../../interfaces/run';
 import { monthOf } from '../../basics/calendar/days';
+import { localTimeOnPhone } from '../../basics/calendar/timeZones';
 
 const VALID: Record<DailyKind, { min: number; max: number }> = {
   vo2max: { min: 10, max: 100 },
@@ -11,7 +11,7 @@ const VALID: Record<DailyKind, { min: number; max: number }> = {
 const LAST_VALID_MS = Date.UTC(9999, 0, 1);
 
 /** A reading belongs to the day of its middle. Null for one that no body gives. */
-export function importReading(kind: DailyKind, sample: DailySample, clock: Clock): DailyReading | null {
+export function importReading(kind: DailyKind, sample: DailySample, phoneZone: string | null): DailyReading | null {
   const { id, startMs, endMs, value, sourceId } = sample;
   // Written so that NaN fails.
   if (!(
@@ -23,7 +23,7 @@ export function importReading(kind: DailyKind, sample: DailySample, clock: Clock
   )) {
     return null;
   }
-  return { id, kind, day: clock.localTimeOf((startMs + endMs) / 2).day, value, sourceId };
+  return { id, kind, day: localTimeOnPhone((startMs + endMs) / 2, phoneZone).day, value, sourceId };
 }
 
 /** The mean of each day's readings. Sources measure differently, so each month takes the one with the most days. */

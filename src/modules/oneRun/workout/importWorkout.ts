@@ -1,7 +1,6 @@
 import type { Workout } from '../../../interfaces/health';
-import type { Clock } from '../../../interfaces/ports';
 import type { LocalTime, StoredRun } from '../../../interfaces/run';
-import { localTimeInZone } from '../../basics/calendar/timeZones';
+import { localTimeInZone, localTimeOnPhone } from '../../basics/calendar/timeZones';
 import { MAX_DISTANCE_M, MAX_DURATION_SEC, MIN_DISTANCE_M, MIN_DURATION_SEC } from './limits';
 import { findPauses } from './pauses';
 import { NEVER_READ } from './rereading';
@@ -29,10 +28,14 @@ const reachMs = ({ startMs, endMs, durationSec }: Workout) =>
   endMs - startMs < MIN_DURATION_SEC * 1000 ? startMs + Math.round(durationSec * 1000) : endMs;
 
 /** Without a zone of its own, a run keeps the time that the phone's zone gave it at first. */
-function localStart({ startMs, timeZone }: Workout, stored: StoredRun | undefined, clock: Clock): LocalTime {
+function localStart(
+  { startMs, timeZone }: Workout,
+  stored: StoredRun | undefined,
+  phoneZone: string | null,
+): LocalTime {
   const inZone = timeZone ? localTimeInZone(startMs, timeZone) : null;
   if (inZone) return inZone;
-  const onPhone = clock.localTimeOf(startMs);
+  const onPhone = localTimeOnPhone(startMs, phoneZone);
   return { day: stored?.day ?? onPhone.day, minute: stored?.startMinute ?? onPhone.minute };
 }
 
@@ -40,13 +43,13 @@ function localStart({ startMs, timeZone }: Workout, stored: StoredRun | undefine
 export function importWorkout(
   workout: Workout,
   stored: StoredRun | undefined,
-  { clock, isFirstSync }: { clock: Clock; isFirstSync: boolean },
+  { phoneZone, arrivedAtMs }: { phoneZone: string | null; arrivedAtMs: StoredRun['arrivedAtMs'] },
 ): StoredRun | null {
   if (!canCount(workout)) return null;
   const totalM = workout.distanceM || null;
   const { id, startMs, durationSec, avgHr, elevationGainM, isIndoor, sourceId, sourceName, userEntered } = workout;
   const endMs = reachMs(workout);
-  const { day, minute } = localStart(workout, stored, clock);
+  const { day, minute } = localStart(workout, stored, phoneZone);
   return {
     id,
     startMs,
@@ -67,6 +70,6 @@ export function importWorkout(
     sourceId,
     sourceName,
     userEntered,
-    arrivedAtMs: stored ? stored.arrivedAtMs : isFirstSync ? null : clock.nowMs(),
+    arrivedAtMs: stored ? stored.arrivedAtMs : arrivedAtMs,
   };
 }

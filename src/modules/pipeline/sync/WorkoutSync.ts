@@ -1,6 +1,6 @@
 import { equals } from 'ramda';
 import type { HealthPort, Workout, WorkoutReader } from '../../../interfaces/health';
-import type { Clock } from '../../../interfaces/ports';
+import type { Clock, SystemPort } from '../../../interfaces/ports';
 import type { StoredRun } from '../../../interfaces/run';
 import { readEach } from '../../basics/failures/readEach';
 import { contestedRuns } from '../../manyRuns/counting/countedRuns';
@@ -21,6 +21,7 @@ export class WorkoutSync {
     private readonly health: HealthPort,
     private readonly runs: RunRepository,
     private readonly clock: Clock,
+    private readonly system: SystemPort,
   ) {}
 
   /** The next sync also compares ids with a full listing, as the first of each launch does. */
@@ -41,7 +42,10 @@ export class WorkoutSync {
     // With nothing stored, the pages are a full listing themselves.
     const isEmpty = anchor === null && before.length + this.runs.damagedIds.length === 0;
     let byId: Map<string, StoredRun> | undefined;
-    const context = { clock: this.clock, isFirstSync: !hasSyncedOnce };
+    const context = {
+      phoneZone: this.system.calendarStyle().timeZone,
+      arrivedAtMs: hasSyncedOnce ? this.clock.nowMs() : null,
+    };
     const importAll: Importer = (workouts) => {
       const stored = (byId ??= new Map(before.map((run) => [run.id, run])));
       return workouts

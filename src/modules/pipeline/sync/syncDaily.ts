@@ -9,8 +9,9 @@ const PAGE_SIZE = 1000;
 export async function syncDaily(
   kind: DailyKind,
   stored: readonly DailyReading[],
-  { health, clock, repository }: Pick<Ports, 'health' | 'clock'> & { repository: DailyRepository },
+  { health, system, repository }: Pick<Ports, 'health' | 'system'> & { repository: DailyRepository },
 ): Promise<boolean> {
+  const { timeZone } = system.calendarStyle();
   let anchor = await repository.anchor(kind);
   // A read from the start is a full listing too, and finds the deletions whose records Health has purged.
   let unseen = anchor === null ? new Map(stored.map(({ id, day }) => [id, day])) : null;
@@ -26,7 +27,7 @@ export async function syncDaily(
     if (page.samples.length + page.deletedIds.length === 0) break;
     // A reading keeps the day that the phone's time zone gave it at first.
     const readings = page.samples
-      .map((sample) => importReading(kind, sample, clock))
+      .map((sample) => importReading(kind, sample, timeZone))
       .filter((reading) => reading !== null)
       .map((reading) => ({ ...reading, day: unseen?.get(reading.id) ?? reading.day }));
     for (const { id, day } of readings) {
