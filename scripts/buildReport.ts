@@ -107,7 +107,7 @@ export async function buildReport(
     const maxHrError = maxHr === undefined ? null : await app.settings.setMaxHr(maxHr);
     if (maxHrError) throw new Error(`--max-hr "${maxHr}": ${maxHrError}`);
     if (unlocked) await app.unlock.buy();
-    await app.sync.connect();
+    await app.pipeline.connect();
     await app.idle();
     const failure = app.sync.failure ?? app.summaries.failure ?? app.daily.failure;
     if (failure) throw new Error(`The sync failed (${failure}).`);

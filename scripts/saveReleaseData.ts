@@ -36,7 +36,7 @@ async function main(): Promise<void> {
   const app = phone.createApp();
   await app.start();
   await Promise.all([app.settings.setUnits('mi'), app.settings.setMaxHr('188'), app.unlock.buy()]);
-  await app.sync.connect();
+  await app.pipeline.connect();
   await app.idle();
   await makeEntries(app);
   await app.idle();

@@ -4,10 +4,12 @@ import type { Day } from './run';
  * - `chosen`: 1 on the duplicate that the runner wants counted.
  * - `leftOut`: 1 on a run that sets no best.
  * - `arrival`: the run has been seen, and how far its announcement has got.
+ * - `heldBest`: the run holds a best, so a new phone knows whom to wait for.
  * - `matchedRoute`, `assignedRoute`: a route's number, by matching or by hand. Null by hand is "none".
- * - `shoe`: a shoe's id, or null.
+ * - `defaultShoe`, `shoe`: a shoe's id, as the default or by hand. Null by hand is "none".
  */
-export type RunEntryKind = 'chosen' | 'leftOut' | 'arrival' | 'matchedRoute' | 'assignedRoute' | 'shoe';
+export type RunEntryKind =
+  'chosen' | 'leftOut' | 'arrival' | 'heldBest' | 'matchedRoute' | 'assignedRoute' | 'defaultShoe' | 'shoe';
 
 export interface RunEntry {
   readonly kind: RunEntryKind;
@@ -23,6 +25,8 @@ export interface RouteEntry {
   readonly firstRunId: string;
   readonly mergedInto: number | null;
   readonly isDeleted: boolean;
+  /** Null also on a route that was deleted under format 1. */
+  readonly deletedDay: Day | null;
 }
 
 export interface Shoe {

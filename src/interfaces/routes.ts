@@ -1,3 +1,4 @@
+import type { RouteEntry } from './entries';
 import type { Run } from './run';
 import type { Signature } from './summary';
 
@@ -6,6 +7,21 @@ export interface Shape {
   readonly run: Run;
   readonly signature: Signature;
 }
+
+/** A route's number, merged and deleted ones too, with the recordings that can give it its shape. */
+export interface Ground {
+  readonly entry: RouteEntry;
+  /** The route that it has become: itself, or the one that it was merged into. */
+  readonly standing: RouteEntry;
+  /** The best first. */
+  readonly givers: readonly Run[];
+}
+
+/** A shape is `pending` until its `next` giver has been read. One that is `gone` may yet return, as on a new phone. */
+export type ShapeState =
+  | { readonly state: 'known'; readonly shape: Shape }
+  | { readonly state: 'pending'; readonly next: Run }
+  | { readonly state: 'gone' };
 
 /** Ground that is run again and again, as far as the visible runs show it. */
 export interface Route {

@@ -64,9 +64,19 @@ export interface Run extends StoredRun {
 export interface CountedRuns {
   readonly runs: readonly Run[];
   readonly duplicates: ReadonlyMap<string, readonly Run[]>;
+  /** Those that count and their duplicates, newest first. */
+  readonly recordings: readonly Run[];
 }
 
 export interface TimedDistance {
   readonly distanceM: number;
   readonly durationSec: number;
+}
+
+/** All that tells whether two workouts are the same run. */
+export type RunIdentity = RunWindow & Pick<Run, 'id' | 'distanceM' | 'sourceId'>;
+
+/** What is remembered of a deleted workout for a while, in case it is saved again. */
+export interface DeletedRun extends RunIdentity {
+  readonly deletedAtMs: number;
 }

@@ -157,7 +157,7 @@ test('10: a default shoe with a limit of 5 km shows 6 km and its badge after two
   await opened.press('Save');
   const added = [1, 3].map((hours) => run({ start: NOW - hours * HOUR, distanceM: 3000 }));
   await returnOnScreen(phone, opened.app, () => added.forEach((entry) => phone.health.add(entry)));
-  await meanwhile(opened.app, () => opened.app.sync.resyncAll());
+  await meanwhile(opened.app, () => opened.app.pipeline.resyncAll());
   await lasts(phone, opened, async ({ press }) => {
     await press('Habits');
     expect(button('Pegasus, Limit reached, 2 runs · Default, 6.0 km, of 5.0 km')).toBeVisible();

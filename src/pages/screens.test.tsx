@@ -14,7 +14,7 @@ import {
   square,
 } from '../../tests/support/builders';
 import { APP_STORE, LOCKED, logged, mayLog } from '../../tests/support/log';
-import { createApp, gate, newPhone, nextTick } from '../../tests/support/phone';
+import { addShoe, createApp, failReads, gate, launch, newPhone, nextTick } from '../../tests/support/phone';
 import {
   button,
   endTransition,
@@ -55,6 +55,45 @@ test('a failed first sync is not the empty state, and can be retried', async () 
   phone.health.locked = false;
   await press('Try again');
   expect(screen.getByLabelText('Runs: 1')).toBeVisible();
+});
+
+test.each(['database or disk is full', 'attempt to write a readonly database'])(
+  'when entries.db answers "%s" as a run arrives, the runner is told until it is saved',
+  async (message) => {
+    mayLog(/saving entries/);
+    const phone = newPhone([run()]);
+    const { app, press } = await openApp(phone);
+    await meanwhile(app, () => addShoe(app));
+    phone.sqlite.beforeStatement = (sql, name) => {
+      if (name === 'entries.db' && sql.startsWith('INSERT')) throw new Error(message);
+    };
+    await returnOnScreen(phone, app, () => phone.health.add(daysAgo(0)));
+    expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t be saved to their shoes and routes/);
+    phone.sqlite.beforeStatement = null;
+    await press('Try again');
+    expect([screen.queryByRole('alert'), app.shoes.wear[0].distanceM]).toEqual([null, 5000]);
+  },
+);
+
+test('a run that is given up ends "so far", and Bests says so and leads to it', async () => {
+  const entry = run();
+  const phone = newPhone([entry]);
+  failReads(phone, 'route', entry);
+  for (let count = 0; count < 3; count++) await (await launch(phone)).stop();
+  const { press } = await openApp(phone);
+  await press('Bests & Routes');
+  expect(screen.queryByText('so far')).toBeNull();
+  await press(/^Health couldn’t give all of 1 run, Open the run of 4 May 2026/);
+  expect(screen.getByRole('alert')).toHaveTextContent(/details couldn’t be read/);
+});
+
+test.each([
+  [9000, '4 km ahead'],
+  [2000, '3 km behind'],
+])('Form says of %s m, after 5 km by this date last year, "%s"', async (distanceM, lead) => {
+  const { press } = await openApp(newPhone([run({ start: '2025-01-02' }), run({ distanceM })]));
+  await press('Form');
+  expect(screen.getByLabelText(new RegExp(`^${lead}, `))).toBeVisible();
 });
 
 test('pulling down syncs', async () => {

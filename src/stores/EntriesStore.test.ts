@@ -1,4 +1,4 @@
-import { copyFileSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { along, dailyRuns, daysAgo, idOf, NOW, readings, run, square } from '../../tests/support/builders';
 import { DAMAGED_FILE, mayLog } from '../../tests/support/log';
@@ -11,9 +11,9 @@ import {
   inFile,
   install,
   launch,
-  newPhone,
   purgeCache,
   relaunch,
+  restoredFrom,
   resync,
   returnToApp,
   runOf,
@@ -88,9 +88,7 @@ test.each([
     'a new phone, whose backup holds only the entries',
     async ({ phone, app, entries }) => {
       await app.stop();
-      const next = newPhone(entries);
-      copyFileSync(entriesPath(phone), entriesPath(next));
-      return launch(next);
+      return launch(restoredFrom(phone, entries));
     },
   ],
 ])('the runner’s entries survive %s', async (_, event) => {
@@ -118,7 +116,7 @@ test('entries.db holds no health figure, time of a run or coordinate', async () 
   );
   for (const entry of entries) expect(values.delete(idOf(entry))).toBe(true);
   const typed = ['River loop', 'Pegasus', '2026-06-24', 650_000];
-  const ours = ['chosen', 'leftOut', 'arrival', 'matchedRoute', 'assignedRoute', 'shoe', 0, 1, 2, null];
+  const ours = ['chosen', 'leftOut', 'arrival', 'heldBest', 'matchedRoute', 'assignedRoute', 'shoe', 0, 1, 2, null];
   expect(values).toEqual(new Set([...typed, ...ours]));
   expect(readdirSync(phone.sqlite.defaultDirectory)).toEqual(['entries.db']);
 });

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { action, makeObservable, observableRef, observableShallow, runInAction } from 'mobx';
 import type { Entries, EntriesChange, RunEntryKind } from '../interfaces/entries';
+import type { EntriesLog } from '../interfaces/pipeline';
 import { logFailure } from '../modules/basics/failures/failureOf';
 import { SAVE_FAILED } from '../modules/format/messages';
 import type { Database } from '../modules/storage/database/Database';
@@ -8,12 +9,14 @@ import { applyChange, isEmptyChange, NO_ENTRIES } from '../modules/storage/entri
 import { EntriesRepository } from '../modules/storage/entries/EntriesRepository';
 
 /** The runner's own entries. Nothing shows as changed until it is saved. */
-export class EntriesStore {
+export class EntriesStore implements EntriesLog {
   routes = NO_ENTRIES.routes;
   shoes = NO_ENTRIES.shoes;
   loss = NO_ENTRIES.loss;
   /** The file could not be read, so what is shown lacks the runner's entries. */
   isUnreadable = false;
+  /** What the app itself notes about new runs could not be saved, so shoes and routes lack them. */
+  isBehind = false;
   private maps = { ...NO_ENTRIES.byRun };
   private loaded: Entries | null = null;
   private resets = 0;
@@ -32,7 +35,9 @@ export class EntriesStore {
       shoes: observableRef,
       loss: observableRef,
       isUnreadable: observableRef,
+      isBehind: observableRef,
       maps: observableShallow,
+      showBehind: action,
       show: action,
     });
   }
@@ -66,6 +71,10 @@ export class EntriesStore {
         return SAVE_FAILED;
       }
     });
+  }
+
+  showBehind(isBehind: boolean): void {
+    this.isBehind = isBehind;
   }
 
   acknowledgeLoss(): Promise<string | null> {

@@ -1,6 +1,18 @@
 import * as fc from 'fast-check';
 import { rmSync } from 'node:fs';
-import { dailyRuns, daysAgo, even, idOf, withSamples } from '../../tests/support/builders';
+import { range, splitEvery } from 'ramda';
+import {
+  along,
+  dailyRuns,
+  daysAgo,
+  even,
+  idOf,
+  northward,
+  NOW,
+  run,
+  square,
+  withSamples,
+} from '../../tests/support/builders';
 import { cleanUp } from '../../tests/support/cleanUp';
 import { LOCKED, mayLog } from '../../tests/support/log';
 import {
@@ -8,19 +20,23 @@ import {
   cachePath,
   deleteRuns,
   entriesPath,
+  failReads,
   inFile,
   install,
   launch,
   newPhone,
+  notified,
+  openRun,
   purgeCache,
   relaunch,
+  restoredFrom,
   resync,
   returnToApp,
   runOf,
+  settle,
 } from '../../tests/support/phone';
 import { PAGE_SIZE } from '../modules/pipeline/sync/WorkoutSync';
 
-const textsOn = (phone) => phone.notifications.shown.map(({ body }) => body);
 const fiveKm = (days, durationSec, fields) => daysAgo(days, { durationSec, ...fields });
 
 async function installNotifying(entries, options) {
@@ -34,19 +50,19 @@ describe('a new best is announced', () => {
     const { phone, app } = await installNotifying([daysAgo(9, even(10_000, 3000))]);
     await addRuns(phone, app, daysAgo(0, even(5000, 1421)));
     await returnToApp(phone, await relaunch(phone, app));
-    expect(textsOn(phone)).toEqual(['New 5 km best: 23:41. Also 1 km in 4:44.']);
+    expect(notified(phone)).toEqual(['New 5 km best: 23:41. Also 1 km in 4:44.']);
   });
 
   test('once per sync, however many runs it brings', async () => {
     const { phone, app } = await installNotifying([daysAgo(9, even(10_000, 3000))]);
     await addRuns(phone, app, fiveKm(2, 1450), fiveKm(1, 1421), daysAgo(0, { distanceM: 10_000, durationSec: 2950 }));
-    expect(textsOn(phone)).toEqual(['New 10 km best: 49:10. Also 5 km in 23:41.']);
+    expect(notified(phone)).toEqual(['New 10 km best: 49:10. Also 5 km in 23:41.']);
   });
 
   test('as the best of the latest 20 while runs are locked', async () => {
     const { phone, app } = await installNotifying([...dailyRuns(22).slice(1), fiveKm(99, 1200)]);
     await addRuns(phone, app, fiveKm(0, 1421));
-    expect(textsOn(phone)).toEqual(['Best 5 km of your latest 20 runs: 23:41.']);
+    expect(notified(phone)).toEqual(['Best 5 km of your latest 20 runs: 23:41.']);
   });
 
   test('when its samples arrive after the run', async () => {
@@ -56,7 +72,7 @@ describe('a new best is announced', () => {
     await addRuns(phone, app, entry);
     phone.health.replace(withSamples(entry, fields.samples));
     await returnToApp(phone, app);
-    expect(textsOn(phone)).toEqual(['New 5 km best: 23:20. Also 1 km in 4:40.']);
+    expect(notified(phone)).toEqual(['New 5 km best: 23:20. Also 1 km in 4:40.']);
   });
 
   test('only once every visible run is summarised', async () => {
@@ -68,10 +84,73 @@ describe('a new best is announced', () => {
     const app = await launch(phone);
     await app.notifications.setOn(true);
     await addRuns(phone, app, fiveKm(1, 1400), daysAgo(0, even(1000, 200)));
-    expect(textsOn(phone)).toEqual([]);
+    expect(notified(phone)).toEqual([]);
     phone.health.beforeQuery = null;
     await returnToApp(phone, app);
-    expect(textsOn(phone)).toEqual(['New 1 km best: 3:20.']);
+    expect(notified(phone)).toEqual(['New 1 km best: 3:20.']);
+  });
+
+  test('while Health has woken the app, without its track', async () => {
+    const { phone, app } = await installNotifying([daysAgo(1), daysAgo(9, along(square()))]);
+    const tracksRead = phone.health.queries.route;
+    phone.appState.change('background');
+    phone.health.add(run({ start: NOW + 1000, ...along(square(), { secPerKm: 280 }), ...even(5000, 1400) }));
+    await settle(app);
+    expect([notified(phone), phone.health.queries.route]).toEqual([
+      ['New 5 km best: 23:20. Also 1 km in 4:40.'],
+      tracksRead,
+    ]);
+    await returnToApp(phone, app);
+    expect([notified(phone).length, app.summaries.of(app.runs.visible[0]).signature]).toEqual([1, expect.anything()]);
+  });
+
+  test('only in the foreground, if nothing but its track can time it', async () => {
+    const { phone, app } = await installNotifying([daysAgo(9, even(5000, 1500))]);
+    phone.appState.change('background');
+    phone.health.add(run({ start: NOW + 1000, ...along(square(), { secPerKm: 280 }) }));
+    await settle(app);
+    expect(notified(phone)).toEqual([]);
+    await returnToApp(phone, app);
+    expect(notified(phone)).toEqual(['New 5 km best: 23:20. Also 1 km in 4:40.']);
+  });
+
+  test.each([
+    ['at once, if its samples time it', even(5000, 1500), 0],
+    ['once it is given up, if they do not', {}, 2],
+  ])('though an old run’s track always rejects: %s', async (_, fields, relaunches) => {
+    const old = daysAgo(9, fields);
+    const phone = newPhone([old, fiveKm(8, 1500)]);
+    failReads(phone, 'route', old);
+    let app = await launch(phone);
+    await app.notifications.setOn(true);
+    await addRuns(phone, app, fiveKm(0, 1450));
+    for (let count = 0; count < relaunches; count++) {
+      expect(notified(phone)).toEqual([]);
+      app = await relaunch(phone, app);
+    }
+    expect(notified(phone)).toEqual(['New 5 km best: 24:10.']);
+  });
+
+  test('with the next sync, if it turns up after that sync’s notification', async () => {
+    const { phone, app } = await installNotifying([daysAgo(9, even(10_000, 3000))]);
+    const fields = even(11_000, 3190);
+    const late = daysAgo(1, { ...fields, samples: {} });
+    await addRuns(phone, app, late, fiveKm(0, 1400));
+    phone.health.replace(withSamples(late, fields.samples, northward(0, 3190, 11_000 / 3190)));
+    await openRun(app, late);
+    await settle(app);
+    expect(notified(phone)).toEqual(['New 5 km best: 23:20.']);
+    await returnToApp(phone, app);
+    expect(notified(phone)[1]).toMatch(/^New 10 km best: 48:20/);
+  });
+
+  test.each([
+    [6, 1],
+    [8, 0],
+  ])('only within 7 days: one of %s days ago gives %s', async (days, count) => {
+    const { phone, app } = await installNotifying([fiveKm(30, 1500), fiveKm(2, 1600)]);
+    await addRuns(phone, app, fiveKm(days, 1400));
+    expect(notified(phone)).toHaveLength(count);
   });
 
   test('and a tap leads to its run, also one that launches the app', async () => {
@@ -98,7 +177,7 @@ describe('nothing is announced', () => {
   ])('%s', async (_, entry) => {
     const { phone, app } = await installNotifying([fiveKm(9, 1500), fiveKm(5, 1600)]);
     await addRuns(phone, app, entry);
-    expect(textsOn(phone)).toEqual([]);
+    expect(notified(phone)).toEqual([]);
   });
 
   test('by the first sync', async () => {
@@ -110,7 +189,7 @@ describe('nothing is announced', () => {
     phone.health.beforeQuery = () => void (phone.health.locked = phone.health.queries.changes === 2);
     const app = await launch(phone);
     await returnToApp(phone, app);
-    expect([app.runs.counted.length, textsOn(phone)]).toEqual([PAGE_SIZE + 5, []]);
+    expect([app.runs.counted.length, notified(phone)]).toEqual([PAGE_SIZE + 5, []]);
   });
 
   test.each([
@@ -134,7 +213,58 @@ describe('nothing is announced', () => {
     const { phone, app } = await installNotifying([fiveKm(10, 1500), best]);
     await addRuns(phone, app, fiveKm(0, 1450));
     await cause({ phone, app, best });
-    expect(textsOn(phone)).toEqual([]);
+    expect(notified(phone)).toEqual([]);
+  });
+
+  test('for 500 old runs that another app fills in over ten syncs, though a real best after them is', async () => {
+    const { phone, app } = await installNotifying([fiveKm(9, 1500)], { unlocked: true, inMemory: true });
+    const old = range(0, 500).map((age) =>
+      fiveKm(10 + age, 1499 - 6 * Math.floor(age / 50) - (age % 50 ? 0 : 3), { source: 'Other' }),
+    );
+    for (const piece of splitEvery(50, old)) await addRuns(phone, app, ...piece);
+    expect(notified(phone)).toEqual([]);
+    await addRuns(phone, app, fiveKm(0, 1400));
+    expect(notified(phone)).toEqual(['New 5 km best: 23:20.']);
+  });
+
+  test('while a new phone’s history arrives newest first, for its runs or for a new one', async () => {
+    const { phone, app } = await installNotifying([fiveKm(1, 1500)]);
+    await addRuns(phone, app, fiveKm(2, 1463), fiveKm(4, 1520));
+    await returnToApp(phone, app);
+    await addRuns(phone, app, fiveKm(0, 1440), fiveKm(20, 1510));
+    await addRuns(phone, app, fiveKm(200, 1190));
+    await returnToApp(phone, app);
+    expect(notified(phone)).toEqual([]);
+  });
+
+  test('on a restored phone while the run with the best, or its samples, are still to come', async () => {
+    const fields = even(6000, 1428);
+    const [best, other] = [daysAgo(200, fields), daysAgo(300, even(5000, 1500))];
+    const phone = restoredFrom((await install([best, other])).phone, [other]);
+    const app = await launch(phone);
+    await addRuns(phone, app, daysAgo(1, even(5000, 1463)), daysAgo(0, even(1000, 200)));
+    await addRuns(phone, app, withSamples(best, {}));
+    expect(notified(phone)).toEqual([]);
+    phone.health.replace(best);
+    await returnToApp(phone, app);
+    expect(notified(phone)).toEqual(['New 1 km best: 3:20.']);
+  });
+
+  test.each([
+    ['', (_, app) => app],
+    [', after a purge', purgeCache],
+    [
+      ', under a new summary version',
+      (phone, app) => (inFile(cachePath(phone), 'UPDATE summaries SET version = 0'), relaunch(phone, app)),
+    ],
+  ])('for a 25:00 that pushes the 23:17 out of the latest 20%s', async (_, meanwhile) => {
+    const { phone, app } = await installNotifying([
+      ...range(2, 21).map((days) => fiveKm(days, 1600)),
+      fiveKm(30, 1397),
+    ]);
+    await addRuns(phone, app, fiveKm(1, 1500));
+    await addRuns(phone, await meanwhile(phone, app), fiveKm(0, 1490));
+    expect(notified(phone)).toEqual([]);
   });
 
   test('by unlocking', async () => {
@@ -142,7 +272,7 @@ describe('nothing is announced', () => {
     await addRuns(phone, app, fiveKm(50, 1200));
     await app.unlock.buy();
     await returnToApp(phone, app);
-    expect([app.bests.topOf('5k')[0].durationSec, textsOn(phone)]).toEqual([1200, []]);
+    expect([app.bests.topOf('5k')[0].durationSec, notified(phone)]).toEqual([1200, []]);
   });
 
   test('while the switch is off, nor later for that run', async () => {
@@ -151,7 +281,7 @@ describe('nothing is announced', () => {
     await addRuns(phone, app, fiveKm(0, 1450));
     await app.notifications.setOn(true);
     await returnToApp(phone, app);
-    expect(textsOn(phone)).toEqual([]);
+    expect(notified(phone)).toEqual([]);
   });
 });
 
@@ -172,7 +302,7 @@ test.each([
   ]);
   if (isBlocked) phone.notifications.permission = 'allowed';
   await addRuns(phone, app, fiveKm(0, 1450));
-  expect([notifications.isBlocked, textsOn(phone)]).toEqual([false, ['New 5 km best: 24:10.']]);
+  expect([notifications.isBlocked, notified(phone)]).toEqual([false, ['New 5 km best: 24:10.']]);
 });
 
 test('property: across syncs, restarts and purges, no run or duplicate of it is announced twice', () => {

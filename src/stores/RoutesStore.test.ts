@@ -10,14 +10,14 @@ import {
   relaunch,
   resync,
   returnToApp,
+  routesOf,
   runOf,
   settle,
 } from '../../tests/support/phone';
-import * as matching from '../modules/manyRuns/routes/matching';
+import { Matcher } from '../modules/manyRuns/routes/matching';
 
 const GROUNDS = [square(), square(-1), square(1, -1)].map((corners) => along(corners));
 const [EAST, WEST] = GROUNDS;
-const listOf = (app) => app.routes.list.map(({ name, runs }) => `${name}: ${runs.length}`);
 const treadmillRuns = (count) => dailyRuns(count + 1).slice(1);
 
 test('unlocking adds older runs to a route, and renames nothing', async () => {
@@ -31,7 +31,7 @@ test('unlocking adds older runs to a route, and renames nothing', async () => {
   await app.routes.rename(1, '  River loop ');
   await app.unlock.buy();
   await settle(app);
-  expect(listOf(app)).toEqual(['River loop: 3', 'Route 2: 3']);
+  expect(routesOf(app)).toEqual(['River loop: 3', 'Route 2: 3']);
 });
 
 test.each([
@@ -42,7 +42,7 @@ test.each([
 ])('the name %j gives the message %j', async (name, message) => {
   const { phone, app } = await install([daysAgo(4, EAST), daysAgo(5, EAST)]);
   expect(await app.routes.rename(1, name)).toBe(message);
-  expect(listOf(await relaunch(phone, app))).toEqual([`${message ? 'Route 1' : name}: 2`]);
+  expect(routesOf(await relaunch(phone, app))).toEqual([`${message ? 'Route 1' : name}: 2`]);
 });
 
 test('after A is merged into B, a new run on A’s ground joins B, and A’s number is not used again', async () => {
@@ -50,10 +50,10 @@ test('after A is merged into B, a new run on A’s ground joins B, and A’s num
   await first.routes.merge(2, 1);
   const app = await purgeCache(phone, first);
   await addRuns(phone, app, daysAgo(2, WEST), daysAgo(1, GROUNDS[2]), daysAgo(0, GROUNDS[2]));
-  expect(listOf(app)).toEqual(['Route 1: 5', 'Route 3: 2']);
+  expect(routesOf(app)).toEqual(['Route 1: 5', 'Route 3: 2']);
   await app.routes.merge(1, 3);
   await addRuns(phone, app, daysAgo(3, WEST));
-  expect(listOf(app)).toEqual(['Route 3: 8']);
+  expect(routesOf(app)).toEqual(['Route 3: 8']);
 });
 
 test.each([
@@ -65,7 +65,7 @@ test.each([
   await resync(app);
   const purged = await purgeCache(phone, app);
   await addRuns(phone, purged, daysAgo(0, EAST));
-  expect(listOf(purged)).toEqual([]);
+  expect(routesOf(purged)).toEqual([]);
 });
 
 test('a 2 km run assigned by hand to a 5 km loop is not its best', async () => {
@@ -80,6 +80,25 @@ test('a 2 km run assigned by hand to a 5 km loop is not its best', async () => {
   ]);
 });
 
+test('a run that is left out of bests has no rank on its route', async () => {
+  const [fast, slow] = [daysAgo(4, along(square(), { secPerKm: 280 })), daysAgo(5, EAST)];
+  const { app } = await install([fast, slow]);
+  await app.bests.setLeftOut(runOf(app, fast), true);
+  expect(app.routes.list).toMatchObject([{ runs: { length: 2 }, ranked: [{ id: idOf(slow) }] }]);
+});
+
+test('the picker puts routes of about the run’s length first, and then the most run', async () => {
+  const short = along(square(1, 1, 500));
+  const { app } = await install(
+    [short, short, short, short, EAST, EAST, WEST, WEST, WEST].map((fields, age) => daysAgo(age + 4, fields)),
+  );
+  const numbersFor = (lengthM) => app.routes.choicesFor(lengthM, null).map(({ number }) => number);
+  expect([numbersFor(5000), numbersFor(2000)]).toEqual([
+    [3, 2, 1],
+    [1, 3, 2],
+  ]);
+});
+
 describe('a route still takes in new runs', () => {
   test('after its first run is deleted', async () => {
     const entries = [4, 5].map((days) => daysAgo(days, EAST));
@@ -90,15 +109,15 @@ describe('a route still takes in new runs', () => {
       entries.find((entry) => idOf(entry) === app.entries.routes[0].firstRunId),
     );
     await addRuns(phone, app, daysAgo(0, EAST));
-    expect(listOf(app)).toEqual(['Route 1: 2']);
+    expect(routesOf(app)).toEqual(['Route 1: 2']);
   });
 
   test('after all its runs are locked and the cache is purged, and is listed only while it has a visible run', async () => {
     const { phone, app } = await install([40, 41].map((days) => daysAgo(days, EAST)));
     await addRuns(phone, app, ...treadmillRuns(20));
-    expect(listOf(app)).toEqual([]);
+    expect(routesOf(app)).toEqual([]);
     phone.health.add(daysAgo(0, EAST));
-    expect(listOf(await purgeCache(phone, app))).toEqual(['Route 1: 1']);
+    expect(routesOf(await purgeCache(phone, app))).toEqual(['Route 1: 1']);
   });
 });
 
@@ -107,15 +126,15 @@ test('a track that arrives after its run is matched then', async () => {
   const { phone, app } = await install([late, daysAgo(5, EAST)]);
   phone.health.replace(withSamples(late, {}, EAST.route));
   await returnToApp(phone, app);
-  expect(listOf(app)).toEqual(['Route 1: 2']);
+  expect(routesOf(app)).toEqual(['Route 1: 2']);
 });
 
 test('a launch with nothing new compares nothing', async () => {
-  const compare = jest.spyOn(matching, 'matchRuns');
+  const compare = jest.spyOn(Matcher.prototype, 'place');
   const { phone, app } = await install([EAST, EAST, WEST, GROUNDS[2]].map((fields, age) => daysAgo(age, fields)));
   expect(compare).toHaveBeenCalled();
   compare.mockClear();
-  expect(listOf(await relaunch(phone, app))).toEqual(['Route 1: 2']);
+  expect(routesOf(await relaunch(phone, app))).toEqual(['Route 1: 2']);
   expect(compare).not.toHaveBeenCalled();
 });
 

@@ -1,13 +1,20 @@
 import { makeAutoObservable } from 'mobx';
+import type { Outline } from '../interfaces/details';
 import type { RouteEntry } from '../interfaces/entries';
-import type { Route, Shape } from '../interfaces/routes';
+import type { Ground, Route } from '../interfaces/routes';
 import type { Run } from '../interfaces/run';
 import type { Trend } from '../interfaces/trends';
+import { logFailure } from '../modules/basics/failures/failureOf';
 import { parseName } from '../modules/basics/input/names';
+import { addTo } from '../modules/basics/maths/addTo';
 import { describeRoute, nameOfRoute } from '../modules/manyRuns/routes/describeRoute';
+import { groundsOf, NO_ROUTE, shapeStateOf, standingRoutes } from '../modules/manyRuns/routes/grounds';
 import { hasLengthOf } from '../modules/manyRuns/routes/matching';
 import { pointsOfRuns, trendOf } from '../modules/manyRuns/trends/trend';
+import { outlineOf } from '../modules/oneRun/tracks/outline';
 import { paceSecPerKm } from '../modules/oneRun/workout/pace';
+import { toDetail } from '../modules/pipeline/pass/storedDetail';
+import type { Cache } from '../modules/storage/cache/openCache';
 import type { BestsStore } from './BestsStore';
 import type { EntriesStore } from './EntriesStore';
 import { kept } from './kept';
@@ -19,6 +26,7 @@ interface Dependencies {
   readonly summaries: SummaryStore;
   readonly entries: EntriesStore;
   readonly bests: BestsStore;
+  readonly cache: Cache;
 }
 
 /** The routes as they stand, and the runner's changes to them. Each change resolves to the message to show when nothing was saved. */
@@ -27,68 +35,40 @@ export class RoutesStore {
     makeAutoObservable<this, 'dependencies' | 'standing'>(this, {
       dependencies: false,
       standing: kept,
-      shapeGivers: kept,
+      grounds: kept,
       list: kept,
     });
   }
 
   /** Those with a visible run, most run first. */
   get list(): Route[] {
-    const { runs, bests } = this.dependencies;
+    const { runs, bests, summaries } = this.dependencies;
     const members = new Map<RouteEntry, Run[]>();
     for (const run of runs.visible) {
       const entry = this.entryOf(run);
-      if (entry && !members.get(entry)?.push(run)) members.set(entry, [run]);
+      if (entry) addTo(members, entry, run);
     }
     const isLeftOut = (run: Run) => bests.isLeftOut(run);
-    return [...members]
-      .map(([entry, itsRuns]) => describeRoute(entry, this.shapeOf(entry.number), itsRuns, isLeftOut))
+    return this.grounds
+      .flatMap((ground) => {
+        const itsRuns = members.get(ground.entry);
+        if (!itsRuns) return [];
+        const found = shapeStateOf(ground, summaries);
+        return [describeRoute(ground.entry, found.state === 'known' ? found.shape : null, itsRuns, isLeftOut)];
+      })
       .sort((a, b) => b.runs.length - a.runs.length || b.runs[0].startMs - a.runs[0].startMs);
   }
 
-  /**
-   * For each route, merged ones too, the runs that can give it its shape: its first run, then those that were
-   * matched, then those assigned by hand, which may lie on other ground. Locked runs are among them.
-   */
-  get shapeGivers(): ReadonlyMap<number, readonly Run[]> {
+  /** Of every route that there ever was. Locked runs give shapes too. */
+  get grounds(): readonly Ground[] {
     const { runs, entries } = this.dependencies;
-    const givers = new Map<number, { matched: Run[]; byHand: Run[] }>();
-    for (const number of this.standing.keys()) givers.set(number, { matched: [], byHand: [] });
-    for (let index = givers.size > 0 ? runs.counted.length - 1 : -1; index >= 0; index--) {
-      const run = runs.counted[index];
-      const entry = this.entryOf(run);
-      if (!entry) continue;
-      const matched = runs.entryOf('matchedRoute', run) ?? -1;
-      if (this.standing.get(matched) === entry) givers.get(matched)?.matched.push(run);
-      else givers.get(runs.entryOf('assignedRoute', run) ?? -1)?.byHand.push(run);
-    }
-    return new Map(
-      entries.routes.flatMap(({ number, firstRunId }) => {
-        const { matched, byHand } = givers.get(number) ?? {};
-        const first = matched?.filter(({ id }) => id === firstRunId) ?? [];
-        return matched && byHand ? [[number, [...first, ...matched, ...byHand]]] : [];
-      }),
-    );
+    return entries.routes.length === 0 ? [] : groundsOf(runs.recordings, entries);
   }
 
-  /** By number, the route that each has become: itself, or the one that it was merged into. Deleted ones are absent. */
+  /** By number, the route that each has become. Deleted ones are absent. */
   private get standing(): ReadonlyMap<number, RouteEntry> {
-    const { routes } = this.dependencies.entries;
-    const byNumber = new Map(routes.map((route) => [route.number, route]));
-    return new Map(
-      routes.flatMap(({ number, mergedInto }) => {
-        const route = byNumber.get(mergedInto ?? number);
-        return route && !route.isDeleted ? [[number, route]] : [];
-      }),
-    );
-  }
-
-  shapeOf(number: number): Shape | null {
-    for (const run of this.shapeGivers.get(number) ?? []) {
-      const signature = this.dependencies.summaries.of(run)?.signature;
-      if (signature) return { run, signature };
-    }
-    return null;
+    const all = standingRoutes(this.dependencies.entries.routes);
+    return new Map([...all].filter(([, { isDeleted }]) => !isDeleted));
   }
 
   /** Null once it is deleted, or has no visible run. A merged route's number finds the one that took it in. */
@@ -118,6 +98,17 @@ export class RoutesStore {
     return entry && nameOfRoute(entry);
   }
 
+  /** From the stored track alone. Never rejects. */
+  async outlineOf(run: Run): Promise<Outline | null> {
+    try {
+      const parts = await this.dependencies.cache.summaries.parts(run.id, 'track');
+      return outlineOf(toDetail(new Map(parts.map((part) => [part.kind, part]))).track, run);
+    } catch (error) {
+      logFailure('loading a track', error);
+      return null;
+    }
+  }
+
   paceTrendOf({ runs }: Route): Trend | null {
     return trendOf(pointsOfRuns(runs, paceSecPerKm), 'all', this.dependencies.runs.horizon.today);
   }
@@ -138,7 +129,8 @@ export class RoutesStore {
 
   /** Its runs keep their entries, and so count as assigned to none. */
   delete(number: number): Promise<string | null> {
-    return this.change((route) => (route.number === number ? { ...route, isDeleted: true } : null));
+    const deletedDay = this.dependencies.runs.horizon.today;
+    return this.change((route) => (route.number === number ? { ...route, isDeleted: true, deletedDay } : null));
   }
 
   /** Null removes the run from its route. */
@@ -150,7 +142,8 @@ export class RoutesStore {
   private entryOf(run: Run): RouteEntry | null {
     const { runs } = this.dependencies;
     const assigned = runs.entryOf('assignedRoute', run);
-    return this.standing.get((assigned === undefined ? runs.entryOf('matchedRoute', run) : assigned) ?? -1) ?? null;
+    const number = assigned === undefined ? runs.entryOf('matchedRoute', run) : assigned;
+    return this.standing.get(number ?? NO_ROUTE) ?? null;
   }
 
   private change(changed: (route: RouteEntry) => RouteEntry | null): Promise<string | null> {

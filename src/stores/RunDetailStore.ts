@@ -16,7 +16,7 @@ import { splitsOf } from '../modules/oneRun/splits/splits';
 import { DETAIL_KINDS } from '../modules/oneRun/summary/kinds';
 import { outlineOf } from '../modules/oneRun/tracks/outline';
 import { lastMovementMs } from '../modules/oneRun/workout/movingTime';
-import type { Summariser } from '../modules/pipeline/pass/Summariser';
+import { Pipeline } from './pipeline/Pipeline';
 import type { RunsStore } from './RunsStore';
 import type { SettingsStore } from './SettingsStore';
 import type { SummaryStore } from './SummaryStore';
@@ -30,7 +30,7 @@ interface Dependencies {
   readonly settings: SettingsStore;
   readonly sync: SyncStore;
   readonly summaries: SummaryStore;
-  readonly summariser: Summariser;
+  readonly pipeline: Pick<Pipeline, 'storedDetail' | 'open'>;
 }
 
 /** One open run. Its samples are in memory only as long as this is. */
@@ -142,14 +142,14 @@ export class RunDetailStore {
   }
 
   private async loadOnce(): Promise<void> {
-    const { summaries, summariser } = this.dependencies;
+    const { pipeline } = this.dependencies;
     const { run } = this;
     if (!run) return;
     const show = (detail: StoredDetail) => runInAction(() => (this.loaded = { runId: run.id, detail }));
     let failure: Failure | null = null;
     try {
-      if (!this.detail) show(await summariser.stored(run));
-      show(await summaries.open(run));
+      if (!this.detail) show(await pipeline.storedDetail(run));
+      show(await pipeline.open(run));
     } catch (error) {
       failure = logFailure('reading a run', error);
     }

@@ -3,6 +3,7 @@ import type { RunListItem, RunOrder, RunScope } from '../interfaces/analysis';
 import type { Run } from '../interfaces/run';
 import { yearOf } from '../modules/basics/calendar/days';
 import { byMonth, sorted } from '../modules/manyRuns/runList/runList';
+import { shoeIdOf } from '../modules/manyRuns/shoes/wornShoe';
 import { runsWithin } from '../modules/manyRuns/volume/totals';
 import type { RunsStore } from './RunsStore';
 
@@ -40,7 +41,7 @@ export class RunListStore {
     const { runs } = this;
     const { days, shoeId } = this.scope;
     const inDays = days ? runsWithin(runs.counted, days) : runs.counted;
-    return shoeId === undefined ? inDays : inDays.filter((run) => runs.entryOf('shoe', run) === shoeId);
+    return shoeId === undefined ? inDays : inDays.filter((run) => shoeIdOf(run, runs) === shoeId);
   }
 
   setOrder(order: RunOrder): void {

@@ -1,6 +1,7 @@
 import { makeAutoObservable, observableRef } from 'mobx';
 import type { Horizon } from '../interfaces/analysis';
 import type { RunEntry, RunEntryKind } from '../interfaces/entries';
+import type { RunLog } from '../interfaces/pipeline';
 import type { CountedRuns, Day, Run, StoredRun } from '../interfaces/run';
 import { DAY_MS } from '../modules/basics/calendar/days';
 import { countedRuns } from '../modules/manyRuns/counting/countedRuns';
@@ -19,7 +20,7 @@ interface Dependencies {
   readonly entries: EntriesStore;
 }
 
-export class RunsStore {
+export class RunsStore implements RunLog {
   readonly freeRuns = FREE_RUNS;
   readonly paceOf = paceSecPerKm;
   readonly adjustedPaceOf = adjustedPaceSecPerKm;
@@ -33,7 +34,15 @@ export class RunsStore {
       paceOf: false,
       adjustedPaceOf: false,
       dependencies: false,
+      // These are called for every run of a history, and an action's wrapping costs more than they do.
+      duplicatesOf: false,
+      recordingsOf: false,
+      entryOf: false,
+      entriesFor: false,
+      countedFor: false,
+      isVisible: false,
       stored: observableRef,
+      recordings: kept,
       futureCount: kept,
       all: kept,
       visible: kept,
@@ -52,6 +61,11 @@ export class RunsStore {
   /** Newest first, before the free limit. */
   get counted(): readonly Run[] {
     return this.isHidden ? NONE : this.all.runs;
+  }
+
+  /** The counted runs and their duplicates, newest first. */
+  get recordings(): readonly Run[] {
+    return this.isHidden ? NONE : this.all.recordings;
   }
 
   /** The one list that every total, chart, best and route reads. */
@@ -89,7 +103,11 @@ export class RunsStore {
 
   private get byId(): ReadonlyMap<string, Run> {
     const byId = new Map<string, Run>();
-    for (const run of this.all.runs) for (const id of this.idsOf(run)) byId.set(id, run);
+    const { runs, duplicates } = this.all;
+    for (const run of runs) {
+      byId.set(run.id, run);
+      duplicates.get(run.id)?.forEach(({ id }) => byId.set(id, run));
+    }
     return byId;
   }
 
@@ -101,9 +119,9 @@ export class RunsStore {
     return this.all.duplicates.get(run.id) ?? NONE;
   }
 
-  /** The run's own id, then those of its duplicates. */
-  idsOf(run: Run): string[] {
-    return [run.id, ...this.duplicatesOf(run).map(({ id }) => id)];
+  recordingsOf(run: Run): readonly Run[] {
+    const duplicates = this.all.duplicates.get(run.id);
+    return duplicates ? [run, ...duplicates] : [run];
   }
 
   /** An entry made on a run holds for whichever of its duplicates counts. */
@@ -117,24 +135,23 @@ export class RunsStore {
 
   /** The rows that make an entry on a run and its duplicates. */
   entriesFor(kind: RunEntryKind, run: Run, value: RunEntry['value']): RunEntry[] {
-    return this.idsOf(run).map((runId) => ({ kind, runId, value }));
+    return this.recordingsOf(run).map(({ id }) => ({ kind, runId: id, value }));
   }
 
   /** Has a duplicate count in place of the run that beat it. Resolves to the message to show when nothing was saved. */
   choose(duplicate: Run): Promise<string | null> {
     return this.dependencies.entries.save(() => {
-      const ids = this.idsOf(this.countedFor(duplicate.id) ?? duplicate);
+      const ids = this.recordingsOf(this.countedFor(duplicate.id) ?? duplicate).map(({ id }) => id);
       return { runEntries: ids.map((runId) => ({ kind: 'chosen', runId, value: Number(runId === duplicate.id) })) };
     });
   }
 
-  /** The run that counts for this workout: itself, or the duplicate that beat it. */
   countedFor(id: string): Run | null {
     return this.byId.get(id) ?? null;
   }
 
   isVisible(run: Run): boolean {
-    return this.visibleIds.has(run.id);
+    return this.isLimited ? this.visibleIds.has(run.id) : !this.isHidden && this.byId.get(run.id)?.id === run.id;
   }
 
   /** Null once the run is deleted or locked. */

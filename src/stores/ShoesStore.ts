@@ -4,6 +4,7 @@ import type { ShoeDraft, ShoeWear } from '../interfaces/habits';
 import type { Day, Run } from '../interfaces/run';
 import { nextNumber } from '../modules/basics/maths/nextNumber';
 import { draftOf, parseShoe, type ShoeFields } from '../modules/manyRuns/shoes/shoeForm';
+import { SHOE_KINDS, shoeIdOf } from '../modules/manyRuns/shoes/wornShoe';
 import type { EntriesStore } from './EntriesStore';
 import { kept } from './kept';
 import type { RunsStore } from './RunsStore';
@@ -29,7 +30,7 @@ export class ShoesStore {
     const { runs, entries } = this.dependencies;
     const sums = new Map(entries.shoes.map((shoe) => [shoe.id, { shoe, distanceM: shoe.startingM, runCount: 0 }]));
     for (const run of sums.size > 0 ? runs.all.runs : []) {
-      const sum = sums.get(runs.entryOf('shoe', run) ?? -1);
+      const sum = sums.get(shoeIdOf(run, runs) ?? -1);
       if (!sum) continue;
       sum.distanceM += run.distanceM;
       sum.runCount++;
@@ -44,7 +45,7 @@ export class ShoesStore {
   }
 
   of(run: Run): Shoe | null {
-    return this.find(this.dependencies.runs.entryOf('shoe', run));
+    return this.find(shoeIdOf(run, this.dependencies.runs));
   }
 
   withoutShoeSince(day: Day): Run[] {
@@ -73,7 +74,7 @@ export class ShoesStore {
       // The runs of a pair that was lost to damage still carry its id.
       const newId = nextNumber(
         entries.shoes.map((other) => other.id),
-        entries.byRun('shoe').values(),
+        ...SHOE_KINDS.map((kind) => entries.byRun(kind).values()),
       );
       const shoe = {
         ...fields,
@@ -101,9 +102,9 @@ export class ShoesStore {
     const { entries } = this.dependencies;
     return entries.save(() => ({
       deletedShoeId: id,
-      runEntries: [...entries.byRun('shoe')]
-        .filter(([, value]) => value === id)
-        .map(([runId]) => ({ kind: 'shoe', runId, value: null })),
+      runEntries: SHOE_KINDS.flatMap((kind) =>
+        [...entries.byRun(kind)].filter(([, value]) => value === id).map(([runId]) => ({ kind, runId, value: null })),
+      ),
     }));
   }
 

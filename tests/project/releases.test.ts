@@ -160,7 +160,7 @@ describe('the upgrade from 0.1.0', () => {
     };
     expect(await stateAfterRun(1)).toEqual(['ready', 23, true, null, 0]);
     phone.health.denied = new Set(['vo2max', 'restingHr']);
-    await app.daily.connect();
+    await app.pipeline.connectDaily();
     expect(await stateAfterRun(2)).toEqual(['ready', 24, false, null, 0]);
     phone.health.denied.clear();
     expect(await stateAfterRun(3)).toEqual(['ready', 25, false, null, 1]);

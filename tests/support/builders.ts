@@ -123,3 +123,9 @@ export const square = (east = 1, north = 1, sideM = 1250) =>
 
 /** A run that many days ago, early enough in the day to have ended. */
 export const daysAgo = (days, fields = {}) => run({ start: NOW - days * DAY - 5 * HOUR, ...fields });
+
+/** The same run under a new uuid, as when an app saves it again. */
+export const savedAgain = (entry, fields = {}) => ({
+  ...entry,
+  workout: { ...entry.workout, uuid: uuidOf(++serial), ...fields },
+});

@@ -1,10 +1,11 @@
 import BetterSqlite from 'better-sqlite3';
-import { rmSync } from 'node:fs';
+import { copyFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { mapObjIndexed, sum } from 'ramda';
 import { NodePhone } from '../../stand-ins/NodePhone';
-import { idOf, inMs, NOW } from './builders';
+import { DAY, idOf, inMs, NOW } from './builders';
 import { afterTest, scratchDirectory } from './cleanUp';
+import { mayLog } from './log';
 
 /** A phone in UTC with a database on disk. `loose` holds samples that no workout owns. */
 export function newPhone(
@@ -37,7 +38,7 @@ export function createApp(phone) {
 export async function launch(phone) {
   const app = createApp(phone);
   await app.start();
-  if (app.stage === 'onboarding') await app.sync.connect();
+  if (app.stage === 'onboarding') await app.pipeline.connect();
   await settle(app);
   return app;
 }
@@ -122,7 +123,7 @@ export async function deleteRuns(phone, app, ...entries) {
 }
 
 export async function resync(app) {
-  await app.sync.resyncAll();
+  await app.pipeline.resyncAll();
   await settle(app);
 }
 
@@ -140,3 +141,30 @@ export async function addShoe(app, fields = {}, takesPastRuns = false) {
   await form.submit(takesPastRuns);
   return app.entries.shoes.at(-1);
 }
+
+/** Lets the days pass in which samples may still arrive, and has the app take its last look. */
+export async function outwaitArrivals(phone, app) {
+  phone.letTimePass(3 * DAY);
+  await returnToApp(phone, app);
+}
+
+/** A phone whose backup has brought the entries of another, with notifications on. */
+export function restoredFrom(oldPhone, entries, options) {
+  const phone = newPhone(entries, options);
+  copyFileSync(entriesPath(oldPhone), entriesPath(phone));
+  phone.stored.set('settings', '{"notifyBests":true}');
+  phone.notifications.permission = 'allowed';
+  return phone;
+}
+
+/** Has every such query about these workouts reject. */
+export function failReads(phone, kind, ...entries) {
+  mayLog(/broken/);
+  const ids = entries.map(idOf);
+  phone.health.beforeQuery = (query, uuid) =>
+    query === kind && ids.includes(uuid) ? Promise.reject(new Error('broken')) : undefined;
+}
+
+export const notified = (phone) => phone.notifications.shown.map(({ body }) => body);
+
+export const routesOf = (app) => app.routes.list.map(({ name, runs }) => `${name}: ${runs.length}`);

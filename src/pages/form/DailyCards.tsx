@@ -8,20 +8,20 @@ import { useStores } from '../../stores/useStores';
 import { TrendCard } from '../parts/Trends';
 
 export const DailyCards = observer(function DailyCards() {
-  const { daily, form, sync } = useStores();
+  const { daily, form, sync, pipeline } = useStores();
   const shared = { trends: form.trends, isPending: daily.isSyncing || daily.failure !== null };
   return (
     <>
       {daily.failure && !sync.failure && (
         <Notice
           message={`VO₂max and resting heart rate couldn’t be read. ${FAILURE_MESSAGES[daily.failure]}`}
-          onPress={() => void daily.sync()}
+          onPress={() => void pipeline.sync()}
         />
       )}
       {daily.needsPrompt ? (
         <Card title="VO₂max and resting heart rate">
           <Hint>Both show how your fitness changes. Health asks you before the app may read them.</Hint>
-          <Button label="Allow in Health" onPress={() => void daily.connect()} />
+          <Button label="Allow in Health" onPress={() => void pipeline.connectDaily()} />
         </Card>
       ) : (
         <>

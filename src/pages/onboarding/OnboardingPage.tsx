@@ -11,7 +11,7 @@ import { useStores } from '../../stores/useStores';
 import { SyncProgress } from '../parts/SyncStatus';
 
 export const OnboardingPage = observer(function OnboardingPage() {
-  const { sync, system } = useStores();
+  const { sync, system, pipeline } = useStores();
   return (
     <Screen bare="both">
       <Fill />
@@ -38,7 +38,7 @@ export const OnboardingPage = observer(function OnboardingPage() {
       {sync.isConnecting ? (
         <SyncProgress />
       ) : (
-        <Button label="Connect health data" onPress={() => void sync.connect()} />
+        <Button label="Connect health data" onPress={() => void pipeline.connect()} />
       )}
     </Screen>
   );

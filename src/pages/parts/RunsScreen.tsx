@@ -32,9 +32,9 @@ export const LimitBanner = observer(function LimitBanner() {
 
 /** A tab: it refreshes when pulled, and says which runs it covers. */
 export const RunsScreen = observer(function RunsScreen({ title, action, children, footer }: Props) {
-  const { runs, sync } = useStores();
+  const { runs, pipeline } = useStores();
   return (
-    <Screen bare="top" title={title} action={action} onRefresh={() => sync.sync()}>
+    <Screen bare="top" title={title} action={action} onRefresh={() => pipeline.sync()}>
       <EntriesNotice />
       {runs.counted.length === 0 ? (
         <NoRuns />

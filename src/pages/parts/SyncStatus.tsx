@@ -13,8 +13,8 @@ export const SyncProgress = observer(function SyncProgress() {
 });
 
 export const SyncFailureNotice = observer(function SyncFailureNotice() {
-  const { sync } = useStores();
+  const { sync, pipeline } = useStores();
   if (!sync.failure) return null;
   const message = `The sync failed, so runs may be missing. ${FAILURE_MESSAGES[sync.failure]}`;
-  return <Notice message={message} busy={sync.isSyncing} onPress={() => void sync.sync()} />;
+  return <Notice message={message} busy={sync.isSyncing} onPress={() => void pipeline.sync()} />;
 });

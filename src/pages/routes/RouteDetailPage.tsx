@@ -24,9 +24,9 @@ import { RunItem } from '../parts/RunItem';
 import { RunTrendChart } from '../parts/Trends';
 
 function RouteOutline({ run, units }: { run: Run; units: Units }) {
-  const stores = useStores();
+  const { routes } = useStores();
   const [outline, setOutline] = useState<Outline | null>(null);
-  useEffect(() => void stores.outlineOf(run).then(setOutline), [stores, run]);
+  useEffect(() => void routes.outlineOf(run).then(setOutline), [routes, run]);
   return outline ? <TrackOutline outline={outline} units={units} /> : <View style={{ height: OUTLINE_HEIGHT }} />;
 }
 

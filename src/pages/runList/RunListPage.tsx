@@ -84,7 +84,7 @@ export const RunListPage = observer(function RunListPage({ route }: PageProps<'R
         ListHeaderComponent={<Header list={list} />}
         ListEmptyComponent={Empty}
         contentContainerStyle={{ paddingHorizontal: space.lg, paddingBottom: space.xl + bottom }}
-        {...usePullToRefresh(() => stores.sync.sync())}
+        {...usePullToRefresh(() => stores.pipeline.sync())}
       />
     </>
   );

@@ -8,11 +8,11 @@ import { FAILURE_MESSAGES } from '../../modules/format/messages';
 import { useStores } from '../../stores/useStores';
 
 export const ResyncCard = observer(function ResyncCard() {
-  const { runs, sync } = useStores();
+  const { runs, sync, pipeline } = useStores();
   const [state, setState] = useState<'idle' | 'busy' | 'done'>('idle');
   function resync() {
     setState('busy');
-    void sync.resyncAll().then(() => setState('done'));
+    void pipeline.resyncAll().then(() => setState('done'));
   }
   function result(): string {
     if (sync.failure) return `The sync failed. ${FAILURE_MESSAGES[sync.failure]}`;

@@ -16,7 +16,7 @@ test.each(['Europe/Paris', null])(
     const { phone, app } = await importIn('Europe/Paris', timeZone);
     phone.timeZone = 'America/New_York';
     const moved = await relaunch(phone, app);
-    await moved.sync.resyncAll();
+    await moved.pipeline.resyncAll();
     expect(moved.runs.visible[0].day).toBe('2025-01-01');
     expect([moved.runs.visible[0].startMinute, moved.overview.bars.map(({ from }) => from)]).toEqual([
       0,

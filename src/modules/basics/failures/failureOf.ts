@@ -6,6 +6,9 @@ export function failureOf(error: unknown): Failure {
   return error instanceof StorageError ? 'storage' : 'app';
 }
 
+/** A locked phone or failing storage would fail every other read too. */
+export const failsEverything = (error: unknown): boolean => ['locked', 'storage'].includes(failureOf(error));
+
 /** Puts a caught error and its cause in the device's console, and tells what kind of failure it is. */
 export function logFailure(doing: string, error: unknown): Failure {
   console.error(`Failed while ${doing}:`, error, (error as Error | null)?.cause ?? '');

@@ -1,26 +1,40 @@
-import { failureOf, logFailure } from './failureOf';
+import { failsEverything, failureOf, logFailure } from './failureOf';
 
 /** More in a row, and it is Health that hangs and not one workout. */
 const MAX_TIMEOUTS_IN_A_ROW = 3;
 
-/**
- * Reads on past a failure, so that one bad item holds up no other, and then throws it. A locked phone or
- * failing storage would fail every item, and stops it at once.
- */
-export async function readEach<T>(items: Iterable<T>, read: (item: T) => Promise<void>): Promise<void> {
-  const errors: unknown[] = [];
-  let timeouts = 0;
-  for (const item of items) {
+/** Reads that go on past a failure, so that one bad item holds up no other. */
+export class Attempts {
+  /** Every further read would fail too. */
+  isHopeless = false;
+  private failure: { readonly error: unknown } | null = null;
+  private timeouts = 0;
+
+  async make(read: () => Promise<void>): Promise<void> {
     try {
-      await read(item);
-      timeouts = 0;
+      await read();
+      this.timeouts = 0;
     } catch (error) {
-      const failure = failureOf(error);
-      timeouts = failure === 'timeout' ? timeouts + 1 : 0;
-      if (failure === 'locked' || failure === 'storage' || timeouts === MAX_TIMEOUTS_IN_A_ROW) throw error;
-      // The first is thrown, and logged where it is caught.
-      if (errors.push(error) > 1) logFailure('reading Health', error);
+      this.timeouts = failureOf(error) === 'timeout' ? this.timeouts + 1 : 0;
+      const isFatal = failsEverything(error) || this.timeouts === MAX_TIMEOUTS_IN_A_ROW;
+      this.isHopeless ||= isFatal;
+      // One error is thrown in the end, and logged where it is caught.
+      if (this.failure) logFailure('reading Health', isFatal ? this.failure.error : error);
+      if (!this.failure || isFatal) this.failure = { error };
     }
   }
-  if (errors.length > 0) throw errors[0];
+
+  /** Throws the error that made it hopeless, else the first. */
+  end(): void {
+    if (this.failure) throw this.failure.error;
+  }
+}
+
+export async function readEach<T>(items: Iterable<T>, read: (item: T) => Promise<void>): Promise<void> {
+  const attempts = new Attempts();
+  for (const item of items) {
+    await attempts.make(() => read(item));
+    if (attempts.isHopeless) break;
+  }
+  attempts.end();
 }

@@ -11,7 +11,7 @@ test('nothing is queried until the prompt is answered, and it asks to read ten t
   await returnToApp(phone, app);
   expect([app.stage, queryCount(phone)]).toEqual(['onboarding', 0]);
 
-  await app.sync.connect();
+  await app.pipeline.connect();
   expect(app.stage).toBe('ready');
   expect(phone.health.backgroundTypes).toEqual(['HKWorkoutTypeIdentifier']);
   expect([...phone.health.askedTypes].map((type) => type.replace('HKQuantityTypeIdentifier', ''))).toEqual([
@@ -34,7 +34,7 @@ test('a prompt that fails stays on onboarding, and says so', async () => {
   jest.spyOn(phone.health.library, 'requestAuthorization').mockRejectedValue(new Error('Code=100'));
   const app = createApp(phone);
   await app.start();
-  await app.sync.connect();
+  await app.pipeline.connect();
   expect([app.stage, app.sync.failure, app.sync.isConnecting]).toEqual(['onboarding', 'health', false]);
 });
 
@@ -48,7 +48,7 @@ test('every workout is let go, also after a failed read', async () => {
   const { phone, app } = await install(generateHistory({ runs: 12, endMs: NOW }).entries);
   await app.openRun(app.runs.visible[0].id).load();
   phone.health.beforeQuery = (query) => (query === 'statistic' ? Promise.reject(new Error('broken')) : undefined);
-  await app.sync.resyncAll();
+  await app.pipeline.resyncAll();
   await app.idle();
   expect([app.summaries.failure, phone.health.liveProxies.size]).toEqual(['health', 0]);
 });

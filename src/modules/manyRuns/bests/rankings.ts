@@ -41,13 +41,3 @@ export function progression(ranking: readonly Effort[]): Effort[] {
     if (bests.length === 0 || effort.run.startMs < bests[0].run.startMs) bests.unshift(effort);
   return bests;
 }
-
-/** The run's efforts that are faster than every other run's, where an earlier one was there to beat. */
-export const newBestsOf = (run: Run, rankings: Rankings): Effort[] =>
-  Object.values(rankings).flatMap(([best, ...others]) =>
-    best?.run.id === run.id &&
-    others.some((other) => other.run.startMs < run.startMs) &&
-    shownSec(best) < shownSec(others[0])
-      ? [best]
-      : [],
-  );

@@ -35,5 +35,5 @@ export function countedRuns(newestFirst: readonly StoredRun[], isChosen: (run: R
     for (const rival of beaten) losers.add(rival);
     if (beaten.length > 0) duplicates.set(run.id, beaten.sort(winnerFirst));
   }
-  return { runs: losers.size === 0 ? runs : runs.filter((run) => !losers.has(run)), duplicates };
+  return { runs: losers.size === 0 ? runs : runs.filter((run) => !losers.has(run)), duplicates, recordings: runs };
 }

@@ -1,4 +1,5 @@
-import type { Interval, Run } from '../../../interfaces/run';
+import type { Interval, Run, RunIdentity } from '../../../interfaces/run';
+import { addTo } from '../../basics/maths/addTo';
 import { movingIntervals } from '../../oneRun/workout/movingTime';
 
 const SAME_START_MS = 60_000;
@@ -6,12 +7,12 @@ const HOUR_MS = 3600_000;
 const MAX_ZONE_SHIFT_HOURS = 14;
 const SHIFT_TOLERANCE_MS = 2000;
 
-const runningIntervals = (run: Run) => movingIntervals(run, run.durationSec * 1000);
+const runningIntervals = (run: RunIdentity) => movingIntervals(run, run.durationSec * 1000);
 
 const lengthMs = (intervals: readonly Interval[]) =>
   intervals.reduce((sum, part) => sum + part.endMs - part.startMs, 0);
 
-function overlapsMostly(earlier: Run, later: Run): boolean {
+function overlapsMostly(earlier: RunIdentity, later: RunIdentity): boolean {
   if (later.startMs >= earlier.endMs) return false;
   const [ours, theirs] = [earlier, later].map(runningIntervals);
   let overlapMs = 0;
@@ -22,7 +23,7 @@ function overlapsMostly(earlier: Run, later: Run): boolean {
 }
 
 /** The same run, which another app has put in the wrong time zone. */
-function isShiftedCopy(earlier: Run, later: Run): boolean {
+function isShiftedCopy(earlier: RunIdentity, later: RunIdentity): boolean {
   if (earlier.sourceId === later.sourceId) return false;
   if (Math.abs(earlier.distanceM - later.distanceM) > 1) return false;
   if (Math.abs(earlier.durationSec - later.durationSec) > 1) return false;
@@ -31,19 +32,26 @@ function isShiftedCopy(earlier: Run, later: Run): boolean {
   return hours <= MAX_ZONE_SHIFT_HOURS && Math.abs(shiftMs - hours * HOUR_MS) <= SHIFT_TOLERANCE_MS;
 }
 
+export function areSameRun(a: RunIdentity, b: RunIdentity): boolean {
+  const earlier = a.startMs <= b.startMs ? a : b;
+  const later = earlier === a ? b : a;
+  return (
+    later.startMs - earlier.startMs <= SAME_START_MS || overlapsMostly(earlier, later) || isShiftedCopy(earlier, later)
+  );
+}
+
 /** For each run with duplicates, those duplicates. */
 export function findRivals(newestFirst: readonly Run[]): Map<Run, Run[]> {
   const rivals = new Map<Run, Run[]>();
-  const link = (run: Run, rival: Run) => rivals.get(run)?.push(rival) ?? rivals.set(run, [rival]);
   const maxShiftMs = MAX_ZONE_SHIFT_HOURS * HOUR_MS + SHIFT_TOLERANCE_MS;
   for (let index = 1; index < newestFirst.length; index++) {
     const run = newestFirst[index];
     const reachMs = Math.max(run.endMs, run.startMs + maxShiftMs);
     for (let next = index - 1; next >= 0 && newestFirst[next].startMs <= reachMs; next--) {
       const later = newestFirst[next];
-      if (later.startMs - run.startMs <= SAME_START_MS || overlapsMostly(run, later) || isShiftedCopy(run, later)) {
-        link(run, later);
-        link(later, run);
+      if (areSameRun(run, later)) {
+        addTo(rivals, run, later);
+        addTo(rivals, later, run);
       }
     }
   }

@@ -1,5 +1,5 @@
 import type { Shape } from '../../../interfaces/routes';
-import type { Run } from '../../../interfaces/run';
+import type { Day, Run } from '../../../interfaces/run';
 import { degreesEast, METRES_PER_DEGREE, metresPerDegreeEast } from '../../oneRun/tracks/geometry';
 import { lineOf, meanDistanceM, reachesFarPast } from './lineDistance';
 
@@ -42,39 +42,42 @@ export const closestMatch: ClosestFinder = ({ run, signature }, candidates) => {
 
 export interface RouteShape extends Shape {
   readonly number: number;
-}
-
-export interface Matches {
-  readonly joined: { readonly run: Run; readonly number: number }[];
-  readonly newRoutes: RouteShape[];
-  readonly unmatched: Run[];
+  /** Of a deleted route. It still takes the runs up to that day, so that they do not found it again. */
+  readonly deletedDay: Day | null;
 }
 
 /**
- * Each pending run joins the closest route, else founds one with the closest run in the `pool` of those that
- * have matched nothing, else joins that pool. The run from the pool gives a new route its shape: it has been
- * compared with the rest of the pool already.
+ * Each run joins the closest route, else founds one with the closest run in the `pool` of those that have matched
+ * nothing, else joins that pool. The run from the pool gives a new route its shape: it has been compared with the rest
+ * of the pool already.
  */
-export function matchRuns(
-  pending: readonly Shape[],
-  known: { readonly routes: readonly RouteShape[]; readonly pool: readonly Shape[]; readonly nextNumber: number },
-  findClosest = closestMatch,
-): Matches {
-  const [routes, pool] = [[...known.routes], [...known.pool]];
-  const matches: Omit<Matches, 'unmatched'> = { joined: [], newRoutes: [] };
-  for (const shape of pending) {
-    let route = findClosest(shape, routes);
-    const partner = route ? null : findClosest(shape, pool);
-    if (partner) {
-      route = { ...partner, number: known.nextNumber + matches.newRoutes.length };
-      pool.splice(pool.indexOf(partner), 1);
-      routes.push(route);
-      matches.newRoutes.push(route);
-      matches.joined.push({ run: partner.run, number: route.number });
-    }
-    if (route) matches.joined.push({ run: shape.run, number: route.number });
-    else pool.push(shape);
+export class Matcher {
+  readonly joined: { readonly run: Run; readonly number: number }[] = [];
+  readonly newRoutes: RouteShape[] = [];
+
+  constructor(
+    private readonly routes: RouteShape[],
+    readonly pool: Shape[],
+    private readonly nextNumber: number,
+    private readonly findClosest = closestMatch,
+  ) {}
+
+  place(shape: Shape): void {
+    const { day } = shape.run;
+    const open = this.routes.filter(({ deletedDay }) => deletedDay === null || day <= deletedDay);
+    const route = this.findClosest(shape, open) ?? this.found(shape);
+    if (route) this.joined.push({ run: shape.run, number: route.number });
+    else this.pool.push(shape);
   }
-  const stillInPool = new Set(pool);
-  return { ...matches, unmatched: pending.filter((shape) => stillInPool.has(shape)).map(({ run }) => run) };
+
+  private found(shape: Shape): RouteShape | null {
+    const partner = this.findClosest(shape, this.pool);
+    if (!partner) return null;
+    const route = { ...partner, number: this.nextNumber + this.newRoutes.length, deletedDay: null };
+    this.pool.splice(this.pool.indexOf(partner), 1);
+    this.routes.push(route);
+    this.newRoutes.push(route);
+    this.joined.push({ run: partner.run, number: route.number });
+    return route;
+  }
 }

@@ -1,13 +1,14 @@
 import type { RunListItem, RunOrder } from '../../../interfaces/analysis';
 import type { Month, Run } from '../../../interfaces/run';
 import { monthOf } from '../../basics/calendar/days';
+import { addTo } from '../../basics/maths/addTo';
 import { paceSecPerKm } from '../../oneRun/workout/pace';
 import { totalsOf } from '../volume/totals';
 
 /** Each month's heading, with the totals of its visible runs, and then its runs. */
 export function byMonth(newestFirst: readonly Run[], isVisible: (run: Run) => boolean): RunListItem[] {
   const months = new Map<Month, Run[]>();
-  for (const run of newestFirst) if (!months.get(monthOf(run.day))?.push(run)) months.set(monthOf(run.day), [run]);
+  for (const run of newestFirst) addTo(months, monthOf(run.day), run);
   return [...months].flatMap(([month, runs]) => {
     const visible = runs.filter(isVisible);
     return [

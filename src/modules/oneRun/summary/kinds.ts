@@ -1,13 +1,14 @@
 import type { DetailContents, DetailKind } from '../../../interfaces/details';
 
+/** In the order of reading. A light one is last, as the run is summarised before the screen's next turn. */
 export const DETAIL_KINDS: readonly DetailKind[] = [
+  'track',
   'distance',
   'heartRate',
   'steps',
   'strideLength',
   'groundContactTime',
   'power',
-  'track',
 ];
 
 export const hasContent = (kind: DetailKind): kind is keyof DetailContents =>

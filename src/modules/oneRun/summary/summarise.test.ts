@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { condense } from '../../../../history/condense';
 import { generateHistory } from '../../../../history/generatedHistory';
 import { along, DAY, daysAgo, even, NOW, readings, spans, square } from '../../../../tests/support/builders';
-import { cachePath, inFile, install, launch, summariesOf } from '../../../../tests/support/phone';
+import { cachePath, inFile, install, launch, outwaitArrivals, summariesOf } from '../../../../tests/support/phone';
 import { SUMMARY_VERSION } from './summarise';
 
 /** When this fails, raise SUMMARY_VERSION and add its line. Never change a line that is there. */
@@ -54,6 +54,7 @@ test('a new version is made from the stored detail, without Health', async () =>
   const { phone, app: first } = await install(generateHistory({ runs: 50, endMs: NOW - 9 * DAY }).entries, {
     unlocked: true,
   });
+  await outwaitArrivals(phone, first);
   const before = summariesOf(first);
   await first.stop();
   inFile(cachePath(phone), "UPDATE summaries SET version = 0, content = '{}'");

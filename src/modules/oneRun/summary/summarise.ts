@@ -1,6 +1,6 @@
 import type { StoredDetail } from '../../../interfaces/details';
 import type { Run } from '../../../interfaces/run';
-import type { Summary } from '../../../interfaces/summary';
+import type { Summary, SummaryRecord } from '../../../interfaces/summary';
 import { chooseCurve } from '../curve/chooseCurve';
 import { effortsOf } from '../efforts/efforts';
 import { heartRateOf } from '../heartRate/heartRate';
@@ -28,3 +28,7 @@ export function summarise(run: Run, detail: StoredDetail): Summary {
     signature: signatureOf(detail.track, run),
   };
 }
+
+/** Every kind has been read, and the summary is of this version. */
+export const isSummarised = (record: SummaryRecord | undefined): boolean =>
+  record !== undefined && record.summary !== null && record.state !== 'due';

@@ -64,7 +64,7 @@ test('property: after any mishaps, one good sync leaves the runs of a fresh inst
           purge: () => health.purgeDeletionRecords(),
           foreground: () => returnToApp(phone, app),
           restart: async () => (app = await relaunch(phone, app)),
-          resync: () => app.sync.resyncAll().then(() => settle(app)),
+          resync: () => app.pipeline.resyncAll().then(() => settle(app)),
         };
         for (const [name, argument] of steps) await actions[name](argument);
 

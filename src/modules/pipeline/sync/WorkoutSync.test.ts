@@ -3,6 +3,7 @@ import {
   dailyRuns,
   DAY,
   daysAgo,
+  even,
   idOf,
   NOW,
   readings,
@@ -16,6 +17,7 @@ import {
   cachePath,
   countedIds,
   createApp,
+  failReads,
   gate,
   inFile,
   install,
@@ -23,6 +25,7 @@ import {
   newPhone,
   nextTick,
   openRun,
+  outwaitArrivals,
   relaunch,
   resync,
   returnToApp,
@@ -52,7 +55,7 @@ describe('a sync runs', () => {
     await returnToApp(phone, app);
     expect(app.runs.counted).toHaveLength(7);
     phone.health.add(third);
-    await app.sync.sync();
+    await app.pipeline.sync();
     expect([app.runs.counted.length, app.sync.runsRead]).toEqual([8, 1]);
   });
 
@@ -69,10 +72,10 @@ describe('a sync runs', () => {
     const slowHealth = gate();
     phone.health.beforeQuery = () => slowHealth.opened;
     const before = phone.health.queries.changes;
-    const syncs = [app.sync.sync()];
+    const syncs = [app.pipeline.sync()];
     await nextTick();
     phone.health.add(run());
-    syncs.push(app.sync.sync(), app.sync.resyncAll());
+    syncs.push(app.pipeline.sync(), app.pipeline.resyncAll());
     await nextTick();
     expect(phone.health.queries.changes - before).toBe(1);
     slowHealth.open();
@@ -90,7 +93,7 @@ test('Overview is complete without a sample or route query', async () => {
     () => (queries = { ...phone.health.queries }),
   );
   await app.start();
-  await app.sync.connect();
+  await app.pipeline.connect();
   expect(queries).toMatchObject({ samples: 0, route: 0 });
 });
 
@@ -105,6 +108,7 @@ test('a launch with nothing new shows the runs before Health answers, and writes
     ...messy,
     ...dailyRuns(7, () => ({ samples: { heartRate: readings(0, 600, 5, 150) } })).slice(4),
   ]);
+  await outwaitArrivals(phone, first);
   await first.stop();
   const slowHealth = gate();
   jest
@@ -171,7 +175,7 @@ describe('a failed read', () => {
     const { phone, app } = await install(older);
     phone.health.add(added);
     phone.health.locked = true;
-    await app.sync.resyncAll();
+    await app.pipeline.resyncAll();
     expect([app.sync.failure, app.runs.counted.length]).toEqual(['locked', 2]);
     phone.health.locked = false;
     await returnToApp(phone, app);
@@ -222,7 +226,7 @@ describe('a deletion', () => {
     const entries = dailyRuns(4);
     const { phone, app } = await install(entries);
     deleteWithoutRecord(phone, entries[0]);
-    await app.sync.resyncAll();
+    await app.pipeline.resyncAll();
     expect(app.runs.counted).toHaveLength(3);
     deleteWithoutRecord(phone, entries[1]);
     expect(countedIds(await relaunch(phone, app))).toEqual(entries.slice(2).map(idOf));
@@ -241,7 +245,7 @@ test('withdrawn access shows no runs and keeps the rows; runs made meanwhile com
   phone.health.denied.add('workouts');
   phone.health.add(added);
   await returnToApp(phone, app);
-  await app.sync.resyncAll();
+  await app.pipeline.resyncAll();
   expect([app.runs.counted, app.sync.failure, storedCount(phone)]).toEqual([[], null, 2]);
   phone.health.denied.clear();
   await returnToApp(phone, app);
@@ -272,11 +276,11 @@ describe('samples that arrive after their workout', () => {
     phone.nowMs += 9 * DAY;
     expect(await distanceAfter(1200)).toBe(4000);
     expect(await distanceAfter(1500)).toBe(4000);
-    await app.sync.resyncAll();
+    await app.pipeline.resyncAll();
     expect(app.overview.totals.distanceM).toBe(5000);
 
     phone.health.denied.add('distance');
-    await app.sync.resyncAll();
+    await app.pipeline.resyncAll();
     expect(app.overview.totals.distanceM).toBe(5000);
   });
 
@@ -308,7 +312,7 @@ test('a query that has not answered in 30 s has failed, and the next foreground 
   const lateAnswer = gate();
   phone.health.beforeQuery = () => lateAnswer.opened;
   phone.health.add(run({ start: '2026-05-09' }));
-  const syncing = app.sync.sync();
+  const syncing = app.pipeline.sync();
   await nextTick();
   phone.letTimePass(29_999);
   await nextTick();
@@ -397,4 +401,25 @@ test('"Resync all" renews every stored field', async () => {
   expect(app.runs.counted).toMatchObject([
     { distanceM: 5100, durationSec: 1400, isIndoor: true, elevationGainM: 31, startMinute: 16 * 60 },
   ]);
+});
+
+test('a run that the first sync found without a total or samples counts once they come', async () => {
+  const entry = run({ distanceM: null, samples: { distance: spans(0, 1500, 30, 100) } });
+  const { phone, app } = await install([withSamples(entry, {}), daysAgo(9, even(4000, 1200))]);
+  phone.health.replace(entry);
+  await returnToApp(phone, app);
+  expect(app.overview.totals.distanceM).toBe(9000);
+});
+
+test('a workout whose distance can never be read fails the sync in three launches, and then no more', async () => {
+  const entry = run({ distanceM: null });
+  const phone = newPhone([entry, daysAgo(9)]);
+  failReads(phone, 'samples', entry);
+  const failures = [];
+  for (let count = 0; count < 4; count++) {
+    const app = await launch(phone);
+    failures.push([app.sync.failure, app.summaries.isComplete]);
+    await app.stop();
+  }
+  expect(failures).toEqual([...Array(3).fill(['health', true]), [null, true]]);
 });

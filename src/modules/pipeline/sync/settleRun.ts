@@ -1,5 +1,4 @@
 import { sum } from 'ramda';
-import type { StoredDetail } from '../../../interfaces/details';
 import type { WorkoutReader } from '../../../interfaces/health';
 import type { StoredRun } from '../../../interfaces/run';
 import type { SourceSeries } from '../../../interfaces/samples';
@@ -7,7 +6,7 @@ import { heartRateOf } from '../../oneRun/heartRate/heartRate';
 import { cleanSamples, windowOf } from '../../oneRun/samples/cleanSamples';
 import { onMovingClock } from '../../oneRun/samples/movingClock';
 import { MAX_DISTANCE_M } from '../../oneRun/workout/limits';
-import { nextReadAfter } from '../../oneRun/workout/rereading';
+import { nextReadAfter, type ReadTimes } from '../../oneRun/workout/rereading';
 
 const ALL = 0;
 
@@ -23,17 +22,24 @@ async function sampledDistanceM(run: StoredRun, reader: WorkoutReader): Promise<
 }
 
 /** The distance of a run that came without a total. */
-export async function settleDistance(run: StoredRun, reader: WorkoutReader, nowMs: number): Promise<StoredRun> {
+export async function settleDistance(
+  run: StoredRun,
+  reader: WorkoutReader,
+  times: ReadTimes,
+): Promise<Partial<StoredRun>> {
   const sampledM = await sampledDistanceM(run, reader);
   return {
-    ...run,
     distanceM: sampledM > 0 && sampledM <= MAX_DISTANCE_M ? sampledM : run.distanceM,
-    nextDistanceReadMs: nextReadAfter(run, run.nextDistanceReadMs, nowMs),
+    nextDistanceReadMs: nextReadAfter(run, run.nextDistanceReadMs, times, sampledM === 0),
   };
 }
 
 /** Whether a run without a heart rate statistic has heart rate of its own, and more than strays. */
-export async function settleOwnHr(run: StoredRun, reader: WorkoutReader, nowMs: number): Promise<StoredRun> {
+export async function settleOwnHr(
+  run: StoredRun,
+  reader: WorkoutReader,
+  times: ReadTimes,
+): Promise<Partial<StoredRun>> {
   const isEnough = (sources: SourceSeries[]) =>
     heartRateOf(cleanSamples('heartRate', sources, run, 'own'), run) !== null;
   const limit = Math.ceil(run.durationSec / USUAL_READING_SEC / 4);
@@ -44,9 +50,5 @@ export async function settleOwnHr(run: StoredRun, reader: WorkoutReader, nowMs: 
     count === 0
       ? run.hasOwnHr
       : isEnough(first) || (count === limit && isEnough(await reader.ownSamples('heartRate', ALL)));
-  return { ...run, hasOwnHr, nextOwnHrReadMs: hasOwnHr ? null : nextReadAfter(run, run.nextOwnHrReadMs, nowMs) };
+  return { hasOwnHr, nextOwnHrReadMs: hasOwnHr ? null : nextReadAfter(run, run.nextOwnHrReadMs, times, true) };
 }
-
-/** A statistic can come from a few stray readings, which only all the samples show. */
-export const hasOnlyStrays = (run: StoredRun, { heartRate, records }: StoredDetail): boolean =>
-  run.hasOwnHr && Boolean(records.heartRate?.isOwn) && heartRateOf(heartRate, run) === null;

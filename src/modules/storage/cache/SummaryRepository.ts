@@ -1,14 +1,14 @@
-import { partition, splitEvery } from 'ramda';
 import type { DetailKind } from '../../../interfaces/details';
 import type { Summary, SummaryRecord } from '../../../interfaces/summary';
 import { logFailure } from '../../basics/failures/failureOf';
 import type { Database } from '../database/Database';
-import { upsert } from '../database/statements';
+import { isAmong, upsert } from '../database/statements';
 import { checksumOf } from './checksum';
 import { toDetailRow, toPart, toState, type DetailPart, type DetailRow, type LoadedPart } from './detailRows';
+import { RunRepository } from './RunRepository';
 
-/** Few enough to check and parse within a frame or two. */
-const PAGE_SIZE = 200;
+/** Few enough to check and parse within a frame. */
+const PAGE_SIZE = 50;
 
 function toSummaryRow(runId: string, record: SummaryRecord, version: number) {
   const content = JSON.stringify(record.summary);
@@ -26,31 +26,50 @@ function toSummaryRow(runId: string, record: SummaryRecord, version: number) {
 
 type SummaryRow = ReturnType<typeof toSummaryRow>;
 
-/** Each run's detail, and the summary that was made of it. */
+/** A run's new record, with the parts of its detail that have changed. */
+export interface SummaryChange {
+  readonly runId: string;
+  readonly parts: readonly DetailPart[];
+  readonly record: SummaryRecord;
+}
+
+/** Each run's detail, and the summary that was made of it. The summaries are also kept in memory. */
 export class SummaryRepository {
+  readonly records = new Map<string, SummaryRecord>();
+  isLoaded = false;
+  /** Grows whenever a summary or its state changes. */
+  revision = 0;
+
   constructor(
     private readonly database: Database,
     private readonly version: number,
-  ) {}
+    storedRuns: RunRepository,
+  ) {
+    database.onReset(() => {
+      this.records.clear();
+      this.revision++;
+    });
+    storedRuns.onDeletion((ids) => ids.forEach((id) => this.records.delete(id)));
+  }
 
-  async records(): Promise<Map<string, SummaryRecord>> {
-    const records = new Map<string, SummaryRecord>();
-    for (let afterRow = 0, isFull = true; isFull;) {
+  async load(): Promise<void> {
+    for (let afterRow = 0; !this.isLoaded; this.revision++) {
       const rows = await this.database.use((sql) =>
         sql.all<SummaryRow & { row: number }>(
           'SELECT rowid AS row, * FROM summaries WHERE rowid > ? ORDER BY rowid LIMIT ?',
           [afterRow, PAGE_SIZE],
         ),
       );
-      for (const row of rows) records.set(row.run_id, this.toRecord(row));
-      isFull = rows.length === PAGE_SIZE && rows[PAGE_SIZE - 1].row > afterRow;
-      if (isFull) afterRow = rows[PAGE_SIZE - 1].row;
+      for (const row of rows) this.records.set(row.run_id, this.toRecord(row));
+      const lastRow = rows[PAGE_SIZE - 1]?.row ?? 0;
+      this.isLoaded = lastRow <= afterRow;
+      afterRow = lastRow;
     }
-    return records;
   }
 
   /** A damaged row is left out, and so counts as never read. */
   async parts(runId: string, kind: DetailKind | null = null): Promise<LoadedPart[]> {
+    if (this.isLoaded && !this.records.has(runId)) return [];
     const rows = await this.database.use((sql) =>
       sql.all<DetailRow>('SELECT * FROM details WHERE run_id = ? AND kind = coalesce(?, kind)', [runId, kind]),
     );
@@ -60,37 +79,57 @@ export class SummaryRepository {
   }
 
   /** Saves all or nothing, and nothing for a run that was deleted meanwhile. */
-  save(runId: string, parts: readonly DetailPart[], record: SummaryRecord): Promise<void> {
-    return this.database.transaction(async (sql) => {
-      if ((await sql.all('SELECT 1 FROM runs WHERE id = ?', [runId])).length === 0) return;
-      // A statement for each BLOB, so that the screen gets a turn between one packing and the next.
-      const [packed, bare] = partition(({ content }) => content !== null, parts);
-      for (const batch of [bare, ...splitEvery(1, packed)]) {
+  async save(changes: readonly SummaryChange[]): Promise<void> {
+    if (changes.length === 0) return;
+    let saved = changes;
+    await this.database.transaction(async (sql) => {
+      const ids = JSON.stringify(changes.map(({ runId }) => runId));
+      const found = await sql.all<{ id: string }>(`SELECT id FROM runs WHERE ${isAmong('id')}`, [ids]);
+      saved = changes.filter(({ runId }) => found.some(({ id }) => id === runId));
+      // A statement for each run, so that the screen gets a turn between one packing and the next.
+      for (const { runId, parts } of saved) {
         await upsert(
           sql,
           'details',
-          batch.map((part) => ({ run_id: runId, ...toDetailRow(part) })),
+          parts.map((part) => ({ run_id: runId, ...toDetailRow(part) })),
         );
       }
-      await upsert(sql, 'summaries', [toSummaryRow(runId, record, this.version)]);
+      await upsert(
+        sql,
+        'summaries',
+        saved.map(({ runId, record }) => toSummaryRow(runId, record, this.version)),
+      );
     });
+    for (const { runId, record } of saved) this.records.set(runId, record);
+    this.revision++;
   }
 
-  /** Has one kind of every run read again, or all kinds, also the tracks that were given up. */
-  markDue(kind: DetailKind | null): Promise<void> {
-    return this.database.transaction(async (sql) => {
+  /** Has one kind of every run read again, or all kinds. */
+  async markDue(kind: DetailKind | null): Promise<void> {
+    await this.database.transaction(async (sql) => {
       await sql.run("UPDATE details SET state = 'due' WHERE kind = coalesce(?, kind)", [kind]);
       await sql.run("UPDATE summaries SET state = 'due'", []);
-      if (kind === null) await sql.run('DELETE FROM track_reads', []);
     });
+    this.revise([...this.records.keys()], { state: 'due' });
+    this.revision++;
   }
 
-  markUnmatched(runIds: readonly string[]): Promise<void> {
-    return this.database.use((sql) =>
-      sql.run('UPDATE summaries SET is_unmatched = 1 WHERE run_id IN (SELECT value FROM json_each(?))', [
+  async markUnmatched(runIds: readonly string[], isUnmatched: boolean): Promise<void> {
+    if (runIds.length === 0) return;
+    await this.database.use((sql) =>
+      sql.run(`UPDATE summaries SET is_unmatched = ? WHERE ${isAmong('run_id')}`, [
+        Number(isUnmatched),
         JSON.stringify(runIds),
       ]),
     );
+    this.revise(runIds, { isUnmatched });
+  }
+
+  private revise(runIds: readonly string[], fields: Partial<SummaryRecord>): void {
+    for (const runId of runIds) {
+      const record = this.records.get(runId);
+      if (record) this.records.set(runId, { ...record, ...fields });
+    }
   }
 
   private toRecord(row: SummaryRow): SummaryRecord {

@@ -79,9 +79,16 @@ const FORMAT_2 = `
   DROP TABLE sync_state;
   CREATE TABLE sync_state (key TEXT PRIMARY KEY, value TEXT NOT NULL) WITHOUT ROWID`;
 
+const FORMAT_3 = `
+  CREATE TABLE deleted_runs (id TEXT PRIMARY KEY, content TEXT NOT NULL, checksum INTEGER NOT NULL) WITHOUT ROWID;
+  CREATE TABLE failed_reads (
+    run_id TEXT PRIMARY KEY REFERENCES runs (id) ON DELETE CASCADE,
+    launches INTEGER NOT NULL
+  ) WITHOUT ROWID`;
+
 /** The copy of Health. A power cut may cost it its last writes, which the next sync makes again. */
 export const RUNS_FORMAT: DatabaseFormat = {
   pragmas: 'PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL',
-  migrations: [FORMAT_1, FORMAT_2],
+  migrations: [FORMAT_1, FORMAT_2, FORMAT_3],
   isCache: true,
 };

@@ -5,7 +5,15 @@ import { describeTabs } from '../../../../scripts/buildReport';
 import { SqliteStandIn } from '../../../../stand-ins/SqliteStandIn';
 import { DAY, NOW } from '../../../../tests/support/builders';
 import { DAMAGED_FILE, logged, mayLog } from '../../../../tests/support/log';
-import { cachePath, inFile, install, launch, settle, summariesOf } from '../../../../tests/support/phone';
+import {
+  cachePath,
+  inFile,
+  install,
+  launch,
+  outwaitArrivals,
+  settle,
+  summariesOf,
+} from '../../../../tests/support/phone';
 import { RUNS_FORMAT } from '../cache/format';
 import { ENTRIES_FORMAT } from '../entries/format';
 import { openFile } from './expoSqliteAdapter';
@@ -21,6 +29,7 @@ async function installAndQuit() {
   const { phone, app } = await install(entries, { daily: { vo2max: [[NOW, NOW, 50, 'Watch']] } });
   await app.settings.setUnits('mi');
   await app.settings.setMaxHr('185');
+  await outwaitArrivals(phone, app);
   const shown = shownBy(app);
   await app.stop();
   return { phone, shown, file: cachePath(phone), runId: app.runs.visible[2].id };

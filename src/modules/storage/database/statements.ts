@@ -24,7 +24,14 @@ export async function upsert(sql: SqlConnection, table: string, rows: readonly R
   }
 }
 
-export async function deleteByIds(sql: SqlConnection, table: string, ids: readonly string[]): Promise<void> {
-  if (ids.length === 0) return;
-  await sql.run(`DELETE FROM ${table} WHERE id IN (SELECT value FROM json_each(?))`, [JSON.stringify(ids)]);
+/** The condition that a column holds one of a list of ids, which is bound as one JSON text. */
+export const isAmong = (column: string): string => `${column} IN (SELECT value FROM json_each(?))`;
+
+export async function deleteByIds(
+  sql: SqlConnection,
+  table: string,
+  ids: readonly SqlValue[],
+  key = 'id',
+): Promise<void> {
+  if (ids.length > 0) await sql.run(`DELETE FROM ${table} WHERE ${isAmong(key)}`, [JSON.stringify(ids)]);
 }

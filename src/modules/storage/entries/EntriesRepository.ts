@@ -3,7 +3,7 @@ import type { KeptSqlPort, SqlConnection } from '../../../interfaces/sql';
 import { StorageError } from '../../basics/failures/errors';
 import { logFailure } from '../../basics/failures/failureOf';
 import { Database } from '../database/Database';
-import { upsert, type Row } from '../database/statements';
+import { deleteByIds, upsert, type Row } from '../database/statements';
 import { NO_ENTRIES } from './applyChange';
 import { toRoute, toRouteRow, toRunEntryRow, toShoe, toShoeRow } from './entryRows';
 import { rescueEntries } from './rescue';
@@ -21,8 +21,7 @@ async function readTable<Entry>(sql: SqlConnection, table: string, key: string, 
   const rows = await sql.all<Row>(`SELECT * FROM ${table} ORDER BY ${key}`);
   const entries = rows.map(read);
   const lostKeys = rows.filter((_, index) => entries[index] === null).map((row) => row[key]);
-  const dropLost = () =>
-    sql.run(`DELETE FROM ${table} WHERE ${key} IN (SELECT value FROM json_each(?))`, [JSON.stringify(lostKeys)]);
+  const dropLost = () => deleteByIds(sql, table, lostKeys, key);
   return { entries: entries.filter((entry) => entry !== null), lostCount: lostKeys.length, dropLost };
 }
 

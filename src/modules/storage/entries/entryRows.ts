@@ -22,13 +22,15 @@ export const toRouteRow = (route: RouteEntry): Row => ({
   first_run_id: route.firstRunId,
   merged_into: route.mergedInto,
   is_deleted: Number(route.isDeleted),
+  deleted_day: route.deletedDay,
 });
 
 export function toRoute(row: Row): RouteEntry | null {
   const { number, name, first_run_id: firstRunId, merged_into: mergedInto } = row;
   if (!isNumber(number) || !isText(firstRunId)) return null;
   if ((name !== null && !isText(name)) || (mergedInto !== null && !isNumber(mergedInto))) return null;
-  return { number, name, firstRunId, mergedInto, isDeleted: row.is_deleted === 1 };
+  const deletedDay = isDay(row.deleted_day) ? row.deleted_day : null;
+  return { number, name, firstRunId, mergedInto, isDeleted: row.is_deleted === 1, deletedDay };
 }
 
 export const toShoeRow = (shoe: Shoe): Row => ({

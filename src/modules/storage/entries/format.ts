@@ -28,9 +28,11 @@ const FORMAT_1 = `
   ) STRICT;
   CREATE TABLE flags (name TEXT PRIMARY KEY, value INTEGER NOT NULL) STRICT`;
 
+const FORMAT_2 = 'ALTER TABLE routes ADD COLUMN deleted_day TEXT';
+
 /** Without a write-ahead log, so that each save is in the one file, and on disk, when it is reported done. */
 export const ENTRIES_FORMAT: DatabaseFormat = {
   pragmas: 'PRAGMA journal_mode = DELETE; PRAGMA synchronous = FULL',
-  migrations: [FORMAT_1],
+  migrations: [FORMAT_1, FORMAT_2],
   isCache: false,
 };

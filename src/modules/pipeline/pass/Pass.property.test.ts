@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 import { range } from 'ramda';
-import { condense } from '../../history/condense';
-import { along, daysAgo, idOf, readings, spans, square } from '../../tests/support/builders';
-import { cleanUp } from '../../tests/support/cleanUp';
-import { LOCKED, mayLog } from '../../tests/support/log';
-import { install, launch, newPhone, summariesOf } from '../../tests/support/phone';
+import { condense } from '../../../../history/condense';
+import { along, daysAgo, idOf, readings, spans, square } from '../../../../tests/support/builders';
+import { cleanUp } from '../../../../tests/support/cleanUp';
+import { LOCKED, mayLog } from '../../../../tests/support/log';
+import { install, launch, newPhone, summariesOf } from '../../../../tests/support/phone';
 
 const RUNS = 23;
 

@@ -1,0 +1,61 @@
+import { partition } from 'ramda';
+import type { RouteEntry } from '../../../interfaces/entries';
+import type { EntriesLog, Readings } from '../../../interfaces/pipeline';
+import type { Ground, Shape, ShapeState } from '../../../interfaces/routes';
+import type { Run } from '../../../interfaces/run';
+import { addTo } from '../../basics/maths/addTo';
+import { isSummarised } from '../../oneRun/summary/summarise';
+
+/** Routes are numbered from 1. */
+export const NO_ROUTE = 0;
+
+/** By number, the route that each has become: itself, or the one that it was merged into. It may be deleted. */
+export function standingRoutes(routes: readonly RouteEntry[]): Map<number, RouteEntry> {
+  const byNumber = new Map(routes.map((route) => [route.number, route]));
+  return new Map(routes.map((route) => [route.number, byNumber.get(route.mergedInto ?? route.number) ?? route]));
+}
+
+/**
+ * A route's shape comes from its first run, else from the oldest that was matched to it. A run that was assigned by hand
+ * may lie on other ground, and gives none. Runs that were taken off a route give it a shape last, and only while it
+ * lives on by a name or another run.
+ */
+export function groundsOf(newestFirst: readonly Run[], entries: EntriesLog): Ground[] {
+  const standing = standingRoutes(entries.routes);
+  const [matched, assigned] = [entries.byRun('matchedRoute'), entries.byRun('assignedRoute')];
+  const onRoute = new Map<number, Run[]>();
+  const takenOff = new Map<number, Run[]>();
+  const inUse = new Set<RouteEntry | undefined>();
+  for (let index = newestFirst.length - 1; index >= 0; index--) {
+    const run = newestFirst[index];
+    const number = matched.get(run.id) ?? NO_ROUTE;
+    const byHand = assigned.get(run.id);
+    if (number === NO_ROUTE && byHand === undefined) continue;
+    const route = standing.get(byHand === undefined ? number : (byHand ?? NO_ROUTE));
+    inUse.add(route);
+    addTo(route === standing.get(number) ? onRoute : takenOff, number, run);
+  }
+  return entries.routes.map((entry) => {
+    const route = standing.get(entry.number) ?? entry;
+    const [first, others] = partition(({ id }) => id === entry.firstRunId, onRoute.get(entry.number) ?? []);
+    const former = route.name !== null || inUse.has(route) ? (takenOff.get(entry.number) ?? []) : [];
+    return { entry, standing: route, givers: [...first, ...others, ...former] };
+  });
+}
+
+/** The one answer to whether a route has a shape. */
+export function shapeStateOf({ givers }: Ground, readings: Readings): ShapeState {
+  const shape = firstShapeOf(givers, readings.records);
+  if (shape) return { state: 'known', shape };
+  const next = givers.find(({ id }) => !isSummarised(readings.records.get(id)) && !readings.isFailing(id));
+  return next ? { state: 'pending', next } : { state: 'gone' };
+}
+
+/** Of the first of these recordings that has a track. */
+export function firstShapeOf(recordings: readonly Run[], records: Readings['records']): Shape | null {
+  for (let index = 0; index < recordings.length; index++) {
+    const signature = records.get(recordings[index].id)?.summary?.signature;
+    if (signature) return { run: recordings[index], signature };
+  }
+  return null;
+}

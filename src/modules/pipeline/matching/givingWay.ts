@@ -1,0 +1,48 @@
+import type { RouteEntry, RunEntry } from '../../../interfaces/entries';
+import type { EntriesLog, RunLog } from '../../../interfaces/pipeline';
+import type { Shape } from '../../../interfaces/routes';
+import type { Day } from '../../../interfaces/run';
+import { closestMatch, type RouteShape } from '../../manyRuns/routes/matching';
+
+/** Both ways round, as only then can neither have arisen beside the other by right. */
+const isSameGround = (a: Shape, b: Shape) => closestMatch(a, [b]) !== null && closestMatch(b, [a]) !== null;
+
+function matchedIds(number: number, entries: EntriesLog): string[] {
+  const ids: string[] = [];
+  entries.byRun('matchedRoute').forEach((value, id) => value === number && ids.push(id));
+  return ids;
+}
+
+/** Whether two of the route's runs may be from after that day. One that is not on this phone may. */
+function couldBeFoundedAfter(day: Day, { number }: RouteShape, runs: RunLog, entries: EntriesLog): boolean {
+  const itsRuns = new Set(matchedIds(number, entries).map((id) => runs.countedFor(id) ?? id));
+  return [...itsRuns].filter((run) => typeof run === 'string' || run.day > day).length >= 2;
+}
+
+/** Whether the route arose on the ground of one of the `older` ones, which cannot have had a shape then. */
+export const aroseOnOthersGround = (
+  route: RouteShape,
+  older: readonly RouteShape[],
+  runs: RunLog,
+  entries: EntriesLog,
+): boolean =>
+  older.some(
+    (other) =>
+      isSameGround(route, other) &&
+      (other.deletedDay === null || !couldBeFoundedAfter(other.deletedDay, route, runs, entries)),
+  );
+
+function isTouched(route: RouteEntry, entries: EntriesLog): boolean {
+  const { number, name, isDeleted, mergedInto } = route;
+  if (name !== null || isDeleted || mergedInto !== null) return true;
+  if (entries.routes.some((other) => other.mergedInto === number)) return true;
+  const matched = entries.byRun('matchedRoute');
+  return [...entries.byRun('assignedRoute')].some(([id, value]) => value === number || matched.get(id) === number);
+}
+
+/** Frees the runs of those routes that the runner has not touched, so that they are matched anew. The numbers stay taken. */
+export const giveWay = (numbers: readonly number[], entries: EntriesLog): RunEntry[] =>
+  entries.routes
+    .filter((route) => numbers.includes(route.number) && !isTouched(route, entries))
+    .flatMap(({ number }) => matchedIds(number, entries))
+    .map((runId) => ({ kind: 'matchedRoute', runId, value: null }));

@@ -1,0 +1,34 @@
+import type { EntriesLog, Readings, RunLog } from '../../../interfaces/pipeline';
+import type { Ground } from '../../../interfaces/routes';
+import type { Run } from '../../../interfaces/run';
+import { firstShapeOf, shapeStateOf } from '../../manyRuns/routes/grounds';
+import { notedHolders } from '../announcing/holders';
+
+interface Input {
+  readonly runs: RunLog;
+  readonly entries: EntriesLog;
+  readonly grounds: readonly Ground[];
+  readonly readings: Readings;
+}
+
+/** For a visible run without a track, the other recordings of it. */
+function trackLenders({ runs, readings: { records } }: Input): Run[] {
+  const lenders: Run[] = [];
+  for (const run of runs.visible) {
+    const recordings = runs.recordingsOf(run);
+    if (recordings.length === 1 || firstShapeOf(recordings, records)) continue;
+    lenders.push(...recordings.slice(1).filter(({ userEntered, isIndoor }) => !userEntered && !isIndoor));
+  }
+  return lenders;
+}
+
+/** Workouts that are not visible themselves, but that a route or the notification rests on. The pass reads them last. */
+export function supportingRuns(input: Input): Run[] {
+  const { runs, entries, grounds, readings } = input;
+  const givers = grounds.flatMap((ground) => {
+    const shape = shapeStateOf(ground, readings);
+    return shape.state === 'pending' ? [shape.next] : [];
+  });
+  const holders = notedHolders(entries).flatMap(({ id }) => runs.countedFor(id) ?? []);
+  return [...new Set([...trackLenders(input), ...givers, ...holders])];
+}
