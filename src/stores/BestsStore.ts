@@ -56,8 +56,7 @@ export class BestsStore {
   /** Sorted once, so that leaving a run out only filters. */
   private get withLeftOut(): Rankings {
     const { runs, summaries } = this.dependencies;
-    const { records } = summaries;
-    return rank(runs.visible.flatMap((run) => effortsOfRun(run, records.get(run.id)?.summary ?? null)));
+    return rank(runs.visible, summaries.records);
   }
 
   topOf(distance: BestDistance): readonly Effort[] {

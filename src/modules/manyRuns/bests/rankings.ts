@@ -1,8 +1,10 @@
 import { fromPairs } from 'ramda';
 import type { Effort, Rankings } from '../../../interfaces/bests';
+import type { Readings } from '../../../interfaces/pipeline';
 import type { Run, TimedDistance } from '../../../interfaces/run';
-import type { Summary } from '../../../interfaces/summary';
+import type { BestDistance, Summary } from '../../../interfaces/summary';
 import { yearOf } from '../../basics/calendar/days';
+import { addTo } from '../../basics/maths/addTo';
 import { BEST_DISTANCES } from '../../oneRun/efforts/distances';
 
 const shownSec = ({ durationSec }: TimedDistance) => Math.round(durationSec);
@@ -21,10 +23,24 @@ export function effortsOfRun(run: Run, summary: Summary | null): Effort[] {
   return efforts;
 }
 
-export function rank(efforts: readonly Effort[]): Rankings {
-  const rankingOf = (key: string) =>
-    efforts.filter(({ distance }) => distance === key).sort((a, b) => fasterFirst(a, a.run, b, b.run));
-  return fromPairs(BEST_DISTANCES.map(({ key }) => [key, rankingOf(key)]));
+/** More than a history has runs. */
+const PLACES = 2 ** 22;
+
+/** In the order of `fasterFirst`. Time and place are sorted as one number, which on Hermes takes a third of the time. */
+function ranked(oldestFirst: readonly Effort[]): Effort[] {
+  const keys = new Float64Array(oldestFirst.length);
+  oldestFirst.forEach((effort, place) => (keys[place] = shownSec(effort) * PLACES + place));
+  return Array.from(keys.sort(), (key) => oldestFirst[key % PLACES]);
+}
+
+export function rank(newestFirst: readonly Run[], records: Readings['records']): Rankings {
+  const efforts = new Map<BestDistance, Effort[]>();
+  for (let index = newestFirst.length - 1; index >= 0; index--) {
+    const run = newestFirst[index];
+    for (const effort of effortsOfRun(run, records.get(run.id)?.summary ?? null))
+      addTo(efforts, effort.distance, effort);
+  }
+  return fromPairs(BEST_DISTANCES.map(({ key }) => [key, ranked(efforts.get(key) ?? [])]));
 }
 
 /** Newest year first. */

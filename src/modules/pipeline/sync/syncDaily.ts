@@ -3,7 +3,8 @@ import type { Ports } from '../../../interfaces/ports';
 import { importReading } from '../../manyRuns/daily/dailyValues';
 import type { DailyRepository } from '../../storage/cache/DailyRepository';
 
-const PAGE_SIZE = 1000;
+/** Few enough to be given their days within a frame. */
+const PAGE_SIZE = 200;
 
 /** Makes the stored readings of a kind match Health's. Resolves to whether anything changed. */
 export async function syncDaily(

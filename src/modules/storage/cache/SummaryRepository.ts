@@ -33,6 +33,25 @@ export interface SummaryChange {
   readonly record: SummaryRecord;
 }
 
+/** A statement packs about this many samples or points, so that the screen gets a turn between one and the next. */
+const SAMPLES_PER_STATEMENT = 8000;
+
+function inGroups(changes: readonly SummaryChange[]) {
+  const groups: { runId: string; part: DetailPart }[][] = [];
+  let count = Infinity;
+  for (const { runId, parts } of changes) {
+    for (const part of parts) {
+      count += part.record.count;
+      if (count > SAMPLES_PER_STATEMENT) {
+        groups.push([]);
+        count = part.record.count;
+      }
+      groups[groups.length - 1].push({ runId, part });
+    }
+  }
+  return groups;
+}
+
 /** Each run's detail, and the summary that was made of it. The summaries are also kept in memory. */
 export class SummaryRepository {
   readonly records = new Map<string, SummaryRecord>();
@@ -86,12 +105,11 @@ export class SummaryRepository {
       const ids = JSON.stringify(changes.map(({ runId }) => runId));
       const found = await sql.all<{ id: string }>(`SELECT id FROM runs WHERE ${isAmong('id')}`, [ids]);
       saved = changes.filter(({ runId }) => found.some(({ id }) => id === runId));
-      // A statement for each run, so that the screen gets a turn between one packing and the next.
-      for (const { runId, parts } of saved) {
+      for (const group of inGroups(saved)) {
         await upsert(
           sql,
           'details',
-          parts.map((part) => ({ run_id: runId, ...toDetailRow(part) })),
+          group.map(({ runId, part }) => ({ run_id: runId, ...toDetailRow(part) })),
         );
       }
       await upsert(
