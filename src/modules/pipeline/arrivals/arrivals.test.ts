@@ -50,6 +50,17 @@ describe('a workout that is deleted and saved again', () => {
     expect(inFile(cachePath(phone), 'SELECT id FROM deleted_runs')).toHaveLength(days > 30 ? 0 : 1);
   });
 
+  test('twice takes the entries of the later one', async () => {
+    const { phone, app, entry } = await installWithEntries();
+    const [second, third] = [savedAgain(entry), savedAgain(entry)];
+    phone.health.delete(idOf(entry));
+    await addRuns(phone, app, second);
+    await app.bests.setLeftOut(runOf(app, second), false);
+    phone.health.delete(idOf(second));
+    await addRuns(phone, app, third);
+    expect(entriesOn(app, runOf(app, third))).toEqual(['Racer', false, null]);
+  });
+
   test('is announced once', async () => {
     const { phone, app } = await install([daysAgo(9)]);
     await app.notifications.setOn(true);

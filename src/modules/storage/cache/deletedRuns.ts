@@ -19,7 +19,9 @@ export function rememberDeleted(sql: SqlConnection, runs: readonly StoredRun[], 
 
 /** The latest deletion first. Those that are too old, or damaged, are dropped for good. */
 export async function recallDeleted(sql: SqlConnection, nowMs: number): Promise<DeletedRun[]> {
-  const rows = await sql.all<{ id: string; content: string; checksum: number }>('SELECT * FROM deleted_runs');
+  const rows = await sql.all<{ id: string; content: string; checksum: number }>(
+    'SELECT * FROM deleted_runs ORDER BY rowid DESC',
+  );
   const kept: DeletedRun[] = [];
   const droppedIds: string[] = [];
   for (const { id, content, checksum } of rows) {
@@ -28,5 +30,5 @@ export async function recallDeleted(sql: SqlConnection, nowMs: number): Promise<
     else droppedIds.push(id);
   }
   await deleteByIds(sql, 'deleted_runs', droppedIds);
-  return kept.sort((a, b) => b.deletedAtMs - a.deletedAtMs);
+  return kept;
 }

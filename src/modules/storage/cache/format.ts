@@ -80,7 +80,7 @@ const FORMAT_2 = `
   CREATE TABLE sync_state (key TEXT PRIMARY KEY, value TEXT NOT NULL) WITHOUT ROWID`;
 
 const FORMAT_3 = `
-  CREATE TABLE deleted_runs (id TEXT PRIMARY KEY, content TEXT NOT NULL, checksum INTEGER NOT NULL) WITHOUT ROWID;
+  CREATE TABLE deleted_runs (id TEXT PRIMARY KEY, content TEXT NOT NULL, checksum INTEGER NOT NULL);
   CREATE TABLE failed_reads (
     run_id TEXT PRIMARY KEY REFERENCES runs (id) ON DELETE CASCADE,
     launches INTEGER NOT NULL
