@@ -1,6 +1,9 @@
 import { sum } from 'ramda';
-import { buildReport } from '../../scripts/buildReport';
+import { buildReport, describeTabs } from '../../scripts/buildReport';
 import { formatClock } from '../../src/modules/format/measures';
+import { NodePhone } from '../../stand-ins/NodePhone';
+import { scratchDirectory } from '../support/cleanUp';
+import { cachePath, inFile, launch, notified, purgeCache, relaunch } from '../support/phone';
 import { deviceOf, historyOf, lapErrors, reportOf } from './support';
 
 const WATCH = 'watch-nrc-history';
@@ -110,6 +113,21 @@ test('watch-nrc-history has about 30 routes, and its athletics track is one', ()
   const onTrack = runs.filter(({ id }) => routes[0].runIds.includes(id));
   expect(onTrack.map(({ distanceM }) => Math.round(distanceM / 1000))).toEqual(Array(66).fill(5));
 });
+
+test.each([WATCH, 'fit-trails'])(
+  'a new summary version and a purge change no route of %s, and announce nothing',
+  async (name) => {
+    const phone = new NodePhone(historyOf(name), Date.now(), scratchDirectory());
+    phone.appStore.pay();
+    const first = await launch(phone);
+    await first.notifications.setOn(true);
+    const { routes } = describeTabs(first);
+    inFile(cachePath(phone), 'UPDATE summaries SET version = 0');
+    const upgraded = await relaunch(phone, first);
+    expect(describeTabs(upgraded).routes).toEqual(routes);
+    expect([describeTabs(await purgeCache(phone, upgraded)).routes, notified(phone)]).toEqual([routes, []]);
+  },
+);
 
 test('garmin-daily has its days', () => {
   const { vo2max, restingHr } = reportOf('garmin-daily').daily;

@@ -18,6 +18,9 @@ const UNLOCK_DELAY_MS = 2000;
 /** About how often the charts redraw during one pass, however many runs it has. */
 const REDRAWS_PER_PASS = 20;
 
+/** Each redraw is followed by a save of the matches, which waits for the disk. */
+const LEAST_RUNS_PER_REDRAW = 100;
+
 /**
  * Owns the order in which data comes in: sync, arrivals, the pass, matching, announcing. Each step finds its work in
  * what is stored, so a flight that is cut short is made up for by the next.
@@ -202,11 +205,13 @@ export class Pipeline {
   private async workOff(pass: Pass, showsProgress: boolean): Promise<void> {
     const { summaries } = this.parts;
     const total = pass.queued;
+    const runsPerRedraw = Math.max(LEAST_RUNS_PER_REDRAW, total / REDRAWS_PER_PASS);
     for (let shown = 0; pass.queued > 0 && !this.mustYield;) {
       if (showsProgress) summaries.showProgress(pass.unsummarised.size);
       await pass.nextBatch(() => this.mustYield);
       const done = total - pass.queued;
-      if (pass.queued === 0 || done - shown < Math.min(shown, total / REDRAWS_PER_PASS)) continue;
+      // More often at first, as the newest runs are the ones on screen.
+      if (pass.queued === 0 || done - shown < Math.min(shown, runsPerRedraw)) continue;
       shown = done;
       await this.showStored();
       await this.entryStages.match();
