@@ -1,11 +1,11 @@
 import type { Run } from '../../../interfaces/run';
 import type { EffortsSec } from '../../../interfaces/summary';
 import type { Curve } from '../curve/distanceCurve';
+import { withoutJumps } from '../curve/jumps';
 import { lastMovementMs } from '../workout/movingTime';
 import { isTooFast } from '../workout/pace';
 import { BEST_DISTANCES } from './distances';
 import { fastestStretchMs, onWallClock } from './fastestStretch';
-import { withoutJumps } from './jumps';
 
 /** A curve this much too short, such as 3.1 miles for 5 km, counts whole. */
 const MAX_SHORTFALL = 0.005;
