@@ -6,7 +6,7 @@ import type { Run } from '../src/interfaces/run';
 import type { Units } from '../src/interfaces/settings';
 import { monthOf, yearOf } from '../src/modules/basics/calendar/days';
 import { formatPace } from '../src/modules/format/measures';
-import { NO_SPLITS_MESSAGES } from '../src/modules/format/messages';
+import { NO_SPLITS_MESSAGES } from '../src/modules/format/runDetail';
 import { formatTakeaway } from '../src/modules/format/takeaways';
 import type { RootStore } from '../src/stores/RootStore';
 import { NodePhone } from '../stand-ins/NodePhone';
@@ -39,6 +39,7 @@ async function describeRun(app: RootStore, { id }: Run) {
     pace: displayed(app.runs.paceOf(run)),
     adjustedPace: displayed(app.runs.adjustedPaceOf(run)),
     avgHr: detail.avgHr,
+    maxHr: detail.maxHr,
     cadence: form?.cadenceSpm ?? null,
     metresPerBeat: app.paceHeart.metresPerBeatOf(run),
     strideLengthM: form?.strideLengthM ?? null,
@@ -46,11 +47,13 @@ async function describeRun(app: RootStore, { id }: Run) {
     powerW: form?.powerW ?? null,
     hasRoute: detail.outline !== null,
     effortsSec: orNull(app.bests.distances, (key) => efforts.find(({ distance }) => distance === key)?.durationSec),
-    splits: (splits?.splits ?? []).map(({ distanceM, durationSec, medianHr }) => ({
+    splits: (splits?.splits ?? []).map(({ distanceM, durationSec, medianHr, isEstimate }) => ({
       distanceM,
       durationSec,
       medianHr,
+      isEstimate,
     })),
+    lostM: detail.lostM,
     splitsFrom: splits?.basis ?? null,
     noSplitsReason: splits?.reason ? NO_SPLITS_MESSAGES[splits.reason] : null,
   };

@@ -5,6 +5,7 @@ import {
   type ObjectTypeIdentifier,
   type QuantityTypeIdentifier,
 } from '@kingstinct/react-native-healthkit/types';
+import { groupBy } from 'ramda';
 import { condense } from '../history/condense';
 import type { History, HistoryEntry, RecordedSample } from '../history/types';
 import type { DailyKind } from '../src/interfaces/daily';
@@ -160,14 +161,25 @@ export class HealthKitStandIn {
       return { ...page, samples: added.map(([uuid, sample]) => toQuantitySample(sample, quantity, uuid)) };
     },
 
-    queryStatisticsCollectionForQuantity: async (identifier, statistics, anchorDate, interval, options) => {
+    queryStatisticsCollectionForQuantitySeparateBySource: async (
+      identifier,
+      statistics,
+      anchorDate,
+      interval,
+      options,
+    ) => {
       const workout = options?.filter?.workout;
       await this.begin('minutes', identifier, workout?.uuid);
       if (!workout || interval.minute !== 1)
         throw new Error('The stand-in has statistics only of a workout, by the minute.');
       const [entry, quantity] = [this.entryOf(workout), quantityOf(identifier, options.unit)];
       const samples = entry && !this.denied.has(quantity.kind) ? seriesOf(entry, quantity.kind as SampleKind) : [];
-      return minuteStatistics(samples, quantity, statistics, anchorDate.getTime());
+      return Object.entries(groupBy(([, , , source]) => source, samples)).flatMap(([name, itsSamples = []]) =>
+        minuteStatistics(itsSamples, quantity, statistics, anchorDate.getTime()).map(({ sources: _, ...minute }) => ({
+          ...minute,
+          source: sourceRevisionOf(name).source,
+        })),
+      );
     },
 
     querySources: async (identifier) => {

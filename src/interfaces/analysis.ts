@@ -1,4 +1,5 @@
 import type { Day, DayRange, Month, Run } from './run';
+import type { TimeByBpm } from './samples';
 
 /** How far the visible history reaches, and the calendar that it is counted in. */
 export interface Horizon {
@@ -74,6 +75,15 @@ export interface Zone {
   readonly toBpm: number | null;
   readonly timeSec: number;
   readonly share: number;
+}
+
+/** The heart rate of several runs. */
+export interface ZoneTime {
+  readonly timeByBpm: TimeByBpm;
+  readonly runs: number;
+  /** Those with heart rate along the way, and of them those that have it from minutes or longer samples. */
+  readonly coveredRuns: number;
+  readonly estimatedRuns: number;
 }
 
 export type RunOrder = 'newest' | 'longest' | 'fastest';

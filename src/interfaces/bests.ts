@@ -5,8 +5,9 @@ import type { BestDistance } from './summary';
 export interface Effort extends TimedDistance {
   readonly distance: BestDistance;
   readonly run: Run;
-  /** Timed from minutes, from the track or from the whole run, and not from distance samples. */
+  /** Not timed from distance samples all the way. */
   readonly isEstimate: boolean;
+  readonly hasPause: boolean;
 }
 
 /** For each distance, its efforts, fastest first. */

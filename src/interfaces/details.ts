@@ -1,3 +1,4 @@
+import type { CurveBasis, NoCurveReason } from './curve';
 import type { TimedDistance } from './run';
 import type { SampleKind, Series, Track } from './samples';
 
@@ -31,16 +32,12 @@ export interface StoredDetail extends DetailContents {
   readonly records: DetailRecords;
 }
 
-/** What a distance curve was built from. */
-export type CurveBasis = 'samples' | 'minutes' | 'track';
-
-export type NoCurveReason =
-  'typedIn' | 'noSamples' | 'leftOut' | 'tooCoarse' | 'distanceMismatch' | 'tooManyHoles' | 'timeMismatch' | 'tooFast';
-
 export interface Split extends TimedDistance {
   readonly isFull: boolean;
   readonly paceSecPerKm: number | null;
   readonly medianHr: number | null;
+  /** From a track or minutes, or across a guessed hole or a jump. */
+  readonly isEstimate: boolean;
 }
 
 export type Splits =
@@ -48,18 +45,21 @@ export type Splits =
   | { readonly splits?: undefined; readonly basis?: undefined; readonly reason: NoCurveReason };
 
 export interface ProfileStep {
-  readonly endM: number;
+  /** Null without a curve. */
+  readonly endM: number | null;
   /** On the moving clock. */
   readonly endMs: number;
+  /** Null where it would be a guess. */
   readonly paceSecPerKm: number | null;
   readonly bpm: number | null;
 }
 
-/** A run along its distance. The two paces leave out far outliers, such as a wait at a crossing. */
+/** A run in even steps along its distance, or along its moving time. */
 export interface Profile {
+  readonly axis: 'distance' | 'time';
   readonly steps: readonly ProfileStep[];
-  readonly fastestSecPerKm: number;
-  readonly slowestSecPerKm: number;
+  /** It leaves out a few far slower steps, such as a wait at a crossing. Null without any pace. */
+  readonly paces: { readonly fastestSecPerKm: number; readonly slowestSecPerKm: number } | null;
 }
 
 export interface FlatPoint {

@@ -1,7 +1,7 @@
 import type { DailyChanges, DailyKind } from './daily';
 import type { DetailKind } from './details';
 import type { Interval } from './run';
-import type { RawTrack, ReadingKind, SampleKind, Series, SourceSeries } from './samples';
+import type { RawTrack, ReadingKind, SampleKind, SourceSeries } from './samples';
 
 export interface PauseEvent {
   readonly type: 'pause' | 'resume';
@@ -44,7 +44,7 @@ export interface WorkoutReader {
   ownSamples(kind: SampleKind, limit: number): Promise<SourceSeries[]>;
   samplesInWindow(kind: SampleKind, window: Interval, limit: number): Promise<SourceSeries[]>;
   /** The workout's own samples as a sum or mean per minute, which sees inside a condensed series. */
-  ownMinutes(kind: SampleKind): Promise<Series>;
+  ownMinutes(kind: SampleKind): Promise<SourceSeries[]>;
   track(): Promise<RawTrack>;
 }
 

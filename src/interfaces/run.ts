@@ -60,6 +60,8 @@ export interface Run extends StoredRun {
   readonly distanceM: number;
 }
 
+export type NoPaceReason = 'tooFast' | 'leftRunning';
+
 /** The runs that count, newest first, and by the id of each, the other recordings of it. */
 export interface CountedRuns {
   readonly runs: readonly Run[];

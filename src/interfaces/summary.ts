@@ -1,4 +1,4 @@
-import type { CurveBasis } from './details';
+import type { CurveBasis } from './curve';
 import type { NextRead } from './run';
 import type { TimeByBpm } from './samples';
 
@@ -14,6 +14,14 @@ export type BestDistance = '1k' | '5k' | '10k' | 'half' | 'full';
 /** A run's fastest time over each distance that it covers. */
 export type EffortsSec = Partial<Record<BestDistance, number>>;
 
+export interface RunEfforts {
+  readonly effortsSec: EffortsSec;
+  /** Those that are not timed from distance samples all the way. */
+  readonly estimatedEfforts: readonly BestDistance[];
+  /** Those whose clock runs through a pause. */
+  readonly pausedEfforts: readonly BestDistance[];
+}
+
 /** Fifty points spread evenly along a track, in whole metres from the first. */
 export interface Signature {
   readonly latitude: number;
@@ -23,11 +31,14 @@ export interface Signature {
 }
 
 /** All that the tabs need of a run's samples. */
-export interface Summary {
+export interface Summary extends RunEfforts {
   readonly avgHr: number | null;
   readonly timeByBpm: TimeByBpm;
+  /** The time by bpm is from minutes or longer samples. */
+  readonly isHrEstimate: boolean;
   readonly form: FormFigures;
-  readonly effortsSec: EffortsSec;
+  /** What jumps have added to the run's distance. */
+  readonly lostM: number;
   /** Null without a usable curve, when only the whole run can be an effort. */
   readonly effortBasis: CurveBasis | null;
   readonly signature: Signature | null;

@@ -321,7 +321,9 @@ describe('run detail', () => {
   });
 
   test('counts another recording instead, and leaves a run out of bests until that is undone', async () => {
-    const { press } = await openApp(newPhone([run({ distanceM: 8050, source: 'Treadmill' }), run({ samples })]));
+    const { press } = await openApp(
+      newPhone([run({ distanceM: 8050, durationSec: 2400, source: 'Treadmill' }), run({ samples })]),
+    );
     await press(/^Mon 4 May/);
     expect(screen.getByLabelText('Mon 4 May 2026, 7:00, 5.00 km, 25:00, 5:00/km')).toBeOnTheScreen();
     await press('Count that one instead');

@@ -31,7 +31,7 @@ async function installWithEntries() {
     daysAgo(age + 4, fields),
   );
   const [treadmill, watch] = [
-    daysAgo(9, { distanceM: 8050, source: 'Treadmill' }),
+    daysAgo(9, { distanceM: 8050, durationSec: 2400, source: 'Treadmill' }),
     daysAgo(9, { samples: { heartRate: readings(0, 1500, 5, 153) } }),
   ];
   const entries = [onLoop, again, west, westAgain, treadmill, watch, ...dailyRuns(40).slice(20)];

@@ -1,18 +1,28 @@
 import { makeAutoObservable } from 'mobx';
 import type { Bar, Period, PeriodUnit, Takeaway, Totals } from '../interfaces/analysis';
-import type { TimedDistance } from '../interfaces/run';
 import { findTakeaways } from '../modules/manyRuns/takeaways/takeaways';
 import { barsOf, periodOf } from '../modules/manyRuns/volume/periods';
 import { totalsOf } from '../modules/manyRuns/volume/totals';
+import { isLeftRunning } from '../modules/oneRun/workout/pace';
 import { kept } from './kept';
 import type { RunsStore } from './RunsStore';
+import { SummaryStore } from './SummaryStore';
 
 export class OverviewStore {
   periodUnit: PeriodUnit = 'week';
   barUnit: PeriodUnit = 'month';
 
-  constructor(private readonly runs: RunsStore) {
-    makeAutoObservable<this, 'runs'>(this, { runs: false, period: kept, bars: kept, takeaways: kept });
+  constructor(
+    private readonly runs: RunsStore,
+    private readonly summaries: SummaryStore,
+  ) {
+    makeAutoObservable<this, 'runs' | 'summaries'>(this, {
+      runs: false,
+      summaries: false,
+      period: kept,
+      bars: kept,
+      takeaways: kept,
+    });
   }
 
   get period(): Period {
@@ -24,16 +34,20 @@ export class OverviewStore {
   }
 
   get takeaways(): Takeaway[] {
-    return findTakeaways(this.runs.visible, this.runs.horizon);
+    return findTakeaways(this.runs.visible, this.summaries.paced, this.runs.horizon);
   }
 
   get totals(): Totals {
     return totalsOf(this.runs.visible);
   }
 
-  get average(): TimedDistance | null {
+  /** A workout that was left running has no duration to average. */
+  get average(): { readonly distanceM: number; readonly durationSec: number | null } | null {
     const { runs, distanceM, durationSec } = this.totals;
-    return runs > 0 ? { distanceM: distanceM / runs, durationSec: durationSec / runs } : null;
+    const timedRuns = runs - this.runs.visible.filter(isLeftRunning).length;
+    return runs > 0
+      ? { distanceM: distanceM / runs, durationSec: timedRuns > 0 ? durationSec / timedRuns : null }
+      : null;
   }
 
   periodOf(unit: PeriodUnit): Period {

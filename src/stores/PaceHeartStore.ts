@@ -1,7 +1,6 @@
 import { makeAutoObservable } from 'mobx';
-import type { Zone } from '../interfaces/analysis';
+import type { Zone, ZoneTime } from '../interfaces/analysis';
 import type { Run } from '../interfaces/run';
-import type { TimeByBpm } from '../interfaces/samples';
 import type { PaceView } from '../interfaces/trends';
 import { pointsOfRuns } from '../modules/manyRuns/trends/trend';
 import { metresPerBeat, sumTimeByBpm } from '../modules/oneRun/heartRate/heartRate';
@@ -30,8 +29,8 @@ export class PaceHeartStore {
     const { calendar, runs, summaries } = dependencies;
     const ofRuns = (valueOf: (run: Run) => number | null) => () => pointsOfRuns(runs.visible, valueOf);
     this.trends = new TrendsStore(calendar, {
-      pace: ofRuns(paceSecPerKm),
-      adjustedPace: ofRuns(adjustedPaceSecPerKm),
+      pace: () => pointsOfRuns(summaries.paced, paceSecPerKm),
+      adjustedPace: () => pointsOfRuns(summaries.paced, adjustedPaceSecPerKm),
       heartRate: ofRuns((run) => summaries.avgHrOf(run)),
       beatDistance: ofRuns((run) => this.metresPerBeatOf(run)),
     });
@@ -48,18 +47,24 @@ export class PaceHeartStore {
     return maxHr === null ? null : zonesOf(this.zoneTime.timeByBpm, maxHr);
   }
 
-  get zoneTime(): { readonly timeByBpm: TimeByBpm; readonly coveredRuns: number; readonly runs: number } {
+  get zoneTime(): ZoneTime {
     const { runs, summaries } = this.dependencies;
     const { firstDay } = this.trends;
     const inRange = runs.visible.filter(({ day }) => day >= firstDay);
-    const parts = inRange
-      .map((run) => summaries.of(run)?.timeByBpm)
-      .filter((part): part is TimeByBpm => Boolean(part?.bpm.length));
-    return { timeByBpm: sumTimeByBpm(parts), coveredRuns: parts.length, runs: inRange.length };
+    const covered = inRange
+      .flatMap((run) => summaries.of(run) ?? [])
+      .filter(({ timeByBpm }) => timeByBpm.bpm.length > 0);
+    return {
+      timeByBpm: sumTimeByBpm(covered.map(({ timeByBpm }) => timeByBpm)),
+      coveredRuns: covered.length,
+      estimatedRuns: covered.filter(({ isHrEstimate }) => isHrEstimate).length,
+      runs: inRange.length,
+    };
   }
 
   metresPerBeatOf(run: Run): number | null {
-    return metresPerBeat(run, this.dependencies.summaries.avgHrOf(run));
+    const { summaries } = this.dependencies;
+    return summaries.isInflated(run) ? null : metresPerBeat(run, summaries.avgHrOf(run));
   }
 
   setView(view: PaceView): void {

@@ -73,7 +73,7 @@ export class RootStore {
     const bests = (this.bests = new BestsStore({ runs, summaries, entries }));
     const routes = (this.routes = new RoutesStore({ runs, summaries, entries, bests, cache }));
     const notifications = (this.notifications = new NotificationsStore({ port: ports.notifications, settings, runs }));
-    this.overview = new OverviewStore(runs);
+    this.overview = new OverviewStore(runs, summaries);
     this.paceHeart = new PaceHeartStore({ calendar, settings, runs, summaries });
     this.form = new FormStore({ calendar, runs, summaries, daily });
     this.habits = new HabitsStore(runs);
@@ -125,7 +125,7 @@ export class RootStore {
   }
 
   listRuns(scope: RunScope = {}): RunListStore {
-    return new RunListStore(this.runs, scope);
+    return new RunListStore(this.runs, this.summaries, scope);
   }
 
   editShoe(shoeId?: number): ShoeFormStore {

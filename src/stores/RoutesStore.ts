@@ -12,7 +12,6 @@ import { groundsOf, NO_ROUTE, shapeStateOf, standingRoutes } from '../modules/ma
 import { hasLengthOf } from '../modules/manyRuns/routes/matching';
 import { pointsOfRuns, trendOf } from '../modules/manyRuns/trends/trend';
 import { outlineOf } from '../modules/oneRun/tracks/outline';
-import { paceSecPerKm } from '../modules/oneRun/workout/pace';
 import { toDetail } from '../modules/pipeline/pass/storedDetail';
 import type { Cache } from '../modules/storage/cache/openCache';
 import type { BestsStore } from './BestsStore';
@@ -48,13 +47,13 @@ export class RoutesStore {
       const entry = this.entryOf(run);
       if (entry) addTo(members, entry, run);
     }
-    const isLeftOut = (run: Run) => bests.isLeftOut(run);
+    const mayRank = (run: Run) => summaries.comparablePaceOf(run) !== null && !bests.isLeftOut(run);
     return this.grounds
       .flatMap((ground) => {
         const itsRuns = members.get(ground.entry);
         if (!itsRuns) return [];
         const found = shapeStateOf(ground, summaries);
-        return [describeRoute(ground.entry, found.state === 'known' ? found.shape : null, itsRuns, isLeftOut)];
+        return [describeRoute(ground.entry, found.state === 'known' ? found.shape : null, itsRuns, mayRank)];
       })
       .sort((a, b) => b.runs.length - a.runs.length || b.runs[0].startMs - a.runs[0].startMs);
   }
@@ -110,7 +109,12 @@ export class RoutesStore {
   }
 
   paceTrendOf({ runs }: Route): Trend | null {
-    return trendOf(pointsOfRuns(runs, paceSecPerKm), 'all', this.dependencies.runs.horizon.today);
+    const { summaries } = this.dependencies;
+    return trendOf(
+      pointsOfRuns(runs, (run) => summaries.comparablePaceOf(run)),
+      'all',
+      this.dependencies.runs.horizon.today,
+    );
   }
 
   async rename(number: number, typed: string): Promise<string | null> {

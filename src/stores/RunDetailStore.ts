@@ -1,21 +1,22 @@
 import { makeAutoObservable, observableRef, runInAction } from 'mobx';
 import type { PeerComparison, Zone } from '../interfaces/analysis';
-import type { NoCurveReason, Outline, Profile, Splits, StoredDetail } from '../interfaces/details';
+import type { HeartRateCourse, RunAnalysis } from '../interfaces/curve';
+import type { Outline, Profile, Splits, StoredDetail } from '../interfaces/details';
 import type { Failure } from '../interfaces/health';
-import type { Run } from '../interfaces/run';
+import type { NoPaceReason, Run } from '../interfaces/run';
 import type { FormFigures } from '../interfaces/summary';
 import { logFailure } from '../modules/basics/failures/failureOf';
 import { SingleFlight } from '../modules/basics/tasks/singleFlight';
 import { METRES_PER_UNIT } from '../modules/format/units';
 import { compareWithPeers } from '../modules/manyRuns/takeaways/takeaways';
-import { chooseCurve, type UsableCurve } from '../modules/oneRun/curve/chooseCurve';
-import { heartRateOf, type RunHeartRate } from '../modules/oneRun/heartRate/heartRate';
 import { zonesOf } from '../modules/oneRun/heartRate/zones';
 import { profileOf } from '../modules/oneRun/splits/profile';
 import { splitsOf } from '../modules/oneRun/splits/splits';
+import { analyse } from '../modules/oneRun/summary/analyse';
 import { DETAIL_KINDS } from '../modules/oneRun/summary/kinds';
 import { outlineOf } from '../modules/oneRun/tracks/outline';
 import { lastMovementMs } from '../modules/oneRun/workout/movingTime';
+import { whyNoPace } from '../modules/oneRun/workout/pace';
 import { Pipeline } from './pipeline/Pipeline';
 import type { RunsStore } from './RunsStore';
 import type { SettingsStore } from './SettingsStore';
@@ -63,25 +64,31 @@ export class RunDetailStore {
     return run && elapsedSec >= run.durationSec + MIN_STOPPED_SEC ? elapsedSec : null;
   }
 
+  get noPaceReason(): NoPaceReason | null {
+    return this.run && whyNoPace(this.run);
+  }
+
   get avgHr(): number | null {
     return this.run && this.dependencies.summaries.avgHrOf(this.run);
   }
 
-  /** Null for a run read by the minute, whose averages hide the peak. */
   get maxHr(): number | null {
-    const moving = this.heartRate?.moving;
-    const isAveraged = moving?.startMs.some((startMs, index) => moving.endMs[index] - startMs >= 60_000);
-    return !moving || isAveraged ? null : moving.value.reduce((max, bpm) => Math.max(max, bpm));
+    return this.analysis?.heartRate.maxHr ?? null;
   }
 
-  get hasHeartRateSamples(): boolean {
-    return this.heartRate !== null;
+  get heartRateCourse(): HeartRateCourse | null {
+    return this.analysis?.heartRate.course ?? null;
   }
 
   /** Null without heart rate, or without a maximum. */
   get zones(): Zone[] | null {
     const { maxHr } = this.dependencies.settings;
-    return this.heartRate && maxHr !== null ? zonesOf(this.heartRate.timeByBpm, maxHr) : null;
+    return this.heartRateCourse && maxHr !== null ? zonesOf(this.heartRateCourse.timeByBpm, maxHr) : null;
+  }
+
+  /** What jumps have added to the run's distance. */
+  get lostM(): number {
+    return this.analysis?.lostM ?? 0;
   }
 
   get form(): FormFigures | null {
@@ -89,29 +96,27 @@ export class RunDetailStore {
   }
 
   get comparison(): PeerComparison | null {
-    return this.run && compareWithPeers(this.run, this.dependencies.runs.visible);
+    const { paced } = this.dependencies.summaries;
+    return this.run && paced.includes(this.run) ? compareWithPeers(this.run, paced) : null;
   }
 
   /** Null while too little has been read to give splits, or to say why there are none. */
   get splits(): Splits | null {
-    const { run, detail, curve } = this;
-    if (!run || !detail || !curve) return null;
+    const { detail, analysis } = this;
+    if (!detail || !analysis) return null;
     const isUnread = [detail.records.distance, detail.records.track].some(
       (record) => (record?.state ?? 'due') === 'due',
     );
-    if (typeof curve === 'string' && isUnread) return null;
-    return splitsOf(run, curve, this.heartRate?.moving ?? null, METRES_PER_UNIT[this.dependencies.settings.units]);
+    if (typeof analysis.curve === 'string' && isUnread) return null;
+    return splitsOf(analysis, METRES_PER_UNIT[this.dependencies.settings.units]);
   }
 
   get profile(): Profile | null {
-    const { run, curve } = this;
-    return run && curve && typeof curve !== 'string' && this.splits?.splits
-      ? profileOf(run, curve, this.heartRate?.moving ?? null)
-      : null;
+    return this.analysis && profileOf(this.analysis);
   }
 
   get outline(): Outline | null {
-    return this.run && this.detail && outlineOf(this.detail.track, this.run);
+    return this.analysis && this.detail && outlineOf(this.detail.track, this.analysis.run);
   }
 
   get leftOutKinds() {
@@ -128,12 +133,8 @@ export class RunDetailStore {
     return this.loaded && this.loaded.runId === this.run?.id ? this.loaded.detail : null;
   }
 
-  private get curve(): UsableCurve | NoCurveReason | null {
-    return this.run && this.detail && chooseCurve(this.run, this.detail);
-  }
-
-  private get heartRate(): RunHeartRate | null {
-    return this.run && this.detail && heartRateOf(this.detail.heartRate, this.run);
+  private get analysis(): RunAnalysis | null {
+    return this.run && this.detail && analyse(this.run, this.detail);
   }
 
   /** Shows what is stored, then reads from Health what is missing or may have changed. Never rejects. */

@@ -6,6 +6,7 @@ import { byMonth, sorted } from '../modules/manyRuns/runList/runList';
 import { shoeIdOf } from '../modules/manyRuns/shoes/wornShoe';
 import { runsWithin } from '../modules/manyRuns/volume/totals';
 import type { RunsStore } from './RunsStore';
+import { SummaryStore } from './SummaryStore';
 
 /** One open list of runs. */
 export class RunListStore {
@@ -14,9 +15,10 @@ export class RunListStore {
 
   constructor(
     private readonly runs: RunsStore,
+    private readonly summaries: SummaryStore,
     private readonly scope: RunScope,
   ) {
-    makeAutoObservable<this, 'runs' | 'scope'>(this, { runs: false, scope: false });
+    makeAutoObservable<this, 'runs' | 'summaries' | 'scope'>(this, { runs: false, summaries: false, scope: false });
   }
 
   /** Those with a run, newest first. */
@@ -34,7 +36,9 @@ export class RunListStore {
     const listed =
       year === null ? this.inScope : runsWithin(this.inScope, { from: `${year}-01-01`, to: `${year}-12-31` });
     const isVisible = runs.isLimited ? (run: Run) => runs.isVisible(run) : () => true;
-    return order === 'newest' ? byMonth(listed, isVisible) : sorted(listed.filter(isVisible), order);
+    return order === 'newest'
+      ? byMonth(listed, isVisible)
+      : sorted(listed.filter(isVisible), order, (run) => this.summaries.comparablePaceOf(run));
   }
 
   private get inScope(): readonly Run[] {

@@ -4,7 +4,9 @@ import type { Readings } from '../interfaces/pipeline';
 import type { Run } from '../interfaces/run';
 import type { Summary, SummaryRecord } from '../interfaces/summary';
 import { isSummarised } from '../modules/oneRun/summary/summarise';
+import { hasPace, isInflated, isLeftRunning, paceSecPerKm } from '../modules/oneRun/workout/pace';
 import type { Cache } from '../modules/storage/cache/openCache';
+import { kept } from './kept';
 import { RunsStore } from './RunsStore';
 
 /** The summaries, and how the pass that makes them stands. */
@@ -23,6 +25,7 @@ export class SummaryStore implements Readings {
       failure: observableRef,
       isComplete: computed,
       givenUp: computed,
+      paced: kept,
       showProgress: action,
       showFailure: action,
       publish: action,
@@ -41,6 +44,14 @@ export class SummaryStore implements Readings {
     const { records } = this;
     const ids = this.cache.failedReads.failedIds.filter((id) => this.isGivenUp(id) && !isSummarised(records.get(id)));
     return ids.length === 0 ? [] : this.runs.visible.filter(({ id }) => ids.includes(id));
+  }
+
+  /** The visible runs whose pace can be compared with another's, newest first. */
+  get paced(): readonly Run[] {
+    const { records } = this;
+    return this.runs.visible.filter(
+      (run) => hasPace(run) && !isInflated(run, records.get(run.id)?.summary?.lostM ?? 0),
+    );
   }
 
   get records(): ReadonlyMap<string, SummaryRecord> {
@@ -63,7 +74,17 @@ export class SummaryStore implements Readings {
   /** Until a run is summarised, its workout's statistic stands in. */
   avgHrOf(run: Run): number | null {
     const summary = this.of(run);
-    return summary ? summary.avgHr : run.avgHr;
+    if (summary) return summary.avgHr;
+    return isLeftRunning(run) ? null : run.avgHr;
+  }
+
+  isInflated(run: Run): boolean {
+    return isInflated(run, this.of(run)?.lostM ?? 0);
+  }
+
+  /** Null also where jumps make it too fast to compare. */
+  comparablePaceOf(run: Run): number | null {
+    return this.isInflated(run) ? null : paceSecPerKm(run);
   }
 
   /** A second look at summarised runs is taken quietly. */

@@ -1,3 +1,4 @@
+import BetterSqlite from 'better-sqlite3';
 import { autorun } from 'mobx';
 import { cpSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -7,6 +8,7 @@ import { generateRun } from '../../history/generatedRun';
 import { describeTabs } from '../../scripts/buildReport';
 import { describeStored } from '../../scripts/describeStored';
 import { READ_TYPES } from '../../src/modules/device/health/healthKitTypes';
+import { RUNS_FORMAT } from '../../src/modules/storage/cache/format';
 import { seriesCodec } from '../../src/modules/storage/cache/packing';
 import { DAY, even, HOUR, NOW, run, withSamples } from '../support/builders';
 import { APP_STORE, LOCKED, logged, mayLog } from '../support/log';
@@ -165,4 +167,18 @@ describe('the upgrade from 0.1.0', () => {
     phone.health.denied.clear();
     expect(await stateAfterRun(3)).toEqual(['ready', 25, false, null, 1]);
   });
+});
+
+test('the upgrade from 0.2.0 reads again heart rate that was stored coarse, and nothing that was fine', () => {
+  const phone = phoneOf('0.2.0');
+  const withHr = "SELECT run_id FROM details WHERE kind = 'heartRate' AND count > 100 AND state = 'read'";
+  const [{ run_id: id }] = inFile(cachePath(phone), withHr);
+  inFile(cachePath(phone), "UPDATE details SET count = 4 WHERE run_id = ? AND kind = 'heartRate'", id);
+  new BetterSqlite(cachePath(phone)).exec(RUNS_FORMAT.migrations.slice(2).join(';')).close();
+  expect(
+    inFile(
+      cachePath(phone),
+      "SELECT run_id, kind FROM details WHERE state = 'due' AND kind IN ('heartRate', 'distance')",
+    ),
+  ).toEqual([{ run_id: id, kind: 'heartRate' }]);
 });

@@ -17,7 +17,7 @@ export const reportOf = memoizeWith(String, (name) => {
   return JSON.parse(stdout);
 });
 
-/** How far the report's km splits are from the device's laps. */
+/** How far the report's km splits are from the device's laps. Those count jumps, so runs with one are not compared. */
 export function lapErrors(name, { runs }) {
   const device = deviceOf(name);
   const resumes = (id) =>
@@ -26,6 +26,7 @@ export function lapErrors(name, { runs }) {
       .workout.events.some(({ type }) => type === 'resume');
   const withSplits = runs.filter(({ splits }) => splits.length > 0);
   const errorsSec = withSplits
+    .filter(({ lostM }) => lostM === 0)
     .flatMap(({ id, splits }) =>
       device[id].laps.flatMap(({ distanceM, timerSec, elapsedSec }, index) =>
         // Elapsed time includes pauses, so it can be compared only in a run that never resumes.

@@ -129,3 +129,12 @@ export const savedAgain = (entry, fields = {}) => ({
   ...entry,
   workout: { ...entry.workout, uuid: uuidOf(++serial), ...fields },
 });
+
+/** The fields of a run of 25:00 with these pauses, each as [from, to] in seconds. */
+export const paused = (...pauses) => ({
+  elapsedSec: pauses.reduce((totalSec, [fromSec, toSec]) => totalSec + toSec - fromSec, 1500),
+  events: pauses.flatMap(([fromSec, toSec]) => [
+    ['pause', fromSec],
+    ['resume', toSec],
+  ]),
+});

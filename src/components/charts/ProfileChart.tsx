@@ -1,105 +1,93 @@
-import { clamp } from 'ramda';
-import { memo, useMemo, useState } from 'react';
+import { findLast, range } from 'ramda';
+import { Fragment, memo, useMemo, useState } from 'react';
 import { Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import type { Profile } from '../../interfaces/details';
 import type { Units } from '../../interfaces/settings';
-import { formatDistance, measure, measureText, paceMeasure } from '../../modules/format/measures';
-import { inUnits, METRES_PER_UNIT } from '../../modules/format/units';
+import { formatClock, formatDistance, measure, measureText, paceMeasure } from '../../modules/format/measures';
 import { Column } from '../layout/flex';
 import { FigureGrid, type LabelledFigure } from '../text/Figure';
-import { Axes, mostLabelsIn, type Tick } from './Axes';
-import { axisTicks, MARGIN } from './axis';
+import { Axes } from './Axes';
 import { Canvas, useWidth } from './Canvas';
 import { Cursor, Marker } from './markers';
-import { ROUND_LINE, tenths } from './paths';
-import { valueScale } from './valueScale';
+import { arrowPath, ROUND_LINE, tenths } from './paths';
+import { profileScale, type ProfilePlot, type ProfileScale } from './profileScale';
 
-const PLOT_HEIGHT = 90;
-const PLOT_GAP = 26;
-
-function profileScale({ steps, fastestSecPerKm, slowestSecPerKm }: Profile, units: Units, width: number) {
-  const totalM = steps[steps.length - 1].endM;
-  const plotWidth = width - MARGIN.left - MARGIN.right;
-  const x = (distanceM: number) => MARGIN.left + (distanceM / totalM) * plotWidth;
-  const bpms = steps.map(({ bpm }) => bpm).filter((bpm) => bpm !== null);
-  const band = (index: number) => {
-    const top = MARGIN.top + index * (PLOT_HEIGHT + PLOT_GAP);
-    return { units, top, bottom: top + PLOT_HEIGHT, mostSections: 3 };
-  };
-  const plots = [
-    {
-      field: 'paceSecPerKm',
-      tone: 'pace',
-      ...valueScale(fastestSecPerKm, slowestSecPerKm, { metric: 'pace', ...band(0) }),
-    } as const,
-    ...(bpms.length > 0
-      ? [
-          {
-            field: 'bpm',
-            tone: 'heartRate',
-            ...valueScale(Math.min(...bpms), Math.max(...bpms), { metric: 'heartRate', ...band(1) }),
-          } as const,
-        ]
-      : []),
-  ];
-  const marks = axisTicks(0, inUnits(totalM, units), undefined, mostLabelsIn(width)).filter(
-    (mark) => mark <= inUnits(totalM, units),
-  );
-  return {
-    width,
-    plots,
-    height: band(plots.length - 1).bottom + MARGIN.bottom,
-    across: marks.map((mark): Tick => ({
-      at: x(mark * METRES_PER_UNIT[units]),
-      label: `${Number(mark.toFixed(2))} ${units}`,
-    })),
-    xOf: (index: number) => x(steps[index].endM - steps[0].endM / 2),
-    indexAt: (left: number) =>
-      clamp(0, steps.length - 1, Math.floor(((left - MARGIN.left) / plotWidth) * steps.length)),
-  };
+/** The line breaks where a value is missing. One that is off the scale is an arrowhead on the edge. */
+function pathsOf({ values, y, isOff }: ProfilePlot, xOf: ProfileScale['xOf']) {
+  const isDrawn = (value: number | null = null) => value !== null && !isOff(value);
+  let [line, arrows] = ['', ''];
+  values.forEach((value, index) => {
+    if (value === null) return;
+    const spot = { x: xOf(index), y: y(value) };
+    const place = `${tenths(spot.x)} ${tenths(spot.y)}`;
+    if (isOff(value)) arrows += arrowPath(spot, true);
+    // A lone value is a dot.
+    else line += isDrawn(values[index - 1]) ? `L${place}` : `M${place}h.01`;
+  });
+  return { line, arrows };
 }
 
-const Plot = memo(function Plot({ profile, scale }: { profile: Profile; scale: ReturnType<typeof profileScale> }) {
+const Plot = memo(function Plot({ scale }: { scale: ProfileScale }) {
   const { colors } = useTheme();
   const { width, height, across, plots, xOf } = scale;
   return (
     <Axes width={width} height={height} across={across} up={plots.flatMap(({ ticks }) => ticks)}>
-      {plots.map(({ field, tone, y }) => {
-        // The line breaks where a value is missing.
-        const path = profile.steps.map((step, index) => {
-          const value = step[field];
-          const joins = index > 0 && profile.steps[index - 1][field] !== null;
-          return value === null ? '' : `${joins ? 'L' : 'M'}${tenths(xOf(index))} ${tenths(y(value))}`;
-        });
-        return <Path key={field} d={path.join('')} stroke={colors[tone]} strokeWidth={2} {...ROUND_LINE} />;
+      {plots.map((plot) => {
+        const { line, arrows } = pathsOf(plot, xOf);
+        return (
+          <Fragment key={plot.tone}>
+            <Path d={line} stroke={colors[plot.tone]} strokeWidth={2} {...ROUND_LINE} />
+            <Path d={arrows} stroke={colors[plot.tone]} strokeWidth={1.5} {...ROUND_LINE} />
+          </Fragment>
+        );
       })}
     </Axes>
   );
 });
+
+/** What is under the finger. The first figure says where that is. */
+function figuresAt({ axis, steps, paces }: Profile, index: number, units: Units): LabelledFigure[] {
+  const step = steps[index];
+  const middle = (index + 0.5) / (index + 1);
+  const where =
+    axis === 'time' ? formatClock((step.endMs * middle) / 1000) : formatDistance((step.endM ?? 0) * middle, units);
+  const figures: LabelledFigure[] = [];
+  if (paces) figures.push({ label: 'Pace', measure: paceMeasure(step.paceSecPerKm, units), tone: 'pace' });
+  if (steps.some(({ bpm }) => bpm !== null))
+    figures.push({ label: 'Heart rate', measure: measure(step.bpm, 'bpm'), tone: 'heartRate' });
+  return figures.map((figure, place) => (place === 0 ? { ...figure, label: `${figure.label} at ${where}` } : figure));
+}
+
+function summaryOf({ steps, paces }: Profile, units: Units): string {
+  const bpms = steps.flatMap(({ bpm }) => bpm ?? []);
+  if (!paces)
+    return `Heart rate along the run, from ${Math.round(Math.min(...bpms))} to ${Math.round(Math.max(...bpms))} bpm.`;
+  const slowestSecPerKm = Math.max(...steps.map((step) => step.paceSecPerKm ?? 0));
+  const [fastest, slowest] = [paces.fastestSecPerKm, slowestSecPerKm].map((pace) =>
+    measureText(paceMeasure(pace, units)),
+  );
+  return `Pace${bpms.length > 0 ? ' and heart rate' : ''} along the run. Pace ranges from ${fastest} to ${slowest}.`;
+}
 
 /** Pace above and heart rate below, under one finger. */
 export function ProfileChart({ profile, units }: { profile: Profile; units: Units }) {
   const box = useWidth();
   const scale = useMemo(() => profileScale(profile, units, box.width), [profile, units, box.width]);
   const { steps } = profile;
-  const [chosen, setChosen] = useState(steps.length >> 1);
-  const index = Math.min(chosen, steps.length - 1);
-  const step = steps[index];
-  const where = `at ${formatDistance(step.endM - steps[0].endM / 2, units)}`;
-  const hasHeartRate = scale.plots.length > 1;
-  const figures: LabelledFigure[] = [
-    { label: `Pace ${where}`, measure: paceMeasure(step.paceSecPerKm, units), tone: 'pace' },
-    ...(hasHeartRate ? [{ label: 'Heart rate', measure: measure(step.bpm, 'bpm'), tone: 'heartRate' } as const] : []),
-  ];
-  const [fastest, slowest] = [profile.fastestSecPerKm, profile.slowestSecPerKm].map((pace) =>
-    measureText(paceMeasure(pace, units)),
+  const [chosen, setChosen] = useState<number | null>(null);
+  // At first the middle, or the last step before it that has every value.
+  const isWhole = (at: number) => scale.plots.every(({ values }) => values[at] !== null);
+  const index = Math.min(
+    chosen ?? findLast(isWhole, range(0, (steps.length >> 1) + 1)) ?? steps.length >> 1,
+    steps.length - 1,
   );
+  const figures = figuresAt(profile, index, units);
   return (
     <Column $gap="sm">
       <FigureGrid figures={figures} />
       <Canvas
-        summary={`Pace${hasHeartRate ? ' and heart rate' : ''} along the run. Pace ranges from ${fastest} to ${slowest}.`}
+        summary={summaryOf(profile, units)}
         box={box}
         height={scale.height}
         onPoint={({ x }) => setChosen(scale.indexAt(x))}
@@ -111,10 +99,10 @@ export function ProfileChart({ profile, units }: { profile: Profile; units: Unit
         }}
       >
         <Cursor x={scale.xOf(index)} height={scale.height} />
-        <Plot profile={profile} scale={scale} />
-        {scale.plots.map(({ field, tone, y }) => {
-          const value = step[field];
-          return value !== null && <Marker key={field} x={scale.xOf(index)} y={y(value)} tone={tone} />;
+        <Plot scale={scale} />
+        {scale.plots.map(({ values, tone, y }) => {
+          const value = values[index];
+          return value !== null && <Marker key={tone} x={scale.xOf(index)} y={y(value)} tone={tone} />;
         })}
       </Canvas>
     </Column>

@@ -5,7 +5,7 @@ import type { Trend } from '../../interfaces/trends';
 import type { Tone } from '../theme';
 import { Axes } from './Axes';
 import { MARGIN } from './axis';
-import { linePath, ROUND_LINE, tenths } from './paths';
+import { arrowPath, linePath, ROUND_LINE, tenths } from './paths';
 import { TREND_HEIGHT, type TrendScale } from './trendScale';
 
 /** From this many points on, dots are small, and those that fall together are drawn once. */
@@ -21,8 +21,12 @@ function pointPaths({ points }: Trend, { x, y, isOff }: TrendScale) {
     const left = x(timeMs);
     const top = y(value);
     const spot = ((left / grid) | 0) * 4096 + ((top / grid) | 0);
-    if (isOff(value)) arrows += `M${tenths(left - 4)} ${top}h8l-4 ${top > MARGIN.top ? 7 : -7}z`;
-    else if (taken.size < taken.add(spot).size) dots += `M${tenths(left)} ${tenths(top)}h.01`;
+    if (isOff(value)) {
+      arrows += arrowPath({ x: left, y: top }, top > MARGIN.top);
+    } else if (!taken.has(spot)) {
+      taken.add(spot);
+      dots += `M${tenths(left)} ${tenths(top)}h.01`;
+    }
   }
   return { dots, arrows };
 }

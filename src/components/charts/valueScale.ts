@@ -15,15 +15,22 @@ interface Options {
   readonly mostSections?: number;
 }
 
+/** No pace is 0:00, so an axis that would start there starts at the minute before the fastest. */
+function aboveZero(ticks: number[], fastestSec: number): number[] {
+  if (ticks[0] > 0) return ticks;
+  const first = Math.floor(fastestSec / 60) * 60;
+  const later = ticks.filter((tick, index) => tick - first >= ticks[1] / 2 || index === ticks.length - 1);
+  return [first, ...later];
+}
+
 /** Where a metric's values fall between two heights. A value off the scale sits on its edge. */
 export function valueScale(low: number, high: number, { metric, units, top, bottom, mostSections }: Options) {
   const { factorOf, isTime, measureOf } = METRICS[metric];
   const factor = factorOf?.(units) ?? 1;
   const padding = Math.max(0, high * MIN_RANGE_SHARE - (high - low)) / 2;
   const steps = isTime ? CLOCK_STEPS : high * factor > 20 ? WHOLE_STEPS : undefined;
-  const values = axisTicks((low - padding) * factor, (high + padding) * factor, steps, mostSections).map(
-    (tick) => tick / factor,
-  );
+  const ticks = axisTicks((low - padding) * factor, (high + padding) * factor, steps, mostSections);
+  const values = (isTime ? aboveZero(ticks, low * factor) : ticks).map((tick) => tick / factor);
   const [lowest, highest] = [values[0], values[values.length - 1]];
   function y(value: number) {
     const share = value < lowest ? 0 : value > highest ? 1 : (value - lowest) / (highest - lowest);

@@ -1,8 +1,10 @@
 import { useWindowDimensions } from 'react-native';
 import { styled } from 'styled-components/native';
+import type { CurveBasis } from '../../interfaces/curve';
 import type { Split } from '../../interfaces/details';
 import type { Units } from '../../interfaces/settings';
 import { formatClock, formatNumber, formatPace, MISSING } from '../../modules/format/measures';
+import { ESTIMATE_SIGN } from '../../modules/format/runDetail';
 import { inUnits, secPerUnit, UNIT_NAMES } from '../../modules/format/units';
 import { Column, Fill, Row } from '../layout/flex';
 import { Digits, Text } from '../text/Text';
@@ -26,14 +28,25 @@ function barShare(paceSecPerKm: number, fastest: number, slowest: number): numbe
   return Math.max(0.03, 1 - stretch * (1 - fastest / paceSecPerKm));
 }
 
-/** Null unless one of two or more full splits is the fastest as shown. */
+/** Null unless one of two or more full splits is the fastest as shown. An estimate is never marked above measured ones. */
 function fastestOf(splits: readonly Split[], units: Units): Split | null {
   const shownSec = ({ paceSecPerKm }: Split) => Math.round(secPerUnit(paceSecPerKm ?? Infinity, units));
-  const [first, ...others] = splits.filter(({ isFull }) => isFull).sort((a, b) => shownSec(a) - shownSec(b));
+  const [first, ...others] = splits
+    .filter(({ isFull }) => isFull)
+    .sort((a, b) => shownSec(a) - shownSec(b) || Number(a.isEstimate) - Number(b.isEstimate));
+  if (first?.isEstimate && others.some(({ isEstimate }) => !isEstimate)) return null;
   return others.some((other) => shownSec(other) > shownSec(first)) ? first : null;
 }
 
-export function SplitsTable({ splits: all, units }: { splits: readonly Split[]; units: Units }) {
+export function SplitsTable({
+  splits: all,
+  basis,
+  units,
+}: {
+  splits: readonly Split[];
+  basis: CurveBasis;
+  units: Units;
+}) {
   const splits = all.filter(({ distanceM }) => distanceM >= MIN_ROW_M);
   const marked = fastestOf(splits, units);
   const scale = Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
@@ -65,18 +78,21 @@ export function SplitsTable({ splits: all, units }: { splits: readonly Split[]; 
         const name = nameOf(split, index, units);
         const pace = split.paceSecPerKm === null ? null : formatPace(split.paceSecPerKm, units);
         const time = `in ${formatClock(split.durationSec)}`;
+        // Where all are estimates, a note beneath says so once.
+        const isSigned = split.isEstimate && basis === 'samples';
         const bpm = split.medianHr === null ? null : formatNumber(split.medianHr);
         const { one, many } = UNIT_NAMES[units];
         const spoken = [
           split.isFull ? `${one} ${name}` : `last ${name} ${many}`,
           pace ? `${pace} per ${one}` : time,
+          isSigned && 'estimated',
           bpm && `${bpm} bpm`,
           split === marked && 'fastest',
         ];
         return (
           <Row key={index} $gap="xs" accessible role="group" aria-label={spoken.filter(Boolean).join(', ')}>
             {cell('name', name)}
-            {cell('pace', pace ?? time)}
+            {cell('pace', `${isSigned ? ESTIMATE_SIGN : ''}${pace ?? time}`)}
             <Fill>
               {split.paceSecPerKm !== null && (
                 <PaceBar

@@ -36,15 +36,17 @@ function Drawing({ outline, profile, splits = [], units, width }: Props & { widt
   const { colors } = useTheme();
   const { lines, pointsPerM } = placeOutline(outline, width);
   const points = lines.flat();
-  const strokes = profile ? colors.paceShades : [colors.distance];
-  const paths = profile ? pathsByPace(lines, profile, strokes.length) : [lines.map(linePath).join('')];
+  const strokes = profile?.paces ? colors.paceShades : [colors.distance];
+  const paths = profile?.paces
+    ? pathsByPace(lines, profile.steps, profile.paces, strokes.length)
+    : [lines.map(linePath).join('')];
   const marks = distanceMarks(points, splits);
   const bar = scaleBar(pointsPerM, width, units);
   return (
     <>
       <Svg width={width} height={OUTLINE_HEIGHT}>
         {paths.map((path, shade) => (
-          <Path key={shade} d={path} stroke={strokes[shade]} strokeWidth={profile ? 4 : 3} {...ROUND_LINE} />
+          <Path key={shade} d={path} stroke={strokes[shade]} strokeWidth={profile?.paces ? 4 : 3} {...ROUND_LINE} />
         ))}
         {marks.map(({ x, y, mark }) => (
           <Circle key={mark} cx={x} cy={y} r={mark < 100 ? 9 : 12} fill={colors.card} stroke={colors.secondary} />
@@ -89,7 +91,7 @@ export function TrackOutline(props: Props) {
         items={[
           { label: 'Start', sign: signOf(Start) },
           { label: 'Finish', sign: signOf(Finish) },
-          Boolean(profile) && { label: 'Slow to fast', sign: colors.paceShades },
+          Boolean(profile?.paces) && { label: 'Slow to fast', sign: colors.paceShades },
         ]}
       />
     </Column>

@@ -34,7 +34,8 @@ export function placeOutline({ widthM, heightM, stretches }: Outline, width: num
 /** A path for each shade, from the slowest pace to the fastest. */
 export function pathsByPace(
   lines: readonly DrawnPoint[][],
-  { steps, fastestSecPerKm, slowestSecPerKm }: Profile,
+  steps: Profile['steps'],
+  { fastestSecPerKm, slowestSecPerKm }: NonNullable<Profile['paces']>,
   shades: number,
 ): string[] {
   const paths = new Array<string>(shades).fill('');
@@ -45,7 +46,7 @@ export function pathsByPace(
   for (const line of lines) {
     line.slice(1).forEach((point, before) => {
       while (step < steps.length - 1 && steps[step].endMs < point.movingMs) step++;
-      const swiftness = 0.5 + (middleSecPerKm - (steps[step].paceSecPerKm ?? 0)) / spanSecPerKm;
+      const swiftness = 0.5 + (middleSecPerKm - (steps[step].paceSecPerKm ?? middleSecPerKm)) / spanSecPerKm;
       paths[clamp(0, shades - 1, Math.floor(swiftness * shades))] += linePath([line[before], point]);
     });
   }

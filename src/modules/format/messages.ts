@@ -1,4 +1,4 @@
-import type { CurveBasis, DetailKind, NoCurveReason } from '../../interfaces/details';
+import type { DetailKind } from '../../interfaces/details';
 import type { Failure } from '../../interfaces/health';
 import type { PurchaseOutcome } from '../../interfaces/purchases';
 
@@ -11,23 +11,6 @@ export const NOTIFICATIONS_FAILED = 'The phone didn’t answer the request to no
 
 export const healthSettingsPath = (appName: string): string =>
   `In Settings, go to Privacy & Security, then Health, then ${appName}, and turn on all categories.`;
-
-export const NO_SPLITS_MESSAGES: Record<NoCurveReason, string> = {
-  typedIn: 'This run was typed in, so it has no splits.',
-  noSamples: 'No splits, because Health has no distance samples or track for this run.',
-  leftOut: 'No splits, because what they are made from is left out.',
-  tooCoarse: 'No splits, because this run’s distance was saved in too few pieces.',
-  distanceMismatch: 'No splits, because the distance recorded along the way does not add up to this run’s total.',
-  tooManyHoles: 'No splits, because too much of this run has no recorded distance.',
-  timeMismatch: 'No splits, because the recorded start, end and pauses do not match this run’s duration.',
-  tooFast: 'No splits, because the recorded distance jumps faster than anyone can run.',
-};
-
-export const ESTIMATED_SPLITS_MESSAGES: Record<CurveBasis, string | null> = {
-  samples: null,
-  minutes: 'These are estimates, from distance by the minute.',
-  track: 'These are estimates, from the GPS track.',
-};
 
 const KIND_NAMES: Record<DetailKind, string> = {
   distance: 'distance along the way',

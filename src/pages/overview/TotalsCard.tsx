@@ -16,7 +16,7 @@ export const TotalsCard = observer(function TotalsCard() {
           { label: 'Total distance', measure: distanceMeasure(totals.distanceM, units, 1), tone: 'distance' },
           { label: 'Total time', measure: timeMeasure(totals.durationSec) },
           { label: 'Average distance', measure: distanceMeasure(average.distanceM, units) },
-          { label: 'Average duration', measure: clockMeasure(average.durationSec) },
+          average.durationSec !== null && { label: 'Average duration', measure: clockMeasure(average.durationSec) },
           { label: 'Runs', measure: measure(totals.runs) },
         ]}
       />

@@ -2,10 +2,11 @@ import { observer } from 'mobx-react';
 import { ZoneBar, zoneName } from '../../components/charts/ZoneBar';
 import { Card } from '../../components/layout/Card';
 import { Headline } from '../../components/text/Figure';
-import { Hint } from '../../components/text/messages';
+import { Caption, Hint } from '../../components/text/messages';
 import type { Zone } from '../../interfaces/analysis';
 import { formatCount, formatNumber, formatShare } from '../../modules/format/measures';
 import { withinRange } from '../../modules/format/metrics';
+import { formatEstimatedZones } from '../../modules/format/runDetail';
 import { useStores } from '../../stores/useStores';
 import { MaxHr } from '../parts/MaxHr';
 import { SoFar } from '../parts/PassStatus';
@@ -15,7 +16,7 @@ const METHOD =
 
 const Zones = observer(function Zones({ zones }: { zones: readonly Zone[] }) {
   const { paceHeart, summaries } = useStores();
-  const { coveredRuns, runs } = paceHeart.zoneTime;
+  const { coveredRuns, estimatedRuns, runs } = paceHeart.zoneTime;
   if (coveredRuns === 0) {
     return (
       <Hint>
@@ -34,6 +35,7 @@ const Zones = observer(function Zones({ zones }: { zones: readonly Zone[] }) {
         note={`From ${formatNumber(coveredRuns)} of ${formatCount(runs, 'run')} ${withinRange(paceHeart.trends.range)}`}
       />
       <ZoneBar zones={zones} />
+      {estimatedRuns > 0 && <Caption>{formatEstimatedZones(estimatedRuns, coveredRuns)}</Caption>}
     </>
   );
 });

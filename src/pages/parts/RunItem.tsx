@@ -5,6 +5,7 @@ import type { Run } from '../../interfaces/run';
 import { formatHeldBests } from '../../modules/format/bests';
 import { formatStart } from '../../modules/format/dates';
 import { distanceMeasure, formatClock, measureText, paceMeasure } from '../../modules/format/measures';
+import { INFLATED_MARK } from '../../modules/format/runDetail';
 import { useStores } from '../../stores/useStores';
 import { useStack } from '../navigation';
 
@@ -36,7 +37,9 @@ export const RunItem = observer(function RunItem({ run, isLocked = false }: { ru
       {...row}
       leading={<Thumbnail signature={summaries.of(run)?.signature} />}
       badge={held.length > 0 && { icon: 'medal', tone: 'best', text: formatHeldBests(held) }}
-      note={[routes.nameOf(run), shoes.of(run)?.name].filter(Boolean).join(' · ')}
+      note={[summaries.isInflated(run) && INFLATED_MARK, routes.nameOf(run), shoes.of(run)?.name]
+        .filter(Boolean)
+        .join(' · ')}
       onPress={() => stack.navigate('RunDetail', { runId: run.id })}
     />
   );

@@ -2,7 +2,9 @@ import { observer } from 'mobx-react';
 import { ZoneBar } from '../../components/charts/ZoneBar';
 import { Card } from '../../components/layout/Card';
 import { FigureGrid } from '../../components/text/Figure';
+import { Hint } from '../../components/text/messages';
 import { METRICS } from '../../modules/format/metrics';
+import { ESTIMATED_ZONES } from '../../modules/format/runDetail';
 import type { RunDetailStore } from '../../stores/RunDetailStore';
 import { useStores } from '../../stores/useStores';
 import { MaxHr } from '../parts/MaxHr';
@@ -17,7 +19,7 @@ const FORM_METRICS = [
 /** The run's zones and its form, where recorded. */
 export const BodyCards = observer(function BodyCards({ detail }: { detail: RunDetailStore }) {
   const { units } = useStores().settings;
-  const { zones, form, hasHeartRateSamples } = detail;
+  const { zones, form, heartRateCourse } = detail;
   const figures = FORM_METRICS.flatMap(([metric, field]) => {
     const value = form?.[field] ?? null;
     return value === null
@@ -26,7 +28,12 @@ export const BodyCards = observer(function BodyCards({ detail }: { detail: RunDe
   });
   return (
     <>
-      {hasHeartRateSamples && <Card title="Heart rate zones">{zones ? <ZoneBar zones={zones} /> : <MaxHr />}</Card>}
+      {heartRateCourse && (
+        <Card title="Heart rate zones">
+          {zones ? <ZoneBar zones={zones} /> : <MaxHr />}
+          {zones && heartRateCourse.isEstimate && <Hint>{ESTIMATED_ZONES}</Hint>}
+        </Card>
+      )}
       {figures.length > 0 && (
         <Card title="Running form">
           <FigureGrid figures={figures} />

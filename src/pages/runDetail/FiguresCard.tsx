@@ -6,15 +6,21 @@ import { Hint } from '../../components/text/messages';
 import { Text } from '../../components/text/Text';
 import type { Run } from '../../interfaces/run';
 import { clockMeasure, distanceMeasure, lengthMeasure, measure, paceMeasure } from '../../modules/format/measures';
+import { formatHeartRateCoverage, formatInflated, NO_PACE_MESSAGES } from '../../modules/format/runDetail';
 import { formatPeerComparison } from '../../modules/format/takeaways';
 import type { RunDetailStore } from '../../stores/RunDetailStore';
 import { useStores } from '../../stores/useStores';
 
 export const FiguresCard = observer(function FiguresCard({ run, detail }: { run: Run; detail: RunDetailStore }) {
-  const { runs, settings } = useStores();
+  const { runs, settings, summaries } = useStores();
   const { units } = settings;
-  const { avgHr, maxHr, elapsedSec, comparison } = detail;
+  const { avgHr, maxHr, elapsedSec, comparison, noPaceReason, heartRateCourse, lostM } = detail;
   const pace = runs.paceOf(run);
+  const notes = [
+    noPaceReason && NO_PACE_MESSAGES[noPaceReason],
+    lostM > 0 && summaries.isInflated(run) && formatInflated(lostM, units),
+    heartRateCourse && formatHeartRateCoverage(heartRateCourse, run, avgHr !== null),
+  ].filter((note) => typeof note === 'string');
   return (
     <Card>
       <FigureGrid
@@ -36,9 +42,9 @@ export const FiguresCard = observer(function FiguresCard({ run, detail }: { run:
           },
         ]}
       />
-      {pace === null && (
-        <Hint>No pace is shown, because nobody runs this far in this time. It may be a typing error.</Hint>
-      )}
+      {notes.map((note) => (
+        <Hint key={note}>{note}</Hint>
+      ))}
       {comparison && (
         <>
           <Separator />

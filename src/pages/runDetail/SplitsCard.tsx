@@ -3,7 +3,7 @@ import { Progress } from '../../components/feedback/Progress';
 import { Card } from '../../components/layout/Card';
 import { SplitsTable } from '../../components/runs/SplitsTable';
 import { Hint } from '../../components/text/messages';
-import { ESTIMATED_SPLITS_MESSAGES, NO_SPLITS_MESSAGES } from '../../modules/format/messages';
+import { NO_SPLITS_MESSAGES, splitsNotes } from '../../modules/format/runDetail';
 import type { RunDetailStore } from '../../stores/RunDetailStore';
 import { useStores } from '../../stores/useStores';
 import { HealthSettingsLink } from '../parts/NoRuns';
@@ -22,10 +22,12 @@ export const SplitsCard = observer(function SplitsCard({ detail }: { detail: Run
       </Card>
     );
   }
-  const message = splits.splits ? ESTIMATED_SPLITS_MESSAGES[splits.basis] : NO_SPLITS_MESSAGES[splits.reason];
+  const message = splits.splits
+    ? splitsNotes(splits.splits, splits.basis, detail.lostM, units)
+    : NO_SPLITS_MESSAGES[splits.reason];
   return (
     <Card title="Splits">
-      {splits.splits && <SplitsTable splits={splits.splits} units={units} />}
+      {splits.splits && <SplitsTable splits={splits.splits} basis={splits.basis} units={units} />}
       {message !== null && <Hint>{message}</Hint>}
     </Card>
   );

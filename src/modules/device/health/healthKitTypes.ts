@@ -11,7 +11,7 @@ export type HealthKitLibrary = Pick<
   | 'queryQuantitySamples'
   | 'queryQuantitySamplesWithAnchor'
   | 'querySources'
-  | 'queryStatisticsCollectionForQuantity'
+  | 'queryStatisticsCollectionForQuantitySeparateBySource'
   | 'queryWorkoutSamples'
   | 'queryWorkoutSamplesWithAnchor'
   | 'requestAuthorization'

@@ -1,13 +1,13 @@
 import type { FilterForSamples, QueryStatisticsResponse } from '@kingstinct/react-native-healthkit/types';
 import type { WorkoutReader } from '../../../interfaces/health';
-import type { RawTrack, ReadingKind, SampleKind, Series, SourceSeries } from '../../../interfaces/samples';
+import type { RawTrack, ReadingKind, SampleKind, SourceSeries } from '../../../interfaces/samples';
 import { isAmount, VALID } from '../../oneRun/samples/limits';
 import { append, emptySeries } from '../../oneRun/samples/series';
 import type { HealthCalls } from './HealthCalls';
 import { QUANTITIES, type WorkoutProxy } from './healthKitTypes';
 
 /** Null when the extremes show that dropouts or faulty readings went into the average. */
-function soundStatistic(statistic: QueryStatisticsResponse | undefined, kind: ReadingKind) {
+function soundStatistic(statistic: Omit<QueryStatisticsResponse, 'sources'> | undefined, kind: ReadingKind) {
   const average = statistic?.averageQuantity?.quantity ?? NaN;
   const lowest = statistic?.minimumQuantity?.quantity ?? average;
   const highest = statistic?.maximumQuantity?.quantity ?? average;
@@ -18,6 +18,15 @@ function soundStatistic(statistic: QueryStatisticsResponse | undefined, kind: Re
 export async function readStatistic(calls: HealthCalls, proxy: WorkoutProxy, kind: ReadingKind) {
   const { identifier, unit } = QUANTITIES[kind];
   return soundStatistic(await calls.ask(() => proxy.getStatistic(identifier, unit)), kind);
+}
+
+/** Adds it if it is not there yet. */
+function sourceAmong(sources: SourceSeries[], sourceId: string): SourceSeries {
+  const known = sources.find((source) => source.sourceId === sourceId);
+  if (known) return known;
+  const added = { sourceId, series: emptySeries() };
+  sources.push(added);
+  return added;
 }
 
 async function readSamples(
@@ -35,19 +44,16 @@ async function readSamples(
   for (let index = 0, source = sources[0]; index < samples.length; index++) {
     const sample = samples[index];
     const sourceId = sample.sourceRevision.source.bundleIdentifier;
-    if (source?.sourceId !== sourceId) {
-      source = sources.find((known) => known.sourceId === sourceId) ?? { sourceId, series: emptySeries() };
-      if (source.series.value.length === 0) sources.push(source);
-    }
+    if (source?.sourceId !== sourceId) source = sourceAmong(sources, sourceId);
     append(source.series, sample.startDate.getTime(), sample.endDate.getTime(), sample.quantity);
   }
   return sources;
 }
 
-async function readMinutes(calls: HealthCalls, proxy: WorkoutProxy, kind: SampleKind): Promise<Series> {
+async function readMinutes(calls: HealthCalls, proxy: WorkoutProxy, kind: SampleKind): Promise<SourceSeries[]> {
   const { identifier, unit } = QUANTITIES[kind];
   const minutes = await calls.ask((library) =>
-    library.queryStatisticsCollectionForQuantity(
+    library.queryStatisticsCollectionForQuantitySeparateBySource(
       identifier,
       isAmount(kind) ? ['cumulativeSum'] : ['discreteAverage', 'discreteMin', 'discreteMax'],
       proxy.startDate,
@@ -56,13 +62,14 @@ async function readMinutes(calls: HealthCalls, proxy: WorkoutProxy, kind: Sample
     ),
   );
   calls.samplesRead += minutes.length;
-  const series = emptySeries();
+  const sources: SourceSeries[] = [];
   for (const minute of minutes) {
     const value = isAmount(kind) ? minute.sumQuantity?.quantity : soundStatistic(minute, kind)?.average;
     if (value === undefined || !minute.startDate || !minute.endDate) continue;
+    const { series } = sourceAmong(sources, minute.source.bundleIdentifier);
     append(series, minute.startDate.getTime(), minute.endDate.getTime(), value);
   }
-  return series;
+  return sources;
 }
 
 async function readTrack(calls: HealthCalls, proxy: WorkoutProxy): Promise<RawTrack> {

@@ -15,10 +15,19 @@ export const fasterFirst = (a: TimedDistance, aRun: Run, b: TimedDistance, bRun:
 
 export function effortsOfRun(run: Run, summary: Summary | null): Effort[] {
   const efforts: Effort[] = [];
+  if (!summary) return efforts;
   for (const { key, distanceM } of BEST_DISTANCES) {
-    const durationSec = summary?.effortsSec[key];
+    const durationSec = summary.effortsSec[key];
     if (durationSec === undefined) continue;
-    efforts.push({ distance: key, distanceM, durationSec, run, isEstimate: summary?.effortBasis !== 'samples' });
+    const isEstimate = summary.estimatedEfforts.includes(key);
+    efforts.push({
+      distance: key,
+      distanceM,
+      durationSec,
+      run,
+      isEstimate,
+      hasPause: summary.pausedEfforts.includes(key),
+    });
   }
   return efforts;
 }

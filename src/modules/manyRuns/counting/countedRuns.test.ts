@@ -77,6 +77,27 @@ describe('which workouts count', () => {
   });
 });
 
+describe('a workout that was left running', () => {
+  test.each([12, 20 * 24])(
+    'for %s hours counts its distance, but no time, and swallows no later run',
+    async (hours) => {
+      const entries = [run({ distanceM: 8000, durationSec: hours * 3600 }), run({ start: START + 10 * HOUR })];
+      const { app } = await install(entries, { inMemory: true });
+      expect(app.overview.totals).toEqual({ runs: 2, distanceM: 13_000, durationSec: 1500 });
+      expect(app.runs.visible.map((each) => app.runs.paceOf(each))).toEqual([300, null]);
+    },
+  );
+
+  test('is a duplicate of one that starts with it', async () => {
+    expect(await counted([run({ durationSec: 12 * 3600 }), run({ start: START + 30_000 })])).toHaveLength(1);
+  });
+
+  test('is not a slow day in the mountains', async () => {
+    const { app } = await install([run({ distanceM: 21_600, durationSec: 12 * 3600 })], { inMemory: true });
+    expect(app.overview.totals.durationSec).toBe(12 * 3600);
+  });
+});
+
 describe('runs that overlap', () => {
   test.each([true, false])(
     '10.00 km with heart rate beats 10.02 km without (statistics: %s)',
@@ -92,8 +113,18 @@ describe('runs that overlap', () => {
   );
 
   test.each([
-    ['over 10 % farther beats heart rate', { distanceM: 5600 }, { samples: withHr }],
-    ['heart rate beats exactly 10 % farther', { samples: withHr }, { distanceM: 5500 }],
+    [
+      'over 10 % farther and over 5 % longer beats heart rate',
+      { distanceM: 5600, durationSec: 1576 },
+      { samples: withHr },
+    ],
+    ['heart rate beats exactly 10 % farther', { samples: withHr }, { distanceM: 5500, durationSec: 1650 }],
+    ['and exactly 5 % longer', { samples: withHr }, { distanceM: 5600, durationSec: 1575 }],
+    [
+      '5 km in 31:00 with heart rate beats a bare 10 km in 31:00',
+      { durationSec: 1860, samples: withHr },
+      { distanceM: 10_000, durationSec: 1860 },
+    ],
     [
       'heart rate that starts with a dropout counts',
       { samples: { heartRate: readings(0, 1500, 1, (atSec) => (atSec < 200 ? 0 : 150)) } },
@@ -155,6 +186,9 @@ describe('runs that overlap', () => {
       { start: START - 14 * HOUR - 2000, distanceM: 5014, durationSec: 1508 },
       1,
     ],
+    ['5½ hours later', { start: START + 5.5 * HOUR }, 1],
+    ['5¾ hours earlier', { start: START - 5.75 * HOUR }, 1],
+    ['5 hours and 20 minutes later', { start: START + 5 * HOUR + 1_200_000 }, 2],
     ['15 hours later', { start: START + 15 * HOUR }, 2],
     ['an hour and 3 s later', { start: START + HOUR + 3000 }, 2],
     ['2 m longer', { distanceM: 5015 }, 2],
@@ -167,7 +201,10 @@ describe('runs that overlap', () => {
   });
 
   test('the runner’s own choice wins, even for the shorter, and can be changed back', async () => {
-    const [treadmill, watch] = [run({ distanceM: 8050, source: 'Treadmill' }), run({ samples: withHr })];
+    const [treadmill, watch] = [
+      run({ distanceM: 8050, durationSec: 2400, source: 'Treadmill' }),
+      run({ samples: withHr }),
+    ];
     const { app } = await install([treadmill, watch]);
     for (const chosen of [watch, treadmill]) {
       await app.runs.choose(app.runs.duplicatesOf(app.runs.counted[0])[0]);

@@ -5,11 +5,9 @@ import { findRivals } from './duplicates';
 
 const isFarEnough = (run: StoredRun): run is Run => run.distanceM !== null && run.distanceM >= MIN_DISTANCE_M;
 
-/**
- * "Over 10 % farther wins, else own heart rate, else farther" is the same as giving heart rate a bonus
- * of 10 %. As a score it also orders three or more duplicates without a cycle.
- */
-const score = (run: Run) => run.distanceM * (run.hasOwnHr ? 11 : 10);
+/** The other recording has missed a part of the run. One that is only farther is more likely to be wrong. */
+const holdsMore = (run: Run, other: Run) =>
+  run.distanceM > other.distanceM * 1.1 && run.durationSec > other.durationSec * 1.05;
 
 /** The runs that have a duplicate, so that their own heart rate may decide which one counts. */
 export const contestedRuns = (newestFirst: readonly StoredRun[]): Run[] => [
@@ -17,23 +15,34 @@ export const contestedRuns = (newestFirst: readonly StoredRun[]): Run[] => [
 ];
 
 export function countedRuns(newestFirst: readonly StoredRun[], isChosen: (run: Run) => boolean): CountedRuns {
+  const byStanding = (a: Run, b: Run) =>
+    Number(isChosen(b)) - Number(isChosen(a)) || Number(isTooFast(a)) - Number(isTooFast(b));
   const winnerFirst = (a: Run, b: Run) =>
-    Number(isChosen(b)) - Number(isChosen(a)) ||
-    Number(isTooFast(a)) - Number(isTooFast(b)) ||
-    score(b) - score(a) ||
+    byStanding(a, b) ||
     Number(b.hasOwnHr) - Number(a.hasOwnHr) ||
+    b.distanceM - a.distanceM ||
     b.durationSec - a.durationSec ||
     (a.id < b.id ? -1 : 1);
+  const outdoes = (a: Run, b: Run) => byStanding(a, b) < 0 || (byStanding(a, b) === 0 && holdsMore(a, b));
 
   const runs = newestFirst.filter(isFarEnough);
   const rivals = findRivals(runs);
   const losers = new Set<Run>();
   const duplicates = new Map<string, Run[]>();
-  for (const run of [...rivals.keys()].sort(winnerFirst)) {
-    if (losers.has(run)) continue;
-    const beaten = (rivals.get(run) ?? []).filter((rival) => !losers.has(rival));
-    for (const rival of beaten) losers.add(rival);
-    if (beaten.length > 0) duplicates.set(run.id, beaten.sort(winnerFirst));
+  // Holding more is no order that a sort could keep, so a run that is outdone waits for the next round.
+  for (let waiting = [...rivals.keys()].sort(winnerFirst); waiting.length > 0;) {
+    const round = waiting;
+    waiting = [];
+    for (const run of round) {
+      if (losers.has(run)) continue;
+      const standing = (rivals.get(run) ?? []).filter((rival) => !losers.has(rival));
+      if (standing.some((rival) => outdoes(rival, run))) {
+        waiting.push(run);
+        continue;
+      }
+      for (const rival of standing) losers.add(rival);
+      if (standing.length > 0) duplicates.set(run.id, standing.sort(winnerFirst));
+    }
   }
   return { runs: losers.size === 0 ? runs : runs.filter((run) => !losers.has(run)), duplicates, recordings: runs };
 }

@@ -1,10 +1,11 @@
 import type { Interval, Run, RunIdentity } from '../../../interfaces/run';
 import { addTo } from '../../basics/maths/addTo';
-import { movingIntervals } from '../../oneRun/workout/movingTime';
+import { movingIntervals, overlapMs } from '../../oneRun/workout/movingTime';
+import { isLeftRunning } from '../../oneRun/workout/pace';
 
 const SAME_START_MS = 60_000;
-const HOUR_MS = 3600_000;
-const MAX_ZONE_SHIFT_HOURS = 14;
+const ZONE_STEP_MS = 15 * 60_000;
+const MAX_ZONE_SHIFT_MS = 14 * 3600_000;
 const SHIFT_TOLERANCE_MS = 2000;
 
 const runningIntervals = (run: RunIdentity) => movingIntervals(run, run.durationSec * 1000);
@@ -13,13 +14,15 @@ const lengthMs = (intervals: readonly Interval[]) =>
   intervals.reduce((sum, part) => sum + part.endMs - part.startMs, 0);
 
 function overlapsMostly(earlier: RunIdentity, later: RunIdentity): boolean {
-  if (later.startMs >= earlier.endMs) return false;
+  if (later.startMs >= earlier.endMs || isLeftRunning(earlier) || isLeftRunning(later)) return false;
   const [ours, theirs] = [earlier, later].map(runningIntervals);
-  let overlapMs = 0;
-  for (let a = 0, b = 0; a < ours.length && b < theirs.length; ours[a].endMs < theirs[b].endMs ? a++ : b++) {
-    overlapMs += Math.max(0, Math.min(ours[a].endMs, theirs[b].endMs) - Math.max(ours[a].startMs, theirs[b].startMs));
+  let sharedMs = 0;
+  for (let a = 0, b = 0; a < ours.length && b < theirs.length;) {
+    sharedMs += overlapMs(ours[a], theirs[b]);
+    if (ours[a].endMs < theirs[b].endMs) a++;
+    else b++;
   }
-  return overlapMs > Math.min(lengthMs(ours), lengthMs(theirs)) / 2;
+  return sharedMs > Math.min(lengthMs(ours), lengthMs(theirs)) / 2;
 }
 
 /** The same run, which another app has put in the wrong time zone. */
@@ -28,8 +31,8 @@ function isShiftedCopy(earlier: RunIdentity, later: RunIdentity): boolean {
   if (Math.abs(earlier.distanceM - later.distanceM) > 1) return false;
   if (Math.abs(earlier.durationSec - later.durationSec) > 1) return false;
   const shiftMs = later.startMs - earlier.startMs;
-  const hours = Math.round(shiftMs / HOUR_MS);
-  return hours <= MAX_ZONE_SHIFT_HOURS && Math.abs(shiftMs - hours * HOUR_MS) <= SHIFT_TOLERANCE_MS;
+  const zoneMs = Math.round(shiftMs / ZONE_STEP_MS) * ZONE_STEP_MS;
+  return zoneMs <= MAX_ZONE_SHIFT_MS && Math.abs(shiftMs - zoneMs) <= SHIFT_TOLERANCE_MS;
 }
 
 export function areSameRun(a: RunIdentity, b: RunIdentity): boolean {
@@ -43,7 +46,7 @@ export function areSameRun(a: RunIdentity, b: RunIdentity): boolean {
 /** For each run with duplicates, those duplicates. */
 export function findRivals(newestFirst: readonly Run[]): Map<Run, Run[]> {
   const rivals = new Map<Run, Run[]>();
-  const maxShiftMs = MAX_ZONE_SHIFT_HOURS * HOUR_MS + SHIFT_TOLERANCE_MS;
+  const maxShiftMs = MAX_ZONE_SHIFT_MS + SHIFT_TOLERANCE_MS;
   for (let index = 1; index < newestFirst.length; index++) {
     const run = newestFirst[index];
     const reachMs = Math.max(run.endMs, run.startMs + maxShiftMs);

@@ -2,7 +2,6 @@ import type { RouteEntry } from '../../../interfaces/entries';
 import type { Route, Shape } from '../../../interfaces/routes';
 import type { Run } from '../../../interfaces/run';
 import { medianInPlace } from '../../basics/maths/median';
-import { isTooFast } from '../../oneRun/workout/pace';
 import { fasterFirst } from '../bests/rankings';
 import { hasLengthOf } from './matching';
 
@@ -13,11 +12,11 @@ export function describeRoute(
   entry: RouteEntry,
   shape: Shape | null,
   runs: Run[],
-  isLeftOut: (run: Run) => boolean,
+  mayRank: (run: Run) => boolean,
 ): Route {
   const lengthM = shape?.run.distanceM ?? medianInPlace(runs.map(({ distanceM }) => distanceM));
   const ranked = runs
-    .filter((run) => hasLengthOf(run, lengthM) && !isTooFast(run) && !isLeftOut(run))
+    .filter((run) => hasLengthOf(run, lengthM) && mayRank(run))
     .sort((a, b) => fasterFirst(a, a, b, b));
   const medianSec = ranked.length > 0 ? medianInPlace(ranked.map(({ durationSec }) => durationSec)) : null;
   return { number: entry.number, name: nameOfRoute(entry), shape, lengthM, runs, ranked, medianSec };

@@ -2,7 +2,6 @@ import type { RunListItem, RunOrder } from '../../../interfaces/analysis';
 import type { Month, Run } from '../../../interfaces/run';
 import { monthOf } from '../../basics/calendar/days';
 import { addTo } from '../../basics/maths/addTo';
-import { paceSecPerKm } from '../../oneRun/workout/pace';
 import { totalsOf } from '../volume/totals';
 
 /** Each month's heading, with the totals of its visible runs, and then its runs. */
@@ -19,8 +18,12 @@ export function byMonth(newestFirst: readonly Run[], isVisible: (run: Run) => bo
 }
 
 /** A run without a pace comes last among the fastest. */
-export function sorted(runs: readonly Run[], order: Exclude<RunOrder, 'newest'>): RunListItem[] {
-  const valueOf = (run: Run) => (order === 'longest' ? -run.distanceM : (paceSecPerKm(run) ?? Number.MAX_VALUE));
+export function sorted(
+  runs: readonly Run[],
+  order: Exclude<RunOrder, 'newest'>,
+  paceOf: (run: Run) => number | null,
+): RunListItem[] {
+  const valueOf = (run: Run) => (order === 'longest' ? -run.distanceM : (paceOf(run) ?? Number.MAX_VALUE));
   return runs
     .map((run) => ({ key: run.id, run, isLocked: false, value: valueOf(run) }))
     .sort((a, b) => a.value - b.value);

@@ -64,13 +64,16 @@ function latestRuns(newestFirst: readonly Run[], { today }: Horizon): Takeaway |
   return null;
 }
 
-export function findTakeaways(newestFirst: readonly Run[], horizon: Horizon): Takeaway[] {
+/** `paced` are those of the runs whose pace can be compared. */
+export function findTakeaways(newestFirst: readonly Run[], paced: readonly Run[], horizon: Horizon): Takeaway[] {
   // The earliest day of any window, so that a long history is passed over once.
   const earliest = `${addMonths(monthOf(horizon.today), EARLIER_MONTHS[0])}-01`;
-  const lately = newestFirst.filter(({ day }) => day >= earliest);
-  return [monthPace(lately, horizon), recentDistance(lately, horizon), latestRuns(newestFirst, horizon)].filter(
-    (takeaway) => takeaway !== null,
-  );
+  const lately = (runs: readonly Run[]) => runs.filter(({ day }) => day >= earliest);
+  return [
+    monthPace(lately(paced), horizon),
+    recentDistance(lately(newestFirst), horizon),
+    latestRuns(paced, horizon),
+  ].filter((takeaway) => takeaway !== null);
 }
 
 /** Null without enough runs of about its length in the days before it. */

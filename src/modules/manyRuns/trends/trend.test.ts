@@ -1,5 +1,5 @@
 import { range } from 'ramda';
-import { dailyRuns, daysAgo } from '../../../../tests/support/builders';
+import { dailyRuns, daysAgo, readings } from '../../../../tests/support/builders';
 import { install, zoneTimes } from '../../../../tests/support/phone';
 import { formatChange } from '../../format/metrics';
 
@@ -43,7 +43,7 @@ test.each([
 );
 
 test('the range also applies to the zones, which say how many runs they cover', async () => {
-  const withHr = { samples: { heartRate: [[0, 1500, 150]] } };
+  const withHr = { samples: { heartRate: readings(0, 1500, 5, 150) } };
   const { app } = await install([daysAgo(5, withHr), daysAgo(6), daysAgo(200, withHr)]);
   await app.settings.setMaxHr('200');
   expect([zoneTimes(app)[3], app.paceHeart.zoneTime]).toMatchObject([1500, { coveredRuns: 1, runs: 2 }]);
@@ -67,7 +67,7 @@ test.each([
 });
 
 test('a stroll stretches neither the scale nor the line', async () => {
-  const trend = (await trendsOf(dailyRuns(9, (age) => ({ durationSec: age === 4 ? 18_000 : 1500 + age * 10 })))).of(
+  const trend = (await trendsOf(dailyRuns(9, (age) => ({ durationSec: age === 4 ? 9000 : 1500 + age * 10 })))).of(
     'pace',
   );
   expect(trend).toMatchObject({ low: 300, high: 316, points: { length: 9 } });

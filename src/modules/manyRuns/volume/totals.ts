@@ -1,13 +1,14 @@
 import type { Horizon, Totals } from '../../../interfaces/analysis';
 import type { Day, DayRange, Run } from '../../../interfaces/run';
 import { addDays } from '../../basics/calendar/days';
+import { isLeftRunning } from '../../oneRun/workout/pace';
 
 export function totalsOf(runs: readonly Run[]): Totals {
   let distanceM = 0;
   let durationSec = 0;
   for (let index = 0; index < runs.length; index++) {
     distanceM += runs[index].distanceM;
-    durationSec += runs[index].durationSec;
+    if (!isLeftRunning(runs[index])) durationSec += runs[index].durationSec;
   }
   return { runs: runs.length, distanceM, durationSec };
 }

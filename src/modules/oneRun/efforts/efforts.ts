@@ -1,11 +1,11 @@
+import type { Curve, RunAnalysis } from '../../../interfaces/curve';
 import type { Run } from '../../../interfaces/run';
-import type { EffortsSec } from '../../../interfaces/summary';
-import type { Curve } from '../curve/distanceCurve';
-import { withoutJumps } from '../curve/jumps';
-import { lastMovementMs } from '../workout/movingTime';
-import { isTooFast } from '../workout/pace';
+import type { BestDistance, EffortsSec, RunEfforts } from '../../../interfaces/summary';
+import { isEstimated } from '../curve/readCurve';
+import { lastMovementMs, movingMsAt } from '../workout/movingTime';
+import { isInflated, isLeftRunning, isTooFast } from '../workout/pace';
 import { BEST_DISTANCES } from './distances';
-import { fastestStretchMs, onWallClock } from './fastestStretch';
+import { fastestStretch, onWallClock } from './fastestStretch';
 
 /** A curve this much too short, such as 3.1 miles for 5 km, counts whole. */
 const MAX_SHORTFALL = 0.005;
@@ -13,40 +13,56 @@ const MAX_SHORTFALL = 0.005;
 /** Without a curve, a whole run counts for a distance this near to its own. */
 const WHOLE_RUN_TOLERANCE = 0.02;
 
-type Timer = (targetM: number) => number | null;
+/** A shorter stop changes no time as it is shown. */
+const MIN_PAUSE_MS = 1000;
+
+type Timer = (targetM: number) => { timeSec: number; isEstimate: boolean; hasPause: boolean } | null;
 
 function curveTimer(run: Run, curve: Curve): Timer {
-  const { steps, lengthM } = withoutJumps(curve.steps, curve.lengthM);
-  // Some devices leave a jump out of their total, and some do not. The nearer length tells which.
-  const isLeftOutOfTotal = Math.abs(lengthM - run.distanceM) < Math.abs(curve.lengthM - run.distanceM);
-  const scale = run.distanceM / (isLeftOutOfTotal ? lengthM : curve.lengthM);
-  const clockCurve = onWallClock(steps, run);
+  const clockCurve = onWallClock(curve.steps, run);
   const totalM = clockCurve.distanceM[clockCurve.distanceM.length - 1];
   return (targetM) => {
-    const wantedM = targetM / scale;
+    const wantedM = (targetM * curve.lengthM) / curve.distanceM;
     if (totalM < wantedM * (1 - MAX_SHORTFALL)) return null;
     const coveredM = Math.min(wantedM, totalM);
-    return (fastestStretchMs(clockCurve, coveredM) * wantedM) / coveredM / 1000;
+    const { startMs, endMs } = fastestStretch(clockCurve, coveredM);
+    const moving = { startMs: movingMsAt(run, run.startMs + startMs), endMs: movingMsAt(run, run.startMs + endMs) };
+    return {
+      timeSec: ((endMs - startMs) * wantedM) / coveredM / 1000,
+      isEstimate: isEstimated(curve, moving),
+      hasPause: endMs - startMs >= moving.endMs - moving.startMs + MIN_PAUSE_MS,
+    };
   };
 }
 
 function wholeRunTimer(run: Run): Timer {
-  const timeSec = Math.max(run.durationSec, (lastMovementMs(run) - run.startMs) / 1000);
+  const elapsedMs = lastMovementMs(run) - run.startMs;
+  const wholeSec = Math.max(run.durationSec, elapsedMs / 1000);
+  const hasPause = elapsedMs >= run.durationSec * 1000 + MIN_PAUSE_MS;
   return (targetM) =>
-    Math.abs(run.distanceM - targetM) <= targetM * WHOLE_RUN_TOLERANCE ? (timeSec * targetM) / run.distanceM : null;
+    Math.abs(run.distanceM - targetM) <= targetM * WHOLE_RUN_TOLERANCE
+      ? { timeSec: (wholeSec * targetM) / run.distanceM, isEstimate: true, hasPause }
+      : null;
 }
 
+const NO_EFFORTS: RunEfforts = { effortsSec: {}, estimatedEfforts: [], pausedEfforts: [] };
+
 /** The run's fastest time, by the clock, over each distance that it covers. */
-export function effortsOf(run: Run, curve: Curve | null): EffortsSec {
-  if (isTooFast(run)) return {};
-  const timeOver = curve ? curveTimer(run, curve) : wholeRunTimer(run);
+export function effortsOf({ run, curve, lostM }: Omit<RunAnalysis, 'heartRate'>): RunEfforts {
+  const hasCurve = typeof curve !== 'string';
+  if (isTooFast(run) || (!hasCurve && (isLeftRunning(run) || isInflated(run, lostM)))) return NO_EFFORTS;
+  const timeOver = hasCurve ? curveTimer(run, curve) : wholeRunTimer(run);
   const effortsSec: EffortsSec = {};
+  const estimatedEfforts: BestDistance[] = [];
+  const pausedEfforts: BestDistance[] = [];
   for (const { key, distanceM, worldBestSec } of BEST_DISTANCES) {
-    const timeSec = timeOver(distanceM);
-    if (timeSec === null) continue;
-    if (timeSec < worldBestSec) return {};
+    const effort = timeOver(distanceM);
+    if (!effort) continue;
+    if (effort.timeSec < worldBestSec) return NO_EFFORTS;
     // To the millisecond, as the samples are, so that equal efforts are equal.
-    effortsSec[key] = Math.round(timeSec * 1000) / 1000;
+    effortsSec[key] = Math.round(effort.timeSec * 1000) / 1000;
+    if (effort.isEstimate) estimatedEfforts.push(key);
+    if (effort.hasPause) pausedEfforts.push(key);
   }
-  return effortsSec;
+  return { effortsSec, estimatedEfforts, pausedEfforts };
 }

@@ -1,5 +1,6 @@
-import type { RunWindow } from '../../../interfaces/run';
+import type { Interval, RunWindow } from '../../../interfaces/run';
 import type { Series } from '../../../interfaces/samples';
+import { firstAtLeast } from '../../basics/maths/firstAtLeast';
 
 /** Distance against the clock, as points joined by straight lines. Both columns only grow. */
 export interface ClockCurve {
@@ -53,35 +54,23 @@ export function onWallClock({ startMs, endMs, value }: Series, run: RunWindow): 
   return { timeMs, distanceM };
 }
 
-/** The first index from `low` on whose value is at least `least`, or the length. */
-function firstAtLeast(ascending: readonly number[], least: number, low: number): number {
-  let high = low;
-  // Mostly it is near, so the reach doubles before it halves.
-  for (let reach = 1; ascending[high] < least; reach *= 2) {
-    low = high + 1;
-    high += reach;
-  }
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (ascending[middle] < least) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
-
 /**
- * The least time in which the curve covers a length. The fastest stretch starts or ends on a point, so two
+ * The stretch of the clock in which the curve covers a length soonest. It starts or ends on a point, so two
  * indexes that chase each other along the curve meet every candidate.
  */
-export function fastestStretchMs({ timeMs, distanceM }: ClockCurve, lengthM: number): number {
+export function fastestStretch({ timeMs, distanceM }: ClockCurve, lengthM: number): Interval {
   const spanM = lengthM - ROUNDING_M;
   const timeAt = (after: number, atM: number) =>
     timeMs[after] -
     ((timeMs[after] - timeMs[after - 1]) * (distanceM[after] - atM)) / (distanceM[after] - distanceM[after - 1]);
   let bestMs = Infinity;
+  let bestEndMs = 0;
   for (let from = 0, to = 1; (to = firstAtLeast(distanceM, distanceM[from] + spanM, to)) < timeMs.length;) {
     const endMs = timeAt(to, distanceM[from] + spanM);
-    bestMs = Math.min(bestMs, endMs - timeMs[from]);
+    if (endMs - timeMs[from] < bestMs) {
+      bestMs = endMs - timeMs[from];
+      bestEndMs = endMs;
+    }
     // No later stretch ends sooner, so one that starts over the best time before this end cannot beat it.
     const worthwhile = firstAtLeast(timeMs, endMs - bestMs, from + 1) - 1;
     if (worthwhile > from) {
@@ -90,8 +79,12 @@ export function fastestStretchMs({ timeMs, distanceM }: ClockCurve, lengthM: num
     }
     // The stretches that start between this point and the next, and end on a point.
     for (const untilM = distanceM[++from] + spanM; distanceM[to] < untilM; to++) {
-      bestMs = Math.min(bestMs, timeMs[to] - timeAt(from, distanceM[to] - spanM));
+      const spanMs = timeMs[to] - timeAt(from, distanceM[to] - spanM);
+      if (spanMs < bestMs) {
+        bestMs = spanMs;
+        bestEndMs = timeMs[to];
+      }
     }
   }
-  return bestMs;
+  return { startMs: bestEndMs - bestMs, endMs: bestEndMs };
 }

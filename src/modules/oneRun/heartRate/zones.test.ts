@@ -1,6 +1,7 @@
 import { sum } from 'ramda';
-import { readings, run, spans } from '../../../../tests/support/builders';
+import { paused, readings, run, spans } from '../../../../tests/support/builders';
 import { openOnly, zoneTimes } from '../../../../tests/support/phone';
+import { formatHeartRateCoverage } from '../../format/runDetail';
 
 async function zonesSec(heartRate, fields = {}, maxHr = '200') {
   const { app } = await openOnly(run({ samples: { heartRate }, ...fields }));
@@ -24,7 +25,7 @@ test('only the gap is capped at 30 s, also before the run’s end', async () => 
 });
 
 test('paused time counts nothing', async () => {
-  const heartRate = [[0, 700, 150], ...readings(705, 900, 5, 90), [900, 1800, 170]];
+  const heartRate = [[0, 700, 150], ...readings(705, 900, 5, 90), ...spans(900, 1800, 450, 170)];
   expect(
     await zonesSec(heartRate, {
       elapsedSec: 1800,
@@ -44,16 +45,13 @@ test.each([
   [180, 5],
   [205, 5],
 ])('with a maximum of 200, %s is in zone %s', async (bpm, zone) => {
-  expect((await zonesSec([[0, 1500, bpm]])).indexOf(1500)).toBe(zone);
+  expect((await zonesSec(readings(0, 1500, 5, bpm))).indexOf(1500)).toBe(zone);
 });
 
 test('a bound between two beats starts at the higher', async () => {
   expect(
     await zonesSec(
-      [
-        [0, 500, 129],
-        [500, 1500, 130],
-      ],
+      readings(0, 1500, 5, (atSec) => (atSec < 500 ? 129 : 130)),
       {},
       '185',
     ),
@@ -61,7 +59,7 @@ test('a bound between two beats starts at the higher', async () => {
 });
 
 test('a new maximum reads no sample', async () => {
-  const { phone, app } = await openOnly(run({ samples: { heartRate: [[0, 1500, 150]] } }));
+  const { phone, app } = await openOnly(run({ samples: { heartRate: readings(0, 1500, 5, 150) } }));
   expect(app.paceHeart.zones).toBeNull();
   const reads = phone.health.queries.samples;
   await app.settings.setMaxHr('160');
@@ -123,4 +121,64 @@ test.each([
     run({ distanceM, durationSec, samples: { heartRate: [[0, durationSec, 150]] } }),
   );
   expect(app.paceHeart.metresPerBeatOf(detail.run)).toEqual(metres);
+});
+
+describe('readings that cover a part of the run', () => {
+  async function coveredFor(minutes, ofMinutes, loose = {}) {
+    const samples = { heartRate: readings(0, minutes * 60 - 25, 5, 125) };
+    const { app, detail } = await openOnly(run({ durationSec: ofMinutes * 60, distanceM: 8000, samples }), { loose });
+    await app.settings.setMaxHr('200');
+    const note = formatHeartRateCoverage(detail.heartRateCourse, detail.run, detail.avgHr !== null);
+    return [sum(zoneTimes(app)) / 60, detail.avgHr, detail.maxHr, note];
+  }
+
+  test('11 of 50 minutes are in the zones, and give no average or maximum', async () => {
+    expect(await coveredFor(11, 50)).toEqual([
+      11,
+      null,
+      null,
+      expect.stringMatching(/cover 11.* of 50.*too little for an average/),
+    ]);
+  });
+
+  test('30 of 50 minutes give both, and say how much they cover', async () => {
+    expect(await coveredFor(30, 50)).toEqual([30, 125, 125, expect.stringMatching(/cover 30.* of 50[^,]*$/)]);
+  });
+
+  test('46 of 50 minutes need no note', async () => {
+    expect(await coveredFor(46, 50)).toEqual([46, 125, 125, null]);
+  });
+
+  test('a strap that dies after 12 of 40 minutes gives way to the watch that has them all', async () => {
+    expect(await coveredFor(12, 40, { heartRate: readings(0, 2400, 5, 160, 'Wrist') })).toEqual([40, 160, 160, null]);
+  });
+});
+
+test('one sample of 150 for the run gives an average, and nothing else', async () => {
+  const { app, detail } = await openOnly(
+    run({ samples: { heartRate: [[0, 1500, 150]], distance: spans(0, 1500, 3, 10) } }),
+  );
+  await app.settings.setMaxHr('200');
+  expect([detail.avgHr, detail.maxHr, detail.zones, sum(zoneTimes(app))]).toEqual([150, null, null, 0]);
+  const bpms = [...detail.splits.splits.map(({ medianHr }) => medianHr), ...detail.profile.steps.map(({ bpm }) => bpm)];
+  expect(new Set(bpms)).toEqual(new Set([null]));
+});
+
+test.each([
+  ['samples of 15 minutes', spans(0, 3600, 900, 150), true],
+  ['readings 5 s apart', readings(0, 3600, 5, 150), false],
+])('zones from %s say whether they are estimates', async (_, heartRate, isEstimate) => {
+  const { detail } = await openOnly(run({ durationSec: 3600, samples: { heartRate } }));
+  expect(detail.heartRateCourse.isEstimate).toBe(isEstimate);
+});
+
+test('one 236 among readings of 140–160, 5 s apart, is not the maximum', async () => {
+  const heartRate = readings(0, 1500, 5, (atSec) => (atSec === 700 ? 236 : 140 + (atSec % 25)));
+  expect((await openOnly(run({ samples: { heartRate } }))).detail.maxHr).toBe(160);
+});
+
+test('160 throughout, and 90 during a 15-minute pause: the average is 160', async () => {
+  const heartRate = readings(0, 2400, 5, (atSec) => (atSec > 600 && atSec < 1500 ? 90 : 160));
+  const { app, detail } = await openOnly(run({ ...paused([600, 1500]), samples: { heartRate } }));
+  expect([detail.avgHr, app.paceHeart.trends.of('heartRate').median]).toEqual([160, 160]);
 });

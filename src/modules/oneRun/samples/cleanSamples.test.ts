@@ -1,5 +1,5 @@
 import { condense } from '../../../../history/condense';
-import { readings, run, spans } from '../../../../tests/support/builders';
+import { inMs, readings, run, spans } from '../../../../tests/support/builders';
 import { openOnly, splitTimes, zoneTimes } from '../../../../tests/support/phone';
 
 const FIVE_OF_5_00 = [300, 300, 300, 300, 300];
@@ -24,10 +24,22 @@ describe('one source stands for a run', () => {
     expect(splitTimes(detail)).toEqual([375, 375, 250, 250, 250]);
   });
 
-  test('its own samples, however few', async () => {
-    expect(await avgHrWith(readings(0, 1500, 5, 170, 'Strap'), run({ samples: { heartRate: [[9, 400, 140]] } }))).toBe(
-      140,
-    );
+  test.each([
+    [800, 140],
+    [600, 170],
+  ])('its own samples, unless they cover under half: %s s of them give %s', async (ownSec, avgHr) => {
+    const entry = run({ samples: { heartRate: readings(0, ownSec, 5, 140) } });
+    expect(await avgHrWith(readings(0, 1500, 5, 170, 'Strap'), entry)).toBe(avgHr);
+  });
+
+  test.each([
+    [10, FIVE_OF_5_00],
+    [1, 'tooCoarse'],
+  ])('a total saved as one instant gives way only to a phone that came along (%s m per 3 s)', async (stepM, splits) => {
+    const { detail } = await openOnly(run({ samples: { distance: [[0, 0, 5000]] } }), {
+      loose: { distance: spans(0, 1500, 3, stepM, 'Phone') },
+    });
+    expect(splitTimes(detail) ?? detail.splits.reason).toEqual(splits);
   });
 
   test('else the one that covers most, not the one with most samples', async () => {
@@ -108,6 +120,14 @@ describe('missing is not zero', () => {
     });
   });
 
+  test.each([
+    ['one stride of 0.40 m', [[700, 700, 0.4]], null],
+    ['strides over a sixth of the run', readings(0, 225, 5, 1.2), null],
+    ['strides over a quarter of it', readings(0, 375, 5, 1.2), expect.closeTo(1.2)],
+  ])('a form figure from %s', async (_, strideLength, strideLengthM) => {
+    expect((await openOnly(run({ samples: { strideLength } }))).detail.form.strideLengthM).toEqual(strideLengthM);
+  });
+
   test('a run without samples has no figures', async () => {
     const { detail } = await openOnly(run());
     expect([detail.avgHr, detail.outline, ...Object.values(detail.form)]).toEqual(Array(6).fill(null));
@@ -156,6 +176,21 @@ describe('a condensed workout', () => {
     expect(zoneTimes(app)).toEqual([0, 0, 1800, 0, 1800, 0]);
     expect(splitTimes(detail)).toEqual([...Array(6).fill(200), ...Array(6).fill(400)]);
     expect([detail.splits.basis, detail.form.cadenceSpm, detail.maxHr]).toEqual(['minutes', 180, null]);
+  });
+
+  test.each(['own', 'loose'])('is so also if a second source added four readings (%s)', async (where) => {
+    const condensed = condense(hour());
+    const added = readings(0, 3600, 900, 99, 'Ring');
+    const samples = (kind) => [
+      ...condensed.samples(kind),
+      ...(kind === 'heartRate' && where === 'own' ? inMs(added) : []),
+    ];
+    const { app, detail } = await openOnly(
+      { ...condensed, samples },
+      { loose: where === 'own' ? {} : { heartRate: added } },
+    );
+    await app.settings.setMaxHr('200');
+    expect([zoneTimes(app), detail.heartRateCourse.isEstimate]).toEqual([[0, 0, 1800, 0, 1800, 0], true]);
   });
 
   test.each([

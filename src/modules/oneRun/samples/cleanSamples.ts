@@ -1,9 +1,13 @@
 import type { Interval, StoredRun } from '../../../interfaces/run';
 import type { SampleKind, Series, SourceSeries } from '../../../interfaces/samples';
-import { lastMovementMs } from '../workout/movingTime';
+import { lastMovementMs, runningTimeMs } from '../workout/movingTime';
 import { isAmount, MAX_GAP_MS, MAX_OWN_SPAN_IN_RUNS, VALID } from './limits';
+import { onMovingClock } from './movingClock';
 import { gapCapMs } from './readings';
 import { append, coveredMs, emptySeries } from './series';
+
+/** Whether samples are the workout's own, or come from its time window. */
+type Origin = 'own' | 'window';
 
 /** The time in which samples that a workout does not own can belong to it. */
 export const windowOf = (run: StoredRun): Interval => ({ startMs: run.startMs, endMs: lastMovementMs(run) });
@@ -41,33 +45,46 @@ function tidy(series: Series, kind: SampleKind, maxSpanMs: number): Series {
   return tidied;
 }
 
+/** The share of the run's moving time that clean samples cover, each up to the next if that follows soon enough. */
+export function coverageOf(series: Series, kind: SampleKind, run: StoredRun): number {
+  const moving = onMovingClock(series, kind, run);
+  const capMs = isAmount(kind) ? MAX_GAP_MS : gapCapMs(moving);
+  return coveredMs(moving, 0, runningTimeMs(run), capMs) / runningTimeMs(run);
+}
+
 /**
- * The one source's samples that stand for a run: the source that covers most of it, then the run's own
- * source, then the lower bundle id. Sources are never added up.
+ * The one source that stands for a run: the one that covers most of it, then the run's own, then the lower bundle id.
+ * Sources are never added up. Null when none has a sound sample.
  */
-export function cleanSamples(
+export function bestSource(
   kind: SampleKind,
   sources: readonly SourceSeries[],
   run: StoredRun,
-  origin: 'own' | 'window',
-): Series {
+  origin: Origin,
+): SourceSeries | null {
   const window = origin === 'own' ? run : windowOf(run);
   const elapsedMs = window.endMs - window.startMs;
   const maxSpanMs = origin === 'own' ? Math.max(elapsedMs, run.durationSec * 1000) * MAX_OWN_SPAN_IN_RUNS : elapsedMs;
   const candidates = sources
     .map(({ sourceId, series }) => ({ sourceId, series: tidy(series, kind, maxSpanMs) }))
     .filter(({ series }) => series.value.length > 0);
-  if (candidates.length <= 1) return candidates[0]?.series ?? emptySeries();
+  if (candidates.length <= 1) return candidates[0] ?? null;
 
-  const coverageOf = (series: Series) =>
-    coveredMs(series, window.startMs, window.endMs, isAmount(kind) ? MAX_GAP_MS : gapCapMs(series));
   const [best] = candidates
-    .map((source) => ({ ...source, coverageMs: coverageOf(source.series) }))
+    .map((source) => ({ ...source, coverage: coverageOf(source.series, kind, run) }))
     .sort(
       (a, b) =>
-        b.coverageMs - a.coverageMs ||
+        b.coverage - a.coverage ||
         Number(b.sourceId === run.sourceId) - Number(a.sourceId === run.sourceId) ||
         (a.sourceId < b.sourceId ? -1 : 1),
     );
-  return best.series;
+  return best;
 }
+
+/** The samples of the best source. */
+export const cleanSamples = (
+  kind: SampleKind,
+  sources: readonly SourceSeries[],
+  run: StoredRun,
+  origin: Origin,
+): Series => bestSource(kind, sources, run, origin)?.series ?? emptySeries();

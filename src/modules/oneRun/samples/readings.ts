@@ -4,6 +4,9 @@ import { medianInPlace } from '../../basics/maths/median';
 import { movingTimeMs, runningTimeMs } from '../workout/movingTime';
 import { MAX_GAP_MS, MIN_READING_SHARE, SLOW_SOURCE } from './limits';
 
+/** A minute, less what a pause or the run's end may cut off it. */
+const AVERAGED_SPAN_MS = 45_000;
+
 /** How long a reading of this source holds when no other follows it. */
 export function gapCapMs({ startMs, endMs }: Series): number {
   const count = startMs.length;
@@ -19,6 +22,11 @@ export interface WeighedReadings {
   readonly mean: number;
   /** The time at each whole value, by that value. */
   readonly timesMs: readonly number[];
+  /** Of the run's moving time. */
+  readonly coveredShare: number;
+  /** Of the weight, that of samples which span about a minute or more. */
+  readonly averagedShare: number;
+  readonly longestSpanMs: number;
 }
 
 /**
@@ -33,22 +41,28 @@ export function weighReadings(moving: Series, run: RunWindow, maxValue: number):
   const timesMs = new Array<number>(maxValue + 1).fill(0);
   let totalMs = 0;
   let weighted = 0;
+  let averagedMs = 0;
+  let longestSpanMs = 0;
   for (let index = 0, reachedMs = startMs[0]; index < count; index++) {
     const nextMs = startMs[index + 1] ?? movingMs;
     const end = endMs[index];
     const untilMs = nextMs <= end ? end : nextMs - end > capMs ? end + capMs : nextMs;
-    if (untilMs > reachedMs) {
-      const weightMs = untilMs - reachedMs;
+    const weightMs = untilMs - reachedMs;
+    if (weightMs > 0) {
       const reading = value[index];
       // `| 0` rounds down without a call to Math, which is slow on Hermes.
       timesMs[(reading + 0.5) | 0] += weightMs;
       weighted += reading * weightMs;
       totalMs += weightMs;
       reachedMs = untilMs;
+      if (weightMs > capMs && end - startMs[index] >= AVERAGED_SPAN_MS) {
+        averagedMs += weightMs;
+        longestSpanMs = Math.max(longestSpanMs, end - startMs[index]);
+      }
     }
     if (nextMs > reachedMs) reachedMs = nextMs;
   }
-  return totalMs > 0 && totalMs >= runningTimeMs(run) * MIN_READING_SHARE
-    ? { mean: weighted / totalMs, timesMs }
-    : null;
+  const coveredShare = totalMs / runningTimeMs(run);
+  if (!(coveredShare >= MIN_READING_SHARE)) return null;
+  return { mean: weighted / totalMs, timesMs, coveredShare, averagedShare: averagedMs / totalMs, longestSpanMs };
 }

@@ -9,15 +9,16 @@ export function append(series: Series, startMs: number, endMs: number, value: nu
   series.value.push(value);
 }
 
-/** How much of a stretch of time a sorted series covers. A sample without a span covers `instantMs`. */
-export function coveredMs({ startMs, endMs }: Series, fromMs: number, toMs: number, instantMs: number): number {
+/** How much of a stretch of time a sorted series covers, if each sample holds for `holdMs` after its end. */
+export function coveredMs({ startMs, endMs }: Series, fromMs: number, toMs: number, holdMs: number): number {
   let totalMs = 0;
   let reachedMs = fromMs;
-  for (let index = 0; index < startMs.length; index++) {
+  for (let index = 0, count = startMs.length; index < count; index++) {
     const start = startMs[index];
-    const end = Math.min(endMs[index] > start ? endMs[index] : start + instantMs, toMs);
+    const heldMs = endMs[index] + holdMs;
+    const end = heldMs < toMs ? heldMs : toMs;
     if (end <= reachedMs || end <= start) continue;
-    totalMs += end - Math.max(start, reachedMs);
+    totalMs += end - (start > reachedMs ? start : reachedMs);
     reachedMs = end;
   }
   return totalMs;

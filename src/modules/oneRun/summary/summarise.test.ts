@@ -8,6 +8,7 @@ import { SUMMARY_VERSION } from './summarise';
 /** When this fails, raise SUMMARY_VERSION and add its line. Never change a line that is there. */
 const OUTPUT_BY_VERSION = {
   1: '78f2f7f2a4d4c85a',
+  2: 'e06418ea98c39c29',
 };
 
 const wave = (base, size) => (atSec) => base + size * ((atSec % 400) / 400);

@@ -40,3 +40,9 @@ export function lastMovementMs(run: RunWindow): number {
   const intervals = movingIntervals(run, endIsWrong ? durationMs : Infinity);
   return intervals.length > 0 ? intervals[intervals.length - 1].endMs : run.endMs;
 }
+
+/** How far a run's moving time and its duration may differ, and still tell of the same run. */
+export const timeToleranceMs = ({ durationSec }: RunWindow): number => Math.max(0.02 * durationSec, 30) * 1000;
+
+export const overlapMs = (a: Interval, b: Interval): number =>
+  Math.max(0, Math.min(a.endMs, b.endMs) - Math.max(a.startMs, b.startMs));

@@ -1,4 +1,4 @@
-import type { TimedDistance } from '../../../interfaces/run';
+import type { NoPaceReason, TimedDistance } from '../../../interfaces/run';
 import { MAX_SPEED_M_PER_SEC } from './limits';
 
 const RIEGEL_EXPONENT = 1.06;
@@ -7,9 +7,23 @@ const REFERENCE_KM = 10;
 export const isTooFast = ({ distanceM, durationSec }: TimedDistance): boolean =>
   distanceM > MAX_SPEED_M_PER_SEC * durationSec;
 
-/** Null for a speed that can only be a typing error. */
+/** Over 3 hours at under 0.5 m/s: the workout was not stopped, and its duration says nothing. */
+export const isLeftRunning = ({ distanceM, durationSec }: TimedDistance): boolean =>
+  durationSec > 3 * 3600 && distanceM < 0.5 * durationSec;
+
+export function whyNoPace(run: TimedDistance): NoPaceReason | null {
+  if (isTooFast(run)) return 'tooFast';
+  return isLeftRunning(run) ? 'leftRunning' : null;
+}
+
+export const hasPace = (run: TimedDistance): boolean => !isTooFast(run) && !isLeftRunning(run);
+
+/** Null for a typing error, and for a workout that was left running. */
 export const paceSecPerKm = (run: TimedDistance): number | null =>
-  isTooFast(run) ? null : (run.durationSec * 1000) / run.distanceM;
+  hasPace(run) ? (run.durationSec * 1000) / run.distanceM : null;
+
+/** Jumps make up over a tenth of the run's distance, so its pace is compared with no other. */
+export const isInflated = ({ distanceM }: TimedDistance, lostM: number): boolean => lostM > distanceM / 10;
 
 /** The time over another distance that Riegel's formula rates as the same performance. */
 export const equivalentSec = ({ distanceM, durationSec }: TimedDistance, otherM: number): number =>
@@ -17,4 +31,4 @@ export const equivalentSec = ({ distanceM, durationSec }: TimedDistance, otherM:
 
 /** The pace of an equivalent 10 km. */
 export const adjustedPaceSecPerKm = (run: TimedDistance): number | null =>
-  isTooFast(run) ? null : equivalentSec(run, REFERENCE_KM * 1000) / REFERENCE_KM;
+  hasPace(run) ? equivalentSec(run, REFERENCE_KM * 1000) / REFERENCE_KM : null;

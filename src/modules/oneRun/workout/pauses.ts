@@ -26,7 +26,7 @@ function pairUp(events: readonly PauseEvent[], { startMs, endMs }: Interval): In
   return pauses.filter((pause) => pause.endMs > pause.startMs);
 }
 
-function unite(intervals: Interval[]): Interval[] {
+export function unite(intervals: Interval[]): Interval[] {
   const united: Interval[] = [];
   for (const interval of intervals.sort((a, b) => a.startMs - b.startMs)) {
     const last = united[united.length - 1];

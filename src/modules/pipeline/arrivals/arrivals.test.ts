@@ -73,7 +73,7 @@ describe('a workout that is deleted and saved again', () => {
 
   test('stays the duplicate that the runner chose', async () => {
     const watch = run();
-    const { phone, app } = await install([run({ distanceM: 8050, source: 'Treadmill' }), watch]);
+    const { phone, app } = await install([run({ distanceM: 8050, durationSec: 2400, source: 'Treadmill' }), watch]);
     await app.runs.choose(app.runs.duplicatesOf(app.runs.visible[0])[0]);
     const again = savedAgain(watch);
     phone.health.delete(idOf(watch));

@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import type { StoredDetail } from '../../../interfaces/details';
 import type { Ports } from '../../../interfaces/ports';
 import type { Run } from '../../../interfaces/run';
-import { heartRateOf } from '../../oneRun/heartRate/heartRate';
+import { hasHeartRate } from '../../oneRun/heartRate/heartRate';
 import { isDue, isYoung, type ReadTimes } from '../../oneRun/workout/rereading';
 import type { Cache } from '../../storage/cache/openCache';
 import { readTimesOf } from '../readTimes';
@@ -14,7 +14,7 @@ const hasOnlyStrays = ({ run, detail, record }: Draft): boolean =>
   run.hasOwnHr &&
   record.summary?.avgHr === null &&
   Boolean(detail.records.heartRate?.isOwn) &&
-  heartRateOf(detail.heartRate, run) === null;
+  !hasHeartRate(detail.heartRate, run);
 
 /** Reads runs in batches that are saved as one, for the pass and for an opened run. One batch is under way at a time. */
 export class RunReader {

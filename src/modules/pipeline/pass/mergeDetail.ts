@@ -12,7 +12,8 @@ const extentMs = ({ startMs, endMs }: Series) => endMs[endMs.length - 1] - start
 /** Health hides what is no longer allowed, and condenses what is old. Neither takes away what is stored. */
 function keepsStored(fresh: DetailPart, stored: DetailPart): boolean {
   const [now, before] = [fresh.content, stored.content];
-  if (!now) return before !== null || (fresh.record.average === null && stored.record.average !== null);
+  const isEmpty = fresh.record.count === 0 && fresh.record.average === null;
+  if (!now) return before !== null || (isEmpty && stored.record.average !== null);
   if (!before || !('value' in now) || !('value' in before)) return false;
   return fineness(stored, before) > fineness(fresh, now) && extentMs(before) >= extentMs(now) - EXTENT_TOLERANCE_MS;
 }

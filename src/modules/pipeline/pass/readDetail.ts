@@ -7,6 +7,7 @@ import { onMovingClock } from '../../oneRun/samples/movingClock';
 import { weighReadings } from '../../oneRun/samples/readings';
 import { hasContent } from '../../oneRun/summary/kinds';
 import { cleanTrack } from '../../oneRun/tracks/cleanTrack';
+import { runningTimeMs } from '../../oneRun/workout/movingTime';
 import type { DetailPart } from '../../storage/cache/detailRows';
 import { seriesCodec, trackCodec } from '../../storage/cache/packing';
 import { readSeries } from './readSeries';
@@ -34,6 +35,12 @@ export function trackPart(raw: RawTrack | null, run: Run): DetailPart {
   };
 }
 
+/** With readings in half of a run's minutes, they weigh over a fifth of it. */
+async function fillsHalfTheMinutes(reader: WorkoutReader, kind: SampleKind, run: Run): Promise<boolean> {
+  const sources = await reader.ownMinutes(kind);
+  return sources.length === 1 && sources[0].series.value.length * 60_000 >= runningTimeMs(run) / 2;
+}
+
 /** One kind of sample as Health has it now, cleaned. */
 export async function readSamplePart(
   reader: WorkoutReader,
@@ -42,17 +49,24 @@ export async function readSamplePart(
   thin: boolean,
 ): Promise<DetailPart> {
   const statistic = isAmount(kind) ? null : await reader.average(kind);
-  // Of a form figure only the average is kept, so its statistic saves reading the samples.
-  if (statistic !== null && !hasContent(kind))
+  // Of a form figure only the average is kept, so a statistic that stands for the run saves reading the samples.
+  if (statistic !== null && !hasContent(kind) && (await fillsHalfTheMinutes(reader, kind, run))) {
     return { kind, record: { ...NOTHING, average: statistic }, content: null };
+  }
 
-  const { series, isOwn, isByMinute, isCut } = await readSeries(reader, kind, run, thin);
+  const { series, isOwn, isByMinute, isStatisticOff, isCut } = await readSeries(reader, kind, run, thin);
   const count = series.value.length;
-  const mean = hasContent(kind) ? null : weighReadings(onMovingClock(series, kind, run), run, VALID[kind].max)?.mean;
-  const state = isCut && thin ? 'thin' : 'read';
-  return {
-    kind,
-    record: { state, isOwn, isByMinute, isLeftOut: isCut && !thin, count, average: statistic ?? mean ?? null },
-    content: hasContent(kind) && count > 0 ? seriesCodec.rounded(series) : null,
-  };
+  const record = {
+    state: isCut && thin ? 'thin' : 'read',
+    isOwn,
+    isByMinute,
+    isLeftOut: isCut && !thin,
+    count,
+  } as const;
+  if (hasContent(kind)) {
+    const content = count > 0 ? seriesCodec.rounded(series) : null;
+    return { kind, record: { ...record, average: isStatisticOff ? null : statistic }, content };
+  }
+  const weighed = weighReadings(onMovingClock(series, kind, run), run, VALID[kind].max);
+  return { kind, record: { ...record, average: weighed?.mean ?? null }, content: null };
 }

@@ -1,16 +1,20 @@
+import { sum } from 'ramda';
 import type { WorkoutReader } from '../../../interfaces/health';
-import type { StoredRun } from '../../../interfaces/run';
+import type { Run } from '../../../interfaces/run';
 import type { SampleKind, Series, SourceSeries } from '../../../interfaces/samples';
-import { cleanSamples, windowOf } from '../../oneRun/samples/cleanSamples';
+import { bestSource, cleanSamples, coverageOf, windowOf } from '../../oneRun/samples/cleanSamples';
 import { LONG_SAMPLE_MS, MAX_SAMPLES } from '../../oneRun/samples/limits';
 import { isCoarse, seesInside, trimMinutes } from '../../oneRun/samples/minutes';
 import { emptySeries } from '../../oneRun/samples/series';
 import { runningTimeMs } from '../../oneRun/workout/movingTime';
+import { isLeftRunning } from '../../oneRun/workout/pace';
 
 export interface FreshSeries {
   readonly series: Series;
   readonly isOwn: boolean;
   readonly isByMinute: boolean;
+  /** The workout's own statistic holds samples that are no part of this series. */
+  readonly isStatisticOff: boolean;
   /** Health has more than was read. */
   readonly isCut: boolean;
 }
@@ -18,51 +22,76 @@ export interface FreshSeries {
 const countOf = (sources: readonly SourceSeries[]) =>
   sources.reduce((count, { series }) => count + series.value.length, 0);
 
-const cleanMinutes = (kind: SampleKind, minutes: Series, run: StoredRun, lastSampleEndMs?: number) =>
+/** Where a workout's own samples cover less of it, another source may stand in. */
+const MIN_OWN_COVERAGE = 0.5;
+
+/** A source with less of the distance that the workout itself has was not carried along. */
+const MIN_BORROWED_DISTANCE = 0.85;
+
+const NOTHING_READ: FreshSeries = {
+  series: emptySeries(),
+  isOwn: false,
+  isByMinute: false,
+  isStatisticOff: false,
+  isCut: false,
+};
+
+const minutesOf = async (reader: WorkoutReader, kind: SampleKind, sourceId: string) =>
+  (await reader.ownMinutes(kind)).find((source) => source.sourceId === sourceId)?.series ?? emptySeries();
+
+const cleanMinutes = (kind: SampleKind, minutes: Series, run: Run, lastSampleEndMs?: number) =>
   cleanSamples(kind, [{ sourceId: run.sourceId, series: trimMinutes(minutes, run, lastSampleEndMs) }], run, 'own');
 
 /** Health condenses old workouts into a few long samples, but its statistics still see inside them. */
-async function uncondensed(reader: WorkoutReader, kind: SampleKind, run: StoredRun, samples: Series) {
-  if ((kind !== 'distance' && kind !== 'heartRate') || !isCoarse(samples)) return null;
-  const minutes = await reader.ownMinutes(kind);
-  const lastEndMs = samples.endMs.reduce((last, endMs) => Math.max(last, endMs));
-  return seesInside(minutes, samples) ? cleanMinutes(kind, minutes, run, lastEndMs) : null;
+async function uncondensed(reader: WorkoutReader, kind: SampleKind, run: Run, { sourceId, series }: SourceSeries) {
+  if ((kind !== 'distance' && kind !== 'heartRate') || !isCoarse(series)) return null;
+  const minutes = await minutesOf(reader, kind, sourceId);
+  const lastEndMs = series.endMs.reduce((last, endMs) => Math.max(last, endMs));
+  return seesInside(minutes, series) ? cleanMinutes(kind, minutes, run, lastEndMs) : null;
+}
+
+async function readOwn(
+  reader: WorkoutReader,
+  kind: SampleKind,
+  run: Run,
+  most: number,
+  thin: boolean,
+): Promise<FreshSeries> {
+  // One past the limit is enough to tell that it is passed.
+  const sources = await reader.ownSamples(kind, most + 1);
+  const own = { ...NOTHING_READ, isOwn: true, isStatisticOff: sources.length > 1 };
+  if (countOf(sources) > most) {
+    // The first few samples cannot tell which of several sources is the best.
+    if (!thin || sources.length > 1) return { ...NOTHING_READ, isCut: true };
+    const series = cleanMinutes(kind, await minutesOf(reader, kind, sources[0].sourceId), run);
+    return { ...own, series, isByMinute: true, isCut: true };
+  }
+  const best = bestSource(kind, sources, run, 'own');
+  if (!best) return NOTHING_READ;
+  const minutes = await uncondensed(reader, kind, run, best);
+  return { ...own, series: minutes ?? best.series, isByMinute: minutes !== null };
 }
 
 /**
- * The workout's own samples; failing those, and unless it was typed in, the best source in its time window.
- * A `thin` read takes samples only where they are long, and otherwise the minutes.
+ * The workout's own samples. If they cover under half of it, and it was not typed in, the source in its time window that
+ * covers most. A `thin` read takes samples only where they are long, and otherwise the minutes.
  */
 export async function readSeries(
   reader: WorkoutReader,
   kind: SampleKind,
-  run: StoredRun,
+  run: Run,
   thin: boolean,
 ): Promise<FreshSeries> {
   const most = thin ? Math.ceil(runningTimeMs(run) / LONG_SAMPLE_MS) + 1 : MAX_SAMPLES;
-  const nothing = { series: emptySeries(), isOwn: false, isByMinute: false, isCut: false };
-
-  // One past the limit is enough to tell that it is passed.
-  const ownSources = await reader.ownSamples(kind, most + 1);
-  // Statistics would add sources up.
-  const hasOneSource = ownSources.length === 1;
-  if (countOf(ownSources) > most) {
-    if (!thin || !hasOneSource) return { ...nothing, isCut: true };
-    return {
-      series: cleanMinutes(kind, await reader.ownMinutes(kind), run),
-      isOwn: true,
-      isByMinute: true,
-      isCut: true,
-    };
-  }
-  const own = cleanSamples(kind, ownSources, run, 'own');
-  if (own.value.length > 0) {
-    const minutes = hasOneSource ? await uncondensed(reader, kind, run, own) : null;
-    return { series: minutes ?? own, isOwn: true, isByMinute: minutes !== null, isCut: false };
-  }
-  if (run.userEntered) return nothing;
+  const own = await readOwn(reader, kind, run, most, thin);
+  if (own.isCut || run.userEntered || (own.isOwn && isLeftRunning(run))) return own;
+  const ownCoverage = coverageOf(own.series, kind, run);
+  if (ownCoverage >= MIN_OWN_COVERAGE) return own;
 
   const sources = await reader.samplesInWindow(kind, windowOf(run), most + 1);
-  if (countOf(sources) > most) return { ...nothing, isCut: true };
-  return { ...nothing, series: cleanSamples(kind, sources, run, 'window') };
+  if (countOf(sources) > most) return { ...own, isCut: thin || !own.isOwn };
+  const series = cleanSamples(kind, sources, run, 'window');
+  const lacksDistance = kind === 'distance' && sum(series.value) < sum(own.series.value) * MIN_BORROWED_DISTANCE;
+  if (own.isOwn && (lacksDistance || coverageOf(series, kind, run) <= ownCoverage)) return own;
+  return { ...NOTHING_READ, series, isStatisticOff: series.value.length > 0 };
 }

@@ -2,7 +2,7 @@ import { sum } from 'ramda';
 import type { WorkoutReader } from '../../../interfaces/health';
 import type { StoredRun } from '../../../interfaces/run';
 import type { SourceSeries } from '../../../interfaces/samples';
-import { heartRateOf } from '../../oneRun/heartRate/heartRate';
+import { hasHeartRate } from '../../oneRun/heartRate/heartRate';
 import { cleanSamples, windowOf } from '../../oneRun/samples/cleanSamples';
 import { onMovingClock } from '../../oneRun/samples/movingClock';
 import { MAX_DISTANCE_M } from '../../oneRun/workout/limits';
@@ -40,8 +40,7 @@ export async function settleOwnHr(
   reader: WorkoutReader,
   times: ReadTimes,
 ): Promise<Partial<StoredRun>> {
-  const isEnough = (sources: SourceSeries[]) =>
-    heartRateOf(cleanSamples('heartRate', sources, run, 'own'), run) !== null;
+  const isEnough = (sources: SourceSeries[]) => hasHeartRate(cleanSamples('heartRate', sources, run, 'own'), run);
   const limit = Math.ceil(run.durationSec / USUAL_READING_SEC / 4);
   const first = await reader.ownSamples('heartRate', limit);
   const count = sum(first.map(({ series }) => series.value.length));

@@ -86,9 +86,18 @@ const FORMAT_3 = `
     launches INTEGER NOT NULL
   ) WITHOUT ROWID`;
 
+// Has the detail read again for which another source, or the minutes, may now be chosen, and form figures of unknown reach.
+const FORMAT_4 = `
+  UPDATE details SET state = 'due' WHERE (count = 0 AND average IS NOT NULL) OR (is_own AND NOT is_by_minute AND (
+    (kind IN ('distance', 'heartRate') AND count * 60 < (SELECT duration_sec FROM runs WHERE id = run_id))
+    OR (kind = 'heartRate' AND (SELECT duration_sec * 500 FROM runs WHERE id = run_id) > (
+      SELECT (SELECT total(value) FROM json_each(summaries.content, '$.timeByBpm.timeMs'))
+      FROM summaries WHERE summaries.run_id = details.run_id AND json_valid(summaries.content)))));
+  UPDATE summaries SET state = 'due' WHERE run_id IN (SELECT run_id FROM details WHERE state = 'due')`;
+
 /** The copy of Health. A power cut may cost it its last writes, which the next sync makes again. */
 export const RUNS_FORMAT: DatabaseFormat = {
   pragmas: 'PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL',
-  migrations: [FORMAT_1, FORMAT_2, FORMAT_3],
+  migrations: [FORMAT_1, FORMAT_2, FORMAT_3, FORMAT_4],
   isCache: true,
 };

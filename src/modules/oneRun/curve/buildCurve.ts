@@ -1,0 +1,76 @@
+import { clamp, sum } from 'ramda';
+import type { CurveBasis, CurveResult } from '../../../interfaces/curve';
+import type { Run } from '../../../interfaces/run';
+import type { Series } from '../../../interfaces/samples';
+import { movingTimeMs, runningTimeMs } from '../workout/movingTime';
+import { isTooFast } from '../workout/pace';
+import { NO_PATCH, patchFrom, roomOf, withGuesses, withPatch, type TrackPatch } from './holes';
+import { tameJumps, type Tamed } from './jumps';
+import { survey, type Survey } from './survey';
+
+const MAX_SCALING: Record<CurveBasis, number> = { samples: 0.15, minutes: 0.15, track: 0.05 };
+const MAX_GUESSED_SHARE = 0.15;
+
+/** Holes are standstills if the curve lacks no more than these shares of its distance and of their room. */
+const STANDSTILL_LACK = { ofRun: 0.01, ofRoom: 0.2 };
+
+/** A smaller loss is the error of judging a jump, and is left to the scaling. */
+const MIN_LOST_M = 10;
+
+const speedOf = (distanceM: number, run: Run) => distanceM / (run.durationSec * 1000);
+
+const roomIn = ({ steps, holes }: Survey, speed: number) => sum(holes.map((hole) => roomOf(hole, steps, speed)));
+
+/** Some devices leave a jump out of their total, and some do not. The length that fits better tells which. */
+function lostFromTotal({ surveyed, lostM }: Tamed, run: Run): number {
+  if (lostM < MIN_LOST_M || lostM >= run.distanceM) return 0;
+  function misfitM(distanceM: number) {
+    const lackM = distanceM - surveyed.lengthM;
+    const roomM = roomIn(surveyed, speedOf(distanceM, run));
+    // In doubt the holes were run through, as a guess is marked and a standstill is not.
+    return Math.min(Math.abs(lackM) + roomM * STANDSTILL_LACK.ofRoom, Math.abs(lackM - roomM));
+  }
+  return misfitM(run.distanceM - lostM) < misfitM(run.distanceM) ? lostM : 0;
+}
+
+/** Distance that the curve lacks goes into its holes: first as the track shows it, then at up to the average speed. */
+function fillHoles(measured: Survey, run: Run, basis: CurveBasis, distanceM: number, patch: TrackPatch) {
+  const patchShare = clamp(0, 1, (distanceM - measured.lengthM) / patch.lengthM || 0);
+  const surveyed =
+    patch === NO_PATCH ? measured : survey(withPatch(measured.steps, patch, patchShare), movingTimeMs(run), basis);
+  const speed = speedOf(distanceM, run);
+  const roomM = roomIn(surveyed, speed);
+  const fillM = clamp(0, roomM, distanceM - surveyed.lengthM);
+  const isGuess = fillM > distanceM * STANDSTILL_LACK.ofRun || fillM > roomM * STANDSTILL_LACK.ofRoom;
+  return {
+    steps: fillM > 0 ? withGuesses(surveyed, speed, fillM / roomM) : surveyed.steps,
+    lengthM: surveyed.lengthM + fillM,
+    guesses: isGuess ? surveyed.holes.map(({ startMs, endMs }) => ({ startMs, endMs })) : [],
+    guessedMs: isGuess ? roomM / speed : 0,
+  };
+}
+
+/** Steps of distance as a curve. `trackOf` gives the track's steps, on the moving clock, should there be holes. */
+export function buildCurve(moving: Series, run: Run, basis: CurveBasis, trackOf: () => Series): CurveResult {
+  const movingMs = movingTimeMs(run);
+  const asGiven = survey(moving, movingMs, basis);
+  if (asGiven.lengthM === 0) return { curve: 'noSamples', lostM: 0 };
+  if (!asGiven.isFine) return { curve: 'tooCoarse', lostM: 0 };
+  const tamed = tameJumps(asGiven, movingMs, basis);
+  if (!tamed) return { curve: isTooFast(run) ? 'tooFast' : 'tooCoarse', lostM: 0 };
+  const { surveyed, jumps } = tamed;
+  if (!surveyed.isFine || surveyed.lengthM === 0) return { curve: 'tooCoarse', lostM: 0 };
+
+  const lostM = lostFromTotal(tamed, run);
+  const distanceM = run.distanceM - lostM;
+  // A treadmill's total is calibrated, so what its samples lack lies in no hole.
+  const measured = run.isIndoor ? { ...surveyed, holes: [] } : surveyed;
+  const patch = basis !== 'track' && measured.holes.length > 0 ? patchFrom(trackOf(), measured.holes) : NO_PATCH;
+  const { steps, lengthM, guesses, guessedMs } = fillHoles(measured, run, basis, distanceM, patch);
+  if (Math.abs(lengthM - distanceM) > distanceM * MAX_SCALING[basis]) return { curve: 'distanceMismatch', lostM };
+  if (guessedMs > runningTimeMs(run) * MAX_GUESSED_SHARE) return { curve: 'tooManyHoles', lostM };
+  return {
+    curve: { basis, steps, lengthM, distanceM, guesses: [...jumps, ...guesses], fromTrack: patch.holes },
+    lostM,
+  };
+}

@@ -1,0 +1,95 @@
+import { partition, sortBy, sum } from 'ramda';
+import type { StoredDetail } from '../../../interfaces/details';
+import type { Interval, Run } from '../../../interfaces/run';
+import type { Series } from '../../../interfaces/samples';
+import { firstAtLeast } from '../../basics/maths/firstAtLeast';
+import { movingIntervals, movingTimeMs, overlapMs } from '../workout/movingTime';
+import { unite } from '../workout/pauses';
+import { peakFrom } from './jumps';
+import { STANDSTILL_M_PER_MS } from './limits';
+import { trackSteps } from './steps';
+
+/** Less is the moment that it takes to start or stop a watch. */
+const MIN_PAUSE_MS = 10_000;
+
+/** A gap that is this much longer than the time to explain is still taken for that pause. */
+const EXCESS_SHARE = 0.1;
+
+interface Gap extends Interval {
+  /** The runner seems to have gone on through it. */
+  readonly isDoubtful: boolean;
+}
+
+const lengthOf = ({ startMs, endMs }: Interval) => endMs - startMs;
+
+/** The distance of the steps that start within a stretch of time. */
+function distanceWithin({ startMs, value }: Series, stretch: Interval): number {
+  let distanceM = 0;
+  for (let index = firstAtLeast(startMs, stretch.startMs, 0); startMs[index] < stretch.endMs; index++)
+    distanceM += value[index];
+  return distanceM;
+}
+
+/** The stretches outside the known pauses in which nothing was written, or no distance. */
+function gapsIn(steps: Series, run: Run, track: Series): Gap[] {
+  const { startMs, endMs, value } = steps;
+  const count = value.length;
+  const speed = run.distanceM / (run.durationSec * 1000);
+  const moving = movingIntervals(run);
+  const gaps: Gap[] = [];
+  for (let index = 0, reachedMs = run.startMs, stillM = 0; index <= count; index++) {
+    if (index < count && value[index] <= (endMs[index] - startMs[index]) * STANDSTILL_M_PER_MS) {
+      stillM += value[index];
+      continue;
+    }
+    const nextMs = startMs[index] ?? run.endMs;
+    // A sample that spans the pause keeps the time that its few metres took.
+    const gap = { startMs: reachedMs, endMs: nextMs - Math.round(stillM / speed) };
+    if (lengthOf(gap) > MIN_PAUSE_MS) {
+      const catchUpM = peakFrom(steps, index).gainM;
+      const trackM = steps === track ? 0 : distanceWithin(track, gap);
+      const isDoubtful = Math.max(catchUpM, trackM) > (lengthOf(gap) * speed) / 2;
+      for (const part of moving.filter((each) => overlapMs(each, gap) > MIN_PAUSE_MS)) {
+        gaps.push({ startMs: Math.max(part.startMs, gap.startMs), endMs: Math.min(part.endMs, gap.endMs), isDoubtful });
+      }
+    }
+    reachedMs = Math.max(reachedMs, endMs[index]);
+    stillM = 0;
+  }
+  return gaps;
+}
+
+/** Takes the gap that is closest to the time left to explain, without being much longer; at last, a part of one. */
+function pausesAmong(gaps: readonly Gap[], unexplainedMs: number): Interval[] {
+  const rest = sortBy(lengthOf, gaps);
+  const lengthsMs = rest.map(lengthOf);
+  const pauses: Interval[] = [];
+  for (let leftMs = unexplainedMs; leftMs >= MIN_PAUSE_MS && rest.length > 0;) {
+    const longer = firstAtLeast(lengthsMs, leftMs, 0);
+    const excessMs = (lengthsMs[longer] ?? Infinity) - leftMs;
+    const takesLonger =
+      longer === 0 || excessMs <= Math.min(leftMs - lengthsMs[longer - 1], leftMs * EXCESS_SHARE + MIN_PAUSE_MS);
+    const index = takesLonger ? longer : longer - 1;
+    const [{ endMs }] = rest.splice(index, 1);
+    const pauseMs = Math.min(leftMs, ...lengthsMs.splice(index, 1));
+    pauses.push({ startMs: endMs - pauseMs, endMs });
+    leftMs -= pauseMs;
+  }
+  return pauses;
+}
+
+/** Where its events leave time unexplained, the run with the pauses that gaps in its samples, else its track, show. */
+export function withUnmarkedPauses(run: Run, { distance, track }: StoredDetail): Run {
+  const unexplainedMs = Math.round(movingTimeMs(run) - run.durationSec * 1000);
+  if (unexplainedMs < MIN_PAUSE_MS) return run;
+  const ofTrack = trackSteps(track, run);
+  let best: Interval[] = [];
+  const leftBy = (pauses: readonly Interval[]) => unexplainedMs - sum(pauses.map(lengthOf));
+  for (const steps of [distance, ofTrack].filter(({ value }) => value.length > 1)) {
+    const [doubtful, clear] = partition(({ isDoubtful }) => isDoubtful, gapsIn(steps, run, ofTrack));
+    const sure = pausesAmong(clear, unexplainedMs);
+    const pauses = [...sure, ...pausesAmong(doubtful, leftBy(sure))];
+    if (leftBy(pauses) < leftBy(best) - MIN_PAUSE_MS / 2) best = pauses;
+  }
+  return best.length === 0 ? run : { ...run, pauses: unite([...run.pauses, ...best]) };
+}

@@ -1,0 +1,15 @@
+import type { RunAnalysis } from '../../../interfaces/curve';
+import type { StoredDetail } from '../../../interfaces/details';
+import type { Run } from '../../../interfaces/run';
+import { chooseCurve } from '../curve/chooseCurve';
+import { withUnmarkedPauses } from '../curve/unmarkedPauses';
+import { heartRateOf, NO_HEART_RATE } from '../heartRate/heartRate';
+import { isLeftRunning } from '../workout/pace';
+
+/** Puts each series on the moving clock, and builds the curve, once for all of a run's figures. */
+export function analyse(asStored: Run, detail: StoredDetail): RunAnalysis {
+  const run = withUnmarkedPauses(asStored, detail);
+  // Most of a workout that was left running was spent at rest.
+  const heartRate = isLeftRunning(run) ? NO_HEART_RATE : heartRateOf(run, detail);
+  return { run, heartRate, ...chooseCurve(run, detail) };
+}
