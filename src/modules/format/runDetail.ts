@@ -33,7 +33,7 @@ export function splitsNotes(splits: readonly Split[], basis: CurveBasis, lostM: 
     basis === 'samples' &&
       splits.some(({ isEstimate }) => isEstimate) &&
       `${ESTIMATE_SIGN} is an estimate, across a gap or jump in the recording.`,
-    lostM > 0 && `They leave out ${formatDistance(lostM, units)} that jumps added to the run.`,
+    lostM > 0 && `The splits leave out ${formatDistance(lostM, units)} that jumps added to the run.`,
   ];
   return notes.filter(Boolean).join(' ') || null;
 }
