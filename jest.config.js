@@ -2,6 +2,8 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const shared = {
   modulePathIgnorePatterns: ['<rootDir>/dist/'],
+  // Jest's cleaning wraps the globals again for each suite of a worker, until the stack overflows.
+  testEnvironmentOptions: { globalsCleanup: 'off' },
   setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
 };
 

@@ -80,6 +80,8 @@ export function describeTabs({ runs, settings, overview, paceHeart, daily, bests
       .map(({ from, runs: count, distanceM, partial }) => ({ start: from, runs: count, distanceM, partial })),
     years: overview.barsOf('year').map(({ from, distanceM, partial }) => ({ year: yearOf(from), distanceM, partial })),
     weekdayHours: habits.weekdayHours,
+    usualWeekdays: habits.usualTimes.weekdays,
+    usualHours: habits.usualTimes.hours,
     streakWeeks: habits.frequency.streakWeeks,
     takeaways: overview.takeaways.map((takeaway) => formatTakeaway(takeaway, settings.units)),
     zonesSec: paceHeart.zones?.map(({ timeSec }) => timeSec) ?? null,

@@ -66,9 +66,9 @@ export const radio = (page: Page, name: string) => page.getByRole('radio', { nam
 /** Opens Bests & Routes, and waits until no figure says "so far". */
 export async function awaitPass(page: Page): Promise<void> {
   await tab(page, 'Bests & Routes').click();
-  await page.getByRole('heading', { name: 'Routes', exact: true }).waitFor();
+  await page.getByRole('heading', { name: /^Routes/ }).waitFor();
   await page
-    .getByText('so far', { exact: true })
+    .getByText(/so far/)
     .filter({ visible: true })
     .first()
     .waitFor({ state: 'hidden', timeout: 900_000 });

@@ -29,7 +29,7 @@ test('prints what the screens would show', () => {
     runCount: 21,
     totals: { runs: 20, distanceM: 100_000, durationSec: 30_000 },
     months: [{ month: '2026-06', distanceM: 100_000 }],
-    takeaways: [expect.stringContaining('the same as')],
+    usualHours: [7],
     zonesSec: null,
   });
   expect(report.runs[0]).toMatchObject({

@@ -1,3 +1,4 @@
+import type { Coverage, NoComparison } from './coverage';
 import type { Day, DayRange, Month, Run } from './run';
 import type { TimeByBpm } from './samples';
 
@@ -6,7 +7,9 @@ export interface Horizon {
   readonly today: Day;
   /** 0 is Sunday. */
   readonly firstWeekday: number;
+  /** Of the first visible run, and of the first of all. */
   readonly firstDay: Day;
+  readonly startDay: Day;
   /** Where the free limit cuts the calendar. */
   readonly lastLockedDay: Day | null;
 }
@@ -36,10 +39,21 @@ export interface Period {
   readonly unit: PeriodUnit;
   readonly current: PeriodTotals;
   readonly partial: boolean;
-  /** Up to the same day. Null where the free limit cuts it, or the history does not reach it. */
+  /** Up to the same day. Null with a reason in `whyNot`. */
   readonly earlier: PeriodTotals | null;
-  /** The current distance over as many days as `earlier` has: fewer than have passed when the month before was shorter. */
-  readonly comparedM: number;
+  readonly whyNot: NoComparison | null;
+  /** The current period over as many days as `earlier` has: fewer than have passed when the month before was shorter. */
+  readonly compared: PeriodTotals;
+}
+
+/** This year against another, by the end of one of the 366 dates. */
+export interface YearLead {
+  readonly date: number;
+  readonly current: YearLine;
+  readonly other: YearLine | null;
+  /** Null with a reason in `whyNot`, or where this year has not reached the date. */
+  readonly leadM: number | null;
+  readonly whyNot: NoComparison | null;
 }
 
 export interface YearLine {
@@ -56,16 +70,23 @@ export type Takeaway =
       readonly gainSecPerKm: number;
       /** Those of the three months before that the history reaches. */
       readonly earlierMonths: readonly Month[];
-      readonly earlierIsCut: boolean;
+      readonly coverage: Coverage;
     }
-  | { readonly kind: 'distance'; readonly days: number; readonly recentM: number; readonly earlierM: number }
-  | { readonly kind: 'latestRuns'; readonly runs: number; readonly gainSecPerKm: number };
+  | {
+      readonly kind: 'distance';
+      readonly days: number;
+      readonly endsToday: boolean;
+      readonly recentM: number;
+      readonly earlierM: number;
+    };
 
 /** A run's pace against the median of the runs of about its length before it. */
 export interface PeerComparison {
-  readonly gainSecPerKm: number;
+  /** Null with too few of them. */
+  readonly gainSecPerKm: number | null;
   readonly runs: number;
   readonly days: number;
+  readonly coverage: Coverage;
 }
 
 /** Zone 0 is "below Z1". */
@@ -94,6 +115,12 @@ export interface RunScope {
   readonly shoeId?: number;
 }
 
-export type RunListItem =
-  | { readonly key: string; readonly month: Month; readonly totals: Totals; readonly lockedCount: number }
-  | { readonly key: string; readonly run: Run; readonly isLocked: boolean };
+/** Above the runs of a month, or of the few days that a list shows. */
+export interface RunListHeading {
+  readonly key: string;
+  readonly heads: Month | DayRange;
+  readonly totals: Totals;
+  readonly lockedCount: number;
+}
+
+export type RunListItem = RunListHeading | { readonly key: string; readonly run: Run; readonly isLocked: boolean };

@@ -24,3 +24,13 @@ export interface RaceEstimate {
   readonly durationSec: number;
   readonly from: Effort;
 }
+
+export type NoBestReason = 'pending' | 'leftOut' | 'noSamples' | 'noRun' | 'locked' | 'notRun';
+
+/** One distance of the bests. */
+export interface BestStanding {
+  readonly distance: BestDistance;
+  readonly best: Effort | NoBestReason;
+  /** A longer run without a curve that averaged faster. It sets no best. */
+  readonly untimed: Run | null;
+}

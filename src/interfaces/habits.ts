@@ -22,10 +22,19 @@ export interface BusiestHour {
   readonly runs: number;
 }
 
+/** Each is counted by itself. One or two, or none that stands out. */
+export interface UsualTimes {
+  /** 0 is Monday. */
+  readonly weekdays: readonly number[];
+  readonly hours: readonly number[];
+}
+
 export interface Frequency {
-  /** Over the whole weeks from the first run on. Null without one. */
+  /** Over the whole weeks from the first visible run on. Null without one. */
   readonly runsPerWeek: number | null;
   readonly streakWeeks: number;
+  /** It reaches a locked week, and so may be longer. */
+  readonly isStreakCut: boolean;
   readonly longestStreakWeeks: number;
 }
 

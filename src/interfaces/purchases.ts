@@ -7,6 +7,7 @@ export type PurchaseOutcome =
   | 'cancelled'
   | 'awaitingApproval'
   | 'unconfirmed'
+  | 'unanswered'
   | 'nothingToRestore'
   | 'refunded'
   | 'restoreUnfinished';

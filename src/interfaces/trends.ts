@@ -1,4 +1,5 @@
-import type { Day, Run } from './run';
+import type { Absence } from './coverage';
+import type { Day, DayRange, Run } from './run';
 
 export type TrendRange = '3months' | 'year' | 'all';
 
@@ -16,8 +17,9 @@ export interface TrendPoint extends TimeValue {
 
 export interface TrendChange {
   readonly amount: number;
-  /** The values before the range reach back over a whole range. */
-  readonly isWholeRange: boolean;
+  /** Null for the chart's whole range, and for the whole range before it. */
+  readonly recent: DayRange | null;
+  readonly earlier: DayRange | null;
 }
 
 /** The values within a range, oldest first. Never empty. */
@@ -29,7 +31,7 @@ export interface Trend {
   /** The line through the points, in a piece for each stretch without a long gap. */
   readonly lines: readonly (readonly TimeValue[])[];
   readonly median: number;
-  /** Of the median, from the range before. */
+  /** Of the median: from the range before, else from the first third of the points to the last. */
   readonly change: TrendChange | null;
   /** The span that holds every point but the far outliers. */
   readonly low: number;
@@ -42,3 +44,6 @@ export type FormMetric = 'vo2max' | 'restingHr' | 'cadence' | 'strideLength' | '
 
 /** All that is drawn over time. */
 export type Metric = FormMetric | 'pace' | 'adjustedPace' | 'heartRate' | 'beatDistance' | 'time';
+
+/** The metrics that have no value at all, by why. */
+export type AbsentMetrics = ReadonlyMap<Absence, readonly Metric[]>;

@@ -3,19 +3,13 @@ import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ThemeProvider } from 'styled-components/native';
-import { Toast } from '../components/feedback/Toast';
 import { Ground } from '../components/layout/Screen';
 import { darkTheme, lightTheme } from '../components/theme';
 import type { RootStore } from '../stores/RootStore';
-import { StoresContext, useStores } from '../stores/useStores';
+import { StoresContext } from '../stores/useStores';
 import { Navigator } from './Navigator';
 import { OnboardingPage } from './onboarding/OnboardingPage';
 import { Boundary } from './parts/Boundary';
-
-const NoticeToast = observer(function NoticeToast() {
-  const { notices } = useStores();
-  return notices.message !== null && <Toast message={notices.message} onDismiss={() => notices.dismiss()} />;
-});
 
 export const App = observer(function App({ stores }: { stores: RootStore }) {
   const isDark = useColorScheme() === 'dark';
@@ -28,7 +22,6 @@ export const App = observer(function App({ stores }: { stores: RootStore }) {
               <Boundary>
                 {stores.stage === 'onboarding' && <OnboardingPage />}
                 {stores.stage === 'ready' && <Navigator isDark={isDark} />}
-                <NoticeToast />
               </Boundary>
             </Ground>
           </SafeAreaProvider>

@@ -1,4 +1,10 @@
-import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useIsFocused,
+  useNavigationContainerRef,
+  useRoute,
+} from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
 import { useTheme } from 'styled-components/native';
@@ -8,6 +14,7 @@ import { distanceTitle } from '../modules/format/bests';
 import { DistancePage } from './bests/DistancePage';
 import type { StackScreens } from './navigation';
 import { Boundary } from './parts/Boundary';
+import { NoticeKeeper, PassingNotice } from './parts/PassingNotice';
 import { AssignRoutePage } from './routes/AssignRoutePage';
 import { MergeRoutePage } from './routes/MergeRoutePage';
 import { RouteDetailPage } from './routes/RouteDetailPage';
@@ -21,19 +28,19 @@ import { UnlockPage } from './unlock/UnlockPage';
 const Stack = createStackNavigator<StackScreens>();
 
 function ScreenLayer({ children }: { children: ReactNode }) {
+  const { name } = useRoute();
   return (
     <Inert when={!useIsFocused()} style={{ flex: 1 }}>
       <Boundary>{children}</Boundary>
+      {name !== 'Tabs' && <PassingNotice />}
     </Inert>
   );
 }
 
 const screenLayout = ({ children }: { children: ReactNode }) => <ScreenLayer>{children}</ScreenLayer>;
 
-/** One screen for each run, route or list, so that a second tap opens no copy. */
-const byParams = ({ params }: { params?: object }) => JSON.stringify(params ?? null);
-
 export function Navigator({ isDark }: { isDark: boolean }) {
+  const container = useNavigationContainerRef<StackScreens>();
   const { colors, space } = useTheme();
   const { accent, background, card, separator, text } = colors;
   const theme = {
@@ -42,7 +49,8 @@ export function Navigator({ isDark }: { isDark: boolean }) {
     colors: { primary: accent, notification: accent, background, card, border: separator, text },
   };
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer ref={container} theme={theme} documentTitle={{ enabled: false }}>
+      <NoticeKeeper navigation={container} />
       <Stack.Navigator
         screenLayout={screenLayout}
         screenOptions={({ navigation }) => ({
@@ -58,16 +66,15 @@ export function Navigator({ isDark }: { isDark: boolean }) {
         <Stack.Screen
           name="RunList"
           component={RunListPage}
-          getId={byParams}
           options={({ route }) => ({ title: route.params?.title ?? 'Runs' })}
         />
-        <Stack.Screen name="RunDetail" component={RunDetailPage} getId={byParams} options={{ title: 'Run' }} />
+        <Stack.Screen name="RunDetail" component={RunDetailPage} options={{ title: 'Run' }} />
         <Stack.Screen
           name="Distance"
           component={DistancePage}
           options={({ route }) => ({ title: distanceTitle(route.params.distance) })}
         />
-        <Stack.Screen name="RouteDetail" component={RouteDetailPage} getId={byParams} options={{ title: 'Route' }} />
+        <Stack.Screen name="RouteDetail" component={RouteDetailPage} options={{ title: 'Route' }} />
         <Stack.Screen name="AssignRoute" component={AssignRoutePage} options={{ title: 'Assign to route' }} />
         <Stack.Screen name="MergeRoute" component={MergeRoutePage} options={{ title: 'Merge with' }} />
         <Stack.Screen

@@ -12,6 +12,7 @@ import { useStack, type TabScreens } from './navigation';
 import { OverviewPage } from './overview/OverviewPage';
 import { PaceHeartPage } from './paceHeart/PaceHeartPage';
 import { Boundary } from './parts/Boundary';
+import { PassingNotice } from './parts/PassingNotice';
 import { whyRunIsGone } from './parts/whyRunIsGone';
 
 const Tab = createBottomTabNavigator<TabScreens>();
@@ -31,6 +32,7 @@ function TabLayer({ children }: { children: ReactNode }) {
   return (
     <Activity mode={isChosen ? 'visible' : 'hidden'}>
       <Boundary>{children}</Boundary>
+      <PassingNotice isAboveTabs />
     </Activity>
   );
 }
@@ -47,8 +49,8 @@ const TapOpener = observer(function TapOpener() {
   useEffect(() => {
     if (!isReady) return;
     notifications.clearTap();
-    if (runs.visibleFor(runId)) stack.navigate('RunDetail', { runId });
-    else notices.show(whyRunIsGone(runs, runId));
+    if (runs.visibleFor(runId)) stack.push('RunDetail', { runId });
+    else notices.show(whyRunIsGone(runs, runId), () => !runs.visibleFor(runId));
   }, [isReady, runId, notifications, runs, notices, stack]);
   return null;
 });

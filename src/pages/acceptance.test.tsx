@@ -189,7 +189,7 @@ test.each([
 ])('12: %s m in %s s has an adjusted pace of 5:00/km', async (distanceM, durationSec, raw) => {
   const { press } = await openApp(newPhone([run({ distanceM, durationSec })]));
   await press('Pace & Heart');
-  expect(screen.getByLabelText(`${raw}/km median`)).toBeVisible();
+  expect(screen.getByLabelText(new RegExp(`^${raw}/km typical`))).toBeVisible();
   await press('Length-adjusted', 'radio');
-  expect(screen.getByLabelText('5:00/km median')).toBeVisible();
+  expect(screen.getByLabelText(/^5:00\/km typical/)).toBeVisible();
 });

@@ -50,7 +50,7 @@ test('a day of the calendar shows its distance and leads to its run', async () =
   Object.assign(phone.calendar, { uses24hourClock: false });
   const { press } = await openApp(phone);
   await press('Habits');
-  expect(screen.getByText('Mostly Thursdays, around 6\u00A0PM')).toBeVisible();
+  expect(screen.getByLabelText('Start: 6\u00A0PM–7\u00A0PM')).toBeVisible();
   await (await chartNamed(/^Calendar of 2026, with runs on 2 days/)).touch([20, 70]);
   await press('Thu 1 Jan 2026, 1 run, 6.00 km');
   expect(screen.getByLabelText('Distance: 6.00 km')).toBeOnTheScreen();

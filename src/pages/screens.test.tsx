@@ -82,7 +82,7 @@ test('a run that is given up ends "so far", and Bests says so and leads to it', 
   for (let count = 0; count < 3; count++) await (await launch(phone)).stop();
   const { press } = await openApp(phone);
   await press('Bests & Routes');
-  expect(screen.queryByText('so far')).toBeNull();
+  expect(screen.queryByText(/so far/)).toBeNull();
   await press(/^Health couldn’t give all of 1 run, Open the run of 4 May 2026/);
   expect(screen.getByRole('alert')).toHaveTextContent(/details couldn’t be read/);
 });
@@ -188,10 +188,10 @@ test('while the pass runs, Bests says "so far", and a tab out of sight does not 
   phone.health.beforeQuery = (query) => (query === 'route' ? slowTracks.opened : undefined);
   await act(() => app.unlock.buy().then(nextTick));
   expect(screen.getByText('Analysed so far: 20 of 30 runs')).toBeVisible();
-  expect(screen.getAllByText('so far')).toHaveLength(3);
+  expect(screen.getByText('Bests so far')).toBeVisible();
   const renders = jest.spyOn(app.paceHeart.trends, 'latestOf');
   await meanwhile(app, slowTracks.open);
-  expect([screen.queryByText('so far'), renders.mock.calls]).toEqual([null, []]);
+  expect([screen.queryByText(/so far/), renders.mock.calls]).toEqual([null, []]);
   await press('Pace & Heart');
   expect(screen.getByRole('slider', { name: /^Pace of 30 runs/ })).toBeVisible();
 });
@@ -203,7 +203,11 @@ test('Form offers the two daily types to someone who was never asked, and says i
   await press('Form');
   await press('Allow in Health');
   expect(screen.getByLabelText('Wed 24 Jun 2026, Latest, 48.5 ml/kg/min')).toBeVisible();
-  expect(screen.getAllByText('No data recorded')).toHaveLength(5);
+  expect(
+    screen.getByLabelText(
+      'Resting heart rate, cadence, stride length, ground contact time and power, No data recorded',
+    ),
+  ).toBeVisible();
   await press('About VO₂max');
   expect(screen.getByText(/how much oxygen/)).toBeVisible();
 });
@@ -211,8 +215,8 @@ test('Form offers the two daily types to someone who was never asked, and says i
 test('while runs are locked, Bests says whose bests they are, and calls no distance unrun', async () => {
   const { press } = await openApp(newPhone([...dailyRuns(20), daysAgo(30, even(10_000, 3000))]));
   await press('Bests & Routes');
-  expect(screen.getByText('Bests of your latest 20 runs')).toBeVisible();
-  expect(screen.getByLabelText('10 km, Not among them')).toBeVisible();
+  expect(screen.getByText('Bests of your latest 20')).toBeVisible();
+  expect(screen.getByLabelText('10 km, Only in locked runs')).toBeVisible();
 });
 
 test('a route that goes away closes its screen from under another, and says why', async () => {
@@ -309,7 +313,7 @@ describe('run detail', () => {
       'kilometre 1, 5:00 per kilometre',
       'kilometre 2, 4:10 per kilometre, fastest',
     ]);
-    expect(button('1 km, 4:10, Treadmill, The only one so far')).toBeOnTheScreen();
+    expect(button('1 km, 4:10, Treadmill, The only one timed')).toBeOnTheScreen();
   });
 
   test('hints at the permission when distance and routes are not allowed', async () => {
@@ -333,7 +337,7 @@ describe('run detail', () => {
     await press('Leave out of bests', 'switch');
     await press('Back');
     await press('Bests & Routes');
-    expect(screen.getByLabelText('5 km, Not run yet')).toBeVisible();
+    expect(screen.getByLabelText('5 km, Left out of bests')).toBeVisible();
     await press('1 run left out of bests');
     await press('Count it again');
     await press('Top ten: 5 km');
@@ -409,6 +413,32 @@ describe('the Unlock sheet', () => {
     expect(button(/^Buy/)).toBeDisabled();
     await reopen();
     for (const name of [/^Buy/, 'Restore purchase']) expect(button(name)).toBeEnabled();
+  });
+
+  test.each([/^Buy/, 'Restore purchase'])('offers a way on when %s has hung for 30 s', async (action) => {
+    const { phone, app, press } = await openSheet('never');
+    await press(action);
+    await meanwhile(app, () => phone.letTimePass(30_000));
+    expect(screen.getByRole('alert')).toHaveTextContent(/has not answered/);
+    expect(button(/^Buy/)).toBeEnabled();
+  });
+
+  test('offers a way on when the price has not come in 30 s', async () => {
+    const phone = newPhone(dailyRuns(21));
+    jest.spyOn(phone.appStore.library, 'fetchProducts').mockReturnValue(gate().opened);
+    const { app, press } = await openApp(phone);
+    await press(/^Analysing latest/);
+    await meanwhile(app, () => phone.letTimePass(30_000));
+    expect(button('Try again')).toBeEnabled();
+  });
+
+  test('shows the store’s error beside a request that is waiting', async () => {
+    mayLog(APP_STORE);
+    const { phone, press, reopen } = await openSheet('awaiting approval');
+    await press(/^Buy/);
+    phone.appStore.answer = 'unreachable';
+    await reopen();
+    for (const text of [/waiting for approval/, /can’t be reached/]) expect(screen.getByText(text)).toBeOnTheScreen();
   });
 
   test('says when reopened that a request is waiting', async () => {

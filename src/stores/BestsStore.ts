@@ -1,12 +1,15 @@
 import { makeAutoObservable } from 'mobx';
-import type { Effort, RaceEstimate, RankedEffort, Rankings } from '../interfaces/bests';
+import type { BestStanding, Effort, RaceEstimate, RankedEffort, Rankings } from '../interfaces/bests';
+import type { Coverage } from '../interfaces/coverage';
 import type { Run } from '../interfaces/run';
 import type { BestDistance } from '../interfaces/summary';
 import type { Trend } from '../interfaces/trends';
-import { ESTIMATE_DAYS, raceEstimates } from '../modules/manyRuns/bests/estimates';
+import { ESTIMATE_DAYS, firstEstimateDay, raceEstimates } from '../modules/manyRuns/bests/estimates';
 import { effortsOfRun, progression, rank, yearlyBests } from '../modules/manyRuns/bests/rankings';
+import { standingsOf, untimedRuns } from '../modules/manyRuns/bests/standings';
 import { pointOfRun, recordTrend } from '../modules/manyRuns/trends/trend';
 import { BEST_DISTANCES } from '../modules/oneRun/efforts/distances';
+import { CoverageStore } from './CoverageStore';
 import type { EntriesStore } from './EntriesStore';
 import { kept } from './kept';
 import type { RunsStore } from './RunsStore';
@@ -18,6 +21,7 @@ interface Dependencies {
   readonly runs: RunsStore;
   readonly summaries: SummaryStore;
   readonly entries: EntriesStore;
+  readonly coverage: CoverageStore;
 }
 
 export class BestsStore {
@@ -25,7 +29,8 @@ export class BestsStore {
   readonly estimateDays = ESTIMATE_DAYS;
 
   constructor(private readonly dependencies: Dependencies) {
-    makeAutoObservable<this, 'dependencies' | 'withLeftOut'>(this, {
+    makeAutoObservable<this, 'dependencies' | 'withLeftOut' | 'untimed'>(this, {
+      untimed: kept,
       distances: false,
       estimateDays: false,
       dependencies: false,
@@ -49,6 +54,18 @@ export class BestsStore {
     return [...new Set(found)].filter((run) => this.isLeftOut(run)).sort((a, b) => b.startMs - a.startMs);
   }
 
+  get standings(): BestStanding[] {
+    const { visible, locked } = this.dependencies.runs;
+    const { withLeftOut: allEfforts, rankings, leftOut, untimed } = this;
+    const { isSoFar } = this.dependencies.coverage.whole;
+    return standingsOf({ allEfforts, rankings, visible, locked, leftOut, untimed, isSoFar });
+  }
+
+  get estimatesCoverage(): Coverage {
+    const { coverage, runs } = this.dependencies;
+    return coverage.since(firstEstimateDay(runs.horizon.today));
+  }
+
   get estimates(): RaceEstimate[] {
     return raceEstimates(Object.values(this.rankings).flat(), this.dependencies.runs.horizon.today);
   }
@@ -57,6 +74,11 @@ export class BestsStore {
   private get withLeftOut(): Rankings {
     const { runs, summaries } = this.dependencies;
     return rank(runs.visible, summaries.records);
+  }
+
+  private get untimed(): Run[] {
+    const { paced, records } = this.dependencies.summaries;
+    return untimedRuns(paced, records);
   }
 
   topOf(distance: BestDistance): readonly Effort[] {

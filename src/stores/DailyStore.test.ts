@@ -22,7 +22,7 @@ test('a resting heart rate from 23:50 on Monday to 23:40 on Tuesday is Tuesdayâ€
 });
 
 test('each month takes the source with the most days, then the lower bundle id', async () => {
-  const june = [at('2026-06-01T08:00Z', 45, 'Ring'), at('2026-06-02T08:00Z', 53)];
+  const june = [at('2026-06-01T08:00Z', 45, 'Ring'), at('2026-06-02T08:00Z', 53), at('2026-07-01T08:00Z', 45, 'Ring')];
   const values = await valuesOf('restingHr', [
     ...may(30, 52),
     ...may(12, 44, 'Ring'),
@@ -30,6 +30,11 @@ test('each month takes the source with the most days, then the lower bundle id',
     ...june,
   ]);
   expect(values.map(({ value }) => value)).toEqual([...Array(30).fill(52), 45]);
+});
+
+test.each([13, 20])('an old watch until the %sth and a new one from the day after are both shown', async (lastDay) => {
+  const values = await valuesOf('vo2max', [...may(lastDay, 48, 'Old'), ...may(31, 51, 'New').slice(lastDay)]);
+  expect(values.map(({ value }) => value)).toEqual([...Array(lastDay).fill(48), ...Array(31 - lastDay).fill(51)]);
 });
 
 test.each([

@@ -1,4 +1,5 @@
 import { makeAutoObservable, observableShallow } from 'mobx';
+import type { Absence } from '../interfaces/coverage';
 import type { DailyKind, DailyReading, DayValue } from '../interfaces/daily';
 import type { Failure } from '../interfaces/health';
 import { addDays } from '../modules/basics/calendar/days';
@@ -19,9 +20,15 @@ export class DailyStore {
 
   /** Oldest first. While runs are locked, they start on the day of the oldest visible run. */
   valuesOf(kind: DailyKind): DayValue[] {
-    const { isLimited, horizon } = this.runs;
-    const [from, to] = [isLimited ? horizon.firstDay : '', addDays(horizon.today, 1)];
+    const { locked, horizon } = this.runs;
+    const [from, to] = [locked.length > 0 ? horizon.firstDay : '', addDays(horizon.today, 1)];
     return dailyValues(this.readings[kind]).filter(({ day }) => day >= from && day <= to);
+  }
+
+  /** Why `valuesOf` gives nothing. */
+  absenceOf(kind: DailyKind): Absence {
+    if (this.isSyncing || this.failure !== null) return 'pending';
+    return this.readings[kind].some(({ day }) => day <= this.runs.horizon.today) ? 'locked' : 'none';
   }
 
   showReadings(kind: DailyKind, readings: readonly DailyReading[]): void {

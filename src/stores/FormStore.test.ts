@@ -10,36 +10,27 @@ async function formOn(now, entries, unlocked = true) {
   return (await launch(phone)).form;
 }
 
-test('1,000 km by 20 March, after 961 km by that date last year, is 39 km ahead', async () => {
-  const form = await formOn('2026-03-20T20:00Z', [
-    on('2026-01-09', 990_000),
-    on('2026-03-20', 10_000),
-    on('2025-03-20', 961_000),
-    on('2025-04-21', 50_000),
-  ]);
-  expect([form.comparedYear.year, form.leadM]).toEqual([2025, 39_000]);
-});
-
 test('today counts on either side only once it has a run', async () => {
   expect(
     (
       await formOn(
         '2026-03-20T05:00Z',
-        ['2025-03-19', '2025-03-20', '2026-03-19'].map((day) => on(day)),
+        ['2025-01-01', '2025-03-20', '2026-03-19'].map((day) => on(day)),
       )
-    ).leadM,
+    ).lead.leadM,
   ).toBe(0);
 });
 
 test('1 March 2024 is above 1 March 2025, and this year’s line ends today', async () => {
-  const form = await formOn('2025-03-10T12:00Z', [on('2023-12-31'), on('2024-03-01'), on('2025-03-01')]);
+  const form = await formOn('2025-03-10T12:00Z', [on('2022-12-31'), on('2024-03-01'), on('2025-03-01')]);
   expect(form.years.map(({ year, cumulativeM }) => [year, cumulativeM.indexOf(5000), cumulativeM.length])).toEqual([
-    [2023, 365, 366],
+    [2022, 365, 366],
     [2024, 60, 366],
     [2025, 60, 70],
   ]);
-  form.compareWith(2023);
-  expect(form.leadM).toBe(5000);
+  expect(form.lead.leadM).toBe(0);
+  form.compareWith(2022);
+  expect(form.lead.whyNot).toEqual({ reason: 'lateStart', startDay: '2022-12-31' });
 });
 
 test('a year that the free limit cuts is marked, and is not compared', async () => {
@@ -48,7 +39,7 @@ test('a year that the free limit cuts is marked, and is not compared', async () 
     range(0, 25).map((index) => daysAgo(index * 14)),
     false,
   );
-  expect([form.years.map(({ partial }) => partial), form.leadM]).toEqual([[true, false], null]);
+  expect([form.years.map(({ partial }) => partial), form.lead.leadM]).toEqual([[true, false], null]);
 });
 
 test('a form figure has its latest value and its trend, or nothing', async () => {

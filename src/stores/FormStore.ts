@@ -1,18 +1,27 @@
 import { makeAutoObservable } from 'mobx';
-import type { YearLine } from '../interfaces/analysis';
+import type { YearLead, YearLine } from '../interfaces/analysis';
 import type { FormFigures } from '../interfaces/summary';
-import type { FormMetric } from '../interfaces/trends';
+import type { AbsentMetrics, FormMetric } from '../interfaces/trends';
+import { yearOf } from '../modules/basics/calendar/days';
 import { pointsOfDays, pointsOfRuns } from '../modules/manyRuns/trends/trend';
-import { dateIndexOf, leadM, yearLines } from '../modules/manyRuns/volume/years';
-import type { CalendarStore } from './CalendarStore';
+import { lastComparedDay } from '../modules/manyRuns/volume/totals';
+import { dateIndexOf, yearLead, yearLines } from '../modules/manyRuns/volume/years';
+import { CoverageStore } from './CoverageStore';
 import type { DailyStore } from './DailyStore';
 import { kept } from './kept';
 import type { RunsStore } from './RunsStore';
 import type { SummaryStore } from './SummaryStore';
 import { TrendsStore } from './TrendsStore';
 
+const SAMPLE_KINDS = {
+  cadence: 'steps',
+  strideLength: 'strideLength',
+  groundContact: 'groundContactTime',
+  power: 'power',
+} as const;
+
 interface Dependencies {
-  readonly calendar: CalendarStore;
+  readonly coverage: CoverageStore;
   readonly runs: RunsStore;
   readonly summaries: SummaryStore;
   readonly daily: DailyStore;
@@ -21,12 +30,13 @@ interface Dependencies {
 export class FormStore {
   readonly trends: TrendsStore<FormMetric>;
   private chosenYear: number | null = null;
+  private chosenDate: number | null = null;
 
   constructor(private readonly dependencies: Dependencies) {
-    const { calendar, runs, summaries, daily } = dependencies;
+    const { runs, summaries, daily } = dependencies;
     const ofRuns = (figure: keyof FormFigures) => () =>
       pointsOfRuns(runs.visible, (run) => summaries.of(run)?.form[figure] ?? null);
-    this.trends = new TrendsStore(calendar, {
+    this.trends = new TrendsStore(runs, {
       vo2max: () => pointsOfDays(daily.valuesOf('vo2max')),
       restingHr: () => pointsOfDays(daily.valuesOf('restingHr')),
       cadence: ofRuns('cadenceSpm'),
@@ -47,19 +57,34 @@ export class FormStore {
     return yearLines(runs.visible, runs.horizon);
   }
 
-  /** The year that this one is held against. Null without an earlier one. */
-  get comparedYear(): YearLine | null {
-    return this.years.slice(0, -1).find(({ year }) => year === this.chosenYear) ?? this.years.at(-2) ?? null;
+  /** By the chosen date. At first that is today once it has a run, and else yesterday. */
+  get lead(): YearLead {
+    const { visible, horizon } = this.dependencies.runs;
+    const earlier = this.years.slice(0, -1);
+    const other = earlier.find(({ year }) => year === this.chosenYear) ?? earlier.at(-1) ?? null;
+    const lastDay = lastComparedDay(visible, horizon);
+    const date = this.chosenDate ?? (yearOf(lastDay) < yearOf(horizon.today) ? 0 : dateIndexOf(lastDay));
+    return yearLead(this.years[this.years.length - 1], other, date, horizon);
   }
 
-  /** Of this year over the compared one. Today counts on either side only once it has a run. */
-  get leadM(): number | null {
-    const { visible, horizon } = this.dependencies.runs;
-    const lastDate = dateIndexOf(horizon.today) - Number(!visible.some(({ day }) => day >= horizon.today));
-    return this.comparedYear && leadM(this.years[this.years.length - 1], this.comparedYear, lastDate);
+  get absent(): AbsentMetrics {
+    const { daily, coverage } = this.dependencies;
+    return this.trends.absent((metric) => {
+      if (metric !== 'vo2max' && metric !== 'restingHr') return coverage.absenceOf(SAMPLE_KINDS[metric]);
+      return daily.needsPrompt ? null : daily.absenceOf(metric);
+    });
+  }
+
+  get hasDailyValues(): boolean {
+    return this.trends.latestOf('vo2max') !== null || this.trends.latestOf('restingHr') !== null;
   }
 
   compareWith(year: number): void {
     this.chosenYear = year;
+  }
+
+  /** One of the 366. */
+  chooseDate(date: number): void {
+    this.chosenDate = date;
   }
 }

@@ -27,7 +27,7 @@ test.each([
   expect(
     (await appWith(on('2026-06-01', '2026-06-02', '2026-06-14', '2026-06-15'), { now: `${day}T05:00Z` })).habits
       .frequency,
-  ).toEqual(frequency);
+  ).toMatchObject(frequency);
 });
 
 test('locked days look locked, and no streak or average reaches into them', async () => {
@@ -39,7 +39,7 @@ test('locked days look locked, and no streak or average reaches into them', asyn
     'rest',
     'toCome',
   ]);
-  expect(habits.frequency).toEqual({ streakWeeks: 4, longestStreakWeeks: 4, runsPerWeek: 6.5 });
+  expect(habits.frequency).toEqual({ streakWeeks: 4, isStreakCut: true, longestStreakWeeks: 4, runsPerWeek: 6.5 });
 });
 
 test('one ultra does not set the heatmap’s scale', async () => {

@@ -1,16 +1,14 @@
 import { makeAutoObservable } from 'mobx';
-import { clamp, findLastIndex } from 'ramda';
+import { clamp } from 'ramda';
 import type { Bar } from '../interfaces/analysis';
-import type { BusiestHour, CalendarYear, Frequency } from '../interfaces/habits';
+import type { BusiestHour, CalendarYear, Frequency, UsualTimes } from '../interfaces/habits';
 import { yearOf } from '../modules/basics/calendar/days';
 import { calendarYear, longDayM } from '../modules/manyRuns/habits/calendarYear';
 import { frequencyOf } from '../modules/manyRuns/habits/frequency';
-import { busiestHour, weekdayHours } from '../modules/manyRuns/habits/weekdayHours';
+import { busiestHour, usualTimes, weekdayHours } from '../modules/manyRuns/habits/weekdayHours';
 import { barsOf } from '../modules/manyRuns/volume/periods';
 import { kept } from './kept';
 import type { RunsStore } from './RunsStore';
-
-const LONG_BREAK_WEEKS = 8;
 
 export class HabitsStore {
   private chosenYear: number | null = null;
@@ -27,7 +25,7 @@ export class HabitsStore {
 
   get years(): { readonly first: number; readonly last: number } {
     const { horizon, visible } = this.runs;
-    return { first: yearOf(horizon.firstDay), last: Math.max(yearOf(horizon.today), yearOf(visible[0]?.day ?? '0')) };
+    return { first: yearOf(horizon.startDay), last: Math.max(yearOf(horizon.today), yearOf(visible[0]?.day ?? '0')) };
   }
 
   /** Of the chosen year, at first that of the latest run. */
@@ -49,20 +47,18 @@ export class HabitsStore {
     return busiestHour(this.weekdayHours);
   }
 
+  get usualTimes(): UsualTimes {
+    return usualTimes(this.weekdayHours);
+  }
+
   /** From the first run's week to this one. */
   get weeks(): Bar[] {
     const { visible, horizon } = this.runs;
     return barsOf(visible, 'week', horizon, horizon.today);
   }
 
-  /** After a long break, the chart ends with the last run and not in a page of nothing. */
-  get recentWeeks(): Bar[] {
-    const last = findLastIndex(({ runs }) => runs > 0, this.weeks);
-    return this.weeks.length - last > LONG_BREAK_WEEKS ? this.weeks.slice(0, last + 1) : this.weeks;
-  }
-
   get frequency(): Frequency {
-    return frequencyOf(this.weeks, this.runs.horizon.today);
+    return frequencyOf(this.weeks, this.runs.horizon);
   }
 
   setYear(year: number): void {

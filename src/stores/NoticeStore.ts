@@ -1,19 +1,40 @@
-import { makeAutoObservable } from 'mobx';
+import { makeAutoObservable, observableRef } from 'mobx';
+import type { Clock } from '../interfaces/ports';
 
-/** One message for the runner that belongs to no screen, as when a screen has closed or a save has failed. */
+const SHOWN_MS = 8000;
+
+interface Notice {
+  readonly message: string;
+  readonly isTrue: () => boolean;
+}
+
+/** One passing message, as when a screen has closed or a save has failed. */
 export class NoticeStore {
-  message: string | null = null;
+  private latest: Notice | null = null;
+  private cancelTimer: (() => void) | null = null;
 
-  constructor() {
-    makeAutoObservable(this);
+  constructor(private readonly clock: Clock) {
+    makeAutoObservable<this, 'clock' | 'latest' | 'cancelTimer'>(this, {
+      clock: false,
+      cancelTimer: false,
+      latest: observableRef,
+    });
   }
 
-  show(message: string): void {
-    this.message = message;
+  get current(): Notice | null {
+    return this.latest?.isTrue() ? this.latest : null;
+  }
+
+  /** It goes after a while, or as soon as it stops being true. */
+  show(message: string, isTrue = () => true): void {
+    this.dismiss();
+    this.latest = { message, isTrue };
+    this.cancelTimer = this.clock.after(SHOWN_MS, () => this.dismiss());
   }
 
   dismiss(): void {
-    this.message = null;
+    this.cancelTimer?.();
+    this.latest = null;
   }
 
   /** Shows why a save failed. Resolves to whether it went through. */

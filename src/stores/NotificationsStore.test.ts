@@ -56,7 +56,7 @@ describe('a new best is announced', () => {
   test('once per sync, however many runs it brings', async () => {
     const { phone, app } = await installNotifying([daysAgo(9, even(10_000, 3000))]);
     await addRuns(phone, app, fiveKm(2, 1450), fiveKm(1, 1421), daysAgo(0, { distanceM: 10_000, durationSec: 2950 }));
-    expect(notified(phone)).toEqual(['New 10 km best: 49:10. Also 5 km in 23:41.']);
+    expect(notified(phone)).toEqual(['New 10 km best: 49:10. In another run: 5 km in 23:41.']);
   });
 
   test('as the best of the latest 20 while runs are locked', async () => {

@@ -4,13 +4,13 @@ import type { NotificationPermission, NotificationsPort } from '../interfaces/no
 import { logFailure } from '../modules/basics/failures/failureOf';
 import { formatNewBests } from '../modules/format/bests';
 import { NOTIFICATIONS_FAILED } from '../modules/format/messages';
-import type { RunsStore } from './RunsStore';
+import { CoverageStore } from './CoverageStore';
 import type { SettingsStore } from './SettingsStore';
 
 interface Dependencies {
   readonly port: NotificationsPort;
   readonly settings: SettingsStore;
-  readonly runs: RunsStore;
+  readonly coverage: CoverageStore;
 }
 
 /** The notification of a new best: its permission, its words, and where a tap leads. */
@@ -69,12 +69,12 @@ export class NotificationsStore {
 
   /** Shows the notification, if it is wanted and allowed. Never rejects. */
   async announce(longestFirst: readonly Effort[]): Promise<void> {
-    const { port, runs } = this.dependencies;
+    const { port, coverage } = this.dependencies;
     if (!this.isOn) return;
     await this.checkPermission();
     if (this.permission !== 'granted') return;
     await port
-      .show(formatNewBests(longestFirst, runs.isLimited ? runs.freeRuns : null), longestFirst[0].run.id)
+      .show(formatNewBests(longestFirst, coverage.ofWorkouts), longestFirst[0].run.id)
       .catch((error: unknown) => logFailure('showing a notification', error));
   }
 }

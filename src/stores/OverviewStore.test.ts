@@ -2,7 +2,8 @@ import { range } from 'ramda';
 import { describeTabs } from '../../scripts/buildReport';
 import { dailyRuns, DAY, daysAgo, run } from '../../tests/support/builders';
 import { install, launch, newPhone, openRun, returnToApp } from '../../tests/support/phone';
-import { formatPeerComparison, formatPeriodChange } from '../modules/format/takeaways';
+import { formatPeriodChange } from '../modules/format/periods';
+import { formatPeerComparison } from '../modules/format/takeaways';
 
 const unlocked = { unlocked: true };
 const runsOn = (month, days, overrides) =>
@@ -84,17 +85,9 @@ describe('the last 28 days’ distance', () => {
 
   test('is compared when the limit cuts only before both windows', async () => {
     const { app } = await install(dailyRuns(120).filter((_, age) => age % 4 === 0));
-    expect(app.runs.isLimited).toBe(true);
+    expect(app.runs.locked).toHaveLength(10);
     expect(about(app, '28 days')).toContain('about the same');
   });
-});
-
-test('the latest five runs are compared with the five before, adjusted for length', async () => {
-  const entries = dailyRuns(10, (age) => ({ distanceM: 10_000, durationSec: age < 5 ? 3100 : 3000 }));
-  expect(takeawaysOf((await install(entries)).app)).toEqual([
-    'Adjusted for length, your latest 5 runs were 0:10/km slower than the 5 before.',
-  ]);
-  expect(takeawaysOf((await install(entries.slice(1))).app)).toEqual([]);
 });
 
 async function appOn(now, entries, options = unlocked) {
@@ -106,7 +99,7 @@ const everyMorningBefore = (day, count) =>
   range(1, count + 1).map((age) => run({ start: Date.parse(`${day}T07:00Z`) - age * DAY }));
 const changeOf = (app, unit) => formatPeriodChange(app.overview.periodOf(unit), 'km');
 
-test.each(['2026-06-24', '2026-06-22', '2026-06-01', '2026-03-31'])(
+test.each(['2026-06-24', '2026-06-23', '2026-06-02', '2026-03-31'])(
   '5 km every morning, opened before the run of %s, is about the same',
   async (day) => {
     const app = await appOn(`${day}T05:00Z`, everyMorningBefore(day, 120));
@@ -126,7 +119,7 @@ test('a period in progress is compared with the one before it up to the same day
     earlier: { distanceM: 15_000, durationSec: 4500, runs: 3, longest: { distanceM: 5000 } },
   });
   expect(['week', 'month', 'year'].map((unit) => changeOf(app, unit))).toEqual(
-    ['week', 'month', 'year'].map((unit) => `7.0 km ahead of last ${unit} by this day.`),
+    ['week by Wednesday', 'month by the 24th', 'year by 24 Jun'].map((end) => `7.0 km ahead of last ${end}.`),
   );
 });
 
@@ -137,15 +130,12 @@ test('no period is compared across the free limit, or with a time before the fir
     expect.stringContaining('Partial'),
   ]);
   expect(describeTabs(limited).periods.month.earlierM).toBeNull();
-  expect(changeOf(await appOn('2026-06-24T12:00Z', dailyRuns(3)), 'year')).toBeNull();
+  expect(changeOf(await appOn('2026-06-24T12:00Z', dailyRuns(3)), 'year')).toMatch(/history starts on 22 Jun/);
 });
 
 test('ten runs from 27 December to 5 January speak of December, and not of the three months before', async () => {
   const app = await appOn('2027-01-05T20:00Z', everyMorningBefore('2027-01-06', 10));
-  expect(takeawaysOf(app)).toEqual([
-    'Your median pace this month is the same as in December.',
-    expect.stringContaining('latest 5 runs'),
-  ]);
+  expect(takeawaysOf(app)).toEqual(['Your median pace this month is about the same as in December.']);
 });
 
 test('a history that begins within the earlier 28 days is not said to have risen', async () => {
@@ -153,12 +143,18 @@ test('a history that begins within the earlier 28 days is not said to have risen
 });
 
 test.each([
-  [4, 'This run’s pace is 0:12/km faster than the median of your 4 runs of about this length in the 90 days before.'],
-  [3, null],
+  [4, '0:12/km faster than is typical of your 4 runs of about this length in the 90 days before.'],
+  [3, 'Too few runs of about this length in the 90 days before to compare.'],
 ])('a run with %s others of about its length in the 90 days before', async (count, text) => {
   const [entry, slower] = [daysAgo(5), { durationSec: 1560 }];
   const others = [daysAgo(0, slower), daysAgo(96, slower), daysAgo(9, { distanceM: 6100 })];
   const { app } = await install([entry, ...others, ...range(0, count).map((index) => daysAgo(95 - index, slower))]);
   const { comparison } = await openRun(app, entry);
-  expect(comparison && formatPeerComparison(comparison, 'km')).toBe(text);
+  expect(formatPeerComparison(comparison, 'km')).toBe(text);
+});
+
+test('1,000 km by 20 March, after 961 km by that date last year, is 39 km ahead', async () => {
+  const on = (start, distanceM) => run({ start, distanceM, durationSec: distanceM * 0.3 });
+  const app = await appOn('2026-03-20T20:00Z', [on('2025-01-02', 961_000), on('2026-03-01', 1_000_000)]);
+  expect([changeOf(app, 'year'), app.form.lead.leadM]).toEqual(['39.0 km ahead of last year by 19 Mar.', 39_000]);
 });

@@ -4,6 +4,7 @@ import { findTakeaways } from '../modules/manyRuns/takeaways/takeaways';
 import { barsOf, periodOf } from '../modules/manyRuns/volume/periods';
 import { totalsOf } from '../modules/manyRuns/volume/totals';
 import { isLeftRunning } from '../modules/oneRun/workout/pace';
+import { CoverageStore } from './CoverageStore';
 import { kept } from './kept';
 import type { RunsStore } from './RunsStore';
 import { SummaryStore } from './SummaryStore';
@@ -15,8 +16,10 @@ export class OverviewStore {
   constructor(
     private readonly runs: RunsStore,
     private readonly summaries: SummaryStore,
+    private readonly coverage: CoverageStore,
   ) {
-    makeAutoObservable<this, 'runs' | 'summaries'>(this, {
+    makeAutoObservable<this, 'runs' | 'summaries' | 'coverage'>(this, {
+      coverage: false,
       runs: false,
       summaries: false,
       period: kept,
@@ -29,12 +32,14 @@ export class OverviewStore {
     return this.periodOf(this.periodUnit);
   }
 
+  /** On to the current period. */
   get bars(): Bar[] {
-    return this.barsOf(this.barUnit);
+    const { visible, horizon } = this.runs;
+    return barsOf(visible, this.barUnit, horizon, horizon.today);
   }
 
   get takeaways(): Takeaway[] {
-    return findTakeaways(this.runs.visible, this.summaries.paced, this.runs.horizon);
+    return findTakeaways(this.runs.visible, this.summaries.paced, this.runs.horizon, (day) => this.coverage.since(day));
   }
 
   get totals(): Totals {
@@ -54,6 +59,7 @@ export class OverviewStore {
     return periodOf(this.runs.visible, unit, this.runs.horizon);
   }
 
+  /** From the first run's period to the last's. */
   barsOf(unit: PeriodUnit): Bar[] {
     return barsOf(this.runs.visible, unit, this.runs.horizon);
   }

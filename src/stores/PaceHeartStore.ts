@@ -1,12 +1,12 @@
 import { makeAutoObservable } from 'mobx';
 import type { Zone, ZoneTime } from '../interfaces/analysis';
 import type { Run } from '../interfaces/run';
-import type { PaceView } from '../interfaces/trends';
+import type { AbsentMetrics, PaceView } from '../interfaces/trends';
 import { pointsOfRuns } from '../modules/manyRuns/trends/trend';
 import { metresPerBeat, sumTimeByBpm } from '../modules/oneRun/heartRate/heartRate';
 import { zonesOf } from '../modules/oneRun/heartRate/zones';
 import { adjustedPaceSecPerKm, paceSecPerKm } from '../modules/oneRun/workout/pace';
-import type { CalendarStore } from './CalendarStore';
+import { CoverageStore } from './CoverageStore';
 import { kept } from './kept';
 import type { RunsStore } from './RunsStore';
 import type { SettingsStore } from './SettingsStore';
@@ -14,7 +14,7 @@ import type { SummaryStore } from './SummaryStore';
 import { TrendsStore } from './TrendsStore';
 
 interface Dependencies {
-  readonly calendar: CalendarStore;
+  readonly coverage: CoverageStore;
   readonly settings: SettingsStore;
   readonly runs: RunsStore;
   readonly summaries: SummaryStore;
@@ -26,9 +26,9 @@ export class PaceHeartStore {
   readonly trends: TrendsStore<'pace' | 'adjustedPace' | 'heartRate' | 'beatDistance'>;
 
   constructor(private readonly dependencies: Dependencies) {
-    const { calendar, runs, summaries } = dependencies;
+    const { runs, summaries } = dependencies;
     const ofRuns = (valueOf: (run: Run) => number | null) => () => pointsOfRuns(runs.visible, valueOf);
-    this.trends = new TrendsStore(calendar, {
+    this.trends = new TrendsStore(runs, {
       pace: () => pointsOfRuns(summaries.paced, paceSecPerKm),
       adjustedPace: () => pointsOfRuns(summaries.paced, adjustedPaceSecPerKm),
       heartRate: ofRuns((run) => summaries.avgHrOf(run)),
@@ -39,6 +39,14 @@ export class PaceHeartStore {
       trends: false,
       zoneTime: kept,
     });
+  }
+
+  get absent(): AbsentMetrics {
+    const lacksHeartRate = this.trends.latestOf('heartRate') === null;
+    const absence = this.dependencies.coverage.absenceOf('heartRate');
+    return this.trends.absent((metric) =>
+      lacksHeartRate && (metric === 'heartRate' || metric === 'beatDistance') ? absence : null,
+    );
   }
 
   /** Within the range. Null without a maximum heart rate. */

@@ -7,6 +7,7 @@ import { EntriesRepository } from '../modules/storage/entries/EntriesRepository'
 import { ENTRIES_FORMAT } from '../modules/storage/entries/format';
 import { BestsStore } from './BestsStore';
 import { CalendarStore } from './CalendarStore';
+import { CoverageStore } from './CoverageStore';
 import { DailyStore } from './DailyStore';
 import { EntriesStore } from './EntriesStore';
 import { FormStore } from './FormStore';
@@ -30,7 +31,7 @@ import { UnlockStore } from './UnlockStore';
 /** Wires the stores to each other and to the ports. */
 export class RootStore {
   readonly system: SystemPort;
-  readonly notices = new NoticeStore();
+  readonly notices: NoticeStore;
   readonly calendar: CalendarStore;
   readonly settings: SettingsStore;
   readonly unlock: UnlockStore;
@@ -38,6 +39,7 @@ export class RootStore {
   readonly runs: RunsStore;
   readonly sync: SyncStore;
   readonly summaries: SummaryStore;
+  readonly coverage: CoverageStore;
   readonly daily: DailyStore;
   readonly overview: OverviewStore;
   readonly paceHeart: PaceHeartStore;
@@ -58,6 +60,7 @@ export class RootStore {
     const entriesDatabase = new Database(ports.entriesSql, ENTRIES_FORMAT);
     this.databases = [cache.database, entriesDatabase];
     this.system = ports.system;
+    this.notices = new NoticeStore(ports.clock);
 
     const calendar = (this.calendar = new CalendarStore(ports));
     const settings = (this.settings = new SettingsStore(ports.settings));
@@ -69,13 +72,18 @@ export class RootStore {
     const runs = (this.runs = new RunsStore({ unlock, calendar, entries }));
     const sync = (this.sync = new SyncStore(runs));
     const summaries = (this.summaries = new SummaryStore(runs, cache));
+    const coverage = (this.coverage = new CoverageStore(runs, summaries, sync));
     const daily = (this.daily = new DailyStore(runs));
-    const bests = (this.bests = new BestsStore({ runs, summaries, entries }));
+    const bests = (this.bests = new BestsStore({ runs, summaries, entries, coverage }));
     const routes = (this.routes = new RoutesStore({ runs, summaries, entries, bests, cache }));
-    const notifications = (this.notifications = new NotificationsStore({ port: ports.notifications, settings, runs }));
-    this.overview = new OverviewStore(runs, summaries);
-    this.paceHeart = new PaceHeartStore({ calendar, settings, runs, summaries });
-    this.form = new FormStore({ calendar, runs, summaries, daily });
+    const notifications = (this.notifications = new NotificationsStore({
+      port: ports.notifications,
+      settings,
+      coverage,
+    }));
+    this.overview = new OverviewStore(runs, summaries, coverage);
+    this.paceHeart = new PaceHeartStore({ coverage, settings, runs, summaries });
+    this.form = new FormStore({ coverage, runs, summaries, daily });
     this.habits = new HabitsStore(runs);
     this.shoes = new ShoesStore({ settings, runs, entries });
     this.pipeline = new Pipeline({

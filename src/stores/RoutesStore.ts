@@ -113,7 +113,7 @@ export class RoutesStore {
     return trendOf(
       pointsOfRuns(runs, (run) => summaries.comparablePaceOf(run)),
       'all',
-      this.dependencies.runs.horizon.today,
+      this.dependencies.runs.horizon,
     );
   }
 

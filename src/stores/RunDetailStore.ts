@@ -6,6 +6,7 @@ import type { Failure } from '../interfaces/health';
 import type { NoPaceReason, Run } from '../interfaces/run';
 import type { FormFigures } from '../interfaces/summary';
 import { logFailure } from '../modules/basics/failures/failureOf';
+import { addTo } from '../modules/basics/maths/addTo';
 import { SingleFlight } from '../modules/basics/tasks/singleFlight';
 import { METRES_PER_UNIT } from '../modules/format/units';
 import { compareWithPeers } from '../modules/manyRuns/takeaways/takeaways';
@@ -17,6 +18,7 @@ import { DETAIL_KINDS } from '../modules/oneRun/summary/kinds';
 import { outlineOf } from '../modules/oneRun/tracks/outline';
 import { lastMovementMs } from '../modules/oneRun/workout/movingTime';
 import { whyNoPace } from '../modules/oneRun/workout/pace';
+import { CoverageStore } from './CoverageStore';
 import { Pipeline } from './pipeline/Pipeline';
 import type { RunsStore } from './RunsStore';
 import type { SettingsStore } from './SettingsStore';
@@ -30,6 +32,7 @@ interface Dependencies {
   readonly runs: RunsStore;
   readonly settings: SettingsStore;
   readonly sync: SyncStore;
+  readonly coverage: CoverageStore;
   readonly summaries: SummaryStore;
   readonly pipeline: Pick<Pipeline, 'storedDetail' | 'open'>;
 }
@@ -96,8 +99,11 @@ export class RunDetailStore {
   }
 
   get comparison(): PeerComparison | null {
-    const { paced } = this.dependencies.summaries;
-    return this.run && paced.includes(this.run) ? compareWithPeers(this.run, paced) : null;
+    const { summaries, coverage } = this.dependencies;
+    const { run } = this;
+    return run && summaries.paced.includes(run)
+      ? compareWithPeers(run, summaries.paced, (day) => coverage.since(day))
+      : null;
   }
 
   /** Null while too little has been read to give splits, or to say why there are none. */
@@ -119,14 +125,23 @@ export class RunDetailStore {
     return this.analysis && this.detail && outlineOf(this.detail.track, this.analysis.run);
   }
 
+  /** The run's other recordings, with identical ones together. */
+  get copies(): Run[][] {
+    const copies = new Map<string, Run[]>();
+    for (const copy of this.run ? this.dependencies.runs.duplicatesOf(this.run) : []) {
+      addTo(copies, [copy.distanceM, copy.durationSec, copy.avgHr ?? 0].map(Math.round).join(), copy);
+    }
+    return [...copies.values()];
+  }
+
   get leftOutKinds() {
     return DETAIL_KINDS.filter((kind) => this.detail?.records[kind]?.isLeftOut);
   }
 
-  /** Health shows no distance or no track of any run, which looks like a permission that was not given. */
+  /** Health shows no distance at all, as if it were not allowed. Treadmills often write only a total. */
   get mayLackAccess(): boolean {
     const { hiddenKinds } = this.dependencies.sync;
-    return this.splits?.reason === 'noSamples' && hiddenKinds.includes('distance');
+    return this.splits?.reason === 'noSamples' && !this.run?.isIndoor && hiddenKinds.includes('distance');
   }
 
   private get detail(): StoredDetail | null {

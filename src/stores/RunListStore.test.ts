@@ -1,7 +1,7 @@
 import { dailyRuns, run } from '../../tests/support/builders';
 import { install } from '../../tests/support/phone';
 
-const summaryOf = (list) => list.items.map((item) => item.run?.distanceM ?? `${item.month}: ${item.totals.distanceM}`);
+const summaryOf = (list) => list.items.map((item) => item.run?.distanceM ?? `${item.heads}: ${item.totals.distanceM}`);
 
 test('the list has month headings with totals, a year to jump to, and three orders', async () => {
   const figures = [

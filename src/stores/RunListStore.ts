@@ -32,13 +32,21 @@ export class RunListStore {
 
   /** Locked runs are listed by date only, as their place in another order would be analysis. */
   get items(): RunListItem[] {
-    const { year, order, runs } = this;
-    const listed =
-      year === null ? this.inScope : runsWithin(this.inScope, { from: `${year}-01-01`, to: `${year}-12-31` });
-    const isVisible = runs.isLimited ? (run: Run) => runs.isVisible(run) : () => true;
+    const { listed, order, runs } = this;
+    const isVisible = runs.locked.length > 0 ? (run: Run) => runs.isVisible(run) : () => true;
     return order === 'newest'
-      ? byMonth(listed, isVisible)
+      ? byMonth(listed, isVisible, this.scope.days)
       : sorted(listed.filter(isVisible), order, (run) => this.summaries.comparablePaceOf(run));
+  }
+
+  /** It has runs, but none that this order may show. */
+  get isAllLocked(): boolean {
+    return this.items.length === 0 && this.listed.length > 0;
+  }
+
+  private get listed(): readonly Run[] {
+    const { year, inScope } = this;
+    return year === null ? inScope : runsWithin(inScope, { from: `${year}-01-01`, to: `${year}-12-31` });
   }
 
   private get inScope(): readonly Run[] {

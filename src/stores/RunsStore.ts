@@ -46,6 +46,7 @@ export class RunsStore implements RunLog {
       futureCount: kept,
       all: kept,
       visible: kept,
+      locked: kept,
       byId: kept,
       visibleIds: kept,
       horizon: kept,
@@ -73,8 +74,9 @@ export class RunsStore implements RunLog {
     return this.isLimited ? this.counted.slice(0, FREE_RUNS) : this.counted;
   }
 
-  get isLimited(): boolean {
-    return !this.dependencies.unlock.unlocked && this.counted.length > FREE_RUNS;
+  /** Newest first. */
+  get locked(): readonly Run[] {
+    return this.isLimited ? this.counted.slice(FREE_RUNS) : NONE;
   }
 
   /** Health shows runs, but none that has a distance. */
@@ -87,12 +89,18 @@ export class RunsStore implements RunLog {
     const { today, style } = this.dependencies.calendar;
     const extreme = (runs: readonly Run[], isBeyond: (a: Day, b: Day) => boolean) =>
       runs.reduce<Day | null>((found, { day }) => (found === null || isBeyond(day, found) ? day : found), null);
+    const firstDay = extreme(this.visible, (a, b) => a < b) ?? today;
     return {
       today,
       firstWeekday: style.firstWeekday,
-      firstDay: extreme(this.visible, (a, b) => a < b) ?? today,
-      lastLockedDay: this.isLimited ? extreme(this.counted.slice(FREE_RUNS), (a, b) => a > b) : null,
+      firstDay,
+      startDay: this.locked.at(-1)?.day ?? firstDay,
+      lastLockedDay: extreme(this.locked, (a, b) => a > b),
     };
+  }
+
+  private get isLimited(): boolean {
+    return !this.dependencies.unlock.unlocked && this.counted.length > FREE_RUNS;
   }
 
   /** A run that starts over a day from now is left out until then. */

@@ -24,6 +24,7 @@ export class SummaryStore implements Readings {
       progress: observableRef,
       failure: observableRef,
       isComplete: computed,
+      newestUnread: kept,
       givenUp: computed,
       paced: kept,
       showProgress: action,
@@ -32,11 +33,14 @@ export class SummaryStore implements Readings {
     });
   }
 
-  /** Until every visible run is summarised or given up, a figure that needs samples holds only "so far". */
+  /** Every visible run is summarised or given up. */
   get isComplete(): boolean {
+    return this.cache.summaries.isLoaded && this.newestUnread === null;
+  }
+
+  get newestUnread(): Run | null {
     const { records } = this;
-    const isDone = ({ id }: Run) => isSummarised(records.get(id)) || this.isGivenUp(id);
-    return this.cache.summaries.isLoaded && this.runs.visible.every(isDone);
+    return this.runs.visible.find(({ id }) => !isSummarised(records.get(id)) && !this.isGivenUp(id)) ?? null;
   }
 
   /** The visible runs that Health would not let be read whole. */

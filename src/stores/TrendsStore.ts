@@ -1,37 +1,39 @@
 import { computed, makeAutoObservable, type IComputedValue } from 'mobx';
 import { mapObjIndexed } from 'ramda';
+import type { Absence } from '../interfaces/coverage';
 import type { Day } from '../interfaces/run';
-import type { Trend, TrendPoint, TrendRange } from '../interfaces/trends';
+import type { AbsentMetrics, Metric, Trend, TrendPoint, TrendRange } from '../interfaces/trends';
+import { addTo } from '../modules/basics/maths/addTo';
 import { rangeStart, shortestFilledRange } from '../modules/manyRuns/trends/ranges';
 import { trendOf } from '../modules/manyRuns/trends/trend';
-import type { CalendarStore } from './CalendarStore';
+import { RunsStore } from './RunsStore';
 
 const keep = <T>(compute: () => T) => computed(compute, { keepAlive: true });
 
 /** The charts of one tab, which share a range. */
-export class TrendsStore<Name extends string> {
+export class TrendsStore<Name extends Metric> {
   private chosen: TrendRange | null = null;
   private readonly series: Record<Name, IComputedValue<readonly TrendPoint[]>>;
   private readonly trends: Record<Name, IComputedValue<Trend | null>>;
 
   constructor(
-    private readonly calendar: CalendarStore,
+    private readonly runs: Pick<RunsStore, 'horizon'>,
     pointsOf: Record<Name, () => readonly TrendPoint[]>,
   ) {
-    makeAutoObservable<this, 'calendar' | 'series' | 'trends'>(this, { calendar: false, series: false, trends: false });
+    makeAutoObservable<this, 'runs' | 'series' | 'trends'>(this, { runs: false, series: false, trends: false });
     this.series = mapObjIndexed(keep, pointsOf);
-    this.trends = mapObjIndexed((points) => keep(() => trendOf(points.get(), this.range, calendar.today)), this.series);
+    this.trends = mapObjIndexed((points) => keep(() => trendOf(points.get(), this.range, runs.horizon)), this.series);
   }
 
   /** Until the runner chooses one, a range in which no chart is empty. */
   get range(): TrendRange {
     if (this.chosen) return this.chosen;
     const series = Object.values<IComputedValue<readonly TrendPoint[]>>(this.series).map((points) => points.get());
-    return shortestFilledRange(series, this.calendar.today);
+    return shortestFilledRange(series, this.runs.horizon.today);
   }
 
   get firstDay(): Day {
-    return rangeStart(this.range, this.calendar.today);
+    return rangeStart(this.range, this.runs.horizon.today);
   }
 
   /** Null when the range holds no value. */
@@ -42,6 +44,16 @@ export class TrendsStore<Name extends string> {
   /** Null when nothing at all is recorded. */
   latestOf(name: Name): TrendPoint | null {
     return this.series[name].get().at(-1) ?? null;
+  }
+
+  /** `absenceOf` says why a metric has no value, or gives null for one that is told of in another way. */
+  absent(absenceOf: (name: Name) => Absence | null): AbsentMetrics {
+    const absent = new Map<Absence, Name[]>();
+    for (const name of Object.keys(this.series) as Name[]) {
+      const absence = this.latestOf(name) ? null : absenceOf(name);
+      if (absence) addTo(absent, absence, name);
+    }
+    return absent;
   }
 
   setRange(range: TrendRange): void {

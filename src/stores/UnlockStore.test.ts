@@ -236,7 +236,7 @@ test.each([
     close();
     answer(phone.appStore);
     await nextTick();
-    expect([app.unlock.unlocked, app.notices.message]).toEqual([unlocked, expect.stringMatching(message)]);
+    expect([app.unlock.unlocked, app.notices.current?.message]).toEqual([unlocked, expect.stringMatching(message)]);
   },
 );
 
@@ -252,5 +252,5 @@ test('leaving the sheet frees the buttons from a restore that hangs, and its lat
   expect(app.unlock.busyWith).toBeNull();
   slowAnswer.open();
   await restoring;
-  expect([app.unlock.unlocked, app.notices.message]).toEqual([true, 'Unlocked. Every run now counts.']);
+  expect([app.unlock.unlocked, app.notices.current?.message]).toEqual([true, 'Unlocked. Every run now counts.']);
 });

@@ -9,6 +9,9 @@ import type { SettingsStore } from './SettingsStore';
 /** Apple drops a request that no parent has answered in this time, and tells the app nothing. */
 const APPROVAL_LIFE_MS = DAY_MS;
 
+/** The App Store may still answer after this, but the runner need not wait for it. */
+const PATIENCE_MS = 30_000;
+
 export class UnlockStore {
   unlocked = false;
   /** Null while the App Store is being asked. */
@@ -75,9 +78,9 @@ export class UnlockStore {
 
   async loadOffer(): Promise<void> {
     this.offer = this.lastOutcome = null;
-    const offer = await this.ports.purchases.fetchOffer();
-    // An older question that fails late must not take a price away.
-    runInAction(() => (this.offer = this.offer?.price ? this.offer : offer));
+    const stopWaiting = this.ports.clock.after(PATIENCE_MS, () => this.showOffer({ problem: 'unreachable' }));
+    this.showOffer(await this.ports.purchases.fetchOffer());
+    stopWaiting();
   }
 
   buy(): Promise<void> {
@@ -92,15 +95,30 @@ export class UnlockStore {
     if (this.attempt) return;
     const attempt = (this.attempt = { action });
     this.lastOutcome = null;
+    const stopWaiting = this.ports.clock.after(PATIENCE_MS, () => this.giveUpOn(attempt));
     await this.conclude(await this.ports.purchases[action]());
+    stopWaiting();
     runInAction(() => this.attempt === attempt && (this.attempt = null));
+  }
+
+  private giveUpOn(attempt: object): void {
+    if (this.attempt !== attempt) return;
+    this.attempt = null;
+    this.lastOutcome = 'unanswered';
+  }
+
+  /** An older question that fails late must not take a price away. */
+  private showOffer(offer: Offer): void {
+    if (!this.offer?.price) this.offer = offer;
   }
 
   private async conclude(outcome: PurchaseOutcome): Promise<void> {
     // Nothing that went wrong earlier matters once the runs are unlocked by another attempt.
     if (this.unlocked && outcome !== 'success' && !this.attempt) return;
     this.lastOutcome = outcome;
-    if (this.watchers === 0 && outcome !== 'cancelled') this.notices.show(PURCHASE_MESSAGES[outcome]);
+    const { unlocked } = this;
+    if (this.watchers === 0 && outcome !== 'cancelled')
+      this.notices.show(PURCHASE_MESSAGES[outcome], () => this.unlocked === unlocked);
     if (outcome === 'awaitingApproval') await this.settings.save({ approvalAskedAtMs: this.ports.clock.nowMs() });
   }
 

@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../../src/pages/App';
-import { createApp, settle } from './phone';
+import { idOf } from './builders';
+import { createApp, gate, settle } from './phone';
 
 /** The navigators end a transition on a timer. */
 const TRANSITION_MS = 80;
@@ -70,3 +71,16 @@ export async function chartNamed(name) {
 
 // The bar chart never cancels its labels' fade, which starts after 800 ms and lasts 500. It would fail the next suite.
 afterAll(() => new Promise((resolve) => setTimeout(resolve, 1500)));
+
+/** Each text of the screen in front, whole. */
+export const texts = () => screen.queryAllByText(/\S/).map((node) => textOf(node).trim());
+
+const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
+
+/** Holds back the reading of these workouts, which leaves the pass under way. Returns the function that lets it go on. */
+export function holdPass(phone, entries) {
+  const held = gate();
+  const ids = entries.map(idOf);
+  phone.health.beforeQuery = (_, uuid) => (ids.includes(uuid) ? held.opened : undefined);
+  return held.open;
+}

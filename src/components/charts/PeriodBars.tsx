@@ -1,4 +1,4 @@
-import { clamp } from 'ramda';
+import { clamp, findLastIndex } from 'ramda';
 import { useCallback, useMemo, useState } from 'react';
 import type { Bar, PeriodUnit } from '../../interfaces/analysis';
 import type { Units } from '../../interfaces/settings';
@@ -24,11 +24,23 @@ interface Props {
   onOpen: (bar: Bar) => void;
 }
 
+interface BarsView {
+  readonly pageBack: number;
+  readonly chosenBack: number;
+}
+
+/** The latest bar with a run is chosen. After a long break the page ends there too, and is not one of nothing. */
+function firstView(bars: readonly Bar[]): BarsView {
+  const chosenBack = bars.length - 1 - findLastIndex(({ runs }) => runs > 0, bars);
+  return { pageBack: chosenBack < BARS_PER_PAGE ? 0 : chosenBack, chosenBack };
+}
+
 /** Twelve at a time, the newest first in view, so that ten years draw as fast as one. Give it its unit as its key. */
 export function PeriodBars({ bars, unit, shows, units, onOpen }: Props) {
   const box = useWidth();
   // Both count back from the newest bar, and so stay put when older runs are unlocked.
-  const [view, setView] = useState({ pageBack: 0, chosenBack: 0 });
+  const [chosenView, setView] = useState<BarsView | null>(null);
+  const view = chosenView ?? firstView(bars);
   const size = Math.min(BARS_PER_PAGE, bars.length);
   // The oldest page overlaps the one after it, and so is full too.
   const pageBack = Math.min(view.pageBack, bars.length - size);

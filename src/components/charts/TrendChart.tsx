@@ -50,7 +50,7 @@ export function TrendChart({ metric, trend, units, uses24Hours, onOpenRun }: Pro
   ];
   const summary =
     `${name} of ${formatCount(points.length, run ? 'run' : 'day')}, ${formatDate(points[0].day)} to ${formatDate(latest.day)}. ` +
-    `Median ${textOf(trend.median)}, latest ${textOf(latest.value)}.`;
+    `Typically ${textOf(trend.median)}, latest ${textOf(latest.value)}.`;
   const tone = toneOf(metric);
   return (
     <Column>

@@ -1,5 +1,5 @@
 import { clamp } from 'ramda';
-import { memo, useMemo, useState } from 'react';
+import { memo, useMemo } from 'react';
 import { Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import type { YearLine } from '../../interfaces/analysis';
@@ -24,6 +24,9 @@ interface Props {
   years: readonly YearLine[];
   compared: YearLine | null;
   units: Units;
+  /** One of the 366. */
+  date: number;
+  onChoose: (date: number) => void;
 }
 
 function yearScale(years: readonly YearLine[], units: Units, width: number) {
@@ -44,7 +47,7 @@ const Plot = memo(function Plot({
   years,
   compared,
   scale,
-}: Omit<Props, 'units'> & { scale: ReturnType<typeof yearScale> }) {
+}: Pick<Props, 'years' | 'compared'> & { scale: ReturnType<typeof yearScale> }) {
   const { colors } = useTheme();
   const current = years[years.length - 1];
   // Every third date is a point or two apart.
@@ -77,13 +80,10 @@ const Plot = memo(function Plot({
 });
 
 /** Distance through the year, a line for each. */
-export function YearChart({ years, compared, units }: Props) {
+export function YearChart({ years, compared, units, date, onChoose }: Props) {
   const box = useWidth();
   const scale = useMemo(() => yearScale(years, units, box.width), [years, units, box.width]);
   const current = years[years.length - 1];
-  const [chosen, setChosen] = useState<number | null>(null);
-  const date = chosen ?? current.cumulativeM.length - 1;
-
   const shown = [current, ...(compared ? [compared] : [])].map((line) => ({
     line,
     tone: line === current ? ('distance' as const) : ('text' as const),
@@ -101,13 +101,13 @@ export function YearChart({ years, compared, units }: Props) {
         summary={`Distance through the year. ${years.map((line) => `${nameOf(line)}: ${formatDistance(line.distanceM, units, 0)}`).join('. ')}.`}
         box={box}
         height={HEIGHT}
-        onPoint={({ x }) => setChosen(scale.dateAt(x))}
+        onPoint={({ x }) => onChoose(scale.dateAt(x))}
         steps={{
           // A week at a time, or it would take 365 swipes.
           index: Math.round(date / 7),
           count: 53,
           text: figures.map(({ label, measure }) => `${label}: ${measureText(measure)}`).join('. '),
-          onStep: (week) => setChosen(week * 7),
+          onStep: (week) => onChoose(week * 7),
         }}
       >
         <Cursor x={scale.x(date)} height={HEIGHT} />

@@ -2,7 +2,7 @@ import { ActivityIndicator } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 import { Row } from '../layout/flex';
 import { Icon, type IconName } from '../text/Icon';
-import { Text } from '../text/Text';
+import { Text, type TextVariant } from '../text/Text';
 import { Touchable } from './Touchable';
 
 interface Action {
@@ -42,9 +42,11 @@ export const IconButton = ({ icon, ...action }: Action & { icon: IconName }) => 
   </Centred>
 );
 
-export const TextButton = (action: Action) => (
+export const TextButton = ({ variant, ...action }: Action & { variant?: TextVariant }) => (
   <Touchable {...action}>
-    <Text tone="accent">{action.label}</Text>
+    <Text variant={variant} tone="accent">
+      {action.label}
+    </Text>
   </Touchable>
 );
 

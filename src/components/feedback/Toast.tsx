@@ -4,28 +4,30 @@ import { IconButton } from '../controls/Button';
 import { Fill, Row } from '../layout/flex';
 import { Status } from '../text/messages';
 
-/** Clears the tab bar. */
-const BOTTOM_MARGIN = 60;
-
-/** A message above whatever screen is open. It stays until it is dismissed. */
-export function Toast({ message, onDismiss }: { message: string; onDismiss: () => void }) {
+/** A message beneath a screen. It takes its own room, and so covers no button. */
+export function Toast({
+  message,
+  isAboveTabs,
+  onDismiss,
+}: {
+  message: string;
+  isAboveTabs: boolean;
+  onDismiss: () => void;
+}) {
   const { bottom } = useSafeAreaInsets();
   return (
-    <Floating style={{ bottom: bottom + BOTTOM_MARGIN }}>
+    <Strip style={{ marginBottom: isAboveTabs ? 0 : bottom }}>
       <Fill>
         <Status>{message}</Status>
       </Fill>
       <IconButton icon="close" label="Dismiss" onPress={onDismiss} />
-    </Floating>
+    </Strip>
   );
 }
 
-const Floating = styled(Row)`
-  position: absolute;
-  left: ${({ theme }) => theme.space.lg}px;
-  right: ${({ theme }) => theme.space.lg}px;
+const Strip = styled(Row)`
   padding: ${({ theme }) => `${theme.space.sm}px ${theme.space.xs}px ${theme.space.sm}px ${theme.space.lg}px`};
-  border: 1px solid ${({ theme }) => theme.colors.muted};
-  border-radius: ${({ theme }) => theme.radius.lg}px;
+  border-top-width: 1px;
+  border-color: ${({ theme }) => theme.colors.muted};
   background-color: ${({ theme }) => theme.colors.fill};
 `;

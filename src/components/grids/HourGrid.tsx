@@ -3,7 +3,7 @@ import { memo, useState } from 'react';
 import { useTheme } from 'styled-components/native';
 import type { BusiestHour } from '../../interfaces/habits';
 import type { CalendarStyle } from '../../interfaces/ports';
-import { formatHour, weekdayName } from '../../modules/format/dates';
+import { formatHour, formatHourSpan, weekdayName } from '../../modules/format/dates';
 import { formatCount } from '../../modules/format/measures';
 import { AxisLabel } from '../charts/Axes';
 import { Canvas, useWidth, type Spot } from '../charts/Canvas';
@@ -68,7 +68,7 @@ export function HourGrid(props: Props) {
   const busiestCell = ((busiest.weekday + 8 - style.firstWeekday) % 7) * 24 + busiest.hour;
   const cell = chosen ?? busiestCell;
   const nameOf = (at: number) =>
-    `${weekdayName(style.firstWeekday + Math.floor(at / 24))}s, ${[at, at + 1].map((hour) => formatHour(hour % 24, style.uses24Hours)).join('–')}`;
+    `${weekdayName(style.firstWeekday + Math.floor(at / 24))}s, ${formatHourSpan(at % 24, style.uses24Hours)}`;
   const runsAt = (at: number) => formatCount(countAt(props, at), 'run');
   // VoiceOver steps through the hours that have a run.
   const stops = range(0, 7 * 24).filter((at) => at === cell || countAt(props, at) > 0);

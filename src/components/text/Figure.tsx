@@ -12,18 +12,23 @@ interface FigureProps {
   tone?: Tone;
 }
 
-/** Large digits with small units. */
+/** Large digits with small units. Each word of a unit is a box of its own, so that a line never breaks inside it. */
 export const Figure = ({ measure, variant = 'title', tone }: FigureProps) => (
-  <Digits variant={variant} tone={tone}>
+  <Words>
     {measure.map(({ value, unit }, index) => (
       <Fragment key={index}>
-        {value}
-        <Text variant="callout" tone="secondary">
-          {unit === undefined ? ' ' : `\u00A0${unit} `}
-        </Text>
+        <Digits variant={variant} tone={tone}>
+          {value}
+          <Text variant="callout">{'\u00A0'}</Text>
+        </Digits>
+        {unit?.split(' ').map((word, place) => (
+          <Text key={place} variant="callout" tone="secondary">
+            {`${word}\u00A0`}
+          </Text>
+        ))}
       </Fragment>
     ))}
-  </Digits>
+  </Words>
 );
 
 /** A card's answer, and the line that explains it. */
@@ -54,7 +59,7 @@ export const FigureGrid = ({ figures }: { figures: readonly (LabelledFigure | fa
           $isMain={isMain}
           accessible
           role="group"
-          aria-label={`${label}: ${measureText(measure).replace(MISSING, 'none')}${note ? `, ${note}` : ''}`}
+          aria-label={`${label}: ${measure[0].value === MISSING ? 'none' : measureText(measure)}${note ? `, ${note}` : ''}`}
         >
           <Caption>{label}</Caption>
           <Figure measure={measure} variant={isMain ? 'largeTitle' : 'title'} tone={tone} />
@@ -63,6 +68,12 @@ export const FigureGrid = ({ figures }: { figures: readonly (LabelledFigure | fa
       ))}
   </Grid>
 );
+
+const Words = styled.View`
+  flex-direction: row;
+  flex-wrap: wrap;
+  align-items: baseline;
+`;
 
 const Grid = styled.View`
   flex-direction: row;

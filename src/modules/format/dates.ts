@@ -1,6 +1,8 @@
 import moment from 'moment';
+import { findLastIndex } from 'ramda';
 import type { PeriodUnit } from '../../interfaces/analysis';
 import type { Day, DayRange, Month } from '../../interfaces/run';
+import { dayNumberOf } from '../basics/calendar/days';
 
 const format = (day: Day | Month, pattern: string) => moment.utc(day).format(pattern);
 
@@ -31,6 +33,26 @@ export function formatTimeOfDay(minute: number, uses24Hours: boolean): string {
 
 export const formatHour = (hour: number, uses24Hours: boolean): string =>
   formatTimeOfDay(hour * 60, uses24Hours).replace(uses24Hours ? /^$/ : ':00', '');
+
+export const formatHourSpan = (hour: number, uses24Hours: boolean): string =>
+  [hour, (hour + 1) % 24].map((each) => formatHour(each, uses24Hours)).join('–');
+
+/** A longer span is named by its months. */
+const MOST_DAYS_NAMED = 62;
+
+/** Without what its two ends share: 4–10 May 2026, or Mar–Sep 2022. */
+export function formatSpan({ from, to }: DayRange): string {
+  const parts = dayNumberOf(to) - dayNumberOf(from) > MOST_DAYS_NAMED ? ['MMM', 'YYYY'] : ['D', 'MMM', 'YYYY'];
+  const differing = parts.slice(0, findLastIndex((part) => format(from, part) !== format(to, part), parts) + 1);
+  const end = format(to, parts.join(' '));
+  return differing.length === 0
+    ? end
+    : `${format(from, differing.join(' '))}${differing.length > 1 ? ' – ' : '–'}${end}`;
+}
+
+export const formatDayOfMonth = (day: Day): string => format(day, '[the] Do');
+
+export const formatWeekday = (day: Day): string => format(day, 'dddd');
 
 /** The day, and the time where it is known. */
 export const formatStart = (run: { day: Day; startMinute: number | null }, uses24Hours: boolean): string =>

@@ -59,3 +59,22 @@ export const measureText = (parts: Measure): string =>
 
 export const formatDistance = (distanceM: number, units: Units, decimals = 2): string =>
   measureText(distanceMeasure(distanceM, units, decimals));
+
+/** It has rounded to nothing. */
+export const isZero = (parts: Measure): boolean => parts.every(({ value }) => !/[1-9]/.test(value));
+
+/** With words after its unit: 39 km ahead. */
+export const qualified = (parts: Measure, words: string): Measure =>
+  parts.map((part, index) =>
+    index < parts.length - 1 ? part : { ...part, unit: `${part.unit ?? ''} ${words}`.trim() },
+  );
+
+/** To a tenth, without a zero there: 10 km, 7.4 km. */
+export const formatRoundDistance = (distanceM: number, units: Units): string =>
+  formatDistance(distanceM, units, 1).replace('.0 ', ' ');
+
+export const capitalised = (text: string): string => text[0].toUpperCase() + text.slice(1);
+
+/** "A", "A and B", "A, B and C". */
+export const formatList = (items: readonly string[]): string =>
+  [items.slice(0, -1).join(', '), ...items.slice(-1)].filter(Boolean).join(' and ');

@@ -38,6 +38,7 @@ export const PURCHASE_MESSAGES: Record<PurchaseOutcome, string> = {
   cancelled: 'Cancelled. You were not charged.',
   awaitingApproval: 'Your request is waiting for approval. Your runs unlock as soon as it is approved.',
   unconfirmed: 'The App Store has not confirmed a purchase. If you paid, your runs unlock as soon as it does.',
+  unanswered: 'The App Store has not answered yet. You can try again, and are never charged twice.',
   nothingToRestore: 'Nothing to restore. This Apple Account has not bought the unlock.',
   refunded: 'Nothing to restore. The purchase was refunded.',
   restoreUnfinished: 'Restore didn’t finish. Try again when you are online and signed in.',

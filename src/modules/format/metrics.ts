@@ -1,6 +1,6 @@
 import type { Units } from '../../interfaces/settings';
-import type { Metric, Trend, TrendRange } from '../../interfaces/trends';
-import { clockMeasure, lengthMeasure, measure, measureText, paceMeasure, type Measure } from './measures';
+import type { Metric } from '../../interfaces/trends';
+import { clockMeasure, lengthMeasure, measure, paceMeasure, type Measure } from './measures';
 import { METRES_PER_FOOT, secPerUnit } from './units';
 
 export interface MetricFormat {
@@ -88,29 +88,9 @@ export const METRICS: Record<Metric, MetricFormat> = {
   },
   time: {
     name: 'Best time',
-    meaning: 'Each dot is a run that beat the best before it. Faster is higher.',
+    meaning: 'Each dot is a run that beat the dots before it. Faster is higher.',
     measureOf: clockMeasure,
     isTime: true,
     directions: SLOWER,
   },
 };
-
-export const RANGE_NAMES: Record<TrendRange, string> = { '3months': '3 months', year: '1 year', all: 'All' };
-
-const RANGE_WORDS: Record<TrendRange, { readonly within: string; readonly before: string }> = {
-  '3months': { within: 'in the last 3 months', before: 'the 3 months before' },
-  year: { within: 'in the last year', before: 'the year before' },
-  all: { within: 'over all time', before: 'before' },
-};
-
-export const withinRange = (range: TrendRange): string => RANGE_WORDS[range].within;
-
-/** How the median has changed from the range before. */
-export function formatChange(metric: Metric, { range, change }: Trend, units: Units): string | null {
-  if (!change) return null;
-  const { measureOf, directions } = METRICS[metric];
-  const size = measureOf(Math.abs(change.amount), units);
-  const before = change.isWholeRange ? RANGE_WORDS[range].before : 'before';
-  if (!/[1-9]/.test(size[0].value)) return `The same as ${before}`;
-  return `${measureText(size)} ${directions[change.amount > 0 ? 0 : 1]} than ${before}`;
-}

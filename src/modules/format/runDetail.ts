@@ -1,8 +1,9 @@
+import { uniq } from 'ramda';
 import type { CurveBasis, HeartRateCourse, NoCurveReason } from '../../interfaces/curve';
 import type { Split } from '../../interfaces/details';
 import type { NoPaceReason, Run } from '../../interfaces/run';
 import type { Units } from '../../interfaces/settings';
-import { formatCount, formatDistance, measureText, timeMeasure } from './measures';
+import { formatCount, formatDistance, formatList, measureText, timeMeasure } from './measures';
 
 export const NO_SPLITS_MESSAGES: Record<NoCurveReason, string> = {
   typedIn: 'This run was typed in, so it has no splits.',
@@ -63,3 +64,8 @@ export const formatEstimatedZones = (estimatedRuns: number, runs: number): strin
   estimatedRuns === runs
     ? ESTIMATED_ZONES
     : `Estimated for ${formatCount(estimatedRuns, 'run')}, from averages of a minute or more.`;
+
+export function formatCopies(copies: readonly Run[]): string {
+  const sources = uniq(copies.map(({ sourceName }) => sourceName));
+  return `Also recorded by ${formatList(sources)}${copies.length > sources.length ? ` (${copies.length} copies)` : ''}`;
+}

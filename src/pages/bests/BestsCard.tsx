@@ -1,38 +1,47 @@
 import { observer } from 'mobx-react';
-import { Button, IconButton } from '../../components/controls/Button';
+import { Button, IconButton, TextButton } from '../../components/controls/Button';
 import { ListRow } from '../../components/controls/ListRow';
 import { Card } from '../../components/layout/Card';
 import { Column, Fill, Row } from '../../components/layout/flex';
 import { Fold } from '../../components/layout/Fold';
 import { Rows } from '../../components/layout/Rows';
-import type { BestDistance } from '../../interfaces/summary';
-import { distanceTitle } from '../../modules/format/bests';
+import type { BestStanding } from '../../interfaces/bests';
+import { distanceTitle, formatUntimed, NO_BEST_MESSAGES } from '../../modules/format/bests';
+import { covered } from '../../modules/format/coverage';
 import { formatCount } from '../../modules/format/measures';
 import { useStores } from '../../stores/useStores';
-import { useStack } from '../navigation';
-import { SoFar } from '../parts/PassStatus';
+import { useOpenRun, useStack } from '../navigation';
 import { RunItem } from '../parts/RunItem';
 import { EffortItem } from './EffortItem';
 
 const METHOD =
   'Your fastest stretch of each distance, anywhere in a run. The clock runs through pauses, and leaps of the GPS do not count. An estimated time comes from the track, from minutes or from the whole run.';
 
-const BestRow = observer(function BestRow({ distance }: { distance: BestDistance }) {
-  const { bests, runs, summaries } = useStores();
+const BestRow = observer(function BestRow({ standing: { distance, best, untimed } }: { standing: BestStanding }) {
+  const { units } = useStores().settings;
   const stack = useStack();
-  const [best] = bests.rankings[distance];
+  const openRun = useOpenRun();
   const title = distanceTitle(distance);
-  // A locked run may well have covered it.
-  const absence = runs.isLimited ? 'Not among them' : 'Not run yet';
-  if (!best)
-    return <ListRow title={title} tone="secondary" values={[summaries.isComplete ? absence : 'None so far']} />;
   return (
-    <Row $gap="xs">
-      <Fill>
-        <EffortItem effort={best} caption={title} tone="best" hidesChevron />
-      </Fill>
-      <IconButton icon="list" label={`Top ten: ${title}`} onPress={() => stack.navigate('Distance', { distance })} />
-    </Row>
+    <Column>
+      {typeof best === 'string' ? (
+        <ListRow title={title} tone="secondary" values={[NO_BEST_MESSAGES[best]]} />
+      ) : (
+        <Row $gap="xs">
+          <Fill>
+            <EffortItem effort={best} caption={title} tone="best" hidesChevron />
+          </Fill>
+          <IconButton
+            icon="list"
+            label={`Top ten: ${title}`}
+            onPress={() => stack.navigate('Distance', { distance })}
+          />
+        </Row>
+      )}
+      {untimed && (
+        <TextButton variant="callout" label={formatUntimed(untimed, units)} onPress={() => openRun(untimed)} />
+      )}
+    </Column>
   );
 });
 
@@ -58,16 +67,12 @@ const LeftOut = observer(function LeftOut() {
 });
 
 export const BestsCard = observer(function BestsCard() {
-  const { bests, runs } = useStores();
+  const { bests, coverage } = useStores();
   return (
-    <Card
-      title={runs.isLimited ? `Bests of your latest ${runs.freeRuns} runs` : 'Bests'}
-      info={METHOD}
-      aside={<SoFar />}
-    >
+    <Card title={covered('Bests', coverage.whole)} info={METHOD}>
       <Rows>
-        {bests.distances.map((distance) => (
-          <BestRow key={distance} distance={distance} />
+        {bests.standings.map((standing) => (
+          <BestRow key={standing.distance} standing={standing} />
         ))}
       </Rows>
       <LeftOut />

@@ -9,8 +9,8 @@ export const BestsRoutesPage = () => (
   <RunsScreen title="Bests & Routes">
     <PassStatus />
     <BestsCard />
-    <NotifyOffer />
     <EstimatesCard />
+    <NotifyOffer />
     <RoutesCard />
   </RunsScreen>
 );

@@ -18,7 +18,7 @@ export const EffortItem = observer(function EffortItem({
     <ListRow
       {...row}
       title={clockMeasure(effort.durationSec)}
-      note={effortMarks(effort).join(' · ')}
+      note={effortMarks(effort)}
       values={[measureText(paceMeasure(runs.paceOf(effort), settings.units)), formatDate(effort.run.day)]}
       onPress={() => openRun(effort.run)}
     />

@@ -5,11 +5,11 @@ import { Card } from '../../components/layout/Card';
 import { FigureGrid } from '../../components/text/Figure';
 import { Hint } from '../../components/text/messages';
 import { DISTANCE_NAMES, distanceTitle } from '../../modules/format/bests';
+import { covered } from '../../modules/format/coverage';
 import { formatDay } from '../../modules/format/dates';
 import { clockMeasure, formatClock, measureText, paceMeasure } from '../../modules/format/measures';
 import { useStores } from '../../stores/useStores';
 import { useOpenRun } from '../navigation';
-import { SoFar } from '../parts/PassStatus';
 
 export const EstimatesCard = observer(function EstimatesCard() {
   const { bests, runs, settings } = useStores();
@@ -21,9 +21,9 @@ export const EstimatesCard = observer(function EstimatesCard() {
     estimates.map(({ from }) => from),
   );
   return (
-    <Card title="Race estimates" info={method} aside={<SoFar />}>
+    <Card title={covered('Race estimates', bests.estimatesCoverage)} info={method}>
       {estimates.length === 0 ? (
-        <Hint>{`They need a run of 5 km or more in the last ${estimateDays} days.`}</Hint>
+        <Hint>{`They need a timed stretch of 5 km or more in the last ${estimateDays} days.`}</Hint>
       ) : (
         <FigureGrid
           figures={estimates.map((estimate) => ({

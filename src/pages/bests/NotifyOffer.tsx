@@ -11,7 +11,8 @@ export const NotifyOffer = observer(function NotifyOffer() {
   if (!notifications.isWorthOffering) return null;
   async function answer(isOn: boolean) {
     await notices.ifFailed(notifications.setOn(isOn));
-    if (notifications.isBlocked) notices.show('Notifications are blocked in system settings.');
+    if (notifications.isBlocked)
+      notices.show('Notifications are blocked in system settings.', () => notifications.isBlocked);
   }
   return (
     <Card title="Hear of a new best?">

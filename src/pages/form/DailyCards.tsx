@@ -9,7 +9,7 @@ import { TrendCard } from '../parts/Trends';
 
 export const DailyCards = observer(function DailyCards() {
   const { daily, form, sync, pipeline } = useStores();
-  const shared = { trends: form.trends, isPending: daily.isSyncing || daily.failure !== null };
+  const shared = { trends: form.trends, isDaily: true };
   return (
     <>
       {daily.failure && !sync.failure && (

@@ -2,27 +2,29 @@ import { observer } from 'mobx-react';
 import { useStores } from '../../stores/useStores';
 import { PassStatus } from '../parts/PassStatus';
 import { RunsScreen } from '../parts/RunsScreen';
-import { RangePicker, TrendCard } from '../parts/Trends';
+import { EmptyMetrics, RangePicker, TrendCard } from '../parts/Trends';
 import { DailyCards } from './DailyCards';
 import { YearCard } from './YearCard';
 
 const RUN_METRICS = ['cadence', 'strideLength', 'groundContact', 'power'] as const;
 
-const RunMetricCards = observer(function RunMetricCards() {
-  const { form, summaries } = useStores();
-  return RUN_METRICS.map((metric) => (
-    <TrendCard key={metric} trends={form.trends} metric={metric} isPending={!summaries.isComplete} />
-  ));
-});
-
-export function FormPage() {
-  return (
-    <RunsScreen title="Form">
-      <RangePicker trends={useStores().form.trends} />
+export const FormPage = observer(function FormPage() {
+  const { form } = useStores();
+  const daily = (
+    <>
+      <RangePicker trends={form.trends} />
       <DailyCards />
+    </>
+  );
+  return (
+    <RunsScreen title="Form" withoutRuns={form.hasDailyValues && daily}>
+      {daily}
       <PassStatus />
-      <RunMetricCards />
+      {RUN_METRICS.map((metric) => (
+        <TrendCard key={metric} trends={form.trends} metric={metric} />
+      ))}
+      <EmptyMetrics absent={form.absent} />
       <YearCard />
     </RunsScreen>
   );
-}
+});

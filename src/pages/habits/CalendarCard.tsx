@@ -1,12 +1,11 @@
 import { observer } from 'mobx-react';
-import { sum } from 'ramda';
 import { Pager } from '../../components/controls/Button';
 import { Heatmap } from '../../components/grids/Heatmap';
 import { Card, Corner } from '../../components/layout/Card';
 import { Headline } from '../../components/text/Figure';
 import type { CalendarDay } from '../../interfaces/habits';
 import { formatDay } from '../../modules/format/dates';
-import { formatDistance, measure } from '../../modules/format/measures';
+import { calendarHeadline } from '../../modules/format/habits';
 import { useStores } from '../../stores/useStores';
 import { useStack } from '../navigation';
 
@@ -16,7 +15,6 @@ export const CalendarCard = observer(function CalendarCard() {
   const { calendar, years } = habits;
   const { year } = calendar;
   const { units } = settings;
-  const runDays = calendar.days.filter(({ state }) => state === 'run');
 
   function open({ day, runs: itsRuns }: CalendarDay) {
     if (itsRuns.length === 0) stack.navigate('Unlock');
@@ -34,14 +32,7 @@ export const CalendarCard = observer(function CalendarCard() {
   );
   return (
     <Card title={String(year)} aside={pager}>
-      <Headline
-        tone="distance"
-        measure={measure(runDays.length, runDays.length === 1 ? 'day with a run' : 'days with a run')}
-        note={
-          formatDistance(sum(runDays.map(({ distanceM }) => distanceM)), units, 1) +
-          (calendar.days[0].state === 'locked' ? ', without the locked days' : '')
-        }
-      />
+      <Headline tone="distance" {...calendarHeadline(calendar, units)} />
       <Heatmap
         calendar={calendar}
         longDayM={habits.longDayM}

@@ -1,30 +1,34 @@
 import { observer } from 'mobx-react';
 import { Card } from '../../components/layout/Card';
 import { FigureGrid, Headline } from '../../components/text/Figure';
+import { formatAverageScope, streakMeasures } from '../../modules/format/habits';
 import { measure } from '../../modules/format/measures';
 import { useStores } from '../../stores/useStores';
 import { RunBars } from '../parts/RunBars';
 
 const METHOD =
-  'The average is over all whole weeks since your first run, empty ones too. A streak counts weeks in a row with a run, and the week in progress cannot break it.';
-
-const weeksMeasure = (weeks: number) => measure(weeks, weeks === 1 ? 'week' : 'weeks');
+  'The average is over whole weeks that are not locked, empty ones too. A streak counts weeks in a row with a run, and the week in progress cannot break it. With a plus, locked weeks may make it longer.';
 
 export const HowOftenCard = observer(function HowOftenCard() {
-  const { habits } = useStores();
-  const { runsPerWeek, streakWeeks, longestStreakWeeks } = habits.frequency;
+  const { habits, coverage } = useStores();
+  const { frequency } = habits;
+  const streaks = streakMeasures(frequency, coverage.ofWorkouts);
   return (
     <Card title="How often" info={METHOD}>
-      {runsPerWeek !== null && (
-        <Headline tone="distance" measure={measure(runsPerWeek, 'runs a week', 1)} note="On average" />
+      {frequency.runsPerWeek !== null && (
+        <Headline
+          tone="distance"
+          measure={measure(frequency.runsPerWeek, 'runs a week', 1)}
+          note={formatAverageScope(coverage.ofWorkouts)}
+        />
       )}
       <FigureGrid
         figures={[
-          { label: 'Current streak', measure: weeksMeasure(streakWeeks) },
-          { label: 'Longest streak', measure: weeksMeasure(longestStreakWeeks) },
+          { label: 'Current streak', measure: streaks.current },
+          { label: 'Longest streak', measure: streaks.longest },
         ]}
       />
-      <RunBars bars={habits.recentWeeks} unit="week" shows="runs" />
+      <RunBars bars={habits.weeks} unit="week" shows="runs" />
     </Card>
   );
 });

@@ -1,20 +1,27 @@
 import { observer } from 'mobx-react';
 import { HourGrid } from '../../components/grids/HourGrid';
 import { Card } from '../../components/layout/Card';
-import { Text } from '../../components/text/Text';
-import { formatHour, weekdayName } from '../../modules/format/dates';
+import { FigureGrid } from '../../components/text/Figure';
+import { covered } from '../../modules/format/coverage';
+import { usualHoursText, usualWeekdaysText } from '../../modules/format/habits';
 import { useStores } from '../../stores/useStores';
 
+const METHOD =
+  'The hours in which your runs started, each in the local time of where you ran. The usual day and hour are each counted by themselves.';
+
 export const WhenCard = observer(function WhenCard() {
-  const { habits, calendar } = useStores();
-  const { busiestHour } = habits;
-  const { weekday, hour, runs } = busiestHour;
+  const { habits, calendar, coverage } = useStores();
+  const { busiestHour, usualTimes } = habits;
   // Start times come with the first sync after an upgrade.
-  if (runs === 0) return null;
-  const answer = `Mostly ${weekdayName(weekday + 1)}s, around ${formatHour(hour, calendar.style.uses24Hours)}`;
+  if (busiestHour.runs === 0) return null;
   return (
-    <Card title="When" info="The hours in which your runs started, each in the local time of where you ran.">
-      <Text variant="title">{runs > 1 ? answer : 'No usual time yet'}</Text>
+    <Card title={covered('Usual times', coverage.ofWorkouts)} info={METHOD}>
+      <FigureGrid
+        figures={[
+          { label: 'Day', measure: [{ value: usualWeekdaysText(usualTimes) }] },
+          { label: 'Start', measure: [{ value: usualHoursText(usualTimes, calendar.style.uses24Hours) }] },
+        ]}
+      />
       <HourGrid grid={habits.weekdayHours} busiest={busiestHour} style={calendar.style} />
     </Card>
   );

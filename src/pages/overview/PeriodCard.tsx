@@ -3,7 +3,6 @@ import { Readout } from '../../components/charts/Readout';
 import { Segmented } from '../../components/controls/Segmented';
 import { Card } from '../../components/layout/Card';
 import { FigureGrid, Headline } from '../../components/text/Figure';
-import { formatShortDate } from '../../modules/format/dates';
 import {
   distanceMeasure,
   formatDistance,
@@ -12,7 +11,7 @@ import {
   measureText,
   timeMeasure,
 } from '../../modules/format/measures';
-import { formatPeriodChange } from '../../modules/format/takeaways';
+import { formatLongestTitle, formatPeriodChange, formatVersus } from '../../modules/format/periods';
 import { useStores } from '../../stores/useStores';
 import { useOpenRun } from '../navigation';
 
@@ -23,9 +22,8 @@ export const PeriodCard = observer(function PeriodCard() {
   const openRun = useOpenRun();
   const { units } = settings;
   const { period } = overview;
-  const { unit, current, earlier } = period;
+  const { unit, current } = period;
   const { longest } = current;
-  const before = (text: string) => (earlier ? `vs ${text}` : undefined);
   return (
     <Card>
       <Segmented label="Period" options={PERIODS} value={unit} onChange={(next) => overview.setPeriodUnit(next)} />
@@ -40,19 +38,23 @@ export const PeriodCard = observer(function PeriodCard() {
           {
             label: 'Time',
             measure: timeMeasure(current.durationSec),
-            note: before(measureText(timeMeasure(earlier?.durationSec ?? 0))),
+            note: formatVersus(period, ({ durationSec }) => measureText(timeMeasure(durationSec))),
           },
           {
             label: `Runs this ${unit}`,
             measure: measure(current.runs),
-            note: before(formatNumber(earlier?.runs ?? 0)),
+            note: formatVersus(period, ({ runs }) => formatNumber(runs)),
           },
         ]}
       />
       {longest && (
         <Readout
-          title={`Longest, on ${formatShortDate(longest.day)}`}
-          note={(earlier?.longest && before(formatDistance(earlier.longest.distanceM, units))) ?? ''}
+          title={formatLongestTitle(period, longest)}
+          note={
+            formatVersus(period, (totals) =>
+              totals.longest ? formatDistance(totals.longest.distanceM, units) : 'none',
+            ) ?? ''
+          }
           value={formatDistance(longest.distanceM, units)}
           onPress={() => openRun(longest)}
         />

@@ -1,16 +1,17 @@
 import { observer } from 'mobx-react';
 import { Card } from '../../components/layout/Card';
 import { FigureGrid } from '../../components/text/Figure';
+import { totalsTitle } from '../../modules/format/coverage';
 import { clockMeasure, distanceMeasure, measure, timeMeasure } from '../../modules/format/measures';
 import { useStores } from '../../stores/useStores';
 
 export const TotalsCard = observer(function TotalsCard() {
-  const { overview, runs, settings } = useStores();
+  const { overview, coverage, settings } = useStores();
   const { totals, average } = overview;
   const { units } = settings;
   if (!average) return null;
   return (
-    <Card title={runs.isLimited ? `Latest ${runs.freeRuns} runs` : 'All time'}>
+    <Card title={totalsTitle(coverage.ofWorkouts)}>
       <FigureGrid
         figures={[
           { label: 'Total distance', measure: distanceMeasure(totals.distanceM, units, 1), tone: 'distance' },

@@ -1,22 +1,27 @@
 import { observer } from 'mobx-react';
 import { Segmented } from '../../components/controls/Segmented';
+import { Card } from '../../components/layout/Card';
+import { Hint } from '../../components/text/messages';
+import { analysed } from '../../modules/format/coverage';
 import { useStores } from '../../stores/useStores';
 import { PassStatus } from '../parts/PassStatus';
 import { RunsScreen } from '../parts/RunsScreen';
-import { RangePicker, TrendCard } from '../parts/Trends';
+import { EmptyMetrics, RangePicker, TrendCard } from '../parts/Trends';
 import { ZonesCard } from './ZonesCard';
 
 const PACE_VIEWS = { raw: 'Raw', adjusted: 'Length-adjusted' };
 
 const PaceCard = observer(function PaceCard() {
-  const { paceHeart } = useStores();
+  const { paceHeart, coverage } = useStores();
+  if (!paceHeart.trends.latestOf('pace')) {
+    return (
+      <Card title="Pace">
+        <Hint>{`No ${analysed('run', coverage.ofWorkouts)} has a pace that a runner could hold. Check their distances and times in Health.`}</Hint>
+      </Card>
+    );
+  }
   return (
-    <TrendCard
-      trends={paceHeart.trends}
-      metric={paceHeart.view === 'raw' ? 'pace' : 'adjustedPace'}
-      title="Pace"
-      emptyHint="No run has a pace that a runner could hold. Check their distances and times in Health."
-    >
+    <TrendCard trends={paceHeart.trends} metric={paceHeart.view === 'raw' ? 'pace' : 'adjustedPace'} title="Pace">
       <Segmented
         label="Kind of pace"
         options={PACE_VIEWS}
@@ -28,16 +33,17 @@ const PaceCard = observer(function PaceCard() {
 });
 
 const HeartCards = observer(function HeartCards() {
-  const { paceHeart, summaries } = useStores();
-  const shared = { trends: paceHeart.trends, isPending: !summaries.isComplete };
+  const { paceHeart, sync } = useStores();
+  const { trends, absent } = paceHeart;
   return (
     <>
-      <TrendCard
-        {...shared}
-        metric="heartRate"
-        emptyHint="Run with a watch or strap, and allow Heart Rate for this app in Health."
-      />
-      <TrendCard {...shared} metric="beatDistance" />
+      <TrendCard trends={trends} metric="heartRate" />
+      <TrendCard trends={trends} metric="beatDistance" />
+      <EmptyMetrics absent={absent}>
+        {absent.has('none') && sync.hiddenKinds.includes('heartRate') && (
+          <Hint>Run with a watch or strap, and allow Heart Rate for this app in Health.</Hint>
+        )}
+      </EmptyMetrics>
     </>
   );
 });

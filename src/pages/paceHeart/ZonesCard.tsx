@@ -4,9 +4,9 @@ import { Card } from '../../components/layout/Card';
 import { Headline } from '../../components/text/Figure';
 import { Caption, Hint } from '../../components/text/messages';
 import type { Zone } from '../../interfaces/analysis';
-import { formatCount, formatNumber, formatShare } from '../../modules/format/measures';
-import { withinRange } from '../../modules/format/metrics';
+import { formatShare } from '../../modules/format/measures';
 import { formatEstimatedZones } from '../../modules/format/runDetail';
+import { formatZoneSources } from '../../modules/format/trends';
 import { useStores } from '../../stores/useStores';
 import { MaxHr } from '../parts/MaxHr';
 import { SoFar } from '../parts/PassStatus';
@@ -15,24 +15,18 @@ const METHOD =
   'Time in each zone. Z1 to Z5 start at 50, 60, 70, 80 and 90% of your maximum heart rate. Pauses count nothing.';
 
 const Zones = observer(function Zones({ zones }: { zones: readonly Zone[] }) {
-  const { paceHeart, summaries } = useStores();
-  const { coveredRuns, estimatedRuns, runs } = paceHeart.zoneTime;
-  if (coveredRuns === 0) {
-    return (
-      <Hint>
-        {summaries.isComplete
-          ? `No heart rate recorded ${withinRange(paceHeart.trends.range)}.`
-          : 'No heart rate read so far.'}
-      </Hint>
-    );
-  }
+  const { paceHeart, coverage } = useStores();
+  const { zoneTime, trends } = paceHeart;
+  const { coveredRuns, estimatedRuns } = zoneTime;
+  const sources = formatZoneSources(zoneTime, trends.range, coverage.since(trends.firstDay));
+  if (coveredRuns === 0) return <Hint>{sources}</Hint>;
   const most = zones.reduce((found, zone) => (zone.share > found.share ? zone : found));
   return (
     <>
       <Headline
         tone="heartRate"
         measure={[{ value: formatShare(most.share), unit: most.zone === 0 ? 'below Z1' : `in ${zoneName(most)}` }]}
-        note={`From ${formatNumber(coveredRuns)} of ${formatCount(runs, 'run')} ${withinRange(paceHeart.trends.range)}`}
+        note={sources}
       />
       <ZoneBar zones={zones} />
       {estimatedRuns > 0 && <Caption>{formatEstimatedZones(estimatedRuns, coveredRuns)}</Caption>}

@@ -53,5 +53,5 @@ export const PassStatus = observer(function PassStatus() {
 
 /** Marks figures that the pass may still change. */
 export const SoFar = observer(function SoFar() {
-  return !useStores().summaries.isComplete && <Caption>so far</Caption>;
+  return useStores().coverage.whole.isSoFar && <Caption>so far</Caption>;
 });

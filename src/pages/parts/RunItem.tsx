@@ -11,7 +11,7 @@ import { useStack } from '../navigation';
 
 /** A run as a row, wherever runs are listed. */
 export const RunItem = observer(function RunItem({ run, isLocked = false }: { run: Run; isLocked?: boolean }) {
-  const { runs, settings, calendar, summaries, bests, routes, shoes } = useStores();
+  const { runs, settings, calendar, summaries, bests, routes, shoes, coverage } = useStores();
   const stack = useStack();
   const { units } = settings;
   const pace = runs.paceOf(run);
@@ -36,7 +36,7 @@ export const RunItem = observer(function RunItem({ run, isLocked = false }: { ru
     <ListRow
       {...row}
       leading={<Thumbnail signature={summaries.of(run)?.signature} />}
-      badge={held.length > 0 && { icon: 'medal', tone: 'best', text: formatHeldBests(held) }}
+      badge={held.length > 0 && { icon: 'medal', tone: 'best', text: formatHeldBests(held, coverage.whole) }}
       note={[summaries.isInflated(run) && INFLATED_MARK, routes.nameOf(run), shoes.of(run)?.name]
         .filter(Boolean)
         .join(' · ')}

@@ -13,31 +13,33 @@ interface Props {
   action?: ReactNode;
   /** Shown only when there are runs. */
   children: ReactNode;
+  /** Shown above the empty state. */
+  withoutRuns?: ReactNode;
   footer?: ReactNode;
 }
 
 export const LimitBanner = observer(function LimitBanner() {
-  const { runs } = useStores();
+  const { runs, coverage } = useStores();
   const stack = useStack();
+  const { latestRuns } = coverage.ofWorkouts;
   return (
-    runs.isLimited && (
-      <UnlockBanner
-        analysed={runs.visible.length}
-        total={runs.counted.length}
-        onPress={() => stack.navigate('Unlock')}
-      />
+    latestRuns !== null && (
+      <UnlockBanner analysed={latestRuns} total={runs.counted.length} onPress={() => stack.navigate('Unlock')} />
     )
   );
 });
 
 /** A tab: it refreshes when pulled, and says which runs it covers. */
-export const RunsScreen = observer(function RunsScreen({ title, action, children, footer }: Props) {
+export const RunsScreen = observer(function RunsScreen({ title, action, children, withoutRuns, footer }: Props) {
   const { runs, pipeline } = useStores();
   return (
     <Screen bare="top" title={title} action={action} onRefresh={() => pipeline.sync()}>
       <EntriesNotice />
       {runs.counted.length === 0 ? (
-        <NoRuns />
+        <>
+          {withoutRuns}
+          <NoRuns />
+        </>
       ) : (
         <>
           <SyncFailureNotice />

@@ -1,20 +1,29 @@
 import { observer } from 'mobx-react';
 import type { ReactNode } from 'react';
 import { TrendChart } from '../../components/charts/TrendChart';
+import { ListRow } from '../../components/controls/ListRow';
 import { Segmented } from '../../components/controls/Segmented';
 import { Card } from '../../components/layout/Card';
+import { Rows } from '../../components/layout/Rows';
 import { Headline } from '../../components/text/Figure';
-import { Caption, Hint } from '../../components/text/messages';
+import { Hint } from '../../components/text/messages';
 import { toneOf } from '../../components/theme';
-import type { Metric, Trend } from '../../interfaces/trends';
-import { formatDate } from '../../modules/format/dates';
-import { measureText } from '../../modules/format/measures';
-import { formatChange, METRICS, RANGE_NAMES, withinRange } from '../../modules/format/metrics';
+import type { AbsentMetrics, Metric, Trend } from '../../interfaces/trends';
+import { formatAbsence } from '../../modules/format/coverage';
+import { METRICS } from '../../modules/format/metrics';
+import {
+  formatChange,
+  formatMetricNames,
+  formatNothingInRange,
+  RANGE_NAMES,
+  typicalMeasure,
+} from '../../modules/format/trends';
 import type { TrendsStore } from '../../stores/TrendsStore';
 import { useStores } from '../../stores/useStores';
 import { useOpenRun } from '../navigation';
+import { SoFar } from './PassStatus';
 
-export const RangePicker = observer(function RangePicker<Name extends string>({
+export const RangePicker = observer(function RangePicker<Name extends Metric>({
   trends,
 }: {
   trends: TrendsStore<Name>;
@@ -41,44 +50,60 @@ interface Props<Name extends Metric> {
   trends: TrendsStore<Name>;
   metric: Name;
   title?: string;
-  /** More may yet be read. */
-  isPending?: boolean;
-  /** Why nothing is recorded, where more can be said than that. */
-  emptyHint?: string;
+  /** Its values do not come from the pass. */
+  isDaily?: boolean;
   /** Above the headline. */
   children?: ReactNode;
 }
 
-/** One metric over the tab's range. Without any value it is one line. */
+/** One metric over the tab's range. Without any value it is left to `EmptyMetrics`. */
 export const TrendCard = observer(function TrendCard<Name extends Metric>(props: Props<Name>) {
-  const { trends, metric, isPending, emptyHint, children } = props;
-  const { units } = useStores().settings;
-  const { name, meaning, measureOf } = METRICS[metric];
+  const { trends, metric, isDaily, children } = props;
+  const stores = useStores();
+  const { units } = stores.settings;
+  const { name, meaning } = METRICS[metric];
   const { title = name } = props;
   const latest = trends.latestOf(metric);
-  if (!latest) {
-    return (
-      <Card title={title} aside={<Hint>{isPending ? 'None so far' : 'No data recorded'}</Hint>}>
-        {!isPending && emptyHint !== undefined && <Hint>{emptyHint}</Hint>}
-      </Card>
-    );
-  }
+  if (!latest) return null;
   const trend = trends.of(metric);
+  const coverage = stores.coverage.since(trends.firstDay);
   return (
-    <Card title={title} info={meaning} aside={isPending && <Caption>so far</Caption>}>
+    <Card title={title} info={meaning} aside={!isDaily && <SoFar />}>
       {children}
       {trend ? (
         <>
           <Headline
-            measure={measureOf(trend.median, units).map(({ value, unit }) => ({ value, unit: `${unit} median` }))}
+            measure={typicalMeasure(metric, trend, units, coverage)}
             tone={toneOf(metric)}
-            note={formatChange(metric, trend, units)}
+            note={formatChange(metric, trend, units, coverage)}
           />
           <RunTrendChart metric={metric} trend={trend} />
         </>
       ) : (
-        <Hint>{`Nothing ${withinRange(trends.range)}. The latest was ${measureText(measureOf(latest.value, units))}, on ${formatDate(latest.day)}.`}</Hint>
+        <Hint>{formatNothingInRange(metric, trends.range, latest, units, coverage)}</Hint>
       )}
+    </Card>
+  );
+});
+
+/** The metrics without any value, in one line for each reason. */
+export const EmptyMetrics = observer(function EmptyMetrics({
+  absent,
+  children,
+}: {
+  absent: AbsentMetrics;
+  children?: ReactNode;
+}) {
+  const { coverage } = useStores();
+  if (absent.size === 0) return null;
+  return (
+    <Card>
+      <Rows>
+        {[...absent].map(([absence, metrics]) => (
+          <ListRow key={absence} title={formatMetricNames(metrics)} note={formatAbsence(absence, coverage.whole)} />
+        ))}
+      </Rows>
+      {children}
     </Card>
   );
 });

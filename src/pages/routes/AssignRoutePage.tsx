@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Card } from '../../components/layout/Card';
 import { Screen } from '../../components/layout/Screen';
 import type { Route } from '../../interfaces/routes';
+import { covered } from '../../modules/format/coverage';
 import { useStores } from '../../stores/useStores';
 import { useClosesWhenGone, type PageProps } from '../navigation';
 import { RouteRows } from './RouteRows';
@@ -11,7 +12,7 @@ export const AssignRoutePage = observer(function AssignRoutePage({
   route: { params },
   navigation,
 }: PageProps<'AssignRoute'>) {
-  const { runs, routes, notices } = useStores();
+  const { runs, routes, coverage, notices } = useStores();
   const run = runs.visibleFor(params.runId);
   // The run's own screen, beneath this one, says why.
   useClosesWhenGone(!run, null);
@@ -22,7 +23,7 @@ export const AssignRoutePage = observer(function AssignRoutePage({
     (await notices.ifFailed(routes.assign(run, number))) && navigation.isFocused() && navigation.goBack();
   return (
     <Screen bare="bottom">
-      <Card>
+      <Card title={covered('Routes', coverage.whole)}>
         <RouteRows
           routes={routes.choicesFor(run.distanceM, routes.find(current ?? -1))}
           first={12}

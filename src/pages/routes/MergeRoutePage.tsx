@@ -5,12 +5,13 @@ import { Card } from '../../components/layout/Card';
 import { Screen } from '../../components/layout/Screen';
 import { Hint } from '../../components/text/messages';
 import type { Route } from '../../interfaces/routes';
+import { covered } from '../../modules/format/coverage';
 import { useStores } from '../../stores/useStores';
 import { useClosesWhenGone, type PageProps } from '../navigation';
 import { RouteRows } from './RouteRows';
 
 export const MergeRoutePage = observer(function MergeRoutePage({ route: { params } }: PageProps<'MergeRoute'>) {
-  const { routes, notices } = useStores();
+  const { routes, coverage, notices } = useStores();
   const [target, setTarget] = useState<Route | null>(null);
   const route = routes.find(params.number);
   // After the merge, its number finds the route that took it in, which the screen beneath then shows.
@@ -23,7 +24,7 @@ export const MergeRoutePage = observer(function MergeRoutePage({ route: { params
   return (
     <Screen bare="bottom">
       <Hint>{`Choose the route that takes in the runs of “${route.name}”.`}</Hint>
-      <Card>
+      <Card title={covered('Routes', coverage.whole)}>
         <RouteRows routes={routes.choicesFor(route.lengthM, route)} first={12} onChoose={setTarget} />
       </Card>
       {target && (

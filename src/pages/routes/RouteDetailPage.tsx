@@ -15,6 +15,7 @@ import type { Outline } from '../../interfaces/details';
 import type { Route } from '../../interfaces/routes';
 import type { Run } from '../../interfaces/run';
 import type { Units } from '../../interfaces/settings';
+import { covered } from '../../modules/format/coverage';
 import { formatDate } from '../../modules/format/dates';
 import { clockMeasure, distanceMeasure, measure } from '../../modules/format/measures';
 import { METRICS } from '../../modules/format/metrics';
@@ -45,7 +46,7 @@ export const RouteDetailPage = observer(function RouteDetailPage({
   route: { params },
   navigation,
 }: PageProps<'RouteDetail'>) {
-  const { routes, settings, notices } = useStores();
+  const { routes, settings, coverage, notices } = useStores();
   const { units } = settings;
   const route = routes.find(params.number);
   useClosesWhenGone(
@@ -63,14 +64,14 @@ export const RouteDetailPage = observer(function RouteDetailPage({
         <FigureGrid
           figures={[
             { label: 'Distance', measure: distanceMeasure(route.lengthM, units), tone: 'distance' },
-            { label: 'Runs', measure: measure(runs.length) },
+            { label: covered('Runs', coverage.whole), measure: measure(runs.length) },
             ranked.length > 0 && {
-              label: 'Best time',
+              label: covered('Best time', coverage.whole),
               measure: clockMeasure(ranked[0].durationSec),
               tone: 'best',
               note: formatDate(ranked[0].day),
             },
-            medianSec !== null && { label: 'Median time', measure: clockMeasure(medianSec) },
+            medianSec !== null && { label: covered('Typical time', coverage.whole), measure: clockMeasure(medianSec) },
           ]}
         />
         {shape && <RouteOutline run={shape.run} units={units} />}

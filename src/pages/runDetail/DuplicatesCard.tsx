@@ -6,14 +6,15 @@ import { Rows } from '../../components/layout/Rows';
 import type { Run } from '../../interfaces/run';
 import { formatStart } from '../../modules/format/dates';
 import { distanceMeasure, formatClock, measure, measureText, paceMeasure } from '../../modules/format/measures';
+import { formatCopies } from '../../modules/format/runDetail';
 import { useStores } from '../../stores/useStores';
 
 /** No rule can tell which recording is right, so the runner can. */
-export const DuplicatesCard = observer(function DuplicatesCard({ run }: { run: Run }) {
+export const DuplicatesCard = observer(function DuplicatesCard({ copies }: { copies: readonly Run[][] }) {
   const { runs, settings, calendar, notices } = useStores();
   const { units } = settings;
-  return runs.duplicatesOf(run).map((duplicate) => (
-    <Card key={duplicate.id} title={`Also recorded by ${duplicate.sourceName}`}>
+  return copies.map(([duplicate, ...alike]) => (
+    <Card key={duplicate.id} title={formatCopies([duplicate, ...alike])}>
       <Rows>
         <ListRow
           caption={formatStart(duplicate, calendar.style.uses24Hours)}

@@ -4,20 +4,19 @@ import { Toggle } from '../../components/controls/Toggle';
 import { Card } from '../../components/layout/Card';
 import { Rows } from '../../components/layout/Rows';
 import type { Run } from '../../interfaces/run';
-import { distanceTitle, effortMarks, formatRank } from '../../modules/format/bests';
+import { distanceTitle, effortMarks, rankLines } from '../../modules/format/bests';
 import { clockMeasure } from '../../modules/format/measures';
 import { useStores } from '../../stores/useStores';
 import { useStack } from '../navigation';
-import { SoFar } from '../parts/PassStatus';
 
 export const EffortsCard = observer(function EffortsCard({ run }: { run: Run }) {
-  const { bests, notices } = useStores();
+  const { bests, coverage, notices } = useStores();
   const stack = useStack();
   const efforts = bests.rankedEffortsOf(run);
   const isLeftOut = bests.isLeftOut(run);
   if (efforts.length === 0 && !isLeftOut) return null;
   return (
-    <Card title="Fastest efforts" aside={<SoFar />}>
+    <Card title="Fastest efforts">
       <Rows>
         {efforts.map((effort) => (
           <ListRow
@@ -25,8 +24,8 @@ export const EffortsCard = observer(function EffortsCard({ run }: { run: Run }) 
             caption={distanceTitle(effort.distance)}
             title={clockMeasure(effort.durationSec)}
             tone={effort.rank === 1 ? 'best' : undefined}
-            note={effortMarks(effort).join(' · ')}
-            values={formatRank(effort.rank, effort.of).split(/ (?=of \d)/)}
+            note={effortMarks(effort)}
+            values={rankLines(effort.rank, effort.of, coverage.whole)}
             onPress={() => stack.navigate('Distance', { distance: effort.distance })}
           />
         ))}

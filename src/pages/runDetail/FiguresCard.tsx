@@ -48,7 +48,9 @@ export const FiguresCard = observer(function FiguresCard({ run, detail }: { run:
       {comparison && (
         <>
           <Separator />
-          <Text variant="callout">{formatPeerComparison(comparison, units)}</Text>
+          <Text variant="callout" tone={comparison.gainSecPerKm === null ? 'secondary' : 'text'}>
+            {formatPeerComparison(comparison, units)}
+          </Text>
         </>
       )}
     </Card>

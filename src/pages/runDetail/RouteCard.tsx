@@ -5,12 +5,12 @@ import { Card } from '../../components/layout/Card';
 import { Rows } from '../../components/layout/Rows';
 import { Thumbnail } from '../../components/runs/Thumbnail';
 import type { Run } from '../../interfaces/run';
-import { formatRank } from '../../modules/format/bests';
+import { rankLines } from '../../modules/format/bests';
 import { useStores } from '../../stores/useStores';
 import { useStack } from '../navigation';
 
 export const RouteCard = observer(function RouteCard({ run }: { run: Run }) {
-  const { routes, notices } = useStores();
+  const { routes, coverage, notices } = useStores();
   const stack = useStack();
   if (routes.list.length === 0) return null;
   const route = routes.of(run);
@@ -22,7 +22,9 @@ export const RouteCard = observer(function RouteCard({ run }: { run: Run }) {
           <ListRow
             leading={<Thumbnail signature={route.shape?.signature} icon="route" />}
             title={route.name}
-            note={rank > 0 ? formatRank(rank, route.ranked.length) : 'Not ranked on this route'}
+            note={
+              rank > 0 ? rankLines(rank, route.ranked.length, coverage.whole).join(' ') : 'Not ranked on this route'
+            }
             onPress={() => stack.navigate('RouteDetail', { number: route.number })}
           />
         )}

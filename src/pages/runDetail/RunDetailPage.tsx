@@ -23,7 +23,7 @@ import { ShoeCard } from './ShoeCard';
 import { SplitsCard } from './SplitsCard';
 
 const RunHeading = observer(function RunHeading({ run }: { run: Run }) {
-  const { bests, calendar } = useStores();
+  const { bests, calendar, coverage } = useStores();
   const held = bests.heldBy(run);
   const facts = [
     run.startMinute !== null && formatTimeOfDay(run.startMinute, calendar.style.uses24Hours),
@@ -38,7 +38,7 @@ const RunHeading = observer(function RunHeading({ run }: { run: Run }) {
       <Hint>{facts.filter(Boolean).join(' · ')}</Hint>
       {held.length > 0 && (
         <Badge icon="medal" tone="best">
-          {formatHeldBests(held)}
+          {formatHeldBests(held, coverage.whole)}
         </Badge>
       )}
     </Column>
@@ -75,7 +75,7 @@ export const RunDetailPage = observer(function RunDetailPage({ route }: PageProp
       <EffortsCard run={run} />
       <RouteCard run={run} />
       <ShoeCard run={run} />
-      <DuplicatesCard run={run} />
+      <DuplicatesCard copies={detail.copies} />
     </Screen>
   );
 });

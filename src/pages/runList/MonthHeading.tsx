@@ -3,21 +3,13 @@ import { styled } from 'styled-components/native';
 import { Row } from '../../components/layout/flex';
 import { Caption } from '../../components/text/messages';
 import { Text } from '../../components/text/Text';
-import type { Totals } from '../../interfaces/analysis';
-import type { Month } from '../../interfaces/run';
-import { formatLongMonth } from '../../modules/format/dates';
+import type { RunListHeading } from '../../interfaces/analysis';
+import { formatLongMonth, formatSpan } from '../../modules/format/dates';
 import { formatCount, formatDistance, formatNumber } from '../../modules/format/measures';
 import { useStores } from '../../stores/useStores';
 
-export const MonthHeading = observer(function MonthHeading({
-  month,
-  totals,
-  lockedCount,
-}: {
-  month: Month;
-  totals: Totals;
-  lockedCount: number;
-}) {
+export const MonthHeading = observer(function MonthHeading({ heading }: { heading: RunListHeading }) {
+  const { heads, totals, lockedCount } = heading;
   const { units } = useStores().settings;
   const figures = [
     totals.runs > 0 && `${formatCount(totals.runs, 'run')} · ${formatDistance(totals.distanceM, units, 1)}`,
@@ -25,7 +17,7 @@ export const MonthHeading = observer(function MonthHeading({
   ];
   return (
     <Opaque $spread $wrap accessible role="heading">
-      <Text variant="headline">{`${formatLongMonth(month)} `}</Text>
+      <Text variant="headline">{`${typeof heads === 'string' ? formatLongMonth(heads) : formatSpan(heads)} `}</Text>
       <Caption>{figures.filter(Boolean).join(' · ')}</Caption>
     </Opaque>
   );

@@ -36,9 +36,12 @@ const Controls = observer(function Controls({ list }: { list: RunListStore }) {
   );
 });
 
-const Empty = observer(function Empty() {
+const Empty = observer(function Empty({ list }: { list: RunListStore }) {
   const { runs } = useStores();
-  return <Column $gap="md">{runs.counted.length === 0 ? <NoRuns /> : <Hint>No runs to show here.</Hint>}</Column>;
+  const reason = list.isAllLocked
+    ? 'These runs are locked, so they are listed only under Newest.'
+    : 'No runs to show here.';
+  return <Column $gap="md">{runs.counted.length === 0 ? <NoRuns /> : <Hint>{reason}</Hint>}</Column>;
 });
 
 const Header = observer(function Header({ list }: { list: RunListStore }) {
@@ -57,7 +60,7 @@ const renderItem = ({ item }: { item: RunListItem }) =>
       <RunItem run={item.run} isLocked={item.isLocked} />
     </RowGround>
   ) : (
-    <MonthHeading month={item.month} totals={item.totals} lockedCount={item.lockedCount} />
+    <MonthHeading heading={item} />
   );
 
 export const RunListPage = observer(function RunListPage({ route }: PageProps<'RunList'>) {
@@ -67,7 +70,7 @@ export const RunListPage = observer(function RunListPage({ route }: PageProps<'R
   const { bottom } = useSafeAreaInsets();
   const { items } = list;
   // Counted from the list's own header.
-  const headings = useMemo(() => items.flatMap((item, index) => ('month' in item ? [index + 1] : [])), [items]);
+  const headings = useMemo(() => items.flatMap((item, index) => ('heads' in item ? [index + 1] : [])), [items]);
   return (
     <>
       <Controls list={list} />
@@ -82,7 +85,7 @@ export const RunListPage = observer(function RunListPage({ route }: PageProps<'R
         initialNumToRender={10}
         windowSize={5}
         ListHeaderComponent={<Header list={list} />}
-        ListEmptyComponent={Empty}
+        ListEmptyComponent={<Empty list={list} />}
         contentContainerStyle={{ paddingHorizontal: space.lg, paddingBottom: space.xl + bottom }}
         {...usePullToRefresh(() => stores.pipeline.sync())}
       />

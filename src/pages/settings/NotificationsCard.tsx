@@ -20,7 +20,11 @@ export const NotificationsCard = observer(function NotificationsCard() {
           <Button kind="tinted" label="Open system settings" onPress={() => system.openSettings()} />
         </>
       ) : (
-        <Hint>You hear of a new best the next time that the app opens.</Hint>
+        <Hint>
+          {notifications.isOn
+            ? 'You hear of a new best the next time that the app opens, at the latest.'
+            : 'Turn on to be told when a new run sets a best.'}
+        </Hint>
       )}
     </Card>
   );

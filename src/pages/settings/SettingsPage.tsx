@@ -37,7 +37,7 @@ export const SettingsPage = observer(function SettingsPage() {
       <NotificationsCard />
       <Card title="Full history">
         <Hint>
-          {unlock.unlocked ? 'All your runs are analysed.' : `Your latest ${runs.freeRuns} runs are analysed for free.`}
+          {unlock.unlocked ? 'All your runs are unlocked.' : `Your latest ${runs.freeRuns} runs are analysed for free.`}
         </Hint>
         {!unlock.unlocked && <Button kind="tinted" label="Unlock all runs" onPress={() => stack.navigate('Unlock')} />}
         <RestoreButton />

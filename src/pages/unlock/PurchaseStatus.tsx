@@ -18,12 +18,17 @@ export function usePurchaseWatch(): void {
 /** How the last purchase or restore ended, else why nothing can be bought. Only the screen in front tells it. */
 export const PurchaseStatus = observer(function PurchaseStatus({ problem }: { problem?: StoreProblem }) {
   const { unlock } = useStores();
-  const outcome = unlock.outcome ?? problem;
-  if (!useIsFocused() || !outcome) return null;
-  return (
-    <Status tone={FAILURES.includes(outcome) ? 'error' : 'text'} align="center">
-      {PURCHASE_MESSAGES[outcome]}
-    </Status>
+  if (!useIsFocused()) return null;
+  const { outcome } = unlock;
+  // A request that is waiting says nothing of why the App Store fails now.
+  const outcomes = outcome === 'awaitingApproval' ? [outcome, problem] : [outcome ?? problem];
+  return outcomes.map(
+    (each) =>
+      each && (
+        <Status key={each} tone={FAILURES.includes(each) ? 'error' : 'text'} align="center">
+          {PURCHASE_MESSAGES[each]}
+        </Status>
+      ),
   );
 });
 

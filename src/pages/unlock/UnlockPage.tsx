@@ -34,7 +34,7 @@ const BuyButton = observer(function BuyButton() {
 /** What this runner would get. */
 const Gain = observer(function Gain() {
   const { runs, settings } = useStores();
-  const locked = runs.counted.slice(runs.visible.length);
+  const { locked } = runs;
   const oldest = locked.at(-1);
   const lockedM = sum(locked.map(({ distanceM }) => distanceM));
   return (

@@ -18,7 +18,7 @@ test.each(['Europe/Paris', null])(
     const moved = await relaunch(phone, app);
     await moved.pipeline.resyncAll();
     expect(moved.runs.visible[0].day).toBe('2025-01-01');
-    expect([moved.runs.visible[0].startMinute, moved.overview.bars.map(({ from }) => from)]).toEqual([
+    expect([moved.runs.visible[0].startMinute, moved.overview.barsOf('month').map(({ from }) => from)]).toEqual([
       0,
       ['2025-01-01'],
     ]);

@@ -8,9 +8,11 @@ export const ESTIMATE_DAYS = 90;
 
 const [, FIVE_KM, TEN_KM, HALF] = BEST_DISTANCES;
 
+export const firstEstimateDay = (today: Day): Day => addDays(today, 1 - ESTIMATE_DAYS);
+
 /** From the recent effort that rates best. A marathon needs a half or more, as shorter efforts say little of it. */
 export function raceEstimates(efforts: readonly Effort[], today: Day): RaceEstimate[] {
-  const from = addDays(today, 1 - ESTIMATE_DAYS);
+  const from = firstEstimateDay(today);
   const bestFirst = efforts
     .filter(({ run }) => run.day >= from)
     .sort((a, b) => equivalentSec(a, TEN_KM.distanceM) - equivalentSec(b, TEN_KM.distanceM));

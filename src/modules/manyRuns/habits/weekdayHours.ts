@@ -1,4 +1,5 @@
-import type { BusiestHour } from '../../../interfaces/habits';
+import { range, sum } from 'ramda';
+import type { BusiestHour, UsualTimes } from '../../../interfaces/habits';
 import type { Run } from '../../../interfaces/run';
 import { dayNumberOf, weekdayOf } from '../../basics/calendar/days';
 
@@ -16,3 +17,18 @@ export function busiestHour(grid: readonly (readonly number[])[]): BusiestHour {
   const index = counts.indexOf(Math.max(...counts));
   return { weekday: Math.floor(index / 24), hour: index % 24, runs: counts[index] };
 }
+
+/** A count within a tenth of the highest is as usual. */
+const RIVAL_SHARE = 0.9;
+const MOST_NAMED = 2;
+
+function usualAmong(counts: readonly number[]): number[] {
+  const most = Math.max(...counts);
+  const rivals = counts.flatMap((count, index) => (count >= most * RIVAL_SHARE ? [index] : []));
+  return most > 1 && rivals.length <= MOST_NAMED ? rivals : [];
+}
+
+export const usualTimes = (grid: readonly (readonly number[])[]): UsualTimes => ({
+  weekdays: usualAmong(grid.map(sum)),
+  hours: usualAmong(range(0, 24).map((hour) => sum(grid.map((hours) => hours[hour])))),
+});

@@ -1,17 +1,20 @@
 import type { RunListItem, RunOrder } from '../../../interfaces/analysis';
-import type { Month, Run } from '../../../interfaces/run';
-import { monthOf } from '../../basics/calendar/days';
+import type { DayRange, Month, Run } from '../../../interfaces/run';
+import { addDays, monthOf } from '../../basics/calendar/days';
 import { addTo } from '../../basics/maths/addTo';
 import { totalsOf } from '../volume/totals';
 
-/** Each month's heading, with the totals of its visible runs, and then its runs. */
-export function byMonth(newestFirst: readonly Run[], isVisible: (run: Run) => boolean): RunListItem[] {
+const SHORTEST_MONTH_DAYS = 28;
+
+/** Each month's heading, with the totals of its visible runs, and then its runs. A list of fewer `days` has one heading. */
+export function byMonth(newestFirst: readonly Run[], isVisible: (run: Run) => boolean, days?: DayRange): RunListItem[] {
+  const fewDays = days && days.to < addDays(days.from, SHORTEST_MONTH_DAYS - 1) ? days : null;
   const months = new Map<Month, Run[]>();
-  for (const run of newestFirst) addTo(months, monthOf(run.day), run);
+  for (const run of newestFirst) addTo(months, monthOf(fewDays?.from ?? run.day), run);
   return [...months].flatMap(([month, runs]) => {
     const visible = runs.filter(isVisible);
     return [
-      { key: month, month, totals: totalsOf(visible), lockedCount: runs.length - visible.length },
+      { key: month, heads: fewDays ?? month, totals: totalsOf(visible), lockedCount: runs.length - visible.length },
       ...runs.map((run) => ({ key: run.id, run, isLocked: visible.length < runs.length && !isVisible(run) })),
     ];
   });

@@ -1,8 +1,9 @@
 import { range } from 'ramda';
 import { dailyRuns, daysAgo, readings } from '../../../../tests/support/builders';
 import { install, zoneTimes } from '../../../../tests/support/phone';
-import { formatChange } from '../../format/metrics';
+import { formatChange } from '../../format/trends';
 
+const WHOLE = { latestRuns: null, isSoFar: false };
 const unlocked = { unlocked: true, inMemory: true };
 const trendsOf = async (entries) => (await install(entries, unlocked)).app.paceHeart.trends;
 const everyFourDays = (count, fieldsOf = () => ({})) =>
@@ -23,22 +24,23 @@ test('a tab opens on no range in which one of its charts is empty', async () => 
 test('the headline is the range’s median, and its change from the range before', async () => {
   const trends = await trendsOf(everyFourDays(60, (days) => ({ durationSec: days < 92 ? 1500 : 1560 })));
   const trend = trends.of('pace');
-  expect([trend.points.length, trend.median, formatChange('pace', trend, 'km')]).toEqual([
+  expect([trend.points.length, trend.median, formatChange('pace', trend, 'km', WHOLE)]).toEqual([
     23,
     300,
     '0:12/km faster than the 3 months before',
   ]);
   trends.setRange('all');
-  expect(trends.of('pace')).toMatchObject({ median: 312, change: null });
+  expect(trends.of('pace')).toMatchObject({ median: 312, change: { amount: -12, recent: { to: '2026-06-24' } } });
 });
 
 test.each([
-  [26, null],
-  [27, 'The same as before'],
+  [7, 'Too few runs to show a change'],
+  [26, 'About the same in 31 May – 24 Jun 2026 as in 28 Mar – 21 Apr 2026'],
+  [27, 'About the same as in 12–24 Mar 2026'],
 ])(
   'with %s runs, the change reads %j: it needs 4 runs, and names no period that the history lacks',
   async (count, text) => {
-    expect(formatChange('pace', (await trendsOf(everyFourDays(count))).of('pace'), 'km')).toBe(text);
+    expect(formatChange('pace', (await trendsOf(everyFourDays(count))).of('pace'), 'km', WHOLE)).toBe(text);
   },
 );
 

@@ -1,10 +1,12 @@
+import type { Horizon } from '../../../interfaces/analysis';
 import type { DayValue } from '../../../interfaces/daily';
-import type { Day, Run } from '../../../interfaces/run';
+import type { Day, DayRange, Run } from '../../../interfaces/run';
 import type { Trend, TrendChange, TrendPoint, TrendRange } from '../../../interfaces/trends';
 import { addDays, DAY_MS, dayNumberOf } from '../../basics/calendar/days';
 import { medianInPlace } from '../../basics/maths/median';
 import { spanWithoutOutliers } from '../../basics/maths/outliers';
 import { MIN_RUNS_PER_WINDOW } from '../../oneRun/workout/limits';
+import { isCut } from '../volume/totals';
 import { rangeStart } from './ranges';
 import { smoothedLines } from './smoothing';
 
@@ -46,17 +48,39 @@ function indexFrom(points: readonly TrendPoint[], day: Day): number {
   return index;
 }
 
-function changeOf(all: readonly TrendPoint[], first: number, median: number, earlierFrom: Day): TrendChange | null {
+const spanOf = (points: readonly TrendPoint[]): DayRange => ({
+  from: points[0].day,
+  to: points[points.length - 1].day,
+});
+
+const medianOf = (points: readonly TrendPoint[]) => medianInPlace(valuesOf(points));
+
+function changeFromBefore(
+  all: readonly TrendPoint[],
+  first: number,
+  earlierFrom: Day,
+  horizon: Horizon,
+): TrendChange | null {
   const earlier = all.slice(indexFrom(all, earlierFrom), first);
   if (Math.min(earlier.length, all.length - first) < MIN_RUNS_PER_WINDOW) return null;
+  const isWhole = all[0].day <= addDays(earlierFrom, LATE_START_DAYS) && !isCut(earlierFrom, horizon);
   return {
-    amount: median - medianInPlace(valuesOf(earlier)),
-    isWholeRange: all[0].day <= addDays(earlierFrom, LATE_START_DAYS),
+    amount: medianOf(all.slice(first)) - medianOf(earlier),
+    recent: null,
+    earlier: isWhole ? null : spanOf(earlier),
   };
 }
 
+function changeWithin(points: readonly TrendPoint[]): TrendChange | null {
+  const count = Math.max(MIN_RUNS_PER_WINDOW, Math.floor(points.length / 3));
+  if (points.length < 2 * count) return null;
+  const [earlier, recent] = [points.slice(0, count), points.slice(-count)];
+  return { amount: medianOf(recent) - medianOf(earlier), recent: spanOf(recent), earlier: spanOf(earlier) };
+}
+
 /** Null when the range holds no point. `all` is oldest first. */
-export function trendOf(all: readonly TrendPoint[], range: TrendRange, today: Day): Trend | null {
+export function trendOf(all: readonly TrendPoint[], range: TrendRange, horizon: Horizon): Trend | null {
+  const { today } = horizon;
   const from = rangeStart(range, today);
   const first = indexFrom(all, from);
   const points = all.slice(first);
@@ -69,7 +93,7 @@ export function trendOf(all: readonly TrendPoint[], range: TrendRange, today: Da
     toMs: range === 'all' ? lastMs : Math.max(lastMs, timeOf(today)),
     points,
     lines: smoothedLines(points),
-    change: first > 0 ? changeOf(all, first, span.median, rangeStart(range, today, 2)) : null,
+    change: changeFromBefore(all, first, rangeStart(range, today, 2), horizon) ?? changeWithin(points),
     ...span,
   };
 }

@@ -10,7 +10,7 @@ import {
   sameDayIn,
   weekStartOf,
 } from '../../basics/calendar/days';
-import { isCut, lastComparedDay, runsWithin, totalsOf } from './totals';
+import { isCut, lastComparedDay, runsWithin, totalsOf, whyNotCompared } from './totals';
 
 function periodAround(day: Day, unit: PeriodUnit, firstWeekday: number): DayRange {
   if (unit === 'year') return { from: `${day.slice(0, 4)}-01-01`, to: `${day.slice(0, 4)}-12-31` };
@@ -62,16 +62,15 @@ export function periodOf(runs: readonly Run[], unit: PeriodUnit, horizon: Horizo
   const lastDay = lastComparedDay(runs, horizon);
   const from = dayBefore(days.from, unit);
   const to = lastDay < days.from ? addDays(from, -1) : dayBefore(lastDay, unit);
-  const isComparable = !isCut(from, horizon) && horizon.firstDay <= (to < from ? from : to);
+  const whyNot = whyNotCompared({ from, to }, horizon);
   // On 30 March, February has only 28 days to hold against this month's.
   const isShorter = unit === 'month' && lastDay >= days.from && to.slice(8) < lastDay.slice(8);
   return {
     unit,
     current,
     partial: isCut(days.from, horizon),
-    earlier: isComparable ? totalsWithin(runs, { from, to }) : null,
-    comparedM: isShorter
-      ? totalsWithin(runs, { from: days.from, to: sameDayIn(monthOf(lastDay), to) }).distanceM
-      : current.distanceM,
+    earlier: whyNot ? null : totalsWithin(runs, { from, to }),
+    whyNot,
+    compared: isShorter ? totalsWithin(runs, { from: days.from, to: sameDayIn(monthOf(lastDay), to) }) : current,
   };
 }

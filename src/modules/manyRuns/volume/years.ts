@@ -1,7 +1,7 @@
-import type { Horizon, YearLine } from '../../../interfaces/analysis';
+import type { Horizon, YearLead, YearLine } from '../../../interfaces/analysis';
 import type { Day, Run } from '../../../interfaces/run';
 import { yearOf } from '../../basics/calendar/days';
-import { isCut } from './totals';
+import { isCut, whyNotCompared } from './totals';
 
 const DATES = 366;
 const FIRST_DATE_OF_MONTH = [0, 31, 60, 91, 121, 152, 182, 213, 244, 274, 305, 335];
@@ -10,11 +10,13 @@ const FIRST_DATE_OF_MONTH = [0, 31, 60, 91, 121, 152, 182, 213, 244, 274, 305, 3
 export const dateIndexOf = (day: Day): number =>
   FIRST_DATE_OF_MONTH[Number(day.slice(5, 7)) - 1] + Number(day.slice(8)) - 1;
 
-/** A line for this year and each year with a run, oldest first. */
+/** A line for each year with a run, for this year, and for last year if it had none. Oldest first. */
 export function yearLines(runs: readonly Run[], horizon: Horizon): YearLine[] {
   const thisYear = yearOf(horizon.today);
   const noDistance = () => new Array<number>(DATES).fill(0);
   const byYear = new Map([[thisYear, noDistance()]]);
+  const lastNewYear = `${thisYear - 1}-01-01`;
+  if (horizon.startDay < lastNewYear && !isCut(lastNewYear, horizon)) byYear.set(thisYear - 1, noDistance());
   for (const { day, distanceM } of runs) {
     const year = yearOf(day);
     if (year > thisYear) continue;
@@ -34,6 +36,16 @@ export function yearLines(runs: readonly Run[], horizon: Horizon): YearLine[] {
     });
 }
 
-/** How far this year is ahead of another by the end of a date. Null when the free limit cuts either. */
-export const leadM = (current: YearLine, other: YearLine, dateIndex: number): number | null =>
-  current.partial || other.partial ? null : (current.cumulativeM[dateIndex] ?? 0) - (other.cumulativeM[dateIndex] ?? 0);
+/** How far this year is ahead of another by the end of a date. Without another, it says why there is none. */
+export function yearLead(current: YearLine, other: YearLine | null, date: number, horizon: Horizon): YearLead {
+  const year = other?.year ?? current.year - 1;
+  const whyNot = whyNotCompared({ from: `${year}-01-01`, to: `${year}-12-31` }, horizon);
+  const isCompared = other !== null && whyNot === null && date < current.cumulativeM.length;
+  return {
+    date,
+    current,
+    other,
+    whyNot,
+    leadM: isCompared ? current.cumulativeM[date] - other.cumulativeM[date] : null,
+  };
+}

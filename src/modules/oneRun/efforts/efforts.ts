@@ -1,5 +1,5 @@
 import type { Curve, RunAnalysis } from '../../../interfaces/curve';
-import type { Run } from '../../../interfaces/run';
+import type { Run, TimedDistance } from '../../../interfaces/run';
 import type { BestDistance, EffortsSec, RunEfforts } from '../../../interfaces/summary';
 import { isEstimated } from '../curve/readCurve';
 import { lastMovementMs, movingMsAt } from '../workout/movingTime';
@@ -11,7 +11,7 @@ import { fastestStretch, onWallClock } from './fastestStretch';
 const MAX_SHORTFALL = 0.005;
 
 /** Without a curve, a whole run counts for a distance this near to its own. */
-const WHOLE_RUN_TOLERANCE = 0.02;
+export const WHOLE_RUN_TOLERANCE = 0.02;
 
 /** A shorter stop changes no time as it is shown. */
 const MIN_PAUSE_MS = 1000;
@@ -44,6 +44,12 @@ function wholeRunTimer(run: Run): Timer {
       ? { timeSec: (wholeSec * targetM) / run.distanceM, isEstimate: true, hasPause }
       : null;
 }
+
+/** Its average alone beats the world's best over a distance that it covers, so it was not run. */
+export const averagesOverWorldBest = ({ distanceM, durationSec }: TimedDistance): boolean =>
+  BEST_DISTANCES.some(
+    (best) => best.distanceM <= distanceM && (durationSec * best.distanceM) / distanceM < best.worldBestSec,
+  );
 
 const NO_EFFORTS: RunEfforts = { effortsSec: {}, estimatedEfforts: [], pausedEfforts: [] };
 

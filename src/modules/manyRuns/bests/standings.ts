@@ -1,0 +1,56 @@
+import type { BestStanding, NoBestReason, Rankings } from '../../../interfaces/bests';
+import type { Readings } from '../../../interfaces/pipeline';
+import type { Run, TimedDistance } from '../../../interfaces/run';
+import { BEST_DISTANCES } from '../../oneRun/efforts/distances';
+import { averagesOverWorldBest, WHOLE_RUN_TOLERANCE } from '../../oneRun/efforts/efforts';
+
+interface Sources {
+  /** Also those of runs that are left out. */
+  readonly allEfforts: Rankings;
+  readonly rankings: Rankings;
+  readonly visible: readonly Run[];
+  readonly locked: readonly Run[];
+  readonly leftOut: readonly Run[];
+  /** As `untimedRuns` gives them. */
+  readonly untimed: readonly Run[];
+  readonly isSoFar: boolean;
+}
+
+const secPerM = ({ distanceM, durationSec }: TimedDistance) => durationSec / distanceM;
+
+/** The runs that have only their average to show, fastest first. `paced` are those whose pace can be compared. */
+export const untimedRuns = (paced: readonly Run[], records: Readings['records']): Run[] =>
+  paced
+    .filter((run) => records.get(run.id)?.summary?.effortBasis === null && !averagesOverWorldBest(run))
+    .sort((a, b) => secPerM(a) - secPerM(b));
+
+/** Each distance's best, or the true reason why it has none. */
+export function standingsOf({
+  allEfforts,
+  rankings,
+  visible,
+  locked,
+  leftOut,
+  untimed,
+  isSoFar,
+}: Sources): BestStanding[] {
+  return BEST_DISTANCES.map(({ key, distanceM }) => {
+    const best = rankings[key].at(0);
+    const covers = (run: Run) => run.distanceM >= distanceM;
+    const longer = untimed.find(
+      (run) => run.distanceM > distanceM * (1 + WHOLE_RUN_TOLERANCE) && !leftOut.includes(run),
+    );
+    function whyNone(): NoBestReason {
+      if (isSoFar) return 'pending';
+      if (longer) return 'noSamples';
+      if (allEfforts[key].length > 0 || leftOut.some(covers)) return 'leftOut';
+      if (visible.some(covers)) return 'noRun';
+      return locked.some((run) => run.distanceM >= distanceM * (1 - WHOLE_RUN_TOLERANCE)) ? 'locked' : 'notRun';
+    }
+    return {
+      distance: key,
+      best: best ?? whyNone(),
+      untimed: longer && (!best || secPerM(longer) < secPerM(best)) ? longer : null,
+    };
+  });
+}

@@ -1,0 +1,296 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { range } from 'ramda';
+import {
+  along,
+  DAY,
+  daysAgo,
+  even,
+  HOUR,
+  NOW,
+  paused,
+  readings,
+  run,
+  spans,
+  square,
+  START,
+} from '../../tests/support/builders';
+import { newPhone, nextTick, notified } from '../../tests/support/phone';
+import { button, chartNamed, holdPass, meanwhile, openApp, returnOnScreen, texts } from '../../tests/support/screens';
+
+const shows = (...expected) =>
+  expect(texts()).toEqual(
+    expect.arrayContaining(expected.map((each) => (each instanceof RegExp ? expect.stringMatching(each) : each))),
+  );
+const lacks = (pattern) => expect(texts().filter((text) => pattern.test(text))).toEqual([]);
+
+function phoneAt(now, entries, options) {
+  const phone = newPhone(entries, options);
+  phone.nowMs = Date.parse(now);
+  return phone;
+}
+
+/** 5 km each morning, both days included. */
+const mornings = (from, to) =>
+  range(0, (Date.parse(to) - Date.parse(from)) / DAY + 1).map((day) =>
+    run({ start: Date.parse(from) + day * DAY + 7 * HOUR }),
+  );
+
+describe('while runs are locked', () => {
+  const onLoop = (days, secPerKm) => daysAgo(days, along(square(), { secPerKm }));
+  const history = () => [onLoop(0, 280), ...range(1, 28).map((days) => onLoop(days, 300)), onLoop(400, 250)];
+
+  test('a medal, a rank, a comparison and a route say what they cover', async () => {
+    const { press } = await openApp(newPhone(history()));
+    shows('Best 1 km, 5 km of your latest 20');
+    await press('All runs');
+    shows('Best 1 km, 5 km of your latest 20');
+    await press(/^Wed 24 Jun/);
+    shows(
+      'Best 1 km, 5 km of your latest 20',
+      /of your 19 analysed runs of about this length/,
+      'Fastest of your latest 20',
+    );
+    expect(button(/^5 km, 23:20, .*Fastest, of your latest 20$/)).toBeOnTheScreen();
+    await press(/Route 1, Fastest/);
+    shows('Best time of your latest 20', 'Runs of your latest 20');
+  });
+
+  test('Bests, the estimates and a distance’s page do, and claim no first and no year', async () => {
+    const { press } = await openApp(newPhone(history()));
+    await press('Bests & Routes');
+    shows('Bests of your latest 20', 'Race estimates of your latest 20', 'Routes of your latest 20');
+    await press('Top ten: 5 km');
+    shows('Best of your latest 20', 'Top ten of your latest 20');
+    lacks(/first|year/);
+  });
+
+  test.each([
+    [50, '20+ weeks'],
+    [20, '20 weeks'],
+  ])('a streak of %s weeks reads "%s"', async (weeks, streak) => {
+    const { press } = await openApp(newPhone([...range(0, weeks).map((week) => daysAgo(7 * week)), daysAgo(500)]));
+    await press('Habits');
+    expect(screen.getByLabelText(`Current streak: ${streak}`)).toBeVisible();
+    expect(screen.getByLabelText('Longest streak: 20+ weeks')).toBeVisible();
+  });
+
+  test('a metric, last year, and a year of the list or calendar say that they are locked', async () => {
+    const old = daysAgo(400, { samples: { power: readings(0, 1500, 5, 250) } });
+    const daily = { vo2max: [[NOW - 400 * DAY, NOW - 400 * DAY, 50, 'Watch']] };
+    const { press } = await openApp(newPhone([...range(0, 20).map((days) => daysAgo(days)), old], { daily }));
+    await press('Form');
+    expect(
+      screen.getByLabelText('VO₂max and power, None with your latest 20 runs. Older data is locked.'),
+    ).toBeVisible();
+    shows(/Not compared, as 2025 has locked days/);
+    await press('Habits');
+    await press('Earlier year');
+    shows('Locked', 'Unlock all runs to see this year.');
+    await press('Overview');
+    await press('All runs');
+    await press('Fastest', 'radio');
+    await press('2025', 'radio');
+    shows(/^These runs are locked/);
+  });
+});
+
+test('during the pass, medals and routes say "so far"', async () => {
+  const entries = range(0, 30).map((days) => daysAgo(days, along(square(), { secPerKm: 300 + days })));
+  const phone = newPhone(entries);
+  const { app, press } = await openApp(phone);
+  const goOn = holdPass(phone, entries.slice(20));
+  await act(() => app.unlock.buy().then(nextTick));
+  shows('Best 1 km, 5 km so far');
+  await fireEvent.press(button('Bests & Routes'));
+  shows('Bests so far', 'Routes so far');
+  await meanwhile(app, goOn);
+  await press('Bests & Routes');
+  lacks(/so far/);
+});
+
+describe('a distance without a best gives the true reason', () => {
+  async function bestsOf(entries, change = () => undefined) {
+    const opened = await openApp(newPhone(entries));
+    await meanwhile(opened.app, () => change(opened.app));
+    await opened.press('Bests & Routes');
+    return opened;
+  }
+
+  test('18 runs of 6 km, each with a total alone', async () => {
+    const { press } = await bestsOf(
+      range(0, 18).map((days) => daysAgo(days, { distanceM: 6000, durationSec: 1800 + days })),
+    );
+    for (const label of ['5 km, No distance samples to time', '10 km, Not run yet'])
+      expect(screen.getByLabelText(label)).toBeVisible();
+    await press('Your 6 km averaged 5:00/km');
+    expect(screen.getByLabelText('Duration: 30:00')).toBeOnTheScreen();
+  });
+
+  test('5 km in 60:00, and 10 km in 46:00 as one sample', async () => {
+    await bestsOf([daysAgo(1, { durationSec: 3600 }), daysAgo(2, { distanceM: 10_000, durationSec: 2760 })]);
+    expect(button(/^5 km, 1:00:00/)).toBeVisible();
+    expect(screen.getAllByText('Your 10 km averaged 4:36/km')).toHaveLength(2);
+  });
+
+  test('the only marathon is left out', async () => {
+    await bestsOf([daysAgo(1, even(42_200, 14_000))], (app) => app.bests.setLeftOut(app.runs.visible[0], true));
+    expect(screen.getByLabelText('Marathon, Left out of bests')).toBeVisible();
+  });
+
+  test('a ride with only a total has no average to show', async () => {
+    await bestsOf([daysAgo(1, { distanceM: 20_000, durationSec: 2880 })]);
+    expect(screen.getByLabelText('10 km, No run this long can be timed')).toBeVisible();
+    lacks(/averaged/);
+  });
+});
+
+test('a treadmill run without samples hears no word of permissions', async () => {
+  const { press } = await openApp(newPhone([run({ indoor: true })]));
+  await press(/^Mon 4 May/);
+  shows(/^No splits, because/);
+  lacks(/allow|Settings/i);
+});
+
+describe('a period is compared with the one before it', () => {
+  test('not where the history starts on 18 November, on 20 December', async () => {
+    const { press } = await openApp(
+      phoneAt('2026-12-20T12:00Z', mornings('2026-11-18', '2026-12-20'), { unlocked: true }),
+    );
+    for (const period of ['This month', 'This year']) {
+      await press(period, 'radio');
+      shows('Not compared, as your history starts on 18 Nov 2026.');
+      lacks(/^vs /);
+    }
+  });
+
+  test('nor on Form in June, where it starts on 2 December', async () => {
+    const { press } = await openApp(newPhone([run({ start: '2025-12-02' }), run()]));
+    await press('Form');
+    shows('This year. Not compared, as your history starts on 2 Dec 2025.');
+  });
+
+  test('as about the same, for 5.01 km after 5.05 km', async () => {
+    await openApp(newPhone([daysAgo(0, { distanceM: 5010 }), daysAgo(7, { distanceM: 5050 })]));
+    shows('About the same as last week by Wednesday.');
+  });
+
+  test('up to yesterday before today’s run, and says so', async () => {
+    const { press } = await openApp(
+      phoneAt('2026-06-24T06:00Z', mornings('2026-02-24', '2026-06-23'), { unlocked: true }),
+    );
+
+    shows('About the same as last week by Tuesday.');
+    expect(screen.getByText(/in the last 28 days up to yesterday, about the same as/)).toBeVisible();
+    await press('This month', 'radio');
+    shows('About the same as last month by the 23rd.');
+  });
+
+  test('over 28 days in all of its figures, on 30 March', async () => {
+    const { press } = await openApp(
+      phoneAt('2026-03-30T12:00Z', mornings('2026-02-01', '2026-03-30'), { unlocked: true }),
+    );
+    await press('This month', 'radio');
+    shows(
+      'About the same as last month by the 28th.',
+      '11 h 40 min vs 11 h 40 min by the 28th',
+      '28 vs 28 by the 28th',
+    );
+  });
+
+  test('by the chosen date on Form, where the headline agrees with the totals beneath', async () => {
+    const runOn = (start, distanceM) => run({ start, distanceM, durationSec: 9000 });
+    const { press } = await openApp(
+      newPhone([runOn('2025-01-03', 10_000), runOn('2025-05-01', 40_000), runOn('2026-02-01', 14_000)]),
+    );
+    await press('Form');
+    expect(screen.getByLabelText('36 km behind, Against 2025 by 23 Jun')).toBeVisible();
+    await (await chartNamed(/^Distance through the year/)).touch([80, 50]);
+    expect(screen.getByLabelText(/^4 km ahead, Against 2025 by \d+ (Feb|Mar)$/)).toBeVisible();
+    for (const label of [/^2026 by .*: 14 km/, /^2025 by .*: 10 km/])
+      expect(screen.getByLabelText(label)).toBeVisible();
+  });
+});
+
+test('6 Saturdays, 6 Sundays and 2 Tuesdays are Saturdays and Sundays', async () => {
+  const at = (day, week, hour) => run({ start: Date.UTC(2026, 4, day + 7 * week, hour) });
+  const weekends = range(0, 6).flatMap((week) => [at(2, week, 6 + week), at(3, week, 12 + week)]);
+  const { press } = await openApp(newPhone([...weekends, at(5, 0, 19), at(5, 1, 19)]));
+  await press('Habits');
+  for (const label of ['Day: Saturdays and Sundays', 'Start: 19:00–20:00'])
+    expect(screen.getByLabelText(label)).toBeVisible();
+});
+
+test('a new watch from mid-month shows its readings, also without any run', async () => {
+  const reading = (day, value, source) => [Date.UTC(2026, 5, day, 9), Date.UTC(2026, 5, day, 9), value, source];
+  const vo2max = [...range(1, 21).map((day) => reading(day, 48, 'Old')), reading(23, 51, 'New')];
+  const { press } = await openApp(newPhone([], { daily: { vo2max } }));
+  await press('Form');
+  expect(screen.getByLabelText('Tue 23 Jun 2026, Latest, 51.0 ml/kg/min')).toBeVisible();
+});
+
+test('a run without enough like it, and a trend on "All", have a verdict or a reason', async () => {
+  const { press } = await openApp(
+    newPhone(range(0, 12).map((month) => daysAgo(31 * month, { durationSec: month < 6 ? 1440 : 1500 }))),
+  );
+  await press(/^Wed 24 Jun/);
+  shows('Too few runs of about this length in the 90 days before to compare.');
+  await press('Back');
+  await press('Pace & Heart');
+  shows('Too few runs to show a change');
+  await press('All', 'radio');
+  shows('0:12/km faster in Mar–Jun 2026 than in Jul–Oct 2025');
+});
+
+test('a day’s runs are headed by the day’s total', async () => {
+  const { press } = await openApp(
+    newPhone([run(), run({ start: START + 9 * HOUR, distanceM: 4000 }), run({ start: START - DAY })]),
+  );
+  await press('Habits');
+  await press(/^Mon 4 May 2026, 2 runs/);
+  shows('4 May 2026', '2 runs · 9.0 km');
+});
+
+test('notifications that are off promise nothing, and two runs’ bests read as two', async () => {
+  const phone = newPhone([daysAgo(9, even(5000, 1500))]);
+  const { app, press } = await openApp(phone);
+  await press('Settings');
+  shows('Turn on to be told when a new run sets a best.');
+  await press('New personal bests', 'switch');
+  await returnOnScreen(phone, app, () =>
+    [daysAgo(0, even(5000, 1450)), daysAgo(1, even(1000, 240))].forEach((entry) => phone.health.add(entry)),
+  );
+  expect(notified(phone)).toEqual(['New 5 km best: 24:10. In another run: 1 km in 4:00.']);
+});
+
+test('an effort that holds a pause says that stops count', async () => {
+  const distance = [...spans(0, 750, 3, 10), ...spans(870, 1620, 3, 10)];
+  const { press } = await openApp(newPhone([run({ ...paused([750, 870]), samples: { distance } })]));
+  await press(/^Mon 4 May/);
+  for (const name of [/^5 km, 27:00, Stops count/, /^1 km, 5:00, The only/]) expect(button(name)).toBeOnTheScreen();
+});
+
+test('identical copies of a run share one card', async () => {
+  const { press } = await openApp(
+    newPhone([run({ distanceM: 5010 }), ...['Relay', 'Relay', 'Sync'].map((source) => run({ source }))]),
+  );
+  await press(/^Mon 4 May/);
+  expect(texts().filter((text) => text.startsWith('Also recorded'))).toEqual([
+    'Also recorded by Relay and Sync (3 copies)',
+  ]);
+});
+
+test('the bars reach the current period', async () => {
+  await openApp(newPhone([run({ start: '2026-04-04' })]));
+  expect(screen.getByRole('slider', { name: /May 2026: 0.0 km. June 2026: 0.0 km.$/ })).toBeVisible();
+});
+
+test('Back retraces each screen, also when one run was opened twice', async () => {
+  const { press } = await openApp(newPhone([run()]));
+  await press(/^Mon 4 May/);
+  await press(/^5 km, 25:00/);
+  await press(/^1st, 25:00/);
+  for (const heading of ['Top ten', 'Fastest efforts', 'Latest run']) {
+    await press('Back');
+    expect(await screen.findByRole('heading', { name: heading })).toBeOnTheScreen();
+  }
+});
