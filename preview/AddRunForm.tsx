@@ -12,7 +12,7 @@ export function AddRunForm({ phone }: { phone: BrowserPhone }) {
   const [error, setError] = useState<string | null>(null);
 
   function add() {
-    const km = parseDecimal(form.km);
+    const km = parseDecimal(form.km, 500);
     const parts = form.time.trim().match(/^(?:(\d+):)?(\d+):([0-5]\d)$/);
     const durationSec = parts ? Number(parts[1] ?? 0) * 3600 + Number(parts[2]) * 60 + Number(parts[3]) : 0;
     const isValid =

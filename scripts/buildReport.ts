@@ -93,7 +93,11 @@ export function describeTabs({ runs, settings, overview, paceHeart, daily, bests
       bests.distances.slice(1),
       (key) => estimates.find(({ distance }) => distance === key)?.durationSec,
     ),
-    routes: routes.list.map((route) => ({ name: route.name, runIds: route.runs.map(({ id }) => id) })),
+    routes: routes.list.map((route) => ({
+      name: route.name,
+      runIds: route.runs.map(({ id }) => id),
+      bestRunId: route.ranked.at(0)?.id ?? null,
+    })),
     daily: { vo2max: daily.valuesOf('vo2max'), restingHr: daily.valuesOf('restingHr') },
   };
 }

@@ -35,6 +35,7 @@ export interface Shoe {
   readonly startDay: Day;
   readonly limitM: number | null;
   readonly startingM: number;
+  /** From its start date, until a later default starts. */
   readonly isDefault: boolean;
   readonly isRetired: boolean;
 }

@@ -40,9 +40,17 @@ export interface Frequency {
 
 export interface ShoeWear {
   readonly shoe: Shoe;
+  /** Its name, and what tells it from another pair of that name. */
+  readonly label: string;
   readonly distanceM: number;
   readonly runCount: number;
   readonly isWornOut: boolean;
+}
+
+/** The runs that a pair would take from its start date on, and those before it that it would release. */
+export interface PastRuns {
+  readonly taken: readonly Run[];
+  readonly released: readonly Run[];
 }
 
 /** The Shoe form as typed. Distances are in the chosen unit. */

@@ -23,15 +23,25 @@ export type ShapeState =
   | { readonly state: 'pending'; readonly next: Run }
   | { readonly state: 'gone' };
 
+export type NoRankReason = 'leftOut' | 'indoor' | 'noPace' | 'jumps' | 'notRun' | 'otherLength' | 'noGround';
+
 /** Ground that is run again and again, as far as the visible runs show it. */
 export interface Route {
   readonly number: number;
   readonly name: string;
   readonly shape: Shape | null;
-  readonly lengthM: number;
-  /** Newest first. Never empty. */
+  /** Null once every run that it took its ground from is gone. */
+  readonly lengthM: number | null;
+  /** Newest first. Empty only on a route that the runner has named. */
   readonly runs: readonly Run[];
-  /** Those of about the route's length, fastest first. */
+  /** By pace, fastest first. */
   readonly ranked: readonly Run[];
   readonly medianSec: number | null;
+}
+
+/** Why a route did not take a name. */
+export interface NameRefusal {
+  readonly message: string;
+  /** The route that has it, which this one could be merged into. */
+  readonly holder?: Route;
 }

@@ -20,6 +20,8 @@ export interface RunEfforts {
   readonly estimatedEfforts: readonly BestDistance[];
   /** Those whose clock runs through a pause. */
   readonly pausedEfforts: readonly BestDistance[];
+  /** It was not run on foot, and so has none. */
+  readonly beatsWorldBest: boolean;
 }
 
 /** Fifty points spread evenly along a track, in whole metres from the first. */
@@ -28,6 +30,8 @@ export interface Signature {
   readonly longitude: number;
   readonly eastM: readonly number[];
   readonly southM: readonly number[];
+  /** About how far the runner had gone when the track began. */
+  readonly lateM: number;
 }
 
 /** All that the tabs need of a run's samples. */

@@ -136,7 +136,7 @@ test('9: after merging A into B, B lists all runs and A is gone', async () => {
   expect(opened.app.routes.list).toHaveLength(2);
   await opened.press('Merge');
   expect(await screen.findByRole('heading', { name: 'Route 2' })).toBeOnTheScreen();
-  expect(labelsOf(runRows()).filter((label) => label.includes('Route 2'))).toHaveLength(4);
+  expect(labelsOf(runRows()).filter((label) => label.includes('of 4'))).toHaveLength(4);
   await opened.press('Back');
   await lasts(phone, opened, async ({ press }) => {
     await press('Bests & Routes');
@@ -160,7 +160,7 @@ test('10: a default shoe with a limit of 5 km shows 6 km and its badge after two
   await meanwhile(opened.app, () => opened.app.pipeline.resyncAll());
   await lasts(phone, opened, async ({ press }) => {
     await press('Habits');
-    expect(button('Pegasus, Limit reached, 2 runs · Default, 6.0 km, of 5.0 km')).toBeVisible();
+    expect(button('Pegasus, Limit reached, 2 runs · Default, 6.0 km, of 5 km')).toBeVisible();
   });
 });
 

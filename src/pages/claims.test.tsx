@@ -52,7 +52,7 @@ describe('while runs are locked', () => {
     );
     expect(button(/^5 km, 23:20, .*Fastest, of your latest 20$/)).toBeOnTheScreen();
     await press(/Route 1, Fastest/);
-    shows('Best time of your latest 20', 'Runs of your latest 20');
+    shows('Best of your latest 20', 'Runs of your latest 20');
   });
 
   test('Bests, the estimates and a distance’s page do, and claim no first and no year', async () => {

@@ -240,7 +240,7 @@ test('the Shoe form offers past runs, asks before dropping what was typed, and b
   await press('Cancel');
   await act(() => screen.getByTestId('date').props.onChange({ nativeEvent: { timestamp: Date.UTC(2026, 5, 23, 12) } }));
   await press('Save');
-  expect(screen.getByText('Also assign the 2 runs since this date that have no shoe?')).toBeOnTheScreen();
+  expect(screen.getByText('Also assign the 2 runs since this date?')).toBeOnTheScreen();
   await press('Save and assign 2 runs');
   await press(/^Pegasus, 2 runs/);
   expect(runRows()).toHaveLength(2);

@@ -207,7 +207,7 @@ test('a file that cannot be read for now is left alone, and nothing is saved ove
     if (name === 'entries.db') throw new Error('disk I/O error');
   };
   const app = await relaunch(phone, first);
-  expect([app.entries.isUnreadable, await app.routes.rename(1, 'Lost')]).toEqual([true, SAVE_FAILED]);
+  expect([app.entries.isUnreadable, await app.routes.rename(1, 'Lost')]).toEqual([true, { message: SAVE_FAILED }]);
   phone.sqlite.beforeStatement = null;
   await returnToApp(phone, app);
   expect([app.entries.isUnreadable, shownBy(app)]).toEqual([false, expected]);

@@ -133,7 +133,7 @@ export class RootStore {
   }
 
   listRuns(scope: RunScope = {}): RunListStore {
-    return new RunListStore(this.runs, this.summaries, scope);
+    return new RunListStore(this.runs, this.summaries, this.shoes, scope);
   }
 
   editShoe(shoeId?: number): ShoeFormStore {

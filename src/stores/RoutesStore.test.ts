@@ -1,10 +1,13 @@
 import * as fc from 'fast-check';
-import { range } from 'ramda';
+import { range, uniq } from 'ramda';
+import { describeTabs } from '../../scripts/buildReport';
 import { along, dailyRuns, daysAgo, idOf, square, withSamples } from '../../tests/support/builders';
 import { cleanUp } from '../../tests/support/cleanUp';
 import {
   addRuns,
   deleteRuns,
+  entriesPath,
+  inFile,
   install,
   purgeCache,
   relaunch,
@@ -14,6 +17,8 @@ import {
   runOf,
   settle,
 } from '../../tests/support/phone';
+import { measureText } from '../modules/format/measures';
+import { routeHeadline } from '../modules/format/trends';
 import { Matcher } from '../modules/manyRuns/routes/matching';
 
 const GROUNDS = [square(), square(-1), square(1, -1)].map((corners) => along(corners));
@@ -41,7 +46,7 @@ test.each([
   [`'); DROP TABLE routes; --`, null],
 ])('the name %j gives the message %j', async (name, message) => {
   const { phone, app } = await install([daysAgo(4, EAST), daysAgo(5, EAST)]);
-  expect(await app.routes.rename(1, name)).toBe(message);
+  expect(await app.routes.rename(1, name)).toEqual(message && { message });
   expect(routesOf(await relaunch(phone, app))).toEqual([`${message ? 'Route 1' : name}: 2`]);
 });
 
@@ -138,6 +143,69 @@ test('a launch with nothing new compares nothing', async () => {
   expect(compare).not.toHaveBeenCalled();
 });
 
+const loopRun = (days, fields) => daysAgo(days, { ...along(square()), ...fields });
+
+test('runs rank by pace: 5.4 km in 26:00 beats 5 km in 25:00', async () => {
+  const faster = loopRun(4, { distanceM: 5400, durationSec: 1560 });
+  const { app } = await install([faster, loopRun(5), loopRun(6)]);
+  expect(describeTabs(app).routes[0].bestRunId).toBe(idOf(faster));
+});
+
+test.each([
+  ['a ride at 25 km/h', along(square(), { secPerKm: 144 }), 'notRun'],
+  ['a treadmill run', { indoor: true, durationSec: 1400 }, 'indoor'],
+  ['a 2 km run', { distanceM: 2000, durationSec: 500 }, 'otherLength'],
+])('%s on a 5 km loop has no rank, and says why', async (_, fields, reason) => {
+  const odd = daysAgo(4, fields);
+  const { app } = await install([odd, loopRun(5), loopRun(6)]);
+  await app.routes.assign(runOf(app, odd), 1);
+  const [route] = app.routes.list;
+  expect([app.routes.placeOf(runOf(app, odd), route), route.ranked.length]).toEqual([reason, 2]);
+});
+
+test('a route’s line runs through gaps of months, and its headline gives the change', async () => {
+  const paces = [296, 300, 320, 340, 360, 366];
+  const { app } = await install(paces.map((secPerKm, index) => daysAgo(60 * index, along(square(), { secPerKm }))));
+  const trend = app.routes.paceTrendOf(app.routes.list[0]);
+  expect(trend.lines.map((line) => line.length)).toEqual([6]);
+  expect(measureText(routeHeadline(trend, 'km', app.coverage.whole).measure)).toBe('1:05/km faster');
+});
+
+test('a named route stays in the picker without a run, and keeps its ground under a run that is assigned by hand', async () => {
+  const short = daysAgo(3, { distanceM: 2000, durationSec: 600 });
+  const { app } = await install([short, loopRun(4), loopRun(5)]);
+  await app.routes.rename(1, 'River loop');
+  for (const each of app.routes.list[0].runs) await app.routes.assign(each, null);
+  expect([app.routes.list, app.routes.choicesFor(2000, null)]).toMatchObject([[], [{ name: 'River loop', runs: [] }]]);
+  await app.routes.assign(runOf(app, short), 1);
+  expect(app.routes.list).toMatchObject([{ lengthM: 5000, ranked: [] }]);
+});
+
+test.each([
+  [' river  LOOP', 2],
+  ['Route 9', undefined],
+])('the name %j is refused', async (name, holder) => {
+  const { app } = await install([loopRun(4), loopRun(5), ...[6, 7].map((days) => daysAgo(days, along(square(-1))))]);
+  await app.routes.rename(2, 'River loop');
+  expect([(await app.routes.rename(1, name)).holder?.number, app.routes.find(1).name]).toEqual([holder, 'Route 1']);
+});
+
+test('two routes that were stored with one name are told apart', async () => {
+  const { phone, app } = await install([
+    loopRun(4),
+    loopRun(5),
+    ...[6, 7].map((days) => daysAgo(days, along(square(-1)))),
+  ]);
+  inFile(entriesPath(phone), "UPDATE routes SET name = 'Park'");
+  expect(routesOf(await relaunch(phone, app))).toEqual(['Park: 2', 'Park (Route 2): 2']);
+});
+
+test('a run whose GPS starts 80 s late is on its route', async () => {
+  const { phone, app } = await install([loopRun(5), loopRun(6)]);
+  await addRuns(phone, app, loopRun(0, { route: along(square()).route.filter(([atSec]) => atSec >= 80) }));
+  expect(routesOf(app)).toEqual(['Route 1: 3']);
+});
+
 test('property: a run is on at most one route, no choice is undone, and no merged or deleted route comes back', () => {
   const NAMES = [
     'add',
@@ -177,8 +245,8 @@ test('property: a run is on at most one route, no choice is undone, and no merge
         if (name === 'resync') await resync(app);
         if (name === 'unassign') await app.routes.assign(run, routeByRun.set(run.id, null).get(run.id));
         if (route && name === 'assign') await app.routes.assign(run, routeByRun.set(run.id, other.number).get(run.id));
-        if (route && name === 'rename')
-          await app.routes.rename(route.number, names.set(route.number, `Loop ${index}`).get(route.number));
+        if (route && name === 'rename' && !(await app.routes.rename(route.number, `Loop ${b % 2}`)))
+          names.set(route.number, `Loop ${b % 2}`);
         if (route && name === 'delete') await app.routes.delete(route.number).then(() => moveAll(null));
         if (route !== other && name === 'merge')
           await app.routes.merge(route.number, other.number).then(() => moveAll(other.number));
@@ -186,6 +254,9 @@ test('property: a run is on at most one route, no choice is undone, and no merge
 
         const listed = app.routes.list.flatMap(({ runs }) => runs);
         expect(new Set(listed).size).toBe(listed.length);
+        const choices = app.routes.choicesFor(null, null).map((choice) => choice.name);
+        expect(choices).toEqual(uniq(choices));
+        for (const [number, given] of names) expect(gone.has(number) || choices.includes(given)).toBe(true);
         for (const { number, name } of app.routes.list)
           expect([gone.has(number), name]).toEqual([false, names.get(number) ?? `Route ${number}`]);
         for (const run of app.runs.visible.filter(({ id }) => routeByRun.has(id)))

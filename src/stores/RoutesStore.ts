@@ -1,17 +1,20 @@
 import { makeAutoObservable } from 'mobx';
 import type { Outline } from '../interfaces/details';
 import type { RouteEntry } from '../interfaces/entries';
-import type { Ground, Route } from '../interfaces/routes';
+import type { Ground, NameRefusal, NoRankReason, Route } from '../interfaces/routes';
 import type { Run } from '../interfaces/run';
 import type { Trend } from '../interfaces/trends';
 import { logFailure } from '../modules/basics/failures/failureOf';
 import { parseName } from '../modules/basics/input/names';
 import { addTo } from '../modules/basics/maths/addTo';
-import { describeRoute, nameOfRoute } from '../modules/manyRuns/routes/describeRoute';
-import { groundsOf, NO_ROUTE, shapeStateOf, standingRoutes } from '../modules/manyRuns/routes/grounds';
+import { formatNameTaken } from '../modules/format/routes';
+import { describeRoute, whyNoRank } from '../modules/manyRuns/routes/describeRoute';
+import { groundsOf, NO_ROUTE, standingRoutes } from '../modules/manyRuns/routes/grounds';
 import { hasLengthOf } from '../modules/manyRuns/routes/matching';
-import { pointsOfRuns, trendOf } from '../modules/manyRuns/trends/trend';
+import { holderOf, routeNames } from '../modules/manyRuns/routes/routeNames';
+import { pointsOfRuns, sparseTrend } from '../modules/manyRuns/trends/trend';
 import { outlineOf } from '../modules/oneRun/tracks/outline';
+import { paceSecPerKm } from '../modules/oneRun/workout/pace';
 import { toDetail } from '../modules/pipeline/pass/storedDetail';
 import type { Cache } from '../modules/storage/cache/openCache';
 import type { BestsStore } from './BestsStore';
@@ -31,7 +34,9 @@ interface Dependencies {
 /** The routes as they stand, and the runner's changes to them. Each change resolves to the message to show when nothing was saved. */
 export class RoutesStore {
   constructor(private readonly dependencies: Dependencies) {
-    makeAutoObservable<this, 'dependencies' | 'standing'>(this, {
+    makeAutoObservable<this, 'dependencies' | 'standing' | 'names' | 'all'>(this, {
+      names: kept,
+      all: kept,
       dependencies: false,
       standing: kept,
       grounds: kept,
@@ -41,21 +46,32 @@ export class RoutesStore {
 
   /** Those with a visible run, most run first. */
   get list(): Route[] {
+    return this.all.filter(({ runs }) => runs.length > 0);
+  }
+
+  /** Also those without a visible run that the runner has named. */
+  private get all(): Route[] {
     const { runs, bests, summaries } = this.dependencies;
     const members = new Map<RouteEntry, Run[]>();
     for (const run of runs.visible) {
       const entry = this.entryOf(run);
       if (entry) addTo(members, entry, run);
     }
-    const mayRank = (run: Run) => summaries.comparablePaceOf(run) !== null && !bests.isLeftOut(run);
+    const isLeftOut = (run: Run) => bests.isLeftOut(run);
     return this.grounds
       .flatMap((ground) => {
-        const itsRuns = members.get(ground.entry);
-        if (!itsRuns) return [];
-        const found = shapeStateOf(ground, summaries);
-        return [describeRoute(ground.entry, found.state === 'known' ? found.shape : null, itsRuns, mayRank)];
+        const { entry } = ground;
+        const name = this.names.get(entry.number);
+        if (name === undefined || (entry.name === null && !members.has(entry))) return [];
+        return [describeRoute(ground, name, members.get(entry) ?? [], summaries, isLeftOut)];
       })
-      .sort((a, b) => b.runs.length - a.runs.length || b.runs[0].startMs - a.runs[0].startMs);
+      .sort((a, b) => b.runs.length - a.runs.length || (b.runs[0]?.startMs ?? 0) - (a.runs[0]?.startMs ?? 0));
+  }
+
+  private get names(): ReadonlyMap<number, string> {
+    return routeNames(
+      [...this.standing].filter(([number, entry]) => number === entry.number).map(([, entry]) => entry),
+    );
   }
 
   /** Of every route that there ever was. Locked runs give shapes too. */
@@ -81,10 +97,22 @@ export class RoutesStore {
   }
 
   /** The routes to choose from for a run or a route of this length, those of about that length first. */
-  choicesFor(lengthM: number, except: Route | null): Route[] {
-    const others = this.list.filter((route) => route !== except);
-    const fits = (route: Route) => Number(hasLengthOf({ distanceM: lengthM }, route.lengthM));
+  choicesFor(lengthM: number | null, except: Route | null): Route[] {
+    const others = this.all.filter(({ number }) => number !== except?.number);
+    const fits = (route: Route) =>
+      Number(lengthM !== null && route.lengthM !== null && hasLengthOf({ distanceM: lengthM }, route.lengthM));
     return others.sort((a, b) => fits(b) - fits(a));
+  }
+
+  /** The run's rank on a route, from 1, or why it has none. */
+  placeOf(run: Run, { lengthM, ranked }: Route): number | NoRankReason {
+    const { summaries, bests } = this.dependencies;
+    return whyNoRank(run, lengthM, summaries.of(run), bests.isLeftOut(run)) ?? ranked.indexOf(run) + 1;
+  }
+
+  /** How many of a route's ranked runs would have no rank on the one that takes it in. */
+  ranksLostBy({ ranked }: Route, into: Route): number {
+    return ranked.filter((run) => typeof this.placeOf(run, into) === 'string').length;
   }
 
   of(run: Run): Route | null {
@@ -94,7 +122,7 @@ export class RoutesStore {
 
   nameOf(run: Run): string | null {
     const entry = this.entryOf(run);
-    return entry && nameOfRoute(entry);
+    return entry && (this.names.get(entry.number) ?? null);
   }
 
   /** From the stored track alone. Never rejects. */
@@ -108,18 +136,24 @@ export class RoutesStore {
     }
   }
 
-  paceTrendOf({ runs }: Route): Trend | null {
-    const { summaries } = this.dependencies;
-    return trendOf(
-      pointsOfRuns(runs, (run) => summaries.comparablePaceOf(run)),
-      'all',
-      this.dependencies.runs.horizon,
-    );
+  /** Of the runs that have a rank. */
+  paceTrendOf({ runs, ranked }: Route): Trend | null {
+    const hasRank = new Set(ranked);
+    return sparseTrend(pointsOfRuns(runs, (run) => (hasRank.has(run) ? paceSecPerKm(run) : null)));
   }
 
-  async rename(number: number, typed: string): Promise<string | null> {
+  /** Resolves to null once the name is saved. */
+  async rename(number: number, typed: string): Promise<NameRefusal | null> {
     const { value: name, error } = parseName(typed);
-    return error ?? this.change((route) => (route.number === number ? { ...route, name } : null));
+    if (error !== undefined) return { message: error };
+    if (name === this.names.get(number)) return null;
+    const holderNumber = holderOf(name, number, this.names);
+    if (holderNumber !== null) {
+      const holder = this.all.find((route) => route.number === holderNumber);
+      return { message: formatNameTaken(name, holder !== undefined), holder };
+    }
+    const message = await this.change((route) => (route.number === number ? { ...route, name } : null));
+    return message === null ? null : { message };
   }
 
   merge(number: number, intoNumber: number): Promise<string | null> {

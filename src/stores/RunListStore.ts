@@ -3,9 +3,9 @@ import type { RunListItem, RunOrder, RunScope } from '../interfaces/analysis';
 import type { Run } from '../interfaces/run';
 import { yearOf } from '../modules/basics/calendar/days';
 import { byMonth, sorted } from '../modules/manyRuns/runList/runList';
-import { shoeIdOf } from '../modules/manyRuns/shoes/wornShoe';
 import { runsWithin } from '../modules/manyRuns/volume/totals';
 import type { RunsStore } from './RunsStore';
+import { ShoesStore } from './ShoesStore';
 import { SummaryStore } from './SummaryStore';
 
 /** One open list of runs. */
@@ -16,9 +16,15 @@ export class RunListStore {
   constructor(
     private readonly runs: RunsStore,
     private readonly summaries: SummaryStore,
+    private readonly shoes: ShoesStore,
     private readonly scope: RunScope,
   ) {
-    makeAutoObservable<this, 'runs' | 'summaries' | 'scope'>(this, { runs: false, summaries: false, scope: false });
+    makeAutoObservable<this, 'runs' | 'summaries' | 'shoes' | 'scope'>(this, {
+      shoes: false,
+      runs: false,
+      summaries: false,
+      scope: false,
+    });
   }
 
   /** Those with a run, newest first. */
@@ -53,7 +59,7 @@ export class RunListStore {
     const { runs } = this;
     const { days, shoeId } = this.scope;
     const inDays = days ? runsWithin(runs.counted, days) : runs.counted;
-    return shoeId === undefined ? inDays : inDays.filter((run) => shoeIdOf(run, runs) === shoeId);
+    return shoeId === undefined ? inDays : inDays.filter((run) => this.shoes.of(run)?.id === shoeId);
   }
 
   setOrder(order: RunOrder): void {

@@ -1,7 +1,7 @@
 import { makeAutoObservable, observableRef, runInAction } from 'mobx';
 import { equals, omit } from 'ramda';
 import type { Shoe } from '../interfaces/entries';
-import type { ShoeDraft, ShoeErrors } from '../interfaces/habits';
+import type { PastRuns, ShoeDraft, ShoeErrors } from '../interfaces/habits';
 import type { ShoesStore } from './ShoesStore';
 
 /** One open Shoe form. */
@@ -10,8 +10,8 @@ export class ShoeFormStore {
   errors: ShoeErrors = {};
   /** Why the last save or deletion did not go through. */
   failure: string | null = null;
-  /** How many past runs the runner is being asked about. */
-  offeredRuns: number | null = null;
+  /** The past runs that the runner is being asked about. */
+  offer: PastRuns | null = null;
   state: 'editing' | 'saving' | 'done' = 'editing';
   private readonly initial: ShoeDraft;
 
@@ -26,6 +26,7 @@ export class ShoeFormStore {
       initial: false,
       draft: observableRef,
       errors: observableRef,
+      offer: observableRef,
     });
   }
 
@@ -38,18 +39,18 @@ export class ShoeFormStore {
     this.errors = omit(Object.keys(fields) as (keyof ShoeErrors)[], this.errors);
   }
 
-  /** Without `takesPastRuns`, it first offers the runs since the start date that have no shoe, if there are any. */
-  async submit(takesPastRuns?: boolean): Promise<void> {
+  /** Without an answer, it first offers to put past runs right, if there are any. */
+  async submit(putsPastRunsRight?: boolean): Promise<void> {
     const { fields, errors = {} } = this.shoes.parse(this.draft, this.shoe);
     this.errors = errors;
     if (!fields || this.state !== 'editing') return;
-    const pastRuns = takesPastRuns === undefined ? this.shoes.withoutShoeSince(fields.startDay).length : 0;
-    this.offeredRuns = pastRuns > 0 ? pastRuns : null;
-    if (pastRuns === 0) await this.finish(() => this.shoes.save(this.shoe?.id ?? null, fields, takesPastRuns));
+    const id = this.shoe?.id ?? null;
+    this.offer = putsPastRunsRight === undefined ? this.shoes.pastRunsOf(id, fields) : null;
+    if (!this.offer) await this.finish(() => this.shoes.save(id, fields, putsPastRunsRight));
   }
 
   withdrawOffer(): void {
-    this.offeredRuns = null;
+    this.offer = null;
   }
 
   async delete(): Promise<void> {

@@ -134,6 +134,14 @@ test('9: after merging A into B, B lists all runs and A is gone', async () => {
   });
 });
 
+test('a double tap on "Remove from route" removes the run, and opens nothing', async () => {
+  const page = await connectedTo([onLoop(4), onLoop(5), onLoop(6)]);
+  await runRows(page).first().click();
+  await button(page, 'Remove from route').dblclick({ delay: 120 });
+  await page.getByText('Removed from “Route 1”').waitFor();
+  expect(await page.getByRole('heading', { name: 'Assign to route' }).count()).toBe(0);
+});
+
 test('10: a default shoe with a limit of 5 km shows 6 km and its badge after two runs of 3 km', async () => {
   const page = await open({ runs: 0 });
   await connect(page);
@@ -148,7 +156,7 @@ test('10: a default shoe with a limit of 5 km shows 6 km and its badge after two
   await resyncAll(page);
   await lasts(page, async () => {
     await tab(page, 'Habits').click();
-    await button(page, 'Pegasus, Limit reached, 2 runs · Default, 6.0 km, of 5.0 km').waitFor();
+    await button(page, 'Pegasus, Limit reached, 2 runs · Default, 6.0 km, of 5 km').waitFor();
     expect(await button(page, /^Pegasus/).count()).toBe(1);
   });
 });

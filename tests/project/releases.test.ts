@@ -12,7 +12,7 @@ import { RUNS_FORMAT } from '../../src/modules/storage/cache/format';
 import { seriesCodec } from '../../src/modules/storage/cache/packing';
 import { DAY, even, HOUR, NOW, run, withSamples } from '../support/builders';
 import { APP_STORE, LOCKED, logged, mayLog } from '../support/log';
-import { addRuns, cachePath, createApp, inFile, launch, newPhone, settle } from '../support/phone';
+import { addRuns, addShoe, cachePath, createApp, inFile, launch, newPhone, settle } from '../support/phone';
 
 const RELEASES = join(__dirname, '../releases');
 const versions = readdirSync(RELEASES).filter((name) => /^\d/.test(name));
@@ -184,4 +184,13 @@ test('the upgrade from 0.2.0 reads again heart rate that was stored coarse, and 
       "SELECT run_id, kind FROM details WHERE state = 'due' AND kind IN ('heartRate', 'distance')",
     ),
   ).toEqual([{ run_id: id, kind: 'heartRate' }]);
+});
+
+test('a run to which 0.2.0 gave the present default counts as the default’s, and so is offered to a new pair', async () => {
+  mayLog(LOCKED);
+  const phone = phoneOf('0.2.0');
+  phone.health.locked = true;
+  const app = await launch(phone);
+  await addShoe(app, { name: 'New', startDay: '2026-06-01', isDefault: true }, true);
+  expect(app.shoes.wear.map(({ runCount }) => runCount)).toEqual([10, 0]);
 });

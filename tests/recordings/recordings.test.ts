@@ -196,3 +196,12 @@ test.each([WATCH, 'fit-trails', 'fit-intervals'])(
     expect(Math.max(...leadsSec)).toBeLessThan(0.001);
   },
 );
+
+test('the best on each route of watch-nrc-history has its fastest pace', () => {
+  const { routes, runs } = reportOf(WATCH);
+  const paceOf = (runId) =>
+    runs.filter(({ id }) => id === runId).map(({ durationSec, distanceM }) => durationSec / distanceM)[0];
+  const withoutJump = (ids) => ids.filter((id) => !id.startsWith('6B9AF834'));
+  for (const { runIds, bestRunId } of routes)
+    expect(paceOf(bestRunId)).toBe(Math.min(...withoutJump(runIds).map(paceOf)));
+});

@@ -38,7 +38,7 @@ export function SavingField({ saved, onSave, ...field }: Props) {
         }}
         onSubmitEditing={() => void save()}
         // The number pad has no return key, and leaving the field must not lose what was typed.
-        onEndEditing={() => void (draft !== null && save())}
+        onBlur={() => void (draft !== null && save())}
         action={<Button label="Save" onPress={() => void save()} />}
       />
       {result?.error === null && <Status tone="secondary">Saved.</Status>}

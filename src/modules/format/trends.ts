@@ -4,7 +4,16 @@ import type { Units } from '../../interfaces/settings';
 import type { Metric, Trend, TrendPoint, TrendRange } from '../../interfaces/trends';
 import { analysed } from './coverage';
 import { formatDate, formatShortDate, formatSpan } from './dates';
-import { formatCount, formatList, formatNumber, isZero, measureText, qualified, type Measure } from './measures';
+import {
+  formatCount,
+  formatList,
+  formatNumber,
+  isZero,
+  measureText,
+  paceMeasure,
+  qualified,
+  type Measure,
+} from './measures';
 import { METRICS } from './metrics';
 
 export const RANGE_NAMES: Record<TrendRange, string> = { '3months': '3 months', year: '1 year', all: 'All' };
@@ -39,6 +48,22 @@ export function formatChange(
   const earlier = change.earlier ? `in ${formatSpan(change.earlier)}` : RANGE_WORDS[range].before;
   if (isZero(size)) return `About the same${recent} as ${earlier}`;
   return `${measureText(size)} ${directions[change.amount > 0 ? 0 : 1]}${recent} than ${earlier}`;
+}
+
+/** The change of a route's pace as its answer. */
+export function routeHeadline(trend: Trend, units: Units, coverage: Coverage): { measure: Measure; note: string } {
+  const { change } = trend;
+  if (!change?.recent || !change.earlier) {
+    return {
+      measure: typicalMeasure('pace', trend, units, coverage),
+      note: formatChange('pace', trend, units, coverage),
+    };
+  }
+  const size = paceMeasure(Math.abs(change.amount), units);
+  return {
+    measure: isZero(size) ? [{ value: 'About the same' }] : qualified(size, change.amount > 0 ? 'slower' : 'faster'),
+    note: `In ${formatSpan(change.recent)}, against ${formatSpan(change.earlier)}`,
+  };
 }
 
 export const formatNothingInRange = (

@@ -6,6 +6,7 @@ import { useStores } from '../../stores/useStores';
 import { useStack } from '../navigation';
 import { RunItem } from '../parts/RunItem';
 import { RunsScreen } from '../parts/RunsScreen';
+import { WornOutBadge } from '../parts/WornOutBadge';
 import { DistanceCard } from './DistanceCard';
 import { PeriodCard } from './PeriodCard';
 import { TakeawaysCard } from './TakeawaysCard';
@@ -27,6 +28,7 @@ const LatestRun = observer(function LatestRun() {
       <Rows>
         <RunItem run={run} />
       </Rows>
+      <WornOutBadge run={run} />
     </Card>
   );
 });

@@ -9,8 +9,15 @@ import { INFLATED_MARK } from '../../modules/format/runDetail';
 import { useStores } from '../../stores/useStores';
 import { useStack } from '../navigation';
 
+interface Props {
+  run: Run;
+  isLocked?: boolean;
+  /** On a route's own screen, this stands in place of the route's name and shape. */
+  placeOnRoute?: string;
+}
+
 /** A run as a row, wherever runs are listed. */
-export const RunItem = observer(function RunItem({ run, isLocked = false }: { run: Run; isLocked?: boolean }) {
+export const RunItem = observer(function RunItem({ run, isLocked = false, placeOnRoute }: Props) {
   const { runs, settings, calendar, summaries, bests, routes, shoes, coverage } = useStores();
   const stack = useStack();
   const { units } = settings;
@@ -35,9 +42,9 @@ export const RunItem = observer(function RunItem({ run, isLocked = false }: { ru
   return (
     <ListRow
       {...row}
-      leading={<Thumbnail signature={summaries.of(run)?.signature} />}
+      leading={placeOnRoute === undefined && <Thumbnail signature={summaries.of(run)?.signature} />}
       badge={held.length > 0 && { icon: 'medal', tone: 'best', text: formatHeldBests(held, coverage.whole) }}
-      note={[summaries.isInflated(run) && INFLATED_MARK, routes.nameOf(run), shoes.of(run)?.name]
+      note={[summaries.isInflated(run) && INFLATED_MARK, placeOnRoute ?? routes.nameOf(run), shoes.wearOf(run)?.label]
         .filter(Boolean)
         .join(' · ')}
       onPress={() => stack.navigate('RunDetail', { runId: run.id })}

@@ -1,15 +1,13 @@
 import { observer } from 'mobx-react';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/controls/Button';
-import { SavingField } from '../../components/controls/SavingField';
-import { DeleteButton } from '../../components/feedback/Dialog';
+import { ListRow } from '../../components/controls/ListRow';
 import { Card } from '../../components/layout/Card';
-import { GrowingRows } from '../../components/layout/GrowingRows';
+import { Rows } from '../../components/layout/Rows';
 import { Screen } from '../../components/layout/Screen';
 import { OUTLINE_HEIGHT } from '../../components/runs/outlineDrawing';
 import { TrackOutline } from '../../components/runs/TrackOutline';
-import { FigureGrid } from '../../components/text/Figure';
+import { FigureGrid, Headline } from '../../components/text/Figure';
 import { Text } from '../../components/text/Text';
 import type { Outline } from '../../interfaces/details';
 import type { Route } from '../../interfaces/routes';
@@ -17,12 +15,22 @@ import type { Run } from '../../interfaces/run';
 import type { Units } from '../../interfaces/settings';
 import { covered } from '../../modules/format/coverage';
 import { formatDate } from '../../modules/format/dates';
-import { clockMeasure, distanceMeasure, measure } from '../../modules/format/measures';
+import {
+  clockMeasure,
+  distanceMeasure,
+  formatDistance,
+  measure,
+  measureText,
+  paceMeasure,
+} from '../../modules/format/measures';
 import { METRICS } from '../../modules/format/metrics';
+import { routeHeadline } from '../../modules/format/trends';
 import { useStores } from '../../stores/useStores';
-import { useClosesWhenGone, type PageProps } from '../navigation';
-import { RunItem } from '../parts/RunItem';
+import { useClosesWhenGone, useOpenRun, type PageProps } from '../navigation';
+import { SoFar } from '../parts/PassStatus';
 import { RunTrendChart } from '../parts/Trends';
+import { EditRouteCard } from './EditRouteCard';
+import { RouteRunsCard } from './RouteRunsCard';
 
 function RouteOutline({ run, units }: { run: Run; units: Units }) {
   const { routes } = useStores();
@@ -32,68 +40,67 @@ function RouteOutline({ run, units }: { run: Run; units: Units }) {
 }
 
 const PaceOnRoute = observer(function PaceOnRoute({ route }: { route: Route }) {
-  const trend = useStores().routes.paceTrendOf(route);
+  const { routes, settings, coverage } = useStores();
+  const trend = routes.paceTrendOf(route);
   return (
     trend && (
-      <Card title="Pace on this route" info={METRICS.pace.meaning}>
+      <Card title="Pace on this route" info={METRICS.pace.meaning} aside={<SoFar />}>
+        <Headline tone="pace" {...routeHeadline(trend, settings.units, coverage.whole)} />
         <RunTrendChart metric="pace" trend={trend} />
       </Card>
     )
   );
 });
 
-export const RouteDetailPage = observer(function RouteDetailPage({
-  route: { params },
-  navigation,
-}: PageProps<'RouteDetail'>) {
-  const { routes, settings, coverage, notices } = useStores();
+const RouteFigures = observer(function RouteFigures({ route }: { route: Route }) {
+  const { runs, settings, coverage } = useStores();
+  const openRun = useOpenRun();
   const { units } = settings;
+  const { lengthM, medianSec, shape } = route;
+  const best = route.ranked.at(0);
+  return (
+    <Card>
+      <FigureGrid
+        figures={[
+          lengthM !== null && { label: 'Distance', measure: distanceMeasure(lengthM, units), tone: 'distance' },
+          { label: covered('Runs', coverage.whole), measure: measure(route.runs.length) },
+          medianSec !== null && { label: covered('Typical time', coverage.whole), measure: clockMeasure(medianSec) },
+        ]}
+      />
+      {best && (
+        <Rows>
+          <ListRow
+            caption={covered('Best', coverage.whole)}
+            title={clockMeasure(best.durationSec)}
+            tone="best"
+            note={formatDistance(best.distanceM, units)}
+            values={[measureText(paceMeasure(runs.paceOf(best), units)), formatDate(best.day)]}
+            onPress={() => openRun(best)}
+          />
+        </Rows>
+      )}
+      {shape && <RouteOutline run={shape.run} units={units} />}
+    </Card>
+  );
+});
+
+export const RouteDetailPage = observer(function RouteDetailPage({ route: { params } }: PageProps<'RouteDetail'>) {
+  const { routes } = useStores();
   const route = routes.find(params.number);
   useClosesWhenGone(
     !route,
     routes.exists(params.number) ? 'None of that route’s runs can be shown any more.' : 'The route was deleted.',
   );
   if (!route) return null;
-  const { number, name, runs, ranked, medianSec, shape } = route;
   return (
     <Screen bare="bottom">
       <Text variant="title" role="heading">
-        {name}
+        {route.name}
       </Text>
-      <Card>
-        <FigureGrid
-          figures={[
-            { label: 'Distance', measure: distanceMeasure(route.lengthM, units), tone: 'distance' },
-            { label: covered('Runs', coverage.whole), measure: measure(runs.length) },
-            ranked.length > 0 && {
-              label: covered('Best time', coverage.whole),
-              measure: clockMeasure(ranked[0].durationSec),
-              tone: 'best',
-              note: formatDate(ranked[0].day),
-            },
-            medianSec !== null && { label: covered('Typical time', coverage.whole), measure: clockMeasure(medianSec) },
-          ]}
-        />
-        {shape && <RouteOutline run={shape.run} units={units} />}
-      </Card>
+      <RouteFigures route={route} />
       <PaceOnRoute route={route} />
-      <Card>
-        <SavingField key={number} label="Name" saved={name} onSave={(text) => routes.rename(number, text)} />
-        {routes.list.length > 1 && (
-          <Button kind="tinted" label="Merge with…" onPress={() => navigation.navigate('MergeRoute', { number })} />
-        )}
-        <DeleteButton
-          label="Delete route"
-          title={`Delete “${name}”?`}
-          message="Its runs stay, without a route. This can’t be undone."
-          onDelete={() => void notices.ifFailed(routes.delete(number))}
-        />
-      </Card>
-      <Card title="Runs on this route">
-        <GrowingRows items={runs} first={4} more={30} noun="run">
-          {(run) => <RunItem key={run.id} run={run} />}
-        </GrowingRows>
-      </Card>
+      <EditRouteCard key={route.number} route={route} />
+      <RouteRunsCard route={route} />
     </Screen>
   );
 });

@@ -10,12 +10,13 @@ import { useStores } from '../../stores/useStores';
 export const RouteItem = observer(function RouteItem({ route, onPress }: { route: Route; onPress: () => void }) {
   const { units } = useStores().settings;
   const [best] = route.ranked;
+  const latest = route.runs.at(0);
   return (
     <ListRow
       leading={<Thumbnail signature={route.shape?.signature} icon="route" />}
-      caption={`Last run ${formatDate(route.runs[0].day)}`}
+      caption={latest && `Last run ${formatDate(latest.day)}`}
       title={route.name}
-      note={formatDistance(route.lengthM, units, 1)}
+      note={route.lengthM === null ? undefined : formatDistance(route.lengthM, units, 1)}
       values={[formatCount(route.runs.length, 'run'), ...(best ? [`Best ${formatClock(best.durationSec)}`] : [])]}
       onPress={onPress}
     />

@@ -3,6 +3,7 @@ import { ListRow } from '../../components/controls/ListRow';
 import { Toggle } from '../../components/controls/Toggle';
 import { Card } from '../../components/layout/Card';
 import { Rows } from '../../components/layout/Rows';
+import { Hint } from '../../components/text/messages';
 import type { Run } from '../../interfaces/run';
 import { distanceTitle, effortMarks, rankLines } from '../../modules/format/bests';
 import { clockMeasure } from '../../modules/format/measures';
@@ -10,13 +11,13 @@ import { useStores } from '../../stores/useStores';
 import { useStack } from '../navigation';
 
 export const EffortsCard = observer(function EffortsCard({ run }: { run: Run }) {
-  const { bests, coverage, notices } = useStores();
+  const { bests, summaries, coverage, notices } = useStores();
   const stack = useStack();
   const efforts = bests.rankedEffortsOf(run);
   const isLeftOut = bests.isLeftOut(run);
-  if (efforts.length === 0 && !isLeftOut) return null;
   return (
-    <Card title="Fastest efforts">
+    <Card title={efforts.length > 0 ? 'Fastest efforts' : undefined}>
+      {summaries.of(run)?.beatsWorldBest && <Hint>This is faster than anyone has run, so it sets no best.</Hint>}
       <Rows>
         {efforts.map((effort) => (
           <ListRow

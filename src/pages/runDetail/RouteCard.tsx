@@ -1,20 +1,29 @@
 import { observer } from 'mobx-react';
+import { useState } from 'react';
 import { TextButton } from '../../components/controls/Button';
 import { ListRow } from '../../components/controls/ListRow';
 import { Card } from '../../components/layout/Card';
 import { Rows } from '../../components/layout/Rows';
 import { Thumbnail } from '../../components/runs/Thumbnail';
+import type { Route } from '../../interfaces/routes';
 import type { Run } from '../../interfaces/run';
-import { rankLines } from '../../modules/format/bests';
+import { formatPlace } from '../../modules/format/routes';
 import { useStores } from '../../stores/useStores';
 import { useStack } from '../navigation';
 
 export const RouteCard = observer(function RouteCard({ run }: { run: Run }) {
   const { routes, coverage, notices } = useStores();
   const stack = useStack();
-  if (routes.list.length === 0) return null;
+  const [removedFrom, setRemovedFrom] = useState<string | null>(null);
   const route = routes.of(run);
-  const rank = (route?.ranked.indexOf(run) ?? -1) + 1;
+  const hasChoice = routes.choicesFor(null, route).length > 0;
+  if (!route && !hasChoice && removedFrom === null) return null;
+  function remove({ name }: Route) {
+    setRemovedFrom(name);
+    void notices.ifFailed(routes.assign(run, null));
+  }
+  // After a removal each row keeps its place, so that a second tap lands on no other button.
+  const isRemoved = !route && removedFrom !== null;
   return (
     <Card title="Route">
       <Rows>
@@ -22,18 +31,19 @@ export const RouteCard = observer(function RouteCard({ run }: { run: Run }) {
           <ListRow
             leading={<Thumbnail signature={route.shape?.signature} icon="route" />}
             title={route.name}
-            note={
-              rank > 0 ? rankLines(rank, route.ranked.length, coverage.whole).join(' ') : 'Not ranked on this route'
-            }
+            note={formatPlace(routes.placeOf(run, route), route, coverage.whole)}
             onPress={() => stack.navigate('RouteDetail', { number: route.number })}
           />
         )}
-        {routes.list.length > (route ? 1 : 0) && (
-          <TextButton label="Assign to route…" onPress={() => stack.navigate('AssignRoute', { runId: run.id })} />
-        )}
-        {route && (
-          <TextButton label="Remove from route" onPress={() => void notices.ifFailed(routes.assign(run, null))} />
-        )}
+        {isRemoved && <ListRow leading={<Thumbnail icon="route" />} title="No route" tone="secondary" />}
+
+        <TextButton
+          label="Assign to route…"
+          disabled={!hasChoice}
+          onPress={() => stack.navigate('AssignRoute', { runId: run.id })}
+        />
+        {route && <TextButton label="Remove from route" onPress={() => remove(route)} />}
+        {isRemoved && <TextButton label={`Removed from “${removedFrom}”`} disabled onPress={() => undefined} />}
       </Rows>
     </Card>
   );

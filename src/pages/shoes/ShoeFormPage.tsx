@@ -11,20 +11,19 @@ import { Row } from '../../components/layout/flex';
 import { Screen } from '../../components/layout/Screen';
 import { Status } from '../../components/text/messages';
 import { Text } from '../../components/text/Text';
-import { formatCount } from '../../modules/format/measures';
+import { pastRunsQuestion } from '../../modules/format/shoes';
 import type { ShoeFormStore } from '../../stores/ShoeFormStore';
 import { useStores } from '../../stores/useStores';
 import { useClosesWhenGone, useStack, type PageProps } from '../navigation';
 
 const PastRunsOffer = observer(function PastRunsOffer({ form }: { form: ShoeFormStore }) {
-  const count = form.offeredRuns;
-  if (count === null) return null;
-  const runs = formatCount(count, 'run');
+  if (!form.offer) return null;
+  const { action, ...question } = pastRunsQuestion(form.offer);
   return (
     <Dialog
-      title={`Also assign the ${runs} since this date that ${count === 1 ? 'has' : 'have'} no shoe?`}
+      {...question}
       actions={[
-        { label: `Save and assign ${runs}`, onPress: () => void form.submit(true) },
+        { label: action, onPress: () => void form.submit(true) },
         { label: 'Save only the shoe', kind: 'tinted', onPress: () => void form.submit(false) },
       ]}
       onCancel={() => form.withdrawOffer()}

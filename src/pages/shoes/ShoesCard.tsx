@@ -11,25 +11,26 @@ import { Rows } from '../../components/layout/Rows';
 import { Hint } from '../../components/text/messages';
 import { Text } from '../../components/text/Text';
 import type { ShoeWear } from '../../interfaces/habits';
-import { formatCount, formatDistance } from '../../modules/format/measures';
+import { formatCount } from '../../modules/format/measures';
+import { formatDefault, formatNoDefault, wearLines } from '../../modules/format/shoes';
 import { useStores } from '../../stores/useStores';
 import { useStack } from '../navigation';
 
-const ShoeRow = observer(function ShoeRow({ wear: { shoe, distanceM, runCount, isWornOut } }: { wear: ShoeWear }) {
-  const { shoes, settings, notices } = useStores();
+const ShoeRow = observer(function ShoeRow({ wear }: { wear: ShoeWear }) {
+  const { shoe, label: name, distanceM, runCount, isWornOut } = wear;
+  const { shoes, calendar, settings, notices } = useStores();
   const stack = useStack();
   const { units } = settings;
-  const { id, name, limitM, isDefault, isRetired } = shoe;
+  const { id, limitM, isRetired } = shoe;
   return (
     <Column>
       <ListRow
         title={name}
         badge={isWornOut && { icon: 'alert', tone: 'error', text: 'Limit reached' }}
-        note={[formatCount(runCount, 'run'), isDefault && 'Default'].filter(Boolean).join(' · ')}
-        values={[
-          formatDistance(distanceM, units, 1),
-          ...(limitM === null ? [] : [`of ${formatDistance(limitM, units, limitM < 100_000 ? 1 : 0)}`]),
-        ]}
+        note={[formatCount(runCount, 'run'), shoes.servesAsDefault(shoe) && formatDefault(shoe, calendar.today)]
+          .filter(Boolean)
+          .join(' · ')}
+        values={wearLines(wear, units)}
         onPress={() => stack.navigate('RunList', { title: name, scope: { shoeId: id } })}
       />
       {limitM !== null && <Meter share={distanceM / limitM} tone={isWornOut ? 'error' : 'distance'} />}
@@ -60,13 +61,14 @@ const rowsOf = (pairs: readonly ShoeWear[]) =>
   );
 
 export const ShoesCard = observer(function ShoesCard() {
-  const { wear } = useStores().shoes;
+  const { wear, todaysDefault, nextDefault } = useStores().shoes;
   const stack = useStack();
   const retired = wear.filter(({ shoe }) => shoe.isRetired);
   return (
     <Card title="Shoes">
       {wear.length === 0 && <Hint>Add a pair to see how far it has gone, and when it is worn out.</Hint>}
       {rowsOf(wear.filter(({ shoe }) => !shoe.isRetired))}
+      {wear.length > 0 && !todaysDefault && <Hint>{formatNoDefault(nextDefault)}</Hint>}
       {retired.length > 0 && <Fold label={formatCount(retired.length, 'retired pair')}>{() => rowsOf(retired)}</Fold>}
       <Button kind="tinted" label="Add shoe" onPress={() => stack.navigate('ShoeForm')} />
     </Card>

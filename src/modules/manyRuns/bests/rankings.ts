@@ -9,10 +9,6 @@ import { BEST_DISTANCES } from '../../oneRun/efforts/distances';
 
 const shownSec = ({ durationSec }: TimedDistance) => Math.round(durationSec);
 
-/** By whole seconds as shown, and the earlier run wins a tie. */
-export const fasterFirst = (a: TimedDistance, aRun: Run, b: TimedDistance, bRun: Run): number =>
-  shownSec(a) - shownSec(b) || aRun.startMs - bRun.startMs;
-
 export function effortsOfRun(run: Run, summary: Summary | null): Effort[] {
   const efforts: Effort[] = [];
   if (!summary) return efforts;
@@ -35,7 +31,7 @@ export function effortsOfRun(run: Run, summary: Summary | null): Effort[] {
 /** More than a history has runs. */
 const PLACES = 2 ** 22;
 
-/** In the order of `fasterFirst`. Time and place are sorted as one number, which on Hermes takes a third of the time. */
+/** By whole seconds as shown, and the earlier run wins a tie. Time and place are sorted as one number, which on Hermes takes a third of the time. */
 function ranked(oldestFirst: readonly Effort[]): Effort[] {
   const keys = new Float64Array(oldestFirst.length);
   oldestFirst.forEach((effort, place) => (keys[place] = shownSec(effort) * PLACES + place));

@@ -1,8 +1,9 @@
 import type { BestStanding, NoBestReason, Rankings } from '../../../interfaces/bests';
 import type { Readings } from '../../../interfaces/pipeline';
 import type { Run, TimedDistance } from '../../../interfaces/run';
+import type { Summary } from '../../../interfaces/summary';
 import { BEST_DISTANCES } from '../../oneRun/efforts/distances';
-import { averagesOverWorldBest, WHOLE_RUN_TOLERANCE } from '../../oneRun/efforts/efforts';
+import { WHOLE_RUN_TOLERANCE } from '../../oneRun/efforts/efforts';
 
 interface Sources {
   /** Also those of runs that are left out. */
@@ -18,11 +19,11 @@ interface Sources {
 
 const secPerM = ({ distanceM, durationSec }: TimedDistance) => durationSec / distanceM;
 
+const isUntimed = (summary?: Summary | null) => summary?.effortBasis === null && !summary.beatsWorldBest;
+
 /** The runs that have only their average to show, fastest first. `paced` are those whose pace can be compared. */
 export const untimedRuns = (paced: readonly Run[], records: Readings['records']): Run[] =>
-  paced
-    .filter((run) => records.get(run.id)?.summary?.effortBasis === null && !averagesOverWorldBest(run))
-    .sort((a, b) => secPerM(a) - secPerM(b));
+  paced.filter(({ id }) => isUntimed(records.get(id)?.summary)).sort((a, b) => secPerM(a) - secPerM(b));
 
 /** Each distance's best, or the true reason why it has none. */
 export function standingsOf({

@@ -1,23 +1,45 @@
-import type { RouteEntry } from '../../../interfaces/entries';
-import type { Route, Shape } from '../../../interfaces/routes';
+import type { Readings } from '../../../interfaces/pipeline';
+import type { Ground, NoRankReason, Route } from '../../../interfaces/routes';
 import type { Run } from '../../../interfaces/run';
+import type { Summary } from '../../../interfaces/summary';
 import { medianInPlace } from '../../basics/maths/median';
-import { fasterFirst } from '../bests/rankings';
+import { hasPace, isInflated } from '../../oneRun/workout/pace';
+import { shapeStateOf } from './grounds';
 import { hasLengthOf } from './matching';
 
-export const nameOfRoute = ({ name, number }: RouteEntry): string => name ?? `Route ${number}`;
+/** Why a run's pace says nothing of a route of this length. Null if it has a rank there. */
+export function whyNoRank(
+  run: Run,
+  lengthM: number | null,
+  summary: Summary | null,
+  isLeftOut: boolean,
+): NoRankReason | null {
+  if (isLeftOut) return 'leftOut';
+  if (run.isIndoor) return 'indoor';
+  if (!hasPace(run)) return 'noPace';
+  if (isInflated(run, summary?.lostM ?? 0)) return 'jumps';
+  if (summary?.beatsWorldBest) return 'notRun';
+  if (lengthM === null) return 'noGround';
+  return hasLengthOf(run, lengthM) ? null : 'otherLength';
+}
 
-/** `runs` are newest first, and not empty. */
+const fasterFirst = (a: Run, b: Run) =>
+  a.durationSec / a.distanceM - b.durationSec / b.distanceM || a.startMs - b.startMs;
+
+/** `runs` are newest first. One that was assigned by hand gives the route no length. */
 export function describeRoute(
-  entry: RouteEntry,
-  shape: Shape | null,
+  ground: Ground,
+  name: string,
   runs: Run[],
-  mayRank: (run: Run) => boolean,
+  readings: Readings,
+  isLeftOut: (run: Run) => boolean,
 ): Route {
-  const lengthM = shape?.run.distanceM ?? medianInPlace(runs.map(({ distanceM }) => distanceM));
+  const found = shapeStateOf(ground, readings);
+  const shape = found.state === 'known' ? found.shape : null;
+  const lengthM = (shape?.run ?? ground.givers.at(0))?.distanceM ?? null;
   const ranked = runs
-    .filter((run) => hasLengthOf(run, lengthM) && mayRank(run))
-    .sort((a, b) => fasterFirst(a, a, b, b));
+    .filter((run) => !whyNoRank(run, lengthM, readings.records.get(run.id)?.summary ?? null, isLeftOut(run)))
+    .sort(fasterFirst);
   const medianSec = ranked.length > 0 ? medianInPlace(ranked.map(({ durationSec }) => durationSec)) : null;
-  return { number: entry.number, name: nameOfRoute(entry), shape, lengthM, runs, ranked, medianSec };
+  return { number: ground.entry.number, name, shape, lengthM, runs, ranked, medianSec };
 }

@@ -30,7 +30,8 @@ export const closestMatch: ClosestFinder = ({ run, signature }, candidates) => {
     if (routeM < shortestM || routeM > longestM || !hasLengthOf(run, routeM)) continue;
     const x = degreesEast(candidate.signature.longitude, signature.longitude) * eastScale;
     const y = (candidate.signature.latitude - signature.latitude) * METRES_PER_DEGREE;
-    if (x * x + y * y > MAX_START_GAP_M * MAX_START_GAP_M) continue;
+    const gapM = MAX_START_GAP_M + signature.lateM + candidate.signature.lateM;
+    if (x * x + y * y > gapM * gapM) continue;
     const other = lineOf(candidate.signature);
     if (reachesFarPast(line, other, x, y, limitM)) continue;
     const thereM = meanDistanceM(line, other, x, y, limitM);

@@ -40,18 +40,22 @@ function smooth(piece: readonly TimeValue[], reach: number, stride: number): Tim
     const values = piece.slice(Math.max(0, index - reach), index + reach + 1).map(({ value }) => value);
     return { timeMs: piece[index].timeMs, value: middleMean(values) };
   });
+  const around = Math.min(2, reach);
   return knots.map(({ timeMs }, knot) => ({
     timeMs,
-    value: mean(knots.slice(Math.max(0, knot - 2), knot + 3).map(({ value }) => value)),
+    value: mean(knots.slice(Math.max(0, knot - around), knot + around + 1).map(({ value }) => value)),
   }));
 }
 
-/** The smoothed line through points that are oldest first, in a piece for each stretch without a long gap. */
-export function smoothedLines(points: readonly TimeValue[]): TimeValue[][] {
-  if (points.length < MIN_POINTS) return [];
-  const stride = Math.ceil(points.length / MOST_KNOTS);
-  const reach = Math.max(stride, clamp(2, 8, Math.round(points.length / 10)));
-  return piecesOf(points)
-    .filter((piece) => piece.length >= MIN_POINTS_OF_A_PIECE)
-    .map((piece) => smooth(piece, reach, stride));
+function smoothPieces(pieces: readonly (readonly TimeValue[])[], count: number, leastReach: number): TimeValue[][] {
+  const stride = Math.ceil(count / MOST_KNOTS);
+  const reach = Math.max(stride, clamp(leastReach, 8, Math.round(count / 10)));
+  return pieces.filter((piece) => piece.length >= MIN_POINTS_OF_A_PIECE).map((piece) => smooth(piece, reach, stride));
 }
+
+/** One line through all points, which follows them closely where they are few. */
+export const unbrokenLines = (points: readonly TimeValue[]): TimeValue[][] => smoothPieces([points], points.length, 1);
+
+/** The smoothed line through points that are oldest first, in a piece for each stretch without a long gap. */
+export const smoothedLines = (points: readonly TimeValue[]): TimeValue[][] =>
+  points.length < MIN_POINTS ? [] : smoothPieces(piecesOf(points), points.length, 2);

@@ -8,7 +8,7 @@ import { spanWithoutOutliers } from '../../basics/maths/outliers';
 import { MIN_RUNS_PER_WINDOW } from '../../oneRun/workout/limits';
 import { isCut } from '../volume/totals';
 import { rangeStart } from './ranges';
-import { smoothedLines } from './smoothing';
+import { smoothedLines, unbrokenLines } from './smoothing';
 
 const NOON = 720;
 
@@ -71,8 +71,8 @@ function changeFromBefore(
   };
 }
 
-function changeWithin(points: readonly TrendPoint[]): TrendChange | null {
-  const count = Math.max(MIN_RUNS_PER_WINDOW, Math.floor(points.length / 3));
+function changeWithin(points: readonly TrendPoint[], least = MIN_RUNS_PER_WINDOW): TrendChange | null {
+  const count = Math.max(least, Math.floor(points.length / 3));
   if (points.length < 2 * count) return null;
   const [earlier, recent] = [points.slice(0, count), points.slice(-count)];
   return { amount: medianOf(recent) - medianOf(earlier), recent: spanOf(recent), earlier: spanOf(earlier) };
@@ -95,6 +95,23 @@ export function trendOf(all: readonly TrendPoint[], range: TrendRange, horizon: 
     lines: smoothedLines(points),
     change: changeFromBefore(all, first, rangeStart(range, today, 2), horizon) ?? changeWithin(points),
     ...span,
+  };
+}
+
+/** Runs over the same ground are so alike that fewer of them show a change. */
+const LEAST_ON_ONE_ROUTE = 2;
+
+/** Of all points, with one line through them, where gaps of months are normal. Null without a point. */
+export function sparseTrend(points: readonly TrendPoint[]): Trend | null {
+  if (points.length === 0) return null;
+  return {
+    range: 'all',
+    fromMs: points[0].timeMs,
+    toMs: points[points.length - 1].timeMs,
+    points,
+    lines: unbrokenLines(points),
+    change: changeWithin(points, LEAST_ON_ONE_ROUTE),
+    ...spanWithoutOutliers(valuesOf(points)),
   };
 }
 

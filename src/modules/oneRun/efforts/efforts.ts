@@ -46,17 +46,19 @@ function wholeRunTimer(run: Run): Timer {
 }
 
 /** Its average alone beats the world's best over a distance that it covers, so it was not run. */
-export const averagesOverWorldBest = ({ distanceM, durationSec }: TimedDistance): boolean =>
+const averagesOverWorldBest = ({ distanceM, durationSec }: TimedDistance): boolean =>
   BEST_DISTANCES.some(
     (best) => best.distanceM <= distanceM && (durationSec * best.distanceM) / distanceM < best.worldBestSec,
   );
 
-const NO_EFFORTS: RunEfforts = { effortsSec: {}, estimatedEfforts: [], pausedEfforts: [] };
+const NO_EFFORTS: RunEfforts = { effortsSec: {}, estimatedEfforts: [], pausedEfforts: [], beatsWorldBest: false };
+const NOT_RUN: RunEfforts = { ...NO_EFFORTS, beatsWorldBest: true };
 
 /** The run's fastest time, by the clock, over each distance that it covers. */
 export function effortsOf({ run, curve, lostM }: Omit<RunAnalysis, 'heartRate'>): RunEfforts {
   const hasCurve = typeof curve !== 'string';
   if (isTooFast(run) || (!hasCurve && (isLeftRunning(run) || isInflated(run, lostM)))) return NO_EFFORTS;
+  if (!hasCurve && averagesOverWorldBest(run)) return NOT_RUN;
   const timeOver = hasCurve ? curveTimer(run, curve) : wholeRunTimer(run);
   const effortsSec: EffortsSec = {};
   const estimatedEfforts: BestDistance[] = [];
@@ -64,11 +66,11 @@ export function effortsOf({ run, curve, lostM }: Omit<RunAnalysis, 'heartRate'>)
   for (const { key, distanceM, worldBestSec } of BEST_DISTANCES) {
     const effort = timeOver(distanceM);
     if (!effort) continue;
-    if (effort.timeSec < worldBestSec) return NO_EFFORTS;
+    if (effort.timeSec < worldBestSec) return NOT_RUN;
     // To the millisecond, as the samples are, so that equal efforts are equal.
     effortsSec[key] = Math.round(effort.timeSec * 1000) / 1000;
     if (effort.isEstimate) estimatedEfforts.push(key);
     if (effort.hasPause) pausedEfforts.push(key);
   }
-  return { effortsSec, estimatedEfforts, pausedEfforts };
+  return { effortsSec, estimatedEfforts, pausedEfforts, beatsWorldBest: false };
 }

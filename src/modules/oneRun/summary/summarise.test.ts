@@ -9,6 +9,7 @@ import { SUMMARY_VERSION } from './summarise';
 const OUTPUT_BY_VERSION = {
   1: '78f2f7f2a4d4c85a',
   2: 'e06418ea98c39c29',
+  3: 'e2a1257356a8354e',
 };
 
 const wave = (base, size) => (atSec) => base + size * ((atSec % 400) / 400);

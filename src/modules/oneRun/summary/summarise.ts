@@ -8,7 +8,7 @@ import { analyse } from './analyse';
 import { formFiguresOf } from './form';
 
 /** Raise it whenever `summarise` gives another answer. Older summaries are then made again from the stored detail. */
-export const SUMMARY_VERSION = 2;
+export const SUMMARY_VERSION = 3;
 
 /** Changes with the run's own fields that go into a summary, as when late samples lengthen it. */
 export const fingerprintOf = (run: Run): number => run.distanceM + run.durationSec + movingTimeMs(run);

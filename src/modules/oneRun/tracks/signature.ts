@@ -1,6 +1,7 @@
-import type { RunWindow } from '../../../interfaces/run';
+import type { Run } from '../../../interfaces/run';
 import type { Track } from '../../../interfaces/samples';
 import type { Signature } from '../../../interfaces/summary';
+import { movingMsAt } from '../workout/movingTime';
 import { degreesEast, METRES_PER_DEGREE, metresPerDegreeEast, stepLengthsM, stretchesOf } from './geometry';
 
 const POINTS = 50;
@@ -8,8 +9,11 @@ const POINTS = 50;
 /** A track that is shorter shows only a receiver's jitter. */
 const MIN_LENGTH_M = 100;
 
+/** A track that begins later says little of where the run did. */
+const MAX_LATE_SHARE = 0.15;
+
 /** Null when the track goes nowhere. Ground that was covered during a pause is left out. */
-export function signatureOf(track: Track, run: RunWindow): Signature | null {
+export function signatureOf(track: Track, run: Run): Signature | null {
   const { latitude, longitude } = track;
   const stretches = stretchesOf(track, run);
   if (stretches.length === 0) return null;
@@ -33,5 +37,7 @@ export function signatureOf(track: Track, run: RunWindow): Signature | null {
     eastM.push(along(eastOf));
     southM.push(along(southOf));
   }
-  return { latitude: latitude[start], longitude: longitude[start], eastM, southM };
+  const lateShare = Math.min(movingMsAt(run, track.timeMs[start]) / (run.durationSec * 1000), MAX_LATE_SHARE);
+  const lateM = Math.round(lateShare * run.distanceM);
+  return { latitude: latitude[start], longitude: longitude[start], eastM, southM, lateM };
 }

@@ -2,6 +2,7 @@ import { findLast } from 'ramda';
 import type { RunEntry } from '../../../interfaces/entries';
 import type { EntriesLog, RunLog } from '../../../interfaces/pipeline';
 import type { DeletedRun } from '../../../interfaces/run';
+import { defaultOn } from '../../manyRuns/shoes/defaults';
 import { ARRIVAL, isNews } from './arrivalStates';
 import { inheritedEntries } from './inheritance';
 
@@ -15,7 +16,6 @@ interface Input {
 /** The second step: it notes each run when it is first seen. The note is an entry, so a run read again does not arrive again. */
 export function noteArrivals({ runs, entries, deleted, nowMs }: Input): RunEntry[] {
   const noted = entries.byRun('arrival');
-  const shoe = entries.shoes.find(({ isDefault }) => isDefault);
   // With no notes at all, there is no telling what has been announced.
   const oldestKnownMs = findLast(({ id }) => noted.has(id), runs.counted)?.startMs ?? (noted.size > 0 ? 0 : Infinity);
   const rows: RunEntry[] = [];
@@ -29,7 +29,8 @@ export function noteArrivals({ runs, entries, deleted, nowMs }: Input): RunEntry
     // A run from before every known one is history that is still arriving, newest first.
     const mayAnnounce = isNews(run, nowMs) && run.startMs > oldestKnownMs;
     rows.push(...runs.entriesFor('arrival', run, mayAnnounce ? ARRIVAL.new : ARRIVAL.done));
-    if (shoe && run.day >= shoe.startDay) rows.push(...runs.entriesFor('defaultShoe', run, shoe.id));
+    const shoe = defaultOn(run.day, entries.shoes);
+    if (shoe) rows.push(...runs.entriesFor('defaultShoe', run, shoe.id));
   }
   return rows;
 }

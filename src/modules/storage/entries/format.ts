@@ -30,9 +30,14 @@ const FORMAT_1 = `
 
 const FORMAT_2 = 'ALTER TABLE routes ADD COLUMN deleted_day TEXT';
 
+// Format 1 did not tell a default from the runner's choice. A shoe that is the present default is taken as the default's.
+const FORMAT_3 = `
+  UPDATE OR REPLACE run_entries SET kind = 'defaultShoe'
+  WHERE kind = 'shoe' AND value IN (SELECT id FROM shoes WHERE is_default)`;
+
 /** Without a write-ahead log, so that each save is in the one file, and on disk, when it is reported done. */
 export const ENTRIES_FORMAT: DatabaseFormat = {
   pragmas: 'PRAGMA journal_mode = DELETE; PRAGMA synchronous = FULL',
-  migrations: [FORMAT_1, FORMAT_2],
+  migrations: [FORMAT_1, FORMAT_2, FORMAT_3],
   isCache: false,
 };

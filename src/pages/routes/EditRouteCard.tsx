@@ -1,0 +1,39 @@
+import { observer } from 'mobx-react';
+import { useState } from 'react';
+import { Button } from '../../components/controls/Button';
+import { SavingField } from '../../components/controls/SavingField';
+import { DeleteButton } from '../../components/feedback/Dialog';
+import { Card } from '../../components/layout/Card';
+import type { Route } from '../../interfaces/routes';
+import { useStores } from '../../stores/useStores';
+import { useStack } from '../navigation';
+import { MergeQuestion } from './MergeQuestion';
+
+export const EditRouteCard = observer(function EditRouteCard({ route }: { route: Route }) {
+  const { routes, notices } = useStores();
+  const stack = useStack();
+  const { number, name } = route;
+  const [namesake, setNamesake] = useState<Route | null>(null);
+  const [isAsking, setIsAsking] = useState(false);
+  async function rename(text: string) {
+    const refusal = await routes.rename(number, text);
+    setNamesake(refusal?.holder ?? null);
+    return refusal?.message ?? null;
+  }
+  return (
+    <Card>
+      <SavingField label="Name" saved={name} onSave={rename} />
+      {namesake && <Button label={`Merge into “${namesake.name}”`} onPress={() => setIsAsking(true)} />}
+      {namesake && isAsking && <MergeQuestion from={route} into={namesake} onAnswer={() => setIsAsking(false)} />}
+      {routes.choicesFor(null, route).length > 0 && (
+        <Button kind="tinted" label="Merge with…" onPress={() => stack.navigate('MergeRoute', { number })} />
+      )}
+      <DeleteButton
+        label="Delete route"
+        title={`Delete “${name}”?`}
+        message="Its runs stay, without a route. This can’t be undone."
+        onDelete={() => void notices.ifFailed(routes.delete(number))}
+      />
+    </Card>
+  );
+});
