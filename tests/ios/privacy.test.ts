@@ -48,7 +48,7 @@ function prebuild(changeConfig = (config) => config) {
 const generated = once(prebuild);
 
 describe('the iOS bundle', () => {
-  const ADAPTER = '/src/modules/health/healthKitAdapter.ts';
+  const ADAPTER = '/src/modules/device/health/healthKitAdapter.ts';
 
   test('holds the real libraries, and no stand-in, sample data, Health write or network call of ours', () => {
     const { paths, ours } = bundle();
