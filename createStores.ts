@@ -33,7 +33,7 @@ export interface Libraries extends SystemLibraries {
   readonly cacheDirectory?: string;
   readonly databaseFolder: DatabaseFolder;
   readonly storage: KeyValueLibrary;
-  readonly locale: Parameters<typeof unitsOfLocale>[0];
+  readonly locale: Parameters<typeof unitsOfLocale>[0] & SystemLibraries['locale'];
   readonly clock?: Clock;
 }
 

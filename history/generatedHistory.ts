@@ -30,10 +30,15 @@ type Random = ReturnType<typeof seededRandom>;
 
 const withoutSamples = (workout: RecordedWorkout): HistoryEntry => ({ workout, samples: () => [], route: () => [] });
 
-function planGround(age: number, random: Random): Pick<RunPlan, 'ground' | 'distanceM' | 'indoor'> {
+function planGround(
+  age: number,
+  random: Random,
+): Pick<RunPlan, 'ground' | 'distanceM' | 'indoor' | 'isHilly' | 'reps'> {
   const kind = random();
   if (age % 400 === 230) return { distanceM: 42_400 };
   if (age % 60 === 17) return { distanceM: Math.round(random(21_200, 22_500)) };
+  if (age % 14 === 5) return { distanceM: 11_000 + (age % 9) * 500, isHilly: true };
+  if (age % 14 === 2) return { distanceM: 8400, reps: { repSec: 180, recoverySec: 90, hasSteps: age % 28 === 2 } };
   if (kind < ONE_OFF_SHARE) return { distanceM: Math.round(random(4000, 18_000)) };
   if (kind > 1 - INDOOR_SHARE && age > 0) return { distanceM: Math.round(random(4500, 9000)), indoor: true };
   const { ground, distanceM } = FAVOURITES[Math.floor(random(0, FAVOURITES.length))];
@@ -44,12 +49,13 @@ function planRun(age: number, yearsAgo: number, random: Random): Omit<RunPlan, '
   const ground = planGround(age, random);
   const isFast = ground.ground === 'athleticsTrack' || random() > 0.92;
   const fitnessSecPerKm = 305 + 55 * unfitness(yearsAgo);
-  const paceSecPerKm = fitnessSecPerKm * (isFast ? 0.92 : 1) * (ground.distanceM / 8000) ** 0.05 + random(-8, 8);
+  const paceSecPerKm =
+    fitnessSecPerKm * (isFast ? 0.92 : ground.isHilly ? 1.3 : 1) * (ground.distanceM / 8000) ** 0.05 + random(-8, 8);
   return {
     ...ground,
     durationSec: Math.round((paceSecPerKm * ground.distanceM) / 1000),
     heartRate: (isFast ? 160 : 141) + Math.min(yearsAgo, 3) * 2 + random(-6, 6),
-    pauseSec: random() < 0.3 ? Math.round(random(20, 180)) : 0,
+    pauseSec: random() < 0.3 && !ground.reps ? Math.round(random(20, 180)) : 0,
   };
 }
 
@@ -60,6 +66,9 @@ function atUsualHour(timeMs: number, utcOffsetMs: number, random: Random): numbe
   const hour = isWeekend ? random(8, 10.5) : random() < 0.7 ? random(6, 7.6) : random(17.5, 19.5);
   return midnightMs - utcOffsetMs + hour * HOUR_MS;
 }
+
+/** Coldest at New Year. */
+const temperatureAt = (timeMs: number) => 11 - 9 * Math.cos((2 * Math.PI * timeMs) / (365.25 * DAY_MS));
 
 interface Options {
   readonly runs: number;
@@ -81,7 +90,12 @@ export function generateHistory({ runs, endMs, seed = 1, utcOffsetMs = 0 }: Opti
     const evenStartMs = endMs - agoMs - (plan.durationSec + (plan.pauseSec ?? 0)) * 1000;
     // Closer together, two runs could fall on one hour.
     const startMs = age > 0 && gapMs > 1.5 * DAY_MS ? atUsualHour(evenStartMs, utcOffsetMs, random) : evenStartMs;
-    const run = generateRun({ ...plan, serial, startMs: Math.round(startMs) });
+    const run = generateRun({
+      ...plan,
+      temperatureC: plan.indoor ? undefined : temperatureAt(startMs),
+      serial,
+      startMs: Math.round(startMs),
+    });
     const { workout } = run;
 
     const isTypedIn = age % 37 === 11;

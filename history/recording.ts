@@ -8,7 +8,7 @@ const measured = v.pipe(
   v.transform((value) => value ?? NaN),
 );
 
-const KNOWN_NAMES = ['running', 'pause', 'resume', 'motionPaused', 'motionResumed'];
+const KNOWN_NAMES = ['running', 'pause', 'resume', 'motionPaused', 'motionResumed', 'lap', 'marker', 'segment'];
 
 /** Any other name is some other activity or event, so "Running " must not pass for one. */
 const name = v.pipe(
@@ -36,7 +36,9 @@ const recording = v.object({
       timeZone: v.nullish(v.string()),
       userEntered: v.nullish(v.boolean()),
       events: v.nullish(v.array(v.object({ type: name, at: measured }))),
-      route: v.nullish(v.array(v.tuple([measured, measured, measured])), []),
+      route: v.nullish(v.array(v.tuple([measured, measured, measured, v.nullish(v.number())])), []),
+      activities: v.nullish(v.array(v.tuple([measured, measured]))),
+      temperatureC: v.nullish(v.number()),
     }),
   ),
   samples: v.optional(

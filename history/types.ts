@@ -9,7 +9,14 @@ export type RecordedSample = readonly [
   owner?: string | null,
 ];
 
-export type RecordedPoint = readonly [timeMs: number, latitude: number, longitude: number, accuracyM?: number];
+export type RecordedPoint = readonly [
+  timeMs: number,
+  latitude: number,
+  longitude: number,
+  altitudeM?: number | null,
+  accuracyM?: number,
+  verticalAccuracyM?: number,
+];
 
 export interface RecordedWorkout {
   readonly uuid: string;
@@ -23,7 +30,10 @@ export interface RecordedWorkout {
   readonly elevationGainM?: number | null;
   readonly timeZone?: string | null;
   readonly userEntered?: boolean | null;
-  readonly events?: readonly { readonly type: string; readonly at: number }[] | null;
+  readonly temperatureC?: number | null;
+  /** `at` is an event's end. One that is an interval starts `from` earlier. */
+  readonly events?: readonly { readonly type: string; readonly at: number; readonly from?: number }[] | null;
+  readonly activities?: readonly (readonly [startMs: number, endMs: number])[] | null;
 }
 
 /** A workout with what it owns. Functions, so that a generated history need not hold millions of samples. */

@@ -2,6 +2,7 @@ import { mapObjIndexed } from 'ramda';
 import { condenseAll } from '../history/condense';
 import type { History } from '../history/types';
 import type { PeriodUnit } from '../src/interfaces/analysis';
+import type { Lap } from '../src/interfaces/laps';
 import type { Run } from '../src/interfaces/run';
 import type { Units } from '../src/interfaces/settings';
 import { monthOf, yearOf } from '../src/modules/basics/calendar/days';
@@ -22,6 +23,8 @@ export interface ReportOptions {
 
 const orNull = <Key extends string>(keys: readonly Key[], valueOf: (key: Key) => number | undefined) =>
   Object.fromEntries(keys.map((key) => [key, valueOf(key) ?? null]));
+
+const timedDistanceOf = ({ distanceM, durationSec }: Lap) => ({ distanceM, durationSec });
 
 async function describeRun(app: RootStore, { id }: Run) {
   const detail = app.openRun(id);
@@ -53,6 +56,11 @@ async function describeRun(app: RootStore, { id }: Run) {
       medianHr,
       isEstimate,
     })),
+    kinds: app.summaries.kindsOf(run),
+    climbM: app.summaries.climbOf(run),
+    levelDistanceM: app.summaries.of(run)?.levelDistanceM ?? null,
+    laps: detail.laps.map(timedDistanceOf),
+    reps: (detail.session?.reps ?? []).map(timedDistanceOf),
     lostM: detail.lostM,
     splitsFrom: splits?.basis ?? null,
     noSplitsReason: splits?.reason ? NO_SPLITS_MESSAGES[splits.reason] : null,

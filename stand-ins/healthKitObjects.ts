@@ -81,14 +81,19 @@ export const toQuantitySample = (
 
 /** In two pieces, the later one first: HealthKit promises no order. */
 export function toRoutePieces(points: readonly RecordedPoint[]): WorkoutRoute[] {
-  const unknown = { altitude: 0, course: -1, speed: -1, speedAccuracy: -1, verticalAccuracy: -1 };
-  const locations = points.map(([timeMs, latitude, longitude, horizontalAccuracy = 5]) => ({
-    date: new Date(timeMs),
-    latitude,
-    longitude,
-    horizontalAccuracy,
-    ...unknown,
-  }));
+  const locations = points.map(
+    ([timeMs, latitude, longitude, altitude = null, horizontalAccuracy = 5, verticalAccuracy = 3]) => ({
+      date: new Date(timeMs),
+      latitude,
+      longitude,
+      horizontalAccuracy,
+      altitude: altitude ?? 0,
+      verticalAccuracy: altitude === null ? -1 : verticalAccuracy,
+      course: -1,
+      speed: -1,
+      speedAccuracy: -1,
+    }),
+  );
   const half = locations.length >> 1;
   return [locations.slice(half), locations.slice(0, half)]
     .filter((piece) => piece.length > 0)
@@ -116,9 +121,17 @@ export function toWorkoutProxy(
     metadataIndoorWorkout: workout.indoor ?? undefined,
     metadataElevationAscended: workout.elevationGainM ? { unit: 'm', quantity: workout.elevationGainM } : undefined,
     metadataWasUserEntered: workout.userEntered ?? undefined,
-    events: workout.events?.map(({ type, at }) => ({
-      type: WorkoutEventType[type as 'pause'] ?? WorkoutEventType.marker,
-      startDate: new Date(at),
+    metadataWeatherTemperature:
+      typeof workout.temperatureC === 'number' ? { unit: 'degC', quantity: workout.temperatureC } : undefined,
+    activities: (workout.activities ?? []).map(([startMs, endMs], index) => ({
+      uuid: `${workout.uuid}-${index}`,
+      startDate: new Date(startMs),
+      endDate: new Date(endMs),
+      duration: (endMs - startMs) / 1000,
+    })),
+    events: workout.events?.map(({ type, at, from = at }) => ({
+      type: WorkoutEventType[type as 'pause'] ?? WorkoutEventType.pauseOrResumeRequest,
+      startDate: new Date(from),
       endDate: new Date(at),
     })),
     equals: unexpected,

@@ -45,6 +45,7 @@ const lightColors = {
   groundContact: '#8A5A2B',
   power: '#6B7500',
   best: '#8F6400',
+  altitude: '#5C6B73',
 
   /** Below Z1, then Z1 to Z5. */
   zones: ['#AEAEB5', '#3B8EEA', '#1FB5A8', '#E5B800', '#F57C14', '#DC1F35'],
@@ -81,6 +82,7 @@ const darkColors: typeof lightColors = {
   groundContact: '#D9A873',
   power: '#C6D64A',
   best: '#FFCB45',
+  altitude: '#A9B8C0',
 
   zones: ['#76767D', '#4D9FFF', '#2CCFC0', '#F5CE29', '#FF9029', '#FF3B4E'],
   distanceShades: ['#1B4573', '#2268B5', '#3F97F5', '#A3D0FF'],

@@ -1,5 +1,5 @@
 import type { Coverage, NoComparison } from './coverage';
-import type { Day, DayRange, Month, Run } from './run';
+import type { Day, DayRange, Month, Run, SetAside } from './run';
 import type { TimeByBpm } from './samples';
 
 /** How far the visible history reaches, and the calendar that it is counted in. */
@@ -70,6 +70,7 @@ export type Takeaway =
       readonly gainSecPerKm: number;
       /** Those of the three months before that the history reaches. */
       readonly earlierMonths: readonly Month[];
+      readonly setAside: readonly SetAside[];
       readonly coverage: Coverage;
     }
   | {

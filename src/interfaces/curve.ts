@@ -1,3 +1,4 @@
+import type { Hills } from './hills';
 import type { Interval, Run } from './run';
 import type { Series, TimeByBpm } from './samples';
 
@@ -59,4 +60,5 @@ export interface RunAnalysis extends CurveResult {
   /** With the pauses that only its samples or track show. */
   readonly run: Run;
   readonly heartRate: RunHeartRate;
+  readonly hills: Hills | null;
 }

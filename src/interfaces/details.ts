@@ -1,12 +1,12 @@
 import type { CurveBasis, NoCurveReason } from './curve';
-import type { TimedDistance } from './run';
+import type { Interval, TimedDistance } from './run';
 import type { SampleKind, Series, Track } from './samples';
 
 export type DetailKind = SampleKind | 'track';
 
 /** What is known of one kind of detail of one run. */
 export interface DetailRecord {
-  /** A kind is `thin` when it was read by the minute to spare memory, and `due` when it must be read again. */
+  /** A kind is `thin` when it serves but Health has more, as after a read by the minute to spare memory, and `due` when it must be read again. */
   readonly state: 'due' | 'thin' | 'read';
   /** The samples belong to the workout, and were not borrowed from its time window. */
   readonly isOwn: boolean;
@@ -38,6 +38,9 @@ export interface Split extends TimedDistance {
   readonly medianHr: number | null;
   /** From a track or minutes, or across a guessed hole or a jump. */
   readonly isEstimate: boolean;
+  /** Null unless the run climbs enough for them to be shown. */
+  readonly climbM: number | null;
+  readonly levelPaceSecPerKm: number | null;
 }
 
 export type Splits =
@@ -52,12 +55,16 @@ export interface ProfileStep {
   /** Null where it would be a guess. */
   readonly paceSecPerKm: number | null;
   readonly bpm: number | null;
+  /** Null on a flat run. */
+  readonly altitudeM: number | null;
 }
 
 /** A run in even steps along its distance, or along its moving time. */
 export interface Profile {
   readonly axis: 'distance' | 'time';
   readonly steps: readonly ProfileStep[];
+  /** To be shaded, on a time axis. */
+  readonly reps: readonly Interval[];
   /** It leaves out a few far slower steps, such as a wait at a crossing. Null without any pace. */
   readonly paces: { readonly fastestSecPerKm: number; readonly slowestSecPerKm: number } | null;
 }

@@ -3,13 +3,22 @@ import type { Day } from './run';
 /**
  * - `chosen`: 1 on the duplicate that the runner wants counted.
  * - `leftOut`: 1 on a run that sets no best.
+ * - `notIntervals`: 1 on a run whose found reps the runner has dismissed.
  * - `arrival`: the run has been seen, and how far its announcement has got.
  * - `heldBest`: the run holds a best, so a new phone knows whom to wait for.
  * - `matchedRoute`, `assignedRoute`: a route's number, by matching or by hand. Null by hand is "none".
  * - `defaultShoe`, `shoe`: a shoe's id, as the default or by hand. Null by hand is "none".
  */
 export type RunEntryKind =
-  'chosen' | 'leftOut' | 'arrival' | 'heldBest' | 'matchedRoute' | 'assignedRoute' | 'defaultShoe' | 'shoe';
+  | 'chosen'
+  | 'leftOut'
+  | 'notIntervals'
+  | 'arrival'
+  | 'heldBest'
+  | 'matchedRoute'
+  | 'assignedRoute'
+  | 'defaultShoe'
+  | 'shoe';
 
 export interface RunEntry {
   readonly kind: RunEntryKind;

@@ -22,7 +22,12 @@ export interface Workout extends Interval {
   readonly sourceName: string;
   readonly timeZone: string | null;
   readonly userEntered: boolean;
+  readonly temperatureC: number | null;
   readonly events: readonly PauseEvent[];
+  /** The steps of a structured workout. */
+  readonly activities: readonly Interval[];
+  readonly lapEndsMs: readonly number[];
+  readonly markersMs: readonly number[];
 }
 
 export interface WorkoutChanges {

@@ -23,6 +23,7 @@ export interface CalendarStyle {
 export interface SystemPort {
   readonly appName: string;
   readonly appVersion: string;
+  readonly usesFahrenheit: boolean;
   calendarStyle(): CalendarStyle;
   isForeground(): boolean;
   /** Returns the function that stops listening. */

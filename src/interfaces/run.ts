@@ -47,6 +47,9 @@ export interface StoredRun extends RunWindow {
   readonly hasOwnHr: boolean;
   readonly nextOwnHrReadMs: NextRead;
   readonly elevationGainM: number | null;
+  readonly temperatureC: number | null;
+  /** Where one lap ends and the next begins, counted from the start. */
+  readonly lapCutsMs: readonly number[];
   readonly isIndoor: boolean;
   readonly sourceId: string;
   readonly sourceName: string;
@@ -81,4 +84,17 @@ export type RunIdentity = RunWindow & Pick<Run, 'id' | 'distanceM' | 'sourceId'>
 /** What is remembered of a deleted workout for a while, in case it is saved again. */
 export interface DeletedRun extends RunIdentity {
   readonly deletedAtMs: number;
+}
+
+export type RunKind = 'race' | 'intervals' | 'hilly' | 'treadmill';
+
+export type KindsOf = (run: Run) => readonly RunKind[];
+
+/** What a comparison of paces leaves out. */
+export type SetAside = RunKind | 'outdoor';
+
+/** The runs whose paces are compared with one another. */
+export interface Likeness {
+  readonly isAlike: (run: Run) => boolean;
+  readonly setAside: readonly SetAside[];
 }

@@ -21,9 +21,11 @@ export interface Track {
   readonly timeMs: number[];
   readonly latitude: number[];
   readonly longitude: number[];
+  /** Empty where it is not known. */
+  readonly altitudeM: number[];
 }
 
-/** A track as Health gives it: in any order, and with each point's accuracy. */
+/** A track as Health gives it: in any order, with each point's accuracy, and with NaN for an altitude that is not sound. */
 export interface RawTrack extends Track {
   readonly accuracyM: number[];
 }

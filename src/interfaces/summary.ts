@@ -45,6 +45,11 @@ export interface Summary extends RunEfforts {
   readonly lostM: number;
   /** Null without a usable curve, when only the whole run can be an effort. */
   readonly effortBasis: CurveBasis | null;
+  /** As the track shows them. The workout's own climb stands above this. */
+  readonly climbM: number | null;
+  readonly levelDistanceM: number | null;
+  /** Where its reps come from, if it is an interval session. */
+  readonly reps: 'laps' | 'found' | null;
   readonly signature: Signature | null;
 }
 

@@ -1,5 +1,5 @@
 import type { Absence } from './coverage';
-import type { Day, DayRange, Run } from './run';
+import type { Day, DayRange, Run, SetAside } from './run';
 
 export type TrendRange = '3months' | 'year' | 'all';
 
@@ -28,6 +28,9 @@ export interface Trend {
   readonly fromMs: number;
   readonly toMs: number;
   readonly points: readonly TrendPoint[];
+  /** Those that the line, the median and the change leave out, and what they are. */
+  readonly aside: ReadonlySet<TrendPoint>;
+  readonly setAside: readonly SetAside[];
   /** The line through the points, in a piece for each stretch without a long gap. */
   readonly lines: readonly (readonly TimeValue[])[];
   readonly median: number;
@@ -43,7 +46,7 @@ export type PaceView = 'raw' | 'adjusted';
 export type FormMetric = 'vo2max' | 'restingHr' | 'cadence' | 'strideLength' | 'groundContact' | 'power';
 
 /** All that is drawn over time. */
-export type Metric = FormMetric | 'pace' | 'adjustedPace' | 'heartRate' | 'beatDistance' | 'time';
+export type Metric = FormMetric | 'pace' | 'adjustedPace' | 'heartRate' | 'beatDistance' | 'time' | 'altitude';
 
 /** The metrics that have no value at all, by why. */
 export type AbsentMetrics = ReadonlyMap<Absence, readonly Metric[]>;

@@ -233,7 +233,7 @@ test('a run without enough like it, and a trend on "All", have a verdict or a re
     newPhone(range(0, 12).map((month) => daysAgo(31 * month, { durationSec: month < 6 ? 1440 : 1500 }))),
   );
   await press(/^Wed 24 Jun/);
-  shows('Too few runs of about this length in the 90 days before to compare.');
+  shows('Too few runs of about this length and kind in the 90 days before to compare.');
   await press('Back');
   await press('Pace & Heart');
   shows('Too few runs to show a change');

@@ -288,7 +288,7 @@ describe('run detail', () => {
       'kilometre 5, 5:00 per kilometre, 150 bpm',
       /^Outline/,
       'Maximum heart rate: 150 bpm',
-      'Adjusted pace: 5:13/km',
+      'Length-adjusted pace: 5:13/km',
     ]) {
       expect(screen.getByLabelText(label)).toBeOnTheScreen();
     }

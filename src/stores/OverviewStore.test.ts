@@ -143,8 +143,8 @@ test('a history that begins within the earlier 28 days is not said to have risen
 });
 
 test.each([
-  [4, '0:12/km faster than is typical of your 4 runs of about this length in the 90 days before.'],
-  [3, 'Too few runs of about this length in the 90 days before to compare.'],
+  [4, '0:12/km faster than is typical of your 4 runs of about this length and kind in the 90 days before.'],
+  [3, 'Too few runs of about this length and kind in the 90 days before to compare.'],
 ])('a run with %s others of about its length in the 90 days before', async (count, text) => {
   const [entry, slower] = [daysAgo(5), { durationSec: 1560 }];
   const others = [daysAgo(0, slower), daysAgo(96, slower), daysAgo(9, { distanceM: 6100 })];

@@ -7,7 +7,6 @@ import { isLeftRunning } from '../modules/oneRun/workout/pace';
 import { CoverageStore } from './CoverageStore';
 import { kept } from './kept';
 import type { RunsStore } from './RunsStore';
-import { SummaryStore } from './SummaryStore';
 
 export class OverviewStore {
   periodUnit: PeriodUnit = 'week';
@@ -15,13 +14,11 @@ export class OverviewStore {
 
   constructor(
     private readonly runs: RunsStore,
-    private readonly summaries: SummaryStore,
     private readonly coverage: CoverageStore,
   ) {
-    makeAutoObservable<this, 'runs' | 'summaries' | 'coverage'>(this, {
+    makeAutoObservable<this, 'runs' | 'coverage'>(this, {
       coverage: false,
       runs: false,
-      summaries: false,
       period: kept,
       bars: kept,
       takeaways: kept,
@@ -39,7 +36,7 @@ export class OverviewStore {
   }
 
   get takeaways(): Takeaway[] {
-    return findTakeaways(this.runs.visible, this.summaries.paced, this.runs.horizon, (day) => this.coverage.since(day));
+    return findTakeaways(this.runs.visible, this.coverage.paceSources, this.runs.horizon);
   }
 
   get totals(): Totals {

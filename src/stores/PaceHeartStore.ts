@@ -28,12 +28,16 @@ export class PaceHeartStore {
   constructor(private readonly dependencies: Dependencies) {
     const { runs, summaries } = dependencies;
     const ofRuns = (valueOf: (run: Run) => number | null) => () => pointsOfRuns(runs.visible, valueOf);
-    this.trends = new TrendsStore(runs, {
-      pace: () => pointsOfRuns(summaries.paced, paceSecPerKm),
-      adjustedPace: () => pointsOfRuns(summaries.paced, adjustedPaceSecPerKm),
-      heartRate: ofRuns((run) => summaries.avgHrOf(run)),
-      beatDistance: ofRuns((run) => this.metresPerBeatOf(run)),
-    });
+    this.trends = new TrendsStore(
+      runs,
+      {
+        pace: () => pointsOfRuns(summaries.paced, paceSecPerKm),
+        adjustedPace: () => pointsOfRuns(summaries.paced, adjustedPaceSecPerKm),
+        heartRate: ofRuns((run) => summaries.avgHrOf(run)),
+        beatDistance: ofRuns((run) => this.metresPerBeatOf(run)),
+      },
+      { pace: summaries.kindsOf, adjustedPace: summaries.kindsOf },
+    );
     makeAutoObservable<this, 'dependencies'>(this, {
       dependencies: false,
       trends: false,

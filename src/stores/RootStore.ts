@@ -81,7 +81,7 @@ export class RootStore {
       settings,
       coverage,
     }));
-    this.overview = new OverviewStore(runs, summaries, coverage);
+    this.overview = new OverviewStore(runs, coverage);
     this.paceHeart = new PaceHeartStore({ coverage, settings, runs, summaries });
     this.form = new FormStore({ coverage, runs, summaries, daily });
     this.habits = new HabitsStore(runs);

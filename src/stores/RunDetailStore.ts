@@ -3,6 +3,7 @@ import type { PeerComparison, Zone } from '../interfaces/analysis';
 import type { HeartRateCourse, RunAnalysis } from '../interfaces/curve';
 import type { Outline, Profile, Splits, StoredDetail } from '../interfaces/details';
 import type { Failure } from '../interfaces/health';
+import type { Halves, Lap, Session } from '../interfaces/laps';
 import type { NoPaceReason, Run } from '../interfaces/run';
 import type { FormFigures } from '../interfaces/summary';
 import { logFailure } from '../modules/basics/failures/failureOf';
@@ -11,14 +12,19 @@ import { SingleFlight } from '../modules/basics/tasks/singleFlight';
 import { METRES_PER_UNIT } from '../modules/format/units';
 import { compareWithPeers } from '../modules/manyRuns/takeaways/takeaways';
 import { zonesOf } from '../modules/oneRun/heartRate/zones';
+import { climbOf, shownLevel } from '../modules/oneRun/hills/hills';
+import { lapsOf } from '../modules/oneRun/laps/laps';
+import { sessionOf } from '../modules/oneRun/laps/session';
+import { halvesOf } from '../modules/oneRun/splits/halves';
 import { profileOf } from '../modules/oneRun/splits/profile';
 import { splitsOf } from '../modules/oneRun/splits/splits';
 import { analyse } from '../modules/oneRun/summary/analyse';
 import { DETAIL_KINDS } from '../modules/oneRun/summary/kinds';
 import { outlineOf } from '../modules/oneRun/tracks/outline';
 import { lastMovementMs } from '../modules/oneRun/workout/movingTime';
-import { whyNoPace } from '../modules/oneRun/workout/pace';
+import { hasPace, paceSecPerKm, whyNoPace } from '../modules/oneRun/workout/pace';
 import { CoverageStore } from './CoverageStore';
+import { EntriesStore } from './EntriesStore';
 import { Pipeline } from './pipeline/Pipeline';
 import type { RunsStore } from './RunsStore';
 import type { SettingsStore } from './SettingsStore';
@@ -33,6 +39,7 @@ interface Dependencies {
   readonly settings: SettingsStore;
   readonly sync: SyncStore;
   readonly coverage: CoverageStore;
+  readonly entries: EntriesStore;
   readonly summaries: SummaryStore;
   readonly pipeline: Pick<Pipeline, 'storedDetail' | 'open'>;
 }
@@ -101,9 +108,7 @@ export class RunDetailStore {
   get comparison(): PeerComparison | null {
     const { summaries, coverage } = this.dependencies;
     const { run } = this;
-    return run && summaries.paced.includes(run)
-      ? compareWithPeers(run, summaries.paced, (day) => coverage.since(day))
-      : null;
+    return run && summaries.paced.includes(run) ? compareWithPeers(run, coverage.paceSources) : null;
   }
 
   /** Null while too little has been read to give splits, or to say why there are none. */
@@ -118,7 +123,37 @@ export class RunDetailStore {
   }
 
   get profile(): Profile | null {
-    return this.analysis && profileOf(this.analysis);
+    return this.analysis && profileOf(this.analysis, this.session);
+  }
+
+  /** Null on a flat run whose workout has no climb of its own. */
+  get climbM(): number | null {
+    const isHillShown = this.profile?.steps.some(({ altitudeM }) => altitudeM !== null);
+    return this.run && climbOf(this.run, isHillShown ? (this.analysis?.hills ?? null) : null);
+  }
+
+  /** Null unless the run climbs enough for it to say something. */
+  get levelPaceSecPerKm(): number | null {
+    const { run, analysis } = this;
+    const distanceM = analysis && shownLevel(analysis)?.distanceM.at(-1);
+    return run && distanceM && hasPace(run) ? paceSecPerKm({ distanceM, durationSec: run.durationSec }) : null;
+  }
+
+  get halves(): Halves | null {
+    return this.analysis && this.splits?.splits ? halvesOf(this.analysis) : null;
+  }
+
+  get laps(): Lap[] {
+    return this.analysis && this.detail ? lapsOf(this.analysis, this.detail.track) : [];
+  }
+
+  get session(): Session | null {
+    return this.isSessionDismissed ? null : this.sessionAsRead;
+  }
+
+  get isSessionDismissed(): boolean {
+    const { run } = this;
+    return Boolean(run && this.sessionAsRead?.isFound && this.dependencies.runs.entryOf('notIntervals', run));
   }
 
   get outline(): Outline | null {
@@ -150,6 +185,17 @@ export class RunDetailStore {
 
   private get analysis(): RunAnalysis | null {
     return this.run && this.detail && analyse(this.run, this.detail);
+  }
+
+  private get sessionAsRead(): Session | null {
+    return this.analysis && sessionOf(this.analysis, this.laps);
+  }
+
+  /** Resolves to the message to show when nothing was saved. */
+  dismissSession(isDismissed: boolean): Promise<string | null> {
+    const { runs, entries } = this.dependencies;
+    const { run } = this;
+    return entries.save(() => ({ runEntries: run ? runs.entriesFor('notIntervals', run, Number(isDismissed)) : [] }));
   }
 
   /** Shows what is stored, then reads from Health what is missing or may have changed. Never rejects. */

@@ -1,8 +1,10 @@
 import { action, computed, createAtom, makeObservable, observableRef } from 'mobx';
 import type { Failure } from '../interfaces/health';
 import type { Readings } from '../interfaces/pipeline';
-import type { Run } from '../interfaces/run';
+import type { KindsOf, Run } from '../interfaces/run';
 import type { Summary, SummaryRecord } from '../interfaces/summary';
+import { kindsOf } from '../modules/manyRuns/counting/kinds';
+import { climbOf } from '../modules/oneRun/hills/hills';
 import { isSummarised } from '../modules/oneRun/summary/summarise';
 import { hasPace, isInflated, isLeftRunning, paceSecPerKm } from '../modules/oneRun/workout/pace';
 import type { Cache } from '../modules/storage/cache/openCache';
@@ -73,6 +75,12 @@ export class SummaryStore implements Readings {
 
   of(run: Run): Summary | null {
     return this.records.get(run.id)?.summary ?? null;
+  }
+
+  readonly kindsOf: KindsOf = (run) => kindsOf(run, this.of(run), this.runs);
+
+  climbOf(run: Run): number | null {
+    return climbOf(run, this.of(run));
   }
 
   /** Until a run is summarised, its workout's statistic stands in. */

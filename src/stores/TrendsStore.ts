@@ -1,7 +1,7 @@
 import { computed, makeAutoObservable, type IComputedValue } from 'mobx';
 import { mapObjIndexed } from 'ramda';
 import type { Absence } from '../interfaces/coverage';
-import type { Day } from '../interfaces/run';
+import type { Day, KindsOf } from '../interfaces/run';
 import type { AbsentMetrics, Metric, Trend, TrendPoint, TrendRange } from '../interfaces/trends';
 import { addTo } from '../modules/basics/maths/addTo';
 import { rangeStart, shortestFilledRange } from '../modules/manyRuns/trends/ranges';
@@ -19,10 +19,15 @@ export class TrendsStore<Name extends Metric> {
   constructor(
     private readonly runs: Pick<RunsStore, 'horizon'>,
     pointsOf: Record<Name, () => readonly TrendPoint[]>,
+    /** For the metrics that compare like with like. */
+    kindsOf: Partial<Record<Name, KindsOf>> = {},
   ) {
     makeAutoObservable<this, 'runs' | 'series' | 'trends'>(this, { runs: false, series: false, trends: false });
     this.series = mapObjIndexed(keep, pointsOf);
-    this.trends = mapObjIndexed((points) => keep(() => trendOf(points.get(), this.range, runs.horizon)), this.series);
+    this.trends = mapObjIndexed(
+      (points, name) => keep(() => trendOf(points.get(), this.range, runs.horizon, kindsOf[name as Name])),
+      this.series,
+    );
   }
 
   /** Until the runner chooses one, a range in which no chart is empty. */

@@ -4,6 +4,7 @@ import { cpSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { omit, sum } from 'ramda';
 import config from '../../app.json';
+import { condense } from '../../history/condense';
 import { generateRun } from '../../history/generatedRun';
 import { describeTabs } from '../../scripts/buildReport';
 import { describeStored } from '../../scripts/describeStored';
@@ -193,4 +194,26 @@ test('a run to which 0.2.0 gave the present default counts as the default’s, a
   const app = await launch(phone);
   await addShoe(app, { name: 'New', startDay: '2026-06-01', isDefault: true }, true);
   expect(app.shoes.wear.map(({ runCount }) => runCount)).toEqual([10, 0]);
+});
+
+test('the upgrade from 0.2.0 reads tracks and workouts again, and keeps fine samples that Health has since condensed', async () => {
+  const phone = phoneOf('0.2.0');
+  const { opened } = read('0.2.0', 'shown.json');
+  const [row] = inFile(cachePath(phone), 'SELECT * FROM runs WHERE id = ?', opened.id);
+  const plan = {
+    startMs: row.start_ms,
+    distanceM: row.distance_m,
+    durationSec: row.duration_sec,
+    heartRate: 150,
+    temperatureC: 9,
+  };
+  const pauseSec = (row.end_ms - row.start_ms) / 1000 - row.duration_sec;
+  phone.health.add(condense(generateRun({ ...plan, pauseSec, serial: parseInt(row.id.slice(-12), 16) })));
+  const app = await launch(phone);
+  const upgraded = app.runs.countedFor(opened.id);
+  expect([upgraded.temperatureC, app.summaries.of(upgraded)]).toMatchObject([
+    9,
+    { effortBasis: 'samples', climbM: expect.any(Number) },
+  ]);
+  expect(logged()).not.toContain('Damaged');
 });

@@ -8,7 +8,13 @@ export const pathOf = (file) => join(process.env.RECORDINGS ?? '../shared/record
 
 export const historyOf = memoizeWith(String, (name) => readRecordingFile(pathOf(`${name}.json.gz`)));
 
-export const deviceOf = (name) => JSON.parse(readFileSync(pathOf(`${name}.device.json`), 'utf8'));
+export const deviceOf = memoizeWith(String, (name) => JSON.parse(readFileSync(pathOf(`${name}.device.json`), 'utf8')));
+
+/** With MEASURE set, it prints the figures that the docs quote. */
+export function measured(name, value) {
+  if (process.env.MEASURE) process.stderr.write(`Measured ${name}: ${JSON.stringify(value)}\n`);
+  return value;
+}
 
 export const reportOf = memoizeWith(String, (name) => {
   const zone = name === 'watch-nrc-history' ? 'Asia/Shanghai' : 'UTC';
@@ -36,11 +42,11 @@ export function lapErrors(name, { runs }) {
       ),
     )
     .sort((a, b) => a - b);
-  return {
+  return measured(name, {
     runs: withSplits.length,
     laps: errorsSec.length,
     medianSec: median(errorsSec),
     percentile99Sec: errorsSec[Math.ceil(errorsSec.length * 0.99) - 1],
     over30Sec: errorsSec.filter((errorSec) => errorSec > 30).length,
-  };
+  });
 }

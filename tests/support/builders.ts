@@ -138,3 +138,42 @@ export const paused = (...pauses) => ({
     ['resume', toSec],
   ]),
 });
+
+/** The fields of a run of legs, each [metres, seconds], with a sample each second or so. */
+export function legs(...parts) {
+  const distance = [];
+  const boundsSec = [0];
+  for (const [metres, seconds] of parts) {
+    const fromSec = boundsSec.at(-1);
+    distance.push(...spans(fromSec, fromSec + seconds, 1, metres / seconds));
+    boundsSec.push(fromSec + seconds);
+  }
+  const distanceM = parts.reduce((total, [metres]) => total + metres, 0);
+  return { fields: { distanceM, durationSec: boundsSec.at(-1), samples: { distance } }, boundsSec };
+}
+
+/** A track due north through those legs, whose altitude is a function of the distance. */
+export function trackOver(parts, altitudeAt) {
+  let [atSec, atM] = [0, 0];
+  const route = [[0, 47, 8, altitudeAt(0)]];
+  for (const [metres, seconds] of parts) {
+    for (let second = 0; second < seconds; second++) {
+      atM += metres / seconds;
+      route.push([++atSec, 47 + atM / 111_195.08, 8, altitudeAt(atM)]);
+    }
+  }
+  return route;
+}
+
+/** 15 minutes easy, 6 × 800 m in 3:00 with 400 m jogs, and 10 minutes easy. */
+export const SESSION = [
+  [2700, 900],
+  ...Array(6)
+    .fill([
+      [800, 180],
+      [400, 150],
+    ])
+    .flat()
+    .slice(0, -1),
+  [1800, 600],
+];

@@ -4,13 +4,21 @@ import { Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import type { Profile } from '../../interfaces/details';
 import type { Units } from '../../interfaces/settings';
-import { formatClock, formatDistance, measure, measureText, paceMeasure } from '../../modules/format/measures';
+import {
+  formatClock,
+  formatDistance,
+  lengthMeasure,
+  measure,
+  measureText,
+  paceMeasure,
+} from '../../modules/format/measures';
 import { Column } from '../layout/flex';
 import { FigureGrid, type LabelledFigure } from '../text/Figure';
 import { Axes } from './Axes';
+import { MARGIN } from './axis';
 import { Canvas, useWidth } from './Canvas';
 import { Cursor, Marker } from './markers';
-import { arrowPath, ROUND_LINE, tenths } from './paths';
+import { arrowPath, rectanglePath, ROUND_LINE, tenths } from './paths';
 import { profileScale, type ProfilePlot, type ProfileScale } from './profileScale';
 
 /** The line breaks where a value is missing. One that is off the scale is an arrowhead on the edge. */
@@ -30,9 +38,13 @@ function pathsOf({ values, y, isOff }: ProfilePlot, xOf: ProfileScale['xOf']) {
 
 const Plot = memo(function Plot({ scale }: { scale: ProfileScale }) {
   const { colors } = useTheme();
-  const { width, height, across, plots, xOf } = scale;
+  const { width, height, across, plots, reps, xOf } = scale;
+  const shades = reps.map(([left, right]) =>
+    rectanglePath({ x: left, y: MARGIN.top }, right - left, height - MARGIN.top - MARGIN.bottom),
+  );
   return (
     <Axes width={width} height={height} across={across} up={plots.flatMap(({ ticks }) => ticks)}>
+      <Path d={shades.join('')} fill={colors.pace} fillOpacity={0.13} />
       {plots.map((plot) => {
         const { line, arrows } = pathsOf(plot, xOf);
         return (
@@ -56,6 +68,8 @@ function figuresAt({ axis, steps, paces }: Profile, index: number, units: Units)
   if (paces) figures.push({ label: 'Pace', measure: paceMeasure(step.paceSecPerKm, units), tone: 'pace' });
   if (steps.some(({ bpm }) => bpm !== null))
     figures.push({ label: 'Heart rate', measure: measure(step.bpm, 'bpm'), tone: 'heartRate' });
+  if (step.altitudeM !== null)
+    figures.push({ label: 'Height', measure: lengthMeasure(step.altitudeM, units, 0), tone: 'altitude' });
   return figures.map((figure, place) => (place === 0 ? { ...figure, label: `${figure.label} at ${where}` } : figure));
 }
 
@@ -70,7 +84,7 @@ function summaryOf({ steps, paces }: Profile, units: Units): string {
   return `Pace${bpms.length > 0 ? ' and heart rate' : ''} along the run. Pace ranges from ${fastest} to ${slowest}.`;
 }
 
-/** Pace above and heart rate below, under one finger. */
+/** Pace, heart rate and height, under one finger. */
 export function ProfileChart({ profile, units }: { profile: Profile; units: Units }) {
   const box = useWidth();
   const scale = useMemo(() => profileScale(profile, units, box.width), [profile, units, box.width]);

@@ -1,11 +1,14 @@
 import { useMemo, useState } from 'react';
+import { styled } from 'styled-components/native';
 import type { Run } from '../../interfaces/run';
 import type { Units } from '../../interfaces/settings';
 import type { Metric, Trend } from '../../interfaces/trends';
 import { formatDate, formatDay, formatStart } from '../../modules/format/dates';
+import { formatSetAside } from '../../modules/format/kinds';
 import { formatCount, formatDistance, measureText } from '../../modules/format/measures';
 import { METRICS } from '../../modules/format/metrics';
 import { Column } from '../layout/flex';
+import { Caption } from '../text/messages';
 import { toneOf } from '../theme';
 import { Canvas, useWidth, type Spot } from './Canvas';
 import { Marker } from './markers';
@@ -64,6 +67,9 @@ export function TrendChart({ metric, trend, units, uses24Hours, onOpenRun }: Pro
         <TrendPlot trend={trend} scale={scale} tone={tone} />
         <Marker {...scale.place(points[index])} tone={tone} />
       </Canvas>
+      {trend.setAside.length > 0 && (
+        <AsideNote>{`Grey dots do not count here: ${formatSetAside(trend.setAside)}.`}</AsideNote>
+      )}
       <Readout
         title={when}
         note={notes.filter(Boolean).join(' · ')}
@@ -73,3 +79,7 @@ export function TrendChart({ metric, trend, units, uses24Hours, onOpenRun }: Pro
     </Column>
   );
 }
+
+const AsideNote = styled(Caption)`
+  margin-bottom: ${({ theme }) => theme.space.sm}px;
+`;

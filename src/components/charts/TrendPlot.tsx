@@ -13,22 +13,25 @@ const MANY_POINTS = 100;
 const DOT_GRID = 3;
 
 /** One path for all dots, and one for the arrowheads of those that are off the scale. */
-function pointPaths({ points }: Trend, { x, y, isOff }: TrendScale) {
+function pointPaths({ points, aside }: Trend, { x, y, isOff }: TrendScale) {
   const grid = points.length > MANY_POINTS ? DOT_GRID : 0.5;
   const taken = new Set<number>();
-  let [dots, arrows] = ['', ''];
-  for (const { timeMs, value } of points) {
+  let [dots, lightDots, arrows] = ['', '', ''];
+  for (const point of points) {
+    const { timeMs, value } = point;
     const left = x(timeMs);
     const top = y(value);
     const spot = ((left / grid) | 0) * 4096 + ((top / grid) | 0);
     if (isOff(value)) {
       arrows += arrowPath({ x: left, y: top }, top > MARGIN.top);
+    } else if (aside.has(point)) {
+      lightDots += `M${tenths(left)} ${tenths(top)}h.01`;
     } else if (!taken.has(spot)) {
       taken.add(spot);
       dots += `M${tenths(left)} ${tenths(top)}h.01`;
     }
   }
-  return { dots, arrows };
+  return { dots, lightDots, arrows };
 }
 
 export const TrendPlot = memo(function TrendPlot({
@@ -40,15 +43,18 @@ export const TrendPlot = memo(function TrendPlot({
   scale: TrendScale;
   tone: Tone;
 }) {
-  const color = useTheme().colors[tone];
-  const { dots, arrows } = pointPaths(trend, scale);
+  const { colors } = useTheme();
+  const color = colors[tone];
+  const { dots, lightDots, arrows } = pointPaths(trend, scale);
+  const dotSize = trend.points.length > MANY_POINTS ? 3 : 6;
   return (
     <Axes width={scale.width} height={TREND_HEIGHT} across={scale.across} up={scale.ticks}>
+      <Path d={lightDots} stroke={colors.muted} strokeOpacity={0.7} strokeWidth={dotSize} {...ROUND_LINE} />
       <Path
         d={dots}
         stroke={color}
         strokeOpacity={trend.lines.length > 0 ? 0.4 : 1}
-        strokeWidth={trend.points.length > MANY_POINTS ? 3 : 6}
+        strokeWidth={dotSize}
         {...ROUND_LINE}
       />
       <Path d={arrows} fill="none" stroke={color} strokeWidth={1.5} strokeLinejoin="round" />

@@ -36,6 +36,11 @@ function plotsOf({ steps, paces }: Profile, units: Units): ProfilePlot[] {
     const scale = valueScale(Math.min(...bpms), Math.max(...bpms), { metric: 'heartRate', ...nextBand() });
     plots.push({ ...scale, tone: 'heartRate', values: steps.map(({ bpm }) => bpm) });
   }
+  const altitudesM = steps.flatMap(({ altitudeM }) => altitudeM ?? []);
+  if (altitudesM.length > 0) {
+    const scale = valueScale(Math.min(...altitudesM), Math.max(...altitudesM), { metric: 'altitude', ...nextBand() });
+    plots.push({ ...scale, tone: 'altitude', values: altitudesM });
+  }
   return plots;
 }
 
@@ -60,6 +65,9 @@ export function profileScale(profile: Profile, units: Units, width: number) {
     plots,
     height: MARGIN.top + plots.length * (PLOT_HEIGHT + PLOT_GAP) - PLOT_GAP + MARGIN.bottom,
     across: marksOf(profile, units, mostLabelsIn(width)).map(({ share, label }): Tick => ({ at: x(share), label })),
+    reps: profile.reps.map(({ startMs, endMs }) =>
+      [startMs, endMs].map((atMs) => x(atMs / profile.steps[count - 1].endMs)),
+    ),
     xOf: (index: number) => x((index + 0.5) / count),
     indexAt: (left: number) => clamp(0, count - 1, Math.floor(((left - MARGIN.left) / plotWidth) * count)),
   };

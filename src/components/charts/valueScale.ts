@@ -6,6 +6,7 @@ import { axisTicks, CLOCK_STEPS, WHOLE_STEPS } from './axis';
 
 /** So that a difference of a second or a beat does not fill the chart. */
 const MIN_RANGE_SHARE = 0.06;
+const MIN_HEIGHT_RANGE_M = 20;
 
 interface Options {
   readonly metric: Metric;
@@ -27,8 +28,9 @@ function aboveZero(ticks: number[], fastestSec: number): number[] {
 export function valueScale(low: number, high: number, { metric, units, top, bottom, mostSections }: Options) {
   const { factorOf, isTime, measureOf } = METRICS[metric];
   const factor = factorOf?.(units) ?? 1;
-  const padding = Math.max(0, high * MIN_RANGE_SHARE - (high - low)) / 2;
-  const steps = isTime ? CLOCK_STEPS : high * factor > 20 ? WHOLE_STEPS : undefined;
+  const leastRange = metric === 'altitude' ? MIN_HEIGHT_RANGE_M : high * MIN_RANGE_SHARE;
+  const padding = Math.max(0, leastRange - (high - low)) / 2;
+  const steps = isTime ? CLOCK_STEPS : high * factor > 20 || metric === 'altitude' ? WHOLE_STEPS : undefined;
   const ticks = axisTicks((low - padding) * factor, (high + padding) * factor, steps, mostSections);
   const values = (isTime ? aboveZero(ticks, low * factor) : ticks).map((tick) => tick / factor);
   const [lowest, highest] = [values[0], values[values.length - 1]];

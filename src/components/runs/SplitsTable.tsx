@@ -3,14 +3,24 @@ import { styled } from 'styled-components/native';
 import type { CurveBasis } from '../../interfaces/curve';
 import type { Split } from '../../interfaces/details';
 import type { Units } from '../../interfaces/settings';
-import { formatClock, formatNumber, formatPace, MISSING } from '../../modules/format/measures';
+import {
+  formatClock,
+  formatNumber,
+  formatPace,
+  lengthMeasure,
+  measureText,
+  MISSING,
+} from '../../modules/format/measures';
 import { ESTIMATE_SIGN } from '../../modules/format/runDetail';
 import { inUnits, secPerUnit, UNIT_NAMES } from '../../modules/format/units';
-import { Column, Fill, Row } from '../layout/flex';
-import { Digits, Text } from '../text/Text';
+import { Column, Fill } from '../layout/flex';
+import { Text } from '../text/Text';
+import { TableCell, TableRow } from './TableCell';
 
-const MAX_TEXT_SCALE = 1.4;
-const WIDTHS = { name: 44, pace: 54, heartRate: 38 };
+const WIDTHS = { name: 34, pace: 48, climb: 44, levelPace: 42, heartRate: 30 };
+
+/** Beside the hills' columns, a narrower phone has no room for a word inside a bar. */
+const LEAST_WIDTH_FOR_MARK = 375;
 
 /** A shorter rest is the way to the stop button, and gets no row. */
 const MIN_ROW_M = 20;
@@ -18,13 +28,16 @@ const MIN_ROW_M = 20;
 /** The slowest split's bar has this share of the fastest's, unless it was slower still. */
 const SLOWEST_BAR = 0.55;
 
+/** A split that is 1 % slower has a bar that is at most this many percent shorter. */
+const MOST_STRETCH = 8;
+
 function nameOf(split: Split, index: number, units: Units): string {
   return split.isFull ? String(index + 1) : formatNumber(inUnits(split.distanceM, units), 2);
 }
 
 /** Longer is faster. Small differences are stretched, so that they can be seen. */
 function barShare(paceSecPerKm: number, fastest: number, slowest: number): number {
-  const stretch = Math.min(3, Math.max(1, (1 - SLOWEST_BAR) / (1 - fastest / slowest)));
+  const stretch = Math.min(MOST_STRETCH, Math.max(1, (1 - SLOWEST_BAR) / (1 - fastest / slowest)));
   return Math.max(0.03, 1 - stretch * (1 - fastest / paceSecPerKm));
 }
 
@@ -49,31 +62,33 @@ export function SplitsTable({
 }) {
   const splits = all.filter(({ distanceM }) => distanceM >= MIN_ROW_M);
   const marked = fastestOf(splits, units);
-  const scale = Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
+  const { width, fontScale } = useWindowDimensions();
+  const hasHills = splits.some((split) => split.climbM !== null);
+  const hasRoomForMark = !hasHills || width / fontScale >= LEAST_WIDTH_FOR_MARK;
   const paces = splits.map((split) => split.paceSecPerKm).filter((pace) => pace !== null);
   const [fastest, slowest] = [Math.min(...paces), Math.max(...paces)];
   const hasHeartRate = splits.some((split) => split.medianHr !== null);
 
   const cell = (column: keyof typeof WIDTHS, text: string, isHead = false) => (
-    <Digits
-      variant={isHead ? 'caption' : 'callout'}
-      tone={isHead || column === 'name' ? 'secondary' : 'text'}
-      align={column === 'heartRate' ? 'right' : undefined}
-      maxFontSizeMultiplier={MAX_TEXT_SCALE}
-      style={{ minWidth: WIDTHS[column] * scale, flexShrink: 0 }}
+    <TableCell
+      width={WIDTHS[column]}
+      isHead={isHead}
+      isQuiet={column === 'name'}
+      align={column === 'name' || column === 'pace' ? undefined : 'right'}
     >
       {text}
-    </Digits>
+    </TableCell>
   );
-
   return (
     <Column $gap="sm">
-      <Row $gap="xs" aria-hidden>
+      <TableRow>
         {cell('name', units, true)}
         {cell('pace', 'Pace', true)}
         <Fill />
-        {hasHeartRate && cell('heartRate', 'Median bpm', true)}
-      </Row>
+        {hasHills && cell('climb', 'Climb', true)}
+        {hasHills && cell('levelPace', 'Level', true)}
+        {hasHeartRate && cell('heartRate', hasHills ? 'bpm' : 'Median bpm', true)}
+      </TableRow>
       {splits.map((split, index) => {
         const name = nameOf(split, index, units);
         const pace = split.paceSecPerKm === null ? null : formatPace(split.paceSecPerKm, units);
@@ -81,16 +96,20 @@ export function SplitsTable({
         // Where all are estimates, a note beneath says so once.
         const isSigned = split.isEstimate && basis === 'samples';
         const bpm = split.medianHr === null ? null : formatNumber(split.medianHr);
+        const climb = split.climbM === null ? null : measureText(lengthMeasure(split.climbM, units, 0));
+        const levelPace = split.levelPaceSecPerKm === null ? null : formatPace(split.levelPaceSecPerKm, units);
         const { one, many } = UNIT_NAMES[units];
         const spoken = [
           split.isFull ? `${one} ${name}` : `last ${name} ${many}`,
           pace ? `${pace} per ${one}` : time,
           isSigned && 'estimated',
+          climb && `${climb} of climb`,
+          levelPace && `${levelPace} grade-adjusted`,
           bpm && `${bpm} bpm`,
           split === marked && 'fastest',
         ];
         return (
-          <Row key={index} $gap="xs" accessible role="group" aria-label={spoken.filter(Boolean).join(', ')}>
+          <TableRow key={index} spoken={spoken}>
             {cell('name', name)}
             {cell('pace', `${isSigned ? ESTIMATE_SIGN : ''}${pace ?? time}`)}
             <Fill>
@@ -99,7 +118,7 @@ export function SplitsTable({
                   $isFastest={split === marked}
                   style={{ width: `${barShare(split.paceSecPerKm, fastest, slowest) * 100}%` }}
                 >
-                  {split === marked && (
+                  {split === marked && hasRoomForMark && (
                     <Text variant="axis" tone="card" maxFontSizeMultiplier={1} style={{ fontWeight: '600' }}>
                       Fastest
                     </Text>
@@ -107,8 +126,10 @@ export function SplitsTable({
                 </PaceBar>
               )}
             </Fill>
+            {hasHills && cell('climb', climb ?? MISSING)}
+            {hasHills && cell('levelPace', levelPace ?? MISSING)}
             {hasHeartRate && cell('heartRate', bpm ?? MISSING)}
-          </Row>
+          </TableRow>
         );
       })}
     </Column>

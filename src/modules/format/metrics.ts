@@ -86,6 +86,13 @@ export const METRICS: Record<Metric, MetricFormat> = {
     name: 'Power',
     meaning: 'Your watch’s estimate of the work that you do. Unlike pace, it allows for hills.',
   },
+  altitude: {
+    ...asLength,
+    measureOf: (heightM, units) => lengthMeasure(heightM, units, 0),
+    directions: HIGHER,
+    name: 'Height',
+    meaning: 'Above sea level.',
+  },
   time: {
     name: 'Best time',
     meaning: 'Each dot is a run that beat the dots before it. Faster is higher.',

@@ -34,6 +34,8 @@ export function splitsNotes(splits: readonly Split[], basis: CurveBasis, lostM: 
     basis === 'samples' &&
       splits.some(({ isEstimate }) => isEstimate) &&
       `${ESTIMATE_SIGN} is an estimate, across a gap or jump in the recording.`,
+    splits.some(({ climbM }) => climbM !== null) &&
+      '“Level” is the grade-adjusted pace: the same effort on flat ground.',
     lostM > 0 && `The splits leave out ${formatDistance(lostM, units)} that jumps added to the run.`,
   ];
   return notes.filter(Boolean).join(' ') || null;

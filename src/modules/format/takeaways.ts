@@ -3,6 +3,7 @@ import type { Month } from '../../interfaces/run';
 import type { Units } from '../../interfaces/settings';
 import { analysed, isWhole } from './coverage';
 import { formatMonthName } from './dates';
+import { formatSetAside } from './kinds';
 import { capitalised, formatDistance, formatList, formatNumber, isZero, measureText, paceMeasure } from './measures';
 import { percentApart } from './periods';
 
@@ -30,7 +31,8 @@ export function takeawaySentence(takeaway: Takeaway, units: Units): Sentence {
     case 'monthPace': {
       const [gain, than] = comparePace(takeaway.gainSecPerKm, units);
       const earlier = `${isWhole(takeaway.coverage) ? '' : 'your analysed runs of '}${nameMonths(takeaway.earlierMonths)}`;
-      return ['Your median pace this month is ', gain, ` ${than} in ${earlier}.`];
+      const without = takeaway.setAside.length > 0 ? `, without ${formatSetAside(takeaway.setAside)}` : '';
+      return ['Your median pace this month is ', gain, ` ${than} in ${earlier}${without}.`];
     }
     case 'distance': {
       const { days, endsToday, recentM, earlierM } = takeaway;
@@ -47,7 +49,7 @@ export function takeawaySentence(takeaway: Takeaway, units: Units): Sentence {
 export const formatTakeaway = (takeaway: Takeaway, units: Units): string => takeawaySentence(takeaway, units).join('');
 
 export function formatPeerComparison({ gainSecPerKm, runs, days, coverage }: PeerComparison, units: Units): string {
-  const peers = `${analysed('runs', coverage)} of about this length in the ${days} days before`;
+  const peers = `${analysed('runs', coverage)} of about this length and kind in the ${days} days before`;
   if (gainSecPerKm === null)
     return `Too few ${peers} to compare.${coverage.latestRuns === null ? '' : ' Older runs are locked.'}`;
   return `${capitalised(comparePace(gainSecPerKm, units).join(' '))} is typical of your ${runs} ${peers}.`;

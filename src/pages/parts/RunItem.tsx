@@ -4,6 +4,7 @@ import { Thumbnail } from '../../components/runs/Thumbnail';
 import type { Run } from '../../interfaces/run';
 import { formatHeldBests } from '../../modules/format/bests';
 import { formatStart } from '../../modules/format/dates';
+import { KIND_MARKS } from '../../modules/format/kinds';
 import { distanceMeasure, formatClock, measureText, paceMeasure } from '../../modules/format/measures';
 import { INFLATED_MARK } from '../../modules/format/runDetail';
 import { useStores } from '../../stores/useStores';
@@ -44,7 +45,12 @@ export const RunItem = observer(function RunItem({ run, isLocked = false, placeO
       {...row}
       leading={placeOnRoute === undefined && <Thumbnail signature={summaries.of(run)?.signature} />}
       badge={held.length > 0 && { icon: 'medal', tone: 'best', text: formatHeldBests(held, coverage.whole) }}
-      note={[summaries.isInflated(run) && INFLATED_MARK, placeOnRoute ?? routes.nameOf(run), shoes.wearOf(run)?.label]
+      note={[
+        ...summaries.kindsOf(run).map((kind) => KIND_MARKS[kind]),
+        summaries.isInflated(run) && INFLATED_MARK,
+        placeOnRoute ?? routes.nameOf(run),
+        shoes.wearOf(run)?.label,
+      ]
         .filter(Boolean)
         .join(' · ')}
       onPress={() => stack.navigate('RunDetail', { runId: run.id })}

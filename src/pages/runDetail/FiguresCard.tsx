@@ -14,7 +14,8 @@ import { useStores } from '../../stores/useStores';
 export const FiguresCard = observer(function FiguresCard({ run, detail }: { run: Run; detail: RunDetailStore }) {
   const { runs, settings, summaries } = useStores();
   const { units } = settings;
-  const { avgHr, maxHr, elapsedSec, comparison, noPaceReason, heartRateCourse, lostM } = detail;
+  const { avgHr, maxHr, elapsedSec, comparison, noPaceReason, heartRateCourse, lostM, climbM, levelPaceSecPerKm } =
+    detail;
   const pace = runs.paceOf(run);
   const notes = [
     noPaceReason && NO_PACE_MESSAGES[noPaceReason],
@@ -30,15 +31,20 @@ export const FiguresCard = observer(function FiguresCard({ run, detail }: { run:
           { label: 'Pace', measure: paceMeasure(pace, units), tone: 'pace' },
           elapsedSec !== null && { label: 'Elapsed time', measure: clockMeasure(elapsedSec) },
           pace !== null && {
-            label: 'Adjusted pace',
+            label: 'Length-adjusted pace',
             measure: paceMeasure(runs.adjustedPaceOf(run), units),
+            tone: 'pace',
+          },
+          levelPaceSecPerKm !== null && {
+            label: 'Grade-adjusted pace',
+            measure: paceMeasure(levelPaceSecPerKm, units),
             tone: 'pace',
           },
           avgHr !== null && { label: 'Average heart rate', measure: measure(avgHr, 'bpm'), tone: 'heartRate' },
           maxHr !== null && { label: 'Maximum heart rate', measure: measure(maxHr, 'bpm'), tone: 'heartRate' },
-          run.elevationGainM !== null && {
+          climbM !== null && {
             label: 'Elevation gain',
-            measure: lengthMeasure(run.elevationGainM, units, 0),
+            measure: lengthMeasure(climbM, units, 0),
           },
         ]}
       />

@@ -9,6 +9,7 @@ import { Text } from '../../components/text/Text';
 import type { Run } from '../../interfaces/run';
 import { formatHeldBests } from '../../modules/format/bests';
 import { formatLongDay, formatTimeOfDay } from '../../modules/format/dates';
+import { formatTemperature, KIND_MARKS } from '../../modules/format/kinds';
 import { FAILURE_MESSAGES, leftOutMessage } from '../../modules/format/messages';
 import { useStores } from '../../stores/useStores';
 import { useClosesWhenGone, type PageProps } from '../navigation';
@@ -19,15 +20,17 @@ import { DuplicatesCard } from './DuplicatesCard';
 import { EffortsCard } from './EffortsCard';
 import { FiguresCard } from './FiguresCard';
 import { RouteCard } from './RouteCard';
+import { SessionCard } from './SessionCard';
 import { ShoeCard } from './ShoeCard';
 import { SplitsCard } from './SplitsCard';
 
 const RunHeading = observer(function RunHeading({ run }: { run: Run }) {
-  const { bests, calendar, coverage } = useStores();
+  const { bests, calendar, coverage, summaries, system } = useStores();
   const held = bests.heldBy(run);
   const facts = [
     run.startMinute !== null && formatTimeOfDay(run.startMinute, calendar.style.uses24Hours),
-    run.isIndoor && 'Indoor',
+    ...summaries.kindsOf(run).map((kind) => KIND_MARKS[kind]),
+    run.temperatureC !== null && formatTemperature(run.temperatureC, system.usesFahrenheit),
     `${run.userEntered ? 'Typed into' : 'Recorded by'} ${run.sourceName}`,
   ];
   return (
@@ -69,8 +72,9 @@ export const RunDetailPage = observer(function RunDetailPage({ route }: PageProp
         />
       )}
       {leftOutKinds.length > 0 && <Hint>{leftOutMessage(leftOutKinds)}</Hint>}
+      <SessionCard detail={detail} />
       <CourseCards detail={detail} />
-      <SplitsCard detail={detail} />
+      {!detail.session && <SplitsCard detail={detail} />}
       <BodyCards detail={detail} />
       <EffortsCard run={run} />
       <RouteCard run={run} />

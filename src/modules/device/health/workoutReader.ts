@@ -72,11 +72,13 @@ async function readMinutes(calls: HealthCalls, proxy: WorkoutProxy, kind: Sample
   return sources;
 }
 
+const MAX_VERTICAL_INACCURACY_M = 20;
+
 async function readTrack(calls: HealthCalls, proxy: WorkoutProxy): Promise<RawTrack> {
   const pieces = (await calls.ask(() => proxy.getWorkoutRoutes())).map(({ locations }) => locations);
   // Pieces come in any order. Sorting them spares sorting every point.
   const inOrder = pieces.filter((piece) => piece.length > 0).sort((a, b) => +a[0].date - +b[0].date);
-  const track: RawTrack = { timeMs: [], latitude: [], longitude: [], accuracyM: [] };
+  const track: RawTrack = { timeMs: [], latitude: [], longitude: [], altitudeM: [], accuracyM: [] };
   let size = 0;
   for (const piece of inOrder) {
     for (let index = 0; index < piece.length; index++, size++) {
@@ -84,6 +86,9 @@ async function readTrack(calls: HealthCalls, proxy: WorkoutProxy): Promise<RawTr
       track.timeMs[size] = point.date.getTime();
       track.latitude[size] = point.latitude;
       track.longitude[size] = point.longitude;
+      const { verticalAccuracy } = point;
+      track.altitudeM[size] =
+        verticalAccuracy >= 0 && verticalAccuracy <= MAX_VERTICAL_INACCURACY_M ? point.altitude : NaN;
       track.accuracyM[size] = point.horizontalAccuracy;
     }
   }

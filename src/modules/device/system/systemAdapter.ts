@@ -1,4 +1,4 @@
-import type { Calendar } from 'expo-localization';
+import type { Calendar, Locale } from 'expo-localization';
 import type { SystemPort } from '../../../interfaces/ports';
 import { logFailure } from '../../basics/failures/failureOf';
 
@@ -8,6 +8,7 @@ export interface SystemLibraries {
     readonly currentState: string | null | undefined;
     addEventListener(type: 'change', listener: (state: string) => void): { remove(): void };
   };
+  readonly locale: Partial<Pick<Locale, 'temperatureUnit'>>;
   readonly openSettings: () => Promise<void>;
   readonly getCalendars: () => readonly Pick<Calendar, 'firstWeekday' | 'uses24hourClock' | 'timeZone'>[];
 }
@@ -15,11 +16,12 @@ export interface SystemLibraries {
 const MONDAY = 2;
 
 export const createSystemAdapter = (
-  { appState, openSettings, getCalendars }: SystemLibraries,
+  { appState, locale, openSettings, getCalendars }: SystemLibraries,
   app: { readonly name: string; readonly version: string },
 ): SystemPort => ({
   appName: app.name,
   appVersion: app.version,
+  usesFahrenheit: locale.temperatureUnit === 'fahrenheit',
   calendarStyle() {
     const [{ firstWeekday, uses24hourClock, timeZone }] = getCalendars();
     // The library counts from Sunday as 1.

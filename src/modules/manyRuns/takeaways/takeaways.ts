@@ -1,10 +1,12 @@
+import { equals } from 'ramda';
 import type { Horizon, PeerComparison, Takeaway } from '../../../interfaces/analysis';
 import type { CoverageSince } from '../../../interfaces/coverage';
-import type { Run } from '../../../interfaces/run';
+import type { KindsOf, Run } from '../../../interfaces/run';
 import { addDays, addMonths, monthOf } from '../../basics/calendar/days';
 import { medianInPlace } from '../../basics/maths/median';
 import { MIN_RUNS_PER_WINDOW } from '../../oneRun/workout/limits';
 import { paceSecPerKm } from '../../oneRun/workout/pace';
+import { likeWithLike } from '../counting/kinds';
 import { lastComparedDay, runsWithin, totalsOf, whyNotCompared } from '../volume/totals';
 
 const EARLIER_MONTHS = [-3, -2, -1];
@@ -12,6 +14,14 @@ const VOLUME_DAYS = 28;
 
 const PEER_DAYS = 90;
 const PEER_LENGTH_TOLERANCE = 0.2;
+
+/** What comparisons of pace are made from. */
+export interface PaceSources {
+  /** The runs whose pace can be compared, newest first. */
+  readonly paced: readonly Run[];
+  readonly kindsOf: KindsOf;
+  readonly coverageSince: CoverageSince;
+}
 
 const pacesOf = (runs: readonly Run[]) => runs.map(paceSecPerKm).filter((pace) => pace !== null);
 
@@ -21,18 +31,21 @@ function paceGain(recent: Run[], earlier: Run[]): number | null {
   return medianInPlace(pacesOf(earlier)) - medianInPlace(pacesOf(recent));
 }
 
-function monthPace(runs: readonly Run[], horizon: Horizon, coverageSince: CoverageSince): Takeaway | null {
+function monthPace({ paced, kindsOf, coverageSince }: PaceSources, horizon: Horizon): Takeaway | null {
   const month = monthOf(horizon.today);
   const earlierMonths = EARLIER_MONTHS.map((back) => addMonths(month, back)).filter(
     (earlier) => earlier >= monthOf(horizon.firstDay),
   );
   if (earlierMonths.length === 0) return null;
   const [earlierFrom, from] = [`${earlierMonths[0]}-01`, `${month}-01`];
+  const lately = runsWithin(paced, { from: earlierFrom, to: horizon.today });
+  const { isAlike, setAside } = likeWithLike(lately, kindsOf);
+  const runs = lately.filter(isAlike);
   const earlier = runsWithin(runs, { from: earlierFrom, to: addDays(from, -1) });
   const gainSecPerKm = paceGain(runsWithin(runs, { from, to: horizon.today }), earlier);
   return gainSecPerKm === null
     ? null
-    : { kind: 'monthPace', gainSecPerKm, earlierMonths, coverage: coverageSince(earlierFrom) };
+    : { kind: 'monthPace', gainSecPerKm, earlierMonths, setAside, coverage: coverageSince(earlierFrom) };
 }
 
 function recentDistance(runs: readonly Run[], horizon: Horizon): Takeaway | null {
@@ -53,27 +66,23 @@ function recentDistance(runs: readonly Run[], horizon: Horizon): Takeaway | null
   };
 }
 
-/** `paced` are those of the runs whose pace can be compared. */
-export function findTakeaways(
-  newestFirst: readonly Run[],
-  paced: readonly Run[],
-  horizon: Horizon,
-  coverageSince: CoverageSince,
-): Takeaway[] {
-  // The earliest day of any window, so that a long history is passed over once.
-  const earliest = `${addMonths(monthOf(horizon.today), EARLIER_MONTHS[0])}-01`;
-  const lately = (runs: readonly Run[]) => runs.filter(({ day }) => day >= earliest);
-  return [monthPace(lately(paced), horizon, coverageSince), recentDistance(lately(newestFirst), horizon)].filter(
-    (takeaway) => takeaway !== null,
-  );
+export function findTakeaways(newestFirst: readonly Run[], sources: PaceSources, horizon: Horizon): Takeaway[] {
+  const lately = runsWithin(newestFirst, {
+    from: addDays(horizon.today, -2 * VOLUME_DAYS),
+    to: addDays(horizon.today, 1),
+  });
+  return [monthPace(sources, horizon), recentDistance(lately, horizon)].filter((takeaway) => takeaway !== null);
 }
 
-/** `paced` are the runs whose pace can be compared, this one among them. */
-export function compareWithPeers(run: Run, paced: readonly Run[], coverageSince: CoverageSince): PeerComparison {
+/** With the runs of its own kind. */
+export function compareWithPeers(run: Run, { paced, kindsOf, coverageSince }: PaceSources): PeerComparison {
+  const kinds = kindsOf(run);
   const from = addDays(run.day, -PEER_DAYS);
   const peers = runsWithin(paced, { from, to: run.day }).filter(
-    ({ startMs, distanceM }) =>
-      startMs < run.startMs && Math.abs(distanceM - run.distanceM) <= run.distanceM * PEER_LENGTH_TOLERANCE,
+    (other) =>
+      other.startMs < run.startMs &&
+      Math.abs(other.distanceM - run.distanceM) <= run.distanceM * PEER_LENGTH_TOLERANCE &&
+      equals(kindsOf(other), kinds),
   );
   const [pace] = pacesOf([run]);
   const gainSecPerKm = peers.length < MIN_RUNS_PER_WINDOW ? null : medianInPlace(pacesOf(peers)) - pace;

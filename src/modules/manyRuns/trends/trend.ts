@@ -1,11 +1,13 @@
+import { partition } from 'ramda';
 import type { Horizon } from '../../../interfaces/analysis';
 import type { DayValue } from '../../../interfaces/daily';
-import type { Day, DayRange, Run } from '../../../interfaces/run';
+import type { Day, DayRange, KindsOf, Run } from '../../../interfaces/run';
 import type { Trend, TrendChange, TrendPoint, TrendRange } from '../../../interfaces/trends';
 import { addDays, DAY_MS, dayNumberOf } from '../../basics/calendar/days';
 import { medianInPlace } from '../../basics/maths/median';
 import { spanWithoutOutliers } from '../../basics/maths/outliers';
 import { MIN_RUNS_PER_WINDOW } from '../../oneRun/workout/limits';
+import { likeWithLike } from '../counting/kinds';
 import { isCut } from '../volume/totals';
 import { rangeStart } from './ranges';
 import { smoothedLines, unbrokenLines } from './smoothing';
@@ -55,20 +57,13 @@ const spanOf = (points: readonly TrendPoint[]): DayRange => ({
 
 const medianOf = (points: readonly TrendPoint[]) => medianInPlace(valuesOf(points));
 
-function changeFromBefore(
-  all: readonly TrendPoint[],
-  first: number,
-  earlierFrom: Day,
-  horizon: Horizon,
+function changeFrom(
+  earlier: readonly TrendPoint[],
+  recent: readonly TrendPoint[],
+  isWholeRange: boolean,
 ): TrendChange | null {
-  const earlier = all.slice(indexFrom(all, earlierFrom), first);
-  if (Math.min(earlier.length, all.length - first) < MIN_RUNS_PER_WINDOW) return null;
-  const isWhole = all[0].day <= addDays(earlierFrom, LATE_START_DAYS) && !isCut(earlierFrom, horizon);
-  return {
-    amount: medianOf(all.slice(first)) - medianOf(earlier),
-    recent: null,
-    earlier: isWhole ? null : spanOf(earlier),
-  };
+  if (Math.min(earlier.length, recent.length) < MIN_RUNS_PER_WINDOW) return null;
+  return { amount: medianOf(recent) - medianOf(earlier), recent: null, earlier: isWholeRange ? null : spanOf(earlier) };
 }
 
 function changeWithin(points: readonly TrendPoint[], least = MIN_RUNS_PER_WINDOW): TrendChange | null {
@@ -78,23 +73,44 @@ function changeWithin(points: readonly TrendPoint[], least = MIN_RUNS_PER_WINDOW
   return { amount: medianOf(recent) - medianOf(earlier), recent: spanOf(recent), earlier: spanOf(earlier) };
 }
 
-/** Null when the range holds no point. `all` is oldest first. */
-export function trendOf(all: readonly TrendPoint[], range: TrendRange, horizon: Horizon): Trend | null {
+const NOTHING_ASIDE = { aside: new Set<TrendPoint>(), setAside: [] };
+
+/** Null when the range holds no point. `all` is oldest first. With `kindsOf`, like is compared with like. */
+export function trendOf(
+  all: readonly TrendPoint[],
+  range: TrendRange,
+  horizon: Horizon,
+  kindsOf?: KindsOf,
+): Trend | null {
   const { today } = horizon;
   const from = rangeStart(range, today);
   const first = indexFrom(all, from);
   const points = all.slice(first);
   if (points.length === 0) return null;
-  const span = spanWithoutOutliers(valuesOf(points));
+  const likeness =
+    kindsOf &&
+    likeWithLike(
+      points.flatMap(({ run }) => run ?? []),
+      kindsOf,
+    );
+  const counts = ({ run }: TrendPoint) => !run || !likeness || likeness.isAlike(run);
+  const [counted, aside] = partition(counts, points);
+  const earlierFrom = rangeStart(range, today, 2);
+  const earlier = all.slice(indexFrom(all, earlierFrom), first).filter(counts);
+  const isWhole = first > 0 && all[0].day <= addDays(earlierFrom, LATE_START_DAYS) && !isCut(earlierFrom, horizon);
   const lastMs = points[points.length - 1].timeMs;
+  const span = spanWithoutOutliers(valuesOf(points));
   return {
     range,
     fromMs: first > 0 ? timeOf(from, 0) : points[0].timeMs,
     toMs: range === 'all' ? lastMs : Math.max(lastMs, timeOf(today)),
     points,
-    lines: smoothedLines(points),
-    change: changeFromBefore(all, first, rangeStart(range, today, 2), horizon) ?? changeWithin(points),
+    aside: new Set(aside),
+    setAside: likeness?.setAside ?? [],
+    lines: smoothedLines(counted),
+    change: changeFrom(earlier, counted, isWhole) ?? changeWithin(counted),
     ...span,
+    median: aside.length > 0 ? medianOf(counted) : span.median,
   };
 }
 
@@ -109,6 +125,7 @@ export function sparseTrend(points: readonly TrendPoint[]): Trend | null {
     fromMs: points[0].timeMs,
     toMs: points[points.length - 1].timeMs,
     points,
+    ...NOTHING_ASIDE,
     lines: unbrokenLines(points),
     change: changeWithin(points, LEAST_ON_ONE_ROUTE),
     ...spanWithoutOutliers(valuesOf(points)),
@@ -130,6 +147,7 @@ export function recordTrend(points: readonly TrendPoint[], lastDay: Day): Trend 
     fromMs: points[0].timeMs,
     toMs,
     points,
+    ...NOTHING_ASIDE,
     lines: [steps],
     median: medianInPlace(values),
     change: null,

@@ -2,6 +2,7 @@ import { once } from 'ramda';
 import type { CurveResult } from '../../../interfaces/curve';
 import type { StoredDetail } from '../../../interfaces/details';
 import type { Run } from '../../../interfaces/run';
+import type { Track } from '../../../interfaces/samples';
 import { onMovingClock } from '../samples/movingClock';
 import { emptySeries } from '../samples/series';
 import { movingTimeMs } from '../workout/movingTime';
@@ -10,9 +11,11 @@ import { tameJumps } from './jumps';
 import { trackSteps } from './steps';
 import { survey } from './survey';
 
+const movingSteps = (track: Track, run: Run) => onMovingClock(trackSteps(track, run), 'distance', run);
+
 /** The run's one curve: from the distance samples, else from the track. */
 export function chooseCurve(run: Run, { distance, track, records }: StoredDetail): CurveResult {
-  const movingTrack = once(() => onMovingClock(trackSteps(track, run), 'distance', run));
+  const movingTrack = once(() => movingSteps(track, run));
   function tamedTrack() {
     const movingMs = movingTimeMs(run);
     return tameJumps(survey(movingTrack(), movingMs, 'track'), movingMs, 'track')?.surveyed.steps ?? emptySeries();
@@ -26,3 +29,7 @@ export function chooseCurve(run: Run, { distance, track, records }: StoredDetail
   if (bySamples.curve !== 'noSamples') return bySamples;
   return records.distance?.isLeftOut || records.track?.isLeftOut ? { curve: 'leftOut', lostM: 0 } : byTrack;
 }
+
+/** For what minutes are too long to measure. */
+export const trackCurveOf = (run: Run, track: Track): CurveResult['curve'] =>
+  buildCurve(movingSteps(track, run), run, 'track', emptySeries).curve;

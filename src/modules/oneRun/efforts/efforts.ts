@@ -55,7 +55,7 @@ const NO_EFFORTS: RunEfforts = { effortsSec: {}, estimatedEfforts: [], pausedEff
 const NOT_RUN: RunEfforts = { ...NO_EFFORTS, beatsWorldBest: true };
 
 /** The run's fastest time, by the clock, over each distance that it covers. */
-export function effortsOf({ run, curve, lostM }: Omit<RunAnalysis, 'heartRate'>): RunEfforts {
+export function effortsOf({ run, curve, lostM }: Omit<RunAnalysis, 'heartRate' | 'hills'>): RunEfforts {
   const hasCurve = typeof curve !== 'string';
   if (isTooFast(run) || (!hasCurve && (isLeftRunning(run) || isInflated(run, lostM)))) return NO_EFFORTS;
   if (!hasCurve && averagesOverWorldBest(run)) return NOT_RUN;

@@ -1,8 +1,12 @@
 import { range, sum } from 'ramda';
 import type { Curve, HeartRateCourse, RunAnalysis } from '../../../interfaces/curve';
 import type { Profile, ProfileStep } from '../../../interfaces/details';
+import type { Session } from '../../../interfaces/laps';
+import type { Interval } from '../../../interfaces/run';
 import { firstAtLeast } from '../../basics/maths/firstAtLeast';
-import { markTimesMs } from '../curve/readCurve';
+import { valuesAt } from '../../basics/maths/valuesAt';
+import { distancesAtM, markTimesMs } from '../curve/readCurve';
+import { shownLevel } from '../hills/hills';
 import { gapCapMs } from '../samples/readings';
 import { lastMovementMs, movingMsAt, movingTimeMs, overlapMs } from '../workout/movingTime';
 import { isLeftRunning, paceSecPerKm } from '../workout/pace';
@@ -15,6 +19,15 @@ const MOST_STEPS = 100;
 const MIN_STEP_M = 100;
 
 const MIN_STEP_MS = 15_000;
+
+/** A standstill has no pace. */
+const MIN_MOVED_M = 1;
+
+/** Reps are short, so a session gets more steps. */
+const MOST_STEPS_OF_A_SESSION = 240;
+
+/** A run whose heights span less is flat. */
+const MIN_HEIGHT_SPAN_M = 20;
 
 /** The scale of paces reaches this far past that of the slowest tenth of the steps. */
 const SLOW_MARGIN = 1.5;
@@ -39,37 +52,63 @@ function paceSpanOf(steps: readonly ProfileStep[]): Profile['paces'] {
   return { fastestSecPerKm: paces[0], slowestSecPerKm: Math.max(...paces.filter((pace) => pace <= limit)) };
 }
 
-function alongDistance({ run, heartRate }: RunAnalysis, curve: Curve): Profile | null {
+function altitudesAlong(analysis: RunAnalysis, endsMs: readonly number[]): number[] | null {
+  const { hills } = analysis;
+  if (!hills) return null;
+  const middlesMs = endsMs.map((endMs, index) => (endMs + (endsMs[index - 1] ?? 0)) / 2);
+  const altitudesM = valuesAt(hills.timeMs, hills.altitudeM, middlesMs);
+  const isFlat = Math.max(...altitudesM) - Math.min(...altitudesM) < MIN_HEIGHT_SPAN_M && !shownLevel(analysis);
+  return isFlat ? null : altitudesM;
+}
+
+function stepsAlong(analysis: RunAnalysis, curve: Curve | null, endsMs: readonly number[]): ProfileStep[] {
+  const bpms = bpmsAlong(analysis.heartRate.course, endsMs);
+  const altitudesM = altitudesAlong(analysis, endsMs);
+  const endsM = curve && distancesAtM(curve, endsMs);
+  function paceOf(index: number): number | null {
+    if (!endsM) return null;
+    const stretch = { startMs: endsMs[index - 1] ?? 0, endMs: endsMs[index] };
+    const spanMs = stretch.endMs - stretch.startMs;
+    const isGuess = sum(curve.guesses.map((guess) => overlapMs(guess, stretch))) > spanMs / 2;
+    const distanceM = endsM[index] - (endsM[index - 1] ?? 0);
+    return isGuess || distanceM < MIN_MOVED_M ? null : paceSecPerKm({ distanceM, durationSec: spanMs / 1000 });
+  }
+  return endsMs.map((endMs, index) => ({
+    endM: endsM && endsM[index],
+    endMs,
+    paceSecPerKm: paceOf(index),
+    bpm: bpms[index],
+    altitudeM: altitudesM && altitudesM[index],
+  }));
+}
+
+function alongDistance(analysis: RunAnalysis, curve: Curve): Profile | null {
   const count = Math.min(MOST_STEPS, Math.floor(curve.distanceM / MIN_STEP_M));
   if (count < 3) return null;
-  const stepM = curve.distanceM / count;
-  const endsMs = [...markTimesMs(curve, stepM, count - 1), movingTimeMs(run)];
-  const bpms = bpmsAlong(heartRate.course, endsMs);
-  const steps = endsMs.map((endMs, index) => {
-    const stretch = { startMs: endsMs[index - 1] ?? 0, endMs };
-    const spanMs = endMs - stretch.startMs;
-    const isGuess = sum(curve.guesses.map((guess) => overlapMs(guess, stretch))) > spanMs / 2;
-    const pace = isGuess ? null : paceSecPerKm({ distanceM: stepM, durationSec: spanMs / 1000 });
-    return { endM: (index + 1) * stepM, endMs, paceSecPerKm: pace, bpm: bpms[index] };
-  });
-  return { axis: 'distance', steps, paces: paceSpanOf(steps) };
+  const steps = stepsAlong(analysis, curve, [
+    ...markTimesMs(curve, curve.distanceM / count, count - 1),
+    movingTimeMs(analysis.run),
+  ]);
+  return { axis: 'distance', steps, reps: [], paces: paceSpanOf(steps) };
 }
 
-function alongTime({ run, heartRate: { course } }: RunAnalysis): Profile | null {
-  if (!course) return null;
+function alongTime(analysis: RunAnalysis, curve: Curve | null, reps: readonly Interval[]): Profile | null {
+  const { run, heartRate } = analysis;
   const totalMs = movingMsAt(run, lastMovementMs(run));
-  const count = Math.min(MOST_STEPS, Math.floor(totalMs / MIN_STEP_MS));
-  if (count < 3) return null;
-  const endsMs = range(1, count + 1).map((step) => (step * totalMs) / count);
-  const bpms = bpmsAlong(course, endsMs);
-  const steps = endsMs.map((endMs, index) => ({ endM: null, endMs, paceSecPerKm: null, bpm: bpms[index] }));
-  return { axis: 'time', steps, paces: null };
+  const count = Math.min(curve ? MOST_STEPS_OF_A_SESSION : MOST_STEPS, Math.floor(totalMs / MIN_STEP_MS));
+  if (count < 3 || (!curve && !heartRate.course)) return null;
+  const steps = stepsAlong(
+    analysis,
+    curve,
+    range(1, count + 1).map((step) => (step * totalMs) / count),
+  );
+  return { axis: 'time', steps, reps, paces: paceSpanOf(steps) };
 }
 
-/** Pace and heart rate along the distance; without a curve, heart rate along the time. Null for a run that has neither. */
-export function profileOf(analysis: RunAnalysis): Profile | null {
+/** A run along its distance. A session, or a run without a curve, goes along its time. Null where there is nothing to draw. */
+export function profileOf(analysis: RunAnalysis, session: Session | null): Profile | null {
   const { run, curve } = analysis;
-  return (
-    (typeof curve === 'string' || isLeftRunning(run) ? null : alongDistance(analysis, curve)) ?? alongTime(analysis)
-  );
+  if (typeof curve === 'string' || isLeftRunning(run)) return alongTime(analysis, null, []);
+  if (session) return alongTime(analysis, curve, session.reps);
+  return alongDistance(analysis, curve) ?? alongTime(analysis, null, []);
 }

@@ -122,8 +122,8 @@ describe('the track', () => {
 
   test('loses its inaccurate points', async () => {
     const strays = [
-      [101, 47.1, 8, 51],
-      [202, 47.1, 8, -1],
+      [101, 47.1, 8, null, 51],
+      [202, 47.1, 8, null, -1],
       [303, 0, 0],
       [404, NaN, 8],
     ];

@@ -1,6 +1,9 @@
 import type { RunAnalysis } from '../../../interfaces/curve';
 import type { Split, Splits } from '../../../interfaces/details';
+import { differences } from '../../basics/maths/differences';
+import { valuesAt } from '../../basics/maths/valuesAt';
 import { isEstimated, markTimesMs } from '../curve/readCurve';
+import { climbedShares, climbOf, shownLevel } from '../hills/hills';
 import { movingTimeMs, timeToleranceMs } from '../workout/movingTime';
 import { isLeftRunning, paceSecPerKm } from '../workout/pace';
 import { medianBpms } from './medians';
@@ -14,8 +17,25 @@ const FULL_SHARE = 0.995;
 /** Over a shorter way, pace is only the noise of stopping the watch. */
 const MIN_PACE_DISTANCE_M = 50;
 
+/** Each split's share of the climb, and its level distance. Null where the run is too flat to show them. */
+function hillsBySplit(analysis: RunAnalysis, endsMs: readonly number[]) {
+  const { run, hills } = analysis;
+  const level = shownLevel(analysis);
+  if (!hills || !level) return null;
+  const climbM = climbOf(run, hills) ?? 0;
+  return {
+    climbsM: differences([0, ...climbedShares(hills, endsMs)]).map((share) => share * climbM),
+    levelM: differences([0, ...valuesAt(level.timeMs, level.distanceM, endsMs)]),
+  };
+}
+
 /** Cuts the run at every `splitM`. */
-export function splitsOf({ run, curve, heartRate: { course } }: RunAnalysis, splitM: number): Splits {
+export function splitsOf(analysis: RunAnalysis, splitM: number): Splits {
+  const {
+    run,
+    curve,
+    heartRate: { course },
+  } = analysis;
   if (isLeftRunning(run)) return { reason: 'leftRunning' };
   if (typeof curve === 'string') return { reason: curve };
   const movingMs = movingTimeMs(run);
@@ -24,16 +44,21 @@ export function splitsOf({ run, curve, heartRate: { course } }: RunAnalysis, spl
   const marks = Math.floor((curve.distanceM - MIN_SPLIT_M) / splitM);
   const endsMs = [...markTimesMs(curve, splitM, marks), movingMs];
   const medians = course && medianBpms(course.moving, endsMs);
+  const hills = hillsBySplit(analysis, endsMs);
   const splits = endsMs.map((endMs, index): Split => {
     const startMs = endsMs[index - 1] ?? 0;
     const distanceM = index < marks ? splitM : curve.distanceM - marks * splitM;
     // Scaled, so that the splits add up to the workout's own duration.
     const durationSec = (Math.max(0, endMs - startMs) * run.durationSec) / movingMs;
+    const paceOver = (overM: number) =>
+      distanceM < MIN_PACE_DISTANCE_M ? null : paceSecPerKm({ distanceM: overM, durationSec });
     return {
       distanceM,
       durationSec,
       isFull: distanceM >= splitM * FULL_SHARE,
-      paceSecPerKm: distanceM < MIN_PACE_DISTANCE_M ? null : paceSecPerKm({ distanceM, durationSec }),
+      paceSecPerKm: paceOver(distanceM),
+      climbM: hills && hills.climbsM[index],
+      levelPaceSecPerKm: hills && paceOver(hills.levelM[index]),
       medianHr: medians?.[index] ?? null,
       isEstimate: isEstimated(curve, { startMs, endMs }),
     };

@@ -4,6 +4,7 @@ import type { Run } from '../../../interfaces/run';
 import { chooseCurve } from '../curve/chooseCurve';
 import { withUnmarkedPauses } from '../curve/unmarkedPauses';
 import { heartRateOf, NO_HEART_RATE } from '../heartRate/heartRate';
+import { hillsOf } from '../hills/hills';
 import { isLeftRunning } from '../workout/pace';
 
 /** Puts each series on the moving clock, and builds the curve, once for all of a run's figures. */
@@ -11,5 +12,6 @@ export function analyse(asStored: Run, detail: StoredDetail): RunAnalysis {
   const run = withUnmarkedPauses(asStored, detail);
   // Most of a workout that was left running was spent at rest.
   const heartRate = isLeftRunning(run) ? NO_HEART_RATE : heartRateOf(run, detail);
-  return { run, heartRate, ...chooseCurve(run, detail) };
+  const { curve, lostM } = chooseCurve(run, detail);
+  return { run, heartRate, curve, lostM, hills: hillsOf(detail.track, run, curve) };
 }

@@ -1,7 +1,19 @@
 import { createHash } from 'node:crypto';
 import { condense } from '../../../../history/condense';
 import { generateHistory } from '../../../../history/generatedHistory';
-import { along, DAY, daysAgo, even, NOW, readings, spans, square } from '../../../../tests/support/builders';
+import {
+  along,
+  DAY,
+  daysAgo,
+  even,
+  legs,
+  NOW,
+  readings,
+  SESSION,
+  spans,
+  square,
+  trackOver,
+} from '../../../../tests/support/builders';
 import { cachePath, inFile, install, launch, outwaitArrivals, summariesOf } from '../../../../tests/support/phone';
 import { SUMMARY_VERSION } from './summarise';
 
@@ -10,6 +22,7 @@ const OUTPUT_BY_VERSION = {
   1: '78f2f7f2a4d4c85a',
   2: 'e06418ea98c39c29',
   3: 'e2a1257356a8354e',
+  4: 'bc9101076611c00f',
 };
 
 const wave = (base, size) => (atSec) => base + size * ((atSec % 400) / 400);
@@ -41,6 +54,7 @@ test('the summary’s output does not change without its version', async () => {
     along(square()),
     { ...along(square(1, -1, 5400)), ...PAUSE, elapsedSec: 6580 },
     even(42_100, 12_000),
+    { ...legs(...SESSION).fields, route: trackOver(SESSION, (atM) => 400 + 9 * Math.sin(atM / 700)) },
   ];
   const entries = fields.map((each, age) => daysAgo(age + 5, each));
   const { app } = await install([...entries, condense(daysAgo(20, fields[0]))], { hasStatistics: false });

@@ -1,21 +1,26 @@
+import { sum } from 'ramda';
 import type { StoredDetail } from '../../../interfaces/details';
 import type { Run } from '../../../interfaces/run';
 import type { Summary, SummaryRecord } from '../../../interfaces/summary';
 import { effortsOf } from '../efforts/efforts';
+import { lapsOf } from '../laps/laps';
+import { sessionOf } from '../laps/session';
 import { signatureOf } from '../tracks/signature';
 import { movingTimeMs } from '../workout/movingTime';
 import { analyse } from './analyse';
 import { formFiguresOf } from './form';
 
 /** Raise it whenever `summarise` gives another answer. Older summaries are then made again from the stored detail. */
-export const SUMMARY_VERSION = 3;
+export const SUMMARY_VERSION = 4;
 
 /** Changes with the run's own fields that go into a summary, as when late samples lengthen it. */
-export const fingerprintOf = (run: Run): number => run.distanceM + run.durationSec + movingTimeMs(run);
+export const fingerprintOf = (run: Run): number =>
+  run.distanceM + run.durationSec + movingTimeMs(run) + sum([...run.lapCutsMs]) + (run.elevationGainM ?? 0);
 
 export function summarise(run: Run, detail: StoredDetail): Summary {
   const analysis = analyse(run, detail);
-  const { heartRate, curve, lostM } = analysis;
+  const { heartRate, curve, lostM, hills } = analysis;
+  const session = sessionOf(analysis, lapsOf(analysis, detail.track));
   return {
     avgHr: heartRate.avgHr,
     timeByBpm: heartRate.course?.timeByBpm ?? { bpm: [], timeMs: [] },
@@ -24,6 +29,9 @@ export function summarise(run: Run, detail: StoredDetail): Summary {
     lostM,
     ...effortsOf(analysis),
     effortBasis: typeof curve === 'string' ? null : curve.basis,
+    climbM: hills?.climbM ?? null,
+    levelDistanceM: hills?.level?.distanceM.at(-1) ?? null,
+    reps: session && (session.isFound ? 'found' : 'laps'),
     signature: signatureOf(detail.track, run),
   };
 }

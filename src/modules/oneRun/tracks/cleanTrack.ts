@@ -1,6 +1,7 @@
 import type { RunWindow } from '../../../interfaces/run';
 import type { RawTrack, Track } from '../../../interfaces/samples';
 import { joined } from '../samples/series';
+import { cleanAltitudes } from './cleanAltitudes';
 import { distanceBetweenM, stepLengthsM, stretchesOf, type Stretch } from './geometry';
 
 const MAX_INACCURACY_M = 50;
@@ -15,13 +16,17 @@ const JITTER_M = 25;
 /** A piece that is cut off from the rest for no longer than this is a glitch. After a longer one the track goes on. */
 const MAX_GLITCH_MS = 120_000;
 
-export const emptyTrack = (): Track => ({ timeMs: [], latitude: [], longitude: [] });
+export const emptyTrack = (): Track => ({ timeMs: [], latitude: [], longitude: [], altitudeM: [] });
 
-const pick = ({ timeMs, latitude, longitude }: Track, indexes: readonly number[]): Track => ({
-  timeMs: indexes.map((index) => timeMs[index]),
-  latitude: indexes.map((index) => latitude[index]),
-  longitude: indexes.map((index) => longitude[index]),
+const mapColumns = (track: Track, change: (column: number[]) => number[]): Track => ({
+  timeMs: change(track.timeMs),
+  latitude: change(track.latitude),
+  longitude: change(track.longitude),
+  altitudeM: change(track.altitudeM),
 });
+
+const pick = (track: Track, indexes: readonly number[]) =>
+  mapColumns(track, (column) => indexes.map((index) => column[index]));
 
 /** One sound point per instant, in order of time. */
 function soundPoints(raw: RawTrack, run: RunWindow): Track {
@@ -41,7 +46,7 @@ function soundPoints(raw: RawTrack, run: RunWindow): Track {
     previousMs = atMs;
     sound.push(index);
   }
-  if (isAscending) return sound.length === timeMs.length ? { timeMs, latitude, longitude } : pick(raw, sound);
+  if (isAscending) return sound.length === timeMs.length ? mapColumns(raw, (column) => column) : pick(raw, sound);
   sound.sort(
     (a, b) =>
       timeMs[a] - timeMs[b] || accuracyM[a] - accuracyM[b] || latitude[a] - latitude[b] || longitude[a] - longitude[b],
@@ -92,7 +97,6 @@ export function cleanTrack(raw: RawTrack, run: RunWindow): Track {
   const parts = stretchesOf(track, run).flatMap((stretch) => reachableParts(track, piecesOf(track, lengthsM, stretch)));
   const keep = (column: number[]) => joined(parts.map(({ first, last }) => column.slice(first, last + 1)));
   const keepsAll = parts.reduce((count, { first, last }) => count + last - first + 1, 0) === track.timeMs.length;
-  return keepsAll
-    ? track
-    : { timeMs: keep(track.timeMs), latitude: keep(track.latitude), longitude: keep(track.longitude) };
+  const kept = keepsAll ? track : mapColumns(track, keep);
+  return { ...kept, altitudeM: cleanAltitudes(kept) };
 }

@@ -1,12 +1,14 @@
 import type { Workout } from '../../../interfaces/health';
 import type { LocalTime, StoredRun } from '../../../interfaces/run';
 import { localTimeInZone, localTimeOnPhone } from '../../basics/calendar/timeZones';
+import { lapCutsOf } from '../laps/lapCuts';
 import { MAX_DISTANCE_M, MAX_DURATION_SEC, MIN_DISTANCE_M, MIN_DURATION_SEC } from './limits';
 import { findPauses } from './pauses';
 import { NEVER_READ } from './rereading';
 
 const LAST_VALID_MS = Date.UTC(9999, 0, 1);
 const MAX_ELEVATION_GAIN_M = 100_000;
+const MAX_TEMPERATURE_C = 60;
 
 type Measures = Pick<Workout, 'startMs' | 'endMs' | 'durationSec' | 'distanceM'>;
 
@@ -48,6 +50,7 @@ export function importWorkout(
   if (!canCount(workout)) return null;
   const totalM = workout.distanceM || null;
   const { id, startMs, durationSec, avgHr, elevationGainM, isIndoor, sourceId, sourceName, userEntered } = workout;
+  const { temperatureC } = workout;
   const endMs = reachMs(workout);
   const { day, minute } = localStart(workout, stored, phoneZone);
   return {
@@ -66,6 +69,8 @@ export function importWorkout(
     nextOwnHrReadMs: avgHr === null ? NEVER_READ : null,
     elevationGainM:
       elevationGainM && elevationGainM > 0 && elevationGainM <= MAX_ELEVATION_GAIN_M ? elevationGainM : null,
+    temperatureC: temperatureC !== null && Math.abs(temperatureC) <= MAX_TEMPERATURE_C ? temperatureC : null,
+    lapCutsMs: lapCutsOf({ ...workout, endMs }),
     isIndoor,
     sourceId,
     sourceName,

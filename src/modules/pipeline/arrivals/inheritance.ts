@@ -6,6 +6,7 @@ import { areSameRun } from '../../manyRuns/counting/duplicates';
 /** All but the choice between duplicates, which belongs to one recording. */
 const SHARED_KINDS: readonly RunEntryKind[] = [
   'leftOut',
+  'notIntervals',
   'arrival',
   'heldBest',
   'matchedRoute',

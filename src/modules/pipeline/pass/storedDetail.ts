@@ -26,7 +26,10 @@ export function cleanAgain(part: DetailPart, run: Run): DetailPart {
   if (!content) return part;
   if (kind === 'track' || !('value' in content)) {
     const track = content as Track;
-    const cleaned = trackPart({ ...track, accuracyM: track.timeMs.map(() => 0) }, run);
+    const cleaned = trackPart(
+      { ...track, altitudeM: track.timeMs.map(() => NaN), accuracyM: track.timeMs.map(() => 0) },
+      run,
+    );
     return { ...cleaned, record: { ...cleaned.record, state: record.state } };
   }
   const series = cleanSamples(

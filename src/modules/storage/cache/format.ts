@@ -95,9 +95,17 @@ const FORMAT_4 = `
       FROM summaries WHERE summaries.run_id = details.run_id AND json_valid(summaries.content)))));
   UPDATE summaries SET state = 'due' WHERE run_id IN (SELECT run_id FROM details WHERE state = 'due')`;
 
+// Has the workouts read again for the new columns, and the tracks for their altitude. Until then they serve as they are.
+const FORMAT_5 = `
+  ALTER TABLE runs ADD COLUMN temperature_c REAL;
+  ALTER TABLE runs ADD COLUMN lap_cuts TEXT;
+  DELETE FROM sync_state WHERE key = 'anchor';
+  UPDATE details SET state = 'thin' WHERE kind = 'track' AND state = 'read' AND count > 0;
+  UPDATE summaries SET state = 'thin' WHERE state = 'read' AND run_id IN (SELECT run_id FROM details WHERE state = 'thin')`;
+
 /** The copy of Health. A power cut may cost it its last writes, which the next sync makes again. */
 export const RUNS_FORMAT: DatabaseFormat = {
   pragmas: 'PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL',
-  migrations: [FORMAT_1, FORMAT_2, FORMAT_3, FORMAT_4],
+  migrations: [FORMAT_1, FORMAT_2, FORMAT_3, FORMAT_4, FORMAT_5],
   isCache: true,
 };

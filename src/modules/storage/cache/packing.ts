@@ -16,8 +16,9 @@ function writeVarint(bytes: Uint8Array, position: number, unsigned: number): num
   return position + 1;
 }
 
-/** The row count, then column after column. A value is its difference from the one before, as a zigzag varint. */
-function codec<Table extends Record<keyof Table, number[]>>(layout: Layout<Table>) {
+/** The row count, then column after column. A value is its difference from the one before, as a zigzag varint.
+ * Only the first `needed` columns must be there. Those after them may be empty, and then take no bytes. */
+function codec<Table extends Record<keyof Table, number[]>>(layout: Layout<Table>, needed = layout.length) {
   const { round } = Math;
   const fromColumns = (columnOf: (column: keyof Table, scale: number) => number[]) =>
     Object.fromEntries(layout.map(([column, scale]) => [column, columnOf(column, scale)])) as Table;
@@ -37,7 +38,7 @@ function codec<Table extends Record<keyof Table, number[]>>(layout: Layout<Table
     let length = writeVarint(bytes, 0, rows);
     for (const [column, scale] of layout) {
       const values = table[column];
-      for (let row = 0, previous = 0; row < rows; row++) {
+      for (let row = 0, previous = 0, count = values.length; row < count; row++) {
         const fixed = scale === 1 ? values[row] : round(values[row] * scale);
         const unsigned = fixed >= previous ? (fixed - previous) * 2 : (previous - fixed) * 2 - 1;
         previous = fixed;
@@ -58,9 +59,11 @@ function codec<Table extends Record<keyof Table, number[]>>(layout: Layout<Table
     let position = 0;
     let rows = 0;
     for (let weight = 1, byte = 128; byte >= 128; weight *= 128) rows += ((byte = bytes[position++]) & 127) * weight;
-    if (!(rows * layout.length <= size - position)) return null;
+    if (!(rows * needed <= size - position)) return null;
+    let columns = 0;
     const table = fromColumns((_, scale) => {
       const values: number[] = [];
+      if (++columns > needed && position === size) return values;
       let at = position;
       for (let row = 0, fixed = 0; row < rows; row++) {
         let byte = bytes[at++];
@@ -85,8 +88,12 @@ export const seriesCodec = codec<Series>([
   ['value', 1e4],
 ]);
 
-export const trackCodec = codec<Track>([
-  ['timeMs', 1],
-  ['latitude', 1e7],
-  ['longitude', 1e7],
-]);
+export const trackCodec = codec<Track>(
+  [
+    ['timeMs', 1],
+    ['latitude', 1e7],
+    ['longitude', 1e7],
+    ['altitudeM', 10],
+  ],
+  3,
+);

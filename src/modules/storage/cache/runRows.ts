@@ -19,6 +19,8 @@ const columnsOf = (run: StoredRun) => ({
   has_own_hr: Number(run.hasOwnHr),
   next_own_hr_read_ms: run.nextOwnHrReadMs,
   elevation_gain_m: run.elevationGainM,
+  temperature_c: run.temperatureC,
+  lap_cuts: run.lapCutsMs.length > 0 ? JSON.stringify(run.lapCutsMs) : null,
   is_indoor: Number(run.isIndoor),
   source_id: run.sourceId,
   source_name: run.sourceName,
@@ -42,6 +44,8 @@ const checksumOfRow = (row: Columns) =>
     row.avg_hr,
     row.elevation_gain_m,
     row.has_own_hr + 2 * row.is_indoor + 4 * row.user_entered,
+    // Only where they are set, so that rows of earlier formats keep their checksum.
+    ...(row.temperature_c === null && row.lap_cuts === null ? [] : [row.temperature_c, row.lap_cuts]),
   ]);
 
 export function toRunRow(run: StoredRun): RunRow {
@@ -64,11 +68,13 @@ function looksSound(row: RunRow): boolean {
     }) &&
     [...times, row.end_ms].every((atMs, index) => atMs >= (times[index - 1] ?? row.start_ms)) &&
     isDay(row.day) &&
+    row.lap_cuts === null &&
     Math.abs((dayNumberOf(row.day) + 0.5) * DAY_MS - row.start_ms) < 1.1 * DAY_MS
   );
 }
 
 const NO_PAUSES: readonly Interval[] = [];
+const NO_CUTS: readonly number[] = [];
 
 /** Null for a damaged row. */
 export function toRun(row: RunRow): StoredRun | null {
@@ -88,6 +94,8 @@ export function toRun(row: RunRow): StoredRun | null {
     hasOwnHr: row.has_own_hr === 1,
     nextOwnHrReadMs: row.next_own_hr_read_ms,
     elevationGainM: row.elevation_gain_m,
+    temperatureC: row.temperature_c,
+    lapCutsMs: row.lap_cuts === null ? NO_CUTS : (JSON.parse(row.lap_cuts) as number[]),
     isIndoor: row.is_indoor === 1,
     sourceId: row.source_id,
     sourceName: row.source_name,

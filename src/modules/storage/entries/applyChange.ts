@@ -5,6 +5,7 @@ export const NO_ENTRIES: Entries = {
   byRun: {
     chosen: new Map(),
     leftOut: new Map(),
+    notIntervals: new Map(),
     arrival: new Map(),
     heldBest: new Map(),
     matchedRoute: new Map(),

@@ -1,0 +1,30 @@
+import type { Interval } from './run';
+
+/** A lap or a rep. Its start and end are on the moving clock. */
+export interface Lap extends Interval {
+  /** Null where nothing can measure it. */
+  readonly distanceM: number | null;
+  readonly durationSec: number;
+  readonly medianHr: number | null;
+}
+
+export interface Rep extends Lap {
+  readonly distanceM: number;
+}
+
+export interface Session {
+  /** Empty where their count is in doubt. */
+  readonly reps: readonly Rep[];
+  /** On the curve, and not among laps. The runner can dismiss these. */
+  readonly isFound: boolean;
+  /** The typical time between reps, pauses included. Null where it varies. */
+  readonly recoverySec: number | null;
+}
+
+/** The second half of a run against the first. */
+export interface Halves {
+  readonly slowerSecPerKm: number;
+  readonly isEven: boolean;
+  readonly isGradeAdjusted: boolean;
+  readonly higherBpm: number | null;
+}

@@ -1,0 +1,31 @@
+import { uniq } from 'ramda';
+import type { RunLog } from '../../../interfaces/pipeline';
+import type { KindsOf, Likeness, Run, RunKind, SetAside } from '../../../interfaces/run';
+import type { Summary } from '../../../interfaces/summary';
+import { climbOf, isHilly } from '../../oneRun/hills/hills';
+import { MIN_RUNS_PER_WINDOW } from '../../oneRun/workout/limits';
+
+const PLAIN: readonly RunKind[] = [];
+
+export function kindsOf(run: Run, summary: Summary | null, runs: Pick<RunLog, 'entryOf'>): readonly RunKind[] {
+  const reps = summary?.reps ?? null;
+  const isIntervals = reps === 'laps' || (reps === 'found' && !runs.entryOf('notIntervals', run));
+  const hasHills = isHilly(run, climbOf(run, summary));
+  if (!isIntervals && !hasHills && !run.isIndoor) return PLAIN;
+  const kinds: (RunKind | false)[] = [isIntervals && 'intervals', hasHills && 'hilly', run.isIndoor && 'treadmill'];
+  return kinds.filter((kind) => kind !== false);
+}
+
+/** Races, intervals and hills are left out, and then the treadmill or the outdoors, whichever has fewer runs. */
+export function likeWithLike(runs: readonly Run[], kindsOfRun: KindsOf): Likeness {
+  const isPlain = (run: Run) => kindsOfRun(run).every((kind) => kind === 'treadmill');
+  const plain = runs.filter(isPlain);
+  const indoorCount = plain.filter((run) => run.isIndoor).length;
+  const isIndoors = indoorCount > plain.length / 2;
+  if ((isIndoors ? indoorCount : plain.length - indoorCount) < MIN_RUNS_PER_WINDOW)
+    return { isAlike: () => true, setAside: [] };
+
+  const isAlike = (run: Run) => run.isIndoor === isIndoors && isPlain(run);
+  const whyAside = (run: Run): SetAside => kindsOfRun(run)[0] ?? 'outdoor';
+  return { isAlike, setAside: uniq(runs.filter((run) => !isAlike(run)).map(whyAside)).sort() };
+}

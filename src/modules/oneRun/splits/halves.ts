@@ -1,0 +1,35 @@
+import type { RunAnalysis } from '../../../interfaces/curve';
+import type { Halves } from '../../../interfaces/laps';
+import { differences } from '../../basics/maths/differences';
+import { valuesAt } from '../../basics/maths/valuesAt';
+import { markTimesMs } from '../curve/readCurve';
+import { shownLevel } from '../hills/hills';
+import { movingTimeMs } from '../workout/movingTime';
+import { medianBpms } from './medians';
+
+const MIN_DURATION_SEC = 20 * 60;
+const EVEN_SHARE = 0.01;
+
+/** With less of the run covered, one half's heart rate may be that of a few minutes. */
+const MIN_COVERED_SHARE = 0.8;
+
+/** By distance. Null for a short run, and without a curve. */
+export function halvesOf(analysis: RunAnalysis): Halves | null {
+  const { run, curve, heartRate } = analysis;
+  if (typeof curve === 'string' || run.durationSec < MIN_DURATION_SEC) return null;
+  const boundsMs = [0, ...markTimesMs(curve, curve.distanceM / 2, 1), movingTimeMs(run)];
+  const level = shownLevel(analysis);
+  const lengthsM = level
+    ? differences(valuesAt(level.timeMs, level.distanceM, boundsMs))
+    : [curve.distanceM / 2, curve.distanceM / 2];
+  const [first, second] = differences(boundsMs).map((spanMs, half) => spanMs / lengthsM[half]);
+  const { course } = heartRate;
+  const [firstBpm, secondBpm] =
+    course && course.coveredShare >= MIN_COVERED_SHARE ? medianBpms(course.moving, boundsMs.slice(1)) : [null, null];
+  return {
+    slowerSecPerKm: second - first,
+    isEven: Math.abs(second - first) <= first * EVEN_SHARE,
+    isGradeAdjusted: level !== null,
+    higherBpm: firstBpm === null || secondBpm === null ? null : secondBpm - firstBpm,
+  };
+}

@@ -1,0 +1,33 @@
+import { observer } from 'mobx-react';
+import { TextButton } from '../../components/controls/Button';
+import { Card } from '../../components/layout/Card';
+import { Row } from '../../components/layout/flex';
+import { Headline } from '../../components/text/Figure';
+import { Hint } from '../../components/text/messages';
+import { sessionHeadline } from '../../modules/format/sessions';
+import { RunDetailStore } from '../../stores/RunDetailStore';
+import { useStores } from '../../stores/useStores';
+import { RunTables } from './RunTables';
+
+export const SessionCard = observer(function SessionCard({ detail }: { detail: RunDetailStore }) {
+  const { settings, notices } = useStores();
+  const { session } = detail;
+  if (!session) return null;
+  const { title, note } = sessionHeadline(session, settings.units);
+  return (
+    <Card>
+      <Headline tone="pace" measure={[{ value: title }]} note={note} />
+      <RunTables detail={detail} />
+      {session.isFound && (
+        <Row $spread $wrap>
+          <Hint>Found from your pace.</Hint>
+          <TextButton
+            variant="callout"
+            label="Not intervals"
+            onPress={() => void notices.ifFailed(detail.dismissSession(true))}
+          />
+        </Row>
+      )}
+    </Card>
+  );
+});

@@ -1,0 +1,58 @@
+import { screen } from '@testing-library/react-native';
+import { rmSync } from 'node:fs';
+import { range } from 'ramda';
+import { daysAgo, legs, run, SESSION } from '../../tests/support/builders';
+import { cachePath, newPhone } from '../../tests/support/phone';
+import { openApp, reopenApp, texts } from '../../tests/support/screens';
+
+const mountain = { durationSec: 2700, elevationGainM: 400 };
+
+test('found reps head their run and say so, and "Not intervals" dismisses them for good, until it is undone', async () => {
+  const phone = newPhone([run({ ...legs(...SESSION).fields, temperatureC: 17.6 })]);
+  const { app, press } = await openApp(phone);
+  await press(/^Mon 4 May.*Intervals/);
+  expect(screen.getByText('7:00 · Intervals · 18\u00A0°C · Recorded by Watch')).toBeOnTheScreen();
+  for (const label of ['6 × 800 m, 3:00 on average, 2:30 between', 'Rep 6, 800 m, 3:00, 3:45 per kilometre'])
+    expect(screen.getByLabelText(label)).toBeOnTheScreen();
+  await press('Splits', 'radio');
+  expect(screen.getByLabelText(/^kilometre 1, /)).toBeOnTheScreen();
+  await press('Not intervals');
+
+  const reopened = await reopenApp(phone, app, () => rmSync(cachePath(phone)));
+  expect(screen.queryByText(/Intervals/)).toBeNull();
+  await reopened.press(/^Mon 4 May/);
+  await reopened.press('Show as intervals again');
+  expect(screen.getByText('Found from your pace.')).toBeOnTheScreen();
+});
+
+test('mountain runs at 9:00/km only this month leave the pace of road runs about the same, in the takeaway and the chart', async () => {
+  const roads = range(0, 60).map((index) => daysAgo(index * 3));
+  const mountains = range(0, 9).map((index) => daysAgo(index * 2 + 0.4, mountain));
+  const { press } = await openApp(newPhone([...roads, ...mountains], { unlocked: true }));
+  expect(
+    screen.getByText(/median pace this month is about the same as in the three months before, without hilly runs\./),
+  ).toBeVisible();
+  await press('Pace & Heart');
+  expect(screen.getByLabelText('5:00/km typical, About the same as the 3 months before')).toBeVisible();
+  expect(screen.getByText('Grey dots do not count here: hilly runs.')).toBeVisible();
+});
+
+test('a run is compared with its own kind', async () => {
+  const others = range(1, 11).map((days) => daysAgo(days, days % 2 ? mountain : {}));
+  const { press } = await openApp(newPhone([daysAgo(0, { ...mountain, durationSec: 2640 }), ...others]));
+  await press(/^Wed 24 Jun.*Hilly/);
+  expect(screen.getByText(/^0:12\/km faster than is typical of your 5 runs/)).toBeOnTheScreen();
+});
+
+test.each([
+  [5, 'outdoor runs', '6:00'],
+  [3, null, '5:30'],
+])('with %s treadmill runs and 3 outdoors, the chart sets aside %s', async (count, aside, typical) => {
+  const indoors = range(0, count).map((days) => daysAgo(days, { indoor: true, durationSec: 1800 }));
+  const { press } = await openApp(newPhone([...indoors, ...range(6, 9).map((days) => daysAgo(days))]));
+  await press('Pace & Heart');
+  expect(screen.getByLabelText(new RegExp(`^${typical}/km typical`))).toBeVisible();
+  expect(texts().filter((text) => text.startsWith('Grey'))).toEqual(
+    aside ? [`Grey dots do not count here: ${aside}.`] : [],
+  );
+});
