@@ -44,7 +44,7 @@ async function describeRun(app: RootStore, { id }: Run) {
     avgHr: detail.avgHr,
     maxHr: detail.maxHr,
     cadence: form?.cadenceSpm ?? null,
-    metresPerBeat: app.paceHeart.metresPerBeatOf(run),
+    metresPerBeat: app.fitness.of('all')?.metresPerBeat.get(run) ?? null,
     strideLengthM: form?.strideLengthM ?? null,
     groundContactMs: form?.groundContactMs ?? null,
     powerW: form?.powerW ?? null,
@@ -68,14 +68,15 @@ async function describeRun(app: RootStore, { id }: Run) {
 }
 
 /** What the five tabs show, over all of the visible history. */
-export function describeTabs({ runs, settings, overview, paceHeart, daily, bests, routes, habits }: RootStore) {
-  paceHeart.trends.setRange('all');
+export function describeTabs(app: RootStore) {
+  const { runs, settings, overview, paceHeart, zones, daily, bests, routes, habits } = app;
+  void paceHeart.trends.setRange('all');
   const periodOf = (unit: PeriodUnit) => {
     const { current, earlier } = overview.periodOf(unit);
     const { distanceM, durationSec } = current;
     return { distanceM, durationSec, runs: current.runs, earlierM: earlier?.distanceM ?? null };
   };
-  const { estimates } = bests;
+  const fitness = app.fitness.of('all');
   return {
     runCount: runs.counted.length,
     totals: overview.totals,
@@ -93,13 +94,20 @@ export function describeTabs({ runs, settings, overview, paceHeart, daily, bests
     streakWeeks: habits.frequency.streakWeeks,
     takeaways: overview.takeaways.map((takeaway) => formatTakeaway(takeaway, settings.units)),
     zonesSec: paceHeart.zones?.map(({ timeSec }) => timeSec) ?? null,
+    suggestedMaxHr: zones.suggestedMaxHr,
+    fitness: {
+      bpm: app.fitness.usualBpm,
+      changeSecPerKm: fitness?.verdict?.changeSecPerKm ?? null,
+      group: fitness?.group ?? null,
+      runs: fitness?.metresPerBeat.size ?? 0,
+    },
     bests: mapObjIndexed(
       (_, key) => bests.topOf(key).map(({ run, durationSec }) => ({ runId: run.id, timeSec: durationSec })),
       bests.rankings,
     ),
     estimatesSec: orNull(
-      bests.distances.slice(1),
-      (key) => estimates.find(({ distance }) => distance === key)?.durationSec,
+      ['5k', '10k', 'half', 'full'],
+      (key) => bests.estimates?.times.find(({ distance }) => distance === key)?.durationSec,
     ),
     routes: routes.list.map((route) => ({
       name: route.name,

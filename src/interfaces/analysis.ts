@@ -1,4 +1,5 @@
 import type { Coverage, NoComparison } from './coverage';
+import type { FitnessVerdict } from './fitness';
 import type { Day, DayRange, Month, Run, SetAside } from './run';
 import type { TimeByBpm } from './samples';
 
@@ -65,6 +66,7 @@ export interface YearLine {
 }
 
 export type Takeaway =
+  | { readonly kind: 'fitness'; readonly bpm: number; readonly verdict: FitnessVerdict }
   | {
       readonly kind: 'monthPace';
       readonly gainSecPerKm: number;
@@ -89,6 +91,11 @@ export interface PeerComparison {
   readonly days: number;
   readonly coverage: Coverage;
 }
+
+/** Where Z1 to Z5 start, and how that was arrived at. */
+export type ZoneLimits = { readonly limitsBpm: readonly number[] } & (
+  { readonly method: 'max' | 'own' } | { readonly method: 'reserve'; readonly restingBpm: number }
+);
 
 /** Zone 0 is "below Z1". */
 export interface Zone {

@@ -18,11 +18,20 @@ export interface RankedEffort extends Effort {
   readonly of: number;
 }
 
-export interface RaceEstimate {
+/** An effort, or the whole of a run without a curve. */
+export interface Performance extends Omit<Effort, 'distance'> {
+  readonly distance: BestDistance | null;
+}
+
+export interface RaceTime extends TimedDistance {
   readonly distance: BestDistance;
-  readonly distanceM: number;
-  readonly durationSec: number;
-  readonly from: Effort;
+}
+
+export interface RaceEstimates {
+  readonly from: Performance;
+  readonly isPartOfRun: boolean;
+  /** Without the marathon, unless a recent run was long enough. */
+  readonly times: readonly RaceTime[];
 }
 
 export type NoBestReason = 'pending' | 'leftOut' | 'noSamples' | 'noRun' | 'locked' | 'notRun';
@@ -31,6 +40,8 @@ export type NoBestReason = 'pending' | 'leftOut' | 'noSamples' | 'noRun' | 'lock
 export interface BestStanding {
   readonly distance: BestDistance;
   readonly best: Effort | NoBestReason;
+  /** Beside a best from a treadmill. */
+  readonly outdoor: Effort | null;
   /** A longer run without a curve that averaged faster. It sets no best. */
   readonly untimed: Run | null;
 }

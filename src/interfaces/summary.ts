@@ -1,4 +1,5 @@
 import type { CurveBasis } from './curve';
+import type { SteadyMinutes } from './fitness';
 import type { NextRead } from './run';
 import type { TimeByBpm } from './samples';
 
@@ -9,7 +10,7 @@ export interface FormFigures {
   readonly powerW: number | null;
 }
 
-export type BestDistance = '1k' | '5k' | '10k' | 'half' | 'full';
+export type BestDistance = '1k' | 'mile' | '5k' | '10k' | 'half' | 'full';
 
 /** A run's fastest time over each distance that it covers. */
 export type EffortsSec = Partial<Record<BestDistance, number>>;
@@ -40,6 +41,8 @@ export interface Summary extends RunEfforts {
   readonly timeByBpm: TimeByBpm;
   /** The time by bpm is from minutes or longer samples. */
   readonly isHrEstimate: boolean;
+  /** Null without a curve of distance, or of heart rate. */
+  readonly steady: SteadyMinutes | null;
   readonly form: FormFigures;
   /** What jumps have added to the run's distance. */
   readonly lostM: number;

@@ -46,7 +46,7 @@ export type PaceView = 'raw' | 'adjusted';
 export type FormMetric = 'vo2max' | 'restingHr' | 'cadence' | 'strideLength' | 'groundContact' | 'power';
 
 /** All that is drawn over time. */
-export type Metric = FormMetric | 'pace' | 'adjustedPace' | 'heartRate' | 'beatDistance' | 'time' | 'altitude';
+export type Metric = FormMetric | 'pace' | 'adjustedPace' | 'heartRate' | 'fitness' | 'time' | 'altitude';
 
 /** The metrics that have no value at all, by why. */
 export type AbsentMetrics = ReadonlyMap<Absence, readonly Metric[]>;

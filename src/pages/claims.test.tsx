@@ -41,12 +41,12 @@ describe('while runs are locked', () => {
 
   test('a medal, a rank, a comparison and a route say what they cover', async () => {
     const { press } = await openApp(newPhone(history()));
-    shows('Best 1 km, 5 km of your latest 20');
+    shows('Best 1 km, mile, 5 km of your latest 20');
     await press('All runs');
-    shows('Best 1 km, 5 km of your latest 20');
+    shows('Best 1 km, mile, 5 km of your latest 20');
     await press(/^Wed 24 Jun/);
     shows(
-      'Best 1 km, 5 km of your latest 20',
+      'Best 1 km, mile, 5 km of your latest 20',
       /of your 19 analysed runs of about this length/,
       'Fastest of your latest 20',
     );
@@ -100,7 +100,7 @@ test('during the pass, medals and routes say "so far"', async () => {
   const { app, press } = await openApp(phone);
   const goOn = holdPass(phone, entries.slice(20));
   await act(() => app.unlock.buy().then(nextTick));
-  shows('Best 1 km, 5 km so far');
+  shows('Best 1 km, mile, 5 km so far');
   await fireEvent.press(button('Bests & Routes'));
   shows('Bests so far', 'Routes so far');
   await meanwhile(app, goOn);
@@ -129,7 +129,7 @@ describe('a distance without a best gives the true reason', () => {
   test('5 km in 60:00, and 10 km in 46:00 as one sample', async () => {
     await bestsOf([daysAgo(1, { durationSec: 3600 }), daysAgo(2, { distanceM: 10_000, durationSec: 2760 })]);
     expect(button(/^5 km, 1:00:00/)).toBeVisible();
-    expect(screen.getAllByText('Your 10 km averaged 4:36/km')).toHaveLength(2);
+    expect(screen.getAllByText('Your 10 km averaged 4:36/km')).toHaveLength(3);
   });
 
   test('the only marathon is left out', async () => {
@@ -259,7 +259,7 @@ test('notifications that are off promise nothing, and two runs’ bests read as 
   await returnOnScreen(phone, app, () =>
     [daysAgo(0, even(5000, 1450)), daysAgo(1, even(1000, 240))].forEach((entry) => phone.health.add(entry)),
   );
-  expect(notified(phone)).toEqual(['New 5 km best: 24:10. In another run: 1 km in 4:00.']);
+  expect(notified(phone)).toEqual(['New 5 km best: 24:10. Also mile in 7:47. In another run: 1 km in 4:00.']);
 });
 
 test('an effort that holds a pause says that stops count', async () => {

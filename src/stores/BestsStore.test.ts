@@ -1,7 +1,10 @@
 import * as fc from 'fast-check';
+import { range } from 'ramda';
 import { dailyRuns, daysAgo, even, idOf, run } from '../../tests/support/builders';
 import { deleteRuns, install, runOf } from '../../tests/support/phone';
+import { differences } from '../modules/basics/maths/differences';
 import { formatClock } from '../modules/format/measures';
+import { raceEstimates } from '../modules/manyRuns/bests/estimates';
 
 const idsOf = (efforts) => efforts.map(({ run }) => run.id);
 
@@ -42,29 +45,72 @@ test('a run that is left out has no effort, until that is undone, and neither re
 });
 
 describe('race estimates', () => {
-  async function estimatesOf(entries) {
-    const { app } = await install(entries);
-    return app.bests.estimates.map(
-      ({ distance, durationSec, from }) => `${distance} ${formatClock(durationSec)} from ${from.distance}`,
-    );
-  }
-
-  test('10 km in 50:00 gives 5 km in 23:59, a half in 1:50:19, and no marathon', async () => {
-    expect(await estimatesOf([daysAgo(89, even(10_000, 3000))])).toEqual([
-      '5k 23:59 from 10k',
-      '10k 50:00 from 10k',
-      'half 1:50:19 from 10k',
+  const estimatesOf = async (entries) => (await install(entries, { unlocked: true })).app.bests.estimates;
+  const shown = ({ times }) => times.map(({ distance, durationSec }) => `${distance} ${formatClock(durationSec)}`);
+  const tenKm = () => daysAgo(4, even(10_000, 3000));
+  /** With the 10 km, 40 km in each of the 8 whole weeks before this one. */
+  const training = () =>
+    range(0, 8).flatMap((week) => [
+      daysAgo(3 + week * 7, even(20_000, 7200)),
+      daysAgo(6 + week * 7, even(week === 0 ? 10_000 : 20_000, 7200)),
     ]);
+
+  test('10 km in 50:00 gives 5 km in 23:59, a half in 1:50:19, and without a long run no marathon', async () => {
+    const estimates = await estimatesOf([daysAgo(89, even(10_000, 3000)), daysAgo(5, even(17_900, 7200))]);
+    expect([shown(estimates), estimates.isPartOfRun]).toEqual([['5k 23:59', '10k 50:00', 'half 1:50:19'], false]);
   });
 
-  test('come from the effort that rates best, and a marathon only from a half', async () => {
-    const estimates = await estimatesOf([daysAgo(3, even(5000, 1200)), daysAgo(9, even(21_100, 7200))]);
-    expect([estimates[0], estimates[3]]).toEqual(['5k 20:00 from 5k', 'full 4:10:10 from half']);
+  test('on 40 km a week it gives a marathon of 3:59:32, and a mountain half in 4 hours changes nothing', async () => {
+    const expected = ['5k 23:59', '10k 50:00', 'half 1:50:19', 'full 3:59:32'];
+    expect(shown(await estimatesOf([tenKm(), ...training()]))).toEqual(expected);
+    const mountain = daysAgo(1, { ...even(21_100, 4 * 3600), elevationGainM: 1500 });
+    expect(shown(await estimatesOf([mountain, tenKm(), ...training()]))).toEqual(expected);
+  });
+
+  test('a marathon is no slower than one that was just run', async () => {
+    expect(shown(await estimatesOf([daysAgo(9, even(42_195, 13_020))])).at(-1)).toBe('full 3:37:00');
+  });
+
+  test('come from outdoors if they can, and know that their effort was part of a longer run', async () => {
+    const treadmill = daysAgo(2, { ...even(5000, 1100), indoor: true });
+    const { from, isPartOfRun } = await estimatesOf([treadmill, daysAgo(5, even(7000, 2100))]);
+    expect([from.distance, from.durationSec, isPartOfRun]).toEqual(['5k', 1500, true]);
+    expect((await estimatesOf([treadmill])).from.durationSec).toBe(1100);
+  });
+
+  test('six runs of over 5 km with only totals give estimates, until they are left out', async () => {
+    const entries = range(1, 7).map((days) => daysAgo(days, { distanceM: 6000, durationSec: 1800 + days }));
+    const { app } = await install(entries);
+    expect(app.bests.estimates.from).toMatchObject({
+      distance: null,
+      distanceM: 6000,
+      durationSec: 1801,
+      isEstimate: true,
+    });
+    for (const entry of entries) await app.bests.setLeftOut(runOf(app, entry), true);
+    expect(app.bests.estimates).toBeNull();
   });
 
   test('need 5 km within 90 days', async () => {
-    expect(await estimatesOf([daysAgo(90, even(10_000, 3000)), daysAgo(1, even(4000, 1000))])).toEqual([]);
+    expect(await estimatesOf([daysAgo(90, even(10_000, 3000)), daysAgo(1, even(4000, 1000))])).toBeNull();
   });
+
+  test('property: the longer the race, the slower its pace', () =>
+    fc.assert(
+      fc.property(
+        fc.integer({ min: 5000, max: 60_000 }),
+        fc.integer({ min: 170, max: 900 }),
+        fc.nat(250_000),
+        (distanceM, secPerKm, weeklyM) => {
+          const efforts = [
+            { distance: null, distanceM, durationSec: (distanceM * secPerKm) / 1000, run: { distanceM } },
+          ];
+          const { times } = raceEstimates({ efforts, untimed: [], longestM: 20_000, weeklyM });
+          const paces = times.map((time) => time.durationSec / time.distanceM);
+          expect(Math.min(...differences(paces))).toBeGreaterThanOrEqual(0);
+        },
+      ),
+    ));
 });
 
 test('property: a best never improves when a run is deleted or left out', () => {
@@ -84,7 +130,7 @@ test('property: a best never improves when a run is deleted or left out', () => 
         await (plans[index].isDeleted ? deleteRuns(phone, app, entry) : app.bests.setLeftOut(runOf(app, entry), true));
         bestsSec().forEach((sec, distance) => expect(sec).toBeGreaterThanOrEqual(before[distance]));
       }
-      expect(bestsSec()).toEqual(Array(5).fill(Infinity));
+      expect(bestsSec()).toEqual(Array(6).fill(Infinity));
     }),
     { numRuns: 30 },
   );

@@ -1,13 +1,14 @@
 import { makeAutoObservable } from 'mobx';
-import type { BestStanding, Effort, RaceEstimate, RankedEffort, Rankings } from '../interfaces/bests';
+import type { BestStanding, Effort, RaceEstimates, RankedEffort, Rankings } from '../interfaces/bests';
 import type { Coverage } from '../interfaces/coverage';
 import type { Run } from '../interfaces/run';
 import type { BestDistance } from '../interfaces/summary';
 import type { Trend } from '../interfaces/trends';
-import { ESTIMATE_DAYS, firstEstimateDay, raceEstimates } from '../modules/manyRuns/bests/estimates';
+import { ESTIMATE_DAYS, firstEstimateDay, MIN_LONG_RUN_M, raceEstimates } from '../modules/manyRuns/bests/estimates';
 import { effortsOfRun, progression, rank, yearlyBests } from '../modules/manyRuns/bests/rankings';
 import { standingsOf, untimedRuns } from '../modules/manyRuns/bests/standings';
 import { pointOfRun, recordTrend } from '../modules/manyRuns/trends/trend';
+import { RECENT_WEEKS, recentWeeklyM } from '../modules/manyRuns/volume/weeklyMean';
 import { BEST_DISTANCES } from '../modules/oneRun/efforts/distances';
 import { CoverageStore } from './CoverageStore';
 import type { EntriesStore } from './EntriesStore';
@@ -26,13 +27,13 @@ interface Dependencies {
 
 export class BestsStore {
   readonly distances = BEST_DISTANCES.map(({ key }) => key);
-  readonly estimateDays = ESTIMATE_DAYS;
+  readonly estimateRules = { days: ESTIMATE_DAYS, longRunM: MIN_LONG_RUN_M, weeks: RECENT_WEEKS };
 
   constructor(private readonly dependencies: Dependencies) {
     makeAutoObservable<this, 'dependencies' | 'withLeftOut' | 'untimed'>(this, {
       untimed: kept,
       distances: false,
-      estimateDays: false,
+      estimateRules: false,
       dependencies: false,
       withLeftOut: kept,
       rankings: kept,
@@ -66,8 +67,18 @@ export class BestsStore {
     return coverage.since(firstEstimateDay(runs.horizon.today));
   }
 
-  get estimates(): RaceEstimate[] {
-    return raceEstimates(Object.values(this.rankings).flat(), this.dependencies.runs.horizon.today);
+  get estimates(): RaceEstimates | null {
+    const { runs, summaries } = this.dependencies;
+    const from = firstEstimateDay(runs.horizon.today);
+    const recent = summaries.paced.filter(
+      (run) => run.day >= from && !this.isLeftOut(run) && !summaries.of(run)?.beatsWorldBest,
+    );
+    return raceEstimates({
+      efforts: runs.visible.filter(({ day }) => day >= from).flatMap((run) => this.effortsOf(run)),
+      untimed: untimedRuns(recent, summaries.records),
+      longestM: Math.max(0, ...recent.map(({ distanceM }) => distanceM)),
+      weeklyM: recentWeeklyM(runs.visible, runs.horizon) ?? 0,
+    });
   }
 
   /** Sorted once, so that leaving a run out only filters. */

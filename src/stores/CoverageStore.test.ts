@@ -40,7 +40,10 @@ function claimsOf(app, ids) {
   const pace = paceHeart.trends.of('pace');
   return {
     ...claims,
-    estimates: covered(bests.estimates.map(({ durationSec }) => durationSec).join(), bests.estimatesCoverage),
+    estimates: covered(
+      String(bests.estimates?.times.map(({ durationSec }) => durationSec) ?? ''),
+      bests.estimatesCoverage,
+    ),
     routes: covered(routes.list.map((route) => route.runs.length).join(), whole),
     streak: measureText(streaks.current),
     longestStreak: measureText(streaks.longest),

@@ -21,8 +21,13 @@ export class DailyStore {
   /** Oldest first. While runs are locked, they start on the day of the oldest visible run. */
   valuesOf(kind: DailyKind): DayValue[] {
     const { locked, horizon } = this.runs;
-    const [from, to] = [locked.length > 0 ? horizon.firstDay : '', addDays(horizon.today, 1)];
-    return dailyValues(this.readings[kind]).filter(({ day }) => day >= from && day <= to);
+    return this.recordedOf(kind).filter(({ day }) => locked.length === 0 || day >= horizon.firstDay);
+  }
+
+  /** Whatever is locked. */
+  recordedOf(kind: DailyKind): DayValue[] {
+    const tomorrow = addDays(this.runs.horizon.today, 1);
+    return dailyValues(this.readings[kind]).filter(({ day }) => day <= tomorrow);
   }
 
   /** Why `valuesOf` gives nothing. */

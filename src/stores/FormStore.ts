@@ -10,6 +10,7 @@ import { CoverageStore } from './CoverageStore';
 import type { DailyStore } from './DailyStore';
 import { kept } from './kept';
 import type { RunsStore } from './RunsStore';
+import { SettingsStore } from './SettingsStore';
 import type { SummaryStore } from './SummaryStore';
 import { TrendsStore } from './TrendsStore';
 
@@ -22,6 +23,7 @@ const SAMPLE_KINDS = {
 
 interface Dependencies {
   readonly coverage: CoverageStore;
+  readonly settings: SettingsStore;
   readonly runs: RunsStore;
   readonly summaries: SummaryStore;
   readonly daily: DailyStore;
@@ -33,17 +35,20 @@ export class FormStore {
   private chosenDate: number | null = null;
 
   constructor(private readonly dependencies: Dependencies) {
-    const { runs, summaries, daily } = dependencies;
+    const { runs, settings, summaries, daily } = dependencies;
     const ofRuns = (figure: keyof FormFigures) => () =>
       pointsOfRuns(runs.visible, (run) => summaries.of(run)?.form[figure] ?? null);
-    this.trends = new TrendsStore(runs, {
-      vo2max: () => pointsOfDays(daily.valuesOf('vo2max')),
-      restingHr: () => pointsOfDays(daily.valuesOf('restingHr')),
-      cadence: ofRuns('cadenceSpm'),
-      strideLength: ofRuns('strideLengthM'),
-      groundContact: ofRuns('groundContactMs'),
-      power: ofRuns('powerW'),
-    });
+    this.trends = new TrendsStore(
+      { runs, settings, setting: 'formRange' },
+      {
+        vo2max: () => pointsOfDays(daily.valuesOf('vo2max')),
+        restingHr: () => pointsOfDays(daily.valuesOf('restingHr')),
+        cadence: ofRuns('cadenceSpm'),
+        strideLength: ofRuns('strideLengthM'),
+        groundContact: ofRuns('groundContactMs'),
+        power: ofRuns('powerW'),
+      },
+    );
     makeAutoObservable<this, 'dependencies'>(this, {
       dependencies: false,
       trends: false,

@@ -50,7 +50,7 @@ describe('a new best is announced', () => {
     const { phone, app } = await installNotifying([daysAgo(9, even(10_000, 3000))]);
     await addRuns(phone, app, daysAgo(0, even(5000, 1421)));
     await returnToApp(phone, await relaunch(phone, app));
-    expect(notified(phone)).toEqual(['New 5 km best: 23:41. Also 1 km in 4:44.']);
+    expect(notified(phone)).toEqual(['New 5 km best: 23:41. Also mile in 7:37 and 1 km in 4:44.']);
   });
 
   test('once per sync, however many runs it brings', async () => {
@@ -72,7 +72,7 @@ describe('a new best is announced', () => {
     await addRuns(phone, app, entry);
     phone.health.replace(withSamples(entry, fields.samples));
     await returnToApp(phone, app);
-    expect(notified(phone)).toEqual(['New 5 km best: 23:20. Also 1 km in 4:40.']);
+    expect(notified(phone)).toEqual(['New 5 km best: 23:20. Also mile in 7:31 and 1 km in 4:40.']);
   });
 
   test('only once every visible run is summarised', async () => {
@@ -97,7 +97,7 @@ describe('a new best is announced', () => {
     phone.health.add(run({ start: NOW + 1000, ...along(square(), { secPerKm: 280 }), ...even(5000, 1400) }));
     await settle(app);
     expect([notified(phone), phone.health.queries.route]).toEqual([
-      ['New 5 km best: 23:20. Also 1 km in 4:40.'],
+      ['New 5 km best: 23:20. Also mile in 7:31 and 1 km in 4:40.'],
       tracksRead,
     ]);
     await returnToApp(phone, app);
@@ -111,7 +111,7 @@ describe('a new best is announced', () => {
     await settle(app);
     expect(notified(phone)).toEqual([]);
     await returnToApp(phone, app);
-    expect(notified(phone)).toEqual(['New 5 km best: 23:20. Also 1 km in 4:40.']);
+    expect(notified(phone)).toEqual(['New 5 km best: 23:20. Also mile in 7:31 and 1 km in 4:40.']);
   });
 
   test.each([

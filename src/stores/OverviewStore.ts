@@ -5,6 +5,7 @@ import { barsOf, periodOf } from '../modules/manyRuns/volume/periods';
 import { totalsOf } from '../modules/manyRuns/volume/totals';
 import { isLeftRunning } from '../modules/oneRun/workout/pace';
 import { CoverageStore } from './CoverageStore';
+import { FitnessStore } from './FitnessStore';
 import { kept } from './kept';
 import type { RunsStore } from './RunsStore';
 
@@ -15,9 +16,11 @@ export class OverviewStore {
   constructor(
     private readonly runs: RunsStore,
     private readonly coverage: CoverageStore,
+    private readonly fitness: FitnessStore,
   ) {
-    makeAutoObservable<this, 'runs' | 'coverage'>(this, {
+    makeAutoObservable<this, 'runs' | 'coverage' | 'fitness'>(this, {
       coverage: false,
+      fitness: false,
       runs: false,
       period: kept,
       bars: kept,
@@ -36,7 +39,9 @@ export class OverviewStore {
   }
 
   get takeaways(): Takeaway[] {
-    return findTakeaways(this.runs.visible, this.coverage.paceSources, this.runs.horizon);
+    const { takeaway } = this.fitness;
+    const others = findTakeaways(this.runs.visible, this.coverage.paceSources, this.runs.horizon);
+    return takeaway ? [takeaway, ...others] : others;
   }
 
   get totals(): Totals {

@@ -1,40 +1,40 @@
 import { makeAutoObservable } from 'mobx';
 import type { Zone, ZoneTime } from '../interfaces/analysis';
-import type { Run } from '../interfaces/run';
 import type { AbsentMetrics, PaceView } from '../interfaces/trends';
 import { pointsOfRuns } from '../modules/manyRuns/trends/trend';
-import { metresPerBeat, sumTimeByBpm } from '../modules/oneRun/heartRate/heartRate';
-import { zonesOf } from '../modules/oneRun/heartRate/zones';
+import { sumTimeByBpm } from '../modules/oneRun/heartRate/heartRate';
 import { adjustedPaceSecPerKm, paceSecPerKm } from '../modules/oneRun/workout/pace';
 import { CoverageStore } from './CoverageStore';
+import { FitnessStore } from './FitnessStore';
 import { kept } from './kept';
 import type { RunsStore } from './RunsStore';
 import type { SettingsStore } from './SettingsStore';
 import type { SummaryStore } from './SummaryStore';
 import { TrendsStore } from './TrendsStore';
+import { ZonesStore } from './ZonesStore';
 
 interface Dependencies {
   readonly coverage: CoverageStore;
   readonly settings: SettingsStore;
   readonly runs: RunsStore;
   readonly summaries: SummaryStore;
+  readonly fitness: FitnessStore;
+  readonly zones: ZonesStore;
 }
 
 export class PaceHeartStore {
   view: PaceView = 'raw';
   /** Paces are in seconds per km, whatever the units. */
-  readonly trends: TrendsStore<'pace' | 'adjustedPace' | 'heartRate' | 'beatDistance'>;
+  readonly trends: TrendsStore<'pace' | 'adjustedPace' | 'heartRate'>;
 
   constructor(private readonly dependencies: Dependencies) {
-    const { runs, summaries } = dependencies;
-    const ofRuns = (valueOf: (run: Run) => number | null) => () => pointsOfRuns(runs.visible, valueOf);
+    const { runs, settings, summaries, fitness } = dependencies;
     this.trends = new TrendsStore(
-      runs,
+      { runs, settings, setting: 'paceHeartRange', leastRange: () => fitness.tellingRange },
       {
         pace: () => pointsOfRuns(summaries.paced, paceSecPerKm),
         adjustedPace: () => pointsOfRuns(summaries.paced, adjustedPaceSecPerKm),
-        heartRate: ofRuns((run) => summaries.avgHrOf(run)),
-        beatDistance: ofRuns((run) => this.metresPerBeatOf(run)),
+        heartRate: () => pointsOfRuns(runs.visible, (run) => summaries.avgHrOf(run)),
       },
       { pace: summaries.kindsOf, adjustedPace: summaries.kindsOf },
     );
@@ -46,17 +46,14 @@ export class PaceHeartStore {
   }
 
   get absent(): AbsentMetrics {
-    const lacksHeartRate = this.trends.latestOf('heartRate') === null;
     const absence = this.dependencies.coverage.absenceOf('heartRate');
-    return this.trends.absent((metric) =>
-      lacksHeartRate && (metric === 'heartRate' || metric === 'beatDistance') ? absence : null,
-    );
+    return this.trends.absent((metric) => (metric === 'heartRate' ? absence : null));
   }
 
-  /** Within the range. Null without a maximum heart rate. */
+  /** Within the range. Null until their limits are set. */
   get zones(): Zone[] | null {
-    const { maxHr } = this.dependencies.settings;
-    return maxHr === null ? null : zonesOf(this.zoneTime.timeByBpm, maxHr);
+    const { zones } = this.dependencies;
+    return zones.limits && zones.of(this.zoneTime.timeByBpm);
   }
 
   get zoneTime(): ZoneTime {
@@ -72,11 +69,6 @@ export class PaceHeartStore {
       estimatedRuns: covered.filter(({ isHrEstimate }) => isHrEstimate).length,
       runs: inRange.length,
     };
-  }
-
-  metresPerBeatOf(run: Run): number | null {
-    const { summaries } = this.dependencies;
-    return summaries.isInflated(run) ? null : metresPerBeat(run, summaries.avgHrOf(run));
   }
 
   setView(view: PaceView): void {

@@ -10,6 +10,7 @@ import { CalendarStore } from './CalendarStore';
 import { CoverageStore } from './CoverageStore';
 import { DailyStore } from './DailyStore';
 import { EntriesStore } from './EntriesStore';
+import { FitnessStore } from './FitnessStore';
 import { FormStore } from './FormStore';
 import { HabitsStore } from './HabitsStore';
 import { NoticeStore } from './NoticeStore';
@@ -27,6 +28,7 @@ import { ShoesStore } from './ShoesStore';
 import { SummaryStore } from './SummaryStore';
 import { SyncStore } from './SyncStore';
 import { UnlockStore } from './UnlockStore';
+import { ZonesStore } from './ZonesStore';
 
 /** Wires the stores to each other and to the ports. */
 export class RootStore {
@@ -41,6 +43,8 @@ export class RootStore {
   readonly summaries: SummaryStore;
   readonly coverage: CoverageStore;
   readonly daily: DailyStore;
+  readonly zones: ZonesStore;
+  readonly fitness: FitnessStore;
   readonly overview: OverviewStore;
   readonly paceHeart: PaceHeartStore;
   readonly form: FormStore;
@@ -81,9 +85,11 @@ export class RootStore {
       settings,
       coverage,
     }));
-    this.overview = new OverviewStore(runs, coverage);
-    this.paceHeart = new PaceHeartStore({ coverage, settings, runs, summaries });
-    this.form = new FormStore({ coverage, runs, summaries, daily });
+    const zones = (this.zones = new ZonesStore({ settings, runs, summaries, daily }));
+    const fitness = (this.fitness = new FitnessStore({ runs, summaries, coverage }));
+    this.overview = new OverviewStore(runs, coverage, fitness);
+    this.paceHeart = new PaceHeartStore({ coverage, settings, runs, summaries, fitness, zones });
+    this.form = new FormStore({ coverage, settings, runs, summaries, daily });
     this.habits = new HabitsStore(runs);
     this.shoes = new ShoesStore({ settings, runs, entries });
     this.pipeline = new Pipeline({

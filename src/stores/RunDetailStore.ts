@@ -11,7 +11,6 @@ import { addTo } from '../modules/basics/maths/addTo';
 import { SingleFlight } from '../modules/basics/tasks/singleFlight';
 import { METRES_PER_UNIT } from '../modules/format/units';
 import { compareWithPeers } from '../modules/manyRuns/takeaways/takeaways';
-import { zonesOf } from '../modules/oneRun/heartRate/zones';
 import { climbOf, shownLevel } from '../modules/oneRun/hills/hills';
 import { lapsOf } from '../modules/oneRun/laps/laps';
 import { sessionOf } from '../modules/oneRun/laps/session';
@@ -30,6 +29,7 @@ import type { RunsStore } from './RunsStore';
 import type { SettingsStore } from './SettingsStore';
 import type { SummaryStore } from './SummaryStore';
 import type { SyncStore } from './SyncStore';
+import { ZonesStore } from './ZonesStore';
 
 /** Stopping the watch takes a moment, which is no pause. */
 const MIN_STOPPED_SEC = 10;
@@ -37,6 +37,7 @@ const MIN_STOPPED_SEC = 10;
 interface Dependencies {
   readonly runs: RunsStore;
   readonly settings: SettingsStore;
+  readonly zones: ZonesStore;
   readonly sync: SyncStore;
   readonly coverage: CoverageStore;
   readonly entries: EntriesStore;
@@ -90,10 +91,9 @@ export class RunDetailStore {
     return this.analysis?.heartRate.course ?? null;
   }
 
-  /** Null without heart rate, or without a maximum. */
+  /** Null without heart rate, and until their limits are set. */
   get zones(): Zone[] | null {
-    const { maxHr } = this.dependencies.settings;
-    return this.heartRateCourse && maxHr !== null ? zonesOf(this.heartRateCourse.timeByBpm, maxHr) : null;
+    return this.heartRateCourse && this.dependencies.zones.of(this.heartRateCourse.timeByBpm);
   }
 
   /** What jumps have added to the run's distance. */

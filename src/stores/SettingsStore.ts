@@ -1,19 +1,25 @@
-import { makeAutoObservable } from 'mobx';
-import type { Settings, SettingsPort, Units } from '../interfaces/settings';
+import { makeAutoObservable, observableRef } from 'mobx';
+import type { Settings, SettingsPort, Units, ZoneMethod } from '../interfaces/settings';
+import type { TrendRange } from '../interfaces/trends';
 import { logFailure } from '../modules/basics/failures/failureOf';
 import { SAVE_FAILED } from '../modules/format/messages';
-import { MAX_MAX_HR, MIN_MAX_HR, parseMaxHr } from '../modules/oneRun/heartRate/maxHr';
+import { isValidMaxHr, MAX_MAX_HR, MIN_MAX_HR, parseBpm } from '../modules/oneRun/heartRate/maxHr';
+import { parseLimits } from '../modules/oneRun/heartRate/zoneLimits';
 
 /** Each change resolves to the message to show when nothing was saved. */
 export class SettingsStore implements Settings {
   units: Units = 'km';
   maxHr: number | null = null;
+  zoneMethod: ZoneMethod = 'max';
+  ownLimitsBpm: readonly number[] | null = null;
+  paceHeartRange: TrendRange | null = null;
+  formRange: TrendRange | null = null;
   notifyBests = false;
   notifyWasOffered = false;
   approvalAskedAtMs: number | null = null;
 
   constructor(private readonly port: SettingsPort) {
-    makeAutoObservable<this, 'port'>(this, { port: false });
+    makeAutoObservable<this, 'port'>(this, { port: false, ownLimitsBpm: observableRef });
   }
 
   async load(): Promise<void> {
@@ -25,12 +31,15 @@ export class SettingsStore implements Settings {
   }
 
   async setMaxHr(text: string): Promise<string | null> {
-    const maxHr = parseMaxHr(text);
-    return maxHr === null ? `Enter a whole number in the range ${MIN_MAX_HR}–${MAX_MAX_HR}.` : this.save({ maxHr });
+    const maxHr = parseBpm(text);
+    return isValidMaxHr(maxHr)
+      ? this.save({ maxHr })
+      : `Enter a whole number in the range ${MIN_MAX_HR}–${MAX_MAX_HR}.`;
   }
 
-  clearMaxHr(): Promise<string | null> {
-    return this.save({ maxHr: null });
+  async setOwnLimits(texts: readonly string[]): Promise<string | null> {
+    const { value, error } = parseLimits(texts);
+    return error ?? this.save({ ownLimitsBpm: value, zoneMethod: 'own' });
   }
 
   async save(change: Partial<Settings>): Promise<string | null> {

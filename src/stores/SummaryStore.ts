@@ -37,6 +37,7 @@ export class SummaryStore implements Readings {
 
   /** Every visible run is summarised or given up. */
   get isComplete(): boolean {
+    this.changes.reportObserved();
     return this.cache.summaries.isLoaded && this.newestUnread === null;
   }
 

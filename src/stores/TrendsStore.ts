@@ -1,14 +1,24 @@
-import { computed, makeAutoObservable, type IComputedValue } from 'mobx';
+import { makeAutoObservable, type IComputedValue } from 'mobx';
 import { mapObjIndexed } from 'ramda';
 import type { Absence } from '../interfaces/coverage';
 import type { Day, KindsOf } from '../interfaces/run';
+import type { RangeSetting } from '../interfaces/settings';
 import type { AbsentMetrics, Metric, Trend, TrendPoint, TrendRange } from '../interfaces/trends';
 import { addTo } from '../modules/basics/maths/addTo';
 import { rangeStart, shortestFilledRange } from '../modules/manyRuns/trends/ranges';
 import { trendOf } from '../modules/manyRuns/trends/trend';
+import { keep } from './kept';
 import { RunsStore } from './RunsStore';
+import { SettingsStore } from './SettingsStore';
 
-const keep = <T>(compute: () => T) => computed(compute, { keepAlive: true });
+interface Dependencies {
+  readonly runs: Pick<RunsStore, 'horizon'>;
+  readonly settings: SettingsStore;
+  /** Where the tab remembers its range. */
+  readonly setting: RangeSetting;
+  /** The shortest range to start with. */
+  readonly leastRange?: () => TrendRange | null;
+}
 
 /** The charts of one tab, which share a range. */
 export class TrendsStore<Name extends Metric> {
@@ -17,28 +27,34 @@ export class TrendsStore<Name extends Metric> {
   private readonly trends: Record<Name, IComputedValue<Trend | null>>;
 
   constructor(
-    private readonly runs: Pick<RunsStore, 'horizon'>,
+    private readonly dependencies: Dependencies,
     pointsOf: Record<Name, () => readonly TrendPoint[]>,
     /** For the metrics that compare like with like. */
     kindsOf: Partial<Record<Name, KindsOf>> = {},
   ) {
-    makeAutoObservable<this, 'runs' | 'series' | 'trends'>(this, { runs: false, series: false, trends: false });
+    makeAutoObservable<this, 'dependencies' | 'series' | 'trends'>(this, {
+      dependencies: false,
+      series: false,
+      trends: false,
+    });
     this.series = mapObjIndexed(keep, pointsOf);
     this.trends = mapObjIndexed(
-      (points, name) => keep(() => trendOf(points.get(), this.range, runs.horizon, kindsOf[name as Name])),
+      (points, name) => keep(() => trendOf(points.get(), this.range, dependencies.runs.horizon, kindsOf[name as Name])),
       this.series,
     );
   }
 
   /** Until the runner chooses one, a range in which no chart is empty. */
   get range(): TrendRange {
-    if (this.chosen) return this.chosen;
+    const { runs, settings, setting, leastRange } = this.dependencies;
+    const chosen = this.chosen ?? settings[setting];
+    if (chosen) return chosen;
     const series = Object.values<IComputedValue<readonly TrendPoint[]>>(this.series).map((points) => points.get());
-    return shortestFilledRange(series, this.runs.horizon.today);
+    return shortestFilledRange(series, runs.horizon.today, leastRange?.() ?? '3months');
   }
 
   get firstDay(): Day {
-    return rangeStart(this.range, this.runs.horizon.today);
+    return rangeStart(this.range, this.dependencies.runs.horizon.today);
   }
 
   /** Null when the range holds no value. */
@@ -61,7 +77,9 @@ export class TrendsStore<Name extends Metric> {
     return absent;
   }
 
-  setRange(range: TrendRange): void {
+  /** It shows at once. Resolves to the message to show when it was not saved. */
+  setRange(range: TrendRange): Promise<string | null> {
     this.chosen = range;
+    return this.dependencies.settings.save({ [this.dependencies.setting]: range });
   }
 }

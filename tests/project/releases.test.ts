@@ -23,7 +23,7 @@ const rounded = (value) =>
   JSON.parse(JSON.stringify(value, (_, item) => (typeof item === 'number' ? Number(item.toFixed(4)) : item)));
 
 /** What the changelog names as changed since a release showed it. */
-const WORKED_OUT_ANEW = ['takeaways'];
+const WORKED_OUT_ANEW = ['takeaways', 'estimatesSec'];
 
 const read = (version, name) => JSON.parse(readFileSync(join(RELEASES, version, name), 'utf8'));
 

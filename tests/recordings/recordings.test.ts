@@ -100,7 +100,7 @@ test('watch-nrc-history has its bests, years and busiest hour', () => {
   const { bests, years, weekdayHours } = reportOf(WATCH);
   expect(
     Object.values(bests).map(([best]) => best && `${formatClock(best.timeSec)} ${best.runId.slice(0, 8)}`),
-  ).toEqual(['4:06 EA3E7E7D', '21:39 5F8BBFE2', '45:22 3EB735B5', undefined, undefined]);
+  ).toEqual(['4:06 EA3E7E7D', '6:43 EA3E7E7D', '21:39 5F8BBFE2', '45:22 3EB735B5', undefined, undefined]);
   expect(years.map(({ year, distanceM }) => [year, Math.round(distanceM)])).toEqual([
     [2020, 238_457],
     [2021, 964_866],

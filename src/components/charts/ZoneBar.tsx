@@ -2,13 +2,12 @@ import { View } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 import type { Zone } from '../../interfaces/analysis';
 import { formatShare, measureText, timeMeasure } from '../../modules/format/measures';
+import { zoneName } from '../../modules/format/zones';
 import { Column, Row } from '../layout/flex';
 import { Sides } from '../layout/Sides';
 import { Caption } from '../text/messages';
 import { Digits } from '../text/Text';
 import { Swatch } from './Legend';
-
-export const zoneName = ({ zone }: Zone): string => (zone === 0 ? 'Below Z1' : `Z${zone}`);
 
 function rangeOf({ fromBpm, toBpm }: Zone): string {
   if (fromBpm === null) return `up to ${toBpm} bpm`;

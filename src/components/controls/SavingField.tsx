@@ -10,10 +10,12 @@ interface Props extends Pick<TextInputProps, 'inputMode' | 'placeholder' | 'auto
   saved: string;
   /** Resolves to the message to show when nothing was saved. */
   onSave: (text: string) => Promise<string | null>;
+  /** Off where a change can be cancelled, as reaching for that button leaves the field. */
+  savesOnLeaving?: boolean;
 }
 
 /** A field that is saved by itself: by its button, by the return key, or on leaving it. */
-export function SavingField({ saved, onSave, ...field }: Props) {
+export function SavingField({ saved, onSave, savesOnLeaving = true, ...field }: Props) {
   /** Null until the runner types. */
   const [draft, setDraft] = useState<string | null>(null);
   const [result, setResult] = useState<{ error: string | null } | null>(null);
@@ -38,7 +40,7 @@ export function SavingField({ saved, onSave, ...field }: Props) {
         }}
         onSubmitEditing={() => void save()}
         // The number pad has no return key, and leaving the field must not lose what was typed.
-        onBlur={() => void (draft !== null && save())}
+        onBlur={() => void (savesOnLeaving && draft !== null && save())}
         action={<Button label="Save" onPress={() => void save()} />}
       />
       {result?.error === null && <Status tone="secondary">Saved.</Status>}

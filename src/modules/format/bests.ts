@@ -1,5 +1,5 @@
 import { partition } from 'ramda';
-import type { Effort, NoBestReason } from '../../interfaces/bests';
+import type { Effort, NoBestReason, Performance } from '../../interfaces/bests';
 import type { Coverage } from '../../interfaces/coverage';
 import type { Run } from '../../interfaces/run';
 import type { Units } from '../../interfaces/settings';
@@ -20,6 +20,7 @@ import {
 /** As within a sentence. Race distances keep their names in miles too. */
 export const DISTANCE_NAMES: Record<BestDistance, string> = {
   '1k': '1 km',
+  mile: 'mile',
   '5k': '5 km',
   '10k': '10 km',
   half: 'half marathon',
@@ -41,7 +42,7 @@ export function rankLines(rank: number, of: number, coverage: Coverage): string[
 }
 
 /** Why an effort may be less exact, or slower, than it looks. */
-export function effortMarks({ run, isEstimate, hasPause }: Effort): string {
+export function effortMarks({ run, isEstimate, hasPause }: Performance): string {
   if (run.userEntered) return 'Typed in';
   return [run.isIndoor && 'Treadmill', isEstimate && 'Estimated', hasPause && 'Stops count']
     .filter(Boolean)

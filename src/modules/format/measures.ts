@@ -78,3 +78,9 @@ export const capitalised = (text: string): string => text[0].toUpperCase() + tex
 /** "A", "A and B", "A, B and C". */
 export const formatList = (items: readonly string[]): string =>
   [items.slice(0, -1).join(', '), ...items.slice(-1)].filter(Boolean).join(' and ');
+
+/** How far two paces are apart: 14 s/km, or 1:05/km. */
+export function paceGapMeasure(secPerKm: number, units: Units): Measure {
+  const gapSec = Math.round(secPerUnit(Math.abs(secPerKm), units));
+  return gapSec < 60 ? measure(gapSec, `s/${units}`) : paceMeasure(Math.abs(secPerKm), units);
+}

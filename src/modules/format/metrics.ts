@@ -51,12 +51,11 @@ export const METRICS: Record<Metric, MetricFormat> = {
     name: 'Average heart rate',
     meaning: 'Each run’s average. It rises with effort and heat, so read it together with pace.',
   },
-  beatDistance: {
-    ...asLength,
-    directions: ['further', 'less'],
-    name: 'Distance per heartbeat',
+  fitness: {
+    ...asPace,
+    name: 'Fitness',
     meaning:
-      'How far each beat carries you, in runs of 20 minutes or more. It rises as you get fitter, whether you run easy or hard.',
+      'Your pace at your usual heart rate, from the minutes of even, level running in each run’s first hour. Intervals, and runs straight after another, are left out. The latest third of the runs is compared with the earliest, and a change within chance is “about the same”.',
   },
   vo2max: {
     ...inUnit('ml/kg/min', 1),

@@ -1,8 +1,8 @@
 import { mean, sortBy, sum } from 'ramda';
 import type { Halves, Session } from '../../interfaces/laps';
 import type { Units } from '../../interfaces/settings';
-import { formatClock, formatNumber, formatRoundDistance, measureText, paceMeasure } from './measures';
-import { METRES_PER_UNIT, secPerUnit } from './units';
+import { formatClock, formatNumber, formatRoundDistance, measureText, paceGapMeasure, paceMeasure } from './measures';
+import { METRES_PER_UNIT } from './units';
 
 const USUAL_M = [
   50, 60, 80, 100, 150, 200, 250, 300, 400, 500, 600, 800, 1000, 1200, 1500, 1600, 2000, 2400, 3000, 4000, 5000,
@@ -61,8 +61,7 @@ export function sessionHeadline({ reps, recoverySec }: Session, units: Units): {
 }
 
 export function formatHalves({ slowerSecPerKm, isEven, isGradeAdjusted, higherBpm }: Halves, units: Units): string {
-  const gapSec = Math.round(secPerUnit(Math.abs(slowerSecPerKm), units));
-  const gap = `${gapSec < 60 ? `${gapSec} s` : formatClock(gapSec)}/${units} ${slowerSecPerKm > 0 ? 'slower' : 'faster'}`;
+  const gap = `${measureText(paceGapMeasure(slowerSecPerKm, units))} ${slowerSecPerKm > 0 ? 'slower' : 'faster'}`;
   const bpm = Math.round(Math.abs(higherBpm ?? 0));
   const heart = `${bpm} bpm ${(higherBpm ?? 0) > 0 ? 'higher' : 'lower'}`;
   const hills = isGradeAdjusted ? ', allowing for hills' : '';

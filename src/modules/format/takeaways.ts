@@ -3,6 +3,7 @@ import type { Month } from '../../interfaces/run';
 import type { Units } from '../../interfaces/settings';
 import { analysed, isWhole } from './coverage';
 import { formatMonthName } from './dates';
+import { fitnessChange, formatVerdictPeriods } from './fitness';
 import { formatSetAside } from './kinds';
 import { capitalised, formatDistance, formatList, formatNumber, isZero, measureText, paceMeasure } from './measures';
 import { percentApart } from './periods';
@@ -28,6 +29,14 @@ const nameMonths = (months: readonly Month[]) =>
 
 export function takeawaySentence(takeaway: Takeaway, units: Units): Sentence {
   switch (takeaway.kind) {
+    case 'fitness': {
+      const { bpm, verdict } = takeaway;
+      return [
+        `At ${bpm} bpm you ran `,
+        measureText(fitnessChange(verdict, units)),
+        ` ${formatVerdictPeriods(verdict)}.`,
+      ];
+    }
     case 'monthPace': {
       const [gain, than] = comparePace(takeaway.gainSecPerKm, units);
       const earlier = `${isWhole(takeaway.coverage) ? '' : 'your analysed runs of '}${nameMonths(takeaway.earlierMonths)}`;

@@ -25,7 +25,7 @@ const RANGE_WORDS: Record<TrendRange, { readonly within: string; readonly before
 };
 
 /** `coverage` is that of the range. */
-const withinRange = (range: TrendRange, { latestRuns }: Coverage): string =>
+export const withinRange = (range: TrendRange, { latestRuns }: Coverage): string =>
   latestRuns === null ? RANGE_WORDS[range].within : `among your latest ${latestRuns}`;
 
 export function typicalMeasure(metric: Metric, trend: Trend, units: Units, { latestRuns }: Coverage): Measure {

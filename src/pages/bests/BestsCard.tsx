@@ -8,7 +8,7 @@ import { Rows } from '../../components/layout/Rows';
 import type { BestStanding } from '../../interfaces/bests';
 import { distanceTitle, formatUntimed, NO_BEST_MESSAGES } from '../../modules/format/bests';
 import { covered } from '../../modules/format/coverage';
-import { formatCount } from '../../modules/format/measures';
+import { formatClock, formatCount } from '../../modules/format/measures';
 import { useStores } from '../../stores/useStores';
 import { useOpenRun, useStack } from '../navigation';
 import { RunItem } from '../parts/RunItem';
@@ -17,7 +17,11 @@ import { EffortItem } from './EffortItem';
 const METHOD =
   'Your fastest stretch of each distance, anywhere in a run. The clock runs through pauses, and leaps of the GPS do not count. An estimated time comes from the track, from minutes or from the whole run.';
 
-const BestRow = observer(function BestRow({ standing: { distance, best, untimed } }: { standing: BestStanding }) {
+const BestRow = observer(function BestRow({
+  standing: { distance, best, outdoor, untimed },
+}: {
+  standing: BestStanding;
+}) {
   const { units } = useStores().settings;
   const stack = useStack();
   const openRun = useOpenRun();
@@ -37,6 +41,13 @@ const BestRow = observer(function BestRow({ standing: { distance, best, untimed 
             onPress={() => stack.navigate('Distance', { distance })}
           />
         </Row>
+      )}
+      {outdoor && (
+        <TextButton
+          variant="callout"
+          label={`Outdoors: ${formatClock(outdoor.durationSec)}`}
+          onPress={() => openRun(outdoor.run)}
+        />
       )}
       {untimed && (
         <TextButton variant="callout" label={formatUntimed(untimed, units)} onPress={() => openRun(untimed)} />

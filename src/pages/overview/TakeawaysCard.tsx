@@ -3,8 +3,12 @@ import { Fragment } from 'react';
 import { Card } from '../../components/layout/Card';
 import { Separator } from '../../components/layout/flex';
 import { Text } from '../../components/text/Text';
+import type { Tone } from '../../components/theme';
+import type { Takeaway } from '../../interfaces/analysis';
 import { takeawaySentence } from '../../modules/format/takeaways';
 import { useStores } from '../../stores/useStores';
+
+const TONES: Record<Takeaway['kind'], Tone> = { fitness: 'fitness', monthPace: 'pace', distance: 'distance' };
 
 export const TakeawaysCard = observer(function TakeawaysCard() {
   const { overview, settings } = useStores();
@@ -18,7 +22,7 @@ export const TakeawaysCard = observer(function TakeawaysCard() {
             {index > 0 && <Separator />}
             <Text>
               {before}
-              <Text variant="headline" tone={takeaway.kind === 'distance' ? 'distance' : 'pace'}>
+              <Text variant="headline" tone={TONES[takeaway.kind]}>
                 {figure}
               </Text>
               {after}

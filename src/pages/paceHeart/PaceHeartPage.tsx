@@ -7,6 +7,7 @@ import { useStores } from '../../stores/useStores';
 import { PassStatus } from '../parts/PassStatus';
 import { RunsScreen } from '../parts/RunsScreen';
 import { EmptyMetrics, RangePicker, TrendCard } from '../parts/Trends';
+import { FitnessCard } from './FitnessCard';
 import { ZonesCard } from './ZonesCard';
 
 const PACE_VIEWS = { raw: 'Raw', adjusted: 'Length-adjusted' };
@@ -38,7 +39,6 @@ const HeartCards = observer(function HeartCards() {
   return (
     <>
       <TrendCard trends={trends} metric="heartRate" />
-      <TrendCard trends={trends} metric="beatDistance" />
       <EmptyMetrics absent={absent}>
         {absent.has('none') && sync.hiddenKinds.includes('heartRate') && (
           <Hint>Run with a watch or strap, and allow Heart Rate for this app in Health.</Hint>
@@ -52,8 +52,9 @@ export function PaceHeartPage() {
   return (
     <RunsScreen title="Pace & Heart">
       <RangePicker trends={useStores().paceHeart.trends} />
-      <PaceCard />
       <PassStatus />
+      <FitnessCard />
+      <PaceCard />
       <HeartCards />
       <ZonesCard />
     </RunsScreen>

@@ -28,8 +28,14 @@ export const RangePicker = observer(function RangePicker<Name extends Metric>({
 }: {
   trends: TrendsStore<Name>;
 }) {
+  const { notices } = useStores();
   return (
-    <Segmented label="Range" options={RANGE_NAMES} value={trends.range} onChange={(range) => trends.setRange(range)} />
+    <Segmented
+      label="Range"
+      options={RANGE_NAMES}
+      value={trends.range}
+      onChange={(range) => void notices.ifFailed(trends.setRange(range))}
+    />
   );
 });
 

@@ -1,10 +1,11 @@
 import { observer } from 'mobx-react';
 import { ZoneBar } from '../../components/charts/ZoneBar';
 import { Card } from '../../components/layout/Card';
-import { FigureGrid } from '../../components/text/Figure';
+import { FigureGrid, Headline } from '../../components/text/Figure';
 import { Hint } from '../../components/text/messages';
 import { METRICS } from '../../modules/format/metrics';
 import { ESTIMATED_ZONES } from '../../modules/format/runDetail';
+import { zonesHeadline } from '../../modules/format/zones';
 import type { RunDetailStore } from '../../stores/RunDetailStore';
 import { useStores } from '../../stores/useStores';
 import { MaxHr } from '../parts/MaxHr';
@@ -30,8 +31,10 @@ export const BodyCards = observer(function BodyCards({ detail }: { detail: RunDe
     <>
       {heartRateCourse && (
         <Card title="Heart rate zones">
-          {zones ? <ZoneBar zones={zones} /> : <MaxHr />}
+          {zones && <Headline tone="heartRate" measure={zonesHeadline(zones)} />}
+          {zones && <ZoneBar zones={zones} />}
           {zones && heartRateCourse.isEstimate && <Hint>{ESTIMATED_ZONES}</Hint>}
+          <MaxHr />
         </Card>
       )}
       {figures.length > 0 && (

@@ -7,10 +7,10 @@ import { Caption, Hint } from '../../components/text/messages';
 import { DISCLAIMER } from '../../modules/format/messages';
 import { useStores } from '../../stores/useStores';
 import { useStack } from '../navigation';
-import { MaxHr } from '../parts/MaxHr';
 import { PurchaseStatus, RestoreButton, usePurchaseWatch } from '../unlock/PurchaseStatus';
 import { NotificationsCard } from './NotificationsCard';
 import { ResyncCard } from './ResyncCard';
+import { ZoneSettingsCard } from './ZoneSettingsCard';
 
 const UNITS = [
   { value: 'km', label: 'Kilometres' },
@@ -31,9 +31,7 @@ export const SettingsPage = observer(function SettingsPage() {
           onChange={(units) => notices.ifFailed(settings.setUnits(units))}
         />
       </Card>
-      <Card title="Heart rate zones">
-        <MaxHr />
-      </Card>
+      <ZoneSettingsCard />
       <NotificationsCard />
       <Card title="Full history">
         <Hint>

@@ -51,6 +51,7 @@ export function standingsOf({
     return {
       distance: key,
       best: best ?? whyNone(),
+      outdoor: (best?.run.isIndoor && rankings[key].find(({ run }) => !run.isIndoor)) || null,
       untimed: longer && (!best || secPerM(longer) < secPerM(best)) ? longer : null,
     };
   });

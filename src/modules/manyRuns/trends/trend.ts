@@ -1,14 +1,14 @@
 import { partition } from 'ramda';
 import type { Horizon } from '../../../interfaces/analysis';
 import type { DayValue } from '../../../interfaces/daily';
-import type { Day, DayRange, KindsOf, Run } from '../../../interfaces/run';
-import type { Trend, TrendChange, TrendPoint, TrendRange } from '../../../interfaces/trends';
+import type { Day, KindsOf, Run } from '../../../interfaces/run';
+import type { Trend, TrendPoint, TrendRange } from '../../../interfaces/trends';
 import { addDays, DAY_MS, dayNumberOf } from '../../basics/calendar/days';
 import { medianInPlace } from '../../basics/maths/median';
 import { spanWithoutOutliers } from '../../basics/maths/outliers';
-import { MIN_RUNS_PER_WINDOW } from '../../oneRun/workout/limits';
 import { likeWithLike } from '../counting/kinds';
 import { isCut } from '../volume/totals';
+import { changeFrom, changeWithin, medianOf, valuesOf } from './change';
 import { rangeStart } from './ranges';
 import { smoothedLines, unbrokenLines } from './smoothing';
 
@@ -41,36 +41,11 @@ export function pointsOfRuns(newestFirst: readonly Run[], valueOf: (run: Run) =>
 export const pointsOfDays = (values: readonly DayValue[]): TrendPoint[] =>
   values.map(({ day, value }) => ({ timeMs: timeOf(day), day, value }));
 
-const valuesOf = (points: readonly TrendPoint[]) => points.map(({ value }) => value);
-
 /** Walks back from the end, so that a short range of a long history costs little. */
 function indexFrom(points: readonly TrendPoint[], day: Day): number {
   let index = day === '' ? 0 : points.length;
   while (index > 0 && points[index - 1].day >= day) index--;
   return index;
-}
-
-const spanOf = (points: readonly TrendPoint[]): DayRange => ({
-  from: points[0].day,
-  to: points[points.length - 1].day,
-});
-
-const medianOf = (points: readonly TrendPoint[]) => medianInPlace(valuesOf(points));
-
-function changeFrom(
-  earlier: readonly TrendPoint[],
-  recent: readonly TrendPoint[],
-  isWholeRange: boolean,
-): TrendChange | null {
-  if (Math.min(earlier.length, recent.length) < MIN_RUNS_PER_WINDOW) return null;
-  return { amount: medianOf(recent) - medianOf(earlier), recent: null, earlier: isWholeRange ? null : spanOf(earlier) };
-}
-
-function changeWithin(points: readonly TrendPoint[], least = MIN_RUNS_PER_WINDOW): TrendChange | null {
-  const count = Math.max(least, Math.floor(points.length / 3));
-  if (points.length < 2 * count) return null;
-  const [earlier, recent] = [points.slice(0, count), points.slice(-count)];
-  return { amount: medianOf(recent) - medianOf(earlier), recent: spanOf(recent), earlier: spanOf(earlier) };
 }
 
 const NOTHING_ASIDE = { aside: new Set<TrendPoint>(), setAside: [] };

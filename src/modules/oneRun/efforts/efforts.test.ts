@@ -25,12 +25,12 @@ test.each([
       ]),
       samples: { distance: range(0, 5).flatMap((lap) => spans(lap * 360, lap * 360 + 240, 6, 25)) },
     },
-    { '1k': '4:00', '5k': '28:00' },
+    { '1k': '4:00', mile: '8:26', '5k': '28:00' },
   ],
   ...[5400, 5010].map((distanceM) => [
     `a leap of 400 m in 3 s, with a total of ${distanceM} m`,
     { distanceM, durationSec: 1503, samples: { distance: [...steady(0, 600), [600, 603, 400], ...steady(603, 1503)] } },
-    { '1k': '5:00', '5k': '25:00' },
+    { '1k': '5:00', mile: '8:03', '5k': '25:00' },
   ]),
   [
     'a leap in four quick steps',
@@ -39,12 +39,12 @@ test.each([
       durationSec: 1504,
       samples: { distance: [...steady(0, 600), ...spans(600, 604, 1, 90), ...steady(604, 1504)] },
     },
-    { '1k': '5:00', '5k': '25:00' },
+    { '1k': '5:00', mile: '8:03', '5k': '25:00' },
   ],
   ...[[], spans(600, 660, 3, 0)].map((inTunnel) => [
     `a tunnel of 60 s with ${inTunnel.length} samples, then 200 m at once`,
     { samples: { distance: [...steady(0, 600), ...inTunnel, [660, 660, 200], ...steady(660, 1500)] } },
-    { '1k': '5:00', '5k': '25:00' },
+    { '1k': '5:00', mile: '8:03', '5k': '25:00' },
   ]),
   [
     'a leap just after a pause, which is no standstill',
@@ -58,10 +58,11 @@ test.each([
       ],
       samples: { distance: [...steady(0, 600), [660, 663, 200], ...steady(663, 1563)] },
     },
-    { '1k': '5:00', '5k': '26:00' },
+    { '1k': '5:00', mile: '8:03', '5k': '26:00' },
   ],
-  ['3.1 miles in 24:00', even(4989, 1440), { '1k': '4:49', '5k': '24:03' }],
-  ['4,950 m', even(4950, 1485), { '1k': '5:00' }],
+  ['3.1 miles in 24:00', even(4989, 1440), { '1k': '4:49', mile: '7:45', '5k': '24:03' }],
+  ['a mile in 3:39, which nobody has run', even(1610, 219), {}],
+  ['4,950 m', even(4950, 1485), { '1k': '5:00', mile: '8:03' }],
   ['5,000 m in 24:10, typed in', { durationSec: 1450, userEntered: true }, { '5k': '24:10' }],
   ['4,920 m in 24:00, without samples', { distanceM: 4920, durationSec: 1440 }, { '5k': '24:23' }],
   ['4,890 m without samples', { distanceM: 4890 }, {}],
@@ -87,12 +88,12 @@ test.each([
   [
     'a run whose pause was not recorded, and which has no splits',
     { durationSec: 1400, elapsedSec: 1500, samples: { distance: steady(0, 1500) } },
-    { '1k': '5:00', '5k': '25:00' },
+    { '1k': '5:00', mile: '8:03', '5k': '25:00' },
   ],
   [
     'a marathon',
     even(42_195, 12_658.5),
-    { '1k': '5:00', '5k': '25:00', '10k': '50:00', half: '1:45:29', full: '3:30:59' },
+    { '1k': '5:00', mile: '8:03', '5k': '25:00', '10k': '50:00', half: '1:45:29', full: '3:30:59' },
   ],
 ])('%s', async (_, fields, efforts) => {
   expect(await effortsIn(fields)).toEqual(efforts);

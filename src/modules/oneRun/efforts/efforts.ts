@@ -35,13 +35,20 @@ function curveTimer(run: Run, curve: Curve): Timer {
   };
 }
 
-function wholeRunTimer(run: Run): Timer {
+/** By the clock, from the start to the last movement. */
+export function wholeRunTime(run: Run): { durationSec: number; hasPause: boolean } {
   const elapsedMs = lastMovementMs(run) - run.startMs;
-  const wholeSec = Math.max(run.durationSec, elapsedMs / 1000);
-  const hasPause = elapsedMs >= run.durationSec * 1000 + MIN_PAUSE_MS;
+  return {
+    durationSec: Math.max(run.durationSec, elapsedMs / 1000),
+    hasPause: elapsedMs >= run.durationSec * 1000 + MIN_PAUSE_MS,
+  };
+}
+
+function wholeRunTimer(run: Run): Timer {
+  const { durationSec, hasPause } = wholeRunTime(run);
   return (targetM) =>
     Math.abs(run.distanceM - targetM) <= targetM * WHOLE_RUN_TOLERANCE
-      ? { timeSec: (wholeSec * targetM) / run.distanceM, isEstimate: true, hasPause }
+      ? { timeSec: (durationSec * targetM) / run.distanceM, isEstimate: true, hasPause }
       : null;
 }
 

@@ -1,17 +1,13 @@
 import { range } from 'ramda';
 import type { HeartRateCourse, RunHeartRate } from '../../../interfaces/curve';
 import type { StoredDetail } from '../../../interfaces/details';
-import type { RunWindow, TimedDistance } from '../../../interfaces/run';
+import type { RunWindow } from '../../../interfaces/run';
 import type { Series, TimeByBpm } from '../../../interfaces/samples';
 import { VALID } from '../samples/limits';
 import { onMovingClock } from '../samples/movingClock';
 import { weighReadings, type WeighedReadings } from '../samples/readings';
 import { withoutRows } from '../samples/series';
 import { runningTimeMs } from '../workout/movingTime';
-import { hasPace } from '../workout/pace';
-
-/** Heart rate lags behind effort, which flatters a shorter run. */
-const MIN_SEC_FOR_BEAT_DISTANCE = 20 * 60;
 
 /** Readings that cover less of a run give no average or maximum. */
 const MIN_SHARE_FOR_AVERAGE = 0.5;
@@ -90,8 +86,3 @@ export function sumTimeByBpm(parts: readonly TimeByBpm[]): TimeByBpm {
   }
   return toTimeByBpm(timesMs);
 }
-
-export const metresPerBeat = (run: TimedDistance, avgHr: number | null): number | null =>
-  avgHr === null || run.durationSec < MIN_SEC_FOR_BEAT_DISTANCE || !hasPace(run)
-    ? null
-    : run.distanceM / ((avgHr * run.durationSec) / 60);

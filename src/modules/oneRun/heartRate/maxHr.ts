@@ -5,8 +5,8 @@ export const MAX_MAX_HR = 230;
 
 export const isValidMaxHr = (bpm: number): boolean => Number.isInteger(bpm) && bpm >= MIN_MAX_HR && bpm <= MAX_MAX_HR;
 
-/** Null unless the text is a whole number in range. */
-export function parseMaxHr(text: string): number | null {
-  const digits = withPlainDigits(text);
-  return /^\d+$/.test(digits) && isValidMaxHr(Number(digits)) ? Number(digits) : null;
+/** NaN unless the text is a whole number. */
+export function parseBpm(text: string): number {
+  const digits = withPlainDigits(text).replace(/\s*bpm$/i, '');
+  return /^\d+$/.test(digits) ? Number(digits) : NaN;
 }

@@ -2,12 +2,9 @@ import { sum } from 'ramda';
 import type { Zone } from '../../../interfaces/analysis';
 import type { TimeByBpm } from '../../../interfaces/samples';
 
-/** Where Z1 to Z5 begin, in percent of the maximum heart rate. */
-const LOWER_BOUNDS_PERCENT = [50, 60, 70, 80, 90];
-
 /** Below Z1, then Z1 to Z5. A zone includes its lower bound, and Z5 has no upper one. */
-export function zonesOf({ bpm, timeMs }: TimeByBpm, maxHr: number): Zone[] {
-  const boundsBpm = [0, ...LOWER_BOUNDS_PERCENT.map((percent) => Math.ceil((maxHr * percent) / 100))];
+export function zonesOf({ bpm, timeMs }: TimeByBpm, limitsBpm: readonly number[]): Zone[] {
+  const boundsBpm = [0, ...limitsBpm];
   const timesMs = boundsBpm.map(() => 0);
   for (let index = 0, zone = 0; index < bpm.length; index++) {
     while (zone + 1 < boundsBpm.length && bpm[index] >= boundsBpm[zone + 1]) zone++;

@@ -23,6 +23,7 @@ const OUTPUT_BY_VERSION = {
   2: 'e06418ea98c39c29',
   3: 'e2a1257356a8354e',
   4: 'bc9101076611c00f',
+  5: 'eb2f03880fa62a39',
 };
 
 const wave = (base, size) => (atSec) => base + size * ((atSec % 400) / 400);

@@ -3,6 +3,7 @@ import type { StoredDetail } from '../../../interfaces/details';
 import type { Run } from '../../../interfaces/run';
 import type { Summary, SummaryRecord } from '../../../interfaces/summary';
 import { effortsOf } from '../efforts/efforts';
+import { steadyMinutesOf } from '../heartRate/steadyMinutes';
 import { lapsOf } from '../laps/laps';
 import { sessionOf } from '../laps/session';
 import { signatureOf } from '../tracks/signature';
@@ -11,7 +12,7 @@ import { analyse } from './analyse';
 import { formFiguresOf } from './form';
 
 /** Raise it whenever `summarise` gives another answer. Older summaries are then made again from the stored detail. */
-export const SUMMARY_VERSION = 4;
+export const SUMMARY_VERSION = 5;
 
 /** Changes with the run's own fields that go into a summary, as when late samples lengthen it. */
 export const fingerprintOf = (run: Run): number =>
@@ -25,6 +26,7 @@ export function summarise(run: Run, detail: StoredDetail): Summary {
     avgHr: heartRate.avgHr,
     timeByBpm: heartRate.course?.timeByBpm ?? { bpm: [], timeMs: [] },
     isHrEstimate: heartRate.course?.isEstimate ?? false,
+    steady: steadyMinutesOf(analysis),
     form: formFiguresOf(analysis.run, detail),
     lostM,
     ...effortsOf(analysis),

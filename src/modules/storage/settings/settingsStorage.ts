@@ -4,7 +4,9 @@ import type { Locale } from 'expo-localization';
 import * as v from 'valibot';
 import type { Settings, SettingsPort, Units } from '../../../interfaces/settings';
 import { logFailure } from '../../basics/failures/failureOf';
+import { RANGES } from '../../manyRuns/trends/ranges';
 import { isValidMaxHr } from '../../oneRun/heartRate/maxHr';
+import { areValidLimits } from '../../oneRun/heartRate/zoneLimits';
 
 export type KeyValueLibrary = Pick<AsyncStorageStatic, 'getItem' | 'setItem'>;
 
@@ -19,6 +21,10 @@ export const unitsOfLocale = ({ measurementSystem }: Pick<Locale, 'measurementSy
 const defaultSettings = (units: Units): Settings => ({
   units,
   maxHr: null,
+  zoneMethod: 'max',
+  ownLimitsBpm: null,
+  paceHeartRange: null,
+  formRange: null,
   notifyBests: false,
   notifyWasOffered: false,
   approvalAskedAtMs: null,
@@ -26,9 +32,14 @@ const defaultSettings = (units: Units): Settings => ({
 
 export function createSettingsStorage(storage: KeyValueLibrary, localeUnits: Units): SettingsPort {
   const defaults = defaultSettings(localeUnits);
+  const savedRange = v.fallback(v.nullable(v.picklist(RANGES)), null);
   const fields = v.object({
     units: v.fallback(v.picklist(['km', 'mi']), defaults.units),
     maxHr: v.fallback(v.nullable(v.pipe(v.number(), v.check(isValidMaxHr))), null),
+    zoneMethod: v.fallback(v.picklist(['max', 'reserve', 'own']), 'max'),
+    ownLimitsBpm: v.fallback(v.nullable(v.pipe(v.array(v.number()), v.check<number[]>(areValidLimits))), null),
+    paceHeartRange: savedRange,
+    formRange: savedRange,
     notifyBests: v.fallback(v.boolean(), false),
     notifyWasOffered: v.fallback(v.boolean(), false),
     approvalAskedAtMs: v.fallback(v.nullable(v.number()), null),

@@ -1,0 +1,36 @@
+import type { DayValue } from '../../../interfaces/daily';
+import type { Readings } from '../../../interfaces/pipeline';
+import type { Day, Run } from '../../../interfaces/run';
+import { addDays } from '../../basics/calendar/days';
+import { medianInPlace } from '../../basics/maths/median';
+import { heldBpm } from '../../oneRun/heartRate/heartRate';
+import { isValidMaxHr } from '../../oneRun/heartRate/maxHr';
+import { rangeStart } from '../trends/ranges';
+
+const HELD_MS = 30_000;
+const MIN_RUNS = 10;
+const RESTING_DAYS = 30;
+
+/** The second highest heart rate that runs held in the year up to the latest, as the highest may be a strap's fault. */
+export function suggestedMaxHr(newestFirst: readonly Run[], records: Readings['records']): number | null {
+  const heldBpms: number[] = [];
+  let from: Day | null = null;
+  for (const { id, day } of newestFirst) {
+    if (from !== null && day < from) break;
+    const timeByBpm = records.get(id)?.summary?.timeByBpm;
+    const bpm = timeByBpm ? heldBpm(timeByBpm, HELD_MS) : null;
+    if (bpm === null) continue;
+    from ??= rangeStart('year', day);
+    heldBpms.push(bpm);
+  }
+  const [, second] = heldBpms.sort((a, b) => b - a);
+  return heldBpms.length >= MIN_RUNS && isValidMaxHr(second) ? second : null;
+}
+
+/** The median of the last 30 days that were recorded. `values` are oldest first. */
+export function restingBpmOf(values: readonly DayValue[]): number | null {
+  const latest = values.at(-1);
+  if (!latest) return null;
+  const from = addDays(latest.day, 1 - RESTING_DAYS);
+  return Math.round(medianInPlace(values.filter(({ day }) => day >= from).map(({ value }) => value)));
+}
