@@ -5,6 +5,7 @@ import { createStores } from '../createStores';
 import { FAVOURITES, generateHistory } from '../history/generatedHistory';
 import { generateRun } from '../history/generatedRun';
 import type { History } from '../history/types';
+import { nextNumber } from '../src/modules/basics/maths/nextNumber';
 import { READ_TYPES } from '../src/modules/device/health/healthKitTypes';
 import { RUNS_DATABASE } from '../src/modules/storage/cache/format';
 import { ENTRIES_DATABASE } from '../src/modules/storage/entries/format';
@@ -28,6 +29,12 @@ import { webSqlite } from './webSqlite';
 
 /** A browser tells its region, but not its measurement system. */
 const MILE_REGIONS = ['US', 'GB', 'LR', 'MM'];
+
+const NOTES = [
+  'Rain from the start, and heavy legs until the bridge.',
+  'Easy with the club, and a café afterwards.',
+  'Windy on the way out. Felt strong on the way back.',
+];
 
 async function historyOf({ history, createdMs, seed }: SavedState): Promise<History> {
   if (typeof history === 'string') return keptRecording(history);
@@ -129,6 +136,23 @@ export class BrowserPhone {
   /** As for someone who answered the prompt of 0.1.0. */
   forgetDailyPrompt(): void {
     for (const type of READ_TYPES.daily) this.health.askedTypes.delete(type);
+  }
+
+  /** For trying the search on a long log. Runs that have a name or note keep it. */
+  async writeNotes(): Promise<void> {
+    const { runs, entries, labels } = this.stores;
+    await entries.save(() => {
+      const firstId = nextNumber(entries.labels.map(({ id }) => id));
+      const bare = runs.visible.filter((run, index) => index % 2 === 0 && !labels.of(run));
+      return {
+        labels: bare.map((_, index) => ({
+          id: firstId + index,
+          name: '',
+          note: `${NOTES[index % NOTES.length]} Note ${index + 1}.`,
+        })),
+        runEntries: bare.flatMap((run, index) => runs.entriesFor('label', run, firstId + index)),
+      };
+    });
   }
 
   approvePurchase(): void {

@@ -93,6 +93,7 @@ export function PhoneControls({ phone }: { phone: BrowserPhone }) {
         <button onClick={() => phone.returnToApp()}>Leave and return</button>
         <button onClick={() => phone.reopen()}>Quit and reopen</button>
         <button onClick={() => phone.reopen({ loses: 'cache' })}>Purge the cache</button>
+        <button onClick={() => void phone.writeNotes()}>Write a note on every other run</button>
         <button onClick={() => phone.reinstall()}>Reinstall</button>
       </fieldset>
     </>

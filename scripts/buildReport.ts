@@ -81,6 +81,7 @@ export function describeTabs(app: RootStore) {
     runCount: runs.counted.length,
     totals: overview.totals,
     periods: { week: periodOf('week'), month: periodOf('month'), year: periodOf('year') },
+    yearOutlookM: app.goals.yearOutlook?.distanceM ?? null,
     months: overview
       .barsOf('month')
       .map(({ from, distanceM, partial }) => ({ month: monthOf(from), distanceM, partial })),

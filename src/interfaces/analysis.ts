@@ -47,6 +47,15 @@ export interface Period {
   readonly compared: PeriodTotals;
 }
 
+/** The whole period before one that has no run yet. */
+export interface PastPeriod {
+  readonly unit: PeriodUnit;
+  readonly totals: PeriodTotals;
+  readonly partial: boolean;
+  /** The mean of the four weeks before a week, else the month or year before. Null where that is not whole. */
+  readonly usualM: number | null;
+}
+
 /** This year against another, by the end of one of the 366 dates. */
 export interface YearLead {
   readonly date: number;
@@ -66,6 +75,7 @@ export interface YearLine {
 }
 
 export type Takeaway =
+  | { readonly kind: 'longRun'; readonly run: Run; readonly earlierM: number; readonly days: number }
   | { readonly kind: 'fitness'; readonly bpm: number; readonly verdict: FitnessVerdict }
   | {
       readonly kind: 'monthPace';
@@ -129,6 +139,13 @@ export interface RunListHeading {
   readonly heads: Month | DayRange;
   readonly totals: Totals;
   readonly lockedCount: number;
+}
+
+/** What a narrowed list adds up to, without its locked runs. */
+export interface RunListSummary {
+  readonly totals: Totals;
+  readonly longest: Run;
+  readonly coverage: Coverage;
 }
 
 export type RunListItem = RunListHeading | { readonly key: string; readonly run: Run; readonly isLocked: boolean };

@@ -4,6 +4,8 @@ import type { Day } from './run';
  * - `chosen`: 1 on the duplicate that the runner wants counted.
  * - `leftOut`: 1 on a run that sets no best.
  * - `notIntervals`: 1 on a run whose found reps the runner has dismissed.
+ * - `race`: 1 on a run that the runner calls a race.
+ * - `label`: the id of its name and note, which its duplicates share.
  * - `arrival`: the run has been seen, and how far its announcement has got.
  * - `heldBest`: the run holds a best, so a new phone knows whom to wait for.
  * - `matchedRoute`, `assignedRoute`: a route's number, by matching or by hand. Null by hand is "none".
@@ -13,6 +15,8 @@ export type RunEntryKind =
   | 'chosen'
   | 'leftOut'
   | 'notIntervals'
+  | 'race'
+  | 'label'
   | 'arrival'
   | 'heldBest'
   | 'matchedRoute'
@@ -49,28 +53,46 @@ export interface Shoe {
   readonly isRetired: boolean;
 }
 
+/** A run's name and note. Either may be empty. */
+export interface RunLabel {
+  readonly id: number;
+  readonly name: string;
+  readonly note: string;
+}
+
+export type GoalUnit = 'week' | 'year';
+
+export interface Goal {
+  readonly unit: GoalUnit;
+  /** Null once it is removed. */
+  readonly distanceM: number | null;
+}
+
+/** The tables whose rows are records of their own. */
+export interface EntryRecords {
+  readonly routes: readonly RouteEntry[];
+  readonly shoes: readonly Shoe[];
+  readonly labels: readonly RunLabel[];
+  readonly goals: readonly Goal[];
+}
+
 /** What damage has cost the runner. */
 export interface EntriesLoss {
   /** The file was damaged, and a new one holds what could be read of it. */
   readonly wasSetAside: boolean;
   /** How many rows cannot be read. */
-  readonly routes: number;
-  readonly shoes: number;
+  readonly rows: Readonly<Record<keyof EntryRecords, number>>;
 }
 
-export interface Entries {
+export interface Entries extends EntryRecords {
   readonly byRun: Readonly<Record<RunEntryKind, ReadonlyMap<string, RunEntry['value']>>>;
-  readonly routes: readonly RouteEntry[];
-  readonly shoes: readonly Shoe[];
   /** Null once the runner has taken note. */
   readonly loss: EntriesLoss | null;
 }
 
 /** Saved whole or not at all. Each row is added, or replaces the one with its key. */
-export interface EntriesChange {
+export interface EntriesChange extends Partial<EntryRecords> {
   readonly runEntries?: readonly RunEntry[];
-  readonly routes?: readonly RouteEntry[];
-  readonly shoes?: readonly Shoe[];
   readonly deletedShoeId?: number;
   readonly acknowledgesLoss?: true;
 }

@@ -19,6 +19,7 @@ import { AssignRoutePage } from './routes/AssignRoutePage';
 import { MergeRoutePage } from './routes/MergeRoutePage';
 import { RouteDetailPage } from './routes/RouteDetailPage';
 import { RunDetailPage } from './runDetail/RunDetailPage';
+import { RunFormPage } from './runDetail/RunFormPage';
 import { RunListPage } from './runList/RunListPage';
 import { SettingsPage } from './settings/SettingsPage';
 import { ShoeFormPage } from './shoes/ShoeFormPage';
@@ -69,6 +70,7 @@ export function Navigator({ isDark }: { isDark: boolean }) {
           options={({ route }) => ({ title: route.params?.title ?? 'Runs' })}
         />
         <Stack.Screen name="RunDetail" component={RunDetailPage} options={{ title: 'Run' }} />
+        <Stack.Screen name="RunForm" component={RunFormPage} options={{ title: 'Edit run' }} />
         <Stack.Screen
           name="Distance"
           component={DistancePage}

@@ -1,9 +1,10 @@
 import { CommonActions, useNavigation, useRoute } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
 import { useEffect } from 'react';
-import type { RunScope } from '../interfaces/analysis';
-import type { Run } from '../interfaces/run';
+import type { PeriodUnit, RunScope } from '../interfaces/analysis';
+import type { DayRange, Run } from '../interfaces/run';
 import type { BestDistance } from '../interfaces/summary';
+import { formatPeriod } from '../modules/format/dates';
 import { useStores } from '../stores/useStores';
 
 export type TabScreens = {
@@ -18,6 +19,7 @@ export type StackScreens = {
   Tabs: undefined;
   RunList: { title: string; scope: RunScope } | undefined;
   RunDetail: { runId: string };
+  RunForm: { runId: string };
   Distance: { distance: BestDistance };
   RouteDetail: { number: number };
   AssignRoute: { runId: string };
@@ -34,6 +36,12 @@ export const useStack = () => useNavigation<StackNavigationProp<StackScreens>>()
 export function useOpenRun(): (run: Run) => void {
   const stack = useStack();
   return (run) => stack.navigate('RunDetail', { runId: run.id });
+}
+
+export function useOpenPeriod(): (days: DayRange, unit: PeriodUnit) => void {
+  const stack = useStack();
+  return ({ from, to }, unit) =>
+    stack.navigate('RunList', { title: formatPeriod({ from, to }, unit), scope: { days: { from, to } } });
 }
 
 /** Takes this screen off the stack once what it shows is gone, also from under another, and says why. */

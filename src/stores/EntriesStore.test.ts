@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { along, dailyRuns, daysAgo, idOf, NOW, readings, run, square } from '../../tests/support/builders';
+import { along, dailyRuns, daysAgo, idOf, NOW, readings, run, savedAgain, square } from '../../tests/support/builders';
 import { DAMAGED_FILE, mayLog } from '../../tests/support/log';
 import {
   addRuns,
@@ -23,6 +23,7 @@ import { formatLoss } from '../modules/format/entries';
 import { SAVE_FAILED } from '../modules/format/messages';
 import { ENTRIES_FORMAT } from '../modules/storage/entries/format';
 
+const LABEL = { name: 'Club "5 k"; 100% 🎉', note: 'שלום\nIt rained.', isRace: true };
 const LOOP = along(square());
 
 /** A phone on which the runner has made an entry of every kind. */
@@ -42,12 +43,16 @@ async function installWithEntries() {
   await app.routes.assign(runOf(app, treadmill), 1);
   await app.bests.setLeftOut(runOf(app, onLoop), true);
   await app.shoes.assign(runOf(app, treadmill), (await addShoe(app, { limit: '650' })).id);
+  await app.labels.save(runOf(app, treadmill), LABEL);
+  await app.goals.set('week', '40');
   await app.runs.choose(app.runs.duplicatesOf(runOf(app, treadmill))[0]);
   await settle(app);
   const expected = {
     routes: [['River loop', [onLoop, west, westAgain, watch].map(idOf)]],
     leftOut: [idOf(onLoop)],
     shoes: [['Pegasus', 5000]],
+    labels: [[idOf(watch), LABEL]],
+    goalM: 40_000,
   };
   return { phone, app, entries, expected };
 }
@@ -56,6 +61,8 @@ const shownBy = (app) => ({
   routes: app.routes.list.map(({ name, runs }) => [name, runs.map(({ id }) => id)]),
   leftOut: app.bests.leftOut.map(({ id }) => id),
   shoes: app.shoes.wear.map(({ shoe, distanceM }) => [shoe.name, distanceM]),
+  labels: app.runs.visible.filter((each) => app.labels.of(each)).map((each) => [each.id, app.labels.editOf(each)]),
+  goalM: app.goals.distanceOf('week'),
 });
 
 test.each([
@@ -107,6 +114,29 @@ test('an entry holds for a duplicate that comes later and wins, also once the fi
   expect(app.bests.leftOut.map(({ id }) => id)).toEqual([idOf(later)]);
 });
 
+test('a name, note and race mark follow a workout that is saved again, and a later edit reaches every recording', async () => {
+  const first = run();
+  const { phone, app } = await install([first]);
+  await app.labels.save(runOf(app, first), LABEL);
+  await deleteRuns(phone, app, first);
+  const [again, copy] = [savedAgain(first), run({ distanceM: 4990, source: 'Phone' })];
+  await addRuns(phone, app, again, copy);
+  expect(app.labels.editOf(runOf(app, again))).toEqual(LABEL);
+  await app.labels.save(runOf(app, again), { name: '', note: 'Dry', isRace: false });
+  await deleteRuns(phone, app, again);
+  expect(app.labels.editOf(runOf(app, copy))).toEqual({ name: '', note: 'Dry', isRace: false });
+});
+
+test('a goal that cannot be read costs only itself, and the runner is told', async () => {
+  mayLog(/Damaged rows/);
+  const { phone, app, expected } = await installWithEntries();
+  await app.stop();
+  inFile(entriesPath(phone), 'UPDATE goals SET distance_m = -1');
+  const reopened = await launch(phone);
+  expect(shownBy(reopened)).toEqual({ ...expected, goalM: null });
+  expect(formatLoss(reopened.entries.loss)).toMatch(/record of 1 goal was damaged/);
+});
+
 test('entries.db holds no health figure, time of a run or coordinate', async () => {
   const { phone, app, entries } = await installWithEntries();
   await app.stop();
@@ -115,8 +145,23 @@ test('entries.db holds no health figure, time of a run or coordinate', async () 
     tables.flatMap(({ name }) => inFile(entriesPath(phone), `SELECT * FROM ${name}`).flatMap(Object.values)),
   );
   for (const entry of entries) expect(values.delete(idOf(entry))).toBe(true);
-  const typed = ['River loop', 'Pegasus', '2026-06-24', 650_000];
-  const ours = ['chosen', 'leftOut', 'arrival', 'heldBest', 'matchedRoute', 'assignedRoute', 'shoe', 0, 1, 2, null];
+  const typed = ['River loop', 'Pegasus', '2026-06-24', 650_000, LABEL.name, LABEL.note, 40_000];
+  const ours = [
+    'race',
+    'label',
+    'week',
+    'chosen',
+    'leftOut',
+    'arrival',
+    'heldBest',
+    'matchedRoute',
+    'assignedRoute',
+    'shoe',
+    0,
+    1,
+    2,
+    null,
+  ];
   expect(values).toEqual(new Set([...typed, ...ours]));
   expect(readdirSync(phone.sqlite.defaultDirectory)).toEqual(['entries.db']);
 });

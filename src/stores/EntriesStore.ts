@@ -12,6 +12,8 @@ import { EntriesRepository } from '../modules/storage/entries/EntriesRepository'
 export class EntriesStore implements EntriesLog {
   routes = NO_ENTRIES.routes;
   shoes = NO_ENTRIES.shoes;
+  labels = NO_ENTRIES.labels;
+  goals = NO_ENTRIES.goals;
   loss = NO_ENTRIES.loss;
   /** The file could not be read, so what is shown lacks the runner's entries. */
   isUnreadable = false;
@@ -33,6 +35,8 @@ export class EntriesStore implements EntriesLog {
     makeObservable<this, 'maps' | 'show'>(this, {
       routes: observableRef,
       shoes: observableRef,
+      labels: observableRef,
+      goals: observableRef,
       loss: observableRef,
       isUnreadable: observableRef,
       isBehind: observableRef,
@@ -99,6 +103,8 @@ export class EntriesStore implements EntriesLog {
     Object.assign(this.maps, entries.byRun);
     this.routes = entries.routes;
     this.shoes = entries.shoes;
+    this.labels = entries.labels;
+    this.goals = entries.goals;
     this.loss = entries.loss;
     this.isUnreadable = false;
   }

@@ -1,7 +1,7 @@
 import { makeAutoObservable } from 'mobx';
-import type { Bar, Period, PeriodUnit, Takeaway, Totals } from '../interfaces/analysis';
+import type { Bar, PastPeriod, Period, PeriodUnit, Takeaway, Totals } from '../interfaces/analysis';
 import { findTakeaways } from '../modules/manyRuns/takeaways/takeaways';
-import { barsOf, periodOf } from '../modules/manyRuns/volume/periods';
+import { barsOf, pastPeriodOf, periodOf, usualBefore } from '../modules/manyRuns/volume/periods';
 import { totalsOf } from '../modules/manyRuns/volume/totals';
 import { isLeftRunning } from '../modules/oneRun/workout/pace';
 import { CoverageStore } from './CoverageStore';
@@ -32,6 +32,19 @@ export class OverviewStore {
     return this.periodOf(this.periodUnit);
   }
 
+  /** It leads while the period in progress has no run. */
+  get pastPeriod(): PastPeriod | null {
+    return pastPeriodOf(this.runs.visible, this.period, this.runs.horizon);
+  }
+
+  /** The mean of the four weeks before this one, while it is shown and has a run. */
+  get usualWeekM(): number | null {
+    const { unit, current } = this.period;
+    return unit === 'week' && current.runs > 0
+      ? usualBefore(this.runs.visible, current.from, unit, this.runs.horizon)
+      : null;
+  }
+
   /** On to the current period. */
   get bars(): Bar[] {
     const { visible, horizon } = this.runs;
@@ -39,9 +52,7 @@ export class OverviewStore {
   }
 
   get takeaways(): Takeaway[] {
-    const { takeaway } = this.fitness;
-    const others = findTakeaways(this.runs.visible, this.coverage.paceSources, this.runs.horizon);
-    return takeaway ? [takeaway, ...others] : others;
+    return findTakeaways(this.runs.visible, this.coverage.paceSources, this.runs.horizon, this.fitness.takeaway);
   }
 
   get totals(): Totals {

@@ -1,5 +1,6 @@
 import type { RunScope } from '../interfaces/analysis';
 import type { Ports, SystemPort } from '../interfaces/ports';
+import type { Run } from '../interfaces/run';
 import { logFailure } from '../modules/basics/failures/failureOf';
 import { openCache } from '../modules/storage/cache/openCache';
 import { Database } from '../modules/storage/database/Database';
@@ -12,7 +13,9 @@ import { DailyStore } from './DailyStore';
 import { EntriesStore } from './EntriesStore';
 import { FitnessStore } from './FitnessStore';
 import { FormStore } from './FormStore';
+import { GoalsStore } from './GoalsStore';
 import { HabitsStore } from './HabitsStore';
+import { LabelsStore } from './LabelsStore';
 import { NoticeStore } from './NoticeStore';
 import { NotificationsStore } from './NotificationsStore';
 import { OverviewStore } from './OverviewStore';
@@ -20,6 +23,7 @@ import { PaceHeartStore } from './PaceHeartStore';
 import { Pipeline } from './pipeline/Pipeline';
 import { RoutesStore } from './RoutesStore';
 import { RunDetailStore } from './RunDetailStore';
+import { RunFormStore } from './RunFormStore';
 import { RunListStore } from './RunListStore';
 import { RunsStore } from './RunsStore';
 import { SettingsStore } from './SettingsStore';
@@ -52,6 +56,8 @@ export class RootStore {
   readonly routes: RoutesStore;
   readonly habits: HabitsStore;
   readonly shoes: ShoesStore;
+  readonly goals: GoalsStore;
+  readonly labels: LabelsStore;
   readonly notifications: NotificationsStore;
   readonly pipeline: Pipeline;
   readonly logFailure = logFailure;
@@ -92,6 +98,8 @@ export class RootStore {
     this.form = new FormStore({ coverage, settings, runs, summaries, daily });
     this.habits = new HabitsStore(runs);
     this.shoes = new ShoesStore({ settings, runs, entries });
+    this.goals = new GoalsStore({ settings, runs, entries });
+    this.labels = new LabelsStore(runs, entries);
     this.pipeline = new Pipeline({
       ports,
       cache,
@@ -139,7 +147,11 @@ export class RootStore {
   }
 
   listRuns(scope: RunScope = {}): RunListStore {
-    return new RunListStore(this.runs, this.summaries, this.shoes, scope);
+    return new RunListStore(this, scope);
+  }
+
+  editRun(run: Run): RunFormStore {
+    return new RunFormStore(this.labels, run);
   }
 
   editShoe(shoeId?: number): ShoeFormStore {

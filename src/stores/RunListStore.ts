@@ -1,30 +1,42 @@
 import { makeAutoObservable } from 'mobx';
-import type { RunListItem, RunOrder, RunScope } from '../interfaces/analysis';
-import type { Run } from '../interfaces/run';
+import { memoizeWith } from 'ramda';
+import type { RunListItem, RunListSummary, RunOrder, RunScope } from '../interfaces/analysis';
+import type { Coverage } from '../interfaces/coverage';
+import type { Run, RunKind } from '../interfaces/run';
 import { yearOf } from '../modules/basics/calendar/days';
+import { addTo } from '../modules/basics/maths/addTo';
+import { RUN_KINDS } from '../modules/manyRuns/counting/kinds';
 import { byMonth, sorted } from '../modules/manyRuns/runList/runList';
-import { runsWithin } from '../modules/manyRuns/volume/totals';
-import type { RunsStore } from './RunsStore';
+import { folded, wordsOf } from '../modules/manyRuns/runList/search';
+import { longestOf, runsWithin, totalsOf } from '../modules/manyRuns/volume/totals';
+import { CoverageStore } from './CoverageStore';
+import { LabelsStore } from './LabelsStore';
+import { RoutesStore } from './RoutesStore';
+import { RunsStore } from './RunsStore';
 import { ShoesStore } from './ShoesStore';
 import { SummaryStore } from './SummaryStore';
+
+interface Dependencies {
+  readonly runs: RunsStore;
+  readonly summaries: SummaryStore;
+  readonly coverage: CoverageStore;
+  readonly shoes: ShoesStore;
+  readonly routes: RoutesStore;
+  readonly labels: LabelsStore;
+}
 
 /** One open list of runs. */
 export class RunListStore {
   order: RunOrder = 'newest';
+  query = '';
   private chosenYear: number | null = null;
+  private chosenKind: RunKind | null = null;
 
   constructor(
-    private readonly runs: RunsStore,
-    private readonly summaries: SummaryStore,
-    private readonly shoes: ShoesStore,
+    private readonly dependencies: Dependencies,
     private readonly scope: RunScope,
   ) {
-    makeAutoObservable<this, 'runs' | 'summaries' | 'shoes' | 'scope'>(this, {
-      shoes: false,
-      runs: false,
-      summaries: false,
-      scope: false,
-    });
+    makeAutoObservable<this, 'dependencies' | 'scope'>(this, { dependencies: false, scope: false });
   }
 
   /** Those with a run, newest first. */
@@ -36,13 +48,41 @@ export class RunListStore {
     return this.years.find((year) => year === this.chosenYear) ?? null;
   }
 
+  /** Those with a run. */
+  get kinds(): RunKind[] {
+    return RUN_KINDS.filter((kind) => this.byKind.has(kind));
+  }
+
+  get kind(): RunKind | null {
+    return this.kinds.find((kind) => kind === this.chosenKind) ?? null;
+  }
+
+  /** By words or by kind, which only the visible runs are. */
+  get isSearched(): boolean {
+    return this.kind !== null || this.words.length > 0;
+  }
+
   /** Locked runs are listed by date only, as their place in another order would be analysis. */
   get items(): RunListItem[] {
-    const { listed, order, runs } = this;
+    const { runs, summaries } = this.dependencies;
     const isVisible = runs.locked.length > 0 ? (run: Run) => runs.isVisible(run) : () => true;
-    return order === 'newest'
-      ? byMonth(listed, isVisible, this.scope.days)
-      : sorted(listed.filter(isVisible), order, (run) => this.summaries.comparablePaceOf(run));
+    return this.order === 'newest'
+      ? byMonth(this.listed, isVisible, this.scope.days)
+      : sorted(this.listedVisible, this.order, (run) => summaries.comparablePaceOf(run));
+  }
+
+  /** Null until the list is narrowed, and where it shows no visible run. */
+  get summary(): RunListSummary | null {
+    const longest = this.isSearched || this.year !== null ? longestOf(this.listedVisible) : null;
+    return longest && { totals: totalsOf(this.listedVisible), longest, coverage: this.coverage };
+  }
+
+  /** Kinds and routes come from the pass, so a search can find more while that goes on. */
+  get coverage(): Coverage {
+    const { coverage, runs } = this.dependencies;
+    const { latestRuns, isSoFar } = coverage.whole;
+    const hasLocked = latestRuns !== null && this.inYear(this.inScope).some((run) => !runs.isVisible(run));
+    return { latestRuns: hasLocked ? latestRuns : null, isSoFar: isSoFar && this.isSearched };
   }
 
   /** It has runs, but none that this order may show. */
@@ -50,16 +90,52 @@ export class RunListStore {
     return this.items.length === 0 && this.listed.length > 0;
   }
 
+  private get words(): string[] {
+    return wordsOf(this.query);
+  }
+
   private get listed(): readonly Run[] {
-    const { year, inScope } = this;
-    return year === null ? inScope : runsWithin(inScope, { from: `${year}-01-01`, to: `${year}-12-31` });
+    if (!this.isSearched) return this.inYear(this.inScope);
+    const { kind, words } = this;
+    const ofKind = this.inYear((kind && this.byKind.get(kind)) ?? this.visibleInScope);
+    if (words.length === 0) return ofKind;
+    const { texts } = this;
+    return ofKind.filter((run) => words.every((word) => texts.get(run)?.includes(word)));
+  }
+
+  private get listedVisible(): readonly Run[] {
+    return this.onlyVisible(this.listed);
+  }
+
+  private get byKind(): ReadonlyMap<RunKind, Run[]> {
+    const byKind = new Map<RunKind, Run[]>();
+    for (const run of this.visibleInScope)
+      for (const kind of this.dependencies.summaries.kindsOf(run)) addTo(byKind, kind, run);
+    return byKind;
+  }
+
+  /** What each run can be found by. */
+  private get texts(): ReadonlyMap<Run, string> {
+    const { labels, routes, shoes } = this.dependencies;
+    const fold = memoizeWith((text) => text, folded);
+    const textOf = (run: Run) => {
+      const label = labels.of(run);
+      return [label?.name, label?.note, routes.nameOf(run), shoes.of(run)?.name]
+        .map((text) => fold(text ?? ''))
+        .join('\n');
+    };
+    return new Map(this.visibleInScope.map((run) => [run, textOf(run)]));
+  }
+
+  private get visibleInScope(): readonly Run[] {
+    return this.onlyVisible(this.inScope);
   }
 
   private get inScope(): readonly Run[] {
-    const { runs } = this;
+    const { runs, shoes } = this.dependencies;
     const { days, shoeId } = this.scope;
     const inDays = days ? runsWithin(runs.counted, days) : runs.counted;
-    return shoeId === undefined ? inDays : inDays.filter((run) => this.shoes.of(run)?.id === shoeId);
+    return shoeId === undefined ? inDays : inDays.filter((run) => shoes.of(run)?.id === shoeId);
   }
 
   setOrder(order: RunOrder): void {
@@ -68,5 +144,23 @@ export class RunListStore {
 
   setYear(year: number | null): void {
     this.chosenYear = year;
+  }
+
+  setKind(kind: RunKind | null): void {
+    this.chosenKind = kind;
+  }
+
+  setQuery(query: string): void {
+    this.query = query;
+  }
+
+  private inYear(runs: readonly Run[]): readonly Run[] {
+    const { year } = this;
+    return year === null ? runs : runsWithin(runs, { from: `${year}-01-01`, to: `${year}-12-31` });
+  }
+
+  private onlyVisible(some: readonly Run[]): readonly Run[] {
+    const { runs } = this.dependencies;
+    return runs.locked.length > 0 ? some.filter((run) => runs.isVisible(run)) : some;
   }
 }

@@ -1,5 +1,5 @@
 import { source as axeSource } from 'axe-core';
-import { button, connect, runRows, tab } from '../../scripts/previewBrowser';
+import { button, connect, radio, runRows, tab } from '../../scripts/previewBrowser';
 import { goBack, withPreview } from './support';
 
 const open = withPreview();
@@ -17,8 +17,8 @@ const AXE_FAULTS = `axe.run({ elementRef: true }).then(({ violations }) => viola
 
 const LAYOUT_FAULTS = `[...document.querySelectorAll('main *')]
   .filter((node) => !node.closest('[aria-hidden=true]') && node.checkVisibility())
-  // A row of years scrolls sideways.
-  .filter((node) => !node.matches('[aria-label=Year] [dir], [aria-label="Compare with"] [dir]'))
+  // A row of years or kinds scrolls sideways.
+  .filter((node) => !node.matches('[aria-label=Year] [dir], [aria-label=Kind] [dir], [aria-label="Compare with"] [dir]'))
   .flatMap((node) => {
     const { left, right, width, height } = node.getBoundingClientRect();
     const isText = node.matches('[dir=auto]:not(input)');
@@ -99,7 +99,9 @@ test.each(CASES)(
     await button(page, 'All runs').click();
     await check('Run list', page.getByTestId('run-list'));
     await runRows(page).first().click();
-    await check('Run detail', page.getByRole('heading', { name: 'Splits' }));
+    await check('Run detail', page.getByRole('heading', { name: 'Splits' }).or(radio(page, 'Splits')));
+    await button(page, 'Edit').click();
+    await check('Edit run', page.getByLabel('Note'));
   },
   300_000,
 );

@@ -22,8 +22,8 @@ test('on 2,000 runs, each of a runner’s five questions takes at most three tap
   }
   const group = (name) => page.getByRole('group', { name });
 
-  await answers([], group(/km, .*(ahead of|behind|same as) last week by/));
-  await answers([radio(page, 'This year')], group(/km, .*(ahead of|behind|same as) last year by/));
+  await answers([], page.getByText(/(ahead of|behind|same as) last week by|your four weeks before$/));
+  await answers([radio(page, 'This year')], page.getByText(/(ahead of|behind|same as) last year by|the year before$/));
   await answers(
     [button(page, 'All runs'), radio(page, 'Longest'), runRows(page)],
     group(`Distance: ${formatDistance(longestM, 'km')}`),

@@ -111,3 +111,15 @@ export function BarBand({ index, count, width }: { index: number; count: number;
   };
   return <View style={{ position: 'absolute', borderRadius: radius.sm, backgroundColor: colors.fill, ...box }} />;
 }
+
+/** `share` is of the plot's height. */
+export function GoalLine({ share, width }: { share: number; width: number }) {
+  const { colors } = useTheme();
+  const box = {
+    left: BARS_AXIS_WIDTH,
+    width: width - BARS_AXIS_WIDTH,
+    top: TOP + PLOT_HEIGHT * (1 - share) - 1,
+    height: 2,
+  };
+  return <View style={{ position: 'absolute', backgroundColor: colors.text, ...box }} />;
+}

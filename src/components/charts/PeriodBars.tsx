@@ -3,13 +3,14 @@ import { useCallback, useMemo, useState } from 'react';
 import type { Bar, PeriodUnit } from '../../interfaces/analysis';
 import type { Units } from '../../interfaces/settings';
 import { formatPeriod, formatShortMonth } from '../../modules/format/dates';
+import { formatGoal } from '../../modules/format/goals';
 import { formatCount, formatDistance } from '../../modules/format/measures';
 import { inUnits } from '../../modules/format/units';
 import { Pager } from '../controls/Button';
 import { Column, Row } from '../layout/flex';
 import { Caption } from '../text/messages';
 import { axisTicks, WHOLE_STEPS } from './axis';
-import { BarBand, BARS_AXIS_WIDTH, BARS_HEIGHT, BarsPlot } from './BarsPlot';
+import { BarBand, BARS_AXIS_WIDTH, BARS_HEIGHT, BarsPlot, GoalLine } from './BarsPlot';
 import { Canvas, useWidth } from './Canvas';
 import { Readout } from './Readout';
 
@@ -21,6 +22,8 @@ interface Props {
   unit: PeriodUnit;
   shows: 'distance' | 'runs';
   units: Units;
+  /** Drawn as a line across the bars. */
+  goalM?: number | null;
   onOpen: (bar: Bar) => void;
 }
 
@@ -36,7 +39,7 @@ function firstView(bars: readonly Bar[]): BarsView {
 }
 
 /** Twelve at a time, the newest first in view, so that ten years draw as fast as one. Give it its unit as its key. */
-export function PeriodBars({ bars, unit, shows, units, onOpen }: Props) {
+export function PeriodBars({ bars, unit, shows, units, goalM = null, onOpen }: Props) {
   const box = useWidth();
   // Both count back from the newest bar, and so stay put when older runs are unlocked.
   const [chosenView, setView] = useState<BarsView | null>(null);
@@ -52,7 +55,8 @@ export function PeriodBars({ bars, unit, shows, units, onOpen }: Props) {
     (bar: Bar) => (shows === 'runs' ? bar.runs : inUnits(bar.distanceM, units)),
     [shows, units],
   );
-  const ticks = useMemo(() => axisTicks(0, Math.max(...bars.map(valueOf)), WHOLE_STEPS), [bars, valueOf]);
+  const goal = goalM === null ? 0 : inUnits(goalM, units);
+  const ticks = useMemo(() => axisTicks(0, Math.max(goal, ...bars.map(valueOf)), WHOLE_STEPS), [bars, valueOf, goal]);
 
   function choose(index: number) {
     const back = bars.length - 1 - index;
@@ -84,7 +88,9 @@ export function PeriodBars({ bars, unit, shows, units, onOpen }: Props) {
       >
         <BarBand index={size - 1 - (chosenBack - pageBack)} count={size} width={box.width} />
         <BarsPlot page={page} unit={unit} valueOf={valueOf} ticks={ticks} width={box.width} />
+        {goal > 0 && <GoalLine share={goal / ticks[ticks.length - 1]} width={box.width} />}
       </Canvas>
+      {goalM !== null && <Caption>{`The line is your goal of ${formatGoal(goalM, units)}.`}</Caption>}
       <Readout
         title={formatPeriod(chosen, unit)}
         note={chosen.partial ? `${other} · Partial` : other}

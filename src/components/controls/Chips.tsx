@@ -15,7 +15,12 @@ interface Props<Value> {
 export function Chips<Value>({ label, options, value, onChange }: Props<Value>) {
   const { space } = useTheme();
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={{ flexGrow: 0, flexShrink: 0 }}>
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={{ flexGrow: 0, flexShrink: 0 }}
+    >
       <Row role="radiogroup" aria-label={label} style={{ columnGap: space.sm }}>
         {options.map((option) => (
           <Touchable

@@ -12,26 +12,46 @@ interface Props extends TextInputProps {
   action?: ReactNode;
 }
 
-/** A text field with its label, and its error beneath it. */
+/** A text field with its label. Its error stands above it, as the keyboard hides what lies below the caret. */
 export function Field({ label, error, action, ...input }: Props) {
   const { colors } = useTheme();
   return (
     <Column $gap="sm">
       <Text variant="callout">{label}</Text>
+      {error ? <Status tone="error">{error}</Status> : null}
       <Row>
         <Input aria-label={label} placeholderTextColor={colors.secondary} maxFontSizeMultiplier={2} {...input} />
         {action}
       </Row>
-      {error ? <Status tone="error">{error}</Status> : null}
     </Column>
+  );
+}
+
+/** It narrows a list as the runner types. */
+export function SearchField({ label, ...input }: TextInputProps & { label: string }) {
+  const { colors } = useTheme();
+  return (
+    <Row>
+      <Input
+        role="searchbox"
+        aria-label={label}
+        placeholderTextColor={colors.secondary}
+        maxFontSizeMultiplier={1.4}
+        autoCorrect={false}
+        autoCapitalize="none"
+        clearButtonMode="always"
+        enterKeyHint="search"
+        {...input}
+      />
+    </Row>
   );
 }
 
 const Input = styled.TextInput`
   flex: 1;
   min-width: 0px;
-  min-height: ${({ theme }) => theme.touchTarget}px;
-  padding: 0 ${({ theme }) => theme.space.md}px;
+  min-height: ${({ theme, multiline }) => theme.touchTarget * (multiline ? 3 : 1)}px;
+  padding: ${({ theme, multiline }) => `${multiline ? theme.space.md : 0}px ${theme.space.md}px`};
   border-radius: ${({ theme }) => theme.radius.md}px;
   background-color: ${({ theme }) => theme.colors.fill};
   color: ${({ theme }) => theme.colors.text};

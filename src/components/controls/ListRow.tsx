@@ -12,6 +12,8 @@ import { MaybeTouchable } from './Touchable';
 
 export interface ListRowProps {
   leading?: ReactNode;
+  /** The runner's own words, above all else. */
+  heading?: string;
   caption?: string;
   title: string | Measure;
   tone?: Tone;
@@ -27,6 +29,7 @@ export interface ListRowProps {
 
 export function ListRow({
   leading,
+  heading,
   caption,
   title,
   tone,
@@ -37,7 +40,7 @@ export function ListRow({
   onPress,
 }: ListRowProps) {
   const isFigure = typeof title !== 'string';
-  const label = [caption, isFigure ? measureText(title) : title, badge && badge.text, note, ...values]
+  const label = [heading, caption, isFigure ? measureText(title) : title, badge && badge.text, note, ...values]
     .filter(Boolean)
     .join(', ');
   // The spaces keep the texts apart for voice control, which matches what it sees with the label.
@@ -48,6 +51,7 @@ export function ListRow({
         <Sides
           left={
             <>
+              {heading ? <Text variant="headline">{`${heading} `}</Text> : null}
               {caption ? <Caption>{`${caption} `}</Caption> : null}
               {isFigure ? <Figure measure={title} tone={tone} /> : <Text tone={tone}>{`${title} `}</Text>}
               {badge && <Badge icon={badge.icon} tone={badge.tone}>{`${badge.text} `}</Badge>}

@@ -21,3 +21,5 @@ export const formatSetAside = (setAside: readonly SetAside[]): string =>
 
 export const formatTemperature = (temperatureC: number, usesFahrenheit: boolean): string =>
   `${Math.round(usesFahrenheit ? temperatureC * 1.8 + 32 : temperatureC) || 0}\u00A0°${usesFahrenheit ? 'F' : 'C'}`;
+
+export const KIND_FILTERS: Record<RunKind, string> = { ...KIND_MARKS, race: 'Races' };

@@ -1,9 +1,17 @@
-import type { Period, PeriodTotals, YearLead } from '../../interfaces/analysis';
+import type { PastPeriod, Period, PeriodTotals, YearLead } from '../../interfaces/analysis';
 import type { DayRange, Run } from '../../interfaces/run';
 import type { Units } from '../../interfaces/settings';
 import { formatNoComparison } from './coverage';
 import { formatDateIndex, formatDayOfMonth, formatShortDate, formatWeekday } from './dates';
-import { distanceMeasure, isZero, measureText, qualified, type Measure } from './measures';
+import {
+  distanceMeasure,
+  formatDistance,
+  formatNumber,
+  isZero,
+  measureText,
+  qualified,
+  type Measure,
+} from './measures';
 
 export const percentApart = (recentM: number, earlierM: number): number =>
   recentM === earlierM ? 0 : Math.round(Math.abs(recentM / earlierM - 1) * 100);
@@ -14,16 +22,13 @@ function byDay({ unit }: Period, { to }: DayRange): string {
   return `by ${unit === 'month' ? formatDayOfMonth(to) : formatShortDate(to)}`;
 }
 
-/** On a period's first day, until it has a run, there are no days to compare. */
-const earlierOf = ({ earlier }: Period) => (earlier && earlier.from <= earlier.to ? earlier : null);
-
 /** How the period in progress stands against the one before it. */
-export function formatPeriodChange(period: Period, units: Units): string {
-  const { unit, compared, partial, whyNot } = period;
+export function formatPeriodChange(period: Period, units: Units): string | null {
+  const { unit, current, compared, partial, whyNot } = period;
   if (partial) return `Partial: older runs of this ${unit} are locked.`;
-  if (whyNot) return formatNoComparison(whyNot, `last ${unit}`);
-  const earlier = earlierOf(period);
-  if (!earlier) return `No run yet this ${unit}.`;
+  if (current.runs === 0) return `No run yet this ${unit}, and none last ${unit}.`;
+  const { earlier } = period;
+  if (whyNot || !earlier) return whyNot && formatNoComparison(whyNot, `last ${unit}`);
   const gapM = compared.distanceM - earlier.distanceM;
   const gap = distanceMeasure(Math.abs(gapM), units, 1);
   const isSame = isZero(gap) || percentApart(compared.distanceM, earlier.distanceM) === 0;
@@ -31,9 +36,24 @@ export function formatPeriodChange(period: Period, units: Units): string {
   return `${standing} last ${unit} ${byDay(period, earlier)}.`;
 }
 
+/** How a whole period stands against those before it. */
+export function formatPastChange({ unit, totals, partial, usualM }: PastPeriod): string | null {
+  if (partial) return 'without its locked runs';
+  if (usualM === null) return null;
+  const before = unit === 'week' ? 'your four weeks before' : `the ${unit} before`;
+  if (usualM === 0) return `after no run in ${before}`;
+  const percent = percentApart(totals.distanceM, usualM);
+  return percent === 0
+    ? `about the same as ${before}`
+    : `${formatNumber(percent)}% ${totals.distanceM > usualM ? 'above' : 'below'} ${before}`;
+}
+
+export const formatUsualWeek = (usualM: number, units: Units): string =>
+  `Your four weeks before this one averaged ${formatDistance(usualM, units, 1)}.`;
+
 /** A figure of the period before. Where that was shorter, also this period's over as many days. */
 export function formatVersus(period: Period, figureOf: (totals: PeriodTotals) => string): string | undefined {
-  const earlier = earlierOf(period);
+  const { earlier } = period;
   if (!earlier) return undefined;
   const versus = `vs ${figureOf(earlier)}`;
   return period.compared.runs === period.current.runs
@@ -41,7 +61,7 @@ export function formatVersus(period: Period, figureOf: (totals: PeriodTotals) =>
     : `${figureOf(period.compared)} ${versus} ${byDay(period, earlier)}`;
 }
 
-export const formatLongestTitle = ({ partial }: Period, longest: Run): string =>
+export const formatLongestTitle = ({ partial }: Pick<Period, 'partial'>, longest: Run): string =>
   `Longest${partial ? ' unlocked' : ''}, on ${formatShortDate(longest.day)}`;
 
 export function yearHeadline(

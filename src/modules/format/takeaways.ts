@@ -2,7 +2,7 @@ import type { PeerComparison, Takeaway } from '../../interfaces/analysis';
 import type { Month } from '../../interfaces/run';
 import type { Units } from '../../interfaces/settings';
 import { analysed, isWhole } from './coverage';
-import { formatMonthName } from './dates';
+import { formatMonthName, formatWeekday } from './dates';
 import { fitnessChange, formatVerdictPeriods } from './fitness';
 import { formatSetAside } from './kinds';
 import { capitalised, formatDistance, formatList, formatNumber, isZero, measureText, paceMeasure } from './measures';
@@ -29,6 +29,14 @@ const nameMonths = (months: readonly Month[]) =>
 
 export function takeawaySentence(takeaway: Takeaway, units: Units): Sentence {
   switch (takeaway.kind) {
+    case 'longRun': {
+      const { run, earlierM, days } = takeaway;
+      return [
+        'Your ',
+        formatDistance(run.distanceM, units, 1),
+        ` on ${formatWeekday(run.day)} was ${formatNumber(percentApart(run.distanceM, earlierM))}% longer than any run in the ${days} days before it.`,
+      ];
+    }
     case 'fitness': {
       const { bpm, verdict } = takeaway;
       return [

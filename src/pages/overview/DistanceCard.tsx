@@ -8,7 +8,7 @@ import { RunBars } from '../parts/RunBars';
 const BAR_UNITS = { week: 'Weeks', month: 'Months', year: 'Years' };
 
 export const DistanceCard = observer(function DistanceCard() {
-  const { overview, settings } = useStores();
+  const { overview, goals, settings } = useStores();
   return (
     <Card title="Distance" aside={<Caption>{`in ${settings.units}`}</Caption>}>
       <Segmented
@@ -17,7 +17,12 @@ export const DistanceCard = observer(function DistanceCard() {
         value={overview.barUnit}
         onChange={(unit) => overview.setBarUnit(unit)}
       />
-      <RunBars bars={overview.bars} unit={overview.barUnit} shows="distance" />
+      <RunBars
+        bars={overview.bars}
+        unit={overview.barUnit}
+        shows="distance"
+        goalM={overview.barUnit === 'week' ? goals.distanceOf('week') : null}
+      />
     </Card>
   );
 });

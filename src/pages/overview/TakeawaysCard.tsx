@@ -8,7 +8,12 @@ import type { Takeaway } from '../../interfaces/analysis';
 import { takeawaySentence } from '../../modules/format/takeaways';
 import { useStores } from '../../stores/useStores';
 
-const TONES: Record<Takeaway['kind'], Tone> = { fitness: 'fitness', monthPace: 'pace', distance: 'distance' };
+const TONES: Record<Takeaway['kind'], Tone> = {
+  fitness: 'fitness',
+  longRun: 'distance',
+  monthPace: 'pace',
+  distance: 'distance',
+};
 
 export const TakeawaysCard = observer(function TakeawaysCard() {
   const { overview, settings } = useStores();

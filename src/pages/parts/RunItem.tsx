@@ -19,11 +19,12 @@ interface Props {
 
 /** A run as a row, wherever runs are listed. */
 export const RunItem = observer(function RunItem({ run, isLocked = false, placeOnRoute }: Props) {
-  const { runs, settings, calendar, summaries, bests, routes, shoes, coverage } = useStores();
+  const { runs, settings, calendar, summaries, bests, routes, shoes, labels, coverage } = useStores();
   const stack = useStack();
   const { units } = settings;
   const pace = runs.paceOf(run);
   const row = {
+    heading: labels.of(run)?.name,
     caption: formatStart(run, calendar.style.uses24Hours),
     title: distanceMeasure(run.distanceM, units),
     values: [formatClock(run.durationSec), pace === null ? 'No pace' : measureText(paceMeasure(pace, units))],

@@ -1,18 +1,19 @@
 import { observer } from 'mobx-react';
 import { useEffect, useMemo } from 'react';
+import { TextButton } from '../../components/controls/Button';
 import { Notice } from '../../components/feedback/Notice';
-import { Column } from '../../components/layout/flex';
+import { Column, Row } from '../../components/layout/flex';
 import { Screen } from '../../components/layout/Screen';
 import { Badge } from '../../components/text/Badge';
 import { Hint } from '../../components/text/messages';
 import { Text } from '../../components/text/Text';
 import type { Run } from '../../interfaces/run';
 import { formatHeldBests } from '../../modules/format/bests';
-import { formatLongDay, formatTimeOfDay } from '../../modules/format/dates';
+import { formatDay, formatLongDay, formatTimeOfDay } from '../../modules/format/dates';
 import { formatTemperature, KIND_MARKS } from '../../modules/format/kinds';
 import { FAILURE_MESSAGES, leftOutMessage } from '../../modules/format/messages';
 import { useStores } from '../../stores/useStores';
-import { useClosesWhenGone, type PageProps } from '../navigation';
+import { useClosesWhenGone, useStack, type PageProps } from '../navigation';
 import { whyRunIsGone } from '../parts/whyRunIsGone';
 import { BodyCards } from './BodyCards';
 import { CourseCards } from './CourseCards';
@@ -25,9 +26,12 @@ import { ShoeCard } from './ShoeCard';
 import { SplitsCard } from './SplitsCard';
 
 const RunHeading = observer(function RunHeading({ run }: { run: Run }) {
-  const { bests, calendar, coverage, summaries, system } = useStores();
+  const { bests, calendar, coverage, labels, summaries, system } = useStores();
+  const stack = useStack();
+  const { name, note } = labels.editOf(run);
   const held = bests.heldBy(run);
   const facts = [
+    name && formatDay(run.day),
     run.startMinute !== null && formatTimeOfDay(run.startMinute, calendar.style.uses24Hours),
     ...summaries.kindsOf(run).map((kind) => KIND_MARKS[kind]),
     run.temperatureC !== null && formatTemperature(run.temperatureC, system.usesFahrenheit),
@@ -35,15 +39,19 @@ const RunHeading = observer(function RunHeading({ run }: { run: Run }) {
   ];
   return (
     <Column $gap="xs">
-      <Text variant="title" role="heading">
-        {formatLongDay(run.day)}
-      </Text>
+      <Row $spread>
+        <Text variant="title" role="heading">
+          {name || formatLongDay(run.day)}
+        </Text>
+        <TextButton label="Edit" onPress={() => stack.navigate('RunForm', { runId: run.id })} />
+      </Row>
       <Hint>{facts.filter(Boolean).join(' · ')}</Hint>
       {held.length > 0 && (
         <Badge icon="medal" tone="best">
           {formatHeldBests(held, coverage.whole)}
         </Badge>
       )}
+      {note !== '' && <Text selectable>{note}</Text>}
     </Column>
   );
 });

@@ -1,14 +1,13 @@
 import { observer } from 'mobx-react';
 import { useMemo, useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled, useTheme } from 'styled-components/native';
-import { Chips } from '../../components/controls/Chips';
-import { Segmented } from '../../components/controls/Segmented';
 import { Column } from '../../components/layout/flex';
 import { usePullToRefresh } from '../../components/layout/Screen';
 import { Hint } from '../../components/text/messages';
 import type { RunListItem } from '../../interfaces/analysis';
+import { formatNoMatch } from '../../modules/format/runList';
 import type { RunListStore } from '../../stores/RunListStore';
 import { useStores } from '../../stores/useStores';
 import type { PageProps } from '../navigation';
@@ -16,28 +15,13 @@ import { NoRuns } from '../parts/NoRuns';
 import { RunItem } from '../parts/RunItem';
 import { LimitBanner } from '../parts/RunsScreen';
 import { SyncFailureNotice } from '../parts/SyncStatus';
+import { ListControls } from './ListControls';
+import { ListSummary } from './ListSummary';
 import { MonthHeading } from './MonthHeading';
-
-const ORDERS = { newest: 'Newest', longest: 'Longest', fastest: 'Fastest' };
-
-const Controls = observer(function Controls({ list }: { list: RunListStore }) {
-  const { space } = useTheme();
-  const years = [
-    { value: null, label: 'All years' },
-    ...list.years.map((year) => ({ value: year, label: String(year) })),
-  ];
-  return (
-    <View style={{ paddingHorizontal: space.lg, gap: space.xs }}>
-      <Segmented label="Order" options={ORDERS} value={list.order} onChange={(order) => list.setOrder(order)} />
-      {list.years.length > 1 && (
-        <Chips label="Year" options={years} value={list.year} onChange={(year) => list.setYear(year)} />
-      )}
-    </View>
-  );
-});
 
 const Empty = observer(function Empty({ list }: { list: RunListStore }) {
   const { runs } = useStores();
+  if (list.isSearched) return <Hint>{formatNoMatch(list.coverage)}</Hint>;
   const reason = list.isAllLocked
     ? 'These runs are locked, so they are listed only under Newest.'
     : 'No runs to show here.';
@@ -46,10 +30,12 @@ const Empty = observer(function Empty({ list }: { list: RunListStore }) {
 
 const Header = observer(function Header({ list }: { list: RunListStore }) {
   const { runs } = useStores();
+  const { space } = useTheme();
   return (
-    <Column $gap="sm">
+    <Column $gap="sm" style={{ paddingTop: space.sm }}>
       {runs.counted.length > 0 && <SyncFailureNotice />}
-      {list.order !== 'newest' && <LimitBanner />}
+      {(list.order !== 'newest' || list.isSearched) && <LimitBanner />}
+      {list.summary && <ListSummary summary={list.summary} />}
     </Column>
   );
 });
@@ -73,15 +59,18 @@ export const RunListPage = observer(function RunListPage({ route }: PageProps<'R
   const headings = useMemo(() => items.flatMap((item, index) => ('heads' in item ? [index + 1] : [])), [items]);
   return (
     <>
-      <Controls list={list} />
+      <ListControls list={list} />
       <FlatList
-        // Another order or year starts at its top.
-        key={`${list.order} ${list.year}`}
+        // Each new choice starts at its top.
+        key={`${list.order} ${list.year} ${list.kind} ${list.query}`}
         testID="run-list"
         tabIndex={0}
         data={items}
         renderItem={renderItem}
         stickyHeaderIndices={headings}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        automaticallyAdjustKeyboardInsets
         initialNumToRender={10}
         windowSize={5}
         ListHeaderComponent={<Header list={list} />}

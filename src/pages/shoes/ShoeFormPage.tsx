@@ -1,4 +1,3 @@
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { observer } from 'mobx-react';
 import { useState } from 'react';
 import { Button } from '../../components/controls/Button';
@@ -14,7 +13,8 @@ import { Text } from '../../components/text/Text';
 import { pastRunsQuestion } from '../../modules/format/shoes';
 import type { ShoeFormStore } from '../../stores/ShoeFormStore';
 import { useStores } from '../../stores/useStores';
-import { useClosesWhenGone, useStack, type PageProps } from '../navigation';
+import { useClosesWhenGone, type PageProps } from '../navigation';
+import { DiscardQuestion } from '../parts/DiscardQuestion';
 
 const PastRunsOffer = observer(function PastRunsOffer({ form }: { form: ShoeFormStore }) {
   if (!form.offer) return null;
@@ -29,19 +29,6 @@ const PastRunsOffer = observer(function PastRunsOffer({ form }: { form: ShoeForm
       onCancel={() => form.withdrawOffer()}
     />
   );
-});
-
-const DiscardQuestion = observer(function DiscardQuestion({ form }: { form: ShoeFormStore }) {
-  const stack = useStack();
-  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
-  usePreventRemove(form.hasUnsavedChanges, ({ data }) => setLeaving(data.action));
-  if (!leaving) return null;
-  function discard(action: NavigationAction) {
-    setLeaving(null);
-    stack.dispatch(action);
-  }
-  const actions = [{ label: 'Discard', kind: 'destructive', onPress: () => discard(leaving) }] as const;
-  return <Dialog title="Discard what you typed?" actions={actions} onCancel={() => setLeaving(null)} />;
 });
 
 export const ShoeFormPage = observer(function ShoeFormPage({ route }: PageProps<'ShoeForm'>) {
@@ -90,7 +77,7 @@ export const ShoeFormPage = observer(function ShoeFormPage({ route }: PageProps<
         />
       )}
       <PastRunsOffer form={form} />
-      <DiscardQuestion form={form} />
+      <DiscardQuestion hasUnsavedChanges={form.hasUnsavedChanges} />
     </Screen>
   );
 });

@@ -5,14 +5,22 @@ import type { Summary } from '../../../interfaces/summary';
 import { climbOf, isHilly } from '../../oneRun/hills/hills';
 import { MIN_RUNS_PER_WINDOW } from '../../oneRun/workout/limits';
 
+export const RUN_KINDS: readonly RunKind[] = ['race', 'intervals', 'hilly', 'treadmill'];
+
 const PLAIN: readonly RunKind[] = [];
 
 export function kindsOf(run: Run, summary: Summary | null, runs: Pick<RunLog, 'entryOf'>): readonly RunKind[] {
   const reps = summary?.reps ?? null;
   const isIntervals = reps === 'laps' || (reps === 'found' && !runs.entryOf('notIntervals', run));
   const hasHills = isHilly(run, climbOf(run, summary));
-  if (!isIntervals && !hasHills && !run.isIndoor) return PLAIN;
-  const kinds: (RunKind | false)[] = [isIntervals && 'intervals', hasHills && 'hilly', run.isIndoor && 'treadmill'];
+  const isRace = Boolean(runs.entryOf('race', run));
+  if (!isRace && !isIntervals && !hasHills && !run.isIndoor) return PLAIN;
+  const kinds: (RunKind | false)[] = [
+    isRace && 'race',
+    isIntervals && 'intervals',
+    hasHills && 'hilly',
+    run.isIndoor && 'treadmill',
+  ];
   return kinds.filter((kind) => kind !== false);
 }
 

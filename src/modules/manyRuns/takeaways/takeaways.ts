@@ -8,7 +8,9 @@ import { MIN_RUNS_PER_WINDOW } from '../../oneRun/workout/limits';
 import { paceSecPerKm } from '../../oneRun/workout/pace';
 import { likeWithLike } from '../counting/kinds';
 import { lastComparedDay, runsWithin, totalsOf, whyNotCompared } from '../volume/totals';
+import { longRunTakeaway } from './longRun';
 
+const MOST_TAKEAWAYS = 3;
 const EARLIER_MONTHS = [-3, -2, -1];
 const VOLUME_DAYS = 28;
 
@@ -66,12 +68,25 @@ function recentDistance(runs: readonly Run[], horizon: Horizon): Takeaway | null
   };
 }
 
-export function findTakeaways(newestFirst: readonly Run[], sources: PaceSources, horizon: Horizon): Takeaway[] {
+/** At most three, the most telling first. */
+export function findTakeaways(
+  newestFirst: readonly Run[],
+  sources: PaceSources,
+  horizon: Horizon,
+  fitness: Takeaway | null = null,
+): Takeaway[] {
   const lately = runsWithin(newestFirst, {
     from: addDays(horizon.today, -2 * VOLUME_DAYS),
     to: addDays(horizon.today, 1),
   });
-  return [monthPace(sources, horizon), recentDistance(lately, horizon)].filter((takeaway) => takeaway !== null);
+  const found = [
+    fitness,
+    longRunTakeaway(lately, sources.paced, horizon),
+    monthPace(sources, horizon),
+    recentDistance(lately, horizon),
+  ].filter((takeaway) => takeaway !== null);
+  // With all four, fitness says more of pace than the month's median does.
+  return found.length > MOST_TAKEAWAYS ? found.filter(({ kind }) => kind !== 'monthPace') : found;
 }
 
 /** With the runs of its own kind. */

@@ -1,4 +1,4 @@
-import type { Bar, Horizon, Period, PeriodTotals, PeriodUnit } from '../../../interfaces/analysis';
+import type { Bar, Horizon, PastPeriod, Period, PeriodTotals, PeriodUnit } from '../../../interfaces/analysis';
 import type { Day, DayRange, Run } from '../../../interfaces/run';
 import {
   addDays,
@@ -10,7 +10,7 @@ import {
   sameDayIn,
   weekStartOf,
 } from '../../basics/calendar/days';
-import { isCut, lastComparedDay, runsWithin, totalsOf, whyNotCompared } from './totals';
+import { isCut, lastComparedDay, longestOf, runsWithin, totalsOf, whyNotCompared } from './totals';
 
 function periodAround(day: Day, unit: PeriodUnit, firstWeekday: number): DayRange {
   if (unit === 'year') return { from: `${day.slice(0, 4)}-01-01`, to: `${day.slice(0, 4)}-12-31` };
@@ -45,11 +45,7 @@ export function barsOf(newestFirst: readonly Run[], unit: PeriodUnit, horizon: H
 
 function totalsWithin(runs: readonly Run[], days: DayRange): PeriodTotals {
   const within = runsWithin(runs, days);
-  const longest = within.reduce<Run | null>(
-    (found, run) => (found && found.distanceM >= run.distanceM ? found : run),
-    null,
-  );
-  return { ...totalsOf(within), ...days, longest };
+  return { ...totalsOf(within), ...days, longest: longestOf(within) };
 }
 
 const dayBefore = (day: Day, unit: PeriodUnit) =>
@@ -73,4 +69,26 @@ export function periodOf(runs: readonly Run[], unit: PeriodUnit, horizon: Horizo
     whyNot,
     compared: isShorter ? totalsWithin(runs, { from: days.from, to: sameDayIn(monthOf(lastDay), to) }) : current,
   };
+}
+
+/** A week is held against the mean of this many. */
+const USUAL_WEEKS = 4;
+
+/** The mean of the four weeks before a week, else the month or year before. Null where that is not whole. */
+export function usualBefore(runs: readonly Run[], from: Day, unit: PeriodUnit, horizon: Horizon): number | null {
+  const days = {
+    from: unit === 'week' ? addDays(from, -7 * USUAL_WEEKS) : dayBefore(from, unit),
+    to: addDays(from, -1),
+  };
+  if (whyNotCompared(days, horizon)) return null;
+  return totalsOf(runsWithin(runs, days)).distanceM / (unit === 'week' ? USUAL_WEEKS : 1);
+}
+
+/** The one before the period in progress. Null if that has a run, or this has none either. */
+export function pastPeriodOf(runs: readonly Run[], { unit, current }: Period, horizon: Horizon): PastPeriod | null {
+  if (current.runs > 0) return null;
+  const days = periodAround(addDays(current.from, -1), unit, horizon.firstWeekday);
+  const totals = totalsWithin(runs, days);
+  if (totals.runs === 0) return null;
+  return { unit, totals, partial: isCut(days.from, horizon), usualM: usualBefore(runs, days.from, unit, horizon) };
 }

@@ -35,3 +35,6 @@ export function whyNotCompared({ from, to }: DayRange, horizon: Horizon): NoComp
   const isLate = startDay > addDays(from, LATE_START_DAYS) || (startDay > to && startDay > from);
   return isLate ? { reason: 'lateStart', startDay } : null;
 }
+
+export const longestOf = (runs: readonly Run[]): Run | null =>
+  runs.reduce<Run | null>((found, run) => (found && found.distanceM >= run.distanceM ? found : run), null);

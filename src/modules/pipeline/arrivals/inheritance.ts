@@ -7,6 +7,8 @@ import { areSameRun } from '../../manyRuns/counting/duplicates';
 const SHARED_KINDS: readonly RunEntryKind[] = [
   'leftOut',
   'notIntervals',
+  'race',
+  'label',
   'arrival',
   'heldBest',
   'matchedRoute',

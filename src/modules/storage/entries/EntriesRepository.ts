@@ -1,3 +1,4 @@
+import { mapObjIndexed, sum } from 'ramda';
 import type { Entries, EntriesChange, RunEntry, RunEntryKind } from '../../../interfaces/entries';
 import type { KeptSqlPort, SqlConnection } from '../../../interfaces/sql';
 import { StorageError } from '../../basics/failures/errors';
@@ -5,7 +6,7 @@ import { logFailure } from '../../basics/failures/failureOf';
 import { Database } from '../database/Database';
 import { deleteByIds, upsert, type Row } from '../database/statements';
 import { NO_ENTRIES } from './applyChange';
-import { toRoute, toRouteRow, toRunEntryRow, toShoe, toShoeRow } from './entryRows';
+import { TABLE_NAMES, TABLES, toRunEntryRow, type RecordOf, type TableName } from './entryRows';
 import { rescueEntries } from './rescue';
 
 /** As JSON, because thousands of rows cost far more than one text on the way out of SQLite. */
@@ -17,33 +18,32 @@ async function readRunEntries(sql: SqlConnection): Promise<Entries['byRun']> {
   return { ...NO_ENTRIES.byRun, ...Object.fromEntries(maps) };
 }
 
-async function readTable<Entry>(sql: SqlConnection, table: string, key: string, read: (row: Row) => Entry | null) {
-  const rows = await sql.all<Row>(`SELECT * FROM ${table} ORDER BY ${key}`);
+async function readTable<Name extends TableName>(sql: SqlConnection, name: Name) {
+  const { key, read } = TABLES[name];
+  const rows = await sql.all<Row>(`SELECT * FROM ${name} ORDER BY ${key}`);
   const entries = rows.map(read);
   const lostKeys = rows.filter((_, index) => entries[index] === null).map((row) => row[key]);
-  const dropLost = () => deleteByIds(sql, table, lostKeys, key);
-  return { entries: entries.filter((entry) => entry !== null), lostCount: lostKeys.length, dropLost };
+  return { entries: entries.filter((entry) => entry !== null), lostKeys };
 }
 
-const readRoutes = (sql: SqlConnection) => readTable(sql, 'routes', 'number', toRoute);
-const readShoes = (sql: SqlConnection) => readTable(sql, 'shoes', 'id', toShoe);
+const writeTable = <Name extends TableName>(sql: SqlConnection, name: Name, entries: readonly RecordOf<Name>[] = []) =>
+  upsert(sql, name, entries.map(TABLES[name].toRow));
 
 const writeSetAside = (sql: SqlConnection, wasSetAside: boolean) =>
   upsert(sql, 'flags', [{ name: 'wasSetAside', value: Number(wasSetAside) }]);
 
 async function write(sql: SqlConnection, change: EntriesChange): Promise<void> {
-  const { runEntries = [], routes = [], shoes = [], deletedShoeId } = change;
+  const { runEntries = [], deletedShoeId } = change;
   await upsert(sql, 'run_entries', runEntries.map(toRunEntryRow));
-  await upsert(sql, 'routes', routes.map(toRouteRow));
-  await upsert(sql, 'shoes', shoes.map(toShoeRow));
+  for (const name of TABLE_NAMES) await writeTable(sql, name, change[name]);
   if (deletedShoeId !== undefined) await sql.run('DELETE FROM shoes WHERE id = ?', [deletedShoeId]);
   if (!change.acknowledgesLoss) return;
   await writeSetAside(sql, false);
-  for (const table of [await readRoutes(sql), await readShoes(sql)]) await table.dropLost();
+  for (const name of TABLE_NAMES) await deleteByIds(sql, name, (await readTable(sql, name)).lostKeys, TABLES[name].key);
 }
 
 async function isBlank(sql: SqlConnection): Promise<boolean> {
-  const anyRow = ['flags', 'shoes', 'routes', 'run_entries'].map((table) => `SELECT 1 FROM ${table}`);
+  const anyRow = ['flags', 'run_entries', ...TABLE_NAMES].map((table) => `SELECT 1 FROM ${table}`);
   return (await sql.all(`${anyRow.join(' UNION ALL ')} LIMIT 1`)).length === 0;
 }
 
@@ -60,16 +60,23 @@ export class EntriesRepository {
       if (verdict !== 'ok') throw new StorageError(`The database disk image is malformed: ${verdict}`);
       if (await isBlank(sql)) await this.takeOverFromSetAside(sql);
 
-      const routes = await readRoutes(sql);
-      const shoes = await readShoes(sql);
-      const lostCount = routes.lostCount + shoes.lostCount;
+      const tables = {
+        routes: await readTable(sql, 'routes'),
+        shoes: await readTable(sql, 'shoes'),
+        labels: await readTable(sql, 'labels'),
+        goals: await readTable(sql, 'goals'),
+      };
+      const lostRows = mapObjIndexed(({ lostKeys }) => lostKeys.length, tables);
+      const lostCount = sum(Object.values(lostRows));
       if (lostCount > 0) logFailure('loading entries', `Damaged rows: ${lostCount}`);
       const wasSetAside = (await sql.all("SELECT 1 FROM flags WHERE name = 'wasSetAside' AND value")).length > 0;
       return {
         byRun: await readRunEntries(sql),
-        routes: routes.entries,
-        shoes: shoes.entries,
-        loss: wasSetAside || lostCount > 0 ? { wasSetAside, routes: routes.lostCount, shoes: shoes.lostCount } : null,
+        routes: tables.routes.entries,
+        shoes: tables.shoes.entries,
+        labels: tables.labels.entries,
+        goals: tables.goals.entries,
+        loss: wasSetAside || lostCount > 0 ? { wasSetAside, rows: lostRows } : null,
       };
     });
   }

@@ -1,4 +1,4 @@
-import { groupBy, uniqBy } from 'ramda';
+import { groupBy, sortBy, uniqBy } from 'ramda';
 import type { Entries, EntriesChange } from '../../../interfaces/entries';
 
 export const NO_ENTRIES: Entries = {
@@ -6,6 +6,8 @@ export const NO_ENTRIES: Entries = {
     chosen: new Map(),
     leftOut: new Map(),
     notIntervals: new Map(),
+    race: new Map(),
+    label: new Map(),
     arrival: new Map(),
     heldBest: new Map(),
     matchedRoute: new Map(),
@@ -15,14 +17,16 @@ export const NO_ENTRIES: Entries = {
   },
   routes: [],
   shoes: [],
+  labels: [],
+  goals: [],
   loss: null,
 };
 
 export const isEmptyChange = (change: EntriesChange): boolean =>
   Object.values(change).every((part) => Array.isArray(part) && part.length === 0);
 
-const merged = <Row>(rows: readonly Row[], changed: readonly Row[] = [], keyOf: (row: Row) => number) =>
-  changed.length === 0 ? rows : uniqBy(keyOf, [...changed, ...rows]).sort((a, b) => keyOf(a) - keyOf(b));
+const merged = <Row>(rows: readonly Row[], changed: readonly Row[] = [], keyOf: (row: Row) => number | string) =>
+  changed.length === 0 ? rows : sortBy(keyOf, uniqBy(keyOf, [...changed, ...rows]));
 
 /** What the database holds after the change. The parts that it leaves alone stay the same objects. */
 export function applyChange(entries: Entries, change: EntriesChange): Entries {
@@ -37,6 +41,8 @@ export function applyChange(entries: Entries, change: EntriesChange): Entries {
     byRun,
     routes: merged(entries.routes, change.routes, ({ number }) => number),
     shoes: change.deletedShoeId === undefined ? shoes : shoes.filter(({ id }) => id !== change.deletedShoeId),
+    labels: merged(entries.labels, change.labels, ({ id }) => id),
+    goals: merged(entries.goals, change.goals, ({ unit }) => unit),
     loss: change.acknowledgesLoss ? null : entries.loss,
   };
 }

@@ -1,4 +1,12 @@
-import type { RouteEntry, RunEntry, RunEntryKind, Shoe } from '../../../interfaces/entries';
+import type {
+  EntryRecords,
+  Goal,
+  RouteEntry,
+  RunEntry,
+  RunEntryKind,
+  RunLabel,
+  Shoe,
+} from '../../../interfaces/entries';
 import { isDay } from '../../basics/calendar/days';
 import type { Row } from '../database/statements';
 import { NO_ENTRIES } from './applyChange';
@@ -16,7 +24,7 @@ export function toRunEntry({ kind, run_id: runId, value }: Row): RunEntry | null
   return isSound ? { kind: kind as RunEntryKind, runId, value } : null;
 }
 
-export const toRouteRow = (route: RouteEntry): Row => ({
+const toRouteRow = (route: RouteEntry): Row => ({
   number: route.number,
   name: route.name,
   first_run_id: route.firstRunId,
@@ -25,7 +33,7 @@ export const toRouteRow = (route: RouteEntry): Row => ({
   deleted_day: route.deletedDay,
 });
 
-export function toRoute(row: Row): RouteEntry | null {
+function toRoute(row: Row): RouteEntry | null {
   const { number, name, first_run_id: firstRunId, merged_into: mergedInto } = row;
   if (!isNumber(number) || !isText(firstRunId)) return null;
   if ((name !== null && !isText(name)) || (mergedInto !== null && !isNumber(mergedInto))) return null;
@@ -33,7 +41,7 @@ export function toRoute(row: Row): RouteEntry | null {
   return { number, name, firstRunId, mergedInto, isDeleted: row.is_deleted === 1, deletedDay };
 }
 
-export const toShoeRow = (shoe: Shoe): Row => ({
+const toShoeRow = (shoe: Shoe): Row => ({
   id: shoe.id,
   name: shoe.name,
   start_day: shoe.startDay,
@@ -43,9 +51,34 @@ export const toShoeRow = (shoe: Shoe): Row => ({
   is_retired: Number(shoe.isRetired),
 });
 
-export function toShoe(row: Row): Shoe | null {
+function toShoe(row: Row): Shoe | null {
   const { id, name, start_day: startDay, limit_m: limitM, starting_m: startingM } = row;
   if (!isNumber(id) || !isText(name) || !isDay(startDay)) return null;
   if (!isNumber(startingM) || (limitM !== null && !isNumber(limitM))) return null;
   return { id, name, startDay, limitM, startingM, isDefault: row.is_default === 1, isRetired: row.is_retired === 1 };
 }
+
+const toLabel = ({ id, name, note }: Row): RunLabel | null =>
+  isNumber(id) && isText(name) && isText(note) ? { id, name, note } : null;
+
+const toGoal = ({ unit, distance_m: distanceM }: Row): Goal | null =>
+  (unit === 'week' || unit === 'year') && (distanceM === null || isNumber(distanceM)) ? { unit, distanceM } : null;
+
+export type TableName = keyof EntryRecords;
+export type RecordOf<Name extends TableName> = EntryRecords[Name][number];
+
+interface Table<Entry> {
+  /** The column, and the field, that tells one row from another. */
+  readonly key: keyof Entry & string;
+  readonly toRow: (entry: Entry) => Row;
+  readonly read: (row: Row) => Entry | null;
+}
+
+export const TABLES: { readonly [Name in TableName]: Table<RecordOf<Name>> } = {
+  routes: { key: 'number', toRow: toRouteRow, read: toRoute },
+  shoes: { key: 'id', toRow: toShoeRow, read: toShoe },
+  labels: { key: 'id', toRow: ({ id, name, note }) => ({ id, name, note }), read: toLabel },
+  goals: { key: 'unit', toRow: ({ unit, distanceM }) => ({ unit, distance_m: distanceM }), read: toGoal },
+};
+
+export const TABLE_NAMES = Object.keys(TABLES) as TableName[];

@@ -35,9 +35,14 @@ const FORMAT_3 = `
   UPDATE OR REPLACE run_entries SET kind = 'defaultShoe'
   WHERE kind = 'shoe' AND value IN (SELECT id FROM shoes WHERE is_default)`;
 
+const FORMAT_4 = `
+  CREATE TABLE labels (id INTEGER PRIMARY KEY, name TEXT NOT NULL, note TEXT NOT NULL) STRICT;
+
+  CREATE TABLE goals (unit TEXT PRIMARY KEY, distance_m REAL) STRICT, WITHOUT ROWID`;
+
 /** Without a write-ahead log, so that each save is in the one file, and on disk, when it is reported done. */
 export const ENTRIES_FORMAT: DatabaseFormat = {
   pragmas: 'PRAGMA journal_mode = DELETE; PRAGMA synchronous = FULL',
-  migrations: [FORMAT_1, FORMAT_2, FORMAT_3],
+  migrations: [FORMAT_1, FORMAT_2, FORMAT_3, FORMAT_4],
   isCache: false,
 };

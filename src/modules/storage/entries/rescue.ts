@@ -2,7 +2,7 @@ import type { EntriesChange } from '../../../interfaces/entries';
 import type { SqlConnection } from '../../../interfaces/sql';
 import { logFailure } from '../../basics/failures/failureOf';
 import type { Row } from '../database/statements';
-import { toRoute, toRunEntry, toShoe } from './entryRows';
+import { TABLES, toRunEntry, type TableName } from './entryRows';
 
 const PAGE_SIZE = 50;
 
@@ -29,9 +29,14 @@ async function rescueTable<Entry>(sql: SqlConnection, table: string, key: string
   return [...fromStart.rows, ...fromEnd].map(read).filter((entry) => entry !== null);
 }
 
+const rescueRecords = <Name extends TableName>(sql: SqlConnection, name: Name) =>
+  rescueTable(sql, name, [TABLES[name].key], TABLES[name].read);
+
 /** All that can still be read of a damaged file, which is left as it is. */
 export const rescueEntries = async (sql: SqlConnection): Promise<EntriesChange> => ({
   runEntries: await rescueTable(sql, 'run_entries', ['kind', 'run_id'], toRunEntry),
-  routes: await rescueTable(sql, 'routes', ['number'], toRoute),
-  shoes: await rescueTable(sql, 'shoes', ['id'], toShoe),
+  routes: await rescueRecords(sql, 'routes'),
+  shoes: await rescueRecords(sql, 'shoes'),
+  labels: await rescueRecords(sql, 'labels'),
+  goals: await rescueRecords(sql, 'goals'),
 });

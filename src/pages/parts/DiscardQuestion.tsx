@@ -1,0 +1,20 @@
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState } from 'react';
+import { Dialog } from '../../components/feedback/Dialog';
+import { useStack } from '../navigation';
+
+/** Asks before a form is left with what was typed into it. */
+export function DiscardQuestion({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }) {
+  const stack = useStack();
+  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
+  usePreventRemove(hasUnsavedChanges, ({ data }) => setLeaving(data.action));
+  if (!leaving) return null;
+
+  function discard(action: NavigationAction) {
+    setLeaving(null);
+    stack.dispatch(action);
+  }
+
+  const actions = [{ label: 'Discard', kind: 'destructive', onPress: () => discard(leaving) }] as const;
+  return <Dialog title="Discard what you typed?" actions={actions} onCancel={() => setLeaving(null)} />;
+}

@@ -1,0 +1,50 @@
+import { makeObservable } from 'mobx';
+import type { RunLabel } from '../interfaces/entries';
+import type { Run } from '../interfaces/run';
+import { nextNumber } from '../modules/basics/maths/nextNumber';
+import { EntriesStore } from './EntriesStore';
+import { kept } from './kept';
+import { RunsStore } from './RunsStore';
+
+export interface RunEdit {
+  readonly name: string;
+  readonly note: string;
+  readonly isRace: boolean;
+}
+
+/** What the runner has written about their runs. */
+export class LabelsStore {
+  constructor(
+    private readonly runs: RunsStore,
+    private readonly entries: EntriesStore,
+  ) {
+    makeObservable<this, 'byId'>(this, { byId: kept });
+  }
+
+  private get byId(): ReadonlyMap<number, RunLabel> {
+    return new Map(this.entries.labels.map((label) => [label.id, label]));
+  }
+
+  of(run: Run): RunLabel | null {
+    return this.byId.get(this.runs.entryOf('label', run) ?? -1) ?? null;
+  }
+
+  editOf(run: Run): RunEdit {
+    const { name = '', note = '' } = this.of(run) ?? {};
+    return { name, note, isRace: Boolean(this.runs.entryOf('race', run)) };
+  }
+
+  /** Resolves to the message to show when nothing was saved. */
+  save(run: Run, { name, note, isRace }: RunEdit): Promise<string | null> {
+    const { runs, entries } = this;
+    return entries.save(() => {
+      // A duplicate may have taken its place while the runner typed.
+      const counted = runs.countedFor(run.id) ?? run;
+      const id = this.of(counted)?.id ?? nextNumber(this.byId.keys(), entries.byRun('label').values());
+      return {
+        labels: [{ id, name, note }],
+        runEntries: [...runs.entriesFor('label', counted, id), ...runs.entriesFor('race', counted, Number(isRace))],
+      };
+    });
+  }
+}
