@@ -56,6 +56,18 @@ const recording = v.object({
   ),
 });
 
+/** In milliseconds this is March 1973, and in seconds it lies 3,000 years ahead. */
+const LEAST_TIME_MS = 1e11;
+
+/** Real stores hold the odd date in 1970, so most of the times decide. */
+function checkMilliseconds(times: number[], what: string): void {
+  const inSeconds = times.filter((time) => time < LEAST_TIME_MS);
+  if (inSeconds.length * 2 > times.length)
+    throw new Error(
+      `the times of its ${what}, such as ${inSeconds[0]}, look like seconds. They must be milliseconds since 1970.`,
+    );
+}
+
 /** Throws an error that says what is wrong, and where. */
 export function parseRecording(json: string): History {
   const result = v.safeParse(recording, JSON.parse(json), { abortEarly: true });
@@ -63,6 +75,19 @@ export function parseRecording(json: string): History {
 
   const { workouts } = result.output;
   const { vo2max, restingHeartRate, ...byKind } = result.output.samples;
+  checkMilliseconds(
+    workouts.map(({ start }) => start),
+    'workouts',
+  );
+  checkMilliseconds(
+    workouts.flatMap(({ route }) => route.slice(0, 1).map(([timeMs]) => timeMs)),
+    'routes',
+  );
+  for (const [kind, list] of Object.entries(result.output.samples))
+    checkMilliseconds(
+      list.map(([startMs]) => startMs),
+      `${kind} samples`,
+    );
   const uuids = new Set(workouts.map(({ uuid }) => uuid));
   const LOOSE = '';
   const ownerOf = ([, , , , owner]: RecordedSample) => (owner && uuids.has(owner) ? owner : LOOSE);

@@ -5,8 +5,10 @@ import { createStores } from '../createStores';
 import { FAVOURITES, generateHistory } from '../history/generatedHistory';
 import { generateRun } from '../history/generatedRun';
 import type { History } from '../history/types';
+import type { Clock } from '../src/interfaces/ports';
 import { nextNumber } from '../src/modules/basics/maths/nextNumber';
 import { READ_TYPES } from '../src/modules/device/health/healthKitTypes';
+import { systemClock } from '../src/modules/device/system/systemClock';
 import { RUNS_DATABASE } from '../src/modules/storage/cache/format';
 import { ENTRIES_DATABASE } from '../src/modules/storage/entries/format';
 import { SETTINGS_KEY, UNLOCKED_KEY } from '../src/modules/storage/settings/settingsStorage';
@@ -15,7 +17,7 @@ import { AppStateStandIn } from '../stand-ins/AppStateStandIn';
 import { HealthKitStandIn } from '../stand-ins/HealthKitStandIn';
 import { IapStandIn } from '../stand-ins/IapStandIn';
 import { NotificationsStandIn } from '../stand-ins/NotificationsStandIn';
-import { keptRecording } from './recordingFile';
+import { forgetFile, keptHistory } from './keptFile';
 import {
   loadState,
   newState,
@@ -37,7 +39,8 @@ const NOTES = [
 ];
 
 async function historyOf({ history, createdMs, seed }: SavedState): Promise<History> {
-  if (typeof history === 'string') return keptRecording(history);
+  if (typeof history === 'string') return keptHistory(history);
+  await forgetFile();
   return generateHistory({
     runs: history,
     endMs: createdMs,
@@ -46,10 +49,19 @@ async function historyOf({ history, createdMs, seed }: SavedState): Promise<Hist
   });
 }
 
+function sinceLastRunMs({ entries }: History): number {
+  const nowMs = Date.now();
+  const endsMs = entries
+    .filter(({ workout }) => workout.activityType === 'running' && workout.end <= nowMs)
+    .map(({ workout }) => workout.end);
+  return endsMs.length > 0 ? nowMs - Math.max(...endsMs) : 0;
+}
+
 /** The phone that the preview plays. SQLite and async-storage are the real libraries' web builds. */
 export class BrowserPhone {
   readonly stores: RootStore;
   readonly notifications: NotificationsStandIn;
+  private readonly clock: Clock;
   private readonly health: HealthKitStandIn;
   private readonly appStore = new IapStandIn();
   private readonly appState = new AppStateStandIn();
@@ -79,7 +91,9 @@ export class BrowserPhone {
     readonly state: SavedState,
     history: History,
   ) {
-    this.health = new HealthKitStandIn(history, Date.now);
+    const behindMs = state.isAsOfLastRun ? sinceLastRunMs(history) : 0;
+    this.clock = { ...systemClock, nowMs: () => Date.now() - behindMs };
+    this.health = new HealthKitStandIn(history, this.clock.nowMs);
     this.health.askedTypes = new Set(state.askedTypes as ObjectTypeIdentifier[]);
     this.appStore.account = state.account;
     this.notifications = new NotificationsStandIn(() => this.appState.currentState === 'active');
@@ -106,6 +120,7 @@ export class BrowserPhone {
       storage,
       locale: { measurementSystem: MILE_REGIONS.includes(getLocales()[0].regionCode ?? '') ? 'us' : 'metric' },
       getCalendars,
+      clock: this.clock,
       appState: this.appState,
       openSettings: async () => alert('On an iPhone, the system settings open here.'),
     });
@@ -121,7 +136,7 @@ export class BrowserPhone {
   }
 
   addRun(run: Omit<AddedRun, 'addedAtMs'>): void {
-    this.edit({ ...run, addedAtMs: Date.now() });
+    this.edit({ ...run, addedAtMs: this.clock.nowMs() });
   }
 
   /** While the app is closed, it learns of the deletion only when it next opens. */
@@ -168,7 +183,7 @@ export class BrowserPhone {
     this.appState.change('active');
   }
 
-  reopen(change: Partial<Pick<SavedState, 'loses' | 'launchTap'>> = {}): void {
+  reopen(change: Partial<Pick<SavedState, 'loses' | 'launchTap' | 'isAsOfLastRun'>> = {}): void {
     Object.assign(this.state, change);
     location.reload();
   }

@@ -2,32 +2,7 @@ import { STORE_ANSWERS } from '../stand-ins/IapStandIn';
 import { PERMISSION_STATES, type PermissionState } from '../stand-ins/NotificationsStandIn';
 import { AddRunForm } from './AddRunForm';
 import { BrowserPhone } from './BrowserPhone';
-import { keepRecording } from './recordingFile';
 import type { World } from './savedState';
-
-const HISTORY_SIZES = [0, 1, 21, 143, 2000];
-
-export function HistoryControls({ onError }: { onError: (error: Error) => void }) {
-  const load = (file: File) => keepRecording(file).then(() => BrowserPhone.switchTo(file.name), onError);
-  return (
-    <fieldset>
-      <legend>Start over with</legend>
-      {HISTORY_SIZES.map((runs) => (
-        <button key={runs} onClick={() => BrowserPhone.switchTo(runs)}>
-          {runs} generated
-        </button>
-      ))}
-      <label>
-        A recording{' '}
-        <input
-          type="file"
-          accept=".json,.gz"
-          onChange={({ target }) => void (target.files?.[0] && load(target.files[0]))}
-        />
-      </label>
-    </fieldset>
-  );
-}
 
 export function PhoneControls({ phone }: { phone: BrowserPhone }) {
   // Health tells the app of few changes, so each of these ends by returning to it.

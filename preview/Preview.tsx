@@ -2,7 +2,8 @@ import { useEffect, useState } from 'react';
 import { App } from '../src/pages/App';
 import { Banner } from './Banner';
 import { BrowserPhone } from './BrowserPhone';
-import { HistoryControls, PhoneControls } from './Controls';
+import { PhoneControls } from './Controls';
+import { HistoryControls } from './HistoryControls';
 import './preview.css';
 
 const launch = BrowserPhone.launch();
@@ -27,9 +28,8 @@ export function Preview() {
         )}
       </main>
       <aside aria-label="Preview controls">
+        <HistoryControls phone={phone} />
         {phone && <PhoneControls phone={phone} />}
-        <HistoryControls onError={setError} />
-        {phone && error && <p role="alert">{error.message}</p>}
       </aside>
     </div>
   );

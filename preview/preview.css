@@ -83,3 +83,11 @@
     overflow-y: auto;
   }
 }
+
+.preview aside p {
+  margin: 0;
+}
+.preview aside [role='alert'] {
+  font-weight: 600;
+  overflow-wrap: anywhere;
+}

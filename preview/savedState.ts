@@ -25,8 +25,10 @@ export interface World {
 
 /** All that the simulated phone remembers, so that reloading the page is reopening the app. */
 export interface SavedState extends World {
-  /** How many runs to generate, or the name of the loaded recording. */
+  /** How many runs to generate, or the name of the loaded file. */
   history: number | string;
+  /** The phone's clock is set back to the end of that file's last run. */
+  isAsOfLastRun: boolean;
   seed: number;
   /** When the generated history ends. */
   createdMs: number;
@@ -40,12 +42,13 @@ export interface SavedState extends World {
   loses: 'nothing' | 'cache' | 'everything';
 }
 
-const KEY = 'preview-2';
-const DEFAULT_RUNS = 143;
+const KEY = 'preview-3';
+export const DEFAULT_RUNS = 143;
 const MAX_RUNS = 20_000;
 
 export const newState = (history: SavedState['history'], seed = 1): SavedState => ({
   history,
+  isAsOfLastRun: false,
   seed,
   createdMs: Date.now(),
   edits: [],

@@ -1,11 +1,11 @@
 import moment from 'moment';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { readRecordingFile } from '../history/readRecordingFile';
+import { readHistoryPath } from '../history/readHistoryPath';
 import { buildReport } from './buildReport';
 
 const USAGE =
-  'Usage: npm run -s report -- RECORDING [--unlocked] [--max-hr N] [--units km|mi] [--now ISO] [--condensed] [--week-start mon|sun]';
+  'Usage: npm run -s report -- EXPORT_OR_RECORDING [--unlocked] [--max-hr N] [--units km|mi] [--now ISO] [--condensed] [--week-start mon|sun]';
 
 async function main(): Promise<void> {
   const { values, positionals } = parseArgs({
@@ -29,7 +29,7 @@ async function main(): Promise<void> {
   if (!now.isValid()) throw new Error(`--now "${values.now}": use an ISO date, such as 2026-01-31T12:00:00Z.`);
 
   // npm runs scripts in the project's root, but the path is meant from where it was typed.
-  const history = readRecordingFile(resolve(process.env.INIT_CWD ?? '', positionals[0]));
+  const history = await readHistoryPath(resolve(process.env.INIT_CWD ?? '', positionals[0]));
   const report = await buildReport(history, {
     unlocked: values.unlocked,
     maxHr: values['max-hr'],

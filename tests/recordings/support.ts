@@ -1,12 +1,15 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { gunzipSync } from 'node:zlib';
 import { median, memoizeWith } from 'ramda';
-import { readRecordingFile } from '../../history/readRecordingFile';
+import { parseRecording } from '../../history/recording';
 import { runReportIn } from '../support/report';
 
 export const pathOf = (file) => join(process.env.RECORDINGS ?? '../shared/recordings', file);
 
-export const historyOf = memoizeWith(String, (name) => readRecordingFile(pathOf(`${name}.json.gz`)));
+export const historyOf = memoizeWith(String, (name) =>
+  parseRecording(String(gunzipSync(readFileSync(pathOf(`${name}.json.gz`))))),
+);
 
 export const deviceOf = memoizeWith(String, (name) => JSON.parse(readFileSync(pathOf(`${name}.device.json`), 'utf8')));
 
