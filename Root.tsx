@@ -8,6 +8,7 @@ import * as notifications from 'expo-notifications';
 import * as sqlite from 'expo-sqlite';
 import { AppState } from 'react-native';
 import { createStores } from './createStores';
+import privacyPolicy from './docs/privacy.md';
 import { App } from './src/pages/App';
 
 /** expo-sqlite's default folder, which it makes when it first opens a file there. */
@@ -28,6 +29,7 @@ const stores = createStores({
   appState: AppState,
   openSettings,
   getCalendars,
+  privacyPolicy,
 });
 void stores.start();
 

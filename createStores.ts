@@ -34,6 +34,8 @@ export interface Libraries extends SystemLibraries {
   readonly databaseFolder: DatabaseFolder;
   readonly storage: KeyValueLibrary;
   readonly locale: Parameters<typeof unitsOfLocale>[0] & SystemLibraries['locale'];
+  /** The text of docs/privacy.md. */
+  readonly privacyPolicy: string;
   readonly clock?: Clock;
 }
 
@@ -47,7 +49,7 @@ export function createStores(libraries: Libraries): RootStore {
     settings: createSettingsStorage(libraries.storage, unitsOfLocale(libraries.locale)),
     purchases: new ExpoIapAdapter(libraries.iap, config.expo.extra.unlockProductId),
     notifications: createNotificationsAdapter(libraries.notifications),
-    system: createSystemAdapter(libraries, config.expo),
+    system: createSystemAdapter(libraries, { ...config.expo, privacyPolicy: libraries.privacyPolicy }),
     clock,
   });
 }

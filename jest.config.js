@@ -12,23 +12,24 @@ const inNode = (displayName, pattern) => ({
   ...shared,
   displayName,
   testMatch: [`<rootDir>/${pattern}`],
-  transform: { '\\.tsx?$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+});
+
+/** With React Native's and Expo's code for iOS. */
+const onIos = (displayName, pattern) => ({
+  ...inNode(displayName, pattern),
+  preset: 'jest-expo',
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/nativeModules.ts'],
+  transformIgnorePatterns: transformIgnorePatterns.map((ignored) =>
+    ignored.replace('(?!(', '(?!(mobx|gifted-charts-core|react-error-boundary|'),
+  ),
 });
 
 module.exports = {
   testTimeout: 120_000,
   projects: [
     inNode('logic', '{src,history,scripts,tests/project}/**/*.test.ts'),
-    {
-      ...shared,
-      displayName: 'screens',
-      preset: 'jest-expo',
-      testMatch: ['<rootDir>/src/**/*.test.tsx'],
-      setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/nativeModules.ts'],
-      transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-        pattern.replace('(?!(', '(?!(mobx|gifted-charts-core|react-error-boundary|'),
-      ),
-    },
+    onIos('screens', 'src/**/*.test.tsx'),
+    onIos('libraries', 'tests/libraries/*.test.ts'),
     inNode('browser', 'tests/browser/*.test.ts'),
     inNode('recordings', 'tests/recordings/*.test.ts'),
     inNode('ios', 'tests/ios/*.test.ts'),

@@ -2,6 +2,7 @@ import type { ObjectTypeIdentifier } from '@kingstinct/react-native-healthkit/ty
 import storage from '@react-native-async-storage/async-storage';
 import { getCalendars, getLocales } from 'expo-localization';
 import { createStores } from '../createStores';
+import privacyPolicy from '../docs/privacy.md';
 import { FAVOURITES, generateHistory } from '../history/generatedHistory';
 import { generateRun } from '../history/generatedRun';
 import type { History } from '../history/types';
@@ -120,6 +121,7 @@ export class BrowserPhone {
       storage,
       locale: { measurementSystem: MILE_REGIONS.includes(getLocales()[0].regionCode ?? '') ? 'us' : 'metric' },
       getCalendars,
+      privacyPolicy,
       clock: this.clock,
       appState: this.appState,
       openSettings: async () => alert('On an iPhone, the system settings open here.'),

@@ -12,6 +12,9 @@ export async function describeStored(app: RootStore, openedId: string) {
     zones: app.paceHeart.zones,
     shoes: app.shoes.wear,
     leftOut: app.bests.leftOut.map(({ id }) => id),
+    labels: app.runs.visible.map((each) => app.labels.editOf(each)),
+    goalsM: [app.goals.distanceOf('week'), app.goals.distanceOf('year')],
+    zoneLimits: app.zones.limits,
     notifications: { notifyBests, notifyWasOffered },
     opened: { id: run?.id, avgHr, splits, form, routeWidthM: outline?.widthM },
   };

@@ -22,6 +22,9 @@ async function makeEntries(app: RootStore): Promise<void> {
   await bests.setLeftOut(bests.topOf('5k')[0].run, true);
   await runs.choose(runs.duplicatesOf(contested)[0]);
   await notifications.setOn(true);
+  await app.labels.save(contested, { name: 'Harbour 10 k 🎉', note: 'Rain.\n“100%” worth it.', isRace: true });
+  await Promise.all([app.goals.set('week', '25'), app.goals.set('year', '1000')]);
+  await app.settings.setOwnLimits(['100', '125', '145', '160', '175']);
   const form = app.editShoe();
   form.change({ name: 'Pegasus', startDay: '2026-06-01', limit: '400', starting: '12.5' });
   await form.submit(true);

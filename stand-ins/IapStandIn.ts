@@ -79,7 +79,15 @@ export class IapStandIn {
   }
 
   readonly library: IapLibrary = {
-    purchaseUpdatedListener: (listener) => this.subscribe('purchaseUpdatedListener', this.purchaseListeners, listener),
+    purchaseUpdatedListener: (listener) => {
+      // The library tells a listener of each transaction once, so a refund of one that it has heard of is dropped.
+      const heardIds = new Set<string>();
+      return this.subscribe('purchaseUpdatedListener', this.purchaseListeners, (purchase: Purchase) => {
+        if (heardIds.has(purchase.id)) return;
+        heardIds.add(purchase.id);
+        listener(purchase);
+      });
+    },
     purchaseErrorListener: (listener) => this.subscribe('purchaseErrorListener', this.errorListeners, listener),
 
     initConnection: async () => {

@@ -1,6 +1,6 @@
-import { mkdirSync } from 'node:fs';
+import { mkdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { createStores } from '../createStores';
+import { createStores, type Libraries } from '../createStores';
 import type { History } from '../history/types';
 import type { Clock } from '../src/interfaces/ports';
 import type { KeyValueLibrary } from '../src/modules/storage/settings/settingsStorage';
@@ -10,6 +10,8 @@ import { HealthKitStandIn } from './HealthKitStandIn';
 import { IapStandIn } from './IapStandIn';
 import { NotificationsStandIn } from './NotificationsStandIn';
 import { SqliteStandIn } from './SqliteStandIn';
+
+const PRIVACY_POLICY = readFileSync(join(__dirname, '../docs/privacy.md'), 'utf8');
 
 /** Everything around the app, for the report, the benchmark and the tests. It outlasts each launch. */
 export class NodePhone {
@@ -60,7 +62,7 @@ export class NodePhone {
   }
 
   /** The app's stores, not yet started. */
-  createApp(): RootStore {
+  createApp(replaced: Partial<Libraries> = {}): RootStore {
     return createStores({
       healthKit: this.health.library,
       iap: this.appStore.library,
@@ -74,6 +76,8 @@ export class NodePhone {
       clock: this.clock,
       appState: this.appState,
       openSettings: async () => void this.settingsOpened++,
+      privacyPolicy: PRIVACY_POLICY,
+      ...replaced,
     });
   }
 }

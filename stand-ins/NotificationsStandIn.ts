@@ -40,7 +40,15 @@ export class NotificationsStandIn {
   readonly shown: ShownNotification[] = [];
 
   private onShow: ((notification: ShownNotification) => void) | null = null;
-  private handler: NotificationHandler | null = null;
+  /** The library starts with one that shows everything. */
+  private handler: NotificationHandler | null = {
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: true,
+    }),
+  };
   private lastResponse: NotificationResponse | null = null;
   private readonly listeners = new Set<(response: NotificationResponse) => void>();
 

@@ -19,7 +19,7 @@ export interface ExportStyle {
   readonly otherRecords?: Iterable<string>;
 }
 
-export const exportDate = (atMs: number): string =>
+const exportDate = (atMs: number): string =>
   `${new Date(atMs + 3600_000).toISOString().slice(0, 19).replace('T', ' ')} +0100`;
 
 const escaped = (text: string) => text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/"/g, '&quot;');

@@ -17,8 +17,6 @@ const MAX_ELEMENT_CHARACTERS = 10_000_000;
 const MAX_PROLOG_CHARACTERS = 1_000_000;
 const TAIL_CHARACTERS = 1000;
 
-export const cutShort = (): Error => new Error('it is cut short. Export it again, and let the copy finish.');
-
 async function* textOf(chunks: AsyncIterable<Uint8Array>): AsyncGenerator<string> {
   const decoder = new TextDecoder();
   for await (const chunk of chunks) yield decoder.decode(chunk, { stream: true });
@@ -85,5 +83,5 @@ export async function readXml(
     }
     tail = (text.length < TAIL_CHARACTERS ? tail + text : text).slice(-TAIL_CHARACTERS);
   }
-  if (!tail.includes(`</${root}>`)) throw cutShort();
+  if (!tail.includes(`</${root}>`)) throw new Error('it is cut short. Export it again, and let the copy finish.');
 }

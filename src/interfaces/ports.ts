@@ -23,6 +23,8 @@ export interface CalendarStyle {
 export interface SystemPort {
   readonly appName: string;
   readonly appVersion: string;
+  /** As Markdown. */
+  readonly privacyPolicy: string;
   readonly usesFahrenheit: boolean;
   calendarStyle(): CalendarStyle;
   isForeground(): boolean;

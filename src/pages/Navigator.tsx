@@ -15,6 +15,7 @@ import { DistancePage } from './bests/DistancePage';
 import type { StackScreens } from './navigation';
 import { Boundary } from './parts/Boundary';
 import { NoticeKeeper, PassingNotice } from './parts/PassingNotice';
+import { PrivacyPage } from './privacy/PrivacyPage';
 import { AssignRoutePage } from './routes/AssignRoutePage';
 import { MergeRoutePage } from './routes/MergeRoutePage';
 import { RouteDetailPage } from './routes/RouteDetailPage';
@@ -85,6 +86,7 @@ export function Navigator({ isDark }: { isDark: boolean }) {
           options={({ route }) => ({ title: route.params ? 'Shoe' : 'New shoe' })}
         />
         <Stack.Screen name="Settings" component={SettingsPage} />
+        <Stack.Screen name="Privacy" component={PrivacyPage} options={{ title: 'Privacy policy' }} />
         <Stack.Screen
           name="Unlock"
           component={UnlockPage}

@@ -281,7 +281,7 @@ test('identical copies of a run share one card', async () => {
 
 test('the bars reach the current period', async () => {
   await openApp(newPhone([run({ start: '2026-04-04' })]));
-  expect(screen.getByRole('slider', { name: /May 2026: 0.0 km. June 2026: 0.0 km.$/ })).toBeVisible();
+  expect(screen.getByRole('adjustable', { name: /May 2026: 0.0 km. June 2026: 0.0 km.$/ })).toBeVisible();
 });
 
 test('Back retraces each screen, also when one run was opened twice', async () => {

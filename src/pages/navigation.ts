@@ -26,6 +26,7 @@ export type StackScreens = {
   MergeRoute: { number: number };
   ShoeForm: { shoeId: number } | undefined;
   Settings: undefined;
+  Privacy: undefined;
   Unlock: undefined;
 };
 

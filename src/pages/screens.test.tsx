@@ -193,7 +193,7 @@ test('while the pass runs, Bests says "so far", and a tab out of sight does not 
   await meanwhile(app, slowTracks.open);
   expect([screen.queryByText(/so far/), renders.mock.calls]).toEqual([null, []]);
   await press('Pace & Heart');
-  expect(screen.getByRole('slider', { name: /^Pace of 30 runs/ })).toBeVisible();
+  expect(screen.getByRole('adjustable', { name: /^Pace of 30 runs/ })).toBeVisible();
 });
 
 test('Form offers the two daily types to someone who was never asked, and says in one line what is not recorded', async () => {
@@ -201,7 +201,7 @@ test('Form offers the two daily types to someone who was never asked, and says i
   phone.health.askedTypes = new Set(READ_TYPES.runs);
   const { press } = await openApp(phone);
   await press('Form');
-  await press('Allow in Health');
+  await press('Continue');
   expect(screen.getByLabelText('Wed 24 Jun 2026, Latest, 48.5 ml/kg/min')).toBeVisible();
   expect(
     screen.getByLabelText(

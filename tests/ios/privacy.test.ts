@@ -65,6 +65,10 @@ describe('the iOS bundle', () => {
     expect(bundleFaults(bundle())).toEqual([]);
   });
 
+  test('holds the privacy policy, which so needs no network', () => {
+    expect(bundle().code).toContain('Running Analytics collects no data.');
+  });
+
   test.each([
     ["const home = 'https://example.com/runs';", 'network'],
     ['const home = `http://${host}`;', 'network'],

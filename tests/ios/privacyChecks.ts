@@ -1,6 +1,6 @@
 // Each check returns what is wrong, so that a test can also show that it finds its fault.
 
-const OUTSIDE_SRC = ['/Root.tsx', '/app.json', '/createStores.ts', '/index.ts'];
+const OUTSIDE_SRC = ['/Root.tsx', '/app.json', '/createStores.ts', '/docs/privacy.md', '/index.ts'];
 
 const FORBIDDEN = {
   network: /\b(fetch|XMLHttpRequest|WebSocket|EventSource|sendBeacon|downloadFileAsync|openURL)\b|\b(https?|wss?):\/\//,

@@ -53,7 +53,7 @@ export const returnOnScreen = (phone, app, change = () => undefined) =>
 
 /** Gives the chart a width, and returns the functions that use it as a finger and as VoiceOver do. */
 export async function chartNamed(name) {
-  const chart = () => screen.getByRole('slider', { name });
+  const chart = () => screen.getByRole('adjustable', { name });
   await fireEvent(chart(), 'layout', { nativeEvent: { layout: { width: 300 } } });
   const send = (handler, x, y) =>
     act(() => chart().props[handler]({ nativeEvent: { locationX: x, locationY: y, pageX: x, pageY: y } }));
@@ -75,7 +75,7 @@ afterAll(() => new Promise((resolve) => setTimeout(resolve, 1500)));
 /** Each text of the screen in front, whole. */
 export const texts = () => screen.queryAllByText(/\S/).map((node) => textOf(node).trim());
 
-const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
+export const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
 
 /** Holds back the reading of these workouts, which leaves the pass under way. Returns the function that lets it go on. */
 export function holdPass(phone, entries) {

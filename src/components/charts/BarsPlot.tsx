@@ -1,6 +1,7 @@
 import { Fragment, memo } from 'react';
 import { View } from 'react-native';
-import { BarChart } from 'react-native-gifted-charts';
+// By its path, which keeps the library's other charts out of the bundle.
+import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
 import { useTheme } from 'styled-components/native';
 import type { Bar, PeriodUnit } from '../../interfaces/analysis';
 import { formatMonthName } from '../../modules/format/dates';

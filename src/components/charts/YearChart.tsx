@@ -57,14 +57,19 @@ const Plot = memo(function Plot({
         date % 3 === 0 || date === cumulativeM.length - 1 ? [{ x: scale.x(date), y: scale.y(distanceM) }] : [],
       ),
     );
-  const line = (lines: readonly YearLine[], stroke: string, strokeWidth: number) => (
-    <Path
-      d={lines.map(pathOf).join('')}
-      {...{ stroke, strokeWidth }}
-      strokeDasharray={lines.some(({ partial }) => partial) ? '1 5' : undefined}
-      {...ROUND_LINE}
-    />
-  );
+  function line(lines: readonly YearLine[], stroke: string, strokeWidth: number) {
+    const dashes = lines.some(({ partial }) => partial) ? '1 5' : undefined;
+    // On iOS a path keeps its dashes when they are taken away, so a solid line is a new path.
+    return (
+      <Path
+        key={`${stroke} ${dashes}`}
+        d={lines.map(pathOf).join('')}
+        {...{ stroke, strokeWidth }}
+        strokeDasharray={dashes}
+        {...ROUND_LINE}
+      />
+    );
+  }
   const across = QUARTERS.map((date) => ({ at: scale.x(date), label: formatDateIndex(date).slice(2) }));
   return (
     <Axes width={scale.width} height={HEIGHT} across={across} up={scale.up}>

@@ -2,8 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { RefreshControl, ScrollView, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled, useTheme } from 'styled-components/native';
-import { Row } from './flex';
 import { Text } from '../text/Text';
+import { Row } from './flex';
+import { ScrollLock } from './scrollLock';
 
 /** The props that make any scrolling screen refresh when pulled. */
 export function usePullToRefresh(onRefresh?: () => Promise<void>): Pick<ScrollViewProps, 'refreshControl'> {
@@ -28,12 +29,14 @@ interface Props {
 export function Screen({ bare, title, action, onRefresh, children }: Props) {
   const { space } = useTheme();
   const insets = useSafeAreaInsets();
+  const [isLocked, setLocked] = useState(false);
   const paddingBottom = space.xl + (bare === 'top' ? 0 : insets.bottom);
   return (
     <Ground style={{ paddingTop: bare === 'bottom' ? 0 : insets.top }}>
       <ScrollView
         testID="screen"
         tabIndex={0}
+        scrollEnabled={!isLocked}
         automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ flexGrow: 1, gap: space.md, padding: space.lg, paddingBottom }}
@@ -47,7 +50,7 @@ export function Screen({ bare, title, action, onRefresh, children }: Props) {
             {action}
           </TitleRow>
         )}
-        {children}
+        <ScrollLock value={setLocked}>{children}</ScrollLock>
       </ScrollView>
     </Ground>
   );

@@ -21,7 +21,7 @@ export const DailyCards = observer(function DailyCards() {
       {daily.needsPrompt ? (
         <Card title="VO₂max and resting heart rate">
           <Hint>Both show how your fitness changes. Health asks you before the app may read them.</Hint>
-          <Button label="Allow in Health" onPress={() => void pipeline.connectDaily()} />
+          <Button label="Continue" onPress={() => void pipeline.connectDaily()} />
         </Card>
       ) : (
         <>

@@ -1,5 +1,6 @@
 import { observer } from 'mobx-react';
-import { Button } from '../../components/controls/Button';
+import { useState } from 'react';
+import { Button, IconButton, TextButton } from '../../components/controls/Button';
 import { Card } from '../../components/layout/Card';
 import { Fill } from '../../components/layout/flex';
 import { Screen } from '../../components/layout/Screen';
@@ -9,9 +10,23 @@ import { Text } from '../../components/text/Text';
 import { DISCLAIMER, FAILURE_MESSAGES } from '../../modules/format/messages';
 import { useStores } from '../../stores/useStores';
 import { SyncProgress } from '../parts/SyncStatus';
+import { PrivacyText } from '../privacy/PrivacyPage';
 
 export const OnboardingPage = observer(function OnboardingPage() {
   const { sync, system, pipeline } = useStores();
+  const [showsPolicy, setShowsPolicy] = useState(false);
+  if (showsPolicy) {
+    return (
+      <Screen
+        key="policy"
+        bare="both"
+        title="Privacy policy"
+        action={<IconButton icon="close" label="Close" onPress={() => setShowsPolicy(false)} />}
+      >
+        <PrivacyText />
+      </Screen>
+    );
+  }
   return (
     <Screen bare="both">
       <Fill />
@@ -25,6 +40,7 @@ export const OnboardingPage = observer(function OnboardingPage() {
         <Point icon="phone" title="Stays on your phone">
           No account, no ads, no tracking.
         </Point>
+        <TextButton variant="callout" label="Privacy policy" onPress={() => setShowsPolicy(true)} />
       </Card>
       <Fill />
       <Text variant="caption" tone="secondary" align="center">

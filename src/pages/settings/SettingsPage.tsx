@@ -1,5 +1,6 @@
 import { observer } from 'mobx-react';
 import { Button } from '../../components/controls/Button';
+import { ListRow } from '../../components/controls/ListRow';
 import { WheelPicker } from '../../components/controls/WheelPicker';
 import { Card } from '../../components/layout/Card';
 import { Screen } from '../../components/layout/Screen';
@@ -42,6 +43,9 @@ export const SettingsPage = observer(function SettingsPage() {
         <PurchaseStatus />
       </Card>
       <ResyncCard />
+      <Card>
+        <ListRow title="Privacy policy" onPress={() => stack.navigate('Privacy')} />
+      </Card>
       <Caption align="center">{`${DISCLAIMER}\n\n${system.appName} ${system.appVersion}`}</Caption>
     </Screen>
   );

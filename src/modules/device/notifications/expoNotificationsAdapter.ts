@@ -29,7 +29,7 @@ export const createNotificationsAdapter = (library: NotificationsLibrary): Notif
   },
 
   listen(onTap) {
-    // Without a handler, nothing shows while the app is in the foreground.
+    // The library's own handler would also play a sound and set a badge while the app is in the foreground.
     library.setNotificationHandler({
       handleNotification: async () => ({
         shouldShowBanner: true,

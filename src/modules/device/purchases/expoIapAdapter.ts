@@ -83,11 +83,14 @@ export class ExpoIapAdapter implements PurchasesPort {
       logFailure('connecting to the App Store', error);
       return problemOf(error);
     }
-    // On iOS a cancelled sign-in and a lost connection reject alike, and the phone may know of the purchase anyway.
-    const hasFinished = await this.library.restorePurchases().then(
-      () => true,
-      (error: unknown) => !logFailure('restoring purchases', error),
-    );
+    let hasFinished = true;
+    try {
+      await this.library.restorePurchases();
+    } catch (error) {
+      // On iOS a cancelled sign-in and a lost connection reject alike, and the phone may know of the purchase anyway.
+      logFailure('restoring purchases', error);
+      hasFinished = false;
+    }
     const entitlement = await this.readEntitlement();
     if (entitlement === 'owned') return 'success';
     if (!hasFinished || entitlement === null) return 'restoreUnfinished';

@@ -17,10 +17,11 @@ const MONDAY = 2;
 
 export const createSystemAdapter = (
   { appState, locale, openSettings, getCalendars }: SystemLibraries,
-  app: { readonly name: string; readonly version: string },
+  app: { readonly name: string; readonly version: string; readonly privacyPolicy: string },
 ): SystemPort => ({
   appName: app.name,
   appVersion: app.version,
+  privacyPolicy: app.privacyPolicy,
   usesFahrenheit: locale.temperatureUnit === 'fahrenheit',
   calendarStyle() {
     const [{ firstWeekday, uses24hourClock, timeZone }] = getCalendars();
