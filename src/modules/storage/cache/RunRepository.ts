@@ -75,12 +75,11 @@ export class RunRepository {
 
   private async load(sql: SqlConnection): Promise<Map<string, StoredRun>> {
     if (this.byId) return this.byId;
-    const rows = await sql.all<RunRow>('SELECT * FROM runs ORDER BY start_ms DESC, id');
+    const rows = await sql.all<RunRow>('SELECT * FROM runs');
     const runs = rows.map(toRun);
     this.damagedIds = rows.filter((_, index) => runs[index] === null).map(({ id }) => id);
     if (this.damagedIds.length > 0) logFailure('loading runs', `Damaged rows: ${this.damagedIds.length}`);
-    this.sorted = runs.filter((run) => run !== null);
-    return (this.byId = new Map(this.sorted.map((run) => [run.id, run])));
+    return (this.byId = new Map(runs.filter((run) => run !== null).map((run) => [run.id, run])));
   }
 
   private async write(sql: SqlConnection, { runs = [], deletedIds = [], state = {} }: RunChanges): Promise<void> {
