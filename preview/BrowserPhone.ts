@@ -119,7 +119,10 @@ export class BrowserPhone {
       // A browser's SQLite has no files to rename.
       databaseFolder: { list: async () => [], rename: (name) => webSqlite.deleteDatabaseAsync(name) },
       storage,
-      locale: { measurementSystem: MILE_REGIONS.includes(getLocales()[0].regionCode ?? '') ? 'us' : 'metric' },
+      locale: {
+        measurementSystem: MILE_REGIONS.includes(getLocales()[0].regionCode ?? '') ? 'us' : 'metric',
+        temperatureUnit: getLocales()[0].temperatureUnit,
+      },
       getCalendars,
       privacyPolicy,
       clock: this.clock,

@@ -37,10 +37,12 @@ interface Props {
   unit: PeriodUnit;
   valueOf: (bar: Bar) => number;
   ticks: readonly number[];
+  /** Drawn as a line, unless it is zero. */
+  goal: number;
   width: number;
 }
 
-export const BarsPlot = memo(function BarsPlot({ page, unit, valueOf, ticks, width }: Props) {
+export const BarsPlot = memo(function BarsPlot({ page, unit, valueOf, ticks, goal, width }: Props) {
   const { colors, radius, type } = useTheme();
   const slot = (width - BARS_AXIS_WIDTH) / page.length;
   const barWidth = Math.min(MAX_BAR_WIDTH, slot * 0.68);
@@ -71,6 +73,9 @@ export const BarsPlot = memo(function BarsPlot({ page, unit, valueOf, ticks, wid
         xAxisColor={colors.separator}
         rulesType="solid"
         rulesColor={colors.separator}
+        showReferenceLine1={goal > 0}
+        referenceLine1Position={goal}
+        referenceLine1Config={{ type: 'solid', color: colors.text, thickness: 2, width: width - BARS_AXIS_WIDTH }}
         allowFontScaling={false}
         disablePress
         disableScroll
@@ -111,16 +116,4 @@ export function BarBand({ index, count, width }: { index: number; count: number;
     height: TOP + PLOT_HEIGHT + 20,
   };
   return <View style={{ position: 'absolute', borderRadius: radius.sm, backgroundColor: colors.fill, ...box }} />;
-}
-
-/** `share` is of the plot's height. */
-export function GoalLine({ share, width }: { share: number; width: number }) {
-  const { colors } = useTheme();
-  const box = {
-    left: BARS_AXIS_WIDTH,
-    width: width - BARS_AXIS_WIDTH,
-    top: TOP + PLOT_HEIGHT * (1 - share) - 1,
-    height: 2,
-  };
-  return <View style={{ position: 'absolute', backgroundColor: colors.text, ...box }} />;
 }

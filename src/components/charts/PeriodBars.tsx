@@ -10,7 +10,7 @@ import { Pager } from '../controls/Button';
 import { Column, Row } from '../layout/flex';
 import { Caption } from '../text/messages';
 import { axisTicks, WHOLE_STEPS } from './axis';
-import { BarBand, BARS_AXIS_WIDTH, BARS_HEIGHT, BarsPlot, GoalLine } from './BarsPlot';
+import { BarBand, BARS_AXIS_WIDTH, BARS_HEIGHT, BarsPlot } from './BarsPlot';
 import { Canvas, useWidth } from './Canvas';
 import { Readout } from './Readout';
 
@@ -87,8 +87,7 @@ export function PeriodBars({ bars, unit, shows, units, goalM = null, onOpen }: P
         steps={{ index: bars.length - 1 - chosenBack, count: bars.length, text: spoken(chosen), onStep: choose }}
       >
         <BarBand index={size - 1 - (chosenBack - pageBack)} count={size} width={box.width} />
-        <BarsPlot page={page} unit={unit} valueOf={valueOf} ticks={ticks} width={box.width} />
-        {goal > 0 && <GoalLine share={goal / ticks[ticks.length - 1]} width={box.width} />}
+        <BarsPlot page={page} unit={unit} valueOf={valueOf} ticks={ticks} goal={goal} width={box.width} />
       </Canvas>
       {goalM !== null && <Caption>{`The line is your goal of ${formatGoal(goalM, units)}.`}</Caption>}
       <Readout

@@ -49,7 +49,7 @@ export function formatPastChange({ unit, totals, partial, usualM }: PastPeriod):
 }
 
 export const formatUsualWeek = (usualM: number, units: Units): string =>
-  `Your four weeks before this one averaged ${formatDistance(usualM, units, 1)}.`;
+  `The four weeks before averaged ${formatDistance(usualM, units, 1)}.`;
 
 /** A figure of the period before. Where that was shorter, also this period's over as many days. */
 export function formatVersus(period: Period, figureOf: (totals: PeriodTotals) => string): string | undefined {
