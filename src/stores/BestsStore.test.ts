@@ -127,6 +127,10 @@ test('property: a best never improves when a run is deleted or left out', () => 
         Object.values(app.bests.rankings).map(([best]) => Math.round(best?.durationSec ?? Infinity));
       for (const [index, entry] of entries.entries()) {
         const before = bestsSec();
+        for (const [distance, [best]] of Object.entries(app.bests.rankings))
+          expect(app.runs.visible.filter((each) => app.bests.heldBy(each).includes(distance))).toEqual(
+            best ? [best.run] : [],
+          );
         await (plans[index].isDeleted ? deleteRuns(phone, app, entry) : app.bests.setLeftOut(runOf(app, entry), true));
         bestsSec().forEach((sec, distance) => expect(sec).toBeGreaterThanOrEqual(before[distance]));
       }

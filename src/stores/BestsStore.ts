@@ -5,7 +5,7 @@ import type { Run } from '../interfaces/run';
 import type { BestDistance } from '../interfaces/summary';
 import type { Trend } from '../interfaces/trends';
 import { ESTIMATE_DAYS, firstEstimateDay, MIN_LONG_RUN_M, raceEstimates } from '../modules/manyRuns/bests/estimates';
-import { effortsOfRun, progression, rank, yearlyBests } from '../modules/manyRuns/bests/rankings';
+import { effortsOfRun, leadersOf, progression, rank, yearlyBests } from '../modules/manyRuns/bests/rankings';
 import { standingsOf, untimedRuns } from '../modules/manyRuns/bests/standings';
 import { pointOfRun, recordTrend } from '../modules/manyRuns/trends/trend';
 import { RECENT_WEEKS, recentWeeklyM } from '../modules/manyRuns/volume/weeklyMean';
@@ -30,8 +30,9 @@ export class BestsStore {
   readonly estimateRules = { days: ESTIMATE_DAYS, longRunM: MIN_LONG_RUN_M, weeks: RECENT_WEEKS };
 
   constructor(private readonly dependencies: Dependencies) {
-    makeAutoObservable<this, 'dependencies' | 'withLeftOut' | 'untimed'>(this, {
+    makeAutoObservable<this, 'dependencies' | 'withLeftOut' | 'untimed' | 'leaders'>(this, {
       untimed: kept,
+      leaders: kept,
       distances: false,
       estimateRules: false,
       dependencies: false,
@@ -87,6 +88,16 @@ export class BestsStore {
     return rank(runs.visible, summaries.records);
   }
 
+  /** All that a row's medal needs, so that Overview ranks nothing. */
+  private get leaders(): ReadonlyMap<BestDistance, Run> {
+    const { runs, summaries } = this.dependencies;
+    const leftOut = new Set(this.leftOut);
+    return leadersOf(
+      leftOut.size > 0 ? runs.visible.filter((run) => !leftOut.has(run)) : runs.visible,
+      summaries.records,
+    );
+  }
+
   private get untimed(): Run[] {
     const { paced, records } = this.dependencies.summaries;
     return untimedRuns(paced, records);
@@ -120,7 +131,7 @@ export class BestsStore {
 
   /** The distances over which the run holds the best. */
   heldBy(run: Run): BestDistance[] {
-    return this.distances.filter((distance) => this.rankings[distance][0]?.run.id === run.id);
+    return this.distances.filter((distance) => this.leaders.get(distance)?.id === run.id);
   }
 
   isLeftOut(run: Run): boolean {

@@ -48,6 +48,21 @@ export function rank(newestFirst: readonly Run[], records: Readings['records']):
   return fromPairs(BEST_DISTANCES.map(({ key }) => [key, ranked(efforts.get(key) ?? [])]));
 }
 
+/** Who is first in each ranking, at a fraction of the cost of ranking. */
+export function leadersOf(newestFirst: readonly Run[], records: Readings['records']): Map<BestDistance, Run> {
+  const efforts = newestFirst.map(({ id }) => records.get(id)?.summary?.effortsSec);
+  const leaders = new Map<BestDistance, Run>();
+  for (const { key } of BEST_DISTANCES) {
+    for (let index = 0, slowerFromSec = Infinity; index < efforts.length; index++) {
+      const timeSec = efforts[index]?.[key];
+      if (timeSec === undefined || timeSec >= slowerFromSec) continue;
+      leaders.set(key, newestFirst[index]);
+      slowerFromSec = Math.round(timeSec) + 0.5;
+    }
+  }
+  return leaders;
+}
+
 /** Newest year first. */
 export function yearlyBests(ranking: readonly Effort[]): Effort[] {
   const byYear = new Map<number, Effort>();

@@ -2,7 +2,7 @@ import type { RunEntry } from '../../../interfaces/entries';
 import type { EntriesLog, Readings, RunLog } from '../../../interfaces/pipeline';
 import type { DeletedRun, Run } from '../../../interfaces/run';
 import type { Summary } from '../../../interfaces/summary';
-import { BEST_DISTANCES } from '../../oneRun/efforts/distances';
+import { leadersOf } from '../../manyRuns/bests/rankings';
 import { ARRIVAL_TIME_MS, type ReadTimes } from '../../oneRun/workout/rereading';
 
 /** How a run that holds a best was timed. */
@@ -41,19 +41,14 @@ export function awaitsHolder({ runs, entries, readings, deleted, times }: Judgin
 }
 
 /** The rows that bring the notes of who holds a best up to date. */
-export function holderChanges(timed: readonly TimedRun[], { runs, entries }: Judging): RunEntry[] {
+export function holderChanges(timed: readonly TimedRun[], { runs, entries, readings }: Judging): RunEntry[] {
   const held = new Map<string, number>(notedHolders(entries).map(({ id }) => [id, HELD.no]));
-  for (const { key } of BEST_DISTANCES) {
-    let best: TimedRun | null = null;
-    for (let index = 0, bestSec = Infinity; index < timed.length; index++) {
-      const timeSec = timed[index].summary.effortsSec[key];
-      if (timeSec === undefined || timeSec > bestSec) continue;
-      best = timed[index];
-      bestSec = timeSec;
-    }
-    if (!best) continue;
-    const value = best.summary.effortBasis === null ? HELD.asWhole : HELD.fromCurve;
-    for (const { id } of runs.recordingsOf(best.run)) held.set(id, value);
+  for (const leader of leadersOf(
+    timed.map(({ run }) => run),
+    readings.records,
+  ).values()) {
+    const value = readings.records.get(leader.id)?.summary?.effortBasis ? HELD.fromCurve : HELD.asWhole;
+    for (const { id } of runs.recordingsOf(leader)) held.set(id, value);
   }
   const noted = entries.byRun('heldBest');
   return [...held]
