@@ -55,6 +55,12 @@ test.each(CASES)(
     await page.getByLabel('Enter max heart rate').fill('190');
     await button(page, 'Save').click();
     await check('Settings', button(page, 'Change'));
+    await radio(page, 'Own limits').click();
+    await check('Own limits', page.getByLabel('Z5 from'));
+    await button(page, 'Cancel').click();
+    await button(page, 'Privacy policy').click();
+    await check('Privacy policy', page.getByText(/collects no data/));
+    await goBack(page);
     await button(page, 'Unlock all runs').click();
     await check('Unlock', button(page, /^Buy for/));
     if (runs > 21) await button(page, /^Buy for/).click();
