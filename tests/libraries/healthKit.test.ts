@@ -117,7 +117,7 @@ jest.mock('react-native-nitro-modules', () => ({
   },
 }));
 
-const healthKit = require('@kingstinct/react-native-healthkit');
+const healthKit = jest.requireActual('@kingstinct/react-native-healthkit');
 
 beforeEach(() => Object.assign(mockNative, { isAsked: false, isSaved: true, requests: [] }));
 

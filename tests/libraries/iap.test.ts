@@ -62,7 +62,7 @@ const { ExpoIap } = fakeNativeModules({
     },
   },
 });
-const iap = require('expo-iap');
+const iap = jest.requireActual('expo-iap');
 
 beforeEach(() => void (store = { onPhone: [], onAccount: [], finished: [], refusal: null }));
 

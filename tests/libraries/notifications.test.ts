@@ -46,7 +46,7 @@ const native = fakeNativeModules({
   },
   NotificationsServerRegistrationModule: { getRegistrationInfoAsync: async () => null },
 });
-const notifications = require('expo-notifications');
+const notifications = jest.requireActual('expo-notifications');
 
 beforeEach(
   () =>

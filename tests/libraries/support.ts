@@ -7,7 +7,7 @@ import { settle } from '../support/phone';
 export function fakeNativeModules(functionsByName) {
   const modules = mapObjIndexed((functions) => Object.assign(new core.NativeModule(), functions), functionsByName);
   const presetModule = core.requireNativeModule;
-  require('expo-modules-core').requireNativeModule = (name) => modules[name] ?? presetModule(name);
+  jest.requireMock('expo-modules-core').requireNativeModule = (name) => modules[name] ?? presetModule(name);
   return modules;
 }
 
