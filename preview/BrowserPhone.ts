@@ -53,7 +53,7 @@ async function historyOf({ history, createdMs, seed }: SavedState): Promise<Hist
 function sinceLastRunMs({ entries }: History): number {
   const nowMs = Date.now();
   const endsMs = entries
-    .filter(({ workout }) => workout.activityType === 'running' && workout.end <= nowMs)
+    .filter(({ workout }) => workout.activityType === 'running' && workout.distanceM !== 0 && workout.end <= nowMs)
     .map(({ workout }) => workout.end);
   return endsMs.length > 0 ? nowMs - Math.max(...endsMs) : 0;
 }

@@ -86,6 +86,7 @@
 
 .preview aside p {
   margin: 0;
+  padding: 0;
 }
 .preview aside [role='alert'] {
   font-weight: 600;
