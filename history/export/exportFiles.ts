@@ -32,13 +32,11 @@ const sourceOfEntry = (entry: FileEntry): ByteSource => ({
   async *chunks() {
     const { readable, writable } = new TransformStream<Uint8Array, Uint8Array>();
     const reader = readable.getReader();
+    const stop = () => reader.cancel().catch(() => undefined);
+    // A failure stops the reader, so that it never waits for more.
     const failure = entry.getData(writable, { checkCrc32: true, useWebWorkers: false }).then(
       () => null,
-      (cause: unknown) =>
-        reader.cancel().then(
-          () => damagedZip(cause),
-          () => damagedZip(cause),
-        ),
+      (cause: unknown) => stop().then(() => damagedZip(cause)),
     );
     const next = () => reader.read().catch(() => ({ value: undefined }));
     try {
@@ -46,7 +44,7 @@ const sourceOfEntry = (entry: FileEntry): ByteSource => ({
       const error = await failure;
       if (error) throw error;
     } finally {
-      await reader.cancel().catch(() => undefined);
+      await stop();
     }
   },
 });

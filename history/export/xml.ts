@@ -9,7 +9,7 @@ export interface XmlHandlers {
   text?(text: string): void;
 }
 
-/** Health itself writes the first two. An entity that is not XML's own stays as it is written. */
+/** None of these costs a figure. An entity that is not XML's own stays as it is written. */
 const HARMLESS_FAULTS = /duplicate attribute|disallowed character\.$|undefined entity/;
 /** Far above any element of a real export. */
 const MAX_ELEMENT_CHARACTERS = 10_000_000;

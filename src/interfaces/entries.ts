@@ -60,6 +60,13 @@ export interface RunLabel {
   readonly note: string;
 }
 
+/** What "Edit" changes on a run. */
+export interface RunEdit {
+  readonly name: string;
+  readonly note: string;
+  readonly isRace: boolean;
+}
+
 export type GoalUnit = 'week' | 'year';
 
 export interface Goal {

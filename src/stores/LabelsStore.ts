@@ -1,16 +1,10 @@
 import { makeObservable } from 'mobx';
-import type { RunLabel } from '../interfaces/entries';
+import type { RunEdit, RunLabel } from '../interfaces/entries';
 import type { Run } from '../interfaces/run';
 import { nextNumber } from '../modules/basics/maths/nextNumber';
 import { EntriesStore } from './EntriesStore';
 import { kept } from './kept';
 import { RunsStore } from './RunsStore';
-
-export interface RunEdit {
-  readonly name: string;
-  readonly note: string;
-  readonly isRace: boolean;
-}
 
 /** What the runner has written about their runs. */
 export class LabelsStore {

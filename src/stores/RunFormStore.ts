@@ -1,42 +1,19 @@
-import { makeAutoObservable, observableRef, runInAction } from 'mobx';
-import { equals, omit } from 'ramda';
+import { action, makeObservable } from 'mobx';
+import type { RunEdit } from '../interfaces/entries';
 import type { Run } from '../interfaces/run';
 import { parseName, parseNote } from '../modules/basics/input/names';
 import type { Parsed } from '../modules/basics/input/numbers';
-import { LabelsStore, type RunEdit } from './LabelsStore';
-
-type Errors = Partial<Record<keyof RunEdit, string>>;
+import { DraftForm } from './DraftForm';
+import { LabelsStore } from './LabelsStore';
 
 /** One open form for a run's name, note and race mark. */
-export class RunFormStore {
-  draft: RunEdit;
-  errors: Errors = {};
-  /** Why the last save did not go through. */
-  failure: string | null = null;
-  state: 'editing' | 'saving' | 'done' = 'editing';
-  private readonly initial: RunEdit;
-
+export class RunFormStore extends DraftForm<RunEdit> {
   constructor(
     private readonly labels: LabelsStore,
     private readonly run: Run,
   ) {
-    this.draft = this.initial = labels.editOf(run);
-    makeAutoObservable<this, 'labels' | 'run' | 'initial'>(this, {
-      labels: false,
-      run: false,
-      initial: false,
-      draft: observableRef,
-      errors: observableRef,
-    });
-  }
-
-  get hasUnsavedChanges(): boolean {
-    return this.state !== 'done' && !equals(this.draft, this.initial);
-  }
-
-  change(fields: Partial<RunEdit>): void {
-    this.draft = { ...this.draft, ...fields };
-    this.errors = omit(Object.keys(fields) as (keyof Errors)[], this.errors);
+    super(labels.editOf(run));
+    makeObservable(this, { submit: action });
   }
 
   async submit(): Promise<void> {
@@ -44,12 +21,7 @@ export class RunFormStore {
     const name: Parsed<string> = draft.name.trim() === '' ? { value: '' } : parseName(draft.name);
     const note = parseNote(draft.note);
     this.errors = { name: name.error, note: note.error };
-    if (name.error !== undefined || note.error !== undefined || this.state !== 'editing') return;
-    this.state = 'saving';
-    const failure = await this.labels.save(this.run, { name: name.value, note: note.value, isRace: draft.isRace });
-    runInAction(() => {
-      this.failure = failure;
-      this.state = failure === null ? 'done' : 'editing';
-    });
+    if (name.error !== undefined || note.error !== undefined) return;
+    await this.finish(() => this.labels.save(this.run, { name: name.value, note: note.value, isRace: draft.isRace }));
   }
 }

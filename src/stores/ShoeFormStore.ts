@@ -1,42 +1,20 @@
-import { makeAutoObservable, observableRef, runInAction } from 'mobx';
-import { equals, omit } from 'ramda';
+import { action, makeObservable, observableRef } from 'mobx';
 import type { Shoe } from '../interfaces/entries';
-import type { PastRuns, ShoeDraft, ShoeErrors } from '../interfaces/habits';
-import type { ShoesStore } from './ShoesStore';
+import type { PastRuns, ShoeDraft } from '../interfaces/habits';
+import { DraftForm } from './DraftForm';
+import { ShoesStore } from './ShoesStore';
 
 /** One open Shoe form. */
-export class ShoeFormStore {
-  draft: ShoeDraft;
-  errors: ShoeErrors = {};
-  /** Why the last save or deletion did not go through. */
-  failure: string | null = null;
+export class ShoeFormStore extends DraftForm<ShoeDraft> {
   /** The past runs that the runner is being asked about. */
   offer: PastRuns | null = null;
-  state: 'editing' | 'saving' | 'done' = 'editing';
-  private readonly initial: ShoeDraft;
 
   constructor(
     private readonly shoes: ShoesStore,
     readonly shoe: Shoe | null,
   ) {
-    this.draft = this.initial = shoes.draftOf(shoe);
-    makeAutoObservable<this, 'shoes' | 'initial'>(this, {
-      shoes: false,
-      shoe: false,
-      initial: false,
-      draft: observableRef,
-      errors: observableRef,
-      offer: observableRef,
-    });
-  }
-
-  get hasUnsavedChanges(): boolean {
-    return this.state === 'editing' && !equals(this.draft, this.initial);
-  }
-
-  change(fields: Partial<ShoeDraft>): void {
-    this.draft = { ...this.draft, ...fields };
-    this.errors = omit(Object.keys(fields) as (keyof ShoeErrors)[], this.errors);
+    super(shoes.draftOf(shoe));
+    makeObservable(this, { offer: observableRef, submit: action, withdrawOffer: action });
   }
 
   /** Without an answer, it first offers to put past runs right, if there are any. */
@@ -55,15 +33,6 @@ export class ShoeFormStore {
 
   async delete(): Promise<void> {
     const { shoe } = this;
-    if (shoe && this.state === 'editing') await this.finish(() => this.shoes.delete(shoe.id));
-  }
-
-  private async finish(save: () => Promise<string | null>): Promise<void> {
-    this.state = 'saving';
-    const failure = await save();
-    runInAction(() => {
-      this.failure = failure;
-      this.state = failure === null ? 'done' : 'editing';
-    });
+    if (shoe) await this.finish(() => this.shoes.delete(shoe.id));
   }
 }

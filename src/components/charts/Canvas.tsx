@@ -46,13 +46,13 @@ interface Props {
 /** The box that a drawing fills. It is one element to VoiceOver, and one target for a finger. */
 export function Canvas({ summary, box, height, onPoint, steps, children }: Props) {
   const touch = useRef({ x: 0, y: 0, pageX: 0, pageY: 0, isDragging: false });
-  const scrolling = useScrollLock();
+  const lockScrolling = useScrollLock();
 
   function follow({ nativeEvent: { pageX, pageY } }: GestureResponderEvent, isRelease: boolean) {
     const start = touch.current;
     const [dx, dy] = [pageX - start.pageX, pageY - start.pageY];
     start.isDragging ||= Math.abs(dx) > Math.max(DRAG_START, Math.abs(dy));
-    scrolling.setLocked(start.isDragging && !isRelease);
+    lockScrolling(start.isDragging && !isRelease);
     if (start.isDragging) onPoint?.({ x: start.x + dx, y: start.y + dy }, false);
     else if (isRelease && Math.abs(dy) <= 2 * DRAG_START) onPoint?.(start, true);
   }
@@ -81,7 +81,7 @@ export function Canvas({ summary, box, height, onPoint, steps, children }: Props
       }}
       onResponderMove={(event) => follow(event, false)}
       onResponderRelease={(event) => follow(event, true)}
-      onResponderTerminate={() => scrolling.setLocked(false)}
+      onResponderTerminate={() => lockScrolling(false)}
       onResponderTerminationRequest={() => !touch.current.isDragging}
     >
       <Inert style={{ height, overflow: 'hidden', pointerEvents: 'none' }}>{box.width > 0 && children}</Inert>

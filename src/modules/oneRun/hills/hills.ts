@@ -7,7 +7,7 @@ import { risesOf } from '../../basics/maths/risesOf';
 import { valuesAt } from '../../basics/maths/valuesAt';
 import { markTimesMs } from '../curve/readCurve';
 import { joined } from '../samples/series';
-import { HEIGHT_JITTER_M, MAX_VERTICAL_M_PER_MS } from '../tracks/cleanAltitudes';
+import { canClimb, HEIGHT_JITTER_M } from '../tracks/cleanAltitudes';
 import { stretchesOf } from '../tracks/geometry';
 import { movingMsAt, movingTimeMs } from '../workout/movingTime';
 import { gradeCost } from './gradeCost';
@@ -35,8 +35,7 @@ function heightsOf(track: Track, run: Run): Pick<Hills, 'timeMs' | 'altitudeM' |
       timeMs[index] -= offsetMs;
       const stepM = altitudeM[index] - beforeM;
       const isSmall = stepM <= jitterM && stepM >= -jitterM;
-      if (isSmall || Math.abs(stepM) <= jitterM + (timeMs[index] - timeMs[index - 1]) * MAX_VERTICAL_M_PER_MS)
-        reachedM += stepM;
+      if (isSmall || canClimb(stepM, timeMs[index] - timeMs[index - 1])) reachedM += stepM;
       heightM[index] = reachedM;
       beforeM += stepM;
     }

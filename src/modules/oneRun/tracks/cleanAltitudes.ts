@@ -7,13 +7,17 @@ const HIGHEST_M = 9000;
 
 /** From one point to the next, a runner rises or drops no further than the sensor's jitter and a steep descent. */
 export const HEIGHT_JITTER_M = 3;
-export const MAX_VERTICAL_M_PER_MS = 0.0015;
+const MAX_VERTICAL_M_PER_MS = 0.0015;
 
 /** Heights that are out of reach for no longer than this are a spike. After a longer time the sensor has been reset. */
 const MAX_SPIKE_MS = 30_000;
 
 /** With fewer of its points known, a track has no altitude. */
 const MIN_KNOWN_SHARE = 0.5;
+
+/** Up or down. False for NaN. Loops over every point pass steps within the jitter themselves, as a call is slow on Hermes. */
+export const canClimb = (stepM: number, spanMs: number): boolean =>
+  Math.abs(stepM) <= HEIGHT_JITTER_M + spanMs * MAX_VERTICAL_M_PER_MS;
 
 /** The points whose height is possible, in pieces that are cut wherever no runner could have made the step. */
 function piecesOf({ timeMs, altitudeM }: Track): number[][] {
@@ -25,8 +29,7 @@ function piecesOf({ timeMs, altitudeM }: Track): number[][] {
     if (!(heightM >= lowestM && heightM <= highestM)) continue;
     const stepM = heightM - altitudeM[last];
     const isSmall = stepM <= jitterM && stepM >= -jitterM;
-    if (!isSmall && !(Math.abs(stepM) <= jitterM + (timeMs[index] - timeMs[last]) * MAX_VERTICAL_M_PER_MS))
-      pieces.push((piece = []));
+    if (!isSmall && !canClimb(stepM, timeMs[index] - timeMs[last])) pieces.push((piece = []));
     piece[piece.length] = last = index;
   }
   return pieces;
