@@ -59,3 +59,10 @@ test('a week without a run leads with the last, which opens its runs, and a goal
   await press('Last week: 10.0 km, 100% above your four weeks before');
   expect(runRows()).toHaveLength(2);
 });
+
+test('the takeaway on a much longer run leads to that run', async () => {
+  const long = daysAgo(3, { distanceM: 10_000, durationSec: 3000 });
+  const { press } = await openApp(newPhone([daysAgo(1), long, ...[6, 9, 12, 15].map((days) => daysAgo(days))]));
+  await press('Your 10.0 km on Sunday was 100% longer than any run in the 30 days before it.');
+  expect(screen.getByLabelText('Distance: 10.00 km')).toBeOnTheScreen();
+});
