@@ -21,6 +21,8 @@ export class SqliteStandIn {
   readonly library: SqliteLibrary = {
     openDatabaseAsync: async (name, _options, directory = this.defaultDirectory) => {
       const database = new BetterSqlite(directory ? join(directory, name) : ':memory:');
+      // expo-sqlite leaves SQLite's defensive mode off.
+      database.unsafeMode();
       const checked = (sql: string) => {
         this.beforeStatement?.(sql, name);
         return sql;

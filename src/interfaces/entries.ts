@@ -88,7 +88,7 @@ export interface EntriesLoss {
   /** The file was damaged, and a new one holds what could be read of it. */
   readonly wasSetAside: boolean;
   /** How many rows cannot be read. */
-  readonly rows: Readonly<Record<keyof EntryRecords, number>>;
+  readonly rows: Readonly<Record<keyof EntryRecords | 'runEntries', number>>;
 }
 
 export interface Entries extends EntryRecords {

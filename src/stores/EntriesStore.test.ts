@@ -215,6 +215,49 @@ describe('a damaged file', () => {
   });
 });
 
+describe('one flipped bit', () => {
+  async function flipBit(phone, app, text, offset, mask) {
+    mayLog(DAMAGED_FILE, /Damaged rows/);
+    await app.stop();
+    const bytes = readFileSync(entriesPath(phone));
+    bytes[bytes.indexOf(text) + offset] ^= mask;
+    writeFileSync(entriesPath(phone), bytes);
+    return bytes;
+  }
+
+  test.each([
+    ['puts the row out of order', 4, 0x10],
+    ['keeps the order', 0, 0x02],
+  ])('in a row’s kind that %s costs that row, and the runner is told', async (_, damagedAt, mask) => {
+    const entries = dailyRuns(10);
+    const { phone, app: first } = await install(entries);
+    for (const each of first.runs.visible) await first.labels.save(each, { ...LABEL, name: each.day });
+    await flipBit(phone, first, `label${idOf(entries[damagedAt])}`, 2, mask);
+    const app = await launch(phone);
+    expect(app.runs.visible.map((each) => app.labels.of(each)?.name)).toEqual(
+      app.runs.visible.map(({ day }, at) => (at === damagedAt ? undefined : day)),
+    );
+    expect(formatLoss(app.entries.loss)).toMatch(/damaged/);
+    await app.entries.acknowledgeLoss();
+    expect((await relaunch(phone, app)).entries.loss).toBeNull();
+  });
+
+  test.each([
+    ['a keyword', 'CREATE TABLE labels', 8],
+    ['a table’s name', 'CREATE TABLE run_entries', 15],
+    ['a type', 'note TEXT', 6],
+    ['a column’s name', 'note TEXT', 1],
+    ['a key’s name', 'unit TEXT', 1],
+  ])('in %s of the schema costs nothing', async (_, text, offset) => {
+    const { phone, app, expected } = await installWithEntries();
+    const damaged = await flipBit(phone, app, text, offset, 0x02);
+    expect(shownBy(await launch(phone))).toEqual(expected);
+    const { defaultDirectory } = phone.sqlite;
+    const setAside = readdirSync(defaultDirectory).filter((name) => name !== 'entries.db');
+    expect(setAside.filter((name) => !readFileSync(join(defaultDirectory, name)).equals(damaged))).toEqual([]);
+  });
+});
+
 test('a shoe whose date is unreadable costs only that row, and the runner is told', async () => {
   mayLog(/Damaged rows: 1/);
   const { phone, app: first, expected } = await installWithEntries();

@@ -11,7 +11,13 @@ export function formatLoss({ wasSetAside, rows }: EntriesLoss): string {
   if (wasSetAside) {
     return 'The file with your shoes, names, notes, goals and choices was damaged. What could be read is kept, so check them. Your runs are not affected.';
   }
-  const counts = { shoe: rows.shoes, route: rows.routes, 'run note': rows.labels, goal: rows.goals };
+  const counts = {
+    shoe: rows.shoes,
+    route: rows.routes,
+    'run note': rows.labels,
+    goal: rows.goals,
+    'run setting': rows.runEntries,
+  };
   const lost = Object.entries(counts).filter(([, count]) => count > 0);
   return `The app’s record of ${formatList(lost.map(([noun, count]) => formatCount(count, noun)))} was damaged, and is lost. Everything else is kept.`;
 }

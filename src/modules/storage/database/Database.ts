@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import type { SqlConnection, SqlPort } from '../../../interfaces/sql';
 import { StorageError } from '../../basics/failures/errors';
 import { logFailure } from '../../basics/failures/failureOf';
-import { migrate } from './migrate';
+import { migrate, type Migration } from './migrate';
 
 /** SQLite's own words for a damaged file. */
 const DAMAGE = /disk image is malformed|malformed database schema|file is not a database|unsupported file format/;
@@ -15,7 +15,7 @@ const MAX_RESETS = 3;
 
 export interface DatabaseFormat {
   readonly pragmas: string;
-  readonly migrations: readonly string[];
+  readonly migrations: readonly Migration[];
   /** It can be read again from Health, and so is discarded on less than proof of damage. */
   readonly isCache: boolean;
 }

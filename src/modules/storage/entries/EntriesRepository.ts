@@ -1,21 +1,28 @@
 import { mapObjIndexed, sum } from 'ramda';
-import type { Entries, EntriesChange, RunEntry, RunEntryKind } from '../../../interfaces/entries';
-import type { KeptSqlPort, SqlConnection } from '../../../interfaces/sql';
+import type { Entries, EntriesChange, RunEntry } from '../../../interfaces/entries';
+import type { KeptSqlPort, SqlConnection, SqlValue } from '../../../interfaces/sql';
 import { StorageError } from '../../basics/failures/errors';
 import { logFailure } from '../../basics/failures/failureOf';
 import { Database } from '../database/Database';
-import { deleteByIds, upsert, type Row } from '../database/statements';
+import { deleteByIds, isAmong, upsert, type Row } from '../database/statements';
 import { NO_ENTRIES } from './applyChange';
-import { TABLE_NAMES, TABLES, toRunEntryRow, type RecordOf, type TableName } from './entryRows';
+import { hasGarbledColumn } from './damagedSchema';
+import { TABLE_NAMES, TABLES, toRunEntry, toRunEntryRow, type RecordOf, type TableName } from './entryRows';
 import { rescueEntries } from './rescue';
 
 /** As JSON, because thousands of rows cost far more than one text on the way out of SQLite. */
-async function readRunEntries(sql: SqlConnection): Promise<Entries['byRun']> {
-  const rows = await sql.all<{ kind: RunEntryKind; pairs: string }>(
-    'SELECT kind, json_group_array(json_array(run_id, value)) AS pairs FROM run_entries GROUP BY kind',
+async function readRunEntries(sql: SqlConnection) {
+  const [{ rows }] = await sql.all<{ rows: string }>(
+    'SELECT json_group_array(json_array(kind, run_id, value)) AS rows FROM run_entries',
   );
-  const maps = rows.map(({ kind, pairs }) => [kind, new Map(JSON.parse(pairs) as [string, RunEntry['value']][])]);
-  return { ...NO_ENTRIES.byRun, ...Object.fromEntries(maps) };
+  const byRun = mapObjIndexed(() => new Map<string, RunEntry['value']>(), NO_ENTRIES.byRun);
+  let lostCount = 0;
+  for (const row of JSON.parse(rows) as SqlValue[][]) {
+    const entry = toRunEntry({ kind: row[0], run_id: row[1], value: row[2] });
+    if (entry) byRun[entry.kind].set(entry.runId, entry.value);
+    else lostCount++;
+  }
+  return { byRun, lostCount };
 }
 
 async function readTable<Name extends TableName>(sql: SqlConnection, name: Name) {
@@ -39,6 +46,9 @@ async function write(sql: SqlConnection, change: EntriesChange): Promise<void> {
   if (deletedShoeId !== undefined) await sql.run('DELETE FROM shoes WHERE id = ?', [deletedShoeId]);
   if (!change.acknowledgesLoss) return;
   await writeSetAside(sql, false);
+  await sql.run(`DELETE FROM run_entries WHERE value < 0 OR NOT ${isAmong('kind')}`, [
+    JSON.stringify(Object.keys(NO_ENTRIES.byRun)),
+  ]);
   for (const name of TABLE_NAMES) await deleteByIds(sql, name, (await readTable(sql, name)).lostKeys, TABLES[name].key);
 }
 
@@ -56,8 +66,10 @@ export class EntriesRepository {
   /** Checks the whole file, so that damage is found before anything more is written to it. */
   load(): Promise<Entries> {
     return this.database.use(async (sql) => {
-      const [{ quick_check: verdict }] = await sql.all<{ quick_check: string }>('PRAGMA quick_check(1)');
+      // Unlike quick_check, this finds a damaged key that has put its row out of order.
+      const [{ integrity_check: verdict }] = await sql.all<{ integrity_check: string }>('PRAGMA integrity_check(1)');
       if (verdict !== 'ok') throw new StorageError(`The database disk image is malformed: ${verdict}`);
+      if (await hasGarbledColumn(sql)) throw new StorageError('A malformed database schema has a garbled column.');
       if (await isBlank(sql)) await this.takeOverFromSetAside(sql);
 
       const tables = {
@@ -66,12 +78,16 @@ export class EntriesRepository {
         labels: await readTable(sql, 'labels'),
         goals: await readTable(sql, 'goals'),
       };
-      const lostRows = mapObjIndexed(({ lostKeys }) => lostKeys.length, tables);
+      const runEntries = await readRunEntries(sql);
+      const lostRows = {
+        ...mapObjIndexed(({ lostKeys }) => lostKeys.length, tables),
+        runEntries: runEntries.lostCount,
+      };
       const lostCount = sum(Object.values(lostRows));
       if (lostCount > 0) logFailure('loading entries', `Damaged rows: ${lostCount}`);
       const wasSetAside = (await sql.all("SELECT 1 FROM flags WHERE name = 'wasSetAside' AND value")).length > 0;
       return {
-        byRun: await readRunEntries(sql),
+        byRun: runEntries.byRun,
         routes: tables.routes.entries,
         shoes: tables.shoes.entries,
         labels: tables.labels.entries,
@@ -89,7 +105,7 @@ export class EntriesRepository {
   private async takeOverFromSetAside(sql: SqlConnection): Promise<void> {
     const damaged = await this.port.openSetAside();
     if (!damaged) return;
-    const rescued = await rescueEntries(damaged).finally(() => damaged.close());
+    const rescued = await rescueEntries(damaged, sql).finally(() => damaged.close());
     await sql.transaction(async () => {
       await write(sql, rescued);
       await writeSetAside(sql, true);

@@ -40,6 +40,16 @@ const FORMAT_4 = `
 
   CREATE TABLE goals (unit TEXT PRIMARY KEY, distance_m REAL) STRICT, WITHOUT ROWID`;
 
+/** Those of the latest format. */
+export const COLUMNS = {
+  run_entries: ['kind', 'run_id', 'value'],
+  routes: ['number', 'name', 'first_run_id', 'merged_into', 'is_deleted', 'deleted_day'],
+  shoes: ['id', 'name', 'start_day', 'limit_m', 'starting_m', 'is_default', 'is_retired'],
+  flags: ['name', 'value'],
+  labels: ['id', 'name', 'note'],
+  goals: ['unit', 'distance_m'],
+};
+
 /** Without a write-ahead log, so that each save is in the one file, and on disk, when it is reported done. */
 export const ENTRIES_FORMAT: DatabaseFormat = {
   pragmas: 'PRAGMA journal_mode = DELETE; PRAGMA synchronous = FULL',

@@ -2,6 +2,7 @@ import type { EntriesChange } from '../../../interfaces/entries';
 import type { SqlConnection } from '../../../interfaces/sql';
 import { logFailure } from '../../basics/failures/failureOf';
 import type { Row } from '../database/statements';
+import { withSchemaOf } from './damagedSchema';
 import { TABLES, toRunEntry, type TableName } from './entryRows';
 
 const PAGE_SIZE = 50;
@@ -32,11 +33,12 @@ async function rescueTable<Entry>(sql: SqlConnection, table: string, key: string
 const rescueRecords = <Name extends TableName>(sql: SqlConnection, name: Name) =>
   rescueTable(sql, name, [TABLES[name].key], TABLES[name].read);
 
-/** All that can still be read of a damaged file, which is left as it is. */
-export const rescueEntries = async (sql: SqlConnection): Promise<EntriesChange> => ({
-  runEntries: await rescueTable(sql, 'run_entries', ['kind', 'run_id'], toRunEntry),
-  routes: await rescueRecords(sql, 'routes'),
-  shoes: await rescueRecords(sql, 'shoes'),
-  labels: await rescueRecords(sql, 'labels'),
-  goals: await rescueRecords(sql, 'goals'),
-});
+/** All that can still be read of a damaged file, which is left as it is. `blank` is the file that takes its place. */
+export const rescueEntries = (sql: SqlConnection, blank: SqlConnection): Promise<EntriesChange> =>
+  withSchemaOf(blank, sql, async () => ({
+    runEntries: await rescueTable(sql, 'run_entries', ['kind', 'run_id'], toRunEntry),
+    routes: await rescueRecords(sql, 'routes'),
+    shoes: await rescueRecords(sql, 'shoes'),
+    labels: await rescueRecords(sql, 'labels'),
+    goals: await rescueRecords(sql, 'goals'),
+  }));
