@@ -17,6 +17,7 @@ import {
   type SqliteLibrary,
 } from './src/modules/storage/database/expoSqliteAdapter';
 import { ENTRIES_DATABASE } from './src/modules/storage/entries/format';
+import { createRememberedRuns } from './src/modules/storage/remembered/rememberedRuns';
 import {
   createSettingsStorage,
   unitsOfLocale,
@@ -47,6 +48,7 @@ export function createStores(libraries: Libraries): RootStore {
     runsSql: createCacheFile(sqlite, RUNS_DATABASE, cacheDirectory),
     entriesSql: createKeptFile(sqlite, ENTRIES_DATABASE, libraries.databaseFolder, clock),
     settings: createSettingsStorage(libraries.storage, unitsOfLocale(libraries.locale)),
+    remembered: createRememberedRuns(libraries.storage),
     purchases: new ExpoIapAdapter(libraries.iap, config.expo.extra.unlockProductId),
     notifications: createNotificationsAdapter(libraries.notifications),
     system: createSystemAdapter(libraries, { ...config.expo, privacyPolicy: libraries.privacyPolicy }),

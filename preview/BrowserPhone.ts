@@ -12,6 +12,7 @@ import { READ_TYPES } from '../src/modules/device/health/healthKitTypes';
 import { systemClock } from '../src/modules/device/system/systemClock';
 import { RUNS_DATABASE } from '../src/modules/storage/cache/format';
 import { ENTRIES_DATABASE } from '../src/modules/storage/entries/format';
+import { REMEMBERED_KEY } from '../src/modules/storage/remembered/rememberedRuns';
 import { SETTINGS_KEY, UNLOCKED_KEY } from '../src/modules/storage/settings/settingsStorage';
 import type { RootStore } from '../src/stores/RootStore';
 import { AppStateStandIn } from '../stand-ins/AppStateStandIn';
@@ -75,7 +76,7 @@ export class BrowserPhone {
     for (const name of new Set([RUNS_DATABASE, ...lost]))
       await (await webSqlite.openDatabaseAsync(name, undefined)).closeAsync();
     for (const name of lost) await webSqlite.deleteDatabaseAsync(name);
-    if (state.loses === 'everything') await storage.multiRemove([SETTINGS_KEY, UNLOCKED_KEY]);
+    if (state.loses === 'everything') await storage.multiRemove([SETTINGS_KEY, UNLOCKED_KEY, REMEMBERED_KEY]);
     const phone = new BrowserPhone({ ...state, loses: 'nothing' }, history);
     void phone.stores.start();
     return phone;

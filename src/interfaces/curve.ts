@@ -8,7 +8,7 @@ export type CurveBasis = 'samples' | 'minutes' | 'track';
 export type NoCurveReason =
   | 'typedIn'
   | 'noSamples'
-  | 'leftOut'
+  | 'skipped'
   | 'tooCoarse'
   | 'distanceMismatch'
   | 'tooManyHoles'

@@ -9,12 +9,6 @@ export interface DailySample extends Interval {
   readonly sourceId: string;
 }
 
-export interface DailyChanges {
-  readonly samples: readonly DailySample[];
-  readonly deletedIds: readonly string[];
-  readonly anchor: string;
-}
-
 export interface DayValue {
   readonly day: Day;
   readonly value: number;

@@ -4,15 +4,17 @@ import type { SampleKind, Series, Track } from './samples';
 
 export type DetailKind = SampleKind | 'track';
 
+/** `provisional` detail serves, but Health has more, as after a read by the minute to spare memory. */
+export type ReadState = 'due' | 'provisional' | 'read';
+
 /** What is known of one kind of detail of one run. */
 export interface DetailRecord {
-  /** A kind is `thin` when it serves but Health has more, as after a read by the minute to spare memory, and `due` when it must be read again. */
-  readonly state: 'due' | 'thin' | 'read';
+  readonly state: ReadState;
   /** The samples belong to the workout, and were not borrowed from its time window. */
   readonly isOwn: boolean;
   readonly isByMinute: boolean;
-  /** Left out: there were too many samples, or reading them ended the app twice. */
-  readonly isLeftOut: boolean;
+  /** There were too many samples, or reading them ended the app twice. */
+  readonly isSkipped: boolean;
   readonly count: number;
   /** Heart rate's statistic, or a form figure's average. */
   readonly average: number | null;

@@ -1,4 +1,4 @@
-import type { Day } from './run';
+import type { Day, Departure } from './run';
 
 /**
  * - `chosen`: 1 on the duplicate that the runner wants counted.
@@ -7,7 +7,6 @@ import type { Day } from './run';
  * - `race`: 1 on a run that the runner calls a race.
  * - `label`: the id of its name and note, which its duplicates share.
  * - `arrival`: the run has been seen, and how far its announcement has got.
- * - `heldBest`: the run holds a best, so a new phone knows whom to wait for.
  * - `matchedRoute`, `assignedRoute`: a route's number, by matching or by hand. Null by hand is "none".
  * - `defaultShoe`, `shoe`: a shoe's id, as the default or by hand. Null by hand is "none".
  */
@@ -18,7 +17,6 @@ export type RunEntryKind =
   | 'race'
   | 'label'
   | 'arrival'
-  | 'heldBest'
   | 'matchedRoute'
   | 'assignedRoute'
   | 'defaultShoe'
@@ -38,7 +36,6 @@ export interface RouteEntry {
   readonly firstRunId: string;
   readonly mergedInto: number | null;
   readonly isDeleted: boolean;
-  /** Null also on a route that was deleted under format 1. */
   readonly deletedDay: Day | null;
 }
 
@@ -102,4 +99,16 @@ export interface EntriesChange extends Partial<EntryRecords> {
   readonly runEntries?: readonly RunEntry[];
   readonly deletedShoeId?: number;
   readonly acknowledgesLoss?: true;
+}
+
+/** What recognises a workout that is saved again under a new uuid. It outlasts the cache, and is in no backup. */
+export interface RememberedRun extends Departure {
+  /** Set once its name and note have left the entries. They wait here, in case the clock was wrong. */
+  readonly expired: { readonly atMs: number; readonly label: RunLabel | null } | null;
+}
+
+export interface RememberedRunsPort {
+  /** The latest departure first. */
+  load(): Promise<readonly RememberedRun[]>;
+  save(runs: readonly RememberedRun[]): Promise<void>;
 }

@@ -1,4 +1,4 @@
-import type { DailyChanges, DailyKind } from './daily';
+import type { DailyKind, DailySample } from './daily';
 import type { DetailKind } from './details';
 import type { Interval } from './run';
 import type { RawTrack, ReadingKind, SampleKind, SourceSeries } from './samples';
@@ -30,12 +30,20 @@ export interface Workout extends Interval {
   readonly markersMs: readonly number[];
 }
 
-export interface WorkoutChanges {
-  readonly runs: readonly Workout[];
-  /** Of every activity, not only running. */
-  readonly workoutCount: number;
+/** A page of what has changed since an anchor. */
+export interface AnchoredPage {
+  readonly addedCount: number;
   readonly deletedIds: readonly string[];
   readonly anchor: string;
+}
+
+/** It counts the workouts of every activity, and holds only the runs. */
+export interface WorkoutChanges extends AnchoredPage {
+  readonly runs: readonly Workout[];
+}
+
+export interface DailyChanges extends AnchoredPage {
+  readonly samples: readonly DailySample[];
 }
 
 export interface RunListing {

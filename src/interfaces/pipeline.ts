@@ -1,6 +1,7 @@
-import type { Entries, RouteEntry, RunEntry, RunEntryKind, Shoe } from './entries';
-import type { Run } from './run';
-import type { SummaryRecord } from './summary';
+import type { Entries, RouteEntry, RunEntry, RunEntryKind, RunLabel, Shoe } from './entries';
+import type { Failure } from './health';
+import type { CountedRuns, Run } from './run';
+import type { SummaryRecords } from './summary';
 
 // What the pipeline hands its steps.
 
@@ -9,6 +10,9 @@ export interface RunLog {
   /** Newest first, locked ones too. */
   readonly counted: readonly Run[];
   readonly visible: readonly Run[];
+  /** The counted runs and their duplicates, newest first. */
+  readonly recordings: readonly Run[];
+  readonly rivals: CountedRuns['rivals'];
   isVisible(run: Run): boolean;
   /** The run that counts for this workout: itself, or the duplicate that beat it. */
   countedFor(id: string): Run | null;
@@ -21,14 +25,13 @@ export interface RunLog {
 export interface EntriesLog {
   readonly routes: readonly RouteEntry[];
   readonly shoes: readonly Shoe[];
+  readonly labels: readonly RunLabel[];
   byRun(kind: RunEntryKind): Entries['byRun'][RunEntryKind];
 }
 
 /** How far the pass has got with each workout. */
 export interface Readings {
-  readonly records: ReadonlyMap<string, SummaryRecord>;
-  /** Its read has failed in so many launches that it is left until it is opened. */
-  isGivenUp(runId: string): boolean;
-  /** Its read has failed in this launch, or it is given up. */
-  isFailing(runId: string): boolean;
+  readonly records: SummaryRecords;
+  /** The workouts whose read has failed in this launch. */
+  readonly failures: ReadonlyMap<string, Failure>;
 }

@@ -1,3 +1,4 @@
+import type { RememberedRunsPort } from './entries';
 import type { HealthPort } from './health';
 import type { NotificationsPort } from './notifications';
 import type { PurchasesPort } from './purchases';
@@ -38,6 +39,7 @@ export interface Ports {
   readonly runsSql: SqlPort;
   readonly entriesSql: KeptSqlPort;
   readonly settings: SettingsPort;
+  readonly remembered: RememberedRunsPort;
   readonly purchases: PurchasesPort;
   readonly notifications: NotificationsPort;
   readonly clock: Clock;

@@ -28,24 +28,21 @@ export interface LocalTime {
   readonly minute: number;
 }
 
-/** When Health is next asked: from that instant on, or never. */
-export type NextRead = number | null;
-
 /** A running workout as the database holds it. It may lack a distance, or lose to a duplicate. */
 export interface StoredRun extends RunWindow {
   readonly id: string;
   readonly day: Day;
-  /** Minutes since the local midnight. Null in a row of format 1, until the workout is read again. */
-  readonly startMinute: number | null;
+  /** Minutes since the local midnight. */
+  readonly startMinute: number;
   readonly distanceM: number | null;
   /** Without a total of its own, the distance is a sum of samples. */
   readonly hasTotal: boolean;
-  readonly nextDistanceReadMs: NextRead;
   /** The workout's own statistic. */
   readonly avgHr: number | null;
   /** Without a statistic, Health is asked only once a duplicate makes it matter. */
   readonly hasOwnHr: boolean;
-  readonly nextOwnHrReadMs: NextRead;
+  /** When its samples were last asked for a missing total or statistic. Null until then. */
+  readonly settledAtMs: number | null;
   readonly elevationGainM: number | null;
   readonly temperatureC: number | null;
   /** Where one lap ends and the next begins, counted from the start. */
@@ -69,6 +66,8 @@ export type NoPaceReason = 'tooFast' | 'leftRunning';
 export interface CountedRuns {
   readonly runs: readonly Run[];
   readonly duplicates: ReadonlyMap<string, readonly Run[]>;
+  /** For each recording that has any, all that are the same run as it. */
+  readonly rivals: ReadonlyMap<RunIdentity, readonly RunIdentity[]>;
   /** Those that count and their duplicates, newest first. */
   readonly recordings: readonly Run[];
 }
@@ -81,9 +80,13 @@ export interface TimedDistance {
 /** All that tells whether two workouts are the same run. */
 export type RunIdentity = RunWindow & Pick<Run, 'id' | 'distanceM' | 'sourceId'>;
 
-/** What is remembered of a deleted workout for a while, in case it is saved again. */
-export interface DeletedRun extends RunIdentity {
-  readonly deletedAtMs: number;
+/** A workout that Health no longer shows. */
+export interface Departure {
+  readonly id: string;
+  /** Null for one that the cache did not hold. */
+  readonly identity: RunIdentity | null;
+  /** When Health's own record of the deletion was seen. Null for one that is merely missing. */
+  readonly deletedAtMs: number | null;
 }
 
 export type RunKind = 'race' | 'intervals' | 'hilly' | 'treadmill';

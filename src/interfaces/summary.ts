@@ -1,6 +1,6 @@
 import type { CurveBasis } from './curve';
+import type { ReadState } from './details';
 import type { SteadyMinutes } from './fitness';
-import type { NextRead } from './run';
 import type { TimeByBpm } from './samples';
 
 export interface FormFigures {
@@ -63,8 +63,9 @@ export interface SummaryRecord {
   /** Of the run's own fields that went into the summary. */
   readonly runFingerprint: number;
   /** The least finished state among the run's kinds of detail. */
-  readonly state: 'due' | 'thin' | 'read';
-  readonly nextReadMs: NextRead;
-  /** This signature has been compared with the other runs', and matched none. */
-  readonly isUnmatched: boolean;
+  readonly state: ReadState;
+  /** When it was last read and found without samples or track. Null if it lacks neither. */
+  readonly lackingAtMs: number | null;
 }
+
+export type SummaryRecords = ReadonlyMap<string, SummaryRecord>;

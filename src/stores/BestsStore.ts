@@ -5,7 +5,7 @@ import type { Run } from '../interfaces/run';
 import type { BestDistance } from '../interfaces/summary';
 import type { Trend } from '../interfaces/trends';
 import { ESTIMATE_DAYS, firstEstimateDay, MIN_LONG_RUN_M, raceEstimates } from '../modules/manyRuns/bests/estimates';
-import { effortsOfRun, leadersOf, progression, rank, yearlyBests } from '../modules/manyRuns/bests/rankings';
+import { effortsOfRun, fastestRuns, progression, rank, yearlyBests } from '../modules/manyRuns/bests/rankings';
 import { standingsOf, untimedRuns } from '../modules/manyRuns/bests/standings';
 import { pointOfRun, recordTrend } from '../modules/manyRuns/trends/trend';
 import { RECENT_WEEKS, recentWeeklyM } from '../modules/manyRuns/volume/weeklyMean';
@@ -88,13 +88,13 @@ export class BestsStore {
     return rank(runs.visible, summaries.records);
   }
 
-  /** All that a row's medal needs, so that Overview ranks nothing. */
-  private get leaders(): ReadonlyMap<BestDistance, Run> {
+  /** All that a row's medal needs. */
+  private get leaders(): ReadonlyMap<BestDistance, Run | undefined> {
     const { runs, summaries } = this.dependencies;
     const leftOut = new Set(this.leftOut);
-    return leadersOf(
-      leftOut.size > 0 ? runs.visible.filter((run) => !leftOut.has(run)) : runs.visible,
-      summaries.records,
+    const eligible = runs.visible.filter((run) => !leftOut.has(run));
+    return new Map(
+      this.distances.map((distance) => [distance, fastestRuns(distance, eligible, summaries.records).at(0)]),
     );
   }
 

@@ -153,7 +153,6 @@ test('entries.db holds no health figure, time of a run or coordinate', async () 
     'chosen',
     'leftOut',
     'arrival',
-    'heldBest',
     'matchedRoute',
     'assignedRoute',
     'shoe',

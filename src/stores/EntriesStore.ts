@@ -5,7 +5,7 @@ import type { EntriesLog } from '../interfaces/pipeline';
 import { logFailure } from '../modules/basics/failures/failureOf';
 import { SAVE_FAILED } from '../modules/format/messages';
 import type { Database } from '../modules/storage/database/Database';
-import { applyChange, isEmptyChange, NO_ENTRIES } from '../modules/storage/entries/applyChange';
+import { applyChange, isEmptyChange, NO_ENTRIES, withoutRepeats } from '../modules/storage/entries/applyChange';
 import { EntriesRepository } from '../modules/storage/entries/EntriesRepository';
 
 /** The runner's own entries. Nothing shows as changed until it is saved. */
@@ -64,7 +64,7 @@ export class EntriesStore implements EntriesLog {
       const entries = await this.ensureLoaded();
       if (!entries) return SAVE_FAILED;
       try {
-        const change = plan();
+        const change = withoutRepeats(plan(), entries);
         if (isEmptyChange(change)) return null;
         await this.repository.save(change);
         this.show(applyChange(entries, change));

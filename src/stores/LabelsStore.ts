@@ -35,9 +35,10 @@ export class LabelsStore {
       // A duplicate may have taken its place while the runner typed.
       const counted = runs.countedFor(run.id) ?? run;
       const id = this.of(counted)?.id ?? nextNumber(this.byId.keys(), entries.byRun('label').values());
+      const raceMark = isRace === this.editOf(counted).isRace ? [] : runs.entriesFor('race', counted, Number(isRace));
       return {
         labels: [{ id, name, note }],
-        runEntries: [...runs.entriesFor('label', counted, id), ...runs.entriesFor('race', counted, Number(isRace))],
+        runEntries: [...runs.entriesFor('label', counted, id), ...raceMark],
       };
     });
   }

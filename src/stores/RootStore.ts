@@ -81,7 +81,7 @@ export class RootStore {
     ));
     const runs = (this.runs = new RunsStore({ unlock, calendar, entries }));
     const sync = (this.sync = new SyncStore(runs));
-    const summaries = (this.summaries = new SummaryStore(runs, cache));
+    const summaries = (this.summaries = new SummaryStore(runs));
     const coverage = (this.coverage = new CoverageStore(runs, summaries, sync));
     const daily = (this.daily = new DailyStore(runs));
     const bests = (this.bests = new BestsStore({ runs, summaries, entries, coverage }));
@@ -120,7 +120,7 @@ export class RootStore {
 
   /** Resolves after the launch's sync. The pass goes on. */
   async start(): Promise<void> {
-    await Promise.all([this.settings.load(), this.unlock.load(), this.entries.load(), this.pipeline.showStored()]);
+    await Promise.all([this.settings.load(), this.unlock.load(), this.entries.load(), this.pipeline.loadRuns()]);
     this.sync.show({ hasLaunched: true });
     this.disposers.push(
       this.calendar.follow(),

@@ -197,6 +197,7 @@ test('two routes that were stored with one name are told apart', async () => {
     ...[6, 7].map((days) => daysAgo(days, along(square(-1)))),
   ]);
   inFile(entriesPath(phone), "UPDATE routes SET name = 'Park'");
+  inFile(entriesPath(phone), 'PRAGMA user_version = 4');
   expect(routesOf(await relaunch(phone, app))).toEqual(['Park: 2', 'Park (Route 2): 2']);
 });
 

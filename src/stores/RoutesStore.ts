@@ -15,7 +15,7 @@ import { holderOf, routeNames } from '../modules/manyRuns/routes/routeNames';
 import { pointsOfRuns, sparseTrend } from '../modules/manyRuns/trends/trend';
 import { outlineOf } from '../modules/oneRun/tracks/outline';
 import { paceSecPerKm } from '../modules/oneRun/workout/pace';
-import { toDetail } from '../modules/pipeline/pass/storedDetail';
+import { loadDetail } from '../modules/pipeline/pass/storedDetail';
 import type { Cache } from '../modules/storage/cache/openCache';
 import type { BestsStore } from './BestsStore';
 import type { EntriesStore } from './EntriesStore';
@@ -128,8 +128,7 @@ export class RoutesStore {
   /** From the stored track alone. Never rejects. */
   async outlineOf(run: Run): Promise<Outline | null> {
     try {
-      const parts = await this.dependencies.cache.summaries.parts(run.id, 'track');
-      return outlineOf(toDetail(new Map(parts.map((part) => [part.kind, part]))).track, run);
+      return outlineOf((await loadDetail(this.dependencies.cache, run, 'track')).track, run);
     } catch (error) {
       logFailure('loading a track', error);
       return null;

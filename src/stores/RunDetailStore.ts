@@ -169,8 +169,8 @@ export class RunDetailStore {
     return [...copies.values()];
   }
 
-  get leftOutKinds() {
-    return DETAIL_KINDS.filter((kind) => this.detail?.records[kind]?.isLeftOut);
+  get skippedKinds() {
+    return DETAIL_KINDS.filter((kind) => this.detail?.records[kind]?.isSkipped);
   }
 
   /** Health shows no distance at all, as if it were not allowed. Treadmills often write only a total. */
@@ -211,7 +211,9 @@ export class RunDetailStore {
     let failure: Failure | null = null;
     try {
       if (!this.detail) show(await pipeline.storedDetail(run));
-      show(await pipeline.open(run));
+      const opened = await pipeline.open(run);
+      if (opened.detail) show(opened.detail);
+      failure = opened.failure;
     } catch (error) {
       failure = logFailure('reading a run', error);
     }

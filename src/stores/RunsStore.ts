@@ -5,6 +5,7 @@ import type { RunLog } from '../interfaces/pipeline';
 import type { CountedRuns, Day, Run, StoredRun } from '../interfaces/run';
 import { DAY_MS } from '../modules/basics/calendar/days';
 import { countedRuns } from '../modules/manyRuns/counting/countedRuns';
+import { sharesEntriesWith } from '../modules/manyRuns/counting/duplicates';
 import { FREE_RUNS } from '../modules/oneRun/workout/limits';
 import { adjustedPaceSecPerKm, paceSecPerKm } from '../modules/oneRun/workout/pace';
 import type { CalendarStore } from './CalendarStore';
@@ -67,6 +68,10 @@ export class RunsStore implements RunLog {
   /** The counted runs and their duplicates, newest first. */
   get recordings(): readonly Run[] {
     return this.isHidden ? NONE : this.all.recordings;
+  }
+
+  get rivals(): CountedRuns['rivals'] {
+    return this.all.rivals;
   }
 
   /** The one list that every total, chart, best and route reads. */
@@ -137,13 +142,18 @@ export class RunsStore implements RunLog {
     const values = this.dependencies.entries.byRun(kind);
     const own = values.get(run.id);
     if (own !== undefined || values.size === 0) return own;
-    const holder = this.duplicatesOf(run).find(({ id }) => values.has(id));
+    const holder = this.duplicatesOf(run).find(
+      (other) => values.has(other.id) && sharesEntriesWith(other, run, this.rivals),
+    );
     return holder && values.get(holder.id);
   }
 
   /** The rows that make an entry on a run and its duplicates. */
   entriesFor(kind: RunEntryKind, run: Run, value: RunEntry['value']): RunEntry[] {
-    return this.recordingsOf(run).map(({ id }) => ({ kind, runId: id, value }));
+    const takers = this.recordingsOf(run).filter(
+      (other) => other === run || sharesEntriesWith(run, other, this.rivals),
+    );
+    return takers.map(({ id }) => ({ kind, runId: id, value }));
   }
 
   /** Has a duplicate count in place of the run that beat it. Resolves to the message to show when nothing was saved. */

@@ -1,56 +1,54 @@
-import { action, computed, createAtom, makeObservable, observableRef } from 'mobx';
+import { action, computed, makeObservable, observableRef, observableStruct } from 'mobx';
 import type { Failure } from '../interfaces/health';
 import type { Readings } from '../interfaces/pipeline';
 import type { KindsOf, Run } from '../interfaces/run';
-import type { Summary, SummaryRecord } from '../interfaces/summary';
+import type { Summary, SummaryRecords } from '../interfaces/summary';
 import { kindsOf } from '../modules/manyRuns/counting/kinds';
 import { climbOf } from '../modules/oneRun/hills/hills';
 import { isSummarised } from '../modules/oneRun/summary/summarise';
 import { hasPace, isInflated, isLeftRunning, paceSecPerKm } from '../modules/oneRun/workout/pace';
-import type { Cache } from '../modules/storage/cache/openCache';
 import { kept } from './kept';
 import { RunsStore } from './RunsStore';
 
+const NO_RECORDS: SummaryRecords = new Map();
+
 /** The summaries, and how the pass that makes them stands. */
 export class SummaryStore implements Readings {
+  records = NO_RECORDS;
+  failures: Readings['failures'] = new Map();
   progress: { readonly done: number; readonly total: number } | null = null;
-  failure: Failure | null = null;
-  private readonly changes = createAtom('summaries');
-  private publishedRevision = 0;
+  private stoppedBy: Failure | null = null;
 
-  constructor(
-    private readonly runs: RunsStore,
-    private readonly cache: Pick<Cache, 'summaries' | 'failedReads'>,
-  ) {
-    makeObservable(this, {
-      progress: observableRef,
-      failure: observableRef,
+  constructor(private readonly runs: RunsStore) {
+    makeObservable<this, 'stoppedBy'>(this, {
+      records: observableRef,
+      failures: observableRef,
+      progress: observableStruct,
+      stoppedBy: observableRef,
+      failure: computed,
       isComplete: computed,
       newestUnread: kept,
-      givenUp: computed,
       paced: kept,
+      show: action,
       showProgress: action,
-      showFailure: action,
-      publish: action,
     });
   }
 
-  /** Every visible run is summarised or given up. */
+  /** Why some visible runs are not analysed. */
+  get failure(): Failure | null {
+    const { stoppedBy, failures, records, runs } = this;
+    const failed = [...failures].find(([id]) => runs.visibleFor(id) && !isSummarised(records.get(id)));
+    return stoppedBy ?? failed?.[1] ?? null;
+  }
+
+  /** Every visible run is summarised or has failed. */
   get isComplete(): boolean {
-    this.changes.reportObserved();
-    return this.cache.summaries.isLoaded && this.newestUnread === null;
+    return this.records !== NO_RECORDS && this.newestUnread === null;
   }
 
   get newestUnread(): Run | null {
-    const { records } = this;
-    return this.runs.visible.find(({ id }) => !isSummarised(records.get(id)) && !this.isGivenUp(id)) ?? null;
-  }
-
-  /** The visible runs that Health would not let be read whole. */
-  get givenUp(): Run[] {
-    const { records } = this;
-    const ids = this.cache.failedReads.failedIds.filter((id) => this.isGivenUp(id) && !isSummarised(records.get(id)));
-    return ids.length === 0 ? [] : this.runs.visible.filter(({ id }) => ids.includes(id));
+    const { records, failures } = this;
+    return this.runs.visible.find(({ id }) => !isSummarised(records.get(id)) && !failures.has(id)) ?? null;
   }
 
   /** The visible runs whose pace can be compared with another's, newest first. */
@@ -59,19 +57,6 @@ export class SummaryStore implements Readings {
     return this.runs.visible.filter(
       (run) => hasPace(run) && !isInflated(run, records.get(run.id)?.summary?.lostM ?? 0),
     );
-  }
-
-  get records(): ReadonlyMap<string, SummaryRecord> {
-    this.changes.reportObserved();
-    return this.cache.summaries.records;
-  }
-
-  isGivenUp(runId: string): boolean {
-    return this.cache.failedReads.isGivenUp(runId);
-  }
-
-  isFailing(runId: string): boolean {
-    return this.cache.failedReads.isFailing(runId);
   }
 
   of(run: Run): Summary | null {
@@ -100,20 +85,14 @@ export class SummaryStore implements Readings {
     return this.isInflated(run) ? null : paceSecPerKm(run);
   }
 
-  /** A second look at summarised runs is taken quietly. */
+  show({ records, failures }: Readings, stoppedBy: Failure | null): void {
+    this.records = records;
+    this.failures = failures;
+    this.stoppedBy = stoppedBy;
+  }
+
   showProgress(runsLeft: number): void {
     const total = this.runs.visible.length;
     this.progress = runsLeft > 0 ? { done: Math.max(0, total - runsLeft), total } : null;
-  }
-
-  showFailure(failure: Failure | null): void {
-    this.failure = failure;
-  }
-
-  /** Lets the stores that read the summaries see what has changed. */
-  publish(): void {
-    const revision = this.cache.summaries.revision + this.cache.failedReads.revision;
-    if (revision !== this.publishedRevision) this.changes.reportChanged();
-    this.publishedRevision = revision;
   }
 }

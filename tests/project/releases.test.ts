@@ -243,7 +243,7 @@ test('the upgrade from 0.2.0 reads again heart rate that was stored coarse, and 
   const withHr = "SELECT run_id FROM details WHERE kind = 'heartRate' AND count > 100 AND state = 'read'";
   const [{ run_id: id }] = inFile(cachePath(phone), withHr);
   inFile(cachePath(phone), "UPDATE details SET count = 4 WHERE run_id = ? AND kind = 'heartRate'", id);
-  new BetterSqlite(cachePath(phone)).exec(RUNS_FORMAT.migrations.slice(2).join(';')).close();
+  new BetterSqlite(cachePath(phone)).exec(RUNS_FORMAT.migrations.slice(2, 5).join(';')).close();
   expect(
     inFile(
       cachePath(phone),

@@ -144,7 +144,7 @@ export async function addShoe(app, fields = {}, takesPastRuns = false) {
 
 /** Lets the days pass in which samples may still arrive, and has the app take its last look. */
 export async function outwaitArrivals(phone, app) {
-  phone.letTimePass(3 * DAY);
+  phone.letTimePass(7 * DAY);
   await returnToApp(phone, app);
 }
 

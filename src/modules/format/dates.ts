@@ -55,8 +55,8 @@ export const formatDayOfMonth = (day: Day): string => format(day, '[the] Do');
 export const formatWeekday = (day: Day): string => format(day, 'dddd');
 
 /** The day, and the time where it is known. */
-export const formatStart = (run: { day: Day; startMinute: number | null }, uses24Hours: boolean): string =>
-  formatDay(run.day) + (run.startMinute === null ? '' : `, ${formatTimeOfDay(run.startMinute, uses24Hours)}`);
+export const formatStart = (run: { day: Day; startMinute: number }, uses24Hours: boolean): string =>
+  `${formatDay(run.day)}, ${formatTimeOfDay(run.startMinute, uses24Hours)}`;
 
 export function formatPeriod({ from }: DayRange, unit: PeriodUnit): string {
   if (unit === 'week') return `Week of ${formatDate(from)}`;

@@ -22,7 +22,7 @@ const KIND_NAMES: Record<DetailKind, string> = {
   track: 'the GPS track',
 };
 
-export const leftOutMessage = (kinds: readonly DetailKind[]): string =>
+export const skippedMessage = (kinds: readonly DetailKind[]): string =>
   `Left out, as it is too large or couldn’t be read: ${kinds.map((kind) => KIND_NAMES[kind]).join(', ')}.`;
 
 export const FAILURE_MESSAGES: Record<Failure, string> = {

@@ -8,7 +8,7 @@ import { formatCount, formatDistance, formatList, measureText, timeMeasure } fro
 export const NO_SPLITS_MESSAGES: Record<NoCurveReason, string> = {
   typedIn: 'This run was typed in, so it has no splits.',
   noSamples: 'No splits, because Health has no distance samples or track for this run.',
-  leftOut: 'No splits, because what they are made from is left out.',
+  skipped: 'No splits, because what they are made from is left out.',
   tooCoarse: 'No splits, because this run’s distance was saved in too few pieces.',
   distanceMismatch: 'No splits, because the distance recorded along the way does not add up to this run’s total.',
   tooManyHoles: 'No splits, because too much of this run has no recorded distance.',

@@ -15,7 +15,7 @@ export const DailyCards = observer(function DailyCards() {
       {daily.failure && !sync.failure && (
         <Notice
           message={`VO₂max and resting heart rate couldn’t be read. ${FAILURE_MESSAGES[daily.failure]}`}
-          onPress={() => void pipeline.sync()}
+          onPress={() => void pipeline.retry()}
         />
       )}
       {daily.needsPrompt ? (

@@ -6,7 +6,7 @@ import { useStores } from '../../stores/useStores';
 /** What has gone wrong with the runner's own entries. */
 export const EntriesNotice = observer(function EntriesNotice() {
   const { entries, notices, pipeline, sync } = useStores();
-  const retry = () => void pipeline.sync();
+  const retry = () => void pipeline.retry();
   if (entries.isUnreadable) return <Notice message={ENTRIES_UNREADABLE} onPress={retry} />;
   // Failing storage fails the sync too, which then has its own notice.
   if (entries.isBehind && sync.failure !== 'storage') return <Notice message={ENTRIES_BEHIND} onPress={retry} />;

@@ -33,7 +33,7 @@ export const LimitBanner = observer(function LimitBanner() {
 export const RunsScreen = observer(function RunsScreen({ title, action, children, withoutRuns, footer }: Props) {
   const { runs, pipeline } = useStores();
   return (
-    <Screen bare="top" title={title} action={action} onRefresh={() => pipeline.sync()}>
+    <Screen bare="top" title={title} action={action} onRefresh={() => pipeline.retry()}>
       <EntriesNotice />
       {runs.counted.length === 0 ? (
         <>

@@ -16,5 +16,5 @@ export const SyncFailureNotice = observer(function SyncFailureNotice() {
   const { sync, pipeline } = useStores();
   if (!sync.failure) return null;
   const message = `The sync failed, so runs may be missing. ${FAILURE_MESSAGES[sync.failure]}`;
-  return <Notice message={message} busy={sync.isSyncing} onPress={() => void pipeline.sync()} />;
+  return <Notice message={message} busy={sync.isSyncing} onPress={() => void pipeline.retry()} />;
 });

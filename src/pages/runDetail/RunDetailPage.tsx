@@ -11,7 +11,7 @@ import type { Run } from '../../interfaces/run';
 import { formatHeldBests } from '../../modules/format/bests';
 import { formatDay, formatLongDay, formatTimeOfDay } from '../../modules/format/dates';
 import { formatTemperature, KIND_MARKS } from '../../modules/format/kinds';
-import { FAILURE_MESSAGES, leftOutMessage } from '../../modules/format/messages';
+import { FAILURE_MESSAGES, skippedMessage } from '../../modules/format/messages';
 import { useStores } from '../../stores/useStores';
 import { useClosesWhenGone, useStack, type PageProps } from '../navigation';
 import { whyRunIsGone } from '../parts/whyRunIsGone';
@@ -32,7 +32,7 @@ const RunHeading = observer(function RunHeading({ run }: { run: Run }) {
   const held = bests.heldBy(run);
   const facts = [
     name && formatDay(run.day),
-    run.startMinute !== null && formatTimeOfDay(run.startMinute, calendar.style.uses24Hours),
+    formatTimeOfDay(run.startMinute, calendar.style.uses24Hours),
     ...summaries.kindsOf(run).map((kind) => KIND_MARKS[kind]),
     run.temperatureC !== null && formatTemperature(run.temperatureC, system.usesFahrenheit),
     `${run.userEntered ? 'Typed into' : 'Recorded by'} ${run.sourceName}`,
@@ -60,7 +60,7 @@ export const RunDetailPage = observer(function RunDetailPage({ route }: PageProp
   const stores = useStores();
   const { runId } = route.params;
   const detail = useMemo(() => stores.openRun(runId), [stores, runId]);
-  const { run, failure, leftOutKinds } = detail;
+  const { run, failure, skippedKinds } = detail;
 
   // Again after each sync and each read by the pass, as samples and tracks can arrive late.
   const { finishedCount } = stores.sync;
@@ -79,7 +79,7 @@ export const RunDetailPage = observer(function RunDetailPage({ route }: PageProp
           onPress={() => void detail.load()}
         />
       )}
-      {leftOutKinds.length > 0 && <Hint>{leftOutMessage(leftOutKinds)}</Hint>}
+      {skippedKinds.length > 0 && <Hint>{skippedMessage(skippedKinds)}</Hint>}
       <SessionCard detail={detail} />
       <CourseCards detail={detail} />
       {!detail.session && <SplitsCard detail={detail} />}

@@ -76,7 +76,7 @@ export const RunListPage = observer(function RunListPage({ route }: PageProps<'R
         ListHeaderComponent={<Header list={list} />}
         ListEmptyComponent={<Empty list={list} />}
         contentContainerStyle={{ paddingHorizontal: space.lg, paddingBottom: space.xl + bottom }}
-        {...usePullToRefresh(() => stores.pipeline.sync())}
+        {...usePullToRefresh(() => stores.pipeline.retry())}
       />
     </>
   );

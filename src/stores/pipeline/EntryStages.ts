@@ -1,63 +1,65 @@
 import type { Effort } from '../../interfaces/bests';
+import type { EntriesChange } from '../../interfaces/entries';
 import { logFailure } from '../../modules/basics/failures/failureOf';
 import { judgeArrivals } from '../../modules/pipeline/announcing/judgeArrivals';
-import { noteArrivals } from '../../modules/pipeline/arrivals/arrivals';
-import { matchRoutes, type MatchingInput } from '../../modules/pipeline/matching/matchRoutes';
-import { readTimesOf } from '../../modules/pipeline/readTimes';
+import { arrivalEntries } from '../../modules/pipeline/arrivals/arrivals';
+import { erasedLabels, runsToRemember } from '../../modules/pipeline/arrivals/remembering';
+import { matchRoutes } from '../../modules/pipeline/matching/matchRoutes';
 import type { PipelineParts } from './parts';
+
+type Save = (plan: () => EntriesChange) => Promise<boolean>;
 
 /** Runs the three steps that write to the runner's entries. None rejects, and what fails is done again after the next sync. */
 export class EntryStages {
   private readonly failing = new Set<string>();
-  private mayAnnounce = false;
 
   constructor(private readonly parts: PipelineParts) {}
-
-  /** Each sync may bring one notification. */
-  noteSync(): void {
-    this.mayAnnounce = true;
-  }
 
   noteArrivals(): Promise<void> {
     const { ports, cache, runs, entries } = this.parts;
     return this.attempt('noting arrivals', async (save) => {
-      const deleted = await cache.runs.deleted();
-      const oldest = runs.counted.at(-1);
-      // While each sync reaches further back, the true bests may be yet to come.
-      if (oldest && runs.entryOf('arrival', oldest) === undefined && oldest.arrivedAtMs !== null)
-        this.mayAnnounce = false;
-      await save(() => ({ runEntries: noteArrivals({ runs, entries, deleted, nowMs: ports.clock.nowMs() }) }));
+      await entries.load();
+      if (entries.isUnreadable) return;
+      const nowMs = ports.clock.nowMs();
+      const departures = await cache.runs.departures();
+      const remembered = runsToRemember(await ports.remembered.load(), { runs, entries, departures, nowMs });
+      await ports.remembered.save(remembered);
+      if (departures.length > 0) await cache.runs.clearDepartures();
+      if (await save(() => arrivalEntries(runs, entries, remembered, nowMs)))
+        await save(() => erasedLabels(remembered, entries));
     });
   }
 
   match(): Promise<void> {
     const { ports, cache, runs, entries, routes, summaries } = this.parts;
     return this.attempt('matching runs to routes', async (save) => {
-      if (runs.counted.length === 0 || entries.isUnreadable || !cache.summaries.isLoaded) return;
+      if (runs.counted.length === 0 || entries.isUnreadable) return;
       await matchRoutes({ runs, entries, routes, readings: summaries, cache, clock: ports.clock, save });
     });
   }
 
-  announce(): Promise<void> {
+  /** Resolves to whether there was a new best. */
+  async announce(): Promise<boolean> {
     const { ports, cache, runs, entries, summaries, notifications } = this.parts;
-    return this.attempt('looking for new bests', async (save) => {
-      if (!this.mayAnnounce) return;
-      const deleted = await cache.runs.deleted();
-      const times = await readTimesOf(cache, ports.clock);
-      let bests: readonly Effort[] = [];
-      // Noted first: an announcement that is lost is better than one that is made twice.
-      const isNoted = await save(() => {
-        const verdict = judgeArrivals({ runs, entries, readings: summaries, deleted, times });
-        bests = verdict.bests;
-        return { runEntries: verdict.runEntries };
+    let bests: readonly Effort[] = [];
+    await this.attempt('looking for new bests', async (save) => {
+      const [remembered, syncState] = [await ports.remembered.load(), await cache.runs.state()];
+      const verdict = judgeArrivals({
+        runs,
+        entries,
+        readings: summaries,
+        remembered,
+        syncState,
+        nowMs: ports.clock.nowMs(),
       });
-      if (!isNoted || bests.length === 0) return;
-      this.mayAnnounce = false;
-      await notifications.announce(bests);
+      // Noted first: an announcement that is lost is better than one that is made twice.
+      if (await save(() => ({ runEntries: verdict.runEntries }))) bests = verdict.bests;
     });
+    if (bests.length > 0) await notifications.announce(bests);
+    return bests.length > 0;
   }
 
-  private async attempt(doing: string, work: (save: MatchingInput['save']) => Promise<void>): Promise<void> {
+  private async attempt(doing: string, work: (save: Save) => Promise<void>): Promise<void> {
     const { entries } = this.parts;
     this.failing.delete(doing);
     try {

@@ -1,6 +1,16 @@
 import * as fc from 'fast-check';
 import { range } from 'ramda';
-import { along, daysAgo, even, idOf, savedAgain, square, withSamples } from '../../../tests/support/builders';
+import {
+  along,
+  DAY,
+  daysAgo,
+  even,
+  HOUR,
+  idOf,
+  savedAgain,
+  square,
+  withSamples,
+} from '../../../tests/support/builders';
 import { cleanUp } from '../../../tests/support/cleanUp';
 import { mayLog } from '../../../tests/support/log';
 import {
@@ -8,7 +18,6 @@ import {
   failReads,
   install,
   launch,
-  outwaitArrivals,
   relaunch,
   restoredFrom,
   returnToApp,
@@ -124,17 +133,17 @@ test('property: on a new phone, in any order of arrival, no ground has two route
             await settle(app);
           },
         };
-        const givenUp = new Set();
+        const failed = new Set();
         for (const [name, at] of steps) {
           await actions[name](at);
-          for (const { id } of app.summaries.givenUp) givenUp.add(runById.get(id));
+          for (const id of app.summaries.failures.keys()) failed.add(runById.get(id));
         }
         actions.heal();
         for (const run of [...oldToCome, ...freshToCome]) arrive(run);
         bare.forEach(fillIn);
-        await actions.sync();
-        await outwaitArrivals(phone, app);
-        for (const { id } of app.summaries.givenUp) await app.openRun(id).load();
+        phone.letTimePass(HOUR);
+        await actions.restart();
+        phone.letTimePass(3 * DAY);
         await actions.sync();
 
         for (const ground of range(0, GROUNDS.length)) {
@@ -154,9 +163,9 @@ test('property: on a new phone, in any order of arrival, no ground has two route
         const announced = phone.notifications.shown.map(({ data }) => runById.get(data.runId));
         expect(new Set(announced).size).toBe(announced.length);
         for (const run of announced) {
-          // A run that is given up is not waited for.
+          // A run that has failed is not waited for.
           const earlier = [...old.slice(1), ...fresh.slice(0, fresh.indexOf(run))].filter(
-            (other) => !givenUp.has(other),
+            (other) => !failed.has(other),
           );
           expect(fresh.indexOf(run)).toBeGreaterThan(0);
           expect(earlier.filter((other) => other.secPerKm <= run.secPerKm)).toEqual([]);

@@ -1,61 +1,53 @@
-import { reaction } from 'mobx';
+import { compareShallow, reaction } from 'mobx';
 import type { StoredDetail } from '../../interfaces/details';
-import type { Failure } from '../../interfaces/health';
 import type { Run } from '../../interfaces/run';
 import { logFailure } from '../../modules/basics/failures/failureOf';
 import { SingleFlight } from '../../modules/basics/tasks/singleFlight';
-import { Pass } from '../../modules/pipeline/pass/Pass';
-import { RunReader } from '../../modules/pipeline/pass/RunReader';
-import { supportingRuns } from '../../modules/pipeline/pass/supportingRuns';
-import { readTimesOf } from '../../modules/pipeline/readTimes';
+import { reachesFurtherBack } from '../../modules/pipeline/arrivals/arrivals';
+import { OWN_KINDS } from '../../modules/pipeline/arrivals/inheritance';
+import { loadDetail } from '../../modules/pipeline/pass/storedDetail';
 import { EntryStages } from './EntryStages';
 import type { PipelineParts } from './parts';
-import { SyncStage } from './SyncStage';
+import { ReadStages, type OpenedRun } from './ReadStages';
 
 /** Health stays closed for a moment after the phone is unlocked. */
 const UNLOCK_DELAY_MS = 2000;
 
-/** About how often the charts redraw during one pass, however many runs it has. */
-const REDRAWS_PER_PASS = 20;
-
-/** Each redraw is followed by a save of the matches, which waits for the disk. */
-const LEAST_RUNS_PER_REDRAW = 100;
-
 /**
  * Owns the order in which data comes in: sync, arrivals, the pass, matching, announcing. Each step finds its work in
- * what is stored, so a flight that is cut short is made up for by the next.
+ * what is stored, so whatever is cut short is made up for later.
  */
 export class Pipeline {
   private readonly flight = new SingleFlight(() => this.fly());
-  /** Beside the runs, as the daily figures must hold up none. */
-  private readonly dailyFlight = new SingleFlight(() => this.syncStage.syncDaily());
-  private readonly syncStage: SyncStage;
+  /** The daily figures share nothing with the runs, and must hold up none. */
+  private readonly dailyFlight = new SingleFlight(() => this.reads.syncDaily());
+  private readonly reads: ReadStages;
   private readonly entryStages: EntryStages;
-  private readonly reader: RunReader;
-  private syncIsDue = false;
-  private readonly awaitingSync: (() => void)[] = [];
+  private readonly syncs: { readonly isResync: boolean; readonly resolve: () => void }[] = [];
+  private readonly openings: { readonly run: Run; readonly resolve: (opened: OpenedRun) => void }[] = [];
+  private hasChanges = false;
+  /** Each sync may bring one notification. */
+  private mayAnnounce = false;
   private isStopped = false;
   private stopWatching: (() => void) | null = null;
   private cancelRetry: (() => void) | null = null;
 
   constructor(private readonly parts: PipelineParts) {
-    this.syncStage = new SyncStage(parts);
+    this.reads = new ReadStages(parts);
     this.entryStages = new EntryStages(parts);
-    this.reader = new RunReader(parts.ports, parts.cache);
     parts.cache.database.onReset(() => void this.requestSync());
   }
 
   /** Shows the stored runs without asking Health. */
-  showStored(): Promise<void> {
-    return this.syncStage.showStored();
+  loadRuns(): Promise<void> {
+    return this.reads.showStored({ withSummaries: false });
   }
 
-  /** Follows the visible runs, as after an unlock. Returns the function that ends all work. */
+  /** Follows what the later steps read, such as the visible runs after an unlock. Returns the function that ends all work. */
   follow(): () => void {
-    const dispose = reaction(
-      () => this.parts.runs.visible,
-      () => void this.flight.request(),
-    );
+    const { runs, summaries, entries } = this.parts;
+    const inputs = () => [runs.visible, summaries.records, ...OWN_KINDS.map((kind) => entries.byRun(kind))];
+    const dispose = reaction(inputs, () => this.goOn(), { equals: compareShallow });
     void this.dailyFlight.request();
     return () => {
       this.isStopped = true;
@@ -72,18 +64,24 @@ export class Pipeline {
   }
 
   /** Resolves when the sync has ended, and the other steps go on. Never rejects: a failure is shown in the store. */
-  async sync(): Promise<void> {
+  async sync(isResync = false): Promise<void> {
     const { ports, sync } = this.parts;
     this.cancelRetry?.();
-    await this.requestSync();
+    await this.requestSync(isResync);
     if (sync.failure !== 'locked' || !ports.system.isForeground() || this.isStopped) return;
     this.cancelRetry?.();
     this.cancelRetry = ports.clock.after(UNLOCK_DELAY_MS, () => void this.requestSync());
   }
 
-  resyncAll(): Promise<void> {
-    this.syncStage.requestResync();
+  /** The runner asks for it, so workouts that have failed are tried again too. */
+  retry(): Promise<void> {
+    this.reads.forgetFailures();
     return this.sync();
+  }
+
+  resyncAll(): Promise<void> {
+    this.reads.forgetFailures();
+    return this.sync(true);
   }
 
   /** Shows the system's prompt, then runs the first sync. */
@@ -112,109 +110,64 @@ export class Pipeline {
 
   /** Without asking Health. */
   storedDetail(run: Run): Promise<StoredDetail> {
-    return this.reader.summariser.stored(run);
+    return loadDetail(this.parts.cache, run);
   }
 
-  /** Reads an opened run between two runs of the pass, also one that was given up. */
-  async open(run: Run): Promise<StoredDetail> {
-    const { runs, summaries } = this.parts;
-    const trackOf = () => JSON.stringify(summaries.of(run)?.signature);
-    const trackBefore = trackOf();
-    try {
-      if (!run.hasTotal && !this.reader.wasOpened(run)) await this.syncStage.renewDistance(run);
-      return await this.reader.open(runs.countedFor(run.id) ?? run);
-    } finally {
-      await this.showStored();
-      if (trackOf() !== trackBefore) void this.flight.request();
-    }
-  }
-
-  private get mustYield(): boolean {
-    return this.isStopped || this.flight.isSuperseded;
-  }
-
-  private requestSync(): Promise<void> {
-    this.syncIsDue = true;
+  /** The run cuts in between two runs of the pass. */
+  open(run: Run): Promise<OpenedRun> {
     void this.flight.request();
-    return new Promise((resolve) => this.awaitingSync.push(resolve));
+    return new Promise((resolve) => this.openings.push({ run, resolve }));
   }
 
+  private requestSync(isResync = false): Promise<void> {
+    void this.flight.request();
+    return new Promise((resolve) => this.syncs.push({ isResync, resolve }));
+  }
+
+  private goOn(): void {
+    this.hasChanges = true;
+    void this.flight.request();
+  }
+
+  private readonly isWaiting = () => this.isStopped || this.syncs.length + this.openings.length > 0;
+
+  /** It takes the pass on by one stretch, and flies again until that has ended, so that the tabs fill as it goes. */
   private async fly(): Promise<void> {
     const { cache, summaries } = this.parts;
-    await this.loadSummaries();
-    if (this.syncIsDue) await this.syncOnce();
+    if (this.syncs.length > 0) await this.runSync();
+    for (const { run, resolve } of this.openings.splice(0)) resolve(await this.reads.readOpened(run));
+    if (!this.hasChanges) return;
+    this.hasChanges = false;
     await this.entryStages.noteArrivals();
-    if (this.mustYield) return;
+    if (this.isStopped) return;
 
-    const failure = await this.runPass();
-    await this.showStored();
-    if (this.mustYield) return;
-    await this.entryStages.match();
+    const hasRead = this.isWaiting() || (await this.reads.readStretch(this.isWaiting));
+    if (!this.isWaiting()) await this.entryStages.match();
+    if (hasRead || this.isWaiting()) return this.goOn();
+
     summaries.showProgress(0);
-    summaries.showFailure(failure);
-
-    await this.entryStages.announce();
+    if (this.mayAnnounce && (await this.entryStages.announce())) this.mayAnnounce = false;
     await cache.database.emptyLog();
   }
 
-  /** The stored summaries show whether or not Health answers. A failure shows again in the pass. */
-  private async loadSummaries(): Promise<void> {
-    await this.reader.load().catch((error: unknown) => logFailure('loading the summaries', error));
-    this.parts.summaries.publish();
-  }
-
-  private async syncOnce(): Promise<void> {
-    const { ports, sync } = this.parts;
-    this.syncIsDue = false;
-    const failure = await this.syncStage.syncRuns();
+  private async runSync(): Promise<void> {
+    const { ports, sync, runs } = this.parts;
+    // The stored summaries show whether or not Health answers.
+    await this.reads.showStored();
+    const served = this.syncs.splice(0);
+    const failure = await this.reads.sync(served.some(({ isResync }) => isResync));
     if (sync.access === 'answered' && !this.isStopped)
       this.stopWatching ??= ports.health.watchWorkouts(() => void this.sync());
+    const isAnotherWaiting = this.syncs.length > 0;
     // After a rebuild the database is empty until the waiting sync has filled it.
-    if (failure !== 'storage' || !this.syncIsDue) await this.showStored();
-    this.reader.noteSync();
-    this.entryStages.noteSync();
-    sync.finish(failure, this.syncIsDue);
-    if (this.syncIsDue) return;
-    void this.dailyFlight.request();
-    for (const resolve of this.awaitingSync.splice(0)) resolve();
-  }
-
-  /** The visible runs, then those that they rest on, then the locked summaries of another version. */
-  private async runPass(): Promise<Failure | null> {
-    const { ports, cache, runs, entries, routes, summaries } = this.parts;
-    const supporting = () => supportingRuns({ runs, entries, grounds: routes.grounds, readings: summaries });
-    try {
-      await this.reader.load();
-      const pass = new Pass(
-        this.reader,
-        cache,
-        await readTimesOf(cache, ports.clock),
-        this.syncStage.isHealthAnswering,
-      );
-      while (!this.mustYield && pass.plan(runs.visible)) await this.workOff(pass, true);
-      while (!this.mustYield && pass.plan(supporting())) await this.workOff(pass, false);
-      if (!this.mustYield && pass.planRemakes(runs.recordings)) await this.workOff(pass, false);
-      pass.end();
-      return null;
-    } catch (error) {
-      return logFailure('summarising runs', error);
+    if (failure !== 'storage' || !isAnotherWaiting) await this.reads.showStored();
+    this.hasChanges = true;
+    this.mayAnnounce = !reachesFurtherBack(runs);
+    sync.finish(failure, isAnotherWaiting);
+    for (const { resolve } of served) {
+      if (isAnotherWaiting) this.syncs.push({ isResync: false, resolve });
+      else resolve();
     }
-  }
-
-  /** Now and then it shows what has been read, and matches it, so that a long pass fills the tabs as it goes. */
-  private async workOff(pass: Pass, showsProgress: boolean): Promise<void> {
-    const { summaries } = this.parts;
-    const total = pass.queued;
-    const runsPerRedraw = Math.max(LEAST_RUNS_PER_REDRAW, total / REDRAWS_PER_PASS);
-    for (let shown = 0; pass.queued > 0 && !this.mustYield;) {
-      if (showsProgress) summaries.showProgress(pass.unsummarised.size);
-      await pass.nextBatch(() => this.mustYield);
-      const done = total - pass.queued;
-      // More often at first, as the newest runs are the ones on screen.
-      if (pass.queued === 0 || done - shown < Math.min(shown, runsPerRedraw)) continue;
-      shown = done;
-      await this.showStored();
-      await this.entryStages.match();
-    }
+    if (!isAnotherWaiting) void this.dailyFlight.request();
   }
 }

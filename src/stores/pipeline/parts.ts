@@ -11,7 +11,7 @@ import { SyncStore } from '../SyncStore';
 
 /** What the pipeline works with. */
 export interface PipelineParts {
-  readonly ports: Pick<Ports, 'health' | 'clock' | 'system'>;
+  readonly ports: Pick<Ports, 'health' | 'clock' | 'system' | 'remembered'>;
   readonly cache: Cache;
   readonly calendar: CalendarStore;
   readonly entries: EntriesStore;

@@ -7,7 +7,7 @@ export function failureOf(error: unknown): Failure {
 }
 
 /** A locked phone or failing storage would fail every other read too. */
-export const failsEverything = (error: unknown): boolean => ['locked', 'storage'].includes(failureOf(error));
+export const failsEverything = (failure: Failure | null): boolean => failure === 'locked' || failure === 'storage';
 
 /** Puts a caught error and its cause in the device's console, and tells what kind of failure it is. */
 export function logFailure(doing: string, error: unknown): Failure {

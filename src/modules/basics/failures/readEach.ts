@@ -1,40 +1,35 @@
+import type { Failure } from '../../../interfaces/health';
 import { failsEverything, failureOf, logFailure } from './failureOf';
 
 /** More in a row, and it is Health that hangs and not one workout. */
 const MAX_TIMEOUTS_IN_A_ROW = 3;
 
-/** Reads that go on past a failure, so that one bad item holds up no other. */
+/** Tells when a series of reads should stop. */
 export class Attempts {
-  /** Every further read would fail too. */
-  isHopeless = false;
-  private failure: { readonly error: unknown } | null = null;
+  /** Set once every further read would fail too. */
+  stoppedBy: Failure | null = null;
   private timeouts = 0;
 
-  async make(read: () => Promise<void>): Promise<void> {
-    try {
-      await read();
-      this.timeouts = 0;
-    } catch (error) {
-      this.timeouts = failureOf(error) === 'timeout' ? this.timeouts + 1 : 0;
-      const isFatal = failsEverything(error) || this.timeouts === MAX_TIMEOUTS_IN_A_ROW;
-      this.isHopeless ||= isFatal;
-      // One error is thrown in the end, and logged where it is caught.
-      if (this.failure) logFailure('reading Health', isFatal ? this.failure.error : error);
-      if (!this.failure || isFatal) this.failure = { error };
-    }
-  }
-
-  /** Throws the error that made it hopeless, else the first. */
-  end(): void {
-    if (this.failure) throw this.failure.error;
+  note(failure: Failure | null): void {
+    this.timeouts = failure === 'timeout' ? this.timeouts + 1 : 0;
+    if (failsEverything(failure) || this.timeouts === MAX_TIMEOUTS_IN_A_ROW) this.stoppedBy = failure;
   }
 }
 
+/** Goes on past a failure, so that one bad item holds up no other. Then throws the last error. */
 export async function readEach<T>(items: Iterable<T>, read: (item: T) => Promise<void>): Promise<void> {
   const attempts = new Attempts();
+  const errors: unknown[] = [];
   for (const item of items) {
-    await attempts.make(() => read(item));
-    if (attempts.isHopeless) break;
+    try {
+      await read(item);
+      attempts.note(null);
+    } catch (error) {
+      errors.push(error);
+      attempts.note(failureOf(error));
+    }
+    if (attempts.stoppedBy) break;
   }
-  attempts.end();
+  for (const error of errors.slice(0, -1)) logFailure('reading Health', error);
+  if (errors.length > 0) throw errors.at(-1);
 }

@@ -5,11 +5,6 @@ export class SingleFlight {
 
   constructor(private readonly task: () => Promise<void>) {}
 
-  /** Another run is waiting, so a long task may give way to it. */
-  get isSuperseded(): boolean {
-    return this.requested;
-  }
-
   get isBusy(): boolean {
     return this.flight !== null;
   }

@@ -72,7 +72,7 @@ export function createHealthKitAdapter(library: HealthKitLibrary, clock: Clock):
         );
         return {
           runs: await copyAll(workouts.filter(isRun)).finally(() => dispose(workouts)),
-          workoutCount: workouts.length,
+          addedCount: workouts.length,
           deletedIds: deletedSamples.map(({ uuid }) => uuid),
           anchor: newAnchor,
         };
@@ -93,6 +93,7 @@ export function createHealthKitAdapter(library: HealthKitLibrary, clock: Clock):
             value: quantity,
             sourceId: sourceRevision.source.bundleIdentifier,
           })),
+          addedCount: page.samples.length,
           deletedIds: page.deletedSamples.map(({ uuid }) => uuid),
           anchor: page.newAnchor,
         };

@@ -1,7 +1,6 @@
 import type { BestStanding, NoBestReason, Rankings } from '../../../interfaces/bests';
-import type { Readings } from '../../../interfaces/pipeline';
 import type { Run, TimedDistance } from '../../../interfaces/run';
-import type { Summary } from '../../../interfaces/summary';
+import type { Summary, SummaryRecords } from '../../../interfaces/summary';
 import { BEST_DISTANCES } from '../../oneRun/efforts/distances';
 import { WHOLE_RUN_TOLERANCE } from '../../oneRun/efforts/efforts';
 
@@ -22,7 +21,7 @@ const secPerM = ({ distanceM, durationSec }: TimedDistance) => durationSec / dis
 const isUntimed = (summary?: Summary | null) => summary?.effortBasis === null && !summary.beatsWorldBest;
 
 /** The runs that have only their average to show, fastest first. `paced` are those whose pace can be compared. */
-export const untimedRuns = (paced: readonly Run[], records: Readings['records']): Run[] =>
+export const untimedRuns = (paced: readonly Run[], records: SummaryRecords): Run[] =>
   paced.filter(({ id }) => isUntimed(records.get(id)?.summary)).sort((a, b) => secPerM(a) - secPerM(b));
 
 /** Each distance's best, or the true reason why it has none. */

@@ -44,5 +44,10 @@ export function countedRuns(newestFirst: readonly StoredRun[], isChosen: (run: R
       if (standing.length > 0) duplicates.set(run.id, standing.sort(winnerFirst));
     }
   }
-  return { runs: losers.size === 0 ? runs : runs.filter((run) => !losers.has(run)), duplicates, recordings: runs };
+  return {
+    runs: losers.size === 0 ? runs : runs.filter((run) => !losers.has(run)),
+    duplicates,
+    rivals,
+    recordings: runs,
+  };
 }

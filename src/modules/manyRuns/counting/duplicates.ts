@@ -1,4 +1,4 @@
-import type { Interval, Run, RunIdentity } from '../../../interfaces/run';
+import type { CountedRuns, Interval, RunIdentity, StoredRun } from '../../../interfaces/run';
 import { addTo } from '../../basics/maths/addTo';
 import { movingIntervals, overlapMs } from '../../oneRun/workout/movingTime';
 import { isLeftRunning } from '../../oneRun/workout/pace';
@@ -44,8 +44,8 @@ export function areSameRun(a: RunIdentity, b: RunIdentity): boolean {
 }
 
 /** For each run with duplicates, those duplicates. */
-export function findRivals(newestFirst: readonly Run[]): Map<Run, Run[]> {
-  const rivals = new Map<Run, Run[]>();
+export function findRivals<Each extends RunIdentity>(newestFirst: readonly Each[]): Map<Each, Each[]> {
+  const rivals = new Map<Each, Each[]>();
   const maxShiftMs = MAX_ZONE_SHIFT_MS + SHIFT_TOLERANCE_MS;
   for (let index = 1; index < newestFirst.length; index++) {
     const run = newestFirst[index];
@@ -59,4 +59,15 @@ export function findRivals(newestFirst: readonly Run[]): Map<Run, Run[]> {
     }
   }
   return rivals;
+}
+
+/** A long recording that spans a warm-up and a race is the duplicate of both, and must not carry entries between them. */
+export const sharesEntriesWith = (giver: RunIdentity, taker: RunIdentity, rivals: CountedRuns['rivals']): boolean =>
+  (rivals.get(giver) ?? []).every((rival) => rival.id === taker.id || areSameRun(rival, taker));
+
+/** Null for a workout without a distance, which is the duplicate of none. */
+export function identityOf(run: StoredRun | undefined): RunIdentity | null {
+  if (!run || run.distanceM === null) return null;
+  const { id, startMs, endMs, pauses, durationSec, distanceM, sourceId } = run;
+  return { id, startMs, endMs, pauses, durationSec, distanceM, sourceId };
 }

@@ -1,7 +1,7 @@
 import { repeat } from 'ramda';
 import type { SteadyMinutes } from '../../../interfaces/fitness';
-import type { Readings } from '../../../interfaces/pipeline';
 import type { Day, KindsOf, Run } from '../../../interfaces/run';
+import type { SummaryRecords } from '../../../interfaces/summary';
 import { medianInPlace } from '../../basics/maths/median';
 import { lastMovementMs } from '../../oneRun/workout/movingTime';
 import { hasPace, isInflated, isLeftRunning } from '../../oneRun/workout/pace';
@@ -24,7 +24,7 @@ export interface FitnessSources {
   /** Newest first. The locked runs follow the visible ones. */
   readonly counted: readonly Run[];
   readonly visibleCount: number;
-  readonly records: Readings['records'];
+  readonly records: SummaryRecords;
   readonly kindsOf: KindsOf;
 }
 

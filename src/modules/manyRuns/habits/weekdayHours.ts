@@ -7,7 +7,7 @@ import { dayNumberOf, weekdayOf } from '../../basics/calendar/days';
 export function weekdayHours(runs: readonly Run[]): number[][] {
   const grid = Array.from({ length: 7 }, () => new Array<number>(24).fill(0));
   for (const { day, startMinute } of runs) {
-    if (startMinute !== null) grid[(weekdayOf(dayNumberOf(day)) + 6) % 7][Math.floor(startMinute / 60)]++;
+    grid[(weekdayOf(dayNumberOf(day)) + 6) % 7][Math.floor(startMinute / 60)]++;
   }
   return grid;
 }

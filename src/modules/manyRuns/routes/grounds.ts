@@ -3,6 +3,7 @@ import type { RouteEntry } from '../../../interfaces/entries';
 import type { EntriesLog, Readings } from '../../../interfaces/pipeline';
 import type { Ground, Shape, ShapeState } from '../../../interfaces/routes';
 import type { Run } from '../../../interfaces/run';
+import type { SummaryRecords } from '../../../interfaces/summary';
 import { addTo } from '../../basics/maths/addTo';
 import { isSummarised } from '../../oneRun/summary/summarise';
 
@@ -47,12 +48,12 @@ export function groundsOf(newestFirst: readonly Run[], entries: EntriesLog): Gro
 export function shapeStateOf({ givers }: Ground, readings: Readings): ShapeState {
   const shape = firstShapeOf(givers, readings.records);
   if (shape) return { state: 'known', shape };
-  const next = givers.find(({ id }) => !isSummarised(readings.records.get(id)) && !readings.isFailing(id));
+  const next = givers.find(({ id }) => !isSummarised(readings.records.get(id)) && !readings.failures.has(id));
   return next ? { state: 'pending', next } : { state: 'gone' };
 }
 
 /** Of the first of these recordings that has a track. */
-export function firstShapeOf(recordings: readonly Run[], records: Readings['records']): Shape | null {
+export function firstShapeOf(recordings: readonly Run[], records: SummaryRecords): Shape | null {
   for (let index = 0; index < recordings.length; index++) {
     const signature = records.get(recordings[index].id)?.summary?.signature;
     if (signature) return { run: recordings[index], signature };

@@ -24,7 +24,7 @@ const runTimes = new WeakMap<Run, number>();
 
 export function pointOfRun(run: Run, value: number): TrendPoint {
   let timeMs = runTimes.get(run);
-  if (timeMs === undefined) runTimes.set(run, (timeMs = timeOf(run.day, run.startMinute ?? NOON)));
+  if (timeMs === undefined) runTimes.set(run, (timeMs = timeOf(run.day, run.startMinute)));
   return { timeMs, day: run.day, value, run };
 }
 

@@ -1,6 +1,6 @@
 import type { DayValue } from '../../../interfaces/daily';
-import type { Readings } from '../../../interfaces/pipeline';
 import type { Day, Run } from '../../../interfaces/run';
+import type { SummaryRecords } from '../../../interfaces/summary';
 import { addDays } from '../../basics/calendar/days';
 import { medianInPlace } from '../../basics/maths/median';
 import { heldBpm } from '../../oneRun/heartRate/heartRate';
@@ -12,7 +12,7 @@ const MIN_RUNS = 10;
 const RESTING_DAYS = 30;
 
 /** The second highest heart rate that runs held in the year up to the latest, as the highest may be a strap's fault. */
-export function suggestedMaxHr(newestFirst: readonly Run[], records: Readings['records']): number | null {
+export function suggestedMaxHr(newestFirst: readonly Run[], records: SummaryRecords): number | null {
   const heldBpms: number[] = [];
   let from: Day | null = null;
   for (const { id, day } of newestFirst) {

@@ -27,7 +27,7 @@ export function chooseCurve(run: Run, { distance, track, records }: StoredDetail
   if (typeof byTrack.curve !== 'string') return byTrack;
   if (run.userEntered) return { curve: 'typedIn', lostM: 0 };
   if (bySamples.curve !== 'noSamples') return bySamples;
-  return records.distance?.isLeftOut || records.track?.isLeftOut ? { curve: 'leftOut', lostM: 0 } : byTrack;
+  return records.distance?.isSkipped || records.track?.isSkipped ? { curve: 'skipped', lostM: 0 } : byTrack;
 }
 
 /** For what minutes are too long to measure. */

@@ -1,4 +1,3 @@
-import { sum } from 'ramda';
 import type { StoredDetail } from '../../../interfaces/details';
 import type { Run } from '../../../interfaces/run';
 import type { Summary, SummaryRecord } from '../../../interfaces/summary';
@@ -7,16 +6,11 @@ import { steadyMinutesOf } from '../heartRate/steadyMinutes';
 import { lapsOf } from '../laps/laps';
 import { sessionOf } from '../laps/session';
 import { signatureOf } from '../tracks/signature';
-import { movingTimeMs } from '../workout/movingTime';
 import { analyse } from './analyse';
 import { formFiguresOf } from './form';
 
 /** Raise it whenever `summarise` gives another answer. Older summaries are then made again from the stored detail. */
 export const SUMMARY_VERSION = 5;
-
-/** Changes with the run's own fields that go into a summary, as when late samples lengthen it. */
-export const fingerprintOf = (run: Run): number =>
-  run.distanceM + run.durationSec + movingTimeMs(run) + sum([...run.lapCutsMs]) + (run.elevationGainM ?? 0);
 
 export function summarise(run: Run, detail: StoredDetail): Summary {
   const analysis = analyse(run, detail);

@@ -4,7 +4,6 @@ import { localTimeInZone, localTimeOnPhone } from '../../basics/calendar/timeZon
 import { lapCutsOf } from '../laps/lapCuts';
 import { MAX_DISTANCE_M, MAX_DURATION_SEC, MIN_DISTANCE_M, MIN_DURATION_SEC } from './limits';
 import { findPauses } from './pauses';
-import { NEVER_READ } from './rereading';
 
 const LAST_VALID_MS = Date.UTC(9999, 0, 1);
 const MAX_ELEVATION_GAIN_M = 100_000;
@@ -63,10 +62,9 @@ export function importWorkout(
     durationSec,
     distanceM: totalM ?? stored?.distanceM ?? null,
     hasTotal: totalM !== null,
-    nextDistanceReadMs: totalM === null ? NEVER_READ : null,
     avgHr,
     hasOwnHr: avgHr !== null || (stored?.hasOwnHr ?? false),
-    nextOwnHrReadMs: avgHr === null ? NEVER_READ : null,
+    settledAtMs: null,
     elevationGainM:
       elevationGainM && elevationGainM > 0 && elevationGainM <= MAX_ELEVATION_GAIN_M ? elevationGainM : null,
     temperatureC: temperatureC !== null && Math.abs(temperatureC) <= MAX_TEMPERATURE_C ? temperatureC : null,

@@ -1,12 +1,25 @@
 import type { Effort } from '../../../interfaces/bests';
-import type { RunEntry } from '../../../interfaces/entries';
-import type { Readings } from '../../../interfaces/pipeline';
+import type { RememberedRun, RunEntry } from '../../../interfaces/entries';
+import type { EntriesLog, Readings, RunLog } from '../../../interfaces/pipeline';
 import type { Run } from '../../../interfaces/run';
-import type { SummaryRecord } from '../../../interfaces/summary';
-import { effortsOfRun } from '../../manyRuns/bests/rankings';
+import type { SummaryRecord, SummaryRecords } from '../../../interfaces/summary';
+import { DAY_MS } from '../../basics/calendar/days';
+import { effortsOfRun, fastestRuns } from '../../manyRuns/bests/rankings';
 import { isSummarised } from '../../oneRun/summary/summarise';
-import { ARRIVAL, isNews } from '../arrivals/arrivalStates';
-import { awaitsHolder, holderChanges, type Judging, type TimedRun } from './holders';
+import type { SyncState } from '../../storage/cache/syncState';
+import { ARRIVAL, arrivalRows, isNews } from '../arrivals/arrivalStates';
+
+/** How long a new phone waits for its history. */
+const LONGEST_HOLD_MS = 3 * DAY_MS;
+
+export interface Judging {
+  readonly runs: RunLog;
+  readonly entries: EntriesLog;
+  readonly readings: Readings;
+  readonly remembered: readonly RememberedRun[];
+  readonly syncState: SyncState;
+  readonly nowMs: number;
+}
 
 export interface Verdict {
   /** Longest first. */
@@ -15,20 +28,21 @@ export interface Verdict {
   readonly runEntries: readonly RunEntry[];
 }
 
+const hasCurve = (record: SummaryRecord | undefined) => Boolean(record?.summary?.effortBasis);
+
 /** A curve from samples needs no track, which is read only in the foreground. */
-function isTimed({ id }: Run, readings: Readings, record: SummaryRecord | undefined): boolean {
-  return isSummarised(record) || Boolean(record?.summary?.effortBasis) || readings.isGivenUp(id);
+function isTimed({ id }: Run, { records, failures }: Readings): boolean {
+  return isSummarised(records.get(id)) || hasCurve(records.get(id)) || failures.has(id);
 }
 
-/** Every summarised run that may hold a best, locked ones too. */
-function timedRuns({ runs, entries, readings: { records } }: Judging): TimedRun[] {
-  const leftOut = entries.byRun('leftOut');
-  const timed: TimedRun[] = [];
-  for (const run of runs.counted) {
-    const summary = records.get(run.id)?.summary;
-    if (summary && !leftOut.get(run.id)) timed.push({ run, summary });
-  }
-  return timed;
+const mayGainCurve = (record: SummaryRecord | undefined) => !hasCurve(record) && record?.lackingAtMs !== null;
+
+/** On a new phone, the entries name runs that have not arrived yet, or whose samples have not. */
+function awaitsHistory({ runs, entries, readings, remembered, syncState, nowMs }: Judging): boolean {
+  if (!syncState.isRestored || nowMs >= syncState.firstSyncMs + LONGEST_HOLD_MS) return false;
+  if (runs.visible.some(({ id }) => mayGainCurve(readings.records.get(id)))) return true;
+  const deletedIds = new Set(remembered.filter(({ deletedAtMs }) => deletedAtMs !== null).map(({ id }) => id));
+  return [...entries.byRun('arrival').keys()].some((id) => !runs.countedFor(id) && !deletedIds.has(id));
 }
 
 function awaitingRuns({ runs, entries }: Judging): Run[] {
@@ -40,47 +54,36 @@ function awaitingRuns({ runs, entries }: Judging): Run[] {
   return [...found];
 }
 
-/** Faster than every other in whole seconds, with an earlier one to beat. */
-function isNewBest({ run, distance, durationSec }: Effort, timed: readonly TimedRun[]): boolean {
-  let hasEarlier = false;
-  for (const other of timed) {
-    const otherSec = other.summary.effortsSec[distance];
-    if (otherSec === undefined || other.run === run) continue;
-    if (Math.round(otherSec) <= Math.round(durationSec)) return false;
-    hasEarlier ||= other.run.startMs < run.startMs;
-  }
-  return hasEarlier;
+/** Faster than that of every other run, locked ones too, with an earlier one to beat. */
+function isNewBest({ run, distance, durationSec }: Effort, eligible: readonly Run[], records: SummaryRecords): boolean {
+  const [best, ...others] = fastestRuns(distance, eligible, records);
+  if (best !== run || !others.some(({ startMs }) => startMs < run.startMs)) return false;
+  const runnerUpSec = records.get(others[0].id)?.summary?.effortsSec[distance] ?? 0;
+  return Math.round(runnerUpSec) > Math.round(durationSec);
 }
 
-function judge(run: Run, timed: readonly TimedRun[], { runs, entries, readings, times }: Judging) {
+function judge(run: Run, eligible: readonly Run[], { runs, entries, readings: { records }, nowMs }: Judging) {
   const states = runs.recordingsOf(run).map(({ id }) => entries.byRun('arrival').get(id));
-  const record = readings.records.get(run.id);
-  const mayHoldBest =
-    !states.includes(ARRIVAL.done) && isNews(run, times.nowMs) && runs.isVisible(run) && !runs.entryOf('leftOut', run);
-  if (!mayHoldBest || !record) return { bests: [], state: ARRIVAL.done };
+  const record = records.get(run.id);
+  const mayHoldBest = isNews(run, nowMs) && runs.isVisible(run) && !runs.entryOf('leftOut', run);
+  if (!record || !mayHoldBest || states.includes(ARRIVAL.done)) return { bests: [], state: ARRIVAL.done };
 
-  const hasCurve = Boolean(record.summary?.effortBasis);
-  const efforts = hasCurve || states.includes(ARRIVAL.new) ? effortsOfRun(run, record.summary) : [];
-  const bests = efforts.filter((effort) => isNewBest(effort, timed));
-  const mayImprove = bests.length === 0 && !hasCurve && record.nextReadMs !== null;
-  return { bests, state: mayImprove ? ARRIVAL.lacksCurve : ARRIVAL.done };
+  const efforts = hasCurve(record) || states.includes(ARRIVAL.new) ? effortsOfRun(run, record.summary) : [];
+  const bests = efforts.filter((effort) => isNewBest(effort, eligible, records));
+  return { bests, state: bests.length === 0 && !hasCurve(record) ? ARRIVAL.lacksCurve : ARRIVAL.done };
 }
 
 /** The last step: it finds the new bests among the runs that have arrived. It waits while the true bests are unknown. */
 export function judgeArrivals(judging: Judging): Verdict {
-  const { runs, entries, readings } = judging;
-  const { records } = readings;
-  const isReady = runs.visible.length > 0 && runs.visible.every((run) => isTimed(run, readings, records.get(run.id)));
-  if (!isReady || awaitsHolder(judging)) return { bests: [], runEntries: [] };
+  const { runs, readings } = judging;
+  const awaiting = awaitingRuns(judging);
+  const isReady = awaiting.length > 0 && runs.visible.every((run) => isTimed(run, readings));
+  if (!isReady || awaitsHistory(judging)) return { bests: [], runEntries: [] };
 
-  const timed = timedRuns(judging);
-  const bests: Effort[] = [];
-  const runEntries = holderChanges(timed, judging);
-  for (const run of awaitingRuns(judging)) {
-    const verdict = judge(run, timed, judging);
-    const rows = runs.entriesFor('arrival', run, verdict.state);
-    bests.push(...verdict.bests);
-    runEntries.push(...rows.filter(({ runId, value }) => entries.byRun('arrival').get(runId) !== value));
-  }
-  return { bests: bests.sort((a, b) => b.distanceM - a.distanceM), runEntries };
+  const eligible = runs.counted.filter((run) => !runs.entryOf('leftOut', run));
+  const verdicts = awaiting.map((run) => ({ run, ...judge(run, eligible, judging) }));
+  return {
+    bests: verdicts.flatMap(({ bests }) => bests).sort((a, b) => b.distanceM - a.distanceM),
+    runEntries: verdicts.flatMap(({ run, state }) => arrivalRows(runs.recordingsOf(run), state)),
+  };
 }

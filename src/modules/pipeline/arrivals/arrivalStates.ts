@@ -1,3 +1,4 @@
+import type { RunEntry } from '../../../interfaces/entries';
 import type { Run } from '../../../interfaces/run';
 import { DAY_MS } from '../../basics/calendar/days';
 import { lastMovementMs } from '../../oneRun/workout/movingTime';
@@ -10,3 +11,6 @@ const RECENT_MS = 7 * DAY_MS;
 /** Only a run that arrived after the first full sync, and ended in the last 7 days, is ever announced. */
 export const isNews = (run: Run, nowMs: number): boolean =>
   run.arrivedAtMs !== null && nowMs - lastMovementMs(run) <= RECENT_MS;
+
+export const arrivalRows = (recordings: readonly Run[], value: number): RunEntry[] =>
+  recordings.map(({ id }) => ({ kind: 'arrival', runId: id, value }));

@@ -1,36 +1,42 @@
 import { findLast } from 'ramda';
-import type { RunEntry } from '../../../interfaces/entries';
+import type { EntriesChange, RememberedRun } from '../../../interfaces/entries';
 import type { EntriesLog, RunLog } from '../../../interfaces/pipeline';
-import type { DeletedRun } from '../../../interfaces/run';
 import { defaultOn } from '../../manyRuns/shoes/defaults';
-import { ARRIVAL, isNews } from './arrivalStates';
+import { ARRIVAL, arrivalRows, isNews } from './arrivalStates';
 import { inheritedEntries } from './inheritance';
 
-interface Input {
-  readonly runs: RunLog;
-  readonly entries: EntriesLog;
-  readonly deleted: readonly DeletedRun[];
-  readonly nowMs: number;
+/** Runs from before this are history that is still arriving, newest first. */
+function historyEndMs(runs: RunLog, entries: EntriesLog): number {
+  const noted = entries.byRun('arrival');
+  // With no notes at all, there is no telling what has been announced.
+  if (noted.size === 0) return Infinity;
+  return findLast(({ id }) => noted.has(id), runs.counted)?.startMs ?? 0;
+}
+
+/** While each sync reaches further back, the true bests may be yet to come. */
+export function reachesFurtherBack(runs: RunLog): boolean {
+  const oldest = runs.counted.at(-1);
+  return oldest !== undefined && oldest.arrivedAtMs !== null && runs.entryOf('arrival', oldest) === undefined;
 }
 
 /** The second step: it notes each run when it is first seen. The note is an entry, so a run read again does not arrive again. */
-export function noteArrivals({ runs, entries, deleted, nowMs }: Input): RunEntry[] {
+export function arrivalEntries(
+  runs: RunLog,
+  entries: EntriesLog,
+  remembered: readonly RememberedRun[],
+  nowMs: number,
+): EntriesChange {
+  const gone = remembered.filter(({ id }) => !runs.countedFor(id));
+  const { runEntries, labels } = inheritedEntries(gone, runs, entries);
+  const savedAgain = new Set(runEntries.filter(({ kind }) => kind === 'arrival').map(({ runId }) => runId));
   const noted = entries.byRun('arrival');
-  // With no notes at all, there is no telling what has been announced.
-  const oldestKnownMs = findLast(({ id }) => noted.has(id), runs.counted)?.startMs ?? (noted.size > 0 ? 0 : Infinity);
-  const rows: RunEntry[] = [];
+  const newsFromMs = historyEndMs(runs, entries);
   for (const run of runs.counted) {
-    const recordings = runs.recordingsOf(run);
-    if (recordings.length === 1 && noted.has(run.id)) continue;
-    const inherited = inheritedEntries(recordings, deleted, entries);
-    rows.push(...inherited);
-    if (noted.has(run.id) || inherited.some(({ kind }) => kind === 'arrival')) continue;
-
-    // A run from before every known one is history that is still arriving, newest first.
-    const mayAnnounce = isNews(run, nowMs) && run.startMs > oldestKnownMs;
-    rows.push(...runs.entriesFor('arrival', run, mayAnnounce ? ARRIVAL.new : ARRIVAL.done));
+    if (noted.has(run.id) || savedAgain.has(run.id)) continue;
+    const state = isNews(run, nowMs) && run.startMs > newsFromMs ? ARRIVAL.new : ARRIVAL.done;
+    runEntries.push(...arrivalRows(runs.recordingsOf(run), state));
     const shoe = defaultOn(run.day, entries.shoes);
-    if (shoe) rows.push(...runs.entriesFor('defaultShoe', run, shoe.id));
+    if (shoe) runEntries.push(...runs.entriesFor('defaultShoe', run, shoe.id));
   }
-  return rows;
+  return { runEntries, labels };
 }

@@ -1,47 +1,60 @@
-import type { RunEntry, RunEntryKind } from '../../../interfaces/entries';
-import type { EntriesLog } from '../../../interfaces/pipeline';
-import type { DeletedRun, Run, RunIdentity } from '../../../interfaces/run';
-import { areSameRun } from '../../manyRuns/counting/duplicates';
+import { sortBy } from 'ramda';
+import type { RememberedRun, RunEntry, RunEntryKind, RunLabel } from '../../../interfaces/entries';
+import type { EntriesLog, RunLog } from '../../../interfaces/pipeline';
+import type { CountedRuns, RunIdentity } from '../../../interfaces/run';
+import { findRivals, sharesEntriesWith } from '../../manyRuns/counting/duplicates';
 
-/** All but the choice between duplicates, which belongs to one recording. */
-const SHARED_KINDS: readonly RunEntryKind[] = [
+/** What the runner has chosen or typed, and cannot be worked out again. */
+export const OWN_KINDS: readonly RunEntryKind[] = [
+  'chosen',
   'leftOut',
   'notIntervals',
   'race',
   'label',
-  'arrival',
-  'heldBest',
-  'matchedRoute',
   'assignedRoute',
-  'defaultShoe',
   'shoe',
 ];
 
-function copies(kind: RunEntryKind, from: readonly RunIdentity[], to: readonly Run[], entries: EntriesLog): RunEntry[] {
-  const values = entries.byRun(kind);
-  const holder = from.find(({ id }) => values.has(id));
-  if (!holder) return [];
-  const value = values.get(holder.id) ?? null;
-  return to.filter(({ id }) => !values.has(id)).map(({ id }) => ({ kind, runId: id, value }));
+const KINDS: readonly RunEntryKind[] = [...OWN_KINDS, 'arrival', 'matchedRoute', 'defaultShoe'];
+
+/** The workouts that have gone stand beside those that are there, as their duplicates. */
+function rivalsWith(gone: readonly RememberedRun[], runs: RunLog): CountedRuns['rivals'] {
+  if (gone.length === 0) return runs.rivals;
+  const all = [...runs.recordings, ...gone.flatMap(({ identity }) => identity ?? [])];
+  return findRivals(all.sort((a, b) => b.startMs - a.startMs));
 }
 
 /**
- * Each recording of a run gets a copy of the entries that it lacks, so that they outlast the others. A workout that is
- * seen for the first time also takes over those of the `deleted` one that it replaces.
+ * Each recording gets a copy of the entries that it lacks and that a duplicate has, so that they outlast the duplicate.
+ * A workout that is saved again is the duplicate of the one that has `gone`, the latest of which comes first.
  */
-export function inheritedEntries(
-  recordings: readonly Run[],
-  deleted: readonly DeletedRun[],
-  entries: EntriesLog,
-): RunEntry[] {
-  const noted = entries.byRun('arrival');
-  const unseen = recordings.filter(({ id }) => !noted.has(id));
-  const replaced = deleted.filter((old) => unseen.some((run) => areSameRun(old, run)));
-  const ofItsSource = (run: Run) => replaced.filter(({ sourceId }) => sourceId === run.sourceId);
-  const donors = [...recordings, ...replaced];
-  if (donors.length === 1) return [];
-  return [
-    ...SHARED_KINDS.flatMap((kind) => copies(kind, donors, recordings, entries)),
-    ...unseen.flatMap((run) => copies('chosen', ofItsSource(run), [run], entries)),
-  ];
+export function inheritedEntries(gone: readonly RememberedRun[], runs: RunLog, entries: EntriesLog) {
+  const rivals = rivalsWith(gone, runs);
+  const goneById = new Map(gone.map((run, place) => [run.id, { ...run, place }]));
+  const placeOf = ({ id }: RunIdentity) => goneById.get(id)?.place ?? -1;
+  const runEntries: RunEntry[] = [];
+  const labels: RunLabel[] = [];
+
+  function gives(giver: RunIdentity, kind: RunEntryKind, taker: RunIdentity): boolean {
+    if (!entries.byRun(kind).has(giver.id)) return false;
+    if (kind === 'chosen') return goneById.has(giver.id) && giver.sourceId === taker.sourceId;
+    return kind === 'arrival' || sharesEntriesWith(giver, taker, rivals);
+  }
+
+  for (const [taker, others] of rivals) {
+    if (goneById.has(taker.id)) continue;
+    for (const kind of KINDS) {
+      const values = entries.byRun(kind);
+      if (values.size === 0 || values.has(taker.id)) continue;
+      const giver = sortBy(
+        placeOf,
+        others.filter((other) => gives(other, kind, taker)),
+      ).at(0);
+      if (!giver) continue;
+      const expiredLabel = kind === 'label' ? goneById.get(giver.id)?.expired?.label : null;
+      if (expiredLabel) labels.push(expiredLabel);
+      runEntries.push({ kind, runId: taker.id, value: expiredLabel?.id ?? values.get(giver.id) ?? null });
+    }
+  }
+  return { runEntries, labels };
 }

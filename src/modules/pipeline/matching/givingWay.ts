@@ -4,7 +4,7 @@ import type { Shape } from '../../../interfaces/routes';
 import type { Day } from '../../../interfaces/run';
 import { closestMatch, type RouteShape } from '../../manyRuns/routes/matching';
 
-/** Both ways round, as only then can neither have arisen beside the other by right. */
+/** A 5 km loop can lie within reach of a longer one, so test both directions. */
 const isSameGround = (a: Shape, b: Shape) => closestMatch(a, [b]) !== null && closestMatch(b, [a]) !== null;
 
 function matchedIds(number: number, entries: EntriesLog): string[] {

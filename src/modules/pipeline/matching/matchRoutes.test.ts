@@ -1,5 +1,5 @@
 import { range } from 'ramda';
-import { along, dailyRuns, DAY, daysAgo, idOf, square } from '../../../../tests/support/builders';
+import { along, dailyRuns, DAY, daysAgo, idOf, square, withSamples } from '../../../../tests/support/builders';
 import {
   addRuns,
   cachePath,
@@ -12,6 +12,7 @@ import {
   install,
   launch,
   newPhone,
+  openRun,
   purgeCache,
   relaunch,
   restoredFrom,
@@ -50,8 +51,7 @@ describe('while "River loop" has no shape, two new runs on its ground still end 
     const app = await purgeCache(phone, first);
     await addRuns(phone, app, ...on(EAST, 0, 1));
     phone.health.beforeQuery = null;
-    await returnToApp(phone, app);
-    expect(routesOf(app)).toEqual(['River loop: 4']);
+    expect(routesOf(await relaunch(phone, app))).toEqual(['River loop: 4']);
   });
 
   test.each([false, true])('when copies without tracks win (after a purge: %s)', async (isPurged) => {
@@ -129,7 +129,7 @@ describe('a deleted route stays gone', () => {
     await app.start();
     await app.pipeline.connect();
     await reached.opened;
-    expect(routesOf(app)).toEqual(['Route 1: 3']);
+    expect(routesOf(app)).toEqual(['Route 1: 4']);
     await app.routes.delete(1);
     deleted.open();
     await settle(app);
@@ -182,4 +182,16 @@ test('the runs of a route whose row is lost are matched anew, under a new number
   const { phone, app } = await install(on(EAST, 4, 5));
   inFile(entriesPath(phone), 'DELETE FROM routes');
   expect(routesOf(await relaunch(phone, app))).toEqual(['Route 2: 2']);
+});
+
+test.each([
+  ['a sync', (phone, app) => returnToApp(phone, app)],
+  ['opening the run', (_, app, entry) => openRun(app, entry).then(() => settle(app))],
+])('a track that comes late is matched once %s has read it', async (_, cause) => {
+  const [late, other] = on(EAST, 0, 9);
+  const { phone, app } = await install([withSamples(late, {}), other]);
+  expect(routesOf(app)).toEqual([]);
+  phone.health.replace(late);
+  await cause(phone, app, late);
+  expect(routesOf(app)).toEqual(['Route 1: 2']);
 });

@@ -3,7 +3,7 @@ import type { EntriesChange } from '../../../interfaces/entries';
 import type { EntriesLog, Readings, RunLog } from '../../../interfaces/pipeline';
 import type { Clock } from '../../../interfaces/ports';
 import type { Ground, Shape } from '../../../interfaces/routes';
-import type { Day, Run } from '../../../interfaces/run';
+import type { Run } from '../../../interfaces/run';
 import { nextNumber } from '../../basics/maths/nextNumber';
 import { firstShapeOf, NO_ROUTE, shapeStateOf } from '../../manyRuns/routes/grounds';
 import { Matcher, MIN_ROUTE_M, type RouteShape } from '../../manyRuns/routes/matching';
@@ -31,10 +31,6 @@ async function inSlices<Item>(items: readonly Item[], clock: Clock, visit: (item
   }
 }
 
-/** Format 1 kept no day. The route cannot have been deleted before its latest run. */
-const deletedDayOf = ({ standing, givers }: Ground): Day | null =>
-  standing.isDeleted ? (standing.deletedDay ?? givers.reduce((last, { day }) => (day > last ? day : last), '')) : null;
-
 /** Null while a shape is pending, as its ground would be taken for a new one. */
 function knownShapes({ routes, readings }: MatchingInput): RouteShape[] | null {
   const shapes: RouteShape[] = [];
@@ -42,26 +38,25 @@ function knownShapes({ routes, readings }: MatchingInput): RouteShape[] | null {
     const found = shapeStateOf(ground, readings);
     if (found.state === 'pending') return null;
     if (found.state === 'known')
-      shapes.push({ ...found.shape, number: ground.entry.number, deletedDay: deletedDayOf(ground) });
+      shapes.push({ ...found.shape, number: ground.entry.number, deletedDay: ground.standing.deletedDay });
   }
   return shapes;
 }
 
 /** What was matched while these routes had no shape is matched again. Resolves to whether that is saved. */
-async function welcomeBack(returned: readonly RouteShape[], shapes: readonly RouteShape[], input: MatchingInput) {
+async function rematchAround(returned: readonly RouteShape[], shapes: readonly RouteShape[], input: MatchingInput) {
   const { runs, entries, cache, clock, save } = input;
   const numbers: number[] = [];
   await inSlices(shapes, clock, (route) => {
     const older = (returned.includes(route) ? shapes : returned).filter(({ number }) => number < route.number);
     if (aroseOnOthersGround(route, older, runs, entries)) numbers.push(route.number);
   });
-  const compared = [...cache.summaries.records].filter(([, { isUnmatched }]) => isUnmatched).map(([id]) => id);
-  await cache.summaries.markUnmatched(compared, false);
+  await cache.summaries.markUnmatched([...cache.summaries.unmatchedIds], false);
   return save(() => ({ runEntries: giveWay(numbers, entries) }));
 }
 
 /** The runs with a track and without a route: those that have yet to be compared, and those that matched nothing. */
-function unplacedShapes({ runs, entries, readings: { records } }: MatchingInput) {
+function unplacedShapes({ runs, entries, cache, readings: { records } }: MatchingInput) {
   const [matched, assigned] = [entries.byRun('matchedRoute'), entries.byRun('assignedRoute')];
   const numbers = new Set(entries.routes.map(({ number }) => number));
   const isPlaced = ({ id }: Run) => assigned.has(id) || numbers.has(matched.get(id) ?? NO_ROUTE);
@@ -72,7 +67,7 @@ function unplacedShapes({ runs, entries, readings: { records } }: MatchingInput)
     const recordings = runs.recordingsOf(run);
     const shape = firstShapeOf(recordings, records);
     if (!shape || shape.run.distanceM < MIN_ROUTE_M || recordings.some(isPlaced)) continue;
-    (records.get(shape.run.id)?.isUnmatched ? pool : pending).push(shape);
+    (cache.summaries.unmatchedIds.has(shape.run.id) ? pool : pending).push(shape);
   }
   return { pending, pool };
 }
@@ -121,7 +116,7 @@ export async function matchRoutes(input: MatchingInput): Promise<void> {
   if (!shapes) return;
   const returned = shapes.filter(({ number }) => !comparedRoutes.includes(number));
   if (returned.length > 0) {
-    if (!(await welcomeBack(returned, shapes, input))) return;
+    if (!(await rematchAround(returned, shapes, input))) return;
     shapes = knownShapes(input);
     if (!shapes) return;
   }

@@ -1,106 +1,111 @@
+import { partition } from 'ramda';
+import type { Failure } from '../../../interfaces/health';
 import type { Run } from '../../../interfaces/run';
+import type { SummaryRecord } from '../../../interfaces/summary';
 import { Attempts } from '../../basics/failures/readEach';
-import { fingerprintOf, isSummarised } from '../../oneRun/summary/summarise';
-import type { ReadTimes } from '../../oneRun/workout/rereading';
-import type { Cache } from '../../storage/cache/openCache';
-import type { ReadMode } from './readModes';
-import { RunReader } from './RunReader';
+import { isWaitOver, isYoung, readTimesOf, type ReadTimes } from '../schedule';
+import type { Sources } from '../sources';
+import { fingerprintOf } from './fingerprint';
+import { hasSampleBudget, readRun, type Job, type Reading } from './readRun';
+import type { ReadScope } from './readScopes';
+import { saveReadings, summariseReading, type SummarisedRun } from './saveReadings';
 
-/** Batches start with one run and double, as the newest runs are the ones on screen. */
 const MOST_RUNS_IN_A_BATCH = 32;
 
 /** A batch holds its runs' samples until it is saved. */
 const MOST_HOURS_IN_A_BATCH = 24;
 
-/** The third step, for one flight: it reads and summarises the runs that need it, a batch at a time. */
+/** The third step, from one sync to the next: it reads and summarises the runs that need it, each once. */
 export class Pass {
-  /** Those in the queue that have no whole summary yet. */
-  readonly unsummarised = new Set<Run>();
-  private queue: Run[] = [];
-  private batchSize = 1;
   private readonly attempts = new Attempts();
-  // Each run is tried once in either way, so that a pass ends whatever fails.
   private readonly askedIds = new Set<string>();
-  private readonly remadeIds = new Set<string>();
+  private readonly remade = new Set<Run>();
 
   constructor(
-    private readonly reader: RunReader,
-    private readonly cache: Cache,
-    private readonly times: ReadTimes,
-    private mayAskHealth: boolean,
+    private readonly sources: Sources,
+    private readonly isHealthAnswering: boolean,
   ) {}
 
-  get queued(): number {
-    return this.queue.length;
+  /** Why it asks Health no more. */
+  get stoppedBy(): Failure | null {
+    return this.attempts.stoppedBy;
   }
 
-  /** Queues those of the runs that need work, in their order. Returns whether there is any. */
-  plan(runs: readonly Run[]): boolean {
-    const { summaries, failedReads } = this.cache;
-    const work = runs.filter((run) => this.modeOf(run) !== null);
-    // One that has failed goes last, so that it holds up no other, and one that is read by the minute can wait too.
-    const turnOf = ({ id }: Run) =>
-      failedReads.hasEverFailed(id) ? 2 : summaries.records.get(id)?.state === 'thin' ? 1 : 0;
-    const byTurn: Run[][] = [[], [], []];
-    this.unsummarised.clear();
-    for (const run of work) {
-      byTurn[turnOf(run)].push(run);
-      if (!isSummarised(summaries.records.get(run.id))) this.unsummarised.add(run);
+  get doneCount(): number {
+    return this.askedIds.size + this.remade.size;
+  }
+
+  /** In the runs' order, but those that already serve go last. Without `mayAsk`, only what needs no Health. */
+  async plan(runs: readonly Run[], mayAsk = true): Promise<Job[]> {
+    const { cache, clock } = this.sources;
+    if (this.stoppedBy === 'storage') return [];
+    const times = await readTimesOf(cache, clock);
+    const jobs: Job[] = [];
+    for (const run of runs) {
+      const record = cache.summaries.recordOf(run.id);
+      const scope = mayAsk ? this.dueScope(run, record, times) : null;
+      if (scope) jobs.push({ run, scope });
+      else if (isStale(record, run) && !this.remade.has(run)) jobs.push({ run, scope: 'stored' });
     }
-    this.queue = byTurn.flat();
-    return work.length > 0;
+    return partition(({ run }) => cache.summaries.recordOf(run.id)?.state !== 'provisional', jobs).flat();
   }
 
-  /** Queues only the summaries that can be made again without Health, and ends the asking. */
-  planRemakes(runs: readonly Run[]): boolean {
-    this.mayAskHealth = false;
-    return this.plan(runs);
-  }
-
-  /** Reads at least one run, and no more once it `mustYield`. Rejects only if storage fails. */
-  async nextBatch(mustYield: () => boolean): Promise<void> {
-    const batch = this.queue.slice(0, this.nextSize());
-    const fromHealth = batch.filter((run) => this.modeOf(run) !== 'stored').map(({ id }) => id);
-    let visited = 0;
-    await this.reader.batch(fromHealth, async (read) => {
-      for (const run of batch) {
-        if (visited > 0 && (mustYield() || this.reader.isAwaited)) return;
-        visited++;
-        this.unsummarised.delete(run);
-        // It may have been opened meanwhile, or the budget used up.
-        const mode = this.modeOf(run);
-        if (mode === null) continue;
-        (mode === 'stored' ? this.remadeIds : this.askedIds).add(run.id);
-        await this.attempts.make(() => this.cache.failedReads.watch(run.id, () => read(run, mode)));
+  /** Does the first of the jobs, saves them as one, and resolves to them. It ends early once someone `isWaiting`. */
+  async readBatch(jobs: readonly Job[], isWaiting: () => boolean): Promise<Reading[]> {
+    const { cache, clock, system, failedReads } = this.sources;
+    await cache.trackGuard.load();
+    const batch = this.firstBatchOf(jobs);
+    const times = await readTimesOf(cache, clock);
+    const isGuarded = system.isForeground();
+    const guardedIds = batch.filter(({ scope }) => isGuarded && scope !== 'stored').map(({ run }) => run.id);
+    const readings: Reading[] = [];
+    const summarised: SummarisedRun[] = [];
+    await cache.trackGuard.around(guardedIds, async () => {
+      for (const job of batch) {
+        if (job.scope === 'stored') this.remade.add(job.run);
+        else this.askedIds.add(job.run.id);
+        const reading = await readRun(job, isGuarded, this.sources);
+        readings.push(reading);
+        if (job.scope !== 'opened') this.attempts.note(reading.failure);
+        const hasNews = reading.failure === null || reading.changed.length > 0;
+        // A fault in our own analysis costs only its run.
+        if (hasNews)
+          await failedReads.attempt(job.run.id, async () => summarised.push(summariseReading(reading, cache, times)));
+        if (this.stoppedBy || isWaiting()) return;
       }
     });
-    this.queue.splice(0, visited);
-    if (this.attempts.isHopeless) this.queue = this.queue.filter((run) => this.modeOf(run) !== null);
-    this.batchSize = Math.min(2 * this.batchSize, MOST_RUNS_IN_A_BATCH);
+    await saveReadings(summarised, cache);
+    return readings;
   }
 
-  /** Throws the failure that it went past, if there was one. */
-  end(): void {
-    this.attempts.end();
+  /** The cache has failed, as on a full disk, and would for every run. */
+  stop(): void {
+    this.attempts.note('storage');
   }
 
-  private nextSize(): number {
-    const isSuspect = (index: number) => this.cache.trackGuard.isSuspect(this.queue[index].id);
-    const most = isSuspect(0) ? 1 : Math.min(this.batchSize, this.queue.length);
-    let size = 1;
-    for (let hours = this.queue[0].durationSec / 3600; size < most && !isSuspect(size); size++) {
-      hours += this.queue[size].durationSec / 3600;
-      if (hours > MOST_HOURS_IN_A_BATCH) break;
+  private dueScope(run: Run, record: SummaryRecord | undefined, times: ReadTimes): ReadScope | null {
+    const { sources } = this;
+    if (!this.isHealthAnswering || this.stoppedBy) return null;
+    if (this.askedIds.has(run.id) || sources.failedReads.byRun.has(run.id)) return null;
+    if (!record || isYoung(run, times)) return 'everything';
+    if (record.lackingAtMs !== null && isWaitOver(run, record.lackingAtMs, times)) return 'lacking';
+    const isUnfinished = record.state === 'due' || (record.state === 'provisional' && hasSampleBudget(sources));
+    return isUnfinished ? 'unfinished' : null;
+  }
+
+  /** A run whose track may have ended the app is read alone. */
+  private firstBatchOf(jobs: readonly Job[]): Job[] {
+    const isSuspect = ({ run }: Job) => this.sources.cache.trackGuard.isSuspect(run.id);
+    const batch = [jobs[0]];
+    let hours = jobs[0].run.durationSec / 3600;
+    for (const job of isSuspect(jobs[0]) ? [] : jobs.slice(1, MOST_RUNS_IN_A_BATCH)) {
+      hours += job.run.durationSec / 3600;
+      if (isSuspect(job) || hours > MOST_HOURS_IN_A_BATCH) break;
+      batch.push(job);
     }
-    return size;
-  }
-
-  private modeOf(run: Run): ReadMode | null {
-    const mayAsk = this.mayAskHealth && !this.attempts.isHopeless && !this.askedIds.has(run.id);
-    const dueMode = mayAsk ? this.reader.dueMode(run, this.times) : null;
-    if (dueMode) return dueMode;
-    const record = this.cache.summaries.records.get(run.id);
-    const isStale = record !== undefined && (record.summary === null || record.runFingerprint !== fingerprintOf(run));
-    return isStale && !this.remadeIds.has(run.id) ? 'stored' : null;
+    return batch;
   }
 }
+
+const isStale = (record: SummaryRecord | undefined, run: Run) =>
+  record !== undefined && (record.summary === null || record.runFingerprint !== fingerprintOf(run));

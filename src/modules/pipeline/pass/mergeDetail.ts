@@ -25,8 +25,8 @@ export function mergeDetail(fresh: DetailPart, stored: DetailPart | undefined): 
 }
 
 /** Whether saving the one over the other would change nothing. */
-export function isSamePart(a: DetailPart, b: DetailPart): boolean {
-  if (JSON.stringify(a.record) !== JSON.stringify(b.record)) return false;
+export function isSamePart(a: DetailPart, b: DetailPart | undefined): boolean {
+  if (!b || JSON.stringify(a.record) !== JSON.stringify(b.record)) return false;
   if (a.content === b.content) return true;
   const [ours, theirs]: number[][][] = [a, b].map(({ content }) => Object.values(content ?? {}));
   return (

@@ -16,7 +16,7 @@ export const NOTHING: DetailRecord = {
   state: 'read',
   isOwn: false,
   isByMinute: false,
-  isLeftOut: false,
+  isSkipped: false,
   count: 0,
   average: null,
 };
@@ -24,7 +24,7 @@ export const NOTHING: DetailRecord = {
 /** `raw` is null for a track that was given up. */
 export function trackPart(raw: RawTrack | null, run: Run): DetailPart {
   if (!raw || raw.timeMs.length > MAX_SAMPLES) {
-    return { kind: 'track', record: { ...NOTHING, isLeftOut: true }, content: null };
+    return { kind: 'track', record: { ...NOTHING, isSkipped: true }, content: null };
   }
   const track = cleanTrack(raw, run);
   const count = track.timeMs.length;
@@ -46,7 +46,7 @@ export async function readSamplePart(
   reader: WorkoutReader,
   kind: SampleKind,
   run: Run,
-  thin: boolean,
+  byMinute: boolean,
 ): Promise<DetailPart> {
   const statistic = isAmount(kind) ? null : await reader.average(kind);
   // Of a form figure only the average is kept, so a statistic that stands for the run saves reading the samples.
@@ -54,13 +54,13 @@ export async function readSamplePart(
     return { kind, record: { ...NOTHING, average: statistic }, content: null };
   }
 
-  const { series, isOwn, isByMinute, isStatisticOff, isCut } = await readSeries(reader, kind, run, thin);
+  const { series, isOwn, isByMinute, isStatisticOff, isCut } = await readSeries(reader, kind, run, byMinute);
   const count = series.value.length;
   const record = {
-    state: isCut && thin ? 'thin' : 'read',
+    state: isCut && byMinute ? 'provisional' : 'read',
     isOwn,
     isByMinute,
-    isLeftOut: isCut && !thin,
+    isSkipped: isCut && !byMinute,
     count,
   } as const;
   if (hasContent(kind)) {

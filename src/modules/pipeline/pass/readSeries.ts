@@ -55,14 +55,14 @@ async function readOwn(
   kind: SampleKind,
   run: Run,
   most: number,
-  thin: boolean,
+  byMinute: boolean,
 ): Promise<FreshSeries> {
   // One past the limit is enough to tell that it is passed.
   const sources = await reader.ownSamples(kind, most + 1);
   const own = { ...NOTHING_READ, isOwn: true, isStatisticOff: sources.length > 1 };
   if (countOf(sources) > most) {
     // The first few samples cannot tell which of several sources is the best.
-    if (!thin || sources.length > 1) return { ...NOTHING_READ, isCut: true };
+    if (!byMinute || sources.length > 1) return { ...NOTHING_READ, isCut: true };
     const series = cleanMinutes(kind, await minutesOf(reader, kind, sources[0].sourceId), run);
     return { ...own, series, isByMinute: true, isCut: true };
   }
@@ -74,22 +74,22 @@ async function readOwn(
 
 /**
  * The workout's own samples. If they cover under half of it, and it was not typed in, the source in its time window that
- * covers most. A `thin` read takes samples only where they are long, and otherwise the minutes.
+ * covers most. To spare memory, a read `byMinute` takes samples only where they are long, and otherwise the minutes.
  */
 export async function readSeries(
   reader: WorkoutReader,
   kind: SampleKind,
   run: Run,
-  thin: boolean,
+  byMinute: boolean,
 ): Promise<FreshSeries> {
-  const most = thin ? Math.ceil(runningTimeMs(run) / LONG_SAMPLE_MS) + 1 : MAX_SAMPLES;
-  const own = await readOwn(reader, kind, run, most, thin);
+  const most = byMinute ? Math.ceil(runningTimeMs(run) / LONG_SAMPLE_MS) + 1 : MAX_SAMPLES;
+  const own = await readOwn(reader, kind, run, most, byMinute);
   if (own.isCut || run.userEntered || (own.isOwn && isLeftRunning(run))) return own;
   const ownCoverage = coverageOf(own.series, kind, run);
   if (ownCoverage >= MIN_OWN_COVERAGE) return own;
 
   const sources = await reader.samplesInWindow(kind, windowOf(run), most + 1);
-  if (countOf(sources) > most) return { ...own, isCut: thin || !own.isOwn };
+  if (countOf(sources) > most) return { ...own, isCut: byMinute || !own.isOwn };
   const series = cleanSamples(kind, sources, run, 'window');
   const lacksDistance = kind === 'distance' && sum(series.value) < sum(own.series.value) * MIN_BORROWED_DISTANCE;
   if (own.isOwn && (lacksDistance || coverageOf(series, kind, run) <= ownCoverage)) return own;

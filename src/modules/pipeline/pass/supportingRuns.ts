@@ -1,12 +1,10 @@
-import type { EntriesLog, Readings, RunLog } from '../../../interfaces/pipeline';
+import type { Readings, RunLog } from '../../../interfaces/pipeline';
 import type { Ground } from '../../../interfaces/routes';
 import type { Run } from '../../../interfaces/run';
 import { firstShapeOf, shapeStateOf } from '../../manyRuns/routes/grounds';
-import { notedHolders } from '../announcing/holders';
 
 interface Input {
   readonly runs: RunLog;
-  readonly entries: EntriesLog;
   readonly grounds: readonly Ground[];
   readonly readings: Readings;
 }
@@ -22,13 +20,12 @@ function trackLenders({ runs, readings: { records } }: Input): Run[] {
   return lenders;
 }
 
-/** Workouts that are not visible themselves, but that a route or the notification rests on. The pass reads them last. */
+/** Workouts that are not visible themselves, but that a route rests on. The pass reads them last. */
 export function supportingRuns(input: Input): Run[] {
-  const { runs, entries, grounds, readings } = input;
+  const { grounds, readings } = input;
   const givers = grounds.flatMap((ground) => {
     const shape = shapeStateOf(ground, readings);
     return shape.state === 'pending' ? [shape.next] : [];
   });
-  const holders = notedHolders(entries).flatMap(({ id }) => runs.countedFor(id) ?? []);
-  return [...new Set([...trackLenders(input), ...givers, ...holders])];
+  return [...new Set([...trackLenders(input), ...givers])];
 }

@@ -1,57 +1,60 @@
-import { equals } from 'ramda';
-import type { Ports } from '../../../interfaces/ports';
-import { DETAIL_KINDS } from '../../oneRun/summary/kinds';
-import type { Cache } from '../../storage/cache/openCache';
-import { findHiddenKinds } from './hiddenKinds';
-import { Settling } from './Settling';
+import type { Failure } from '../../../interfaces/health';
+import { logFailure } from '../../basics/failures/failureOf';
+import type { Sources } from '../sources';
+import { noticeShownKinds } from './hiddenKinds';
+import { settleDue } from './settle';
 import { WorkoutSync } from './WorkoutSync';
+
+export interface SyncResult {
+  readonly failure: Failure | null;
+  /** Health gave its workouts, so a read that fails after this is that workout's own fault. */
+  readonly isHealthAnswering: boolean;
+}
+
+export interface SyncOrder {
+  /** Has everything read again. */
+  readonly isResync: boolean;
+  /** The runner's entries name runs. With an empty cache, they have come from a backup or outlasted a purge. */
+  readonly hasEntries: boolean;
+  readonly onProgress: (runsRead: number) => void;
+}
 
 /** The first step: it makes the stored runs match Health, and marks the detail that the pass must read again. */
 export class Sync {
-  readonly workouts: WorkoutSync;
-  readonly settling: Settling;
-  private resyncIsDue = false;
+  private readonly workouts: WorkoutSync;
 
-  constructor(
-    private readonly ports: Pick<Ports, 'health' | 'clock' | 'system'>,
-    private readonly cache: Cache,
-  ) {
-    this.workouts = new WorkoutSync(ports, cache.runs);
-    this.settling = new Settling(ports, cache);
-    cache.database.onReset(() => this.workouts.requestFullCheck());
+  constructor(private readonly sources: Sources) {
+    this.workouts = new WorkoutSync(sources);
   }
 
-  /** The next sync has everything read again, also what was given up. */
-  requestResync(): void {
-    this.resyncIsDue = true;
-  }
-
-  async run(onProgress: (runsRead: number) => void): Promise<void> {
-    if (this.resyncIsDue) await this.startOver();
-    if (!(await this.workouts.readWorkouts(onProgress))) return;
-    await this.noticeShownKinds();
-    await this.settling.settleDue();
+  /** Never rejects. */
+  async run({ isResync, hasEntries, onProgress }: SyncOrder): Promise<SyncResult> {
+    try {
+      if (isResync) await this.startOver();
+      await this.mendTimes(hasEntries);
+      const showsWorkouts = await this.workouts.run(onProgress);
+      if (showsWorkouts) await noticeShownKinds(this.sources);
+      return { failure: showsWorkouts ? await settleDue(this.sources) : null, isHealthAnswering: true };
+    } catch (error) {
+      return { failure: logFailure('syncing', error), isHealthAnswering: false };
+    }
   }
 
   private async startOver(): Promise<void> {
-    const { summaries, trackGuard, failedReads } = this.cache;
+    const { runs, summaries, trackGuard } = this.sources.cache;
     await summaries.markDue(null);
     await trackGuard.forgiveAll();
-    await failedReads.forgive(failedReads.failedIds);
-    await this.workouts.restart();
-    this.resyncIsDue = false;
+    await runs.commit({ state: { anchor: null, vo2maxAnchor: null, restingHrAnchor: null } });
   }
 
-  /** Runs that were read while Health hid a kind are read again once it shows it. */
-  private async noticeShownKinds(): Promise<void> {
-    const { runs, summaries } = this.cache;
-    const before = (await runs.state()).hiddenKinds;
-    const hiddenKinds = await findHiddenKinds(this.ports.health, before);
-    if (equals<readonly string[] | null>(hiddenKinds, before)) return;
-    for (const kind of DETAIL_KINDS.filter((known) => before?.includes(known) && !hiddenKinds.includes(known))) {
-      await summaries.markDue(kind);
-      if (kind === 'distance' || kind === 'heartRate') await this.settling.reopen(kind);
-    }
-    await runs.commit({ state: { hiddenKinds } });
+  /** Notes a restored phone. A stored time that lies in the future came from a wrong clock, so its wait starts now. */
+  private async mendTimes(hasEntries: boolean): Promise<void> {
+    const { runs } = this.sources.cache;
+    const nowMs = this.sources.clock.nowMs();
+    const [stored, { hasSyncedOnce, firstSyncMs }] = [await runs.all(), await runs.state()];
+    if (hasEntries && !hasSyncedOnce && stored.length === 0) await runs.commit({ state: { isRestored: true } });
+    if (firstSyncMs > nowMs) await runs.commit({ state: { firstSyncMs: nowMs } });
+    const ahead = stored.filter(({ arrivedAtMs }) => arrivedAtMs !== null && arrivedAtMs > nowMs);
+    await runs.commit({ runs: ahead.map((run) => ({ ...run, arrivedAtMs: nowMs })) });
   }
 }

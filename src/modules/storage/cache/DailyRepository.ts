@@ -22,10 +22,21 @@ interface DailyChange {
 }
 
 export class DailyRepository {
-  constructor(private readonly database: Database) {}
+  private readonly loaded = new Map<DailyKind, readonly DailyReading[]>();
 
-  /** Oldest first. A damaged row is left out, and has the kind read again from its start. */
-  async readings(kind: DailyKind): Promise<DailyReading[]> {
+  constructor(private readonly database: Database) {
+    database.onReset(() => this.loaded.clear());
+  }
+
+  /** Oldest first. The very same array until a reading changes. */
+  async readings(kind: DailyKind): Promise<readonly DailyReading[]> {
+    const readings = this.loaded.get(kind) ?? (await this.load(kind));
+    this.loaded.set(kind, readings);
+    return readings;
+  }
+
+  /** A damaged row is left out, and has the kind read again from its start. */
+  private async load(kind: DailyKind): Promise<DailyReading[]> {
     const rows = await this.database.use((sql) =>
       sql.all<ReturnType<typeof toRow>>('SELECT * FROM daily WHERE kind = ? ORDER BY day, id', [kind]),
     );
@@ -45,6 +56,7 @@ export class DailyRepository {
 
   /** Rows and anchor are saved together or not at all. */
   commit(kind: DailyKind, { readings = [], deletedIds = [], anchor }: DailyChange): Promise<void> {
+    this.loaded.delete(kind);
     return this.database.transaction(async (sql) => {
       await upsert(sql, 'daily', readings.map(toRow));
       await deleteByIds(sql, 'daily', deletedIds);

@@ -1,20 +1,22 @@
 import type { Clock } from '../../../interfaces/ports';
-import type { DeletedRun, StoredRun } from '../../../interfaces/run';
+import type { Departure, StoredRun } from '../../../interfaces/run';
 import type { SqlConnection } from '../../../interfaces/sql';
 import { logFailure } from '../../basics/failures/failureOf';
+import { identityOf } from '../../manyRuns/counting/duplicates';
 import type { Database } from '../database/Database';
 import { deleteByIds, upsert } from '../database/statements';
-import { recallDeleted, rememberDeleted } from './deletedRuns';
+import { noteDepartures, readDepartures } from './departures';
 import { toRun, toRunRow, type RunRow } from './runRows';
 import { readSyncState, writeSyncState, type SyncState } from './syncState';
 
 interface RunChanges {
   readonly runs?: readonly StoredRun[];
+  /** By Health's own record. */
   readonly deletedIds?: readonly string[];
+  /** Absent from a full listing. */
+  readonly missingIds?: readonly string[];
   readonly state?: Partial<SyncState>;
 }
-
-export type RunRevision = Pick<StoredRun, 'id'> & Partial<StoredRun>;
 
 const newestFirst = (a: StoredRun, b: StoredRun) => b.startMs - a.startMs || (a.id < b.id ? -1 : 1);
 
@@ -45,32 +47,23 @@ export class RunRepository {
     });
   }
 
-  /** Those of the last 30 days, the latest deletion first. */
-  deleted(): Promise<DeletedRun[]> {
-    return this.database.use((sql) => recallDeleted(sql, this.clock.nowMs()));
+  departures(): Promise<Departure[]> {
+    return this.database.use(readDepartures);
+  }
+
+  clearDepartures(): Promise<void> {
+    return this.database.use((sql) => sql.run('DELETE FROM departures', []));
   }
 
   state(): Promise<SyncState> {
     return this.database.use(readSyncState);
   }
 
-  /** Changes fields of stored runs, and brings back none that was deleted meanwhile. */
-  async revise(revisions: readonly RunRevision[]): Promise<void> {
-    if (revisions.length === 0) return;
-    await this.database.use(async (sql) => {
-      const byId = await this.load(sql);
-      const runs = revisions.flatMap((revision) => {
-        const stored = byId.get(revision.id);
-        return stored ? [{ ...stored, ...revision }] : [];
-      });
-      await this.write(sql, { runs });
-    });
-  }
-
   /** Rows and state are saved together or not at all. */
   async commit(changes: RunChanges): Promise<void> {
-    const { runs = [], deletedIds = [], state } = changes;
-    if (runs.length + deletedIds.length > 0 || state) await this.database.use((sql) => this.write(sql, changes));
+    const { runs = [], deletedIds = [], missingIds = [], state } = changes;
+    if (runs.length + deletedIds.length + missingIds.length > 0 || state)
+      await this.database.use((sql) => this.write(sql, changes));
   }
 
   private async load(sql: SqlConnection): Promise<Map<string, StoredRun>> {
@@ -82,19 +75,28 @@ export class RunRepository {
     return (this.byId = new Map(runs.filter((run) => run !== null).map((run) => [run.id, run])));
   }
 
-  private async write(sql: SqlConnection, { runs = [], deletedIds = [], state = {} }: RunChanges): Promise<void> {
+  private async write(sql: SqlConnection, changes: RunChanges): Promise<void> {
+    const { runs = [], deletedIds = [], missingIds = [], state = {} } = changes;
     const byId = await this.load(sql);
-    const deleted = deletedIds.map((id) => byId.get(id)).filter((run) => run !== undefined);
+    const departureOf = (id: string, deletedAtMs: number | null) => ({
+      id,
+      identity: identityOf(byId.get(id)),
+      deletedAtMs,
+    });
+    const goneIds = [...deletedIds, ...missingIds];
     await sql.transaction(async () => {
       await upsert(sql, 'runs', runs.map(toRunRow), 'id');
-      await deleteByIds(sql, 'runs', deletedIds);
-      await rememberDeleted(sql, deleted, this.clock.nowMs());
+      await deleteByIds(sql, 'runs', goneIds);
+      await noteDepartures(sql, [
+        ...deletedIds.map((id) => departureOf(id, this.clock.nowMs())),
+        ...missingIds.map((id) => departureOf(id, null)),
+      ]);
       await writeSyncState(sql, state);
     });
+    if (runs.length > 0 || goneIds.some((id) => byId.has(id))) this.sorted = null;
     for (const run of runs) byId.set(run.id, run);
-    for (const id of deletedIds) byId.delete(id);
-    if (runs.length + deleted.length > 0) this.sorted = null;
-    this.damagedIds = this.damagedIds.filter((id) => !byId.has(id) && !deletedIds.includes(id));
-    for (const listener of this.deletionListeners) listener(deletedIds);
+    for (const id of goneIds) byId.delete(id);
+    this.damagedIds = this.damagedIds.filter((id) => !byId.has(id) && !goneIds.includes(id));
+    for (const listener of this.deletionListeners) listener(goneIds);
   }
 }

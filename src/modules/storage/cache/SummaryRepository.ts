@@ -1,24 +1,26 @@
+import { equals } from 'ramda';
 import type { DetailKind } from '../../../interfaces/details';
-import type { Summary, SummaryRecord } from '../../../interfaces/summary';
+import type { Summary, SummaryRecord, SummaryRecords } from '../../../interfaces/summary';
 import { logFailure } from '../../basics/failures/failureOf';
+import { SUMMARY_VERSION } from '../../oneRun/summary/summarise';
 import type { Database } from '../database/Database';
 import { isAmong, upsert } from '../database/statements';
 import { checksumOf } from './checksum';
-import { toDetailRow, toPart, toState, type DetailPart, type DetailRow, type LoadedPart } from './detailRows';
+import { toDetailRow, toPart, toState, type DetailPart, type DetailRow } from './detailRows';
 import { RunRepository } from './RunRepository';
 
 /** Few enough to check and parse within a frame. */
 const PAGE_SIZE = 50;
 
-function toSummaryRow(runId: string, record: SummaryRecord, version: number) {
+function toSummaryRow(runId: string, record: SummaryRecord, isUnmatched: boolean) {
   const content = JSON.stringify(record.summary);
   return {
     run_id: runId,
-    version,
+    version: SUMMARY_VERSION,
     run_fingerprint: record.runFingerprint,
     state: record.state,
-    next_read_ms: record.nextReadMs,
-    is_unmatched: Number(record.isUnmatched),
+    lacking_at_ms: record.lackingAtMs,
+    is_unmatched: Number(isUnmatched),
     content,
     checksum: checksumOf([content]),
   };
@@ -52,42 +54,46 @@ function inGroups(changes: readonly SummaryChange[]) {
   return groups;
 }
 
+function toRecord(row: SummaryRow): SummaryRecord {
+  const isCurrent = row.version === SUMMARY_VERSION;
+  const isSound = isCurrent && row.checksum === checksumOf([row.content]);
+  if (isCurrent && !isSound) logFailure('loading summaries', 'A damaged row');
+  return {
+    summary: isSound ? (JSON.parse(row.content) as Summary) : null,
+    runFingerprint: row.run_fingerprint,
+    state: toState(row.state),
+    lackingAtMs: row.lacking_at_ms,
+  };
+}
+
 /** Each run's detail, and the summary that was made of it. The summaries are also kept in memory. */
 export class SummaryRepository {
-  readonly records = new Map<string, SummaryRecord>();
-  isLoaded = false;
-  /** Grows whenever a summary or its state changes. */
-  revision = 0;
+  /** The runs whose signatures have been compared with the others', and matched none. */
+  readonly unmatchedIds = new Set<string>();
+  private readonly records = new Map<string, SummaryRecord>();
+  private copy: SummaryRecords | null = null;
+  private isLoaded = false;
 
   constructor(
     private readonly database: Database,
-    private readonly version: number,
     storedRuns: RunRepository,
   ) {
-    database.onReset(() => {
-      this.records.clear();
-      this.revision++;
-    });
-    storedRuns.onDeletion((ids) => ids.forEach((id) => this.records.delete(id)));
+    database.onReset(() => this.forget([...this.records.keys()]));
+    storedRuns.onDeletion((ids) => this.forget(ids));
   }
 
-  async load(): Promise<void> {
-    for (let afterRow = 0; !this.isLoaded; this.revision++) {
-      const rows = await this.database.use((sql) =>
-        sql.all<SummaryRow & { row: number }>(
-          'SELECT rowid AS row, * FROM summaries WHERE rowid > ? ORDER BY rowid LIMIT ?',
-          [afterRow, PAGE_SIZE],
-        ),
-      );
-      for (const row of rows) this.records.set(row.run_id, this.toRecord(row));
-      const lastRow = rows[PAGE_SIZE - 1]?.row ?? 0;
-      this.isLoaded = lastRow <= afterRow;
-      afterRow = lastRow;
-    }
+  /** The very same map until a record changes. */
+  async snapshot(): Promise<SummaryRecords> {
+    await this.load();
+    return (this.copy ??= new Map(this.records));
+  }
+
+  recordOf(runId: string): SummaryRecord | undefined {
+    return this.records.get(runId);
   }
 
   /** A damaged row is left out, and so counts as never read. */
-  async parts(runId: string, kind: DetailKind | null = null): Promise<LoadedPart[]> {
+  async parts(runId: string, kind: DetailKind | null = null): Promise<DetailPart[]> {
     if (this.isLoaded && !this.records.has(runId)) return [];
     const rows = await this.database.use((sql) =>
       sql.all<DetailRow>('SELECT * FROM details WHERE run_id = ? AND kind = coalesce(?, kind)', [runId, kind]),
@@ -97,29 +103,24 @@ export class SummaryRepository {
     return parts;
   }
 
-  /** Saves all or nothing, and nothing for a run that was deleted meanwhile. */
+  /** Saves all or nothing. A run with a new signature has to be matched again. */
   async save(changes: readonly SummaryChange[]): Promise<void> {
     if (changes.length === 0) return;
-    let saved = changes;
+    const staysUnmatched = ({ runId, record }: SummaryChange) =>
+      this.unmatchedIds.has(runId) && equals(this.records.get(runId)?.summary?.signature, record.summary?.signature);
     await this.database.transaction(async (sql) => {
-      const ids = JSON.stringify(changes.map(({ runId }) => runId));
-      const found = await sql.all<{ id: string }>(`SELECT id FROM runs WHERE ${isAmong('id')}`, [ids]);
-      saved = changes.filter(({ runId }) => found.some(({ id }) => id === runId));
-      for (const group of inGroups(saved)) {
-        await upsert(
-          sql,
-          'details',
-          group.map(({ runId, part }) => ({ run_id: runId, ...toDetailRow(part) })),
-        );
+      for (const group of inGroups(changes)) {
+        const rows = group.map(({ runId, part }) => ({ run_id: runId, ...toDetailRow(part) }));
+        await upsert(sql, 'details', rows);
       }
-      await upsert(
-        sql,
-        'summaries',
-        saved.map(({ runId, record }) => toSummaryRow(runId, record, this.version)),
-      );
+      const rows = changes.map((change) => toSummaryRow(change.runId, change.record, staysUnmatched(change)));
+      await upsert(sql, 'summaries', rows);
     });
-    for (const { runId, record } of saved) this.records.set(runId, record);
-    this.revision++;
+    for (const change of changes) {
+      if (!staysUnmatched(change)) this.unmatchedIds.delete(change.runId);
+      this.records.set(change.runId, change.record);
+    }
+    this.copy = null;
   }
 
   /** Has one kind of every run read again, or all kinds. */
@@ -128,38 +129,39 @@ export class SummaryRepository {
       await sql.run("UPDATE details SET state = 'due' WHERE kind = coalesce(?, kind)", [kind]);
       await sql.run("UPDATE summaries SET state = 'due'", []);
     });
-    this.revise([...this.records.keys()], { state: 'due' });
-    this.revision++;
+    for (const [runId, record] of this.records) this.records.set(runId, { ...record, state: 'due' });
+    this.copy = null;
   }
 
   async markUnmatched(runIds: readonly string[], isUnmatched: boolean): Promise<void> {
     if (runIds.length === 0) return;
-    await this.database.use((sql) =>
-      sql.run(`UPDATE summaries SET is_unmatched = ? WHERE ${isAmong('run_id')}`, [
-        Number(isUnmatched),
-        JSON.stringify(runIds),
-      ]),
-    );
-    this.revise(runIds, { isUnmatched });
+    const update = `UPDATE summaries SET is_unmatched = ? WHERE ${isAmong('run_id')}`;
+    await this.database.use((sql) => sql.run(update, [Number(isUnmatched), JSON.stringify(runIds)]));
+    for (const runId of runIds) this.unmatchedIds[isUnmatched ? 'add' : 'delete'](runId);
   }
 
-  private revise(runIds: readonly string[], fields: Partial<SummaryRecord>): void {
-    for (const runId of runIds) {
-      const record = this.records.get(runId);
-      if (record) this.records.set(runId, { ...record, ...fields });
+  private async load(): Promise<void> {
+    for (let afterRow = 0; !this.isLoaded;) {
+      const rows = await this.database.use((sql) =>
+        sql.all<SummaryRow & { row: number }>(
+          'SELECT rowid AS row, * FROM summaries WHERE rowid > ? ORDER BY rowid LIMIT ?',
+          [afterRow, PAGE_SIZE],
+        ),
+      );
+      for (const row of rows) {
+        this.records.set(row.run_id, toRecord(row));
+        if (row.is_unmatched === 1) this.unmatchedIds.add(row.run_id);
+      }
+      const lastRow = rows[PAGE_SIZE - 1]?.row ?? 0;
+      this.isLoaded = lastRow <= afterRow;
+      afterRow = lastRow;
     }
   }
 
-  private toRecord(row: SummaryRow): SummaryRecord {
-    const isCurrent = row.version === this.version;
-    const isSound = isCurrent && row.checksum === checksumOf([row.content]);
-    if (isCurrent && !isSound) logFailure('loading summaries', 'A damaged row');
-    return {
-      summary: isSound ? (JSON.parse(row.content) as Summary) : null,
-      runFingerprint: row.run_fingerprint,
-      state: toState(row.state),
-      nextReadMs: row.next_read_ms,
-      isUnmatched: row.is_unmatched === 1,
-    };
+  private forget(runIds: readonly string[]): void {
+    for (const runId of runIds) {
+      this.unmatchedIds.delete(runId);
+      if (this.records.delete(runId)) this.copy = null;
+    }
   }
 }

@@ -1,4 +1,5 @@
 import type { DatabaseFormat } from '../database/Database';
+import { toFormat6 } from './format6';
 
 export const RUNS_DATABASE = 'runs.db';
 
@@ -106,6 +107,6 @@ const FORMAT_5 = `
 /** The copy of Health. A power cut may cost it its last writes, which the next sync makes again. */
 export const RUNS_FORMAT: DatabaseFormat = {
   pragmas: 'PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL',
-  migrations: [FORMAT_1, FORMAT_2, FORMAT_3, FORMAT_4, FORMAT_5],
+  migrations: [FORMAT_1, FORMAT_2, FORMAT_3, FORMAT_4, FORMAT_5, toFormat6],
   isCache: true,
 };

@@ -1,9 +1,7 @@
 import type { Clock } from '../../../interfaces/ports';
 import type { SqlPort } from '../../../interfaces/sql';
-import { SUMMARY_VERSION } from '../../oneRun/summary/summarise';
 import { Database } from '../database/Database';
 import { DailyRepository } from './DailyRepository';
-import { FailedReads } from './FailedReads';
 import { RUNS_FORMAT } from './format';
 import { RunRepository } from './RunRepository';
 import { SummaryRepository } from './SummaryRepository';
@@ -16,10 +14,9 @@ export function openCache(port: SqlPort, clock: Clock) {
   return {
     database,
     runs,
-    summaries: new SummaryRepository(database, SUMMARY_VERSION, runs),
+    summaries: new SummaryRepository(database, runs),
     daily: new DailyRepository(database),
     trackGuard: new TrackGuard(database),
-    failedReads: new FailedReads(database),
   };
 }
 

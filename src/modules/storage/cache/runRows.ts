@@ -1,7 +1,4 @@
-import * as v from 'valibot';
 import type { Interval, StoredRun } from '../../../interfaces/run';
-import { DAY_MS, dayNumberOf, isDay } from '../../basics/calendar/days';
-import { isPossible } from '../../oneRun/workout/importWorkout';
 import { checksumOf } from './checksum';
 
 const columnsOf = (run: StoredRun) => ({
@@ -14,10 +11,9 @@ const columnsOf = (run: StoredRun) => ({
   duration_sec: run.durationSec,
   distance_m: run.distanceM,
   has_total: Number(run.hasTotal),
-  next_distance_read_ms: run.nextDistanceReadMs,
   avg_hr: run.avgHr,
   has_own_hr: Number(run.hasOwnHr),
-  next_own_hr_read_ms: run.nextOwnHrReadMs,
+  settled_at_ms: run.settledAtMs,
   elevation_gain_m: run.elevationGainM,
   temperature_c: run.temperatureC,
   lap_cuts: run.lapCutsMs.length > 0 ? JSON.stringify(run.lapCutsMs) : null,
@@ -29,10 +25,10 @@ const columnsOf = (run: StoredRun) => ({
 });
 
 type Columns = ReturnType<typeof columnsOf>;
-export type RunRow = Columns & { checksum: number | null };
+export type RunRow = Columns & { checksum: number };
 
 /** Of what a screen shows. Damage to the rest costs at most a read of Health. */
-const checksumOfRow = (row: Columns) =>
+export const checksumOfRow = (row: Columns) =>
   checksumOf([
     row.start_ms,
     row.end_ms - row.start_ms,
@@ -44,8 +40,8 @@ const checksumOfRow = (row: Columns) =>
     row.avg_hr,
     row.elevation_gain_m,
     row.has_own_hr + 2 * row.is_indoor + 4 * row.user_entered,
-    // Only where they are set, so that rows of earlier formats keep their checksum.
-    ...(row.temperature_c === null && row.lap_cuts === null ? [] : [row.temperature_c, row.lap_cuts]),
+    row.temperature_c,
+    row.lap_cuts,
   ]);
 
 export function toRunRow(run: StoredRun): RunRow {
@@ -53,32 +49,12 @@ export function toRunRow(run: StoredRun): RunRow {
   return { ...columns, checksum: checksumOfRow(columns) };
 }
 
-const pausesText = v.pipe(v.string(), v.parseJson(), v.array(v.object({ startMs: v.number(), endMs: v.number() })));
-
-/** A row of format 1 has no checksum, and is judged by its values. */
-function looksSound(row: RunRow): boolean {
-  const pauses = v.safeParse(pausesText, row.pauses);
-  const times = pauses.success ? pauses.output.flatMap(({ startMs, endMs }) => [startMs, endMs]) : [NaN];
-  return (
-    isPossible({
-      startMs: row.start_ms,
-      endMs: row.end_ms,
-      durationSec: row.duration_sec,
-      distanceM: row.distance_m,
-    }) &&
-    [...times, row.end_ms].every((atMs, index) => atMs >= (times[index - 1] ?? row.start_ms)) &&
-    isDay(row.day) &&
-    row.lap_cuts === null &&
-    Math.abs((dayNumberOf(row.day) + 0.5) * DAY_MS - row.start_ms) < 1.1 * DAY_MS
-  );
-}
-
 const NO_PAUSES: readonly Interval[] = [];
 const NO_CUTS: readonly number[] = [];
 
 /** Null for a damaged row. */
 export function toRun(row: RunRow): StoredRun | null {
-  if (row.checksum === null ? !looksSound(row) : row.checksum !== checksumOfRow(row)) return null;
+  if (row.checksum !== checksumOfRow(row)) return null;
   return {
     id: row.id,
     startMs: row.start_ms,
@@ -89,10 +65,9 @@ export function toRun(row: RunRow): StoredRun | null {
     durationSec: row.duration_sec,
     distanceM: row.distance_m,
     hasTotal: row.has_total === 1,
-    nextDistanceReadMs: row.next_distance_read_ms,
     avgHr: row.avg_hr,
     hasOwnHr: row.has_own_hr === 1,
-    nextOwnHrReadMs: row.next_own_hr_read_ms,
+    settledAtMs: row.settled_at_ms,
     elevationGainM: row.elevation_gain_m,
     temperatureC: row.temperature_c,
     lapCutsMs: row.lap_cuts === null ? NO_CUTS : (JSON.parse(row.lap_cuts) as number[]),

@@ -14,8 +14,10 @@ const schema = v.object({
   /** Health showed no workout at all, as when access is withdrawn. */
   isHidden: stored(v.boolean(), false),
   hasSyncedOnce: stored(v.boolean(), false),
-  /** When the first full sync ended. Zero for one of an earlier format. */
+  /** When the first full sync ended. */
   firstSyncMs: stored(v.number(), 0),
+  /** The runner's entries were there before the runs, as on a new phone. */
+  isRestored: stored(v.boolean(), false),
   /** The routes whose shapes the unmatched runs have been compared with. */
   comparedRoutes: stored(v.array(v.number()), []),
   /** The kinds of detail of which Health showed nothing. Null until it has been asked. */

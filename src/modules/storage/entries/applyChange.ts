@@ -9,7 +9,6 @@ export const NO_ENTRIES: Entries = {
     race: new Map(),
     label: new Map(),
     arrival: new Map(),
-    heldBest: new Map(),
     matchedRoute: new Map(),
     assignedRoute: new Map(),
     defaultShoe: new Map(),
@@ -21,6 +20,12 @@ export const NO_ENTRIES: Entries = {
   goals: [],
   loss: null,
 };
+
+/** Without the entries that a run has already, so that nothing is written or computed again for them. */
+export const withoutRepeats = (change: EntriesChange, { byRun }: Entries): EntriesChange => ({
+  ...change,
+  runEntries: (change.runEntries ?? []).filter(({ kind, runId, value }) => byRun[kind].get(runId) !== value),
+});
 
 export const isEmptyChange = (change: EntriesChange): boolean =>
   Object.values(change).every((part) => Array.isArray(part) && part.length === 0);

@@ -1,3 +1,5 @@
+import type { SqlConnection } from '../../../interfaces/sql';
+import { nameKey } from '../../manyRuns/routes/routeNames';
 import type { DatabaseFormat } from '../database/Database';
 
 export const ENTRIES_DATABASE = 'entries.db';
@@ -40,6 +42,23 @@ const FORMAT_4 = `
 
   CREATE TABLE goals (unit TEXT PRIMARY KEY, distance_m REAL) STRICT, WITHOUT ROWID`;
 
+/** Format 1 kept no day of a route's deletion, and let two routes share a name. The later one now shows its number too. */
+async function toFormat5(sql: SqlConnection): Promise<void> {
+  await sql.exec(`
+    DELETE FROM run_entries WHERE kind = 'heldBest';
+    UPDATE routes SET deleted_day = date('now', 'localtime') WHERE is_deleted AND deleted_day IS NULL`);
+  const routes = await sql.all<{ number: number; name: string | null }>(
+    'SELECT number, name FROM routes WHERE merged_into IS NULL AND NOT is_deleted ORDER BY name IS NOT NULL, number',
+  );
+  const taken = new Set<string>();
+  for (const { number, name } of routes) {
+    const key = nameKey(name ?? `Route ${number}`);
+    if (taken.has(key))
+      await sql.run('UPDATE routes SET name = ? WHERE number = ?', [`${name} (Route ${number})`, number]);
+    taken.add(key);
+  }
+}
+
 /** Those of the latest format. */
 export const COLUMNS = {
   run_entries: ['kind', 'run_id', 'value'],
@@ -50,9 +69,9 @@ export const COLUMNS = {
   goals: ['unit', 'distance_m'],
 };
 
-/** Without a write-ahead log, so that each save is in the one file, and on disk, when it is reported done. */
+/** Without a write-ahead log, so that each save is in the one file, and on disk, when it is reported done. Erased text is overwritten. */
 export const ENTRIES_FORMAT: DatabaseFormat = {
-  pragmas: 'PRAGMA journal_mode = DELETE; PRAGMA synchronous = FULL',
-  migrations: [FORMAT_1, FORMAT_2, FORMAT_3, FORMAT_4],
+  pragmas: 'PRAGMA journal_mode = DELETE; PRAGMA synchronous = FULL; PRAGMA secure_delete = ON',
+  migrations: [FORMAT_1, FORMAT_2, FORMAT_3, FORMAT_4, toFormat5],
   isCache: false,
 };

@@ -8,20 +8,19 @@ import type { Parts } from './storedDetail';
  * - `stored`: nothing is read, and the summary is made again from the stored detail.
  * - `unfinished`: the kinds that are missing or due.
  * - `lacking`: those, and the kinds of which Health had nothing.
- * - `scheduled`: every kind.
+ * - `everything`: every kind.
  * - `opened`: every kind, and in full whatever the budget.
  */
-export type ReadMode = 'stored' | 'unfinished' | 'lacking' | 'scheduled' | 'opened';
+export type ReadScope = 'stored' | 'unfinished' | 'lacking' | 'everything' | 'opened';
 
-const isEmpty = ({ count, average, isLeftOut }: DetailRecord) => count === 0 && average === null && !isLeftOut;
+const isEmpty = ({ count, average, isSkipped }: DetailRecord) => count === 0 && average === null && !isSkipped;
 
-/** A `thin` read is by the minute. */
-export function kindsToRead(mode: ReadMode, parts: Parts, thin: boolean): DetailKind[] {
-  if (mode === 'stored') return [];
+export function kindsToRead(scope: ReadScope, parts: Parts, byMinute: boolean): DetailKind[] {
+  if (scope === 'stored') return [];
   return DETAIL_KINDS.filter((kind) => {
     const record = parts.get(kind)?.record;
-    if (!record || record.state === 'due' || (record.state === 'thin' && !thin)) return true;
-    return mode === 'lacking' ? isEmpty(record) : mode !== 'unfinished';
+    if (!record || record.state === 'due' || (record.state === 'provisional' && !byMinute)) return true;
+    return scope === 'lacking' ? isEmpty(record) : scope !== 'unfinished';
   });
 }
 
