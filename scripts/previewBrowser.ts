@@ -47,7 +47,7 @@ export const button = (page: Page, name: string | RegExp) => page.getByRole('but
 
 export const tab = (page: Page, name: string) => page.getByRole('tab', { name });
 
-export const runRows = (page: Page) => button(page, /^\w{3} \d+ \w{3} \d{4},/);
+export const runRows = (page: Page) => button(page, /\w{3} \d+ \w{3} \d{4},/);
 
 export async function connect(page: Page): Promise<void> {
   await button(page, 'Connect health data').click();

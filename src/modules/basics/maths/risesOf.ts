@@ -8,10 +8,10 @@ export interface Rise {
 export function risesOf(values: readonly number[], least: number): Rise[] {
   const rises: Rise[] = [];
   let low = 0;
-  let high = -1;
+  let high: number | null = null;
   for (let index = 1, extreme = values[0], count = values.length; index < count; index++) {
     const value = values[index];
-    if (high < 0) {
+    if (high === null) {
       if (value <= extreme) low = index;
       else if (value - extreme >= least) high = index;
       else continue;
@@ -20,11 +20,11 @@ export function risesOf(values: readonly number[], least: number): Rise[] {
     } else if (extreme - value >= least) {
       rises.push({ low, high });
       low = index;
-      high = -1;
+      high = null;
     } else {
       continue;
     }
     extreme = value;
   }
-  return high < 0 ? rises : [...rises, { low, high }];
+  return high === null ? rises : [...rises, { low, high }];
 }

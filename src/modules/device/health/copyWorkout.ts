@@ -54,6 +54,6 @@ export async function copyWorkout(calls: HealthCalls, proxy: WorkoutProxy): Prom
       return event ? [{ ...event, atMs: startDate.getTime() }] : [];
     }),
   };
-  // A workout that is never stored comes up in every listing.
+  // A workout too short to count is listed at every launch, so it must cost no query.
   return { ...workout, avgHr: canCount(workout) ? await quickAverageHr(calls, proxy) : null };
 }

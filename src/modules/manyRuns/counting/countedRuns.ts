@@ -29,7 +29,7 @@ export function countedRuns(newestFirst: readonly StoredRun[], isChosen: (run: R
   const rivals = findRivals(runs);
   const losers = new Set<Run>();
   const duplicates = new Map<string, Run[]>();
-  // Holding more is no order that a sort could keep, so a run that is outdone waits for the next round.
+  // A may hold more than B, and B beat C on heart rate, which no sort can order. So a run that is outdone waits a round.
   for (let waiting = [...rivals.keys()].sort(winnerFirst); waiting.length > 0;) {
     const round = waiting;
     waiting = [];

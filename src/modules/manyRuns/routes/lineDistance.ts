@@ -45,7 +45,7 @@ export function lineOf(signature: Signature): Line {
   return line;
 }
 
-/** If one point of a line is this far from another line, its neighbours cannot be much nearer. Their least sum. */
+/** A lower bound for the summed distances: beside a point that is `farM` away, each neighbour is at most a step nearer. */
 function leastSumM(farM: number, { stepM, x }: Line): number {
   const steps = (farM / stepM) | 0;
   const count = steps < x.length ? steps + 1 : x.length;

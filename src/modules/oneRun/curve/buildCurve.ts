@@ -11,7 +11,7 @@ import { survey, type Survey } from './survey';
 const MAX_SCALING: Record<CurveBasis, number> = { samples: 0.15, minutes: 0.15, track: 0.05 };
 const MAX_GUESSED_SHARE = 0.15;
 
-/** Holes are standstills if the curve lacks no more than these shares of its distance and of their room. */
+/** A wait at a crossing leaves a hole too. If the curve lacks next to nothing, of the run or of what its holes could hold, the runner stood. */
 const STANDSTILL_LACK = { ofRun: 0.01, ofRoom: 0.2 };
 
 /** A smaller loss is the error of judging a jump, and is left to the scaling. */
@@ -27,7 +27,7 @@ function lostFromTotal({ surveyed, lostM }: Tamed, run: Run): number {
   function misfitM(distanceM: number) {
     const lackM = distanceM - surveyed.lengthM;
     const roomM = roomIn(surveyed, speedOf(distanceM, run));
-    // In doubt the holes were run through, as a guess is marked and a standstill is not.
+    // Prefer holes that were run through: that guess is marked as an estimate, and a standstill is not.
     return Math.min(Math.abs(lackM) + roomM * STANDSTILL_LACK.ofRoom, Math.abs(lackM - roomM));
   }
   return misfitM(run.distanceM - lostM) < misfitM(run.distanceM) ? lostM : 0;

@@ -7,7 +7,7 @@ import { append, emptySeries } from '../samples/series';
 import { MAX_SPEED_M_PER_MS, MIN_JUMP_GAIN_M, STANDSTILL_M_PER_MS } from './limits';
 import { survey, type Survey } from './survey';
 
-/** Where steps that are fast only for want of the time before them fill this much of a run, the device writes in bursts. */
+/** A device that holds its distance back and writes it at once looks like many jumps. From this share of a run, they are its normal way. */
 const MIN_BURST_SHARE = 1 / 3;
 
 /** With less of the run measured beside its jumps, there is no speed to judge them by. */
@@ -18,7 +18,7 @@ interface Jump extends Interval {
   readonly first: number;
   readonly last: number;
   readonly distanceM: number;
-  /** It gains too little for a jump, and only lacks the short gap before it. */
+  /** Too small for a jump: a sample that is stamped late, and also covers the short gap before it. */
   readonly isSmall: boolean;
 }
 

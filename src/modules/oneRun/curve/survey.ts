@@ -21,7 +21,7 @@ export interface Survey {
   readonly lengthM: number;
   /** Steps of at most 250 m or 60 s carry at least half of it. */
   readonly isFine: boolean;
-  /** A jump, or a burst that is too fast only for want of the gap before it. */
+  /** It has a jump, or a sample that is stamped late and so looks too fast. */
   readonly needsTaming: boolean;
   readonly holes: readonly Hole[];
 }

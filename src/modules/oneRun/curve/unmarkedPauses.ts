@@ -59,7 +59,7 @@ function gapsIn(steps: Series, run: Run, track: Series): Gap[] {
   return gaps;
 }
 
-/** Takes the gap that is closest to the time left to explain, without being much longer; at last, a part of one. */
+/** Picks gaps until they add up to the unexplained time, the best fitting first. The last may be only a part of its gap. */
 function pausesAmong(gaps: readonly Gap[], unexplainedMs: number): Interval[] {
   const rest = sortBy(lengthOf, gaps);
   const lengthsMs = rest.map(lengthOf);

@@ -55,7 +55,7 @@ function levelOf(heights: Pick<Hills, 'timeMs' | 'heightM'>, curve: Curve, run: 
   return { timeMs, distanceM };
 }
 
-/** Null without altitude. Indoors a track's heights are the receiver's fancy. */
+/** Null without altitude. Indoors, GPS heights are only noise. */
 export function hillsOf(track: Track, run: Run, curve: CurveResult['curve']): Hills | null {
   if (track.altitudeM.length === 0 || run.isIndoor) return null;
   const heights = heightsOf(track, run);

@@ -12,7 +12,7 @@ type Origin = 'own' | 'window';
 /** The time in which samples that a workout does not own can belong to it. */
 export const windowOf = (run: StoredRun): Interval => ({ startMs: run.startMs, endMs: lastMovementMs(run) });
 
-/** Sorted, without faulty samples and exact repeats. A series that is so already is returned as it is. */
+/** Sorted, without faulty samples and exact repeats. A clean series is not copied. */
 function tidy(series: Series, kind: SampleKind, maxSpanMs: number): Series {
   const { startMs, endMs, value } = series;
   const count = value.length;

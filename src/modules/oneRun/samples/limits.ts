@@ -15,7 +15,7 @@ export const MIN_READING_SHARE = 0.2;
 /** A longer sample may be a series that Health has condensed. */
 export const LONG_SAMPLE_MS = 120_000;
 
-/** Anything outside these is a dropout, or a sensor's or an app's fault. No distance or steps is a measurement. */
+/** Anything outside these is a dropout, or a sensor's or an app's fault. Zero metres or steps is a true measurement. */
 export const VALID: Record<SampleKind, { readonly min: number; readonly max: number }> = {
   distance: { min: 0, max: 1_000_000 },
   steps: { min: 0, max: 1_000_000 },

@@ -15,7 +15,7 @@ const MAX_SPIKE_MS = 30_000;
 /** With fewer of its points known, a track has no altitude. */
 const MIN_KNOWN_SHARE = 0.5;
 
-/** Up or down. False for NaN. Loops over every point pass steps within the jitter themselves, as a call is slow on Hermes. */
+/** Up or down, and false for NaN. A call is slow on Hermes, so loops ask only about steps that exceed the jitter. */
 export const canClimb = (stepM: number, spanMs: number): boolean =>
   Math.abs(stepM) <= HEIGHT_JITTER_M + spanMs * MAX_VERTICAL_M_PER_MS;
 
@@ -30,7 +30,8 @@ function piecesOf({ timeMs, altitudeM }: Track): number[][] {
     const stepM = heightM - altitudeM[last];
     const isSmall = stepM <= jitterM && stepM >= -jitterM;
     if (!isSmall && !canClimb(stepM, timeMs[index] - timeMs[last])) pieces.push((piece = []));
-    piece[piece.length] = last = index;
+    piece.push(index);
+    last = index;
   }
   return pieces;
 }

@@ -19,7 +19,7 @@ function couldBeFoundedAfter(day: Day, { number }: RouteShape, runs: RunLog, ent
   return [...itsRuns].filter((run) => typeof run === 'string' || run.day > day).length >= 2;
 }
 
-/** Whether the route arose on the ground of one of the `older` ones, which cannot have had a shape then. */
+/** Whether the route was founded on an `older` one's ground, as happens while that one's tracks are missing. */
 export const aroseOnOthersGround = (
   route: RouteShape,
   older: readonly RouteShape[],

@@ -120,7 +120,7 @@ export async function matchRoutes(input: MatchingInput): Promise<void> {
     shapes = knownShapes(input);
     if (!shapes) return;
   }
-  // Before any run is placed, so that a shape which has gone is known to have been away, wherever the app ends.
+  // Saved first: if a shape has gone and the app ends now, its return must still be noticed.
   const numbers = shapes.map(({ number }) => number);
   if (!equals(numbers, comparedRoutes)) await storedRuns.commit({ state: { comparedRoutes: numbers } });
   const founded = await placeRuns(shapes, input);

@@ -6,7 +6,7 @@ import { identityOf } from '../../manyRuns/counting/duplicates';
 import type { Database } from '../database/Database';
 import { deleteByIds, upsert } from '../database/statements';
 import { noteDepartures, readDepartures } from './departures';
-import { toRun, toRunRow, type RunRow } from './runRows';
+import { readRunRows, toRun, toRunRow } from './runRows';
 import { readSyncState, writeSyncState, type SyncState } from './syncState';
 
 interface RunChanges {
@@ -68,7 +68,7 @@ export class RunRepository {
 
   private async load(sql: SqlConnection): Promise<Map<string, StoredRun>> {
     if (this.byId) return this.byId;
-    const rows = await sql.all<RunRow>('SELECT * FROM runs');
+    const rows = await readRunRows(sql);
     const runs = rows.map(toRun);
     this.damagedIds = rows.filter((_, index) => runs[index] === null).map(({ id }) => id);
     if (this.damagedIds.length > 0) logFailure('loading runs', `Damaged rows: ${this.damagedIds.length}`);

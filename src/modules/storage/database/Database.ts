@@ -8,7 +8,7 @@ import { migrate, type Migration } from './migrate';
 const DAMAGE = /disk image is malformed|malformed database schema|file is not a database|unsupported file format/;
 
 /** The file is not what our SQL takes it for, which may as well be a mistake in that SQL. */
-const MISFIT = /unknown format|no such (table|column)|has no column|duplicate column|already exists/;
+const MISFIT = /unknown format|no such (table|column)|has no column|duplicate column|already exists|cannot hold BLOB/;
 
 /** Per launch. Storage that damages each new file must not make the app sync without end. */
 const MAX_RESETS = 3;
