@@ -78,6 +78,8 @@ export class BrowserPhone {
     for (const name of lost) await webSqlite.deleteDatabaseAsync(name);
     if (state.loses === 'everything') await storage.multiRemove([SETTINGS_KEY, UNLOCKED_KEY, REMEMBERED_KEY]);
     const phone = new BrowserPhone({ ...state, loses: 'nothing' }, history);
+    // For trying things from the browser's console.
+    Object.assign(window, { phone });
     void phone.stores.start();
     return phone;
   }

@@ -10,7 +10,10 @@ export async function describeStored(app: RootStore, openedId: string) {
   return {
     ...describeTabs(app),
     zones: app.paceHeart.zones,
-    shoes: app.shoes.wear,
+    shoes: app.shoes.wear.map(({ shoe, ...wear }) => ({
+      ...wear,
+      shoe: { ...shoe, isDefault: app.shoes.draftOf(shoe).isDefault, isRetired: shoe.retiredDay !== null },
+    })),
     leftOut: app.bests.leftOut.map(({ id }) => id),
     labels: app.runs.visible.map((each) => app.labels.editOf(each)),
     goalsM: [app.goals.distanceOf('week'), app.goals.distanceOf('year')],

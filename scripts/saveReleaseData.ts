@@ -27,7 +27,7 @@ async function makeEntries(app: RootStore): Promise<void> {
   await app.settings.setOwnLimits(['100', '125', '145', '160', '175']);
   const form = app.editShoe();
   form.change({ name: 'Pegasus', startDay: '2026-06-01', limit: '400', starting: '12.5' });
-  await form.submit(true);
+  await form.submit();
 }
 
 async function main(): Promise<void> {

@@ -8,19 +8,10 @@ import type { Day, Departure } from './run';
  * - `label`: the id of its name and note, which its duplicates share.
  * - `arrival`: the run has been seen, and how far its announcement has got.
  * - `matchedRoute`, `assignedRoute`: a route's number, by matching or by hand. Null by hand is "none".
- * - `defaultShoe`, `shoe`: a shoe's id, as the default or by hand. Null by hand is "none".
+ * - `shoe`: the id of the pair that the runner chose. Null is "None".
  */
 export type RunEntryKind =
-  | 'chosen'
-  | 'leftOut'
-  | 'notIntervals'
-  | 'race'
-  | 'label'
-  | 'arrival'
-  | 'matchedRoute'
-  | 'assignedRoute'
-  | 'defaultShoe'
-  | 'shoe';
+  'chosen' | 'leftOut' | 'notIntervals' | 'race' | 'label' | 'arrival' | 'matchedRoute' | 'assignedRoute' | 'shoe';
 
 export interface RunEntry {
   readonly kind: RunEntryKind;
@@ -39,15 +30,25 @@ export interface RouteEntry {
   readonly deletedDay: Day | null;
 }
 
+/** A time as the default pair. Both days are included. */
+export interface Turn {
+  /** Where turns overlap, the highest rank has the runs. */
+  readonly rank: number;
+  /** Null for the pair's start date. */
+  readonly fromDay: Day | null;
+  readonly untilDay: Day | null;
+}
+
 export interface Shoe {
   readonly id: number;
   readonly name: string;
   readonly startDay: Day;
   readonly limitM: number | null;
   readonly startingM: number;
-  /** From its start date, until a later default starts. */
-  readonly isDefault: boolean;
-  readonly isRetired: boolean;
+  /** Oldest first. */
+  readonly turns: readonly Turn[];
+  /** Its last day. Null while it is in use. */
+  readonly retiredDay: Day | null;
 }
 
 /** A run's name and note. Either may be empty. */

@@ -47,10 +47,11 @@ export interface ShoeWear {
   readonly isWornOut: boolean;
 }
 
-/** The runs that a pair would take from its start date on, and those before it that it would release. */
-export interface PastRuns {
-  readonly taken: readonly Run[];
-  readonly released: readonly Run[];
+/** Runs that a change would move from one pair to another. Null is no shoe. */
+export interface ShoeMove {
+  readonly from: Shoe | null;
+  readonly to: Shoe | null;
+  readonly runs: number;
 }
 
 /** The Shoe form as typed. Distances are in the chosen unit. */

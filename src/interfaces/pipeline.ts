@@ -1,4 +1,4 @@
-import type { Entries, RouteEntry, RunEntry, RunEntryKind, RunLabel, Shoe } from './entries';
+import type { Entries, RouteEntry, RunEntry, RunEntryKind, RunLabel } from './entries';
 import type { Failure } from './health';
 import type { CountedRuns, Run } from './run';
 import type { SummaryRecords } from './summary';
@@ -24,7 +24,6 @@ export interface RunLog {
 
 export interface EntriesLog {
   readonly routes: readonly RouteEntry[];
-  readonly shoes: readonly Shoe[];
   readonly labels: readonly RunLabel[];
   byRun(kind: RunEntryKind): Entries['byRun'][RunEntryKind];
 }

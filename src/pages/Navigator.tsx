@@ -17,6 +17,7 @@ import { Boundary } from './parts/Boundary';
 import { NoticeKeeper, PassingNotice } from './parts/PassingNotice';
 import { PrivacyPage } from './privacy/PrivacyPage';
 import { AssignRoutePage } from './routes/AssignRoutePage';
+import { EditRoutePage } from './routes/EditRoutePage';
 import { MergeRoutePage } from './routes/MergeRoutePage';
 import { RouteDetailPage } from './routes/RouteDetailPage';
 import { RunDetailPage } from './runDetail/RunDetailPage';
@@ -78,6 +79,7 @@ export function Navigator({ isDark }: { isDark: boolean }) {
           options={({ route }) => ({ title: distanceTitle(route.params.distance) })}
         />
         <Stack.Screen name="RouteDetail" component={RouteDetailPage} options={{ title: 'Route' }} />
+        <Stack.Screen name="EditRoute" component={EditRoutePage} options={{ title: 'Edit route' }} />
         <Stack.Screen name="AssignRoute" component={AssignRoutePage} options={{ title: 'Assign to route' }} />
         <Stack.Screen name="MergeRoute" component={MergeRoutePage} options={{ title: 'Merge with' }} />
         <Stack.Screen

@@ -88,8 +88,10 @@ const onLoop = (days, east = 1) => daysAgo(days, along(square(east)));
 async function renameFirstRoute({ press }) {
   await press('Bests & Routes');
   await press(/Route 1, /);
+  await press('Edit');
   await type('Name', ' River loop ');
   await press('Save');
+  await press('Back');
   await press('Back');
 }
 
@@ -131,6 +133,7 @@ test('9: after merging A into B, B lists all runs and A is gone', async () => {
   const opened = await openApp(phone);
   await opened.press('Bests & Routes');
   await opened.press(/Route 1, /);
+  await opened.press('Edit');
   await opened.press('Merge with…');
   await opened.press(/Route 2, 5.0 km, 2 runs/);
   expect(opened.app.routes.list).toHaveLength(2);

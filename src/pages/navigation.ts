@@ -22,6 +22,7 @@ export type StackScreens = {
   RunForm: { runId: string };
   Distance: { distance: BestDistance };
   RouteDetail: { number: number };
+  EditRoute: { number: number };
   AssignRoute: { runId: string };
   MergeRoute: { number: number };
   ShoeForm: { shoeId: number } | undefined;

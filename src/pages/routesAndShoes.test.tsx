@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { aperture, range } from 'ramda';
-import { along, daysAgo, square } from '../../tests/support/builders';
+import { along, daysAgo, readings, square } from '../../tests/support/builders';
 import { addShoe, newPhone, routesOf } from '../../tests/support/phone';
 import { button, labelsOf, meanwhile, openApp, runRows, type } from '../../tests/support/screens';
 import { thumbnailPoints } from '../components/runs/Thumbnail';
@@ -25,6 +25,7 @@ test('a route leads to its best in one tap, and its rows show their rank and sor
 
 test('a name that is taken is refused on leaving its field, with the offer to merge, which tells of lost ranks', async () => {
   const { app, press } = await openRoute([onLoop(4, 300, 1850), onLoop(5, 300, 1850), onLoop(6), onLoop(7)]);
+  await press('Edit');
   await type('Name', 'route 2');
   await meanwhile(app, () => screen.getByLabelText('Name').props.onBlur());
   expect(screen.getByRole('alert')).toHaveTextContent(/^Another route has the name/);
@@ -54,7 +55,7 @@ test('25 laps of a track have an oval thumbnail', async () => {
 
 test('a worn pair has its badge beside the latest run and on Run detail, and retiring it leaves no default', async () => {
   const { app, press } = await openApp(newPhone([daysAgo(0)]));
-  await meanwhile(app, () => addShoe(app, { limit: '5' }, true));
+  await meanwhile(app, () => addShoe(app, { limit: '5' }));
   expect(screen.getByText('Pegasus: limit reached')).toBeVisible();
   await press(/^Wed 24 Jun/);
   expect(screen.getByText('Pegasus: limit reached')).toBeOnTheScreen();
@@ -62,4 +63,26 @@ test('a worn pair has its badge beside the latest run and on Run detail, and ret
   await press('Habits');
   await press('Retired: Pegasus', 'switch');
   expect(screen.getByText('No pair is the default, so new runs get no shoe.')).toBeVisible();
+});
+
+test('a double tap on "Retired" changes one pair, which keeps its place', async () => {
+  const { app, press } = await openApp(newPhone([daysAgo(0)]));
+  for (const name of ['First', 'Second']) await meanwhile(app, () => addShoe(app, { name }));
+  await press('Habits');
+  const switches = () => screen.getAllByRole('switch');
+  for (let taps = 0; taps < 2; taps++) await meanwhile(app, () => fireEvent.press(switches()[0]));
+  expect([labelsOf(switches()), app.shoes.retiredIds]).toEqual([['Retired: Second', 'Retired: First'], [2]]);
+});
+
+test('a route whose best run is much shorter gives its pace, and its runs show their heart rate', async () => {
+  const samples = { heartRate: readings(0, 1300, 5, 151) };
+  const { press } = await openApp(
+    newPhone([daysAgo(4, { ...along(square(1, 1, 1160), { secPerKm: 280 }), samples }), onLoop(3)]),
+  );
+  await press('Bests & Routes');
+  await press(/Route 1, 5.0 km, 2 runs, Best 4:40\/km$/);
+  expect(labelsOf(runRows()).at(-1)).toMatch(/151 bpm$/);
+  await press('Edit');
+  await press('Delete route');
+  expect(screen.getByText(/New runs there will form a new one/)).toBeOnTheScreen();
 });

@@ -68,7 +68,7 @@ test.each(['database or disk is full', 'attempt to write a readonly database'])(
       if (name === 'entries.db' && sql.startsWith('INSERT')) throw new Error(message);
     };
     await returnOnScreen(phone, app, () => phone.health.add(daysAgo(0)));
-    expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t be saved to their shoes and routes/);
+    expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t be saved to their routes/);
     phone.sqlite.beforeStatement = null;
     await press('Try again');
     expect([screen.queryByRole('alert'), app.shoes.wear[0].distanceM]).toEqual([null, 5000]);
@@ -232,7 +232,7 @@ test('a route that goes away closes its screen from under another, and says why'
   expect(await screen.findByText(/^Run the same way twice/)).toBeVisible();
 });
 
-test('the Shoe form offers past runs, asks before dropping what was typed, and before deleting', async () => {
+test('the Shoe form says what it takes, asks before dropping what was typed, and before deleting', async () => {
   const { app, press } = await openApp(newPhone(dailyRuns(3)));
   await press('Habits');
   await press('Add shoe');
@@ -240,9 +240,8 @@ test('the Shoe form offers past runs, asks before dropping what was typed, and b
   await press('Back');
   await press('Cancel');
   await act(() => screen.getByTestId('date').props.onChange({ nativeEvent: { timestamp: Date.UTC(2026, 5, 23, 12) } }));
+  expect(screen.getByText('Takes 2 runs without a shoe.')).toBeOnTheScreen();
   await press('Save');
-  expect(screen.getByText('Also assign the 2 runs since this date?')).toBeOnTheScreen();
-  await press('Save and assign 2 runs');
   await press(/^Pegasus, 2 runs/);
   expect(runRows()).toHaveLength(2);
   await press(/^Wed 24 Jun/);
@@ -251,6 +250,8 @@ test('the Shoe form offers past runs, asks before dropping what was typed, and b
   await press('Back');
   await press('Back');
   await press('Retired: Pegasus', 'switch');
+  await press('Overview');
+  await press('Habits');
   await press('1 retired pair');
   expect(button('Pegasus, 1 run, 5.0 km')).toBeVisible();
   await press('Edit Pegasus');

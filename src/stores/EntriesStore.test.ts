@@ -21,7 +21,7 @@ import {
 } from '../../tests/support/phone';
 import { formatLoss } from '../modules/format/entries';
 import { SAVE_FAILED } from '../modules/format/messages';
-import { ENTRIES_FORMAT } from '../modules/storage/entries/format';
+import * as formats from '../modules/storage/entries/format';
 
 const LABEL = { name: 'Club "5 k"; 100% 🎉', note: 'שלום\nIt rained.', isRace: true };
 const LOOP = along(square());
@@ -156,6 +156,7 @@ test('entries.db holds no health figure, time of a run or coordinate', async () 
     'matchedRoute',
     'assignedRoute',
     'shoe',
+    '[{"rank":1,"fromDay":null,"untilDay":null}]',
     0,
     1,
     2,
@@ -279,7 +280,8 @@ test.each([
   const { phone, app: first } = await installWithEntries();
   await first.stop();
   if (version) inFile(entriesPath(phone), `PRAGMA user_version = ${version}`);
-  jest.replaceProperty(ENTRIES_FORMAT, 'migrations', [...ENTRIES_FORMAT.migrations, ...steps]);
+  const format = formats.entriesFormat(async () => new Map());
+  jest.spyOn(formats, 'entriesFormat').mockReturnValue({ ...format, migrations: [...format.migrations, ...steps] });
   const before = readFileSync(entriesPath(phone));
   const app = await launch(phone);
   expect([app.entries.isUnreadable, app.entries.loss, app.runs.counted.length]).toEqual([true, null, 25]);

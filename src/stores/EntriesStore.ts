@@ -17,7 +17,7 @@ export class EntriesStore implements EntriesLog {
   loss = NO_ENTRIES.loss;
   /** The file could not be read, so what is shown lacks the runner's entries. */
   isUnreadable = false;
-  /** What the app itself notes about new runs could not be saved, so shoes and routes lack them. */
+  /** What the app itself notes about new runs could not be saved, so routes lack them. */
   isBehind = false;
   private maps = { ...NO_ENTRIES.byRun };
   private loaded: Entries | null = null;

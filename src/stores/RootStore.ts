@@ -5,7 +5,7 @@ import { logFailure } from '../modules/basics/failures/failureOf';
 import { openCache } from '../modules/storage/cache/openCache';
 import { Database } from '../modules/storage/database/Database';
 import { EntriesRepository } from '../modules/storage/entries/EntriesRepository';
-import { ENTRIES_FORMAT } from '../modules/storage/entries/format';
+import { entriesFormat } from '../modules/storage/entries/format';
 import { BestsStore } from './BestsStore';
 import { CalendarStore } from './CalendarStore';
 import { CoverageStore } from './CoverageStore';
@@ -67,7 +67,10 @@ export class RootStore {
 
   constructor(ports: Ports) {
     const cache = openCache(ports.runsSql, ports.clock);
-    const entriesDatabase = new Database(ports.entriesSql, ENTRIES_FORMAT);
+    const entriesDatabase = new Database(
+      ports.entriesSql,
+      entriesFormat(() => cache.runs.days()),
+    );
     this.databases = [cache.database, entriesDatabase];
     this.system = ports.system;
     this.notices = new NoticeStore(ports.clock);

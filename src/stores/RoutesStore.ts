@@ -49,6 +49,11 @@ export class RoutesStore {
     return this.all.filter(({ runs }) => runs.length > 0);
   }
 
+  /** Those that the runner has named, but that have no visible run. */
+  get dormant(): Route[] {
+    return this.all.filter(({ runs }) => runs.length === 0);
+  }
+
   /** Also those without a visible run that the runner has named. */
   private get all(): Route[] {
     const { runs, bests, summaries } = this.dependencies;
@@ -86,10 +91,10 @@ export class RoutesStore {
     return new Map([...all].filter(([, { isDeleted }]) => !isDeleted));
   }
 
-  /** Null once it is deleted, or has no visible run. A merged route's number finds the one that took it in. */
+  /** Null once it is deleted, or has neither a name nor a visible run. A merged route's number finds the one that took it in. */
   find(number: number): Route | null {
     const standing = this.standing.get(number);
-    return this.list.find((route) => route.number === standing?.number) ?? null;
+    return this.all.find((route) => route.number === standing?.number) ?? null;
   }
 
   exists(number: number): boolean {

@@ -13,7 +13,7 @@ const DAILY = { vo2max: range(0, 60).map((age) => [NOW - age * DAY, NOW - age * 
 async function everythingShown(entries) {
   const { app } = await install(entries, { inMemory: true, daily: DAILY });
   await app.settings.setMaxHr('190');
-  await addShoe(app, { startDay: '2020-01-01' }, true);
+  await addShoe(app, { startDay: '2020-01-01' });
   const { overview, paceHeart, form, bests, routes, habits, shoes } = app;
   const trendsOf = ({ trends }, names) => names.map((name) => trends.of(name));
   const shown = [

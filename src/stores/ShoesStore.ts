@@ -1,14 +1,14 @@
 import { makeAutoObservable } from 'mobx';
-import { sortBy, uniqBy } from 'ramda';
+import { uniqBy } from 'ramda';
 import type { Shoe } from '../interfaces/entries';
-import type { PastRuns, ShoeDraft, ShoeWear } from '../interfaces/habits';
+import type { ShoeDraft, ShoeMove, ShoeWear } from '../interfaces/habits';
 import type { Day, Run } from '../interfaces/run';
 import { nextNumber } from '../modules/basics/maths/nextNumber';
 import { shoeLabel } from '../modules/format/shoes';
-import { defaultOn, oustedBy, servesAsDefault } from '../modules/manyRuns/shoes/defaults';
-import { entriesOfPastRuns, pastRunsOf } from '../modules/manyRuns/shoes/pastRuns';
+import { savedShoes, withRetired } from '../modules/manyRuns/shoes/changeShoe';
 import { draftOf, parseShoe, type ShoeFields } from '../modules/manyRuns/shoes/shoeForm';
-import { SHOE_KINDS, wornShoe } from '../modules/manyRuns/shoes/wornShoe';
+import { openStints, timelineOf } from '../modules/manyRuns/shoes/timeline';
+import { movesBetween, wornShoes, type WornShoe } from '../modules/manyRuns/shoes/wornShoe';
 import type { EntriesStore } from './EntriesStore';
 import { kept } from './kept';
 import type { RunsStore } from './RunsStore';
@@ -26,7 +26,7 @@ interface Dependencies {
 /** Each change resolves to the message to show when nothing was saved. */
 export class ShoesStore {
   constructor(private readonly dependencies: Dependencies) {
-    makeAutoObservable<this, 'dependencies'>(this, { dependencies: false, of: false, wear: kept });
+    makeAutoObservable<this, 'dependencies' | 'worn'>(this, { dependencies: false, of: false, wear: kept, worn: kept });
   }
 
   /** Newest pair first. Locked and hidden runs count too, as wear must not shrink. */
@@ -48,16 +48,18 @@ export class ShoesStore {
       .reverse();
   }
 
-  get todaysDefault(): Shoe | null {
-    return defaultOn(this.today, this.dependencies.entries.shoes);
+  /** Today's default, and those that are still to start, each with its first day. */
+  get defaults(): readonly { readonly shoe: Shoe; readonly from: Day }[] {
+    return openStints(timelineOf(this.dependencies.entries.shoes), this.today);
   }
 
-  /** The first default that is still to start. */
-  get nextDefault(): Shoe | null {
-    const later = this.dependencies.entries.shoes.filter(
-      ({ isDefault, startDay }) => isDefault && startDay > this.today,
-    );
-    return sortBy(({ startDay }) => startDay, later)[0] ?? null;
+  get retiredIds(): number[] {
+    return this.dependencies.entries.shoes.filter(({ retiredDay }) => retiredDay !== null).map(({ id }) => id);
+  }
+
+  private get worn(): WornShoe {
+    const { runs, entries } = this.dependencies;
+    return wornShoes(entries.shoes, runs);
   }
 
   private get today(): Day {
@@ -69,8 +71,7 @@ export class ShoesStore {
   }
 
   of(run: Run): Shoe | null {
-    const { runs, entries } = this.dependencies;
-    return wornShoe(run, runs, entries.shoes);
+    return this.worn(run);
   }
 
   wearOf(run: Run): ShoeWear | null {
@@ -78,21 +79,21 @@ export class ShoesStore {
     return shoe && (this.wear.find((wear) => wear.shoe === shoe) ?? null);
   }
 
-  servesAsDefault(shoe: Shoe): boolean {
-    return servesAsDefault(shoe, this.dependencies.entries.shoes, this.today);
-  }
-
   draftOf(shoe: Shoe | null): ShoeDraft {
-    const isDefault = shoe ? this.servesAsDefault(shoe) : this.todaysDefault === null && this.nextDefault === null;
+    const isDefault = shoe ? this.defaults.some((each) => each.shoe.id === shoe.id) : this.defaults.length === 0;
     return draftOf(shoe, this.dependencies.settings.units, this.today, isDefault);
   }
 
-  /** Null unless the pair is new or has a new start date, and there are runs to put right. */
-  pastRunsOf(id: number | null, fields: ShoeFields): PastRuns | null {
-    if (this.find(id)?.startDay === fields.startDay) return null;
-    const { runs, entries } = this.dependencies;
-    const past = pastRunsOf(this.shoeWith(id, fields), runs, entries.shoes);
-    return past.taken.length + past.released.length > 0 ? past : null;
+  /** What saving this date and switch would move. A null id is a new pair. */
+  movesOfSaving(id: number | null, { startDay, isDefault }: ShoeDraft): ShoeMove[] {
+    const { shoes } = this.dependencies.entries;
+    const fields = { name: '', limitM: null, startingM: 0, ...this.find(id), startDay, isDefault };
+    const changed = savedShoes(id ?? this.freeId(), fields, shoes, this.today);
+    return this.movesTo(uniqBy((shoe) => shoe.id, [...changed, ...shoes]));
+  }
+
+  movesOfDeleting(id: number): ShoeMove[] {
+    return this.movesTo(this.dependencies.entries.shoes.filter((shoe) => shoe.id !== id));
   }
 
   parse(draft: ShoeDraft, shoe: Shoe | null): ReturnType<typeof parseShoe> {
@@ -100,47 +101,20 @@ export class ShoesStore {
   }
 
   /** A null id adds a pair. */
-  save(id: number | null, fields: ShoeFields, putsPastRunsRight = false): Promise<string | null> {
-    const { runs, entries } = this.dependencies;
-    return entries.save(() => {
-      const shoe = this.shoeWith(id, fields);
-      const shoes = [shoe, ...oustedBy(shoe, fields.isDefault && shoe.isDefault, entries.shoes, this.today)];
-      if (!putsPastRunsRight) return { shoes };
-      const past = pastRunsOf(shoe, runs, entries.shoes);
-      return {
-        shoes,
-        runEntries: entriesOfPastRuns(
-          past,
-          shoe,
-          runs,
-          uniqBy((each) => each.id, [...shoes, ...entries.shoes]),
-        ),
-      };
-    });
+  save(id: number | null, fields: ShoeFields): Promise<string | null> {
+    const { entries } = this.dependencies;
+    return entries.save(() => ({ shoes: savedShoes(id ?? this.freeId(), fields, entries.shoes, this.today) }));
   }
 
   setRetired(id: number, isRetired: boolean): Promise<string | null> {
-    const { entries } = this.dependencies;
-    return entries.save(() => {
-      const stored = this.find(id);
-      if (!stored) return {};
-      const shoe = { ...stored, isRetired, isDefault: stored.isDefault && !isRetired };
-      return { shoes: [shoe, ...oustedBy(shoe, false, entries.shoes, this.today)] };
+    return this.dependencies.entries.save(() => {
+      const shoe = this.find(id);
+      return { shoes: shoe ? [withRetired(shoe, isRetired, this.today)] : [] };
     });
   }
 
-  /** Its runs keep its id, which is never used again. Those that it was chosen for do not fall back to their default. */
   delete(id: number): Promise<string | null> {
-    const { entries } = this.dependencies;
-    return entries.save(() => {
-      const shoe = this.find(id);
-      const chosenFor = [...entries.byRun('shoe')].filter(([, value]) => value === id);
-      return {
-        deletedShoeId: id,
-        shoes: shoe ? oustedBy({ ...shoe, isDefault: false }, false, entries.shoes, this.today) : [],
-        runEntries: chosenFor.map(([runId]) => ({ kind: 'defaultShoe', runId, value: null })),
-      };
-    });
+    return this.dependencies.entries.save(() => ({ deletedShoeId: id }));
   }
 
   /** Null takes the run's shoe off. */
@@ -149,21 +123,17 @@ export class ShoesStore {
     return entries.save(() => ({ runEntries: runs.entriesFor('shoe', run, id) }));
   }
 
-  private shoeWith(id: number | null, fields: ShoeFields): Shoe {
+  private movesTo(shoes: readonly Shoe[]): ShoeMove[] {
+    const { runs } = this.dependencies;
+    return movesBetween(this.worn, wornShoes(shoes, runs), runs.all.runs);
+  }
+
+  /** The runs that a deleted pair was chosen for keep its id, so that is not used again. */
+  private freeId(): number {
     const { entries } = this.dependencies;
-    const stored = this.find(id);
-    const isRetired = stored?.isRetired ?? false;
-    // A pair that a later default has taken over from stays the default of its own days.
-    const wasTakenOver = stored !== null && stored.isDefault && !this.servesAsDefault(stored);
-    const takenIds = [
-      entries.shoes.map((other) => other.id),
-      ...SHOE_KINDS.map((kind) => entries.byRun(kind).values()),
-    ];
-    return {
-      ...fields,
-      id: id ?? nextNumber(...takenIds),
-      isRetired,
-      isDefault: (fields.isDefault || wasTakenOver) && !isRetired,
-    };
+    return nextNumber(
+      entries.shoes.map(({ id }) => id),
+      entries.byRun('shoe').values(),
+    );
   }
 }

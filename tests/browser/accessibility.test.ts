@@ -77,7 +77,6 @@ test.each(CASES)(
     await page.getByLabel(/^Limit/).fill('5');
     await button(page, 'Save').click();
     if (runs > 0) await check('Past runs', page.getByRole('dialog'));
-    if (runs > 0) await button(page, /^Save and assign/).click();
     await check('Habits', button(page, /^Edit/));
     if (runs === 0) return;
 
@@ -95,8 +94,11 @@ test.each(CASES)(
         .first()
         .click();
       await check('Route detail', page.getByRole('img', { name: /^Outline/ }));
+      await button(page, 'Edit').click();
+      await check('Edit route', button(page, 'Delete route'));
       await button(page, 'Merge with…').click();
       await check('Merge with', page.getByText(/^Choose the route/));
+      await goBack(page);
       await goBack(page);
       await goBack(page);
     }

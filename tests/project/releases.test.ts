@@ -1,6 +1,6 @@
 import BetterSqlite from 'better-sqlite3';
 import { autorun } from 'mobx';
-import { cpSync, existsSync, readdirSync, readFileSync } from 'node:fs';
+import { cpSync, existsSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { aperture, omit, sum, without } from 'ramda';
 import config from '../../app.json';
@@ -136,7 +136,7 @@ test.each(['0.1.0', '0.2.0'])(
     expect(without(entriesOf('run_entries'), chosenBefore)).toEqual([]);
     expect([entriesOf('routes').slice(0, routesBefore.length), entriesOf('shoes')]).toMatchObject([
       routesBefore,
-      shoesBefore,
+      shoesBefore.map(omit(['is_default', 'is_retired'])),
     ]);
     expect(app.shoes.wear.map(({ runCount }) => runCount)).toEqual(
       (read(version, 'shown.json').shoes ?? []).map(({ runCount }) => runCount),
@@ -252,13 +252,46 @@ test('the upgrade from 0.2.0 reads again heart rate that was stored coarse, and 
   ).toEqual([{ run_id: id, kind: 'heartRate' }]);
 });
 
-test('a run to which 0.2.0 gave the present default counts as the default’s, and so is offered to a new pair', async () => {
-  mayLog(LOCKED);
-  const phone = phoneOf('0.2.0');
-  phone.health.locked = true;
-  const app = await launch(phone);
-  await addShoe(app, { name: 'New', startDay: '2026-06-01', isDefault: true }, true);
-  expect(app.shoes.wear.map(({ runCount }) => runCount)).toEqual([10, 0]);
+describe('the entries of 0.3.0', () => {
+  async function openWith(script, isPurged = false) {
+    mayLog(LOCKED);
+    const phone = phoneWithHealth('0.3.0');
+    new BetterSqlite(entriesPath(phone)).exec(script).close();
+    const shoeIds = new Map(
+      inFile(entriesPath(phone), "SELECT * FROM run_entries WHERE kind LIKE '%shoe' ORDER BY kind").map((row) => [
+        row.run_id,
+        row.value,
+      ]),
+    );
+    if (isPurged) rmSync(cachePath(phone));
+    return { app: await launch(phone), shoeIds };
+  }
+
+  test.each([false, true])('give every run the shoe that it wore (on a new phone: %s)', async (isPurged) => {
+    // One run had none though the default covers its day, and two wear a pair that is retired.
+    const { app, shoeIds } = await openWith(
+      `INSERT INTO shoes VALUES (2, 'Retired', '2026-01-01', NULL, 0, 0, 1);
+       DELETE FROM run_entries WHERE kind = 'defaultShoe' AND run_id = (SELECT min(run_id) FROM run_entries WHERE kind = 'defaultShoe');
+       INSERT OR REPLACE INTO run_entries SELECT 'defaultShoe', run_id, 2 FROM run_entries WHERE kind = 'arrival' ORDER BY run_id DESC LIMIT 2`,
+      isPurged,
+    );
+    const worn = app.runs.counted.map((each) => app.shoes.of(each)?.id);
+    expect([worn, new Set(worn)]).toEqual([
+      app.runs.counted.map(({ id }) => shoeIds.get(id)),
+      new Set([1, 2, undefined]),
+    ]);
+  });
+
+  test('leave the default’s runs to the timeline', async () => {
+    const { app } = await openWith('');
+    await addShoe(app, { name: 'New', startDay: '2026-06-01', isDefault: true });
+    expect(app.shoes.wear.map(({ runCount }) => runCount)).toEqual([10, 0]);
+  });
+
+  test('tell two routes of one name apart', async () => {
+    const { app } = await openWith("UPDATE routes SET name = 'Park', merged_into = NULL WHERE number <= 2");
+    expect([1, 2].map((number) => app.routes.find(number).name)).toEqual(['Park', 'Park (Route 2)']);
+  });
 });
 
 test('the upgrade from 0.2.0 reads tracks and workouts again, and keeps fine samples that Health has since condensed', async () => {

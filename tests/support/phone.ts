@@ -135,10 +135,10 @@ export const zoneTimes = (app) => app.paceHeart.zones.map(({ timeSec }) => timeS
 export const summariesOf = (app) => app.runs.visible.map((run) => [run.id, app.summaries.of(run)]);
 
 /** Saves a shoe through its form, and gives it. */
-export async function addShoe(app, fields = {}, takesPastRuns = false) {
+export async function addShoe(app, fields = {}) {
   const form = app.editShoe();
   form.change({ name: 'Pegasus', ...fields });
-  await form.submit(takesPastRuns);
+  await form.submit();
   return app.entries.shoes.at(-1);
 }
 

@@ -5,7 +5,7 @@ import { FAILURE_MESSAGES } from './messages';
 export const ENTRIES_UNREADABLE = `Your shoes, routes, notes, goals and choices couldn’t be loaded. ${FAILURE_MESSAGES.storage}`;
 
 export const ENTRIES_BEHIND =
-  'Your newest runs couldn’t be saved to their shoes and routes, so those may show too little. Check that the phone has free space.';
+  'Your newest runs couldn’t be saved to their routes, so those may show too little. Check that the phone has free space.';
 
 export function formatLoss({ wasSetAside, rows }: EntriesLoss): string {
   if (wasSetAside) {

@@ -1,8 +1,9 @@
 import type { Coverage } from '../../interfaces/coverage';
 import type { NoRankReason, Route } from '../../interfaces/routes';
+import type { Run } from '../../interfaces/run';
 import type { Units } from '../../interfaces/settings';
 import { rankLines } from './bests';
-import { formatCount, formatDistance } from './measures';
+import { formatClock, formatCount, formatDistance, measureText, paceMeasure } from './measures';
 
 const NO_RANK_MESSAGES: Record<NoRankReason, string> = {
   leftOut: 'No rank: left out of bests',
@@ -13,6 +14,14 @@ const NO_RANK_MESSAGES: Record<NoRankReason, string> = {
   otherLength: 'No rank: over 10% off the route’s length',
   noGround: 'No rank: the runs that this route came from are gone',
 };
+
+/** Beyond this, a best time would not be one over the route's length. */
+const SAME_LENGTH_SHARE = 0.02;
+
+export function formatRouteBest(best: Run, { lengthM }: Route, units: Units): string {
+  const isAsLong = lengthM !== null && Math.abs(best.distanceM - lengthM) <= lengthM * SAME_LENGTH_SHARE;
+  return `Best ${isAsLong ? formatClock(best.durationSec) : measureText(paceMeasure((best.durationSec * 1000) / best.distanceM, units))}`;
+}
 
 export const formatNameTaken = (name: string, canMerge: boolean): string =>
   canMerge

@@ -1,5 +1,5 @@
 import type { Shoe } from '../../interfaces/entries';
-import type { PastRuns, ShoeWear } from '../../interfaces/habits';
+import type { ShoeMove, ShoeWear } from '../../interfaces/habits';
 import type { Day } from '../../interfaces/run';
 import type { Units } from '../../interfaces/settings';
 import { formatDate } from './dates';
@@ -10,8 +10,8 @@ import { inUnits } from './units';
 export function shoeLabel(shoe: Shoe, shoes: readonly Shoe[]): string {
   const namesakes = shoes.filter(({ name }) => name.toLowerCase() === shoe.name.toLowerCase());
   if (namesakes.length === 1) return shoe.name;
-  const differsByDate = namesakes.every((other) => other === shoe || other.startDay !== shoe.startDay);
-  return `${shoe.name} (${differsByDate ? `from ${formatDate(shoe.startDay)}` : `pair ${namesakes.indexOf(shoe) + 1}`})`;
+  const differsByDate = namesakes.every((other) => other.id === shoe.id || other.startDay !== shoe.startDay);
+  return `${shoe.name} (${differsByDate ? `from ${formatDate(shoe.startDay)}` : `pair ${namesakes.findIndex(({ id }) => id === shoe.id) + 1}`})`;
 }
 
 /** The distance, and the limit. Short of the limit, the distance never rounds up to it. */
@@ -28,20 +28,16 @@ export function wearLines({ shoe: { limitM }, distanceM, isWornOut }: ShoeWear, 
   ];
 }
 
-export const formatDefault = ({ startDay }: Shoe, today: Day): string =>
-  startDay > today ? `Default from ${formatDate(startDay)}` : 'Default';
+export const formatDefault = (from: Day, today: Day): string =>
+  from > today ? `Default from ${formatDate(from)}` : 'Default';
 
-export const formatNoDefault = (next: Shoe | null): string =>
-  `No pair is the default${next ? ` until ${formatDate(next.startDay)}` : ''}, so new runs get no shoe.`;
+export const formatNoDefault = (nextDay: Day | null): string =>
+  `No pair is the default${nextDay ? ` until ${formatDate(nextDay)}` : ''}, so new runs get no shoe.`;
 
-export function pastRunsQuestion({ taken, released }: PastRuns): { title: string; message: string; action: string } {
-  const moves = [
-    taken.length > 0 && ['assign', formatCount(taken.length, 'run'), 'since this date'],
-    released.length > 0 && ['release', formatCount(released.length, 'run'), 'before this date'],
-  ].filter((move) => move !== false);
-  return {
-    title: `Also ${moves.map(([verb, runs, when]) => `${verb} the ${runs} ${when}`).join(', and ')}?`,
-    message: 'Runs whose shoe you chose yourself stay as they are.',
-    action: `Save and ${moves.map(([verb, runs]) => `${verb} ${runs}`).join(', ')}`,
-  };
+/** `id` is the pair in the form, or null for a new one. */
+export function formatMove({ from, to, runs }: ShoeMove, id: number | null, shoes: readonly Shoe[]): string {
+  const count = formatCount(runs, 'run');
+  const isTaken = to !== null && (to.id === id || !shoes.some((shoe) => shoe.id === to.id));
+  if (isTaken) return from ? `Takes ${count} from ${shoeLabel(from, shoes)}.` : `Takes ${count} without a shoe.`;
+  return to ? `Gives ${count} to ${shoeLabel(to, shoes)}.` : `Leaves ${count} without a shoe.`;
 }

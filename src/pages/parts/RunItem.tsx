@@ -5,7 +5,7 @@ import type { Run } from '../../interfaces/run';
 import { formatHeldBests } from '../../modules/format/bests';
 import { formatStart } from '../../modules/format/dates';
 import { KIND_MARKS } from '../../modules/format/kinds';
-import { distanceMeasure, formatClock, measureText, paceMeasure } from '../../modules/format/measures';
+import { distanceMeasure, formatClock, measure, measureText, paceMeasure } from '../../modules/format/measures';
 import { INFLATED_MARK } from '../../modules/format/runDetail';
 import { useStores } from '../../stores/useStores';
 import { useStack } from '../navigation';
@@ -40,10 +40,12 @@ export const RunItem = observer(function RunItem({ run, isLocked = false, placeO
       />
     );
   }
+  const avgHr = placeOnRoute === undefined ? null : summaries.avgHrOf(run);
   const held = bests.heldBy(run);
   return (
     <ListRow
       {...row}
+      values={avgHr === null ? row.values : [...row.values, measureText(measure(avgHr, 'bpm'))]}
       leading={placeOnRoute === undefined && <Thumbnail signature={summaries.of(run)?.signature} />}
       badge={held.length > 0 && { icon: 'medal', tone: 'best', text: formatHeldBests(held, coverage.whole) }}
       note={[

@@ -6,7 +6,7 @@ import { useStores } from '../../stores/useStores';
 /** Shows once the run's shoe has reached its limit, until the pair is retired. */
 export const WornOutBadge = observer(function WornOutBadge({ run }: { run: Run }) {
   const wear = useStores().shoes.wearOf(run);
-  if (!wear?.isWornOut || wear.shoe.isRetired) return null;
+  if (!wear?.isWornOut || wear.shoe.retiredDay) return null;
   return (
     <Badge icon="alert" tone="error">
       {`${wear.label}: limit reached`}

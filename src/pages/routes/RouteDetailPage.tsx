@@ -1,8 +1,10 @@
 import { observer } from 'mobx-react';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
+import { TextButton } from '../../components/controls/Button';
 import { ListRow } from '../../components/controls/ListRow';
 import { Card } from '../../components/layout/Card';
+import { Row } from '../../components/layout/flex';
 import { Rows } from '../../components/layout/Rows';
 import { Screen } from '../../components/layout/Screen';
 import { OUTLINE_HEIGHT } from '../../components/runs/outlineDrawing';
@@ -26,10 +28,9 @@ import {
 import { METRICS } from '../../modules/format/metrics';
 import { routeHeadline } from '../../modules/format/trends';
 import { useStores } from '../../stores/useStores';
-import { useClosesWhenGone, useOpenRun, type PageProps } from '../navigation';
+import { useClosesWhenGone, useOpenRun, useStack, type PageProps } from '../navigation';
 import { SoFar } from '../parts/PassStatus';
 import { RunTrendChart } from '../parts/Trends';
-import { EditRouteCard } from './EditRouteCard';
 import { RouteRunsCard } from './RouteRunsCard';
 
 function RouteOutline({ run, units }: { run: Run; units: Units }) {
@@ -86,6 +87,7 @@ const RouteFigures = observer(function RouteFigures({ route }: { route: Route })
 
 export const RouteDetailPage = observer(function RouteDetailPage({ route: { params } }: PageProps<'RouteDetail'>) {
   const { routes } = useStores();
+  const stack = useStack();
   const route = routes.find(params.number);
   useClosesWhenGone(
     !route,
@@ -94,13 +96,15 @@ export const RouteDetailPage = observer(function RouteDetailPage({ route: { para
   if (!route) return null;
   return (
     <Screen bare="bottom">
-      <Text variant="title" role="heading">
-        {route.name}
-      </Text>
+      <Row $spread>
+        <Text variant="title" role="heading">
+          {route.name}
+        </Text>
+        <TextButton label="Edit" onPress={() => stack.navigate('EditRoute', { number: route.number })} />
+      </Row>
       <RouteFigures route={route} />
       <PaceOnRoute route={route} />
-      <EditRouteCard key={route.number} route={route} />
-      <RouteRunsCard route={route} />
+      {route.runs.length > 0 && <RouteRunsCard route={route} />}
     </Screen>
   );
 });

@@ -3,7 +3,8 @@ import { ListRow } from '../../components/controls/ListRow';
 import { Thumbnail } from '../../components/runs/Thumbnail';
 import type { Route } from '../../interfaces/routes';
 import { formatDate } from '../../modules/format/dates';
-import { formatClock, formatCount, formatDistance } from '../../modules/format/measures';
+import { formatCount, formatDistance } from '../../modules/format/measures';
+import { formatRouteBest } from '../../modules/format/routes';
 import { useStores } from '../../stores/useStores';
 
 /** With its shape, length and last run, so that "Route 17" can be told from the others. */
@@ -17,7 +18,7 @@ export const RouteItem = observer(function RouteItem({ route, onPress }: { route
       caption={latest && `Last run ${formatDate(latest.day)}`}
       title={route.name}
       note={route.lengthM === null ? undefined : formatDistance(route.lengthM, units, 1)}
-      values={[formatCount(route.runs.length, 'run'), ...(best ? [`Best ${formatClock(best.durationSec)}`] : [])]}
+      values={[formatCount(route.runs.length, 'run'), ...(best ? [formatRouteBest(best, route, units)] : [])]}
       onPress={onPress}
     />
   );

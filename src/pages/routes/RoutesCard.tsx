@@ -1,18 +1,22 @@
 import { observer } from 'mobx-react';
 import { Card } from '../../components/layout/Card';
+import { Fold } from '../../components/layout/Fold';
 import { Hint } from '../../components/text/messages';
+import type { Route } from '../../interfaces/routes';
 import { covered } from '../../modules/format/coverage';
+import { formatCount } from '../../modules/format/measures';
 import { useStores } from '../../stores/useStores';
 import { useStack } from '../navigation';
 import { RouteRows } from './RouteRows';
 
 const METHOD =
-  'Runs are on the same route when they start in the same place, are about as long, and cover the same ground, either way round.';
+  'Runs are on the same route when they are about as long and cover the same ground, either way round. A loop can start anywhere.';
 
 export const RoutesCard = observer(function RoutesCard() {
   const { routes, coverage } = useStores();
-  const { list } = routes;
+  const { list, dormant } = routes;
   const stack = useStack();
+  const open = ({ number }: Route) => stack.navigate('RouteDetail', { number });
   return (
     <Card title={covered('Routes', coverage.whole)} info={METHOD}>
       {list.length === 0 ? (
@@ -22,7 +26,12 @@ export const RoutesCard = observer(function RoutesCard() {
             : 'Run the same way twice with GPS on, and it appears here as a route.'}
         </Hint>
       ) : (
-        <RouteRows routes={list} first={4} onChoose={({ number }) => stack.navigate('RouteDetail', { number })} />
+        <RouteRows routes={list} first={4} onChoose={open} />
+      )}
+      {dormant.length > 0 && (
+        <Fold label={formatCount(dormant.length, 'other named route')}>
+          {() => <RouteRows routes={dormant} first={4} onChoose={open} />}
+        </Fold>
       )}
     </Card>
   );

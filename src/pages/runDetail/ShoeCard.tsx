@@ -14,7 +14,7 @@ export const ShoeCard = observer(function ShoeCard({ run }: { run: Run }) {
   const worn = shoes.wearOf(run);
   const options = shoes.wear.map(({ shoe, label }) => ({
     value: String(shoe.id),
-    label: label + (shoe.isRetired ? ' (retired)' : ''),
+    label: label + (shoe.retiredDay ? ' (retired)' : ''),
   }));
   // Folded, so that scrolling past the wheel cannot turn it.
   return (

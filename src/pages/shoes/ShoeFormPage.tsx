@@ -4,32 +4,17 @@ import { Button } from '../../components/controls/Button';
 import { DatePicker } from '../../components/controls/DatePicker';
 import { Field } from '../../components/controls/Field';
 import { Toggle } from '../../components/controls/Toggle';
-import { DeleteButton, Dialog } from '../../components/feedback/Dialog';
+import { DeleteButton } from '../../components/feedback/Dialog';
 import { Card } from '../../components/layout/Card';
 import { Row } from '../../components/layout/flex';
 import { Screen } from '../../components/layout/Screen';
-import { Status } from '../../components/text/messages';
+import { Hint, Status } from '../../components/text/messages';
 import { Text } from '../../components/text/Text';
-import { pastRunsQuestion } from '../../modules/format/shoes';
-import type { ShoeFormStore } from '../../stores/ShoeFormStore';
+import type { ShoeMove } from '../../interfaces/habits';
+import { formatMove } from '../../modules/format/shoes';
 import { useStores } from '../../stores/useStores';
 import { useClosesWhenGone, type PageProps } from '../navigation';
 import { DiscardQuestion } from '../parts/DiscardQuestion';
-
-const PastRunsOffer = observer(function PastRunsOffer({ form }: { form: ShoeFormStore }) {
-  if (!form.offer) return null;
-  const { action, ...question } = pastRunsQuestion(form.offer);
-  return (
-    <Dialog
-      {...question}
-      actions={[
-        { label: action, onPress: () => void form.submit(true) },
-        { label: 'Save only the shoe', kind: 'tinted', onPress: () => void form.submit(false) },
-      ]}
-      onCancel={() => form.withdrawOffer()}
-    />
-  );
-});
 
 export const ShoeFormPage = observer(function ShoeFormPage({ route }: PageProps<'ShoeForm'>) {
   const stores = useStores();
@@ -37,6 +22,8 @@ export const ShoeFormPage = observer(function ShoeFormPage({ route }: PageProps<
   const { draft, errors, shoe } = form;
   const { units } = stores.settings;
   useClosesWhenGone(form.state === 'done', null);
+  const describe = (moves: readonly ShoeMove[]) =>
+    moves.map((move) => formatMove(move, shoe?.id ?? null, stores.entries.shoes)).join(' ');
   const fieldOf = (name: 'name' | 'limit' | 'starting') => ({
     value: draft[name],
     error: errors[name],
@@ -58,13 +45,14 @@ export const ShoeFormPage = observer(function ShoeFormPage({ route }: PageProps<
           inputMode="decimal"
           {...fieldOf('starting')}
         />
-        {!shoe?.isRetired && (
+        {!shoe?.retiredDay && (
           <Toggle
             label="Default for new runs"
             isOn={draft.isDefault}
             onChange={(isDefault) => form.change({ isDefault })}
           />
         )}
+        {form.moves.length > 0 && <Hint>{describe(form.moves)}</Hint>}
       </Card>
       {form.failure !== null && <Status tone="error">{form.failure}</Status>}
       <Button label="Save" busy={form.state === 'saving'} onPress={() => void form.submit()} />
@@ -72,11 +60,10 @@ export const ShoeFormPage = observer(function ShoeFormPage({ route }: PageProps<
         <DeleteButton
           label="Delete shoe"
           title={`Delete “${shoe.name}”?`}
-          message="Its runs stay, without a shoe. This can’t be undone."
+          message={`${describe(stores.shoes.movesOfDeleting(shoe.id))} This can’t be undone.`.trim()}
           onDelete={() => void form.delete()}
         />
       )}
-      <PastRunsOffer form={form} />
       <DiscardQuestion hasUnsavedChanges={form.hasUnsavedChanges} />
     </Screen>
   );

@@ -1,4 +1,7 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { observer } from 'mobx-react';
+import { partition } from 'ramda';
+import { useCallback, useRef, useState } from 'react';
 import { Button } from '../../components/controls/Button';
 import { ListRow } from '../../components/controls/ListRow';
 import { Toggle } from '../../components/controls/Toggle';
@@ -16,18 +19,30 @@ import { formatDefault, formatNoDefault, wearLines } from '../../modules/format/
 import { useStores } from '../../stores/useStores';
 import { useStack } from '../navigation';
 
+/** A second tap this soon is the same tap, and must not undo it. */
+const DOUBLE_TAP_MS = 500;
+
 const ShoeRow = observer(function ShoeRow({ wear }: { wear: ShoeWear }) {
   const { shoe, label: name, distanceM, runCount, isWornOut } = wear;
   const { shoes, calendar, settings, notices } = useStores();
   const stack = useStack();
   const { units } = settings;
-  const { id, limitM, isRetired } = shoe;
+  const { id, limitM, retiredDay } = shoe;
+  const turn = shoes.defaults.find((each) => each.shoe.id === id);
+  const tappedAtMs = useRef(0);
+
+  function setRetired(isRetired: boolean) {
+    if (Date.now() - tappedAtMs.current < DOUBLE_TAP_MS) return;
+    tappedAtMs.current = Date.now();
+    void notices.ifFailed(shoes.setRetired(id, isRetired));
+  }
+
   return (
     <Column>
       <ListRow
         title={name}
         badge={isWornOut && { icon: 'alert', tone: 'error', text: 'Limit reached' }}
-        note={[formatCount(runCount, 'run'), shoes.servesAsDefault(shoe) && formatDefault(shoe, calendar.today)]
+        note={[formatCount(runCount, 'run'), turn && formatDefault(turn.from, calendar.today)]
           .filter(Boolean)
           .join(' · ')}
         values={wearLines(wear, units)}
@@ -40,12 +55,7 @@ const ShoeRow = observer(function ShoeRow({ wear }: { wear: ShoeWear }) {
             Edit
           </Text>
         </Touchable>
-        <Toggle
-          label="Retired"
-          spoken={`Retired: ${name}`}
-          isOn={isRetired}
-          onChange={(isOn) => void notices.ifFailed(shoes.setRetired(id, isOn))}
-        />
+        <Toggle label="Retired" spoken={`Retired: ${name}`} isOn={retiredDay !== null} onChange={setRetired} />
       </Row>
     </Column>
   );
@@ -61,14 +71,19 @@ const rowsOf = (pairs: readonly ShoeWear[]) =>
   );
 
 export const ShoesCard = observer(function ShoesCard() {
-  const { wear, todaysDefault, nextDefault } = useStores().shoes;
+  const { shoes, calendar } = useStores();
+  const { wear, defaults } = shoes;
   const stack = useStack();
-  const retired = wear.filter(({ shoe }) => shoe.isRetired);
+  // Pairs change places only when the screen comes to the front, so that no row slides under the finger.
+  const [foldedIds, setFoldedIds] = useState(() => shoes.retiredIds);
+  useFocusEffect(useCallback(() => setFoldedIds(shoes.retiredIds), [shoes]));
+  const [retired, inUse] = partition(({ shoe }) => foldedIds.includes(shoe.id), wear);
+  const nextDay = defaults.at(0)?.from ?? null;
   return (
     <Card title="Shoes">
       {wear.length === 0 && <Hint>Add a pair to see how far it has gone, and when it is worn out.</Hint>}
-      {rowsOf(wear.filter(({ shoe }) => !shoe.isRetired))}
-      {wear.length > 0 && !todaysDefault && <Hint>{formatNoDefault(nextDefault)}</Hint>}
+      {rowsOf(inUse)}
+      {wear.length > 0 && (nextDay === null || nextDay > calendar.today) && <Hint>{formatNoDefault(nextDay)}</Hint>}
       {retired.length > 0 && <Fold label={formatCount(retired.length, 'retired pair')}>{() => rowsOf(retired)}</Fold>}
       <Button kind="tinted" label="Add shoe" onPress={() => stack.navigate('ShoeForm')} />
     </Card>

@@ -4,7 +4,7 @@ import type { Run } from '../../../interfaces/run';
 import type { Summary } from '../../../interfaces/summary';
 import { medianInPlace } from '../../basics/maths/median';
 import { hasPace, isInflated } from '../../oneRun/workout/pace';
-import { shapeStateOf } from './grounds';
+import { firstShapeOf } from './grounds';
 import { hasLengthOf } from './matching';
 
 /** Why a run's pace says nothing of a route of this length. Null if it has a rank there. */
@@ -34,8 +34,7 @@ export function describeRoute(
   readings: Readings,
   isLeftOut: (run: Run) => boolean,
 ): Route {
-  const found = shapeStateOf(ground, readings);
-  const shape = found.state === 'known' ? found.shape : null;
+  const shape = firstShapeOf(ground.givers, readings.records);
   const lengthM = (shape?.run ?? ground.givers.at(0))?.distanceM ?? null;
   const ranked = runs
     .filter((run) => !whyNoRank(run, lengthM, readings.records.get(run.id)?.summary ?? null, isLeftOut(run)))

@@ -44,12 +44,15 @@ export function groundsOf(newestFirst: readonly Run[], entries: EntriesLog): Gro
   });
 }
 
-/** The one answer to whether a route has a shape. */
-export function shapeStateOf({ givers }: Ground, readings: Readings): ShapeState {
-  const shape = firstShapeOf(givers, readings.records);
-  if (shape) return { state: 'known', shape };
-  const next = givers.find(({ id }) => !isSummarised(readings.records.get(id)) && !readings.failures.has(id));
-  return next ? { state: 'pending', next } : { state: 'gone' };
+/** The one answer to whether a route has a shape. It waits for the best giver, so that a purge leaves the shape as it was. */
+export function shapeStateOf({ givers }: Ground, { records, failures }: Readings): ShapeState {
+  for (const run of givers) {
+    const record = records.get(run.id);
+    const signature = record?.summary?.signature;
+    if (signature) return { state: 'known', shape: { run, signature } };
+    if (!isSummarised(record) && !failures.has(run.id)) return { state: 'pending', next: run };
+  }
+  return { state: 'gone' };
 }
 
 /** Of the first of these recordings that has a track. */

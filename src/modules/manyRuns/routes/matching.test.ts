@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { plainClosestMatch } from '../../../../bench/plainMatching';
 import { placesOn } from '../../../../history/generatedGround';
 import { along, daysAgo, square } from '../../../../tests/support/builders';
-import { addRuns, install } from '../../../../tests/support/phone';
+import { addRuns, install, purgeCache, routesOf } from '../../../../tests/support/phone';
 import { closestMatch } from './matching';
 
 async function routeSizes(...fields) {
@@ -29,7 +29,8 @@ test.each([
   ['the pavement opposite', [along(square()), along(shifted(square(), 20, 20))], [2]],
   ['two 5 km loops from one door, one east and one west', [along(square()), along(square(-1))], []],
   ['one lap and two', [along(square()), along([...square(), ...square().slice(1)])], []],
-  ['the same loop from another door', [along(square()), along([...square().slice(1), square()[1]])], []],
+  ['the same loop from another door', [along(square()), along([...square().slice(1), square()[1]])], [2]],
+  ['a loop begun 200 m further on', [along(square()), along([[200, 0], ...square().slice(1), [200, 0]])], [2]],
   [
     'a way out and back, and one as long that shares it and turns off',
     [
@@ -85,7 +86,7 @@ test('property: the quick search finds what testing every point against every se
   });
   function toShape(steps, { gain, turn, eastM, isReversed }) {
     const [cos, sin] = [Math.cos, Math.sin].map((part) => (part(turn / 100) * gain) / 100);
-    const signature = { latitude: 0, longitude: eastM / 111_195, eastM: [0], southM: [0] };
+    const signature = { latitude: 0, longitude: eastM / 111_195, eastM: [0], southM: [0], lateM: 0 };
     for (const [x, y] of isReversed ? [...steps].reverse() : steps) {
       signature.eastM.push(Math.round(signature.eastM.at(-1) + x * cos - y * sin));
       signature.southM.push(Math.round(signature.southM.at(-1) + x * sin + y * cos));
@@ -103,4 +104,20 @@ test('property: the quick search finds what testing every point against every se
     { numRuns: 1000 },
   );
   expect(matches).toBeGreaterThan(100);
+});
+
+test('loops of 1,314, 1,446 and 1,451 m are one route in any order of arrival, and after a purge', async () => {
+  const lengthsM = [1314, 1446, 1451];
+  for (const order of [
+    [0, 1, 2],
+    [0, 2, 1],
+    [1, 0, 2],
+    [1, 2, 0],
+    [2, 0, 1],
+    [2, 1, 0],
+  ]) {
+    const { phone, app } = await install([]);
+    for (const at of order) await addRuns(phone, app, daysAgo(4 + at, along(square(1, 1, lengthsM[at] / 4))));
+    expect([routesOf(app), routesOf(await purgeCache(phone, app))]).toEqual([['Route 1: 3'], ['Route 1: 3']]);
+  }
 });

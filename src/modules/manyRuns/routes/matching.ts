@@ -1,37 +1,48 @@
 import type { Shape } from '../../../interfaces/routes';
 import type { Day, Run } from '../../../interfaces/run';
+import type { Signature } from '../../../interfaces/summary';
 import { degreesEast, METRES_PER_DEGREE, metresPerDegreeEast } from '../../oneRun/tracks/geometry';
 import { lineOf, meanDistanceM, reachesFarPast } from './lineDistance';
 
 export const MIN_ROUTE_M = 500;
-export const MAX_START_GAP_M = 150;
+const MAX_START_GAP_M = 150;
 export const MAX_MEAN_DISTANCE_M = 60;
 const LENGTH_TOLERANCE = 0.1;
 
 export const hasLengthOf = ({ distanceM }: Pick<Run, 'distanceM'>, routeM: number): boolean =>
   distanceM >= routeM - routeM * LENGTH_TOLERANCE && distanceM <= routeM + routeM * LENGTH_TOLERANCE;
 
+/** Within a tenth of the longer, so that it is the same whichever came first. */
+export const areAsLong = (aM: number, bM: number): boolean => Math.abs(aM - bM) <= Math.max(aM, bM) * LENGTH_TOLERANCE;
+
+const isLoop = ({ eastM, southM, lateM }: Signature) =>
+  Math.hypot(eastM[eastM.length - 1], southM[southM.length - 1]) <= MAX_START_GAP_M + lateM;
+
+/** A loop can be begun anywhere along its way. `gapM` lies between the two starts. */
+export const mayShareStart = (a: Signature, b: Signature, gapM: number): boolean =>
+  gapM <= MAX_START_GAP_M + a.lateM + b.lateM || (isLoop(a) && isLoop(b));
+
 export type ClosestFinder = <Candidate extends Shape>(
   shape: Shape,
   candidates: readonly Candidate[],
 ) => Candidate | null;
 
-/** The closest candidate with the same start, about the same length, and a line that stays near both ways. */
+/** The closest candidate with a fitting start, about the same length, and a line that stays near both ways. */
 export const closestMatch: ClosestFinder = ({ run, signature }, candidates) => {
   const line = lineOf(signature);
   const eastScale = metresPerDegreeEast(signature.latitude);
   let closest = null;
   let limitM = MAX_MEAN_DISTANCE_M;
   // A wider test first, in place, as most candidates are of another length and a call costs more than it does.
-  const [shortestM, longestM] = [run.distanceM / (1.01 + LENGTH_TOLERANCE), run.distanceM / (0.99 - LENGTH_TOLERANCE)];
+  const [shortestM, longestM] = [run.distanceM * (0.99 - LENGTH_TOLERANCE), run.distanceM / (0.99 - LENGTH_TOLERANCE)];
   for (let index = 0, count = candidates.length; index < count; index++) {
     const candidate = candidates[index];
     const routeM = candidate.run.distanceM;
-    if (routeM < shortestM || routeM > longestM || !hasLengthOf(run, routeM)) continue;
+    if (routeM < shortestM || routeM > longestM || !areAsLong(run.distanceM, routeM)) continue;
     const x = degreesEast(candidate.signature.longitude, signature.longitude) * eastScale;
     const y = (candidate.signature.latitude - signature.latitude) * METRES_PER_DEGREE;
-    const gapM = MAX_START_GAP_M + signature.lateM + candidate.signature.lateM;
-    if (x * x + y * y > gapM * gapM) continue;
+    const gapM = Math.sqrt(x * x + y * y);
+    if (gapM > longestM || !mayShareStart(signature, candidate.signature, gapM)) continue;
     const other = lineOf(candidate.signature);
     if (reachesFarPast(line, other, x, y, limitM)) continue;
     const thereM = meanDistanceM(line, other, x, y, limitM);

@@ -14,7 +14,7 @@ export const draftOf = (shoe: Shoe | null, units: Units, today: Day, isDefault: 
   isDefault,
 });
 
-export type ShoeFields = Omit<Shoe, 'id' | 'isRetired'>;
+export type ShoeFields = Pick<Shoe, 'name' | 'startDay' | 'limitM' | 'startingM'> & Pick<ShoeDraft, 'isDefault'>;
 
 export function parseShoe(
   draft: ShoeDraft,

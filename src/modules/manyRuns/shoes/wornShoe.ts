@@ -1,18 +1,28 @@
 import type { Shoe } from '../../../interfaces/entries';
+import type { ShoeMove } from '../../../interfaces/habits';
 import type { RunLog } from '../../../interfaces/pipeline';
 import type { Run } from '../../../interfaces/run';
+import { defaultOn, timelineOf } from './timeline';
 
-export const SHOE_KINDS = ['shoe', 'defaultShoe'] as const;
+export type WornShoe = (run: Run) => Shoe | null;
 
-/** What the runner chose for the run, null for "None". A pair that has since been deleted is no choice. */
-export function chosenShoeId(run: Run, runs: RunLog, shoes: readonly Shoe[]): number | null | undefined {
-  const id = runs.entryOf('shoe', run);
-  return id === null || shoes.some((shoe) => shoe.id === id) ? id : undefined;
+/** The runner's choice, "None" too, stands above the default of the run's day. */
+export function wornShoes(shoes: readonly Shoe[], runs: Pick<RunLog, 'entryOf'>): WornShoe {
+  const timeline = timelineOf(shoes);
+  return (run) => {
+    const chosenId = runs.entryOf('shoe', run);
+    return chosenId === undefined ? defaultOn(run.day, timeline) : (shoes.find(({ id }) => id === chosenId) ?? null);
+  };
 }
 
-/** The runner's choice stands above the default. */
-export function wornShoe(run: Run, runs: RunLog, shoes: readonly Shoe[]): Shoe | null {
-  const chosen = chosenShoeId(run, runs, shoes);
-  const id = chosen === undefined ? runs.entryOf('defaultShoe', run) : chosen;
-  return shoes.find((shoe) => shoe.id === id) ?? null;
+/** The largest move first. */
+export function movesBetween(before: WornShoe, after: WornShoe, runs: readonly Run[]): ShoeMove[] {
+  const moves = new Map<string, ShoeMove>();
+  for (const run of runs) {
+    const [from, to] = [before(run), after(run)];
+    if (from?.id === to?.id) continue;
+    const key = `${from?.id} ${to?.id}`;
+    moves.set(key, { from, to, runs: (moves.get(key)?.runs ?? 0) + 1 });
+  }
+  return [...moves.values()].sort((a, b) => b.runs - a.runs);
 }

@@ -1,7 +1,6 @@
 import { findLast } from 'ramda';
 import type { EntriesChange, RememberedRun } from '../../../interfaces/entries';
 import type { EntriesLog, RunLog } from '../../../interfaces/pipeline';
-import { defaultOn } from '../../manyRuns/shoes/defaults';
 import { ARRIVAL, arrivalRows, isNews } from './arrivalStates';
 import { inheritedEntries } from './inheritance';
 
@@ -35,8 +34,6 @@ export function arrivalEntries(
     if (noted.has(run.id) || savedAgain.has(run.id)) continue;
     const state = isNews(run, nowMs) && run.startMs > newsFromMs ? ARRIVAL.new : ARRIVAL.done;
     runEntries.push(...arrivalRows(runs.recordingsOf(run), state));
-    const shoe = defaultOn(run.day, entries.shoes);
-    if (shoe) runEntries.push(...runs.entriesFor('defaultShoe', run, shoe.id));
   }
   return { runEntries, labels };
 }

@@ -15,7 +15,7 @@ export const OWN_KINDS: readonly RunEntryKind[] = [
   'shoe',
 ];
 
-const KINDS: readonly RunEntryKind[] = [...OWN_KINDS, 'arrival', 'matchedRoute', 'defaultShoe'];
+const KINDS: readonly RunEntryKind[] = [...OWN_KINDS, 'arrival', 'matchedRoute'];
 
 /** The workouts that have gone stand beside those that are there, as their duplicates. */
 function rivalsWith(gone: readonly RememberedRun[], runs: RunLog): CountedRuns['rivals'] {

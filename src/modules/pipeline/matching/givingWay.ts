@@ -1,11 +1,7 @@
 import type { RouteEntry, RunEntry } from '../../../interfaces/entries';
 import type { EntriesLog, RunLog } from '../../../interfaces/pipeline';
-import type { Shape } from '../../../interfaces/routes';
 import type { Day } from '../../../interfaces/run';
 import { closestMatch, type RouteShape } from '../../manyRuns/routes/matching';
-
-/** A 5 km loop can lie within reach of a longer one, so test both directions. */
-const isSameGround = (a: Shape, b: Shape) => closestMatch(a, [b]) !== null && closestMatch(b, [a]) !== null;
 
 function matchedIds(number: number, entries: EntriesLog): string[] {
   const ids: string[] = [];
@@ -28,7 +24,7 @@ export const aroseOnOthersGround = (
 ): boolean =>
   older.some(
     (other) =>
-      isSameGround(route, other) &&
+      closestMatch(route, [other]) !== null &&
       (other.deletedDay === null || !couldBeFoundedAfter(other.deletedDay, route, runs, entries)),
   );
 

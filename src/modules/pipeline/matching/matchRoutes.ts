@@ -108,22 +108,24 @@ async function placeRuns(shapes: readonly RouteShape[], input: MatchingInput): P
   return matcher.newRoutes;
 }
 
-/** The fourth step: it puts runs on routes. A run is compared once, and again only when a route's shape returns. */
+const keyOf = ({ number, run }: RouteShape) => `${number} ${run.id}`;
+
+/** The fourth step: it puts runs on routes. A run is compared once, and again only when a route's shape returns or changes. */
 export async function matchRoutes(input: MatchingInput): Promise<void> {
   const storedRuns = input.cache.runs;
-  const { comparedRoutes } = await storedRuns.state();
+  const { comparedShapes } = await storedRuns.state();
   let shapes = knownShapes(input);
   if (!shapes) return;
-  const returned = shapes.filter(({ number }) => !comparedRoutes.includes(number));
+  const returned = shapes.filter((shape) => !comparedShapes.includes(keyOf(shape)));
   if (returned.length > 0) {
     if (!(await rematchAround(returned, shapes, input))) return;
     shapes = knownShapes(input);
     if (!shapes) return;
   }
   // Saved first: if a shape has gone and the app ends now, its return must still be noticed.
-  const numbers = shapes.map(({ number }) => number);
-  if (!equals(numbers, comparedRoutes)) await storedRuns.commit({ state: { comparedRoutes: numbers } });
+  const keys = shapes.map(keyOf);
+  if (!equals(keys, comparedShapes)) await storedRuns.commit({ state: { comparedShapes: keys } });
   const founded = await placeRuns(shapes, input);
   if (founded.length === 0) return;
-  await storedRuns.commit({ state: { comparedRoutes: [...numbers, ...founded.map(({ number }) => number)] } });
+  await storedRuns.commit({ state: { comparedShapes: [...keys, ...founded.map(keyOf)] } });
 }

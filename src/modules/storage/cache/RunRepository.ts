@@ -1,5 +1,5 @@
 import type { Clock } from '../../../interfaces/ports';
-import type { Departure, StoredRun } from '../../../interfaces/run';
+import type { Day, Departure, StoredRun } from '../../../interfaces/run';
 import type { SqlConnection } from '../../../interfaces/sql';
 import { logFailure } from '../../basics/failures/failureOf';
 import { identityOf } from '../../manyRuns/counting/duplicates';
@@ -45,6 +45,12 @@ export class RunRepository {
       const byId = await this.load(sql);
       return (this.sorted ??= [...byId.values()].sort(newestFirst));
     });
+  }
+
+  /** By id. Empty if the cache cannot be read. */
+  async days(): Promise<Map<string, Day>> {
+    const runs = await this.all().catch((error: unknown) => void logFailure('loading runs', error));
+    return new Map(runs?.map(({ id, day }) => [id, day]));
   }
 
   departures(): Promise<Departure[]> {

@@ -18,8 +18,8 @@ const schema = v.object({
   firstSyncMs: stored(v.number(), 0),
   /** The runner's entries were there before the runs, as on a new phone. */
   isRestored: stored(v.boolean(), false),
-  /** The routes whose shapes the unmatched runs have been compared with. */
-  comparedRoutes: stored(v.array(v.number()), []),
+  /** The shapes that the unmatched runs have been compared with. */
+  comparedShapes: stored(v.array(v.string()), []),
   /** The kinds of detail of which Health showed nothing. Null until it has been asked. */
   hiddenKinds: stored(v.nullable(v.array(v.string())), null),
 });

@@ -15,7 +15,7 @@ import {
   summariesOf,
 } from '../../../../tests/support/phone';
 import { RUNS_FORMAT } from '../cache/format';
-import { ENTRIES_FORMAT } from '../entries/format';
+import { entriesFormat } from '../entries/format';
 import { openFile } from './expoSqliteAdapter';
 import { migrate } from './migrate';
 
@@ -112,7 +112,7 @@ test('storage that keeps failing ends in a message, not in a loop', async () => 
   expect((await launch(phone)).sync.failure).toBe('storage');
 });
 
-test.each([RUNS_FORMAT, ENTRIES_FORMAT])(
+test.each([RUNS_FORMAT, entriesFormat(async () => new Map())])(
   'migrations run as a chain, whole or not at all (%#)',
   async ({ migrations }) => {
     const sql = await openFile(new SqliteStandIn().library, 'a.db');

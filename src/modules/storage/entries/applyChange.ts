@@ -11,7 +11,6 @@ export const NO_ENTRIES: Entries = {
     arrival: new Map(),
     matchedRoute: new Map(),
     assignedRoute: new Map(),
-    defaultShoe: new Map(),
     shoe: new Map(),
   },
   routes: [],

@@ -1,4 +1,4 @@
-import { difference } from 'ramda';
+import { difference, equals } from 'ramda';
 import type { SqlConnection } from '../../../interfaces/sql';
 import { logFailure } from '../../basics/failures/failureOf';
 import type { Row } from '../database/statements';
@@ -14,6 +14,7 @@ export async function withSchemaOf<T>(
   const tables = await sound.all<Row>('SELECT type, name, tbl_name, sql, rowid FROM sqlite_schema');
   async function borrowSchema() {
     await damaged.exec('PRAGMA writable_schema = ON; BEGIN');
+    if (!equals(await damaged.all('PRAGMA user_version'), await sound.all('PRAGMA user_version'))) return;
     // The same migrations made both files, so each table has the same place in both.
     const update = 'UPDATE sqlite_schema SET type = ?, name = ?, tbl_name = ?, sql = ? WHERE rowid = ?';
     for (const table of tables) await damaged.run(update, Object.values(table));

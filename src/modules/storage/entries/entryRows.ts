@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import type {
   EntryRecords,
   Goal,
@@ -7,6 +8,7 @@ import type {
   RunLabel,
   Shoe,
 } from '../../../interfaces/entries';
+import type { Day } from '../../../interfaces/run';
 import { isDay } from '../../basics/calendar/days';
 import type { Row } from '../database/statements';
 import { NO_ENTRIES } from './applyChange';
@@ -47,15 +49,25 @@ const toShoeRow = (shoe: Shoe): Row => ({
   start_day: shoe.startDay,
   limit_m: shoe.limitM,
   starting_m: shoe.startingM,
-  is_default: Number(shoe.isDefault),
-  is_retired: Number(shoe.isRetired),
+  turns: JSON.stringify(shoe.turns),
+  retired_day: shoe.retiredDay,
 });
+
+const dayOrNull = v.nullable(v.custom<Day>(isDay));
+
+const turnsText = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.array(v.object({ rank: v.number(), fromDay: dayOrNull, untilDay: dayOrNull })),
+);
 
 function toShoe(row: Row): Shoe | null {
   const { id, name, start_day: startDay, limit_m: limitM, starting_m: startingM } = row;
   if (!isNumber(id) || !isText(name) || !isDay(startDay)) return null;
   if (!isNumber(startingM) || (limitM !== null && !isNumber(limitM))) return null;
-  return { id, name, startDay, limitM, startingM, isDefault: row.is_default === 1, isRetired: row.is_retired === 1 };
+  const turns = v.safeParse(turnsText, row.turns ?? '[]');
+  const retiredDay = isDay(row.retired_day) ? row.retired_day : null;
+  return turns.success ? { id, name, startDay, limitM, startingM, turns: turns.output, retiredDay } : null;
 }
 
 const toLabel = ({ id, name, note }: Row): RunLabel | null =>

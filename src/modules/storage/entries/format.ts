@@ -1,6 +1,7 @@
 import type { SqlConnection } from '../../../interfaces/sql';
 import { nameKey } from '../../manyRuns/routes/routeNames';
 import type { DatabaseFormat } from '../database/Database';
+import { toFormat6, type LoadRunDays } from './format6';
 
 export const ENTRIES_DATABASE = 'entries.db';
 
@@ -63,15 +64,15 @@ async function toFormat5(sql: SqlConnection): Promise<void> {
 export const COLUMNS = {
   run_entries: ['kind', 'run_id', 'value'],
   routes: ['number', 'name', 'first_run_id', 'merged_into', 'is_deleted', 'deleted_day'],
-  shoes: ['id', 'name', 'start_day', 'limit_m', 'starting_m', 'is_default', 'is_retired'],
+  shoes: ['id', 'name', 'start_day', 'limit_m', 'starting_m', 'turns', 'retired_day'],
   flags: ['name', 'value'],
   labels: ['id', 'name', 'note'],
   goals: ['unit', 'distance_m'],
 };
 
 /** Without a write-ahead log, so that each save is in the one file, and on disk, when it is reported done. Erased text is overwritten. */
-export const ENTRIES_FORMAT: DatabaseFormat = {
+export const entriesFormat = (loadRunDays: LoadRunDays): DatabaseFormat => ({
   pragmas: 'PRAGMA journal_mode = DELETE; PRAGMA synchronous = FULL; PRAGMA secure_delete = ON',
-  migrations: [FORMAT_1, FORMAT_2, FORMAT_3, FORMAT_4, toFormat5],
+  migrations: [FORMAT_1, FORMAT_2, FORMAT_3, FORMAT_4, toFormat5, (sql) => toFormat6(sql, loadRunDays)],
   isCache: false,
-};
+});

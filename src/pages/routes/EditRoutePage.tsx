@@ -4,12 +4,13 @@ import { Button } from '../../components/controls/Button';
 import { SavingField } from '../../components/controls/SavingField';
 import { DeleteButton } from '../../components/feedback/Dialog';
 import { Card } from '../../components/layout/Card';
+import { Screen } from '../../components/layout/Screen';
 import type { Route } from '../../interfaces/routes';
 import { useStores } from '../../stores/useStores';
-import { useStack } from '../navigation';
+import { useClosesWhenGone, useStack, type PageProps } from '../navigation';
 import { MergeQuestion } from './MergeQuestion';
 
-export const EditRouteCard = observer(function EditRouteCard({ route }: { route: Route }) {
+const EditRouteCard = observer(function EditRouteCard({ route }: { route: Route }) {
   const { routes, notices } = useStores();
   const stack = useStack();
   const { number, name } = route;
@@ -31,9 +32,23 @@ export const EditRouteCard = observer(function EditRouteCard({ route }: { route:
       <DeleteButton
         label="Delete route"
         title={`Delete “${name}”?`}
-        message="Its runs stay, without a route. This can’t be undone."
+        message="Its runs stay, without a route. New runs there will form a new one. This can’t be undone."
         onDelete={() => void notices.ifFailed(routes.delete(number))}
       />
     </Card>
+  );
+});
+
+export const EditRoutePage = observer(function EditRoutePage({ route: { params } }: PageProps<'EditRoute'>) {
+  const route = useStores().routes.find(params.number);
+  // After a merge, its number finds the route that took it in, which the screen beneath then shows.
+  const isGone = route?.number !== params.number;
+  useClosesWhenGone(isGone, null);
+  return (
+    !isGone && (
+      <Screen bare="bottom">
+        <EditRouteCard route={route} />
+      </Screen>
+    )
   );
 });
