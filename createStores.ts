@@ -9,6 +9,7 @@ import {
 import { ExpoIapAdapter, type IapLibrary } from './src/modules/device/purchases/expoIapAdapter';
 import { createSystemAdapter, type SystemLibraries } from './src/modules/device/system/systemAdapter';
 import { systemClock } from './src/modules/device/system/systemClock';
+import { followPhone, type PhoneLocale } from './src/modules/format/conventions';
 import { RUNS_DATABASE } from './src/modules/storage/cache/format';
 import {
   createCacheFile,
@@ -34,7 +35,7 @@ export interface Libraries extends SystemLibraries {
   readonly cacheDirectory?: string;
   readonly databaseFolder: DatabaseFolder;
   readonly storage: KeyValueLibrary;
-  readonly locale: Parameters<typeof unitsOfLocale>[0] & SystemLibraries['locale'];
+  readonly locale: Parameters<typeof unitsOfLocale>[0] & SystemLibraries['locale'] & PhoneLocale;
   /** The text of docs/privacy.md. */
   readonly privacyPolicy: string;
   readonly clock?: Clock;
@@ -43,6 +44,7 @@ export interface Libraries extends SystemLibraries {
 /** The one wiring of libraries to adapters to stores. The phone, the preview, the report and the tests all use it. */
 export function createStores(libraries: Libraries): RootStore {
   const { sqlite, cacheDirectory, clock = systemClock } = libraries;
+  followPhone(libraries.locale);
   return new RootStore({
     health: createHealthKitAdapter(libraries.healthKit, clock),
     runsSql: createCacheFile(sqlite, RUNS_DATABASE, cacheDirectory),

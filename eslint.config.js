@@ -46,6 +46,31 @@ const FORBIDDEN_CALLS =
   '/^(save\\w+(Sample|Route)|deleteObjects|startWatchApp|toShare|kitApi|verifyPurchase\\w*|sendBeacon|openURL|' +
   `downloadFileAsync|${NETWORK.join('|')})$/`;
 
+const NO_WRITING_OR_NETWORK = [
+  {
+    selector: `Identifier[name=${FORBIDDEN_CALLS}]`,
+    message: 'The app only reads Health, and never uses the network.',
+  },
+  { selector: 'Identifier[name=/^(toSorted|toReversed|toSpliced)$/]', message: 'Hermes lacks this method.' },
+];
+
+/** Where a string is code: a message itself, a screen's name, a type, a line for the log or a style. */
+const CODE = [
+  'CallExpression[callee.name=/^(t|rich|logFailure)$/] > *',
+  'CallExpression[callee.property.name=/^(navigate|push|replace)$/] > *',
+  'JSXAttribute[name.name="name"] > *',
+  'BinaryExpression[operator=/=/] > *',
+  'TSLiteralType > *',
+  'TaggedTemplateExpression *',
+].join(', ');
+
+const NO_BARE_STRINGS = [
+  'JSXText[value=/[A-Za-z]/]',
+  'JSXAttribute[name.name=/^(label|title|note|message|placeholder|caption|summary|info)$/] > Literal[value=/[A-Za-z]/]',
+  `Literal[value=/^[A-Z][a-z]{2}|[A-Za-z]{2} [a-z]{2}/]:not(${CODE})`,
+  `TemplateElement[value.raw=/ [a-z]{2}|[a-z]{2} /]:not(${CODE})`,
+].map((selector) => ({ selector, message: 'Words go through the catalogue: t(…).' }));
+
 const noPackages = (group, message) => ({
   '@typescript-eslint/no-restricted-imports': [
     'error',
@@ -70,15 +95,13 @@ module.exports = defineConfig([
     rules: {
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: [...zones, ...groupZones] }],
       'import/no-cycle': ['error', { ignoreExternal: true }],
-      'no-restricted-syntax': [
-        'error',
-        {
-          selector: `Identifier[name=${FORBIDDEN_CALLS}]`,
-          message: 'The app only reads Health, and never uses the network.',
-        },
-        { selector: 'Identifier[name=/^(toSorted|toReversed|toSpliced)$/]', message: 'Hermes lacks this method.' },
-      ],
+      'no-restricted-syntax': ['error', ...NO_WRITING_OR_NETWORK],
     },
+  },
+  {
+    files: ['src/{pages,components}/**', 'src/modules/format/**'],
+    ignores: TESTS,
+    rules: { 'no-restricted-syntax': ['error', ...NO_WRITING_OR_NETWORK, ...NO_BARE_STRINGS] },
   },
   {
     files: ['src/{modules,interfaces}/**/*.ts'],

@@ -18,7 +18,11 @@ const inNode = (displayName, pattern) => ({
 const onIos = (displayName, pattern) => ({
   ...inNode(displayName, pattern),
   preset: 'jest-expo',
-  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/nativeModules.ts'],
+  setupFiles: [
+    '<rootDir>/tests/support/hermesIntl.ts',
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/tests/support/nativeModules.ts',
+  ],
   transformIgnorePatterns: transformIgnorePatterns.map((ignored) =>
     ignored.replace('(?!(', '(?!(mobx|gifted-charts-core|react-error-boundary|'),
   ),

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { FAVOURITES } from '../history/generatedHistory';
 import { parseDecimal } from '../src/modules/basics/input/numbers';
+import { formatProblem } from '../src/modules/format/problems';
 import type { BrowserPhone } from './BrowserPhone';
 
 const KNOWN = FAVOURITES.map(({ ground, distanceM }, index) => ({ index, ground, distanceM })).filter(
@@ -12,12 +13,18 @@ export function AddRunForm({ phone }: { phone: BrowserPhone }) {
   const [error, setError] = useState<string | null>(null);
 
   function add() {
-    const km = parseDecimal(form.km, 500);
+    const km = parseDecimal(form.km, 500, ',');
     const parts = form.time.trim().match(/^(?:(\d+):)?(\d+):([0-5]\d)$/);
     const durationSec = parts ? Number(parts[1] ?? 0) * 3600 + Number(parts[2]) * 60 + Number(parts[3]) : 0;
     const isValid =
       km.value !== undefined && km.value > 0 && km.value <= 500 && durationSec > 0 && durationSec <= 86_400;
-    setError(isValid ? null : (km.error ?? 'Give up to 500 km, and a time such as 24:10, up to 24:00:00.'));
+    setError(
+      isValid
+        ? null
+        : km.error
+          ? formatProblem(km.error)
+          : 'Give up to 500 km, and a time such as 24:10, up to 24:00:00.',
+    );
     if (isValid)
       phone.addRun({
         distanceM: km.value * 1000,

@@ -1,6 +1,6 @@
 import type { ObjectTypeIdentifier } from '@kingstinct/react-native-healthkit/types';
 import storage from '@react-native-async-storage/async-storage';
-import { getCalendars, getLocales } from 'expo-localization';
+import { getLocales } from 'expo-localization';
 import { createStores } from '../createStores';
 import privacyPolicy from '../docs/privacy.md';
 import { FAVOURITES, generateHistory } from '../history/generatedHistory';
@@ -33,6 +33,14 @@ import { webSqlite } from './webSqlite';
 
 /** A browser tells its region, but not its measurement system. */
 const MILE_REGIONS = ['US', 'GB', 'LR', 'MM'];
+
+/** expo-localization's web side gives neither the first weekday nor the clock. */
+function browserCalendar() {
+  const { hour12, timeZone } = new Intl.DateTimeFormat(navigator.language, { hour: 'numeric' }).resolvedOptions();
+  const locale = new Intl.Locale(navigator.language) as { getWeekInfo?: () => { firstDay: number } };
+  // Intl counts from Monday as 1, and the library from Sunday.
+  return { firstWeekday: ((locale.getWeekInfo?.().firstDay ?? 1) % 7) + 1, uses24hourClock: !hour12, timeZone };
+}
 
 const NOTES = [
   'Rain from the start, and heavy legs until the bridge.',
@@ -123,10 +131,10 @@ export class BrowserPhone {
       databaseFolder: { list: async () => [], rename: (name) => webSqlite.deleteDatabaseAsync(name) },
       storage,
       locale: {
+        ...getLocales()[0],
         measurementSystem: MILE_REGIONS.includes(getLocales()[0].regionCode ?? '') ? 'us' : 'metric',
-        temperatureUnit: getLocales()[0].temperatureUnit,
       },
-      getCalendars,
+      getCalendars: () => [browserCalendar()],
       privacyPolicy,
       clock: this.clock,
       appState: this.appState,

@@ -7,7 +7,8 @@ import type { Run } from '../src/interfaces/run';
 import type { Units } from '../src/interfaces/settings';
 import { monthOf, yearOf } from '../src/modules/basics/calendar/days';
 import { formatPace } from '../src/modules/format/measures';
-import { NO_SPLITS_MESSAGES } from '../src/modules/format/runDetail';
+import { formatProblem } from '../src/modules/format/problems';
+import { formatNoSplits } from '../src/modules/format/runDetail';
 import { formatTakeaway } from '../src/modules/format/takeaways';
 import type { RootStore } from '../src/stores/RootStore';
 import { NodePhone } from '../stand-ins/NodePhone';
@@ -63,7 +64,7 @@ async function describeRun(app: RootStore, { id }: Run) {
     reps: (detail.session?.reps ?? []).map(timedDistanceOf),
     lostM: detail.lostM,
     splitsFrom: splits?.basis ?? null,
-    noSplitsReason: splits?.reason ? NO_SPLITS_MESSAGES[splits.reason] : null,
+    noSplitsReason: splits?.reason ? formatNoSplits(splits.reason) : null,
   };
 }
 
@@ -131,7 +132,7 @@ export async function buildReport(
     await app.start();
     await app.settings.setUnits(units);
     const maxHrError = maxHr === undefined ? null : await app.settings.setMaxHr(maxHr);
-    if (maxHrError) throw new Error(`--max-hr "${maxHr}": ${maxHrError}`);
+    if (maxHrError) throw new Error(`--max-hr "${maxHr}": ${formatProblem(maxHrError)}`);
     if (unlocked) await app.unlock.buy();
     await app.pipeline.connect();
     await app.idle();

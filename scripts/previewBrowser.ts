@@ -31,7 +31,7 @@ export async function startPreviewBrowser(directory = 'dist/preview') {
   return {
     origin,
     async open({ runs, seed = 1, prepare, ...options }: PreviewOptions): Promise<Page> {
-      const page = await browser.newPage({ viewport: { width: 390, height: 844 }, locale: 'de-DE', ...options });
+      const page = await browser.newPage({ viewport: { width: 390, height: 844 }, locale: 'en-IE', ...options });
       prepare?.(page);
       await page.goto(`${origin}/?runs=${runs}&seed=${seed}`);
       return page;
@@ -47,7 +47,7 @@ export const button = (page: Page, name: string | RegExp) => page.getByRole('but
 
 export const tab = (page: Page, name: string) => page.getByRole('tab', { name });
 
-export const runRows = (page: Page) => button(page, /\w{3} \d+ \w{3} \d{4},/);
+export const runRows = (page: Page) => button(page, /\w{3},? (\d+ \w{3,4}|\w{3} \d+,) \d{4},/);
 
 export async function connect(page: Page): Promise<void> {
   await button(page, 'Connect health data').click();

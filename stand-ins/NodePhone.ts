@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { createStores, type Libraries } from '../createStores';
 import type { History } from '../history/types';
 import type { Clock } from '../src/interfaces/ports';
+import type { PhoneLocale } from '../src/modules/format/conventions';
 import type { KeyValueLibrary } from '../src/modules/storage/settings/settingsStorage';
 import type { RootStore } from '../src/stores/RootStore';
 import { AppStateStandIn } from './AppStateStandIn';
@@ -28,6 +29,7 @@ export class NodePhone {
   /** The machine's own when null. */
   timeZone: string | null = null;
   measurementSystem: 'metric' | 'us' | 'uk' = 'metric';
+  locale: PhoneLocale = {};
   /** As expo-localization gives it: Sunday is 1. */
   readonly calendar = { firstWeekday: 2, uses24hourClock: true };
   settingsOpened = 0;
@@ -71,7 +73,7 @@ export class NodePhone {
       cacheDirectory: this.databaseDirectory,
       databaseFolder: this.sqlite.folder,
       storage: this.storage,
-      locale: { measurementSystem: this.measurementSystem },
+      locale: { ...this.locale, measurementSystem: this.measurementSystem },
       getCalendars: () => [{ ...this.calendar, timeZone: this.timeZone }],
       clock: this.clock,
       appState: this.appState,

@@ -1,7 +1,6 @@
 import { TextReader, ZipWriter } from '@zip.js/zip.js';
 import { range, splitEvery } from 'ramda';
 import type { SampleKind } from '../../src/interfaces/samples';
-import { capitalised } from '../../src/modules/format/measures';
 import type { History, HistoryEntry, RecordedPoint, RecordedSample } from '../types';
 
 // Writes a history as Health would export it, for tests and the benchmark.
@@ -18,6 +17,8 @@ export interface ExportStyle {
   /** Records that have nothing to do with the runs. */
   readonly otherRecords?: Iterable<string>;
 }
+
+const capitalised = (text: string) => text[0].toUpperCase() + text.slice(1);
 
 const exportDate = (atMs: number): string =>
   `${new Date(atMs + 3600_000).toISOString().slice(0, 19).replace('T', ' ')} +0100`;

@@ -34,7 +34,7 @@ export interface RaceEstimates {
   readonly times: readonly RaceTime[];
 }
 
-export type NoBestReason = 'pending' | 'leftOut' | 'noSamples' | 'noRun' | 'locked' | 'notRun';
+export type NoBestReason = 'pending' | 'leftOut' | 'noSamples' | 'noRun' | 'locked' | 'notInLatest' | 'notRun';
 
 /** One distance of the bests. */
 export interface BestStanding {

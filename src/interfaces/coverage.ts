@@ -11,8 +11,8 @@ export interface Coverage {
 /** The coverage of the runs of a day and later. */
 export type CoverageSince = (day: Day) => Coverage;
 
-/** Why a metric has no value: it may yet be read, it may lie in locked runs, or nothing is recorded. */
-export type Absence = 'pending' | 'locked' | 'none';
+/** Why a metric has no value: it may yet be read, it is known to be locked, the locked runs are unread, or nothing is recorded. */
+export type Absence = 'pending' | 'locked' | 'notInLatest' | 'none';
 
 /** Why a distance is not compared with that of earlier days. */
 export type NoComparison = { readonly reason: 'locked' } | { readonly reason: 'lateStart'; readonly startDay: Day };

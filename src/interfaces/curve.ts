@@ -10,6 +10,7 @@ export type NoCurveReason =
   | 'noSamples'
   | 'skipped'
   | 'tooCoarse'
+  | 'poorTrack'
   | 'distanceMismatch'
   | 'tooManyHoles'
   | 'timeMismatch'

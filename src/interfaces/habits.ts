@@ -1,4 +1,5 @@
 import type { Shoe } from './entries';
+import type { Problem } from './problems';
 import type { Day, Run } from './run';
 
 export interface CalendarDay {
@@ -63,4 +64,4 @@ export interface ShoeDraft {
   readonly isDefault: boolean;
 }
 
-export type ShoeErrors = Partial<Record<'name' | 'startDay' | 'limit' | 'starting', string>>;
+export type ShoeErrors = Partial<Record<'name' | 'startDay' | 'limit' | 'starting', Problem>>;

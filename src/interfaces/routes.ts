@@ -38,10 +38,3 @@ export interface Route {
   readonly ranked: readonly Run[];
   readonly medianSec: number | null;
 }
-
-/** Why a route did not take a name. */
-export interface NameRefusal {
-  readonly message: string;
-  /** The route that has it, which this one could be merged into. */
-  readonly holder?: Route;
-}

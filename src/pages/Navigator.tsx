@@ -11,6 +11,7 @@ import { useTheme } from 'styled-components/native';
 import { IconButton } from '../components/controls/Button';
 import { Inert } from '../components/layout/Inert';
 import { distanceTitle } from '../modules/format/bests';
+import { t } from '../modules/format/words';
 import { DistancePage } from './bests/DistancePage';
 import type { StackScreens } from './navigation';
 import { Boundary } from './parts/Boundary';
@@ -62,39 +63,40 @@ export function Navigator({ isDark }: { isDark: boolean }) {
           headerShadowVisible: false,
           headerStyle: { backgroundColor: background },
           headerLeftContainerStyle: { paddingLeft: space.xs },
-          headerLeft: () => <IconButton icon="back" label="Back" onPress={() => navigation.goBack()} />,
+          headerLeft: () => <IconButton icon="back" label={t('Back')} onPress={() => navigation.goBack()} />,
         })}
       >
         <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
         <Stack.Screen
           name="RunList"
           component={RunListPage}
-          options={({ route }) => ({ title: route.params?.title ?? 'Runs' })}
+          options={({ route }) => ({ title: route.params?.title ?? t('Runs') })}
         />
-        <Stack.Screen name="RunDetail" component={RunDetailPage} options={{ title: 'Run' }} />
-        <Stack.Screen name="RunForm" component={RunFormPage} options={{ title: 'Edit run' }} />
+        <Stack.Screen name="RunDetail" component={RunDetailPage} options={{ title: t('Run') }} />
+        <Stack.Screen name="RunForm" component={RunFormPage} options={{ title: t('Edit run') }} />
         <Stack.Screen
           name="Distance"
           component={DistancePage}
           options={({ route }) => ({ title: distanceTitle(route.params.distance) })}
         />
-        <Stack.Screen name="RouteDetail" component={RouteDetailPage} options={{ title: 'Route' }} />
-        <Stack.Screen name="EditRoute" component={EditRoutePage} options={{ title: 'Edit route' }} />
-        <Stack.Screen name="AssignRoute" component={AssignRoutePage} options={{ title: 'Assign to route' }} />
-        <Stack.Screen name="MergeRoute" component={MergeRoutePage} options={{ title: 'Merge with' }} />
+        <Stack.Screen name="RouteDetail" component={RouteDetailPage} options={{ title: t('Route') }} />
+        <Stack.Screen name="EditRoute" component={EditRoutePage} options={{ title: t('Edit route') }} />
+        <Stack.Screen name="AssignRoute" component={AssignRoutePage} options={{ title: t('Assign to route') }} />
+        <Stack.Screen name="MergeRoute" component={MergeRoutePage} options={{ title: t('Merge with') }} />
         <Stack.Screen
           name="ShoeForm"
           component={ShoeFormPage}
-          options={({ route }) => ({ title: route.params ? 'Shoe' : 'New shoe' })}
+          options={({ route }) => ({ title: route.params ? t('Shoe') : t('New shoe') })}
         />
-        <Stack.Screen name="Settings" component={SettingsPage} />
-        <Stack.Screen name="Privacy" component={PrivacyPage} options={{ title: 'Privacy policy' }} />
+        <Stack.Screen name="Settings" component={SettingsPage} options={{ title: t('Settings') }} />
+        <Stack.Screen name="Privacy" component={PrivacyPage} options={{ title: t('Privacy policy') }} />
         <Stack.Screen
           name="Unlock"
           component={UnlockPage}
           options={({ navigation }) => ({
+            title: t('Unlock'),
             presentation: 'modal',
-            headerLeft: () => <IconButton icon="close" label="Close" onPress={() => navigation.goBack()} />,
+            headerLeft: () => <IconButton icon="close" label={t('Close')} onPress={() => navigation.goBack()} />,
           })}
         />
       </Stack.Navigator>

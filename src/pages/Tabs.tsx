@@ -4,6 +4,7 @@ import { observer } from 'mobx-react';
 import { Activity, useEffect, type ReactNode } from 'react';
 import { useTheme } from 'styled-components/native';
 import { Icon, type IconName } from '../components/text/Icon';
+import { t } from '../modules/format/words';
 import { useStores } from '../stores/useStores';
 import { BestsRoutesPage } from './bests/BestsRoutesPage';
 import { FormPage } from './form/FormPage';
@@ -68,11 +69,11 @@ export function Tabs() {
           tabBarLabelPosition: 'below-icon',
         }}
       >
-        <Tab.Screen name="Overview" component={OverviewPage} options={tabOptions('Overview', 'bars')} />
-        <Tab.Screen name="PaceHeart" component={PaceHeartPage} options={tabOptions('Pace & Heart', 'heart')} />
-        <Tab.Screen name="Form" component={FormPage} options={tabOptions('Form', 'pulse')} />
-        <Tab.Screen name="BestsRoutes" component={BestsRoutesPage} options={tabOptions('Bests & Routes', 'medal')} />
-        <Tab.Screen name="Habits" component={HabitsPage} options={tabOptions('Habits', 'calendar')} />
+        <Tab.Screen name="Overview" component={OverviewPage} options={tabOptions(t('Overview'), 'bars')} />
+        <Tab.Screen name="PaceHeart" component={PaceHeartPage} options={tabOptions(t('Pace & Heart'), 'heart')} />
+        <Tab.Screen name="Form" component={FormPage} options={tabOptions(t('Form'), 'pulse')} />
+        <Tab.Screen name="BestsRoutes" component={BestsRoutesPage} options={tabOptions(t('Bests & Routes'), 'medal')} />
+        <Tab.Screen name="Habits" component={HabitsPage} options={tabOptions(t('Habits'), 'calendar')} />
       </Tab.Navigator>
     </>
   );

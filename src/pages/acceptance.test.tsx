@@ -182,7 +182,7 @@ test('11: a run deleted in Health while the app is closed is gone from totals, l
   await press('All runs');
   expect(labelsOf(runRows())).toEqual([
     'Wed 24 Jun 2026, 7:00, 5.00 km, 25:00, 5:00/km',
-    'Mon 22 Jun 2026, 7:00, 7.00 km, Best 1 km, mile, 5 km, 35:00, 5:00/km',
+    'Mon 22 Jun 2026, 7:00, 7.00 km, Best 1 km, mile and 5 km, 35:00, 5:00/km',
   ]);
 });
 

@@ -38,7 +38,7 @@ test('the bars mark years, hold their scale, fill every page, and lead to their 
   const { press } = await openApp(newPhone(months));
   const { touch, chart } = await chartNamed(/^Distance by month/);
   for (const text of ['2025', '2026', '40']) expect(screen.getByText(text, hidden)).toBeOnTheScreen();
-  await press('Earlier months');
+  await press('Earlier');
   expect(chart().props['aria-label'].match(/km/g)).toHaveLength(12);
   await touch([40, 50]);
   await press('June 2025, 1 run, 40.0 km');
@@ -50,7 +50,7 @@ test('a day of the calendar shows its distance and leads to its run', async () =
   Object.assign(phone.calendar, { uses24hourClock: false });
   const { press } = await openApp(phone);
   await press('Habits');
-  expect(screen.getByLabelText('Start: 6\u00A0PM–7\u00A0PM')).toBeVisible();
+  expect(screen.getByLabelText(/^Start: 6\spm–7\spm$/)).toBeVisible();
   await (await chartNamed(/^Calendar of 2026, with runs on 2 days/)).touch([20, 70]);
   await press('Thu 1 Jan 2026, 1 run, 6.00 km');
   expect(screen.getByLabelText('Distance: 6.00 km')).toBeOnTheScreen();

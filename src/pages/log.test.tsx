@@ -3,7 +3,6 @@ import { daysAgo, run } from '../../tests/support/builders';
 import { mayLog } from '../../tests/support/log';
 import { newPhone } from '../../tests/support/phone';
 import { button, openApp, runRows, texts, type } from '../../tests/support/screens';
-import { SAVE_FAILED } from '../modules/format/messages';
 
 test('Edit gives a run its name, note and race mark, refuses what is too long, and asks before text is lost', async () => {
   const { press } = await openApp(newPhone([run()]));
@@ -39,7 +38,7 @@ test('a save that fails says so, and keeps the text', async () => {
   };
   await press('Save');
   expect([screen.getByRole('alert').props.children, screen.getByLabelText('Note').props.value]).toEqual([
-    SAVE_FAILED,
+    expect.stringContaining('couldn’t be saved'),
     'Windy',
   ]);
 });
@@ -47,22 +46,22 @@ test('a save that fails says so, and keeps the text', async () => {
 test('a week without a run leads with the last, which opens its runs, and a goal shows on the weekly bars', async () => {
   const { press } = await openApp(newPhone([3, 4, 10, 17, 24, 31, 38].map((days) => daysAgo(days))));
   await press('Set a weekly goal');
-  await type('Goal for each week, in km', '20');
+  await type('Weekly goal in km', '20');
   await press('Save');
-  expect(screen.getByText('20.0 km to go of 20 km this week')).toBeVisible();
+  expect(screen.getByText('20 km to go of 20 km')).toBeVisible();
   await press('Weeks', 'radio');
   expect(screen.getByText('The line is your goal of 20 km.')).toBeVisible();
   await press('Edit goal');
   await press('Remove goal');
   expect(screen.queryByText(/goal of/)).toBeNull();
 
-  await press('Last week: 10.0 km, 100% above your four weeks before');
+  await press('Last week, 10.0 km, 100% above your four weeks before.');
   expect(runRows()).toHaveLength(2);
 });
 
 test('the takeaway on a much longer run leads to that run', async () => {
   const long = daysAgo(3, { distanceM: 10_000, durationSec: 3000 });
   const { press } = await openApp(newPhone([daysAgo(1), long, ...[6, 9, 12, 15].map((days) => daysAgo(days))]));
-  await press('Your 10.0 km on Sunday was 100% longer than any run in the 30 days before it.');
+  await press(/^10 km on Sunday.+100% longer than any run in the 30 days before.$/);
   expect(screen.getByLabelText('Distance: 10.00 km')).toBeOnTheScreen();
 });

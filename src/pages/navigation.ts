@@ -1,7 +1,8 @@
 import { CommonActions, useNavigation, useRoute } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import type { PeriodUnit, RunScope } from '../interfaces/analysis';
+import type { News } from '../interfaces/problems';
 import type { DayRange, Run } from '../interfaces/run';
 import type { BestDistance } from '../interfaces/summary';
 import { formatPeriod } from '../modules/format/dates';
@@ -47,16 +48,17 @@ export function useOpenPeriod(): (days: DayRange, unit: PeriodUnit) => void {
 }
 
 /** Takes this screen off the stack once what it shows is gone, also from under another, and says why. */
-export function useClosesWhenGone(isGone: boolean, reason: string | null): void {
+export function useClosesWhenGone(isGone: boolean, reason: News | null): void {
   const { notices } = useStores();
   const stack = useStack();
   const { key } = useRoute();
+  const tellWhy = useEffectEvent(() => reason && notices.show(reason));
   useEffect(() => {
     if (!isGone) return;
-    if (reason !== null) notices.show(reason);
+    tellWhy();
     stack.dispatch((state) => {
       const routes = state.routes.filter((route) => route.key !== key);
       return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
     });
-  }, [isGone, reason, notices, stack, key]);
+  }, [isGone, stack, key]);
 }

@@ -206,18 +206,18 @@ test('Form offers the two daily types to someone who was never asked, and says i
   expect(screen.getByLabelText('Wed 24 Jun 2026, Latest, 48.5 ml/kg/min')).toBeVisible();
   expect(
     screen.getByLabelText(
-      'Resting heart rate, cadence, stride length, ground contact time and power, No data recorded',
+      'Resting heart rate · Cadence · Stride length · Ground contact time · Power, No data recorded',
     ),
   ).toBeVisible();
   await press('About VO₂max');
   expect(screen.getByText(/how much oxygen/)).toBeVisible();
 });
 
-test('while runs are locked, Bests says whose bests they are, and calls no distance unrun', async () => {
+test('while runs are locked, Bests is under the banner, and calls no distance unrun', async () => {
   const { press } = await openApp(newPhone([...dailyRuns(20), daysAgo(30, even(10_000, 3000))]));
   await press('Bests & Routes');
-  expect(screen.getByText('Bests of your latest 20')).toBeVisible();
-  expect(screen.getByLabelText('10 km, Only in locked runs')).toBeVisible();
+  expect(button(/^Analysing latest 20 of 21 runs/)).toBeVisible();
+  expect(screen.getByLabelText('10 km, Runs this long are locked')).toBeVisible();
 });
 
 test('a route that goes away closes its screen from under another, and says why', async () => {
@@ -301,7 +301,7 @@ describe('run detail', () => {
   test('says why there are no splits', async () => {
     const { press } = await openApp(newPhone([run({ userEntered: true })]));
     await press(/^Mon 4 May/);
-    expect(screen.getByText('This run was typed in, so it has no splits.')).toBeOnTheScreen();
+    expect(screen.getByText('No splits: this run was typed in.')).toBeOnTheScreen();
     expect(screen.queryByText('Average heart rate')).toBeNull();
   });
 
@@ -323,7 +323,9 @@ describe('run detail', () => {
     phone.health.denied = new Set(['distance', 'route']);
     const { press } = await openApp(phone);
     await press(/^Mon 4 May/);
-    expect(screen.getByText(/may not be allowed to read distance and routes/)).toBeOnTheScreen();
+    expect(screen.queryByText(/may not be allowed/)).toBeNull();
+    await press('Why?');
+    expect(screen.getByText(/may not be allowed to read it/)).toBeOnTheScreen();
   });
 
   test('counts another recording instead, and leaves a run out of bests until that is undone', async () => {
@@ -354,7 +356,7 @@ describe('run detail', () => {
     phone.health.delete(idOf(entries[0]));
     await meanwhile(app, () => phone.appState.change('active'));
     await endTransition(app);
-    expect(await screen.findByLabelText('Runs: 1')).toBeVisible();
+    expect((await screen.findAllByLabelText('Runs: 1')).at(-1)).toBeVisible();
     expect(screen.queryByText('Splits')).toBeNull();
     expect(screen.getByRole('alert')).toHaveTextContent('That run is no longer in Health.');
   });

@@ -1,6 +1,7 @@
 import { makeAutoObservable } from 'mobx';
 import type { BestStanding, Effort, RaceEstimates, RankedEffort, Rankings } from '../interfaces/bests';
 import type { Coverage } from '../interfaces/coverage';
+import type { Saving } from '../interfaces/problems';
 import type { Run } from '../interfaces/run';
 import type { BestDistance } from '../interfaces/summary';
 import type { Trend } from '../interfaces/trends';
@@ -8,8 +9,9 @@ import { ESTIMATE_DAYS, firstEstimateDay, MIN_LONG_RUN_M, raceEstimates } from '
 import { effortsOfRun, fastestRuns, progression, rank, yearlyBests } from '../modules/manyRuns/bests/rankings';
 import { standingsOf, untimedRuns } from '../modules/manyRuns/bests/standings';
 import { pointOfRun, recordTrend } from '../modules/manyRuns/trends/trend';
+import { longestOf, runsWithin } from '../modules/manyRuns/volume/totals';
 import { RECENT_WEEKS, recentWeeklyM } from '../modules/manyRuns/volume/weeklyMean';
-import { BEST_DISTANCES } from '../modules/oneRun/efforts/distances';
+import { BEST_DISTANCES, DISTANCES_M } from '../modules/oneRun/efforts/distances';
 import { CoverageStore } from './CoverageStore';
 import type { EntriesStore } from './EntriesStore';
 import { kept } from './kept';
@@ -82,6 +84,14 @@ export class BestsStore {
     });
   }
 
+  /** Whether a run that the estimates need, of 5 km or a long one, is among the locked ones. */
+  get lockedForEstimates(): { readonly any: boolean; readonly long: boolean } {
+    const { locked, horizon } = this.dependencies.runs;
+    const longestM =
+      longestOf(runsWithin(locked, { from: firstEstimateDay(horizon.today), to: horizon.today }))?.distanceM ?? 0;
+    return { any: longestM >= DISTANCES_M['5k'], long: longestM >= MIN_LONG_RUN_M };
+  }
+
   /** Sorted once, so that leaving a run out only filters. */
   private get withLeftOut(): Rankings {
     const { runs, summaries } = this.dependencies;
@@ -138,8 +148,7 @@ export class BestsStore {
     return Boolean(this.dependencies.runs.entryOf('leftOut', run));
   }
 
-  /** Resolves to the message to show when nothing was saved. */
-  setLeftOut(run: Run, isLeftOut: boolean): Promise<string | null> {
+  setLeftOut(run: Run, isLeftOut: boolean): Saving {
     const { runs, entries } = this.dependencies;
     return entries.save(() => ({ runEntries: runs.entriesFor('leftOut', run, Number(isLeftOut)) }));
   }

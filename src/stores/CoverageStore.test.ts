@@ -1,55 +1,42 @@
 import * as fc from 'fast-check';
 import { daysAgo, idOf, spans } from '../../tests/support/builders';
 import { gate, install, settle } from '../../tests/support/phone';
-import { formatHeldBests, formatProgress, NO_BEST_MESSAGES, rankLines } from '../modules/format/bests';
-import { covered } from '../modules/format/coverage';
-import { streakMeasures, usualWeekdaysText } from '../modules/format/habits';
+import { formatHeldBests, formatNoBest, formatProgress, formatRank } from '../modules/format/bests';
+import { streakMeasures } from '../modules/format/habits';
 import { measureText } from '../modules/format/measures';
 import { formatPeriodChange, yearHeadline } from '../modules/format/periods';
-import { formatPeerComparison, formatTakeaway } from '../modules/format/takeaways';
-import { typicalMeasure } from '../modules/format/trends';
+import { formatTakeaway } from '../modules/format/takeaways';
 
-const SAYS_WHAT_IT_COVERS = /latest \d|so far|analysed|locked|\d\+/i;
+const SAYS_WHAT_IT_COVERS = /latest \d|so far|lock|\d\+/i;
 
-/** Each claim that the app words about these runs or the whole history, by where it stands. */
+/** Each claim that carries its own coverage, by where it stands. The banner speaks for the rest of a tab. */
 function claimsOf(app, ids) {
-  const { bests, habits, overview, form, routes, runs, paceHeart } = app;
+  const { bests, habits, overview, form, runs } = app;
   const { whole, ofWorkouts } = app.coverage;
   const claims = {};
   for (const run of ids.map((id) => runs.visibleFor(id))) {
     const held = bests.heldBy(run);
     if (held.length > 0) claims[`medal ${run.id}`] = formatHeldBests(held, whole);
     for (const { distance, rank, of } of bests.rankedEffortsOf(run))
-      claims[`${distance} ${run.id}`] = rankLines(rank, of, whole).join(' ');
-    claims[`peers ${run.id}`] = formatPeerComparison(app.openRun(run.id).comparison, 'km');
+      claims[`${distance} ${run.id}`] = formatRank(rank, of, whole);
   }
   for (const { distance, best } of bests.standings) {
-    claims[`best ${distance}`] = best === 'notRun' ? NO_BEST_MESSAGES[best] : covered(best.run?.id ?? best, whole);
+    if (best === 'notRun') claims[`best ${distance}`] = formatNoBest(best, whole);
     const progress = best.run && formatProgress(bests.progressionOf(distance), bests.rankings[distance].length, whole);
     if (progress) claims[`progress ${distance}`] = progress;
   }
   for (const unit of ['week', 'month', 'year']) claims[unit] = formatPeriodChange(overview.periodOf(unit), 'km');
   for (const takeaway of overview.takeaways) {
     // Months that are named say what is covered.
-    if (takeaway.earlierMonths?.length !== 1 && takeaway.earlierMonths?.length !== 2)
-      claims[takeaway.kind] = formatTakeaway(takeaway, 'km');
+    if (!takeaway.earlierMonths) claims[takeaway.kind] = formatTakeaway(takeaway, 'km');
   }
   const streaks = streakMeasures(habits.frequency, ofWorkouts);
   const year = yearHeadline(form.lead, 'km');
-  paceHeart.trends.setRange('3months');
-  const pace = paceHeart.trends.of('pace');
   return {
     ...claims,
-    estimates: covered(
-      String(bests.estimates?.times.map(({ durationSec }) => durationSec) ?? ''),
-      bests.estimatesCoverage,
-    ),
-    routes: covered(routes.list.map((route) => route.runs.length).join(), whole),
     streak: measureText(streaks.current),
     longestStreak: measureText(streaks.longest),
-    usual: covered(usualWeekdaysText(habits.usualTimes), ofWorkouts),
     yearLead: `${measureText(year.measure)} ${year.note}`,
-    pace: pace && measureText(typicalMeasure('pace', pace, 'km', app.coverage.since(paceHeart.trends.firstDay))),
   };
 }
 

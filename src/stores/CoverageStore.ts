@@ -43,10 +43,10 @@ export class CoverageStore {
     return { paced, kindsOf, coverageSince: (day) => this.since(day) };
   }
 
-  /** Why no visible run has this kind. Locked runs are not read, so they may have it if Health has any. */
+  /** Why no visible run has this kind. Locked runs are not read, so nothing is known of them. */
   absenceOf(kind: DetailKind): Absence {
     const { isSoFar, latestRuns } = this.whole;
     if (isSoFar) return 'pending';
-    return latestRuns !== null && !this.sync.hiddenKinds.includes(kind) ? 'locked' : 'none';
+    return latestRuns !== null && !this.sync.hiddenKinds.includes(kind) ? 'notInLatest' : 'none';
   }
 }

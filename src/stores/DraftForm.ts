@@ -1,14 +1,15 @@
 import { action, computed, makeObservable, observableRef, runInAction } from 'mobx';
 import { equals, omit } from 'ramda';
+import type { Problem, Saving } from '../interfaces/problems';
 
-type Errors<Draft> = Partial<Record<keyof Draft, string>>;
+type Errors<Draft> = Partial<Record<keyof Draft, Problem>>;
 
 /** What is typed into an open form, and how its saving stands. */
 export abstract class DraftForm<Draft extends object> {
   draft: Draft;
   errors: Errors<Draft> = {};
   /** Why the last save or deletion did not go through. */
-  failure: string | null = null;
+  failure: Problem | null = null;
   state: 'editing' | 'saving' | 'done' = 'editing';
 
   protected constructor(private readonly initial: Draft) {
@@ -33,8 +34,8 @@ export abstract class DraftForm<Draft extends object> {
     this.errors = omit(Object.keys(fields) as (keyof Draft)[], this.errors) as Errors<Draft>;
   }
 
-  /** `save` resolves to the message to show when nothing was saved. A second tap while it runs does nothing. */
-  protected async finish(save: () => Promise<string | null>): Promise<void> {
+  /** `save` resolves to why nothing was saved. A second tap while it runs does nothing. */
+  protected async finish(save: () => Saving): Promise<void> {
     if (this.state !== 'editing') return;
     this.state = 'saving';
     const failure = await save();

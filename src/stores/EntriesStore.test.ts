@@ -20,7 +20,6 @@ import {
   settle,
 } from '../../tests/support/phone';
 import { formatLoss } from '../modules/format/entries';
-import { SAVE_FAILED } from '../modules/format/messages';
 import * as formats from '../modules/storage/entries/format';
 
 const LABEL = { name: 'Club "5 k"; 100% 🎉', note: 'שלום\nIt rained.', isRace: true };
@@ -134,7 +133,7 @@ test('a goal that cannot be read costs only itself, and the runner is told', asy
   inFile(entriesPath(phone), 'UPDATE goals SET distance_m = -1');
   const reopened = await launch(phone);
   expect(shownBy(reopened)).toEqual({ ...expected, goalM: null });
-  expect(formatLoss(reopened.entries.loss)).toMatch(/record of 1 goal was damaged/);
+  expect(formatLoss(reopened.entries.loss)).toMatch(/damaged file: 1 goal/);
 });
 
 test('entries.db holds no health figure, time of a run or coordinate', async () => {
@@ -266,7 +265,7 @@ test('a shoe whose date is unreadable costs only that row, and the runner is tol
   const app = await relaunch(phone, first);
   expect([shownBy(app), formatLoss(app.entries.loss)]).toEqual([
     expected,
-    'The app’s record of 1 shoe was damaged, and is lost. Everything else is kept.',
+    'Lost to a damaged file: 1 shoe. Everything else is kept.',
   ]);
   await app.entries.acknowledgeLoss();
   expect((await relaunch(phone, app)).entries.loss).toBeNull();
@@ -296,7 +295,7 @@ test('a file that cannot be read for now is left alone, and nothing is saved ove
     if (name === 'entries.db') throw new Error('disk I/O error');
   };
   const app = await relaunch(phone, first);
-  expect([app.entries.isUnreadable, await app.routes.rename(1, 'Lost')]).toEqual([true, { message: SAVE_FAILED }]);
+  expect([app.entries.isUnreadable, await app.routes.rename(1, 'Lost')]).toEqual([true, { cause: 'notSaved' }]);
   phone.sqlite.beforeStatement = null;
   await returnToApp(phone, app);
   expect([app.entries.isUnreadable, shownBy(app)]).toEqual([false, expected]);
@@ -313,7 +312,7 @@ test('a save that fails says so, and is never shown as done', async () => {
     await app.shoes.delete(1),
     await app.bests.setLeftOut(app.runs.visible[0], false),
   ];
-  expect([results, shownBy(app)]).toEqual([Array(3).fill(SAVE_FAILED), expected]);
+  expect([results, shownBy(app)]).toEqual([Array(3).fill({ cause: 'notSaved' }), expected]);
   phone.sqlite.beforeStatement = null;
   expect(shownBy(await relaunch(phone, app))).toEqual(expected);
 });

@@ -2,8 +2,8 @@ import { Mutex } from 'async-mutex';
 import { action, makeObservable, observableRef, observableShallow, runInAction } from 'mobx';
 import type { Entries, EntriesChange, RunEntryKind } from '../interfaces/entries';
 import type { EntriesLog } from '../interfaces/pipeline';
+import type { Saving } from '../interfaces/problems';
 import { logFailure } from '../modules/basics/failures/failureOf';
-import { SAVE_FAILED } from '../modules/format/messages';
 import type { Database } from '../modules/storage/database/Database';
 import { applyChange, isEmptyChange, NO_ENTRIES, withoutRepeats } from '../modules/storage/entries/applyChange';
 import { EntriesRepository } from '../modules/storage/entries/EntriesRepository';
@@ -57,12 +57,12 @@ export class EntriesStore implements EntriesLog {
 
   /**
    * Saves run one at a time, and each plans its change when its turn has come, so none undoes another.
-   * Resolves to the message to show when nothing was saved.
+   *
    */
-  save(plan: () => EntriesChange): Promise<string | null> {
+  save(plan: () => EntriesChange): Saving {
     return this.queue.runExclusive(async () => {
       const entries = await this.ensureLoaded();
-      if (!entries) return SAVE_FAILED;
+      if (!entries) return { cause: 'notSaved' };
       try {
         const change = withoutRepeats(plan(), entries);
         if (isEmptyChange(change)) return null;
@@ -72,7 +72,7 @@ export class EntriesStore implements EntriesLog {
       } catch (error) {
         logFailure('saving entries', error);
         await this.ensureLoaded();
-        return SAVE_FAILED;
+        return { cause: 'notSaved' };
       }
     });
   }
@@ -81,7 +81,7 @@ export class EntriesStore implements EntriesLog {
     this.isBehind = isBehind;
   }
 
-  acknowledgeLoss(): Promise<string | null> {
+  acknowledgeLoss(): Saving {
     return this.save(() => ({ acknowledgesLoss: true }));
   }
 

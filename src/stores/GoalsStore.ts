@@ -1,6 +1,7 @@
 import { makeAutoObservable } from 'mobx';
 import type { GoalUnit } from '../interfaces/entries';
 import type { GoalProgress, YearOutlook } from '../interfaces/goals';
+import type { Saving } from '../interfaces/problems';
 import { parseDistanceM } from '../modules/format/typedDistance';
 import { progressOf, yearOutlookOf } from '../modules/manyRuns/goals/goals';
 import { periodOf } from '../modules/manyRuns/volume/periods';
@@ -16,7 +17,6 @@ interface Dependencies {
   readonly entries: EntriesStore;
 }
 
-/** Each change resolves to the message to show when nothing was saved. */
 export class GoalsStore {
   constructor(private readonly dependencies: Dependencies) {
     makeAutoObservable<this, 'dependencies'>(this, { dependencies: false });
@@ -37,15 +37,15 @@ export class GoalsStore {
     return goalM === null ? null : progressOf(unit, goalM, periodOf(visible, unit, horizon));
   }
 
-  async set(unit: GoalUnit, typed: string): Promise<string | null> {
+  async set(unit: GoalUnit, typed: string): Saving {
     const { entries, settings } = this.dependencies;
     const { value: distanceM, error } = parseDistanceM(typed, this.distanceOf(unit), settings.units);
     if (error !== undefined) return error;
-    if (distanceM === null || distanceM < MIN_GOAL_M) return 'Enter a distance of 1 or more.';
+    if (distanceM === null || distanceM < MIN_GOAL_M) return { cause: 'smallGoal' };
     return entries.save(() => ({ goals: [{ unit, distanceM }] }));
   }
 
-  remove(unit: GoalUnit): Promise<string | null> {
+  remove(unit: GoalUnit): Saving {
     return this.dependencies.entries.save(() => ({ goals: [{ unit, distanceM: null }] }));
   }
 }

@@ -1,5 +1,6 @@
 import { makeObservable } from 'mobx';
 import type { RunEdit, RunLabel } from '../interfaces/entries';
+import type { Saving } from '../interfaces/problems';
 import type { Run } from '../interfaces/run';
 import { nextNumber } from '../modules/basics/maths/nextNumber';
 import { EntriesStore } from './EntriesStore';
@@ -28,8 +29,7 @@ export class LabelsStore {
     return { name, note, isRace: Boolean(this.runs.entryOf('race', run)) };
   }
 
-  /** Resolves to the message to show when nothing was saved. */
-  save(run: Run, { name, note, isRace }: RunEdit): Promise<string | null> {
+  save(run: Run, { name, note, isRace }: RunEdit): Saving {
     const { runs, entries } = this;
     return entries.save(() => {
       // A duplicate may have taken its place while the runner typed.

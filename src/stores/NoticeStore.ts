@@ -1,10 +1,11 @@
 import { makeAutoObservable, observableRef } from 'mobx';
 import type { Clock } from '../interfaces/ports';
+import type { News, Saving } from '../interfaces/problems';
 
 const SHOWN_MS = 8000;
 
 interface Notice {
-  readonly message: string;
+  readonly news: News;
   readonly isTrue: () => boolean;
 }
 
@@ -26,9 +27,9 @@ export class NoticeStore {
   }
 
   /** It goes after a while, or as soon as it stops being true. */
-  show(message: string, isTrue = () => true): void {
+  show(news: News, isTrue = () => true): void {
     this.dismiss();
-    this.latest = { message, isTrue };
+    this.latest = { news, isTrue };
     this.cancelTimer = this.clock.after(SHOWN_MS, () => this.dismiss());
   }
 
@@ -38,7 +39,7 @@ export class NoticeStore {
   }
 
   /** Shows why a save failed. Resolves to whether it went through. */
-  async ifFailed(saving: Promise<string | null>): Promise<boolean> {
+  async ifFailed(saving: Saving): Promise<boolean> {
     const failure = await saving;
     if (failure !== null) this.show(failure);
     return failure === null;

@@ -1,9 +1,9 @@
 import { makeAutoObservable, runInAction } from 'mobx';
 import type { Effort } from '../interfaces/bests';
 import type { NotificationPermission, NotificationsPort } from '../interfaces/notifications';
+import type { Saving } from '../interfaces/problems';
 import { logFailure } from '../modules/basics/failures/failureOf';
 import { formatNewBests } from '../modules/format/bests';
-import { NOTIFICATIONS_FAILED } from '../modules/format/messages';
 import { CoverageStore } from './CoverageStore';
 import type { SettingsStore } from './SettingsStore';
 
@@ -54,15 +54,14 @@ export class NotificationsStore {
     }
   }
 
-  /** Resolves to the message to show when nothing was saved. */
-  async setOn(isOn: boolean): Promise<string | null> {
+  async setOn(isOn: boolean): Saving {
     const { port, settings } = this.dependencies;
     try {
       const permission = isOn ? await port.requestPermission() : this.permission;
       runInAction(() => (this.permission = permission));
     } catch (error) {
       logFailure('asking for permission to notify', error);
-      return NOTIFICATIONS_FAILED;
+      return { cause: 'notifyFailed' };
     }
     return settings.save({ notifyBests: isOn && this.permission !== 'undetermined', notifyWasOffered: true });
   }

@@ -15,8 +15,8 @@ import {
   runOf,
   settle,
 } from '../../tests/support/phone';
-import { measureText } from '../modules/format/measures';
-import { routeHeadline } from '../modules/format/trends';
+import { formatProblem } from '../modules/format/problems';
+import { formatChange } from '../modules/format/trends';
 import { Matcher } from '../modules/manyRuns/routes/matching';
 
 const GROUNDS = [square(), square(-1), square(1, -1)].map((corners) => along(corners));
@@ -44,7 +44,8 @@ test.each([
   [`'); DROP TABLE routes; --`, null],
 ])('the name %j gives the message %j', async (name, message) => {
   const { phone, app } = await install([daysAgo(4, EAST), daysAgo(5, EAST)]);
-  expect(await app.routes.rename(1, name)).toEqual(message && { message });
+  const problem = await app.routes.rename(1, name);
+  expect(problem && formatProblem(problem)).toBe(message);
   expect(routesOf(await relaunch(phone, app))).toEqual([`${message ? 'Route 1' : name}: 2`]);
 });
 
@@ -166,7 +167,7 @@ test('a route’s line runs through gaps of months, and its headline gives the c
   const { app } = await install(paces.map((secPerKm, index) => daysAgo(60 * index, along(square(), { secPerKm }))));
   const trend = app.routes.paceTrendOf(app.routes.list[0]);
   expect(trend.lines.map((line) => line.length)).toEqual([6]);
-  expect(measureText(routeHeadline(trend, 'km', app.coverage.whole).measure)).toBe('1:05/km faster');
+  expect(formatChange('pace', trend, 'km', app.coverage.whole)).toMatch(/^1:05\/km faster than in /);
 });
 
 test('a named route stays in the picker without a run, and keeps its ground under a run that is assigned by hand', async () => {

@@ -1,13 +1,13 @@
 import { makeAutoObservable } from 'mobx';
 import type { Outline } from '../interfaces/details';
 import type { RouteEntry } from '../interfaces/entries';
-import type { Ground, NameRefusal, NoRankReason, Route } from '../interfaces/routes';
+import type { Saving } from '../interfaces/problems';
+import type { Ground, NoRankReason, Route } from '../interfaces/routes';
 import type { Run } from '../interfaces/run';
 import type { Trend } from '../interfaces/trends';
 import { logFailure } from '../modules/basics/failures/failureOf';
 import { parseName } from '../modules/basics/input/names';
 import { addTo } from '../modules/basics/maths/addTo';
-import { formatNameTaken } from '../modules/format/routes';
 import { describeRoute, whyNoRank } from '../modules/manyRuns/routes/describeRoute';
 import { groundsOf, NO_ROUTE, standingRoutes } from '../modules/manyRuns/routes/grounds';
 import { hasLengthOf } from '../modules/manyRuns/routes/matching';
@@ -31,7 +31,7 @@ interface Dependencies {
   readonly cache: Cache;
 }
 
-/** The routes as they stand, and the runner's changes to them. Each change resolves to the message to show when nothing was saved. */
+/** The routes as they stand, and the runner's changes to them. */
 export class RoutesStore {
   constructor(private readonly dependencies: Dependencies) {
     makeAutoObservable<this, 'dependencies' | 'standing' | 'names' | 'all'>(this, {
@@ -146,21 +146,19 @@ export class RoutesStore {
     return sparseTrend(pointsOfRuns(runs, (run) => (hasRank.has(run) ? paceSecPerKm(run) : null)));
   }
 
-  /** Resolves to null once the name is saved. */
-  async rename(number: number, typed: string): Promise<NameRefusal | null> {
+  async rename(number: number, typed: string): Saving {
     const { value: name, error } = parseName(typed);
-    if (error !== undefined) return { message: error };
+    if (error !== undefined) return error;
     if (name === this.names.get(number)) return null;
     const holderNumber = holderOf(name, number, this.names);
     if (holderNumber !== null) {
       const holder = this.all.find((route) => route.number === holderNumber);
-      return { message: formatNameTaken(name, holder !== undefined), holder };
+      return { cause: 'nameTaken', name, holder: holder ?? null };
     }
-    const message = await this.change((route) => (route.number === number ? { ...route, name } : null));
-    return message === null ? null : { message };
+    return this.change((route) => (route.number === number ? { ...route, name } : null));
   }
 
-  merge(number: number, intoNumber: number): Promise<string | null> {
+  merge(number: number, intoNumber: number): Saving {
     return this.change((route) => {
       const [from, into] = [number, intoNumber].map((known) => this.standing.get(known));
       return into && from && from !== into && this.standing.get(route.number) === from
@@ -170,13 +168,13 @@ export class RoutesStore {
   }
 
   /** Its runs keep their entries, and so count as assigned to none. */
-  delete(number: number): Promise<string | null> {
+  delete(number: number): Saving {
     const deletedDay = this.dependencies.runs.horizon.today;
     return this.change((route) => (route.number === number ? { ...route, isDeleted: true, deletedDay } : null));
   }
 
   /** Null removes the run from its route. */
-  assign(run: Run, number: number | null): Promise<string | null> {
+  assign(run: Run, number: number | null): Saving {
     const { runs, entries } = this.dependencies;
     return entries.save(() => ({ runEntries: runs.entriesFor('assignedRoute', run, number) }));
   }
@@ -188,7 +186,7 @@ export class RoutesStore {
     return this.standing.get(number ?? NO_ROUTE) ?? null;
   }
 
-  private change(changed: (route: RouteEntry) => RouteEntry | null): Promise<string | null> {
+  private change(changed: (route: RouteEntry) => RouteEntry | null): Saving {
     const { entries } = this.dependencies;
     return entries.save(() => ({ routes: entries.routes.map(changed).filter((route) => route !== null) }));
   }

@@ -4,6 +4,7 @@ import type { HeartRateCourse, RunAnalysis } from '../interfaces/curve';
 import type { Outline, Profile, Splits, StoredDetail } from '../interfaces/details';
 import type { Failure } from '../interfaces/health';
 import type { Halves, Lap, Session } from '../interfaces/laps';
+import type { Saving } from '../interfaces/problems';
 import type { NoPaceReason, Run } from '../interfaces/run';
 import type { FormFigures } from '../interfaces/summary';
 import { logFailure } from '../modules/basics/failures/failureOf';
@@ -89,6 +90,12 @@ export class RunDetailStore {
 
   get heartRateCourse(): HeartRateCourse | null {
     return this.analysis?.heartRate.course ?? null;
+  }
+
+  /** It has readings, but too few to stand for the run. */
+  get hasStrayHeartRate(): boolean {
+    const hasReadings = Boolean(this.detail?.records.heartRate?.count) && this.noPaceReason !== 'leftRunning';
+    return hasReadings && this.analysis?.heartRate.avgHr === null && this.heartRateCourse === null;
   }
 
   /** Null without heart rate, and until their limits are set. */
@@ -191,8 +198,7 @@ export class RunDetailStore {
     return this.analysis && sessionOf(this.analysis, this.laps);
   }
 
-  /** Resolves to the message to show when nothing was saved. */
-  dismissSession(isDismissed: boolean): Promise<string | null> {
+  dismissSession(isDismissed: boolean): Saving {
     const { runs, entries } = this.dependencies;
     const { run } = this;
     return entries.save(() => ({ runEntries: run ? runs.entriesFor('notIntervals', run, Number(isDismissed)) : [] }));

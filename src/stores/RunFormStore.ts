@@ -1,8 +1,8 @@
 import { action, makeObservable } from 'mobx';
 import type { RunEdit } from '../interfaces/entries';
+import type { Parsed } from '../interfaces/problems';
 import type { Run } from '../interfaces/run';
 import { parseName, parseNote } from '../modules/basics/input/names';
-import type { Parsed } from '../modules/basics/input/numbers';
 import { DraftForm } from './DraftForm';
 import { LabelsStore } from './LabelsStore';
 

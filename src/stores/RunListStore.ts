@@ -3,8 +3,10 @@ import { memoizeWith } from 'ramda';
 import type { RunListItem, RunListSummary, RunOrder, RunScope } from '../interfaces/analysis';
 import type { Coverage } from '../interfaces/coverage';
 import type { Run, RunKind } from '../interfaces/run';
-import { yearOf } from '../modules/basics/calendar/days';
+import { monthOf, yearOf } from '../modules/basics/calendar/days';
 import { addTo } from '../modules/basics/maths/addTo';
+import { formatLongMonth } from '../modules/format/dates';
+import { kindFilter, kindMark } from '../modules/format/kinds';
 import { RUN_KINDS } from '../modules/manyRuns/counting/kinds';
 import { byMonth, sorted } from '../modules/manyRuns/runList/runList';
 import { folded, wordsOf } from '../modules/manyRuns/runList/search';
@@ -116,11 +118,14 @@ export class RunListStore {
 
   /** What each run can be found by. */
   private get texts(): ReadonlyMap<Run, string> {
-    const { labels, routes, shoes } = this.dependencies;
+    const { labels, routes, shoes, summaries } = this.dependencies;
     const fold = memoizeWith((text) => text, folded);
+    const monthName = memoizeWith(String, formatLongMonth);
+    const kindWords = memoizeWith(String, (kind: RunKind) => `${kindMark(kind)} ${kindFilter(kind)}`);
     const textOf = (run: Run) => {
       const label = labels.of(run);
-      return [label?.name, label?.note, routes.nameOf(run), shoes.of(run)?.name]
+      const kinds = summaries.kindsOf(run).map(kindWords);
+      return [label?.name, label?.note, routes.nameOf(run), shoes.of(run)?.name, monthName(monthOf(run.day)), ...kinds]
         .map((text) => fold(text ?? ''))
         .join('\n');
     };

@@ -2,6 +2,7 @@ import { makeAutoObservable, observableRef } from 'mobx';
 import type { Horizon } from '../interfaces/analysis';
 import type { RunEntry, RunEntryKind } from '../interfaces/entries';
 import type { RunLog } from '../interfaces/pipeline';
+import type { Saving } from '../interfaces/problems';
 import type { CountedRuns, Day, Run, StoredRun } from '../interfaces/run';
 import { DAY_MS } from '../modules/basics/calendar/days';
 import { countedRuns } from '../modules/manyRuns/counting/countedRuns';
@@ -156,8 +157,8 @@ export class RunsStore implements RunLog {
     return takers.map(({ id }) => ({ kind, runId: id, value }));
   }
 
-  /** Has a duplicate count in place of the run that beat it. Resolves to the message to show when nothing was saved. */
-  choose(duplicate: Run): Promise<string | null> {
+  /** Has a duplicate count in place of the run that beat it. */
+  choose(duplicate: Run): Saving {
     return this.dependencies.entries.save(() => {
       const ids = this.recordingsOf(this.countedFor(duplicate.id) ?? duplicate).map(({ id }) => id);
       return { runEntries: ids.map((runId) => ({ kind: 'chosen', runId, value: Number(runId === duplicate.id) })) };

@@ -1,6 +1,7 @@
 import { run } from '../../tests/support/builders';
 import { mayLog } from '../../tests/support/log';
 import { install, launch, newPhone, relaunch } from '../../tests/support/phone';
+import { formatProblem } from '../modules/format/problems';
 
 const settingsOf = ({ settings }) => [settings.units, settings.maxHr];
 
@@ -54,7 +55,7 @@ test.each(['99', '231', '250', '', ' ', '185.5', '185,5', '-185', '1e2', '0xB9',
   async (text) => {
     const { phone, app } = await install([]);
     await app.settings.setMaxHr('190');
-    expect(await app.settings.setMaxHr(text)).toContain('100–230');
+    expect(formatProblem(await app.settings.setMaxHr(text))).toContain('100–230');
     expect([app.settings.maxHr, (await relaunch(phone, app)).settings.maxHr]).toEqual([190, 190]);
   },
 );
@@ -63,7 +64,7 @@ test('a failed save is reported, and not shown as saved', async () => {
   mayLog(/full/);
   const { phone, app } = await install([]);
   jest.spyOn(phone.storage, 'setItem').mockRejectedValue(new Error('full'));
-  expect(await app.settings.setUnits('mi')).toContain('couldn’t be saved');
+  expect(formatProblem(await app.settings.setUnits('mi'))).toContain('couldn’t be saved');
   expect(app.settings.units).toBe('km');
 });
 

@@ -1,12 +1,11 @@
 import { makeAutoObservable, observableRef } from 'mobx';
+import type { Saving } from '../interfaces/problems';
 import type { Settings, SettingsPort, Units, ZoneMethod } from '../interfaces/settings';
 import type { TrendRange } from '../interfaces/trends';
 import { logFailure } from '../modules/basics/failures/failureOf';
-import { SAVE_FAILED } from '../modules/format/messages';
 import { isValidMaxHr, MAX_MAX_HR, MIN_MAX_HR, parseBpm } from '../modules/oneRun/heartRate/maxHr';
 import { parseLimits } from '../modules/oneRun/heartRate/zoneLimits';
 
-/** Each change resolves to the message to show when nothing was saved. */
 export class SettingsStore implements Settings {
   units: Units = 'km';
   maxHr: number | null = null;
@@ -26,29 +25,27 @@ export class SettingsStore implements Settings {
     this.show(await this.port.load());
   }
 
-  setUnits(units: Units): Promise<string | null> {
+  setUnits(units: Units): Saving {
     return this.save({ units });
   }
 
-  async setMaxHr(text: string): Promise<string | null> {
+  async setMaxHr(text: string): Saving {
     const maxHr = parseBpm(text);
-    return isValidMaxHr(maxHr)
-      ? this.save({ maxHr })
-      : `Enter a whole number in the range ${MIN_MAX_HR}–${MAX_MAX_HR}.`;
+    return isValidMaxHr(maxHr) ? this.save({ maxHr }) : { cause: 'bpmRange', least: MIN_MAX_HR, most: MAX_MAX_HR };
   }
 
-  async setOwnLimits(texts: readonly string[]): Promise<string | null> {
+  async setOwnLimits(texts: readonly string[]): Saving {
     const { value, error } = parseLimits(texts);
     return error ?? this.save({ ownLimitsBpm: value, zoneMethod: 'own' });
   }
 
-  async save(change: Partial<Settings>): Promise<string | null> {
+  async save(change: Partial<Settings>): Saving {
     try {
       this.show(await this.port.update(change));
       return null;
     } catch (error) {
       logFailure('saving the settings', error);
-      return SAVE_FAILED;
+      return { cause: 'notSaved' };
     }
   }
 

@@ -16,6 +16,7 @@ import {
 } from '../../tests/support/phone';
 import { addDays } from '../modules/basics/calendar/days';
 import { formatDistance } from '../modules/format/measures';
+import { formatProblem } from '../modules/format/problems';
 import { formatMove, wearLines } from '../modules/format/shoes';
 
 const wearOf = (app) => app.shoes.wear.map(({ distanceM }) => distanceM);
@@ -214,6 +215,7 @@ describe('the form', () => {
     ['300 miles', 482_803.2],
     ['400mi', 643_737.6],
     ['1 000', 1_000_000],
+    ['1,000', 1_000_000],
     ['1,000.5', 1_000_500],
     ['1.000,5', 1_000_500],
     ['0,125', 125],
@@ -224,8 +226,7 @@ describe('the form', () => {
   });
 
   test.each([
-    ['limit', '1,000', '“1,000” can be read in two ways. Type 1000, or 1.'],
-    ['limit', '1.000', 'two ways'],
+    ['limit', '1.000', '“1.000” can be read in two ways. Type 1000, or 1.'],
     ['limit', '0', 'above zero'],
     ['limit', '310.686', '“310.686” can be read in two ways. Type 310.69.'],
     ['limit', '400 yards', 'Enter a number'],
@@ -241,7 +242,7 @@ describe('the form', () => {
     const form = app.editShoe();
     form.change({ name: 'Pegasus', [field]: text });
     await form.submit();
-    expect([form.errors[field], form.draft[field], app.entries.shoes]).toEqual([
+    expect([formatProblem(form.errors[field]), form.draft[field], app.entries.shoes]).toEqual([
       expect.stringContaining(reason),
       text,
       [],

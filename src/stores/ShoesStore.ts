@@ -2,6 +2,7 @@ import { makeAutoObservable } from 'mobx';
 import { uniqBy } from 'ramda';
 import type { Shoe } from '../interfaces/entries';
 import type { ShoeDraft, ShoeMove, ShoeWear } from '../interfaces/habits';
+import type { Saving } from '../interfaces/problems';
 import type { Day, Run } from '../interfaces/run';
 import { nextNumber } from '../modules/basics/maths/nextNumber';
 import { shoeLabel } from '../modules/format/shoes';
@@ -23,7 +24,6 @@ interface Dependencies {
   readonly entries: EntriesStore;
 }
 
-/** Each change resolves to the message to show when nothing was saved. */
 export class ShoesStore {
   constructor(private readonly dependencies: Dependencies) {
     makeAutoObservable<this, 'dependencies' | 'worn'>(this, { dependencies: false, of: false, wear: kept, worn: kept });
@@ -101,24 +101,24 @@ export class ShoesStore {
   }
 
   /** A null id adds a pair. */
-  save(id: number | null, fields: ShoeFields): Promise<string | null> {
+  save(id: number | null, fields: ShoeFields): Saving {
     const { entries } = this.dependencies;
     return entries.save(() => ({ shoes: savedShoes(id ?? this.freeId(), fields, entries.shoes, this.today) }));
   }
 
-  setRetired(id: number, isRetired: boolean): Promise<string | null> {
+  setRetired(id: number, isRetired: boolean): Saving {
     return this.dependencies.entries.save(() => {
       const shoe = this.find(id);
       return { shoes: shoe ? [withRetired(shoe, isRetired, this.today)] : [] };
     });
   }
 
-  delete(id: number): Promise<string | null> {
+  delete(id: number): Saving {
     return this.dependencies.entries.save(() => ({ deletedShoeId: id }));
   }
 
   /** Null takes the run's shoe off. */
-  assign(run: Run, id: number | null): Promise<string | null> {
+  assign(run: Run, id: number | null): Saving {
     const { runs, entries } = this.dependencies;
     return entries.save(() => ({ runEntries: runs.entriesFor('shoe', run, id) }));
   }

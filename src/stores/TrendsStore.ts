@@ -1,6 +1,7 @@
 import { makeAutoObservable, type IComputedValue } from 'mobx';
 import { mapObjIndexed } from 'ramda';
 import type { Absence } from '../interfaces/coverage';
+import type { Saving } from '../interfaces/problems';
 import type { Day, KindsOf } from '../interfaces/run';
 import type { RangeSetting } from '../interfaces/settings';
 import type { AbsentMetrics, Metric, Trend, TrendPoint, TrendRange } from '../interfaces/trends';
@@ -78,7 +79,7 @@ export class TrendsStore<Name extends Metric> {
   }
 
   /** It shows at once. Resolves to the message to show when it was not saved. */
-  setRange(range: TrendRange): Promise<string | null> {
+  setRange(range: TrendRange): Saving {
     this.chosen = range;
     return this.dependencies.settings.save({ [this.dependencies.setting]: range });
   }

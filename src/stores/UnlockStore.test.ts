@@ -1,6 +1,7 @@
 import { dailyRuns, DAY } from '../../tests/support/builders';
 import { APP_STORE, mayLog } from '../../tests/support/log';
 import { gate, install, launch, newPhone, nextTick, relaunch, returnToApp } from '../../tests/support/phone';
+import { formatNews } from '../modules/format/problems';
 
 const installLocked = () => install(dailyRuns(25));
 const callsTo = (phone, name) => phone.appStore.calls.filter((call) => call === name).length;
@@ -236,7 +237,10 @@ test.each([
     close();
     answer(phone.appStore);
     await nextTick();
-    expect([app.unlock.unlocked, app.notices.current?.message]).toEqual([unlocked, expect.stringMatching(message)]);
+    expect([app.unlock.unlocked, formatNews(app.notices.current.news)]).toEqual([
+      unlocked,
+      expect.stringMatching(message),
+    ]);
   },
 );
 
@@ -252,5 +256,8 @@ test('leaving the sheet frees the buttons from a restore that hangs, and its lat
   expect(app.unlock.busyWith).toBeNull();
   slowAnswer.open();
   await restoring;
-  expect([app.unlock.unlocked, app.notices.current?.message]).toEqual([true, 'Unlocked. Every run now counts.']);
+  expect([app.unlock.unlocked, formatNews(app.notices.current.news)]).toEqual([
+    true,
+    'Unlocked. Every run now counts.',
+  ]);
 });

@@ -2,7 +2,6 @@ import { makeAutoObservable, observableRef, runInAction } from 'mobx';
 import type { Ports } from '../interfaces/ports';
 import type { Offer, PurchaseOutcome } from '../interfaces/purchases';
 import { DAY_MS } from '../modules/basics/calendar/days';
-import { PURCHASE_MESSAGES } from '../modules/format/messages';
 import type { NoticeStore } from './NoticeStore';
 import type { SettingsStore } from './SettingsStore';
 
@@ -118,7 +117,7 @@ export class UnlockStore {
     this.lastOutcome = outcome;
     const { unlocked } = this;
     if (this.watchers === 0 && outcome !== 'cancelled')
-      this.notices.show(PURCHASE_MESSAGES[outcome], () => this.unlocked === unlocked);
+      this.notices.show({ cause: 'purchase', outcome }, () => this.unlocked === unlocked);
     if (outcome === 'awaitingApproval') await this.settings.save({ approvalAskedAtMs: this.ports.clock.nowMs() });
   }
 

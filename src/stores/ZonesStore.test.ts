@@ -1,6 +1,7 @@
 import { range } from 'ramda';
 import { DAY, daysAgo, NOW, readings } from '../../tests/support/builders';
 import { addRuns, install, queryCount, relaunch, zoneTimes } from '../../tests/support/phone';
+import { formatProblem } from '../modules/format/problems';
 
 const holding = (days, bpm) =>
   daysAgo(days, { samples: { heartRate: readings(0, 1500, 5, (atSec) => (atSec >= 600 && atSec < 630 ? bpm : 150)) } });
@@ -38,7 +39,7 @@ test.each([
   ['100 120.5 140 160 180', 'Z2 needs a whole number in the range 40–230.'],
 ])('the limits %s are refused with the reason', async (typed, message) => {
   const { app } = await install([]);
-  expect([await app.settings.setOwnLimits(typed.split(' ')), app.zones.limits]).toEqual([message, null]);
+  expect([formatProblem(await app.settings.setOwnLimits(typed.split(' '))), app.zones.limits]).toEqual([message, null]);
 });
 
 test('runs that held 208, 195 and 194 suggest 195, from 10 runs in the year up to the latest, and apply nothing', async () => {

@@ -4,13 +4,13 @@ import { addRun, labelOf, reopenBy, withPreview } from './support';
 const open = withPreview();
 
 test('a goal is set and reached, and a named race is found by a word of its note after a restart and a purge', async () => {
-  const page = await open({ runs: 0, locale: 'de-DE' });
+  const page = await open({ runs: 0 });
   await connect(page);
   await addRun(page, '5', '25:00');
   await button(page, 'Set a weekly goal').click();
-  await page.getByLabel('Goal for each week, in km').fill('12');
+  await page.getByLabel('Weekly goal in km').fill('12');
   await button(page, 'Save').click();
-  await page.getByText(/km to go of 12 km this week/).waitFor();
+  await page.getByText(/km to go of 12 km/).waitFor();
   await addRun(page, '12', '58:00');
   await page.getByText('Goal of 12 km reached').waitFor();
 

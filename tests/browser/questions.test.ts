@@ -22,13 +22,13 @@ test('on 2,000 runs, each of a runner’s five questions takes at most three tap
   }
   const group = (name) => page.getByRole('group', { name });
 
-  await answers([], page.getByText(/(ahead of|behind|same as) last week by|your four weeks before$/));
-  await answers([radio(page, 'This year')], page.getByText(/(ahead of|behind|same as) last year by|the year before$/));
+  await answers([], page.getByText(/By this time last week|your four weeks before/));
+  await answers([radio(page, 'This year')], page.getByText(/By this time last year|the year before/));
   await answers(
     [button(page, 'All runs'), radio(page, 'Longest'), runRows(page)],
     group(`Distance: ${formatDistance(longestM, 'km')}`),
   );
-  await answers([runRows(page)], page.getByText(/is typical of your \d+ runs of about this length/));
+  await answers([runRows(page)], page.getByText(/similar recent runs/));
   await answers([tab(page, 'Bests & Routes')], group(/^10 km: \d\d:\d\d/));
 
   // A run of 14 months ago: its year, a scroll to its month, and the run.
@@ -36,8 +36,8 @@ test('on 2,000 runs, each of a runner’s five questions takes at most three tap
   const [month, year] = [then.toLocaleString('en', { month: 'short', timeZone: 'UTC' }), String(then.getUTCFullYear())];
   await button(page, 'All runs').click();
   await radio(page, year).click();
-  const row = button(page, new RegExp(`^\\w{3} \\d+ ${month} ${year},`));
+  const row = button(page, new RegExp(`^\\w{3} \\d+ ${month}t? ${year},`));
   while ((await row.count()) === 0) await page.getByTestId('run-list').evaluate((list) => list.scrollBy(0, 600));
-  await answers([row], page.getByRole('heading', { name: new RegExp(`day \\d+ ${month}\\w* ${year}`) }));
+  await answers([row], page.getByRole('heading', { name: new RegExp(`\\d+ ${month}\\w* ${year}`) }));
   expect(await page.getByRole('button').count()).toBeLessThan(60);
 }, 300_000);

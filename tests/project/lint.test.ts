@@ -36,6 +36,12 @@ test.each([
     `${reexports('../stores/RunsStore', '../modules/oneRun/workout/limits')}\nfetch('/');`,
     [PATHS, 'no-restricted-syntax'],
   ],
+  ['components/text/Badge.tsx', 'export const A = () => <>Fastest</>;', ['no-restricted-syntax']],
+  [
+    'pages/navigation.ts',
+    'export const a = (n: number) => [`${n} runs`, "No pace"];',
+    Array(2).fill('no-restricted-syntax'),
+  ],
 ])('ESLint keeps src/%s within its bounds', (file, code, rules) => {
   expect(brokenRules(`src/${file}`, code)).toEqual(rules);
 });

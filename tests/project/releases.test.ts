@@ -34,7 +34,7 @@ const rounded = (value) =>
   JSON.parse(JSON.stringify(value, (_, item) => (typeof item === 'number' ? Number(item.toFixed(4)) : item)));
 
 /** What the changelog names as changed since a release showed it. */
-const WORKED_OUT_ANEW = { '0.1.0': ['takeaways'], '0.2.0': ['takeaways', 'estimatesSec'] };
+const WORKED_OUT_ANEW = { '0.1.0': ['takeaways'], '0.2.0': ['takeaways', 'estimatesSec'], '0.3.0': ['takeaways'] };
 
 const read = (version, name) => JSON.parse(readFileSync(join(RELEASES, version, name), 'utf8'));
 

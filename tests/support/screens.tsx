@@ -39,7 +39,7 @@ export async function reopenApp(phone, app, whileClosed = () => undefined) {
   return openApp(phone);
 }
 
-export const runRows = () => screen.queryAllByRole('button', { name: /^\w{3} \d+ \w{3} \d{4},/ });
+export const runRows = () => screen.queryAllByRole('button', { name: /^\w{3} \d+ \w{3,4} \d{4},/ });
 
 export const labelsOf = (elements) => elements.map(({ props }) => props.accessibilityLabel ?? props['aria-label']);
 
@@ -84,3 +84,11 @@ export function holdPass(phone, entries) {
   phone.health.beforeQuery = (_, uuid) => (ids.includes(uuid) ? held.opened : undefined);
   return held.open;
 }
+
+/** Expects each text, or a text that matches each pattern. */
+export const shows = (...expected) =>
+  expect(texts()).toEqual(
+    expect.arrayContaining(expected.map((each) => (each instanceof RegExp ? expect.stringMatching(each) : each))),
+  );
+
+export const lacks = (pattern) => expect(texts().filter((text) => pattern.test(text))).toEqual([]);

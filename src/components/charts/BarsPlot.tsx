@@ -1,11 +1,11 @@
 import { Fragment, memo } from 'react';
 import { View } from 'react-native';
+import { formatNumber } from '../../modules/format/numbers';
 // By its path, which keeps the library's other charts out of the bundle.
 import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
 import { useTheme } from 'styled-components/native';
 import type { Bar, PeriodUnit } from '../../interfaces/analysis';
 import { formatMonthName } from '../../modules/format/dates';
-import { formatNumber } from '../../modules/format/measures';
 import { CentredLabel } from './Axes';
 
 const PLOT_HEIGHT = 120;
@@ -27,7 +27,7 @@ function labelsOf(page: readonly Bar[], index: number, unit: PeriodUnit, isNarro
     at < page.length && page[at].from.slice(0, length) !== page[at - 1].from.slice(0, length);
   // The first bar is marked too, unless the next mark would run into it.
   const isMarked = index > 0 ? begins(index) : !isNarrow || !(begins(1) || (unit === 'week' && begins(2)));
-  if (unit === 'month') return [formatMonthName(from).slice(0, isNarrow ? 1 : 3), isMarked && year];
+  if (unit === 'month') return [formatMonthName(from, isNarrow ? 'narrow' : 'short'), isMarked && year];
   const hasYear = index === 0 || from.slice(5, 7) === '01';
   return [String(Number(from.slice(8))), isMarked && formatMonthName(from) + (hasYear ? ` ’${year.slice(2)}` : '')];
 }

@@ -3,9 +3,9 @@ import { useCallback, useMemo, useState } from 'react';
 import type { Bar, PeriodUnit } from '../../interfaces/analysis';
 import type { Units } from '../../interfaces/settings';
 import { formatPeriod, formatShortMonth } from '../../modules/format/dates';
-import { formatGoal } from '../../modules/format/goals';
-import { formatCount, formatDistance } from '../../modules/format/measures';
+import { formatDistance, formatRoundDistance, formatRuns } from '../../modules/format/measures';
 import { inUnits } from '../../modules/format/units';
+import { dotted, t } from '../../modules/format/words';
 import { Pager } from '../controls/Button';
 import { Column, Row } from '../layout/flex';
 import { Caption } from '../text/messages';
@@ -71,12 +71,16 @@ export function PeriodBars({ bars, unit, shows, units, goalM = null, onOpen }: P
 
   /** The figure that the bars show, then the other one. */
   function figuresOf(bar: Bar): string[] {
-    const figures = [formatDistance(bar.distanceM, units, 1), formatCount(bar.runs, 'run')];
+    const figures = [formatDistance(bar.distanceM, units, 1), formatRuns(bar.runs)];
     return shows === 'runs' ? figures.reverse() : figures;
   }
-  const spoken = (bar: Bar) => `${formatPeriod(bar, unit)}${bar.partial ? ' (partial)' : ''}: ${figuresOf(bar)[0]}`;
+  const spoken = (bar: Bar) =>
+    `${bar.partial ? t('{period} (partial)', { period: formatPeriod(bar, unit) }) : formatPeriod(bar, unit)}: ${figuresOf(bar)[0]}`;
   const [value, other] = figuresOf(chosen);
-  const name = `${shows === 'runs' ? 'Runs' : 'Distance'} by ${unit}`;
+  const name =
+    shows === 'runs'
+      ? t('Runs by week')
+      : t('Distance by {unit, select, week {week} month {month} other {year}}', { unit });
   return (
     <Column $gap="xs">
       <Canvas
@@ -89,24 +93,22 @@ export function PeriodBars({ bars, unit, shows, units, goalM = null, onOpen }: P
         <BarBand index={size - 1 - (chosenBack - pageBack)} count={size} width={box.width} />
         <BarsPlot page={page} unit={unit} valueOf={valueOf} ticks={ticks} goal={goal} width={box.width} />
       </Canvas>
-      {goalM !== null && <Caption>{`The line is your goal of ${formatGoal(goalM, units)}.`}</Caption>}
+      {goalM !== null && (
+        <Caption>{t('The line is your goal of {goal}.', { goal: formatRoundDistance(goalM, units) })}</Caption>
+      )}
       <Readout
         title={formatPeriod(chosen, unit)}
-        note={chosen.partial ? `${other} · Partial` : other}
+        note={dotted(other, chosen.partial && t('Partial'))}
         value={value}
         onPress={chosen.runs > 0 ? () => onOpen(chosen) : undefined}
       />
       {bars.length > size && (
         <Row $spread>
           <Caption>{[page[0].from, page[size - 1].to].map(formatShortMonth).join(' – ')}</Caption>
-          <Pager
-            labels={[`Earlier ${unit}s`, `Later ${unit}s`]}
-            canGo={[pageBack + size < bars.length, pageBack > 0]}
-            go={turn}
-          />
+          <Pager labels={[t('Earlier'), t('Later')]} canGo={[pageBack + size < bars.length, pageBack > 0]} go={turn} />
         </Row>
       )}
-      {page.some(({ partial }) => partial) && <Caption>* Partial: its older runs are locked.</Caption>}
+      {page.some(({ partial }) => partial) && <Caption>{t('* Partial: its older runs are locked.')}</Caption>}
     </Column>
   );
 }

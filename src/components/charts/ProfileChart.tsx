@@ -5,13 +5,14 @@ import { useTheme } from 'styled-components/native';
 import type { Profile } from '../../interfaces/details';
 import type { Units } from '../../interfaces/settings';
 import {
+  bpmMeasure,
   formatClock,
   formatDistance,
   lengthMeasure,
-  measure,
   measureText,
   paceMeasure,
 } from '../../modules/format/measures';
+import { t } from '../../modules/format/words';
 import { Column } from '../layout/flex';
 import { FigureGrid, type LabelledFigure } from '../text/Figure';
 import { Axes } from './Axes';
@@ -65,23 +66,28 @@ function figuresAt({ axis, steps, paces }: Profile, index: number, units: Units)
   const where =
     axis === 'time' ? formatClock((step.endMs * middle) / 1000) : formatDistance((step.endM ?? 0) * middle, units);
   const figures: LabelledFigure[] = [];
-  if (paces) figures.push({ label: 'Pace', measure: paceMeasure(step.paceSecPerKm, units), tone: 'pace' });
+  if (paces) figures.push({ label: t('Pace'), measure: paceMeasure(step.paceSecPerKm, units), tone: 'pace' });
   if (steps.some(({ bpm }) => bpm !== null))
-    figures.push({ label: 'Heart rate', measure: measure(step.bpm, 'bpm'), tone: 'heartRate' });
+    figures.push({ label: t('Heart rate'), measure: bpmMeasure(step.bpm), tone: 'heartRate' });
   if (step.altitudeM !== null)
-    figures.push({ label: 'Height', measure: lengthMeasure(step.altitudeM, units, 0), tone: 'altitude' });
-  return figures.map((figure, place) => (place === 0 ? { ...figure, label: `${figure.label} at ${where}` } : figure));
+    figures.push({ label: t('Height'), measure: lengthMeasure(step.altitudeM, units, 0), tone: 'altitude' });
+  return figures.map((figure, place) =>
+    place === 0 ? { ...figure, label: t('{figure} at {where}', { figure: figure.label, where }) } : figure,
+  );
 }
 
 function summaryOf({ steps, paces }: Profile, units: Units): string {
   const bpms = steps.flatMap(({ bpm }) => bpm ?? []);
   if (!paces)
-    return `Heart rate along the run, from ${Math.round(Math.min(...bpms))} to ${Math.round(Math.max(...bpms))} bpm.`;
+    return t('Heart rate along the run, from {low, number} to {high, number} bpm.', {
+      low: Math.min(...bpms),
+      high: Math.max(...bpms),
+    });
   const slowestSecPerKm = Math.max(...steps.map((step) => step.paceSecPerKm ?? 0));
   const [fastest, slowest] = [paces.fastestSecPerKm, slowestSecPerKm].map((pace) =>
     measureText(paceMeasure(pace, units)),
   );
-  return `Pace${bpms.length > 0 ? ' and heart rate' : ''} along the run. Pace ranges from ${fastest} to ${slowest}.`;
+  return t('Pace along the run, from {fastest} to {slowest}.', { fastest, slowest });
 }
 
 /** Pace, heart rate and height, under one finger. */

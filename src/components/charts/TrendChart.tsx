@@ -5,8 +5,9 @@ import type { Units } from '../../interfaces/settings';
 import type { Metric, Trend } from '../../interfaces/trends';
 import { formatDate, formatDay, formatStart } from '../../modules/format/dates';
 import { formatSetAside } from '../../modules/format/kinds';
-import { formatCount, formatDistance, measureText } from '../../modules/format/measures';
+import { formatDistance, formatRuns, measureText } from '../../modules/format/measures';
 import { METRICS } from '../../modules/format/metrics';
+import { dotted, t } from '../../modules/format/words';
 import { Column } from '../layout/flex';
 import { Caption } from '../text/messages';
 import { toneOf } from '../theme';
@@ -47,13 +48,20 @@ export function TrendChart({ metric, trend, units, uses24Hours, onOpenRun }: Pro
   const latest = points[points.length - 1];
   const when = run ? formatStart(run, uses24Hours) : formatDay(day);
   const notes = [
-    found < 0 && 'Latest',
+    found < 0 && t('Latest'),
     run && formatDistance(run.distanceM, units),
-    scale.isOff(value) && 'Off the scale',
+    scale.isOff(value) && t('Off the scale'),
   ];
-  const summary =
-    `${name} of ${formatCount(points.length, run ? 'run' : 'day')}, ${formatDate(points[0].day)} to ${formatDate(latest.day)}. ` +
-    `Typically ${textOf(trend.median)}, latest ${textOf(latest.value)}.`;
+  const summary = t('{name} of {points}, {from} to {to}. Typically {typical}, latest {latest}.', {
+    name: name(),
+    points: run
+      ? formatRuns(points.length)
+      : t('{count, plural, one {# day} other {# days}}', { count: points.length }),
+    from: formatDate(points[0].day),
+    to: formatDate(latest.day),
+    typical: textOf(trend.median),
+    latest: textOf(latest.value),
+  });
   const tone = toneOf(metric);
   return (
     <Column>
@@ -68,14 +76,9 @@ export function TrendChart({ metric, trend, units, uses24Hours, onOpenRun }: Pro
         <Marker {...scale.place(points[index])} tone={tone} />
       </Canvas>
       {trend.setAside.length > 0 && (
-        <AsideNote>{`Grey dots do not count here: ${formatSetAside(trend.setAside)}.`}</AsideNote>
+        <AsideNote>{t('Grey dots don’t count: {kinds}.', { kinds: formatSetAside(trend.setAside) })}</AsideNote>
       )}
-      <Readout
-        title={when}
-        note={notes.filter(Boolean).join(' · ')}
-        value={textOf(value)}
-        onPress={run && (() => onOpenRun(run))}
-      />
+      <Readout title={when} note={dotted(...notes)} value={textOf(value)} onPress={run && (() => onOpenRun(run))} />
     </Column>
   );
 }

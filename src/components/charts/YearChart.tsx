@@ -4,9 +4,11 @@ import { Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import type { YearLine } from '../../interfaces/analysis';
 import type { Units } from '../../interfaces/settings';
-import { formatDateIndex } from '../../modules/format/dates';
-import { distanceMeasure, formatDistance, formatNumber, measure, measureText } from '../../modules/format/measures';
+import { dayOfDateIndex, formatDateIndex, formatMonthName } from '../../modules/format/dates';
+import { distanceMeasure, formatDistance, measure, measureText } from '../../modules/format/measures';
+import { formatNumber } from '../../modules/format/numbers';
 import { inUnits } from '../../modules/format/units';
+import { t } from '../../modules/format/words';
 import { Column } from '../layout/flex';
 import { FigureGrid } from '../text/Figure';
 import { Axes, type Tick } from './Axes';
@@ -70,7 +72,7 @@ const Plot = memo(function Plot({
       />
     );
   }
-  const across = QUARTERS.map((date) => ({ at: scale.x(date), label: formatDateIndex(date).slice(2) }));
+  const across = QUARTERS.map((date) => ({ at: scale.x(date), label: formatMonthName(dayOfDateIndex(date)) }));
   return (
     <Axes width={scale.width} height={HEIGHT} across={across} up={scale.up}>
       {line(
@@ -94,16 +96,16 @@ export function YearChart({ years, compared, units, date, onChoose }: Props) {
     tone: line === current ? ('distance' as const) : ('text' as const),
     distanceM: line.cumulativeM[date] as number | undefined,
   }));
-  const nameOf = ({ year, partial }: YearLine) => `${year}${partial ? ' (partial)' : ''}`;
+  const nameOf = ({ year, partial }: YearLine) => (partial ? t('{period} (partial)', { period: year }) : String(year));
   const figures = shown.map(({ line, tone, distanceM }) => ({
-    label: `${nameOf(line)} by ${formatDateIndex(date)}`,
+    label: t('{year} by {date}', { year: nameOf(line), date: formatDateIndex(date) }),
     measure: distanceM === undefined ? measure(null) : distanceMeasure(distanceM, units, 0),
     tone,
   }));
   return (
     <Column $gap="sm">
       <Canvas
-        summary={`Distance through the year. ${years.map((line) => `${nameOf(line)}: ${formatDistance(line.distanceM, units, 0)}`).join('. ')}.`}
+        summary={`${t('Distance through the year.')} ${years.map((line) => `${nameOf(line)}: ${formatDistance(line.distanceM, units, 0)}`).join('. ')}.`}
         box={box}
         height={HEIGHT}
         onPoint={({ x }) => onChoose(scale.dateAt(x))}

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 import type { Zone } from '../../interfaces/analysis';
 import { formatShare, measureText, timeMeasure } from '../../modules/format/measures';
+import { t } from '../../modules/format/words';
 import { zoneName } from '../../modules/format/zones';
 import { Column, Row } from '../layout/flex';
 import { Sides } from '../layout/Sides';
@@ -10,8 +11,8 @@ import { Digits } from '../text/Text';
 import { Swatch } from './Legend';
 
 function rangeOf({ fromBpm, toBpm }: Zone): string {
-  if (fromBpm === null) return `up to ${toBpm} bpm`;
-  return toBpm === null ? `from ${fromBpm} bpm` : `${fromBpm}–${toBpm} bpm`;
+  if (fromBpm === null) return t('up to {bpm} bpm', { bpm: toBpm ?? 0 });
+  return toBpm === null ? t('from {bpm} bpm', { bpm: fromBpm }) : t('{from}–{to} bpm', { from: fromBpm, to: toBpm });
 }
 
 const timeOf = ({ timeSec }: Zone) => measureText(timeMeasure(timeSec));
@@ -21,7 +22,7 @@ export function ZoneBar({ zones }: { zones: readonly Zone[] }) {
   const summary = zones.map((zone) => `${zoneName(zone)} ${formatShare(zone.share)}`).join(', ');
   return (
     <Column $gap="sm">
-      <Stack accessible role="img" aria-label={`Time in heart rate zones: ${summary}.`}>
+      <Stack accessible role="img" aria-label={t('Time in heart rate zones: {summary}.', { summary })}>
         {zones.map(
           ({ zone, share }) =>
             share > 0 && <View key={zone} style={{ flex: share * 100, backgroundColor: colors.zones[zone] }} />,

@@ -1,4 +1,5 @@
 import { styled, useTheme } from 'styled-components/native';
+import { t } from '../../modules/format/words';
 import { Row } from '../layout/flex';
 import { Caption } from '../text/messages';
 import { Digits } from '../text/Text';
@@ -13,7 +14,7 @@ export function ZoneStarts({ limitsBpm }: { limitsBpm: readonly number[] }) {
           key={index}
           accessible
           role="group"
-          aria-label={`Z${index + 1} from ${bpm} bpm`}
+          aria-label={t('Z{zone} from {bpm} bpm', { zone: index + 1, bpm })}
           $color={colors.zones[index + 1]}
         >
           <Caption maxFontSizeMultiplier={1.4}>{`Z${index + 1}`}</Caption>

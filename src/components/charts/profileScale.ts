@@ -1,7 +1,9 @@
 import { clamp } from 'ramda';
 import type { Profile } from '../../interfaces/details';
 import type { Units } from '../../interfaces/settings';
+import { formatShortNumber } from '../../modules/format/numbers';
 import { inUnits } from '../../modules/format/units';
+import { t } from '../../modules/format/words';
 import type { Tone } from '../theme';
 import { mostLabelsIn, type Tick } from './Axes';
 import { axisTicks, MARGIN } from './axis';
@@ -48,7 +50,7 @@ function plotsOf({ steps, paces }: Profile, units: Units): ProfilePlot[] {
 function marksOf({ axis, steps }: Profile, units: Units, most: number): { share: number; label: string }[] {
   const { endM, endMs } = steps[steps.length - 1];
   const total = axis === 'time' ? endMs / 60_000 : inUnits(endM ?? 0, units);
-  const labelOf = (mark: number) => `${Number(mark.toFixed(2))} ${axis === 'time' ? 'min' : units}`;
+  const labelOf = (mark: number) => `${formatShortNumber(mark, 2)} ${axis === 'time' ? t('min') : units}`;
   return axisTicks(0, total, axis === 'time' ? MINUTE_STEPS : undefined, most)
     .filter((mark) => mark <= total)
     .map((mark) => ({ share: mark / total, label: labelOf(mark) }));

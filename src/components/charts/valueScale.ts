@@ -38,7 +38,7 @@ export function valueScale(low: number, high: number, { metric, units, top, bott
     const share = value < lowest ? 0 : value > highest ? 1 : (value - lowest) / (highest - lowest);
     return top + (isTime ? share : 1 - share) * (bottom - top);
   }
-  const labelOf = (value: number) => measureOf(value, units)[0].value.replace(/\.0$/, '');
+  const labelOf = (value: number) => measureOf(value, units)[0].value.replace(/[.,]0$/, '');
   return {
     y,
     isOff: (value: number) => value < lowest || value > highest,

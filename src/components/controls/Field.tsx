@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 import type { TextInputProps } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
+import type { Problem } from '../../interfaces/problems';
+import { formatProblem } from '../../modules/format/problems';
 import { Column, Row } from '../layout/flex';
 import { Status } from '../text/messages';
 import { Text } from '../text/Text';
 
 interface Props extends TextInputProps {
   label: string;
-  error?: string | null;
+  error?: Problem | null;
   /** Beside the input. */
   action?: ReactNode;
 }
@@ -18,7 +20,7 @@ export function Field({ label, error, action, ...input }: Props) {
   return (
     <Column $gap="sm">
       <Text variant="callout">{label}</Text>
-      {error ? <Status tone="error">{error}</Status> : null}
+      {error ? <Status tone="error">{formatProblem(error)}</Status> : null}
       <Row>
         <Input aria-label={label} placeholderTextColor={colors.secondary} maxFontSizeMultiplier={2} {...input} />
         {action}

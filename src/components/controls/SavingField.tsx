@@ -1,5 +1,7 @@
 import { useState } from 'react';
 import { Keyboard, type TextInputProps } from 'react-native';
+import type { Problem, Saving } from '../../interfaces/problems';
+import { t } from '../../modules/format/words';
 import { Column } from '../layout/flex';
 import { Status } from '../text/messages';
 import { Button } from './Button';
@@ -8,8 +10,7 @@ import { Field } from './Field';
 interface Props extends Pick<TextInputProps, 'inputMode' | 'placeholder' | 'autoFocus'> {
   label: string;
   saved: string;
-  /** Resolves to the message to show when nothing was saved. */
-  onSave: (text: string) => Promise<string | null>;
+  onSave: (text: string) => Saving;
   /** Off where a change can be cancelled, as reaching for that button leaves the field. */
   savesOnLeaving?: boolean;
 }
@@ -18,7 +19,7 @@ interface Props extends Pick<TextInputProps, 'inputMode' | 'placeholder' | 'auto
 export function SavingField({ saved, onSave, savesOnLeaving = true, ...field }: Props) {
   /** Null until the runner types. */
   const [draft, setDraft] = useState<string | null>(null);
-  const [result, setResult] = useState<{ error: string | null } | null>(null);
+  const [result, setResult] = useState<{ error: Problem | null } | null>(null);
 
   async function save() {
     const error = await onSave(draft ?? saved);
@@ -41,9 +42,9 @@ export function SavingField({ saved, onSave, savesOnLeaving = true, ...field }: 
         onSubmitEditing={() => void save()}
         // The number pad has no return key, and leaving the field must not lose what was typed.
         onBlur={() => void (savesOnLeaving && draft !== null && save())}
-        action={<Button label="Save" onPress={() => void save()} />}
+        action={<Button label={t('Save')} onPress={() => void save()} />}
       />
-      {result?.error === null && <Status tone="secondary">Saved.</Status>}
+      {result?.error === null && <Status tone="secondary">{t('Saved.')}</Status>}
     </Column>
   );
 }

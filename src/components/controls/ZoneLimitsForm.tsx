@@ -1,6 +1,9 @@
 import { range, update } from 'ramda';
 import { useState } from 'react';
 import { styled } from 'styled-components/native';
+import type { Problem, Saving } from '../../interfaces/problems';
+import { formatProblem } from '../../modules/format/problems';
+import { t } from '../../modules/format/words';
 import { Column, Row } from '../layout/flex';
 import { Status } from '../text/messages';
 import { Button, TextButton } from './Button';
@@ -10,27 +13,26 @@ interface Props {
   /** To start from. Empty where there are none yet. */
   limitsBpm: readonly number[];
   count: number;
-  /** Resolves to the message to show when nothing was saved. */
-  onSave: (texts: readonly string[]) => Promise<string | null>;
+  onSave: (texts: readonly string[]) => Saving;
   onCancel: () => void;
 }
 
 /** A field for where each zone starts. What is typed stays until it is saved or cancelled. */
 export function ZoneLimitsForm({ limitsBpm, count, onSave, onCancel }: Props) {
   const [texts, setTexts] = useState(() => range(0, count).map((index) => String(limitsBpm[index] ?? '')));
-  const [error, setError] = useState<string | null>(null);
+  const [error, setError] = useState<Problem | null>(null);
   const save = () => void onSave(texts).then(setError);
   return (
     <Column $gap="md">
-      {error !== null && <Status tone="error">{error}</Status>}
+      {error !== null && <Status tone="error">{formatProblem(error)}</Status>}
       <Grid>
         {texts.map((text, index) => (
           <Cell key={index}>
             <Field
-              label={`Z${index + 1} from`}
+              label={t('Z{zone} from', { zone: index + 1 })}
               value={text}
               inputMode="numeric"
-              placeholder="bpm"
+              placeholder={t('bpm')}
               onChangeText={(typed) => setTexts((before) => update(index, typed, before))}
               onSubmitEditing={save}
             />
@@ -38,8 +40,8 @@ export function ZoneLimitsForm({ limitsBpm, count, onSave, onCancel }: Props) {
         ))}
       </Grid>
       <Row $gap="xl" $wrap>
-        <Button label="Save limits" onPress={save} />
-        <TextButton label="Cancel" onPress={onCancel} />
+        <Button label={t('Save limits')} onPress={save} />
+        <TextButton label={t('Cancel')} onPress={onCancel} />
       </Row>
     </Column>
   );

@@ -1,6 +1,7 @@
 import { useState, type ComponentProps } from 'react';
 import { Modal, ScrollView } from 'react-native';
 import { styled } from 'styled-components/native';
+import { t } from '../../modules/format/words';
 import { Button } from '../controls/Button';
 import { Card } from '../layout/Card';
 import { Hint } from '../text/messages';
@@ -22,7 +23,7 @@ export const Dialog = ({ title, message, actions, onCancel }: DialogProps) => (
           {actions.map((action) => (
             <Button key={action.label} {...action} />
           ))}
-          <Button kind="tinted" label="Cancel" onPress={onCancel} />
+          <Button kind="tinted" label={t('Cancel')} onPress={onCancel} />
         </Card>
       </ScrollView>
     </Veil>
@@ -46,7 +47,7 @@ export function DeleteButton({
       {isAsking && (
         <Dialog
           {...question}
-          actions={[{ label: 'Delete', kind: 'destructive', onPress: confirm }]}
+          actions={[{ label: t('Delete'), kind: 'destructive', onPress: confirm }]}
           onCancel={() => setIsAsking(false)}
         />
       )}

@@ -1,3 +1,4 @@
+import { t } from '../../modules/format/words';
 import { Button } from '../controls/Button';
 import { Card } from '../layout/Card';
 import { Row } from '../layout/flex';
@@ -7,7 +8,7 @@ import { Status } from '../text/messages';
 /** Something failed, and what is on screen may be out of date. */
 export const Notice = ({
   message,
-  label = 'Try again',
+  label = t('Try again'),
   onPress,
   busy,
 }: {

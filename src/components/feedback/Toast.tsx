@@ -1,5 +1,6 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
+import { t } from '../../modules/format/words';
 import { IconButton } from '../controls/Button';
 import { Fill, Row } from '../layout/flex';
 import { Status } from '../text/messages';
@@ -20,7 +21,7 @@ export function Toast({
       <Fill>
         <Status>{message}</Status>
       </Fill>
-      <IconButton icon="close" label="Dismiss" onPress={onDismiss} />
+      <IconButton icon="close" label={t('Dismiss')} onPress={onDismiss} />
     </Strip>
   );
 }

@@ -1,21 +1,29 @@
 import { styled } from 'styled-components/native';
-import { formatNumber } from '../../modules/format/measures';
+import { rich } from '../../modules/format/words';
 import { Touchable } from '../controls/Touchable';
 import { Fill } from '../layout/flex';
 import { Icon } from '../text/Icon';
 import { Text } from '../text/Text';
 
 export function UnlockBanner({ analysed, total, onPress }: { analysed: number; total: number; onPress: () => void }) {
-  const status = `Analysing latest ${analysed} of ${formatNumber(total)} runs.`;
+  const spans = rich('Analysing latest {latest} of {total, number} runs. <b>Unlock all.</b>', {
+    latest: analysed,
+    total,
+  });
   return (
-    <Banner label={`${status} Unlock all.`} onPress={onPress}>
+    <Banner label={spans.map(({ text }) => text).join('')} onPress={onPress}>
       <Icon name="lock" size={20} />
       <Fill>
         <Text variant="callout">
-          {status}{' '}
-          <Text variant="callout" tone="accent" style={{ fontWeight: '600' }}>
-            Unlock all.
-          </Text>
+          {spans.map(({ text, isStrong }) =>
+            isStrong ? (
+              <Text key={text} variant="callout" tone="accent" style={{ fontWeight: '600' }}>
+                {text}
+              </Text>
+            ) : (
+              text
+            ),
+          )}
         </Text>
       </Fill>
     </Banner>

@@ -4,8 +4,9 @@ import type { CalendarDay, CalendarYear } from '../../interfaces/habits';
 import type { Day } from '../../interfaces/run';
 import type { Units } from '../../interfaces/settings';
 import { formatDay, formatMonthName, weekdayName } from '../../modules/format/dates';
-import { formatCount, formatDistance } from '../../modules/format/measures';
+import { formatDistance, formatRuns } from '../../modules/format/measures';
 import { inUnits } from '../../modules/format/units';
+import { t } from '../../modules/format/words';
 import { AxisLabel } from '../charts/Axes';
 import { Canvas, useWidth } from '../charts/Canvas';
 import { Legend } from '../charts/Legend';
@@ -14,7 +15,7 @@ import { Column } from '../layout/flex';
 import { CellFrame, Cells, cellSign, HATCHED, HOLLOW } from './Cells';
 import { DAY_HEIGHT, HEATMAP_HEIGHT, heatmapLayout } from './heatmapLayout';
 
-const STATE_NAMES = { rest: 'Rest', locked: 'Locked', toCome: 'To come' };
+const stateNames = () => ({ rest: t('Rest'), locked: t('Locked'), toCome: t('To come') });
 
 interface Props {
   calendar: CalendarYear;
@@ -66,7 +67,7 @@ const Grid = memo(function Grid({
       {layout.blockTops.flatMap((top) =>
         [0, 2, 4, 6].map((row) => (
           <AxisLabel key={top + row} style={{ left: 0, top: top + row * DAY_HEIGHT - 1 }}>
-            {weekdayName(firstWeekday + row)[0]}
+            {weekdayName(firstWeekday + row, 'narrow')}
           </AxisLabel>
         )),
       )}
@@ -86,14 +87,17 @@ export function Heatmap({ calendar, firstWeekday, longDayM, units, onOpen }: Pro
   const found = days.findIndex(({ day }) => day === chosenDay);
   const index = found < 0 ? Math.max(0, states.lastIndexOf('run')) : found;
   const day = days[index];
-  const value = day.state === 'run' ? formatDistance(day.distanceM, units) : STATE_NAMES[day.state];
+  const value = day.state === 'run' ? formatDistance(day.distanceM, units) : stateNames()[day.state];
   const span = shadeSpan(longDayM, units);
   const shadeNames = [`<${span}`, `${span}–${2 * span}`, `${2 * span}–${3 * span}`, `${3 * span}+ ${units}`];
   const runDays = states.filter((state) => state === 'run').length;
   return (
     <Column $gap="sm">
       <Canvas
-        summary={`Calendar of ${calendar.year}, with runs on ${formatCount(runDays, 'day')}.`}
+        summary={t('Calendar of {year}, with runs on {days, plural, one {# day} other {# days}}.', {
+          year: calendar.year,
+          days: runDays,
+        })}
         box={box}
         height={HEATMAP_HEIGHT}
         onPoint={(spot) => setChosen(layout.indexAt(spot))}
@@ -105,14 +109,14 @@ export function Heatmap({ calendar, firstWeekday, longDayM, units, onOpen }: Pro
       <Legend
         items={[
           ...shadeNames.map((label, shade) => runDays > 0 && { label, sign: [colors.distanceShades[shade]] }),
-          { label: STATE_NAMES.rest, sign: [colors.fill] },
-          states.includes('locked') && { label: STATE_NAMES.locked, sign: cellSign(HATCHED) },
-          states.includes('toCome') && { label: STATE_NAMES.toCome, sign: cellSign(HOLLOW) },
+          { label: stateNames().rest, sign: [colors.fill] },
+          states.includes('locked') && { label: stateNames().locked, sign: cellSign(HATCHED) },
+          states.includes('toCome') && { label: stateNames().toCome, sign: cellSign(HOLLOW) },
         ]}
       />
       <Readout
         title={formatDay(day.day)}
-        note={day.state === 'run' ? formatCount(day.runs.length, 'run') : ''}
+        note={day.state === 'run' ? formatRuns(day.runs.length) : ''}
         value={value}
         onPress={day.state === 'run' || day.state === 'locked' ? () => onOpen(day) : undefined}
       />

@@ -4,7 +4,9 @@ import { useTheme } from 'styled-components/native';
 import type { BusiestHour } from '../../interfaces/habits';
 import type { CalendarStyle } from '../../interfaces/ports';
 import { formatHour, formatHourSpan, weekdayName } from '../../modules/format/dates';
-import { formatCount } from '../../modules/format/measures';
+import { everyWeekday } from '../../modules/format/habits';
+import { formatRuns } from '../../modules/format/measures';
+import { t } from '../../modules/format/words';
 import { AxisLabel } from '../charts/Axes';
 import { Canvas, useWidth, type Spot } from '../charts/Canvas';
 import { Legend } from '../charts/Legend';
@@ -48,7 +50,7 @@ const Grid = memo(function Grid(props: Props & { width: number }) {
       <Cells cells={cells} cellWidth={(width - LEFT) / 24} cellHeight={ROW_HEIGHT} width={width} height={HEIGHT} />
       {range(0, 7).map((row) => (
         <AxisLabel key={row} style={{ left: 0, top: TOP + row * ROW_HEIGHT + 2 }}>
-          {weekdayName(style.firstWeekday + row).slice(0, 3)}
+          {weekdayName(style.firstWeekday + row, 'short')}
         </AxisLabel>
       ))}
       {[0, 6, 12, 18].map((hour) => (
@@ -68,8 +70,8 @@ export function HourGrid(props: Props) {
   const busiestCell = ((busiest.weekday + 8 - style.firstWeekday) % 7) * 24 + busiest.hour;
   const cell = chosen ?? busiestCell;
   const nameOf = (at: number) =>
-    `${weekdayName(style.firstWeekday + Math.floor(at / 24))}s, ${formatHourSpan(at % 24, style.uses24Hours)}`;
-  const runsAt = (at: number) => formatCount(countAt(props, at), 'run');
+    `${everyWeekday(style.firstWeekday + Math.floor(at / 24))}, ${formatHourSpan(at % 24, style.uses24Hours)}`;
+  const runsAt = (at: number) => formatRuns(countAt(props, at));
   // VoiceOver steps through the hours that have a run.
   const stops = range(0, 7 * 24).filter((at) => at === cell || countAt(props, at) > 0);
   const cellWidth = (box.width - LEFT) / 24;
@@ -78,7 +80,10 @@ export function HourGrid(props: Props) {
   return (
     <Column $gap="sm">
       <Canvas
-        summary={`Runs by weekday and hour. The busiest is ${nameOf(busiestCell)}, with ${runsAt(busiestCell)}.`}
+        summary={t('Runs by weekday and hour. The busiest is {when}, with {runs}.', {
+          when: nameOf(busiestCell),
+          runs: runsAt(busiestCell),
+        })}
         box={box}
         height={HEIGHT}
         onPoint={(spot) => setChosen(cellAt(spot))}
@@ -92,7 +97,7 @@ export function HourGrid(props: Props) {
         <Grid {...props} width={box.width} />
         <CellFrame {...placeOf(cell, box.width)} cellWidth={cellWidth} cellHeight={ROW_HEIGHT} />
       </Canvas>
-      <Legend items={[{ label: 'Fewer to more runs', sign: colors.distanceShades }]} />
+      <Legend items={[{ label: t('Fewer to more runs'), sign: colors.distanceShades }]} />
       <Readout title={nameOf(cell)} note="" value={runsAt(cell)} />
     </Column>
   );

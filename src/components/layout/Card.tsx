@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { styled } from 'styled-components/native';
+import { t } from '../../modules/format/words';
 import { IconButton } from '../controls/Button';
 import { Status } from '../text/messages';
 import { Text } from '../text/Text';
@@ -29,7 +30,7 @@ export function Card({ title, info, aside, children }: Props) {
             <Corner>
               <IconButton
                 icon="info"
-                label={`About ${title}`}
+                label={t('About {title}', { title })}
                 aria-expanded={showsInfo}
                 onPress={() => setShowsInfo(!showsInfo)}
               />

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { formatCount } from '../../modules/format/measures';
+import { t } from '../../modules/format/words';
 import { TextButton } from '../controls/Button';
 import { Rows } from './Rows';
 
@@ -8,12 +8,11 @@ interface Props<Item> {
   /** How many show at first, and how many more with each tap. */
   first: number;
   more: number;
-  noun: string;
   children: (item: Item) => ReactNode;
 }
 
 /** Rows with their tail folded away. */
-export function GrowingRows<Item>({ items, first, more, noun, children }: Props<Item>) {
+export function GrowingRows<Item>({ items, first, more, children }: Props<Item>) {
   const [shown, setShown] = useState(first);
   // A button that hides a single row takes as much room as that row.
   const count = items.length <= shown + 1 ? items.length : shown;
@@ -22,7 +21,7 @@ export function GrowingRows<Item>({ items, first, more, noun, children }: Props<
     <Rows>
       {items.slice(0, count).map(children)}
       {next > 0 && (
-        <TextButton label={`Show ${formatCount(next, `more ${noun}`)}`} onPress={() => setShown(count + next)} />
+        <TextButton label={t('Show {count, number} more', { count: next })} onPress={() => setShown(count + next)} />
       )}
     </Rows>
   );

@@ -1,7 +1,16 @@
 import type { Lap } from '../../interfaces/laps';
 import type { Units } from '../../interfaces/settings';
-import { formatClock, formatDistance, formatNumber, formatPace, MISSING } from '../../modules/format/measures';
-import { UNIT_NAMES } from '../../modules/format/units';
+import {
+  formatClock,
+  formatDistance,
+  formatPace,
+  measure,
+  measureText,
+  MISSING,
+  spokenPace,
+} from '../../modules/format/measures';
+import { formatNumber } from '../../modules/format/numbers';
+import { t } from '../../modules/format/words';
 import { Column } from '../layout/flex';
 import { TableCell, TableRow } from './TableCell';
 
@@ -20,7 +29,7 @@ function cellsOf({ distanceM, durationSec, medianHr }: Lap, units: Units) {
       distanceM === null
         ? null
         : distanceM < MAX_IN_METRES
-          ? `${formatNumber(distanceM)} m`
+          ? measureText(measure(distanceM, 'm'))
           : formatDistance(distanceM, units),
     time: formatClock(durationSec),
     pace: hasPace ? formatPace((durationSec * 1000) / distanceM, units) : null,
@@ -29,9 +38,10 @@ function cellsOf({ distanceM, durationSec, medianHr }: Lap, units: Units) {
 }
 
 /** Laps or reps. */
-export function LapsTable({ laps, noun, units }: { laps: readonly Lap[]; noun: 'Lap' | 'Rep'; units: Units }) {
+export function LapsTable({ laps, kind, units }: { laps: readonly Lap[]; kind: 'lap' | 'rep'; units: Units }) {
+  const noun = kind === 'lap' ? t('Lap') : t('Rep');
   const rows = laps.map((lap) => cellsOf(lap, units));
-  const heads = { distance: 'Distance', time: 'Time', pace: 'Pace', heartRate: 'bpm' };
+  const heads = { distance: t('Distance'), time: t('Time'), pace: t('Pace'), heartRate: t('bpm') };
   const columns = (['distance', 'time', 'pace', 'heartRate'] as const).filter((column) =>
     rows.some((row) => row[column] !== null),
   );
@@ -54,8 +64,8 @@ export function LapsTable({ laps, noun, units }: { laps: readonly Lap[]; noun: '
             `${noun} ${index + 1}`,
             row.distance,
             row.time,
-            row.pace && `${row.pace} per ${UNIT_NAMES[units].one}`,
-            row.heartRate && `${row.heartRate} bpm`,
+            row.pace && spokenPace(row.pace, units),
+            row.heartRate && t('{bpm} bpm', { bpm: row.heartRate }),
           ]}
         >
           <TableCell width={WIDTHS.number} isQuiet>

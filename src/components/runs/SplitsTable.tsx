@@ -5,14 +5,16 @@ import type { Split } from '../../interfaces/details';
 import type { Units } from '../../interfaces/settings';
 import {
   formatClock,
-  formatNumber,
   formatPace,
   lengthMeasure,
   measureText,
   MISSING,
+  spokenPace,
 } from '../../modules/format/measures';
+import { formatNumber } from '../../modules/format/numbers';
 import { ESTIMATE_SIGN } from '../../modules/format/runDetail';
-import { inUnits, secPerUnit, UNIT_NAMES } from '../../modules/format/units';
+import { inUnits, secPerUnit } from '../../modules/format/units';
+import { t } from '../../modules/format/words';
 import { Column, Fill } from '../layout/flex';
 import { Text } from '../text/Text';
 import { TableCell, TableRow } from './TableCell';
@@ -83,30 +85,31 @@ export function SplitsTable({
     <Column $gap="sm">
       <TableRow>
         {cell('name', units, true)}
-        {cell('pace', 'Pace', true)}
+        {cell('pace', t('Pace'), true)}
         <Fill />
-        {hasHills && cell('climb', 'Climb', true)}
-        {hasHills && cell('levelPace', 'Level', true)}
-        {hasHeartRate && cell('heartRate', hasHills ? 'bpm' : 'Median bpm', true)}
+        {hasHills && cell('climb', t('Climb'), true)}
+        {hasHills && cell('levelPace', t('On the flat'), true)}
+        {hasHeartRate && cell('heartRate', hasHills ? t('bpm') : t('Median bpm'), true)}
       </TableRow>
       {splits.map((split, index) => {
         const name = nameOf(split, index, units);
         const pace = split.paceSecPerKm === null ? null : formatPace(split.paceSecPerKm, units);
-        const time = `in ${formatClock(split.durationSec)}`;
+        const time = t('in {time}', { time: formatClock(split.durationSec) });
         // Where all are estimates, a note beneath says so once.
         const isSigned = split.isEstimate && basis === 'samples';
         const bpm = split.medianHr === null ? null : formatNumber(split.medianHr);
         const climb = split.climbM === null ? null : measureText(lengthMeasure(split.climbM, units, 0));
         const levelPace = split.levelPaceSecPerKm === null ? null : formatPace(split.levelPaceSecPerKm, units);
-        const { one, many } = UNIT_NAMES[units];
         const spoken = [
-          split.isFull ? `${one} ${name}` : `last ${name} ${many}`,
-          pace ? `${pace} per ${one}` : time,
-          isSigned && 'estimated',
-          climb && `${climb} of climb`,
-          levelPace && `${levelPace} grade-adjusted`,
-          bpm && `${bpm} bpm`,
-          split === marked && 'fastest',
+          split.isFull
+            ? t('{units, select, km {kilometre} other {mile}} {number}', { units, number: name })
+            : t('last {length} {units, select, km {kilometres} other {miles}}', { units, length: name }),
+          pace ? spokenPace(pace, units) : time,
+          isSigned && t('estimated'),
+          climb && t('{climb} of climb', { climb }),
+          levelPace && t('{pace} grade-adjusted', { pace: levelPace }),
+          bpm && t('{bpm} bpm', { bpm }),
+          split === marked && t('fastest'),
         ];
         return (
           <TableRow key={index} spoken={spoken}>
@@ -120,7 +123,7 @@ export function SplitsTable({
                 >
                   {split === marked && hasRoomForMark && (
                     <Text variant="axis" tone="card" maxFontSizeMultiplier={1} style={{ fontWeight: '600' }}>
-                      Fastest
+                      {t('Fastest')}
                     </Text>
                   )}
                 </PaceBar>

@@ -3,6 +3,7 @@ import { useTheme } from 'styled-components/native';
 import type { Outline, Profile, Split } from '../../interfaces/details';
 import type { Units } from '../../interfaces/settings';
 import { formatDistance } from '../../modules/format/measures';
+import { t } from '../../modules/format/words';
 import { AxisLabel, CentredLabel } from '../charts/Axes';
 import { Canvas, useWidth, type Spot } from '../charts/Canvas';
 import { Legend } from '../charts/Legend';
@@ -81,7 +82,7 @@ export function TrackOutline(props: Props) {
   return (
     <Column $gap="sm">
       <Canvas
-        summary={`Outline, ${across} from west to east and ${down} from north to south.`}
+        summary={t('Outline, {across} from west to east and {down} from north to south.', { across, down })}
         box={box}
         height={OUTLINE_HEIGHT}
       >
@@ -89,9 +90,9 @@ export function TrackOutline(props: Props) {
       </Canvas>
       <Legend
         items={[
-          { label: 'Start', sign: signOf(Start) },
-          { label: 'Finish', sign: signOf(Finish) },
-          Boolean(profile?.paces) && { label: 'Slow to fast', sign: colors.paceShades },
+          { label: t('Start'), sign: signOf(Start) },
+          { label: t('Finish'), sign: signOf(Finish) },
+          Boolean(profile?.paces) && { label: t('Slow to fast'), sign: colors.paceShades },
         ]}
       />
     </Column>

@@ -1,7 +1,7 @@
 import { clamp } from 'ramda';
 import type { Outline, OutlinePoint, Profile, Split } from '../../interfaces/details';
 import type { Units } from '../../interfaces/settings';
-import { formatNumber } from '../../modules/format/measures';
+import { formatNumber } from '../../modules/format/numbers';
 import { METRES_PER_FOOT, METRES_PER_UNIT } from '../../modules/format/units';
 import { axisTicks, WHOLE_STEPS } from '../charts/axis';
 import type { Spot } from '../charts/Canvas';

@@ -1,6 +1,7 @@
 import { Fragment } from 'react';
 import { styled } from 'styled-components/native';
 import { measureText, MISSING, type Measure } from '../../modules/format/measures';
+import { t } from '../../modules/format/words';
 import { Column } from '../layout/flex';
 import type { Tone } from '../theme';
 import { Caption, Hint } from './messages';
@@ -17,10 +18,12 @@ export const Figure = ({ measure, variant = 'title', tone }: FigureProps) => (
   <Words>
     {measure.map(({ value, unit }, index) => (
       <Fragment key={index}>
-        <Digits variant={variant} tone={tone}>
-          {value}
-          <Text variant="callout">{'\u00A0'}</Text>
-        </Digits>
+        {value !== '' && (
+          <Digits variant={variant} tone={tone}>
+            {value}
+            <Text variant="callout">{'\u00A0'}</Text>
+          </Digits>
+        )}
         {unit?.split(' ').map((word, place) => (
           <Text key={place} variant="callout" tone="secondary">
             {`${word}\u00A0`}
@@ -59,7 +62,7 @@ export const FigureGrid = ({ figures }: { figures: readonly (LabelledFigure | fa
           $isMain={isMain}
           accessible
           role="group"
-          aria-label={`${label}: ${measure[0].value === MISSING ? 'none' : measureText(measure)}${note ? `, ${note}` : ''}`}
+          aria-label={`${label}: ${measure[0].value === MISSING ? t('none') : measureText(measure)}${note ? `, ${note}` : ''}`}
         >
           <Caption>{label}</Caption>
           <Figure measure={measure} variant={isMain ? 'largeTitle' : 'title'} tone={tone} />

@@ -5,87 +5,115 @@ import type { Run } from '../../interfaces/run';
 import type { Units } from '../../interfaces/settings';
 import type { BestDistance } from '../../interfaces/summary';
 import type { Trend } from '../../interfaces/trends';
-import { covered, isWhole, scopeOf } from './coverage';
-import { formatDate } from './dates';
-import {
-  capitalised,
-  formatClock,
-  formatList,
-  formatNumber,
-  formatRoundDistance,
-  measureText,
-  paceMeasure,
-} from './measures';
+import { isWhole, latestOf, soFar } from './coverage';
+import { formatLongMonth } from './dates';
+import { formatClock, formatRoundDistance, paceText } from './measures';
+import { dotted, formatList, sentences, t } from './words';
 
-/** As within a sentence. Race distances keep their names in miles too. */
-export const DISTANCE_NAMES: Record<BestDistance, string> = {
-  '1k': '1 km',
-  mile: 'mile',
-  '5k': '5 km',
-  '10k': '10 km',
-  half: 'half marathon',
-  full: 'marathon',
-};
+/** Race distances keep their names in miles too. */
+export const distanceTitle = (distance: BestDistance): string =>
+  ({
+    '1k': t('1 km'),
+    mile: t('Mile'),
+    '5k': t('5 km'),
+    '10k': t('10 km'),
+    half: t('Half marathon'),
+    full: t('Marathon'),
+  })[distance];
 
-export const distanceTitle = (distance: BestDistance): string => capitalised(DISTANCE_NAMES[distance]);
+/** As within a sentence. */
+export const distanceName = (distance: BestDistance): string =>
+  ({
+    '1k': t('1 km'),
+    mile: t('mile'),
+    '5k': t('5 km'),
+    '10k': t('10 km'),
+    half: t('half marathon'),
+    full: t('marathon'),
+  })[distance];
 
-export function ordinal(rank: number): string {
-  const isTeen = rank % 100 >= 11 && rank % 100 <= 13;
-  return `${rank}${(!isTeen && ['', 'st', 'nd', 'rd'][rank % 10]) || 'th'}`;
-}
+export const ordinal = (rank: number): string =>
+  t('{rank, selectordinal, one {#st} two {#nd} few {#rd} other {#th}}', { rank });
 
 /** The place, and among what. */
-export function rankLines(rank: number, of: number, coverage: Coverage): string[] {
-  if (of === 1) return ['The only one timed', scopeOf(coverage)].filter(Boolean);
-  const among = coverage.latestRuns === null ? covered(`of ${formatNumber(of)}`, coverage) : scopeOf(coverage);
-  return [rank === 1 ? 'Fastest' : `${ordinal(rank)} fastest`, among];
+export function formatRank(rank: number, of: number, coverage: Coverage): string {
+  const [latest, place] = [coverage.latestRuns, ordinal(rank)];
+  if (of === 1)
+    return soFar(
+      latest === null ? t('The only one timed') : t('The only one of your latest {latest}', { latest }),
+      coverage,
+    );
+  if (rank === 1)
+    return soFar(
+      latest === null ? t('Fastest of {of, number}', { of }) : t('Fastest of your latest {latest}', { latest }),
+      coverage,
+    );
+  return soFar(
+    latest === null
+      ? t('{place} fastest of {of, number}', { place, of })
+      : t('{place} fastest of your latest {latest}', { place, latest }),
+    coverage,
+  );
 }
 
 /** Why an effort may be less exact, or slower, than it looks. */
 export function effortMarks({ run, isEstimate, hasPause }: Performance): string {
-  if (run.userEntered) return 'Typed in';
-  return [run.isIndoor && 'Treadmill', isEstimate && 'Estimated', hasPause && 'Stops count']
-    .filter(Boolean)
-    .join(' · ');
+  if (run.userEntered) return t('Typed in');
+  return dotted(run.isIndoor && t('Treadmill'), isEstimate && t('Estimated'), hasPause && t('With stops'));
 }
 
 const listTimes = (efforts: readonly Effort[]) =>
-  formatList(efforts.map(({ distance, durationSec }) => `${DISTANCE_NAMES[distance]} in ${formatClock(durationSec)}`));
+  formatList(
+    efforts.map(({ distance, durationSec }) =>
+      t('{distance} in {time}', { distance: distanceName(distance), time: formatClock(durationSec) }),
+    ),
+  );
 
-export function formatNewBests([longest, ...others]: readonly Effort[], { latestRuns }: Coverage): string {
-  const name = DISTANCE_NAMES[longest.distance];
-  const head = latestRuns === null ? `New ${name} best` : `Best ${name} of your latest ${latestRuns} runs`;
+export function formatNewBests([longest, ...others]: readonly Effort[], { latestRuns: latest }: Coverage): string {
+  const [distance, time] = [distanceName(longest.distance), formatClock(longest.durationSec)];
   const [own, elsewhere] = partition(({ run }) => run.id === longest.run.id, others);
-  const otherRuns = new Set(elsewhere.map(({ run }) => run.id)).size > 1 ? 'other runs' : 'another run';
-  return [
-    `${head}: ${formatClock(longest.durationSec)}.`,
-    own.length > 0 && `Also ${listTimes(own)}.`,
-    elsewhere.length > 0 && `In ${otherRuns}: ${listTimes(elsewhere)}.`,
-  ]
-    .filter(Boolean)
-    .join(' ');
+  const runs = new Set(elsewhere.map(({ run }) => run.id)).size;
+  return sentences(
+    latest === null
+      ? t('New {distance} best: {time}.', { distance, time })
+      : t('Best {distance} of your latest {latest} runs: {time}.', { distance, latest, time }),
+    own.length > 0 && t('Also {times}.', { times: listTimes(own) }),
+    runs > 0 &&
+      t('{runs, plural, one {In another run} other {In other runs}}: {times}.', { runs, times: listTimes(elsewhere) }),
+  );
 }
 
-export const formatHeldBests = (distances: readonly BestDistance[], coverage: Coverage): string =>
-  covered(`Best ${distances.map((distance) => DISTANCE_NAMES[distance]).join(', ')}`, coverage);
+export function formatHeldBests(held: readonly BestDistance[], coverage: Coverage): string {
+  const [latest, distances] = [coverage.latestRuns, formatList(held.map(distanceName))];
+  return soFar(
+    latest === null
+      ? t('Best {distances}', { distances })
+      : t('Best {distances} of your latest {latest}', { distances, latest }),
+    coverage,
+  );
+}
 
-/** Under a title that says what the bests cover. */
-export const NO_BEST_MESSAGES: Record<NoBestReason, string> = {
-  pending: 'None so far',
-  leftOut: 'Left out of bests',
-  noSamples: 'No distance samples to time',
-  noRun: 'No run this long can be timed',
-  locked: 'Only in locked runs',
-  notRun: 'Not run yet',
-};
+export const formatNoBest = (reason: NoBestReason, coverage: Coverage): string =>
+  ({
+    pending: t('None so far'),
+    leftOut: t('Left out of bests'),
+    noSamples: t('No distance samples to time'),
+    noRun: t('No run this long can be timed'),
+    locked: t('Runs this long are locked'),
+    notInLatest: t('None in your latest {latest} runs', { latest: latestOf(coverage) }),
+    notRun: t('Not run yet'),
+  })[reason];
 
 export const formatUntimed = ({ distanceM, durationSec }: Run, units: Units): string =>
-  `Your ${formatRoundDistance(distanceM, units)} averaged ${measureText(paceMeasure((durationSec * 1000) / distanceM, units))}`;
+  t('Your {distance} averaged {pace}', {
+    distance: formatRoundDistance(distanceM, units),
+    pace: paceText((durationSec * 1000) / distanceM, units),
+  });
 
 /** How the best has fallen. Null where the first is not known. */
 export function formatProgress({ points }: Trend, efforts: number, coverage: Coverage): string | null {
   if (!isWhole(coverage)) return null;
-  if (points.length === 1) return efforts === 1 ? 'The only one timed' : 'The first one timed is still your best';
+  if (points.length === 1) return efforts === 1 ? t('The only one timed') : t('Your first timed one still stands');
   const gainSec = Math.round(points[0].value) - Math.round(points[points.length - 1].value);
-  return `${formatClock(gainSec)} faster than the first one timed, on ${formatDate(points[0].day)}`;
+  return t('{gain} faster than in {month}', { gain: formatClock(gainSec), month: formatLongMonth(points[0].day) });
 }

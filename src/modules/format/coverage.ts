@@ -1,28 +1,27 @@
-import type { Absence, Coverage, NoComparison } from '../../interfaces/coverage';
+import type { Absence, Coverage } from '../../interfaces/coverage';
+import type { Day } from '../../interfaces/run';
 import { formatDate } from './dates';
-
-/** The words that say what a claim rests on. Empty where that is the whole history. */
-export const scopeOf = ({ latestRuns, isSoFar }: Coverage): string =>
-  [latestRuns !== null && `of your latest ${latestRuns}`, isSoFar && 'so far'].filter(Boolean).join(' ');
-
-/** "Best 5 km", "Best 5 km of your latest 20", or "Best 5 km so far". */
-export const covered = (claim: string, coverage: Coverage): string => `${claim} ${scopeOf(coverage)}`.trim();
+import { t } from './words';
 
 export const isWhole = ({ latestRuns, isSoFar }: Coverage): boolean => latestRuns === null && !isSoFar;
 
-/** Runs of which more may be locked, or still to be read. */
-export const analysed = (noun: string, coverage: Coverage): string => (isWhole(coverage) ? noun : `analysed ${noun}`);
+/** For a claim that the pass may still change. */
+export const soFar = (claim: string, { isSoFar }: Coverage): string =>
+  isSoFar ? t('{claim} so far', { claim }) : claim;
 
-export const totalsTitle = ({ latestRuns }: Coverage): string =>
-  latestRuns === null ? 'All time' : `Latest ${latestRuns} runs`;
+export const latestOf = ({ latestRuns }: Coverage): number => latestRuns ?? 0;
 
-export function formatAbsence(absence: Absence, { latestRuns }: Coverage): string {
-  if (absence === 'locked') return `None with your latest ${latestRuns} runs. Older data is locked.`;
-  return absence === 'pending' ? 'None so far' : 'No data recorded';
+export const totalsTitle = ({ latestRuns: latest }: Coverage): string =>
+  latest === null ? t('All time') : t('Latest {latest} runs', { latest });
+
+export function formatAbsence(absence: Absence, coverage: Coverage): string {
+  return {
+    pending: t('None so far'),
+    locked: t('Only from before your latest {latest} runs. Unlock to see it.', { latest: latestOf(coverage) }),
+    notInLatest: t('None in your latest {latest} runs', { latest: latestOf(coverage) }),
+    none: t('No data recorded'),
+  }[absence];
 }
 
-/** `what` is the earlier period, as within a sentence. */
-export const formatNoComparison = (whyNot: NoComparison, what: string): string =>
-  whyNot.reason === 'locked'
-    ? `Not compared, as ${what} has locked days.`
-    : `Not compared, as your history starts on ${formatDate(whyNot.startDay)}.`;
+export const formatLateStart = (startDay: Day): string =>
+  t('Nothing to compare with: your runs start on {date}.', { date: formatDate(startDay) });

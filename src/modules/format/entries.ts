@@ -1,23 +1,28 @@
 import type { EntriesLoss } from '../../interfaces/entries';
-import { formatCount, formatList } from './measures';
-import { FAILURE_MESSAGES } from './messages';
+import { formatList, t } from './words';
 
-export const ENTRIES_UNREADABLE = `Your shoes, routes, notes, goals and choices couldn’t be loaded. ${FAILURE_MESSAGES.storage}`;
+export const entriesUnreadable = (): string =>
+  t(
+    'Your shoes, routes, notes and goals couldn’t be loaded. Check that the phone has free space and the app is up to date.',
+  );
 
-export const ENTRIES_BEHIND =
-  'Your newest runs couldn’t be saved to their routes, so those may show too little. Check that the phone has free space.';
+export const entriesBehind = (): string =>
+  t('Your newest runs couldn’t be saved to their routes. Check that the phone has free space.');
 
 export function formatLoss({ wasSetAside, rows }: EntriesLoss): string {
-  if (wasSetAside) {
-    return 'The file with your shoes, names, notes, goals and choices was damaged. What could be read is kept, so check them. Your runs are not affected.';
-  }
-  const counts = {
-    shoe: rows.shoes,
-    route: rows.routes,
-    'run note': rows.labels,
-    goal: rows.goals,
-    'run setting': rows.runEntries,
-  };
-  const lost = Object.entries(counts).filter(([, count]) => count > 0);
-  return `The app’s record of ${formatList(lost.map(([noun, count]) => formatCount(count, noun)))} was damaged, and is lost. Everything else is kept.`;
+  if (wasSetAside)
+    return t(
+      'The file with your shoes, names, notes and goals was damaged. The app kept what it could read, so check them. Your runs are safe.',
+    );
+  const lost = [
+    rows.shoes > 0 && t('{count, plural, one {# shoe} other {# shoes}}', { count: rows.shoes }),
+    rows.routes > 0 && t('{count, plural, one {# route} other {# routes}}', { count: rows.routes }),
+    rows.labels > 0 && t('{count, plural, one {# note} other {# notes}}', { count: rows.labels }),
+    rows.goals > 0 && t('{count, plural, one {# goal} other {# goals}}', { count: rows.goals }),
+    rows.runEntries > 0 &&
+      t('{count, plural, one {# choice about a run} other {# choices about runs}}', { count: rows.runEntries }),
+  ];
+  return t('Lost to a damaged file: {things}. Everything else is kept.', {
+    things: formatList(lost.filter((each) => each !== false)),
+  });
 }

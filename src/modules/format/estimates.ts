@@ -1,9 +1,10 @@
 import type { RaceEstimates, RaceTime } from '../../interfaces/bests';
 import type { Coverage } from '../../interfaces/coverage';
 import type { Units } from '../../interfaces/settings';
-import { DISTANCE_NAMES, effortMarks } from './bests';
+import { distanceName, effortMarks } from './bests';
 import { formatDay } from './dates';
 import { clockMeasure, formatRoundDistance, timeMeasure, type Measure } from './measures';
+import { dotted, t } from './words';
 
 interface Rules {
   readonly days: number;
@@ -12,14 +13,24 @@ interface Rules {
 }
 
 export const formatEstimateMethod = ({ days, weeks }: Rules): string =>
-  `What you could race, by Riegel’s formula, from your strongest effort of 5 km or more in the last ${days} days, outdoors if there is one. ` +
-  `The marathon also allows for your distance in the last ${weeks} weeks, after Vickers and Vertosick. On 15 real marathons it was 8% off on average.`;
+  t(
+    'What you could race, from your strongest effort of 5 km or more in the last {days} days, by Riegel’s formula. The marathon also allows for your last {weeks} weeks, after Vickers and Vertosick.',
+    { days, weeks },
+  );
 
-export const formatNoEstimates = ({ days }: Rules, { isSoFar }: Coverage): string =>
-  isSoFar ? 'None so far.' : `They need a run of 5 km or more in the last ${days} days that counts for bests.`;
+export function formatNoEstimates({ days }: Rules, { isSoFar }: Coverage, isLocked: boolean): string {
+  if (isSoFar) return t('None so far');
+  return isLocked
+    ? t('Your recent runs of 5 km or more are locked.')
+    : t('Needs a run of 5 km or more in the last {days} days.', { days });
+}
 
-export function formatNoMarathon({ days, longRunM }: Rules, units: Units): string {
-  return `A marathon estimate needs a run of ${formatRoundDistance(longRunM, units)} or more in the last ${days} days.`;
+export function formatNoMarathon({ days, longRunM }: Rules, units: Units, isLocked: boolean): string {
+  if (isLocked) return t('No marathon estimate: your long runs are locked.');
+  return t('A marathon estimate needs a run of {distance} in the last {days} days.', {
+    distance: formatRoundDistance(longRunM, units),
+    days,
+  });
 }
 
 /** A marathon cannot be foretold to the second. */
@@ -29,7 +40,12 @@ export const raceMeasure = ({ distance, durationSec }: RaceTime): Measure =>
 /** The effort that the estimates come from. */
 export function describeSource({ from, isPartOfRun }: RaceEstimates, units: Units): { title: string; note: string } {
   const runLength = formatRoundDistance(from.run.distanceM, units);
-  const name = from.distance ? DISTANCE_NAMES[from.distance] : `run of ${runLength}`;
-  const notes = [formatDay(from.run.day), isPartOfRun && `Part of a run of ${runLength}`, effortMarks(from)];
-  return { title: `From your ${name}`, note: notes.filter(Boolean).join(' · ') };
+  return {
+    title: t('From your {distance}', { distance: from.distance ? distanceName(from.distance) : runLength }),
+    note: dotted(
+      formatDay(from.run.day),
+      isPartOfRun && t('Part of a {distance} run', { distance: runLength }),
+      effortMarks(from),
+    ),
+  };
 }

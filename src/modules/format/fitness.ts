@@ -1,50 +1,53 @@
 import type { Coverage } from '../../interfaces/coverage';
-import type { Fitness, FitnessVerdict } from '../../interfaces/fitness';
+import type { Fitness } from '../../interfaces/fitness';
 import type { Units } from '../../interfaces/settings';
-import type { TrendRange } from '../../interfaces/trends';
-import { formatSpan } from './dates';
-import { formatCount, paceGapMeasure, paceMeasure, qualified, type Measure } from './measures';
-import { withinRange } from './trends';
+import { formatLongMonth } from './dates';
+import { inWords, paceGapMeasure, paceMeasure, type Measure } from './measures';
+import { sentences, t } from './words';
 
 /** "12 s/km faster". */
-export const fitnessChange = ({ changeSecPerKm }: FitnessVerdict, units: Units): Measure =>
-  qualified(paceGapMeasure(changeSecPerKm, units), changeSecPerKm < 0 ? 'faster' : 'slower');
+export const paceChange = (changeSecPerKm: number, units: Units): Measure =>
+  inWords(paceGapMeasure(changeSecPerKm, units), (gap) =>
+    changeSecPerKm < 0 ? t('{gap} faster', { gap }) : t('{gap} slower', { gap }),
+  );
 
-/** Names both periods. */
-export function formatVerdictPeriods({ changeSecPerKm, recent, earlier, warmerC }: FitnessVerdict): string {
-  const weather = warmerC === null ? '' : `, when it was much ${warmerC > 0 ? 'cooler' : 'warmer'}`;
-  return `in ${formatSpan(recent)} ${changeSecPerKm === 0 ? 'as' : 'than'} in ${formatSpan(earlier)}${weather}`;
+export function formatWeather(warmerC: number | null): string | null {
+  if (warmerC === null) return null;
+  return warmerC > 0 ? t('It was much cooler then.') : t('It was much warmer then.');
 }
 
-/** The verdict, or the typical pace and what a verdict still needs. `hasWider` says that a longer range has one. */
+/** The verdict, or the typical pace and what a verdict still needs. */
 export function fitnessHeadline(
   { bpm, trend, verdict, runsNeeded }: Fitness,
   units: Units,
-  hasWider: boolean,
+  coverage: Coverage,
 ): { measure: Measure; note: string } {
   if (verdict) {
-    const measure = verdict.changeSecPerKm === 0 ? [{ value: 'About the same' }] : fitnessChange(verdict, units);
-    return { measure, note: `at ${bpm} bpm ${formatVerdictPeriods(verdict)}` };
+    const measure =
+      verdict.changeSecPerKm === 0 ? [{ value: t('About the same') }] : paceChange(verdict.changeSecPerKm, units);
+    return {
+      measure,
+      note: sentences(
+        t('At {bpm} bpm, against {month}.', { bpm, month: formatLongMonth(verdict.earlier.from) }),
+        formatWeather(verdict.warmerC),
+      ),
+    };
   }
-  const more = `${runsNeeded} more steady ${runsNeeded === 1 ? 'run' : 'runs'}`;
   return {
-    measure: qualified(paceMeasure(trend.median, units), `at ${bpm}\u00A0bpm`),
-    note: `To tell whether you are fitter, it needs ${more}${hasWider ? ', or a longer range' : ''}`,
+    measure: inWords(paceMeasure(trend.median, units), (pace) => t('{pace} at {bpm} bpm', { pace, bpm })),
+    note:
+      coverage.latestRuns === null
+        ? t('{count, plural, one {# more steady run} other {# more steady runs}} will show a trend.', {
+            count: runsNeeded,
+          })
+        : t('Too few steady runs for a trend. Older runs are locked.'),
   };
 }
 
-/** Which runs it rests on. `coverage` is that of the range. */
-export function formatFitnessSources({ group, trend }: Fitness, coverage: Coverage): string {
-  const count = trend.points.length;
-  const runs = {
-    outdoor: `the steady minutes of ${formatCount(count, 'outdoor run')}`,
-    indoor: `the steady minutes of ${formatCount(count, 'treadmill run')}`,
-    wholeRuns: `the averages of ${formatCount(count, 'whole run')}`,
-  };
-  return `From ${runs[group]} ${withinRange(trend.range, coverage)}.`;
-}
-
-export function formatNoFitness(range: TrendRange, coverage: Coverage): string {
-  if (coverage.isSoFar) return 'None so far.';
-  return `It needs runs of 15 minutes or more on level ground, at an even pace and near your usual heart rate. None ${withinRange(range, coverage)} shows that.`;
+export function formatNoFitness(coverage: Coverage, hasHeartRate: boolean): string {
+  if (coverage.isSoFar) return t('None so far');
+  if (!hasHeartRate) return t('Fitness needs runs with heart rate.');
+  return coverage.latestRuns === null
+    ? t('Needs steady runs of 15 minutes or more on level ground.')
+    : t('No steady runs here. Older runs are locked.');
 }

@@ -1,18 +1,17 @@
 import type { GoalProgress, YearOutlook } from '../../interfaces/goals';
 import type { Units } from '../../interfaces/settings';
-import { formatDistance } from './measures';
+import { formatDistance, formatRoundDistance } from './measures';
 import { inUnits } from './units';
+import { t } from './words';
 
-/** As it was typed: 40 km, 26.2 mi. */
-export const formatGoal = (goalM: number, units: Units): string => formatDistance(goalM, units).replace(/\.?0+ /, ' ');
-
-export function formatGoalProgress({ unit, goalM, leftM }: GoalProgress, units: Units): string {
-  const goal = formatGoal(goalM, units);
-  if (leftM === null) return `Goal ${goal}. What is left isn’t known, as runs of this ${unit} are locked.`;
-  if (leftM === 0) return `Goal of ${goal} reached`;
+export function formatGoalProgress({ goalM, leftM }: GoalProgress, units: Units): string {
+  const goal = formatRoundDistance(goalM, units);
+  if (leftM === null) return t('Goal: {goal}. Locked runs aren’t counted.', { goal });
+  if (leftM === 0) return t('Goal of {goal} reached', { goal });
   // The last metres must not read as none.
-  return `${formatDistance(leftM, units, inUnits(leftM, units) < 0.1 ? 2 : 1)} to go of ${goal} this ${unit}`;
+  const left = inUnits(leftM, units) < 0.1 ? formatDistance(leftM, units) : formatRoundDistance(leftM, units);
+  return t('{left} to go of {goal}', { left, goal });
 }
 
-export const formatOutlook = ({ distanceM, weeklyM }: YearOutlook, units: Units): string =>
-  `On course for ${formatDistance(distanceM, units, 0)} this year, at your recent ${formatDistance(weeklyM, units, 1)} a week.`;
+export const formatOutlook = ({ distanceM }: YearOutlook, units: Units): string =>
+  t('On course for {distance} this year.', { distance: formatDistance(distanceM, units, 0) });

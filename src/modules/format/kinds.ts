@@ -1,25 +1,21 @@
 import type { RunKind, SetAside } from '../../interfaces/run';
-import { formatList } from './measures';
+import { formatList, t } from './words';
 
-export const KIND_MARKS: Record<RunKind, string> = {
-  race: 'Race',
-  intervals: 'Intervals',
-  hilly: 'Hilly',
-  treadmill: 'Treadmill',
-};
+export const kindMark = (kind: RunKind): string =>
+  ({ race: t('Race'), intervals: t('Intervals'), hilly: t('Hilly'), treadmill: t('Treadmill') })[kind];
 
-const SET_ASIDE_NAMES: Record<SetAside, string> = {
-  race: 'races',
-  intervals: 'intervals',
-  hilly: 'hilly runs',
-  treadmill: 'treadmill runs',
-  outdoor: 'outdoor runs',
-};
+export const kindFilter = (kind: RunKind): string => (kind === 'race' ? t('Races') : kindMark(kind));
 
-export const formatSetAside = (setAside: readonly SetAside[]): string =>
-  formatList(setAside.map((kind) => SET_ASIDE_NAMES[kind]));
+export function formatSetAside(setAside: readonly SetAside[]): string {
+  const names = {
+    race: t('races'),
+    intervals: t('intervals'),
+    hilly: t('hilly runs'),
+    treadmill: t('treadmill runs'),
+    outdoor: t('outdoor runs'),
+  };
+  return formatList(setAside.map((kind) => names[kind]));
+}
 
 export const formatTemperature = (temperatureC: number, usesFahrenheit: boolean): string =>
   `${Math.round(usesFahrenheit ? temperatureC * 1.8 + 32 : temperatureC) || 0}\u00A0°${usesFahrenheit ? 'F' : 'C'}`;
-
-export const KIND_FILTERS: Record<RunKind, string> = { ...KIND_MARKS, race: 'Races' };

@@ -30,7 +30,7 @@ test('distances round half up, and group thousands', () => {
 });
 
 test('a small share is not shown as none', () => {
-  expect([0, 0.001, 0.5].map(formatShare)).toEqual(['0%', '<1%', '50%']);
+  expect([0, 0.001, 0.5].map(formatShare)).toEqual(['0%', 'under 1%', '50%']);
 });
 
 test.each([3, 20, 47, 200, 800, 3650, 20_000])('an axis of %s days has labels, and no more than fit', (days) => {

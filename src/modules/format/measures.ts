@@ -1,5 +1,7 @@
 import type { Units } from '../../interfaces/settings';
+import { formatNumber, formatShortNumber } from './numbers';
 import { inUnits, METRES_PER_FOOT, secPerUnit } from './units';
+import { t } from './words';
 
 /** A figure in parts, so that its units can be set smaller: 163 h 7 min. */
 export type Measure = readonly { readonly value: string; readonly unit?: string }[];
@@ -8,14 +10,7 @@ export const MISSING = '–';
 
 const twoDigits = (value: number) => String(value).padStart(2, '0');
 
-export function formatNumber(value: number, decimals = 0): string {
-  // toFixed alone rounds 5.005 down, as binary fractions fall just short of it.
-  const fixed = (Math.round(value * 10 ** decimals + 1e-9) / 10 ** decimals).toFixed(decimals);
-  return fixed.replace(/^\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
-}
-
-export const formatCount = (count: number, noun: string): string =>
-  `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
+export const formatRuns = (count: number): string => t('{count, plural, one {# run} other {# runs}}', { count });
 
 /** 5:00, or 1:05:00 from an hour on. */
 export function formatClock(durationSec: number): string {
@@ -27,9 +22,11 @@ export function formatClock(durationSec: number): string {
 
 export const formatPace = (secPerKm: number, units: Units): string => formatClock(secPerUnit(secPerKm, units));
 
+export const formatPercent = (percent: number): string => t('{percent, number}%', { percent });
+
 export function formatShare(share: number): string {
   const percent = Math.round(share * 100);
-  return percent === 0 && share > 0 ? '<1%' : `${percent}%`;
+  return percent === 0 && share > 0 ? t('under 1%') : formatPercent(percent);
 }
 
 export const measure = (value: number | null, unit?: string, decimals = 0): Measure =>
@@ -37,6 +34,8 @@ export const measure = (value: number | null, unit?: string, decimals = 0): Meas
 
 export const distanceMeasure = (distanceM: number, units: Units, decimals = 2): Measure =>
   measure(inUnits(distanceM, units), units, decimals);
+
+export const bpmMeasure = (bpm: number | null): Measure => measure(bpm, t('bpm'));
 
 export const clockMeasure = (durationSec: number): Measure => [{ value: formatClock(durationSec) }];
 
@@ -49,13 +48,21 @@ export const lengthMeasure = (lengthM: number, units: Units, decimals = 2): Meas
 
 /** A long time, to the minute. */
 export function timeMeasure(durationSec: number): Measure {
-  if (durationSec > 0 && Math.round(durationSec) < 60) return measure(durationSec, 's');
+  if (durationSec > 0 && Math.round(durationSec) < 60) return measure(durationSec, t('s'));
   const minutes = Math.round(durationSec / 60);
-  return [...(minutes >= 60 ? measure(Math.floor(minutes / 60), 'h') : []), ...measure(minutes % 60, 'min')];
+  return [...(minutes >= 60 ? measure(Math.floor(minutes / 60), t('h')) : []), ...measure(minutes % 60, t('min'))];
 }
 
-export const measureText = (parts: Measure): string =>
-  parts.map(({ value, unit }) => (unit ? `${value}${unit.startsWith('/') ? '' : ' '}${unit}` : value)).join(' ');
+function partText({ value, unit }: Measure[number]): string {
+  if (!unit || !value) return unit ?? value;
+  return unit.startsWith('/') ? value + unit : `${value} ${unit}`;
+}
+
+export const measureText = (parts: Measure): string => parts.map(partText).join(' ');
+
+export const formatBpm = (bpm: number): string => measureText(bpmMeasure(bpm));
+
+export const paceText = (secPerKm: number | null, units: Units): string => measureText(paceMeasure(secPerKm, units));
 
 export const formatDistance = (distanceM: number, units: Units, decimals = 2): string =>
   measureText(distanceMeasure(distanceM, units, decimals));
@@ -63,24 +70,29 @@ export const formatDistance = (distanceM: number, units: Units, decimals = 2): s
 /** It has rounded to nothing. */
 export const isZero = (parts: Measure): boolean => parts.every(({ value }) => !/[1-9]/.test(value));
 
-/** With words after its unit: 39 km ahead. */
-export const qualified = (parts: Measure, words: string): Measure =>
-  parts.map((part, index) =>
-    index < parts.length - 1 ? part : { ...part, unit: `${part.unit ?? ''} ${words}`.trim() },
-  );
+const FIGURE = '\uFFFC';
+
+/** A figure within a message, whose other words are set as small as its unit: 39 km ahead. */
+export function inWords(parts: Measure, say: (figure: string) => string): Measure {
+  const [before, after] = say(FIGURE)
+    .split(FIGURE)
+    .map((words) => words.trim());
+  const last = parts[parts.length - 1];
+  const ending = { ...last, unit: `${last.unit ?? ''} ${after}`.trim() };
+  return [...(before ? [{ value: '', unit: before }] : []), ...parts.slice(0, -1), ending];
+}
 
 /** To a tenth, without a zero there: 10 km, 7.4 km. */
 export const formatRoundDistance = (distanceM: number, units: Units): string =>
-  formatDistance(distanceM, units, 1).replace('.0 ', ' ');
-
-export const capitalised = (text: string): string => text[0].toUpperCase() + text.slice(1);
-
-/** "A", "A and B", "A, B and C". */
-export const formatList = (items: readonly string[]): string =>
-  [items.slice(0, -1).join(', '), ...items.slice(-1)].filter(Boolean).join(' and ');
+  `${formatShortNumber(inUnits(distanceM, units), 1)} ${units}`;
 
 /** How far two paces are apart: 14 s/km, or 1:05/km. */
 export function paceGapMeasure(secPerKm: number, units: Units): Measure {
   const gapSec = Math.round(secPerUnit(Math.abs(secPerKm), units));
-  return gapSec < 60 ? measure(gapSec, `s/${units}`) : paceMeasure(Math.abs(secPerKm), units);
+  return gapSec < 60 ? measure(gapSec, t('s/{units}', { units })) : paceMeasure(Math.abs(secPerKm), units);
 }
+
+export const formatPaceGap = (secPerKm: number, units: Units): string => measureText(paceGapMeasure(secPerKm, units));
+
+export const spokenPace = (pace: string, units: Units): string =>
+  t('{pace} per {units, select, km {kilometre} other {mile}}', { pace, units });

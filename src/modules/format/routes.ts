@@ -2,45 +2,40 @@ import type { Coverage } from '../../interfaces/coverage';
 import type { NoRankReason, Route } from '../../interfaces/routes';
 import type { Run } from '../../interfaces/run';
 import type { Units } from '../../interfaces/settings';
-import { rankLines } from './bests';
-import { formatClock, formatCount, formatDistance, measureText, paceMeasure } from './measures';
+import { formatRank } from './bests';
+import { formatClock, paceText } from './measures';
+import { sentences, t } from './words';
 
-const NO_RANK_MESSAGES: Record<NoRankReason, string> = {
-  leftOut: 'No rank: left out of bests',
-  indoor: 'No rank: run indoors',
-  noPace: 'No rank: it has no pace',
-  jumps: 'No rank: its distance jumps',
-  notRun: 'No rank: faster than anyone can run',
-  otherLength: 'No rank: over 10% off the route’s length',
-  noGround: 'No rank: the runs that this route came from are gone',
-};
+export const numberedRoute = (number: number): string => t('Route {number}', { number });
+
+const formatNoRank = (reason: NoRankReason) =>
+  ({
+    leftOut: t('No rank: left out of bests'),
+    indoor: t('No rank: run indoors'),
+    noPace: t('No rank: it has no pace'),
+    jumps: t('No rank: its distance jumps'),
+    notRun: t('No rank: faster than anyone can run'),
+    otherLength: t('No rank: a different length'),
+    noGround: t('No rank: the route’s first runs are gone'),
+  })[reason];
 
 /** Beyond this, a best time would not be one over the route's length. */
 const SAME_LENGTH_SHARE = 0.02;
 
 export function formatRouteBest(best: Run, { lengthM }: Route, units: Units): string {
   const isAsLong = lengthM !== null && Math.abs(best.distanceM - lengthM) <= lengthM * SAME_LENGTH_SHARE;
-  return `Best ${isAsLong ? formatClock(best.durationSec) : measureText(paceMeasure((best.durationSec * 1000) / best.distanceM, units))}`;
+  return t('Best {figure}', {
+    figure: isAsLong ? formatClock(best.durationSec) : paceText((best.durationSec * 1000) / best.distanceM, units),
+  });
 }
 
-export const formatNameTaken = (name: string, canMerge: boolean): string =>
-  canMerge
-    ? `Another route has the name “${name}”. Choose a new one, or merge the two.`
-    : `“${name}” is kept for the route with that number.`;
-
-export function formatMergeEffect(from: Route, into: Route, ranksLost: number, units: Units): string {
-  const lengths =
-    from.lengthM !== null && into.lengthM !== null
-      ? ` (${formatDistance(from.lengthM, units, 1)} against ${formatDistance(into.lengthM, units, 1)})`
-      : '';
-  return [
-    `“${into.name}” keeps its name, and takes in the runs of both from now on.`,
-    ranksLost > 0 && `${formatCount(ranksLost, 'run')} of another length${lengths} will have no rank.`,
-    'This can’t be undone.',
-  ]
-    .filter(Boolean)
-    .join(' ');
-}
+export const formatMergeEffect = (into: Route, ranksLost: number): string =>
+  sentences(
+    t('“{name}” keeps its name and gets the runs of both.', { name: into.name }),
+    ranksLost > 0 &&
+      t('{count, plural, one {# run} other {# runs}} of another length will have no rank.', { count: ranksLost }),
+    t('This can’t be undone.'),
+  );
 
 export const formatPlace = (place: number | NoRankReason, { ranked }: Route, coverage: Coverage): string =>
-  typeof place === 'string' ? NO_RANK_MESSAGES[place] : rankLines(place, ranked.length, coverage).join(' ');
+  typeof place === 'string' ? formatNoRank(place) : formatRank(place, ranked.length, coverage);

@@ -3,49 +3,46 @@ import type { CurveBasis, HeartRateCourse, NoCurveReason } from '../../interface
 import type { Split } from '../../interfaces/details';
 import type { NoPaceReason, Run } from '../../interfaces/run';
 import type { Units } from '../../interfaces/settings';
-import { formatCount, formatDistance, formatList, measureText, timeMeasure } from './measures';
+import { formatDistance, measureText, timeMeasure } from './measures';
+import { formatList, sentences, t } from './words';
 
-export const NO_SPLITS_MESSAGES: Record<NoCurveReason, string> = {
-  typedIn: 'This run was typed in, so it has no splits.',
-  noSamples: 'No splits, because Health has no distance samples or track for this run.',
-  skipped: 'No splits, because what they are made from is left out.',
-  tooCoarse: 'No splits, because this run’s distance was saved in too few pieces.',
-  distanceMismatch: 'No splits, because the distance recorded along the way does not add up to this run’s total.',
-  tooManyHoles: 'No splits, because too much of this run has no recorded distance.',
-  timeMismatch: 'No splits, because the recorded start, end and pauses do not match this run’s duration.',
-  tooFast: 'No splits, because nearly all of the recorded distance is faster than anyone can run.',
-  leftRunning: 'No splits, because the workout went on long after the run.',
-};
+export const formatNoSplits = (reason: NoCurveReason): string =>
+  ({
+    typedIn: t('No splits: this run was typed in.'),
+    noSamples: t('No splits in Health for this run.'),
+    skipped: t('No splits: the recording is too large or unreadable.'),
+    tooCoarse: t('No splits: the distance was saved in too few pieces.'),
+    poorTrack: t('No splits: the GPS track jumps about, or misses too much.'),
+    distanceMismatch: t('No splits: the recording doesn’t add up to the run’s distance.'),
+    tooManyHoles: t('No splits: too much of the recording is missing.'),
+    timeMismatch: t('No splits: the recording doesn’t add up to the run’s time.'),
+    tooFast: t('No splits: the recorded distance jumps about.'),
+    leftRunning: t('No splits: the workout went on long after the run.'),
+  })[reason];
 
-export const NO_PACE_MESSAGES: Record<NoPaceReason, string> = {
-  tooFast: 'No pace is shown, because nobody runs this far in this time. It may be a typing error.',
-  leftRunning:
-    'This workout seems to have been left running. Its distance counts, but not its time, pace or heart rate.',
-};
+export const formatNoPace = (reason: NoPaceReason): string =>
+  reason === 'tooFast'
+    ? t('No pace: nobody runs this far in this time. It may be a typing error.')
+    : t('This workout seems to have been left running. Only its distance counts.');
 
 /** Before the pace of a split that is an estimate, among measured ones. */
 export const ESTIMATE_SIGN = '≈';
 
 /** What the splits rest on, where that is not all measured. */
-export function splitsNotes(splits: readonly Split[], basis: CurveBasis, lostM: number, units: Units): string | null {
-  const notes = [
-    basis === 'minutes' && 'These are estimates, from distance by the minute.',
-    basis === 'track' && 'These are estimates, from the GPS track.',
+export const splitsNotes = (splits: readonly Split[], basis: CurveBasis, lostM: number, units: Units): string =>
+  sentences(
+    basis === 'minutes' && t('Estimated from distance by the minute.'),
+    basis === 'track' && t('Estimated from GPS.'),
     basis === 'samples' &&
       splits.some(({ isEstimate }) => isEstimate) &&
-      `${ESTIMATE_SIGN} is an estimate, across a gap or jump in the recording.`,
-    splits.some(({ climbM }) => climbM !== null) &&
-      '“Level” is the grade-adjusted pace: the same effort on flat ground.',
-    lostM > 0 && `The splits leave out ${formatDistance(lostM, units)} that jumps added to the run.`,
-  ];
-  return notes.filter(Boolean).join(' ') || null;
-}
-
-/** The mark of a run of whose distance jumps make up over a tenth. */
-export const INFLATED_MARK = 'Distance jumps';
+      t('≈ is an estimate, across a gap or jump in the recording.'),
+    lostM > 0 && t('Without {distance} that jumps added.', { distance: formatDistance(lostM, units) }),
+  );
 
 export const formatInflated = (lostM: number, units: Units): string =>
-  `Jumps in the recording added about ${formatDistance(lostM, units, 1)}, so this pace is too fast. It is left out of pace charts, comparisons and route ranks.`;
+  t('Jumps in the recording added about {distance}, so this pace is too fast.', {
+    distance: formatDistance(lostM, units, 1),
+  });
 
 const FULL_COVERAGE = 0.9;
 
@@ -57,17 +54,22 @@ export function formatHeartRateCoverage(
 ): string | null {
   if (coveredShare >= FULL_COVERAGE) return null;
   const [covered, whole] = [coveredShare, 1].map((share) => measureText(timeMeasure(run.durationSec * share)));
-  return `Heart rate readings cover ${covered} of ${whole}${hasAverage ? '' : ', too little for an average'}.`;
+  return hasAverage
+    ? t('Heart rate covers {covered} of {whole}.', { covered, whole })
+    : t('Heart rate covers {covered} of {whole}, too little for an average.', { covered, whole });
 }
-
-export const ESTIMATED_ZONES = 'These are estimates, from averages of a minute or more.';
 
 export const formatEstimatedZones = (estimatedRuns: number, runs: number): string =>
   estimatedRuns === runs
-    ? ESTIMATED_ZONES
-    : `Estimated for ${formatCount(estimatedRuns, 'run')}, from averages of a minute or more.`;
+    ? t('Estimated from averages of a minute or more.')
+    : t('Estimated for {count, plural, one {# run} other {# runs}}, from averages of a minute or more.', {
+        count: estimatedRuns,
+      });
 
 export function formatCopies(copies: readonly Run[]): string {
-  const sources = uniq(copies.map(({ sourceName }) => sourceName));
-  return `Also recorded by ${formatList(sources)}${copies.length > sources.length ? ` (${copies.length} copies)` : ''}`;
+  const names = uniq(copies.map(({ sourceName }) => sourceName));
+  const sources = formatList(names);
+  return copies.length > names.length
+    ? t('Also recorded by {sources} ({count} copies)', { sources, count: copies.length })
+    : t('Also recorded by {sources}', { sources });
 }

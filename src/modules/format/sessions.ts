@@ -1,8 +1,10 @@
 import { mean, sortBy, sum } from 'ramda';
 import type { Halves, Session } from '../../interfaces/laps';
 import type { Units } from '../../interfaces/settings';
-import { formatClock, formatNumber, formatRoundDistance, measureText, paceGapMeasure, paceMeasure } from './measures';
+import { formatClock, formatPaceGap, formatRoundDistance, measure, measureText, paceMeasure } from './measures';
+import { formatNumber } from './numbers';
 import { METRES_PER_UNIT } from './units';
+import { sentences, t } from './words';
 
 const USUAL_M = [
   50, 60, 80, 100, 150, 200, 250, 300, 400, 500, 600, 800, 1000, 1200, 1500, 1600, 2000, 2400, 3000, 4000, 5000,
@@ -38,21 +40,27 @@ function nameDistance(distanceM: number): string {
 
 function nameTime(durationSec: number): string {
   const seconds = usualOf(durationSec, USUAL_SEC) ?? Math.round(durationSec);
-  if (seconds < 120) return `${seconds} s`;
-  return seconds % 60 === 0 ? `${seconds / 60} min` : formatClock(seconds);
+  if (seconds < 120) return measureText(measure(seconds, t('s')));
+  return seconds % 60 === 0 ? measureText(measure(seconds / 60, t('min'))) : formatClock(seconds);
 }
 
 const spreadOf = (values: number[]) => (Math.max(...values) - Math.min(...values)) / (2 * mean(values));
 
 /** "6 × 800 m", and "3:02 on average, 90 s between". Reps are named by what was steadier. */
 export function sessionHeadline({ reps, recoverySec }: Session, units: Units): { title: string; note: string | null } {
-  if (reps.length === 0) return { title: 'Intervals', note: null };
+  if (reps.length === 0) return { title: t('Intervals'), note: null };
   const [distancesM, timesSec] = [reps.map((rep) => rep.distanceM), reps.map((rep) => rep.durationSec)];
   const [distanceSpread, timeSpread] = [distancesM, timesSec].map(spreadOf);
   const pace = measureText(paceMeasure((sum(timesSec) * 1000) / sum(distancesM), units));
-  const between = recoverySec === null ? '' : `, ${nameTime(recoverySec)} between`;
-  const headline = (title: string, average: string) => ({ title, note: `${average} on average${between}` });
-  if (Math.min(distanceSpread, timeSpread) > MAX_SPREAD) return headline(`${reps.length} reps`, pace);
+  const headline = (title: string, average: string) => ({
+    title,
+    note:
+      recoverySec === null
+        ? t('{average} on average', { average })
+        : t('{average} on average, {recovery} between', { average, recovery: nameTime(recoverySec) }),
+  });
+  if (Math.min(distanceSpread, timeSpread) > MAX_SPREAD)
+    return headline(t('{count} reps', { count: reps.length }), pace);
   const isTie = Math.abs(distanceSpread - timeSpread) <= SPREAD_TIE;
   const isByDistance = isTie ? usualDistanceOf(mean(distancesM)) !== null : distanceSpread < timeSpread;
   return isByDistance
@@ -61,10 +69,15 @@ export function sessionHeadline({ reps, recoverySec }: Session, units: Units): {
 }
 
 export function formatHalves({ slowerSecPerKm, isEven, isGradeAdjusted, higherBpm }: Halves, units: Units): string {
-  const gap = `${measureText(paceGapMeasure(slowerSecPerKm, units))} ${slowerSecPerKm > 0 ? 'slower' : 'faster'}`;
-  const bpm = Math.round(Math.abs(higherBpm ?? 0));
-  const heart = `${bpm} bpm ${(higherBpm ?? 0) > 0 ? 'higher' : 'lower'}`;
-  const hills = isGradeAdjusted ? ', allowing for hills' : '';
-  if (isEven) return `Even${hills}${bpm > 0 ? `, with the second half at ${heart}` : ''}`;
-  return `Second half ${gap}${hills}${bpm > 0 ? `, at ${heart}` : ''}`;
+  const [gap, bpm] = [formatPaceGap(slowerSecPerKm, units), Math.round(Math.abs(higherBpm ?? 0))];
+  const change =
+    slowerSecPerKm > 0
+      ? t('You slowed by {gap} after halfway.', { gap })
+      : t('You sped up by {gap} after halfway.', { gap });
+  return sentences(
+    isEven ? t('You held an even pace.') : change,
+    isGradeAdjusted && t('That allows for hills.'),
+    bpm > 0 &&
+      ((higherBpm ?? 0) > 0 ? t('Heart rate rose {bpm} bpm.', { bpm }) : t('Heart rate fell {bpm} bpm.', { bpm })),
+  );
 }

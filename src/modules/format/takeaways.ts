@@ -1,73 +1,76 @@
 import type { PeerComparison, Takeaway } from '../../interfaces/analysis';
-import type { Month } from '../../interfaces/run';
 import type { Units } from '../../interfaces/settings';
-import { analysed, isWhole } from './coverage';
-import { formatMonthName, formatWeekday } from './dates';
-import { fitnessChange, formatVerdictPeriods } from './fitness';
-import { formatSetAside } from './kinds';
-import { capitalised, formatDistance, formatList, formatNumber, isZero, measureText, paceMeasure } from './measures';
+import { formatLongMonth, formatMonthName, formatWeekday } from './dates';
+import { formatWeather, paceChange } from './fitness';
+import { formatDistance, formatRoundDistance, isZero, measureText, paceGapMeasure } from './measures';
 import { percentApart } from './periods';
+import { formatList, sentences, t } from './words';
 
-/** A sentence, with the figure that it is about set apart. */
-export type Sentence = readonly [before: string, figure: string, after: string];
-
-/** The difference, and the word that leads to what it is compared with. */
-function comparePace(gainSecPerKm: number, units: Units): [string, string] {
-  const gain = paceMeasure(Math.abs(gainSecPerKm), units);
-  return isZero(gain)
-    ? ['about the same', 'as']
-    : [`${measureText(gain)} ${gainSecPerKm > 0 ? 'faster' : 'slower'}`, 'than'];
+export interface Answer {
+  readonly headline: string;
+  readonly line: string;
 }
 
-function compareDistance(recentM: number, earlierM: number): string {
-  const percent = percentApart(recentM, earlierM);
-  return percent === 0 ? 'about the same as' : `${formatNumber(percent)}% ${recentM > earlierM ? 'more' : 'less'} than`;
-}
-
-const nameMonths = (months: readonly Month[]) =>
-  months.length === 3 ? 'the three months before' : formatList(months.map((month) => formatMonthName(month, 'MMMM')));
-
-export function takeawaySentence(takeaway: Takeaway, units: Units): Sentence {
+export function takeawayAnswer(takeaway: Takeaway, units: Units): Answer {
   switch (takeaway.kind) {
     case 'longRun': {
       const { run, earlierM, days } = takeaway;
-      return [
-        'Your ',
-        formatDistance(run.distanceM, units, 1),
-        ` on ${formatWeekday(run.day)} was ${formatNumber(percentApart(run.distanceM, earlierM))}% longer than any run in the ${days} days before it.`,
-      ];
+      return {
+        headline: t('{distance} on {weekday}.', {
+          distance: formatRoundDistance(run.distanceM, units),
+          weekday: formatWeekday(run.day),
+        }),
+        line: t('{percent, number}% longer than any run in the {days} days before.', {
+          percent: percentApart(run.distanceM, earlierM),
+          days,
+        }),
+      };
     }
     case 'fitness': {
       const { bpm, verdict } = takeaway;
-      return [
-        `At ${bpm} bpm you ran `,
-        measureText(fitnessChange(verdict, units)),
-        ` ${formatVerdictPeriods(verdict)}.`,
-      ];
+      return {
+        headline: verdict.changeSecPerKm < 0 ? t('You’re getting fitter.') : t('Your fitness has dipped.'),
+        line: sentences(
+          t('{change} at {bpm} bpm than in {month}.', {
+            change: measureText(paceChange(verdict.changeSecPerKm, units)),
+            bpm,
+            month: formatLongMonth(verdict.earlier.from),
+          }),
+          formatWeather(verdict.warmerC),
+        ),
+      };
     }
     case 'monthPace': {
-      const [gain, than] = comparePace(takeaway.gainSecPerKm, units);
-      const earlier = `${isWhole(takeaway.coverage) ? '' : 'your analysed runs of '}${nameMonths(takeaway.earlierMonths)}`;
-      const without = takeaway.setAside.length > 0 ? `, without ${formatSetAside(takeaway.setAside)}` : '';
-      return ['Your median pace this month is ', gain, ` ${than} in ${earlier}${without}.`];
+      const isSame = isZero(paceGapMeasure(takeaway.gainSecPerKm, units));
+      const months = formatList(takeaway.earlierMonths.map((month) => formatMonthName(month, 'long')));
+      return {
+        headline: isSame
+          ? t('Your pace is steady.')
+          : t('{change} this month.', { change: measureText(paceChange(-takeaway.gainSecPerKm, units)) }),
+        line: t('Against {months}.', { months }),
+      };
     }
     case 'distance': {
-      const { days, endsToday, recentM, earlierM } = takeaway;
-      const recent = `the last ${days} days${endsToday ? '' : ' up to yesterday'}`;
-      return [
-        'You ran ',
-        formatDistance(recentM, units, 1),
-        ` in ${recent}, ${compareDistance(recentM, earlierM)} in the ${days} days before.`,
-      ];
+      const { recentM, earlierM } = takeaway;
+      const percent = percentApart(recentM, earlierM);
+      const change =
+        recentM > earlierM ? t('Up {percent, number}%.', { percent }) : t('Down {percent, number}%.', { percent });
+      return {
+        headline: t('{distance} in four weeks.', { distance: formatDistance(recentM, units, 0) }),
+        line: percent === 0 ? t('Steady.') : change,
+      };
     }
   }
 }
 
-export const formatTakeaway = (takeaway: Takeaway, units: Units): string => takeawaySentence(takeaway, units).join('');
+export function formatTakeaway(takeaway: Takeaway, units: Units): string {
+  const { headline, line } = takeawayAnswer(takeaway, units);
+  return sentences(headline, line);
+}
 
-export function formatPeerComparison({ gainSecPerKm, runs, days, coverage }: PeerComparison, units: Units): string {
-  const peers = `${analysed('runs', coverage)} of about this length and kind in the ${days} days before`;
-  if (gainSecPerKm === null)
-    return `Too few ${peers} to compare.${coverage.latestRuns === null ? '' : ' Older runs are locked.'}`;
-  return `${capitalised(comparePace(gainSecPerKm, units).join(' '))} is typical of your ${runs} ${peers}.`;
+/** Null with too few runs to compare. */
+export function formatPeerComparison({ gainSecPerKm }: PeerComparison, units: Units): string | null {
+  if (gainSecPerKm === null) return null;
+  if (isZero(paceGapMeasure(gainSecPerKm, units))) return t('The same pace as similar recent runs.');
+  return t('{change} than similar recent runs.', { change: measureText(paceChange(-gainSecPerKm, units)) });
 }

@@ -2,91 +2,49 @@ import type { ZoneTime } from '../../interfaces/analysis';
 import type { Coverage } from '../../interfaces/coverage';
 import type { Units } from '../../interfaces/settings';
 import type { Metric, Trend, TrendPoint, TrendRange } from '../../interfaces/trends';
-import { analysed } from './coverage';
-import { formatDate, formatShortDate, formatSpan } from './dates';
-import {
-  formatCount,
-  formatList,
-  formatNumber,
-  isZero,
-  measureText,
-  paceMeasure,
-  qualified,
-  type Measure,
-} from './measures';
+import { formatDate, formatLongMonth } from './dates';
+import { inWords, isZero, measureText, type Measure } from './measures';
 import { METRICS } from './metrics';
+import { dotted, t } from './words';
 
-export const RANGE_NAMES: Record<TrendRange, string> = { '3months': '3 months', year: '1 year', all: 'All' };
+export const rangeNames = (): Record<TrendRange, string> => ({
+  '3months': t('3 months'),
+  year: t('1 year'),
+  all: t('All'),
+});
 
-const RANGE_WORDS: Record<TrendRange, { readonly within: string; readonly before: string }> = {
-  '3months': { within: 'in the last 3 months', before: 'the 3 months before' },
-  year: { within: 'in the last year', before: 'the year before' },
-  all: { within: 'over all time', before: 'before' },
-};
-
-/** `coverage` is that of the range. */
-export const withinRange = (range: TrendRange, { latestRuns }: Coverage): string =>
-  latestRuns === null ? RANGE_WORDS[range].within : `among your latest ${latestRuns}`;
-
-export function typicalMeasure(metric: Metric, trend: Trend, units: Units, { latestRuns }: Coverage): Measure {
-  const [{ run, day }] = trend.points;
-  const scope = run ? ` of your latest ${latestRuns}` : ` since ${formatShortDate(day)}`;
-  return qualified(METRICS[metric].measureOf(trend.median, units), `typical${latestRuns === null ? '' : scope}`);
-}
+export const typicalMeasure = (metric: Metric, trend: Trend, units: Units): Measure =>
+  inWords(METRICS[metric].measureOf(trend.median, units), (figure) => t('{figure} typical', { figure }));
 
 /** How the typical value has changed, or why that cannot be said. */
-export function formatChange(
-  metric: Metric,
-  { range, change, points }: Trend,
-  units: Units,
-  coverage: Coverage,
-): string {
-  if (!change) return `Too few ${analysed(points[0].run ? 'runs' : 'days', coverage)} to show a change`;
-  const { measureOf, directions } = METRICS[metric];
-  const size = measureOf(Math.abs(change.amount), units);
-  const recent = change.recent ? ` in ${formatSpan(change.recent)}` : '';
-  const earlier = change.earlier ? `in ${formatSpan(change.earlier)}` : RANGE_WORDS[range].before;
-  if (isZero(size)) return `About the same${recent} as ${earlier}`;
-  return `${measureText(size)} ${directions[change.amount > 0 ? 0 : 1]}${recent} than ${earlier}`;
+export function formatChange(metric: Metric, { range, change }: Trend, units: Units, { latestRuns }: Coverage): string {
+  if (!change)
+    return latestRuns === null
+      ? t('Too little yet to show a change')
+      : t('Too little to show a change. Older runs are locked.');
+  const { measureOf, gapOf = measureOf, sayChange } = METRICS[metric];
+  const gap = gapOf(Math.abs(change.amount), units);
+  if (isZero(gap)) return t('Steady');
+  const difference = sayChange(measureText(gap), change.amount > 0);
+  if (change.earlier)
+    return t('{difference} than in {month}', { difference, month: formatLongMonth(change.earlier.from) });
+  return range === 'year'
+    ? t('{difference} than the year before', { difference })
+    : t('{difference} than the 3 months before', { difference });
 }
 
-/** The change of a route's pace as its answer. */
-export function routeHeadline(trend: Trend, units: Units, coverage: Coverage): { measure: Measure; note: string } {
-  const { change } = trend;
-  if (!change?.recent || !change.earlier) {
-    return {
-      measure: typicalMeasure('pace', trend, units, coverage),
-      note: formatChange('pace', trend, units, coverage),
-    };
-  }
-  const size = paceMeasure(Math.abs(change.amount), units);
-  return {
-    measure: isZero(size) ? [{ value: 'About the same' }] : qualified(size, change.amount > 0 ? 'slower' : 'faster'),
-    note: `In ${formatSpan(change.recent)}, against ${formatSpan(change.earlier)}`,
-  };
-}
-
-export const formatNothingInRange = (
-  metric: Metric,
-  range: TrendRange,
-  latest: TrendPoint,
-  units: Units,
-  coverage: Coverage,
-): string =>
-  `Nothing ${withinRange(range, coverage)}. The latest was ${measureText(METRICS[metric].measureOf(latest.value, units))}, on ${formatDate(latest.day)}.`;
+export const formatNothingInRange = (metric: Metric, latest: TrendPoint, units: Units): string =>
+  t('Nothing since {date}, when it was {figure}.', {
+    date: formatDate(latest.day),
+    figure: measureText(METRICS[metric].measureOf(latest.value, units)),
+  });
 
 /** Which runs the zones are from. */
-export function formatZoneSources({ coveredRuns, runs }: ZoneTime, range: TrendRange, coverage: Coverage): string {
-  const within = withinRange(range, coverage);
-  if (coveredRuns === 0)
-    return coverage.isSoFar ? 'No heart rate read so far.' : `No run ${within} has heart rate along the way.`;
-  return coverage.latestRuns === null
-    ? `From ${formatNumber(coveredRuns)} of ${formatCount(runs, 'run')} ${within}`
-    : `From ${coveredRuns} of your latest ${coverage.latestRuns} runs`;
+export function formatZoneSources({ coveredRuns, runs }: ZoneTime, { isSoFar }: Coverage): string {
+  if (coveredRuns === 0) return isSoFar ? t('None so far') : t('None of these runs has heart rate along the way.');
+  return t('From {covered, number} of {runs, plural, one {# run} other {# runs}}', { covered: coveredRuns, runs });
 }
 
 /** Several metrics as the subject of one line. */
-export function formatMetricNames(metrics: readonly Metric[]): string {
-  const names = metrics.map((metric) => METRICS[metric].name);
-  return formatList(names.map((name, index) => (index === 0 ? name : name[0].toLowerCase() + name.slice(1))));
-}
+export const formatMetricNames = (metrics: readonly Metric[]): string =>
+  dotted(...metrics.map((metric) => METRICS[metric].name()));

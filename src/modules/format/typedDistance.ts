@@ -1,6 +1,8 @@
+import type { Parsed } from '../../interfaces/problems';
 import type { Units } from '../../interfaces/settings';
-import { parseDecimal, type Parsed } from '../basics/input/numbers';
-import { formatNumber } from './measures';
+import { parseDecimal } from '../basics/input/numbers';
+import { conventions } from './conventions';
+import { formatShortNumber } from './numbers';
 import { inUnits, METRES_PER_UNIT } from './units';
 
 /** In either unit. No shoe lasts a tenth of it, and nobody runs half of it in a year. */
@@ -10,7 +12,7 @@ const TYPED_UNIT = /(?:(km|kilomet(?:re|er)s?)|(mi|miles?))\.?$/i;
 
 /** A distance as a field shows it. */
 export const distanceText = (distanceM: number | null, units: Units): string =>
-  distanceM ? String(Number(inUnits(distanceM, units).toFixed(2))) : '';
+  distanceM ? formatShortNumber(inUnits(distanceM, units), 2) : '';
 
 /** In the unit that is typed with it, else in `units`. A field that was left alone keeps its stored metres. */
 export function parseDistanceM(typed: string, storedM: number | null, units: Units): Parsed<number | null> {
@@ -19,8 +21,12 @@ export function parseDistanceM(typed: string, storedM: number | null, units: Uni
   if (text === '') return { value: null };
   const [suffix = '', km, mi] = TYPED_UNIT.exec(text) ?? [];
   const unit = km ? 'km' : mi ? 'mi' : units;
-  const { value, error } = parseDecimal(text.slice(0, text.length - suffix.length), MAX_DISTANCE);
+  const { value, error } = parseDecimal(
+    text.slice(0, text.length - suffix.length),
+    MAX_DISTANCE,
+    conventions().groupMark,
+  );
   if (error !== undefined) return { error };
-  if (value > MAX_DISTANCE) return { error: `Enter at most ${formatNumber(MAX_DISTANCE)} ${unit}.` };
+  if (value > MAX_DISTANCE) return { error: { cause: 'tooFar', most: MAX_DISTANCE, units: unit } };
   return { value: value * METRES_PER_UNIT[unit] };
 }

@@ -4,11 +4,6 @@ export const METRES_PER_UNIT: Record<Units, number> = { km: 1000, mi: 1609.344 }
 
 export const METRES_PER_FOOT = 0.3048;
 
-export const UNIT_NAMES: Record<Units, { readonly one: string; readonly many: string }> = {
-  km: { one: 'kilometre', many: 'kilometres' },
-  mi: { one: 'mile', many: 'miles' },
-};
-
 export const inUnits = (distanceM: number, units: Units): number => distanceM / METRES_PER_UNIT[units];
 
 export const secPerUnit = (secPerKm: number, units: Units): number => secPerKm * (METRES_PER_UNIT[units] / 1000);

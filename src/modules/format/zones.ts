@@ -1,33 +1,40 @@
 import { aperture, sortBy, sum } from 'ramda';
 import type { Zone, ZoneLimits } from '../../interfaces/analysis';
-import type { Coverage } from '../../interfaces/coverage';
-import { analysed } from './coverage';
-import { formatList, formatShare, type Measure } from './measures';
+import { formatShare, inWords, type Measure } from './measures';
+import { formatList, t } from './words';
 
-export const zoneName = ({ zone }: Zone): string => (zone === 0 ? 'Below Z1' : `Z${zone}`);
+export const zoneName = ({ zone }: Zone): string => (zone === 0 ? t('Below Z1') : `Z${zone}`);
 
 /** The two neighbouring zones that hold the most time: "68% in zones 1 and 2". */
 export function zonesHeadline([below, ...zones]: readonly Zone[]): Measure {
   const pairs = aperture(2, zones).map((pair) => pair.filter(({ share }) => share >= 0.005));
   const shareOf = (some: readonly Zone[]) => sum(some.map(({ share }) => share));
   const [most] = sortBy((some) => -shareOf(some), [...pairs, [below]]);
-  const names = `in ${most.length > 1 ? 'zones' : 'zone'} ${most.map(({ zone }) => zone).join(' and ')}`;
-  return [{ value: formatShare(shareOf(most)), unit: most[0] === below ? 'below zone 1' : names }];
+  const [first, second] = most.map(({ zone }) => zone);
+  return inWords([{ value: formatShare(shareOf(most)) }], (share) => {
+    if (first === 0) return t('{share} below zone 1', { share });
+    return second
+      ? t('{share} in zones {first} and {second}', { share, first, second })
+      : t('{share} in zone {first}', { share, first });
+  });
 }
 
 export function formatZoneMethod(limits: ZoneLimits | null, percents: readonly number[]): string {
-  if (limits?.method === 'own') return 'Z1 to Z5 start at your own limits.';
-  const start = `Z1 to Z5 start at ${formatList(percents.map(String))}%`;
+  if (limits?.method === 'own') return t('Z1 to Z5 start at your own limits.');
+  const shares = formatList(percents.map(String));
   return limits?.method === 'reserve'
-    ? `${start} of the way from your resting heart rate, ${limits.restingBpm} bpm, to your maximum.`
-    : `${start} of your maximum heart rate.`;
+    ? t('Z1 to Z5 start at {shares}% of the way from your resting {bpm} bpm to your maximum.', {
+        shares,
+        bpm: limits.restingBpm,
+      })
+    : t('Z1 to Z5 start at {shares}% of your maximum heart rate.', { shares });
 }
 
 /** Why shares of the maximum stand in for those of the reserve. */
-export const formatNoReserve = (restingBpm: number | null): string =>
-  restingBpm === null
-    ? 'Health shows no resting heart rate, so the zones stay shares of your maximum.'
-    : `Your maximum is too close to your resting heart rate, ${restingBpm} bpm, so the zones stay shares of your maximum.`;
+export const formatNoReserve = (bpm: number | null): string =>
+  bpm === null
+    ? t('Health shows no resting heart rate, so zones follow your maximum.')
+    : t('Your maximum is too close to your resting {bpm} bpm, so zones follow your maximum.', { bpm });
 
-export const formatSuggestion = (bpm: number, coverage: Coverage): string =>
-  `Your ${analysed('runs', coverage)} reached ${bpm} bpm more than once. Your true maximum may be higher.`;
+export const formatSuggestion = (bpm: number): string =>
+  t('You reached {bpm} bpm more than once. Your true maximum may be higher.', { bpm });

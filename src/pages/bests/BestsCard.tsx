@@ -6,30 +6,36 @@ import { Column, Fill, Row } from '../../components/layout/flex';
 import { Fold } from '../../components/layout/Fold';
 import { Rows } from '../../components/layout/Rows';
 import type { BestStanding } from '../../interfaces/bests';
-import { distanceTitle, formatUntimed, NO_BEST_MESSAGES } from '../../modules/format/bests';
-import { covered } from '../../modules/format/coverage';
-import { formatClock, formatCount } from '../../modules/format/measures';
+import { distanceTitle, formatNoBest, formatUntimed } from '../../modules/format/bests';
+import { soFar } from '../../modules/format/coverage';
+import { formatClock, formatRuns } from '../../modules/format/measures';
+import { t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 import { useOpenRun, useStack } from '../navigation';
 import { RunItem } from '../parts/RunItem';
 import { EffortItem } from './EffortItem';
 
-const METHOD =
-  'Your fastest stretch of each distance, anywhere in a run. The clock runs through pauses, and leaps of the GPS do not count. An estimated time comes from the track, from minutes or from the whole run.';
+const method = () =>
+  t(
+    'Your fastest stretch of each distance, anywhere in a run. The clock runs through stops, and GPS jumps don’t count.',
+  );
 
 const BestRow = observer(function BestRow({
   standing: { distance, best, outdoor, untimed },
 }: {
   standing: BestStanding;
 }) {
-  const { units } = useStores().settings;
+  const {
+    settings: { units },
+    coverage,
+  } = useStores();
   const stack = useStack();
   const openRun = useOpenRun();
   const title = distanceTitle(distance);
   return (
     <Column>
       {typeof best === 'string' ? (
-        <ListRow title={title} tone="secondary" values={[NO_BEST_MESSAGES[best]]} />
+        <ListRow title={title} tone="secondary" values={[formatNoBest(best, coverage.whole)]} />
       ) : (
         <Row $gap="xs">
           <Fill>
@@ -37,7 +43,7 @@ const BestRow = observer(function BestRow({
           </Fill>
           <IconButton
             icon="list"
-            label={`Top ten: ${title}`}
+            label={t('Top ten: {title}', { title })}
             onPress={() => stack.navigate('Distance', { distance })}
           />
         </Row>
@@ -45,7 +51,7 @@ const BestRow = observer(function BestRow({
       {outdoor && (
         <TextButton
           variant="callout"
-          label={`Outdoors: ${formatClock(outdoor.durationSec)}`}
+          label={t('Outdoors: {time}', { time: formatClock(outdoor.durationSec) })}
           onPress={() => openRun(outdoor.run)}
         />
       )}
@@ -60,14 +66,14 @@ const LeftOut = observer(function LeftOut() {
   const { bests, notices } = useStores();
   if (bests.leftOut.length === 0) return null;
   return (
-    <Fold label={`${formatCount(bests.leftOut.length, 'run')} left out of bests`}>
+    <Fold label={t('{runs} left out of bests', { runs: formatRuns(bests.leftOut.length) })}>
       {() =>
         bests.leftOut.map((run) => (
           <Column key={run.id}>
             <RunItem run={run} />
             <Button
               kind="tinted"
-              label="Count it again"
+              label={t('Count it again')}
               onPress={() => void notices.ifFailed(bests.setLeftOut(run, false))}
             />
           </Column>
@@ -80,7 +86,7 @@ const LeftOut = observer(function LeftOut() {
 export const BestsCard = observer(function BestsCard() {
   const { bests, coverage } = useStores();
   return (
-    <Card title={covered('Bests', coverage.whole)} info={METHOD}>
+    <Card title={soFar(t('Bests'), coverage.whole)} info={method()}>
       <Rows>
         {bests.standings.map((standing) => (
           <BestRow key={standing.distance} standing={standing} />

@@ -1,3 +1,4 @@
+import { t } from '../../modules/format/words';
 import { PassStatus } from '../parts/PassStatus';
 import { RunsScreen } from '../parts/RunsScreen';
 import { RoutesCard } from '../routes/RoutesCard';
@@ -6,7 +7,7 @@ import { EstimatesCard } from './EstimatesCard';
 import { NotifyOffer } from './NotifyOffer';
 
 export const BestsRoutesPage = () => (
-  <RunsScreen title="Bests & Routes">
+  <RunsScreen title={t('Bests & Routes')}>
     <PassStatus />
     <BestsCard />
     <EstimatesCard />

@@ -3,12 +3,14 @@ import { Card } from '../../components/layout/Card';
 import { Rows } from '../../components/layout/Rows';
 import { Screen } from '../../components/layout/Screen';
 import { Headline } from '../../components/text/Figure';
-import { DISTANCE_NAMES, formatProgress, ordinal } from '../../modules/format/bests';
-import { covered } from '../../modules/format/coverage';
+import { Hint } from '../../components/text/messages';
+import { formatNoBest, formatProgress, ordinal } from '../../modules/format/bests';
+import { soFar } from '../../modules/format/coverage';
 import { clockMeasure } from '../../modules/format/measures';
 import { METRICS } from '../../modules/format/metrics';
+import { t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
-import { useClosesWhenGone, type PageProps } from '../navigation';
+import { type PageProps } from '../navigation';
 import { LimitBanner } from '../parts/RunsScreen';
 import { RunTrendChart } from '../parts/Trends';
 import { EffortItem } from './EffortItem';
@@ -19,17 +21,24 @@ export const DistancePage = observer(function DistancePage({ route }: PageProps<
   const { distance } = route.params;
   const top = bests.topOf(distance);
   const progression = bests.progressionOf(distance);
-  useClosesWhenGone(top.length === 0, `No run counts for the ${DISTANCE_NAMES[distance]} any more.`);
-  if (!progression) return null;
+  if (!progression) {
+    const best = bests.standings.find((standing) => standing.distance === distance)?.best;
+    return (
+      <Screen bare="bottom">
+        <LimitBanner />
+        <Card>{typeof best === 'string' && <Hint>{formatNoBest(best, whole)}</Hint>}</Card>
+      </Screen>
+    );
+  }
   const note = formatProgress(progression, top.length, whole);
   return (
     <Screen bare="bottom">
       <LimitBanner />
-      <Card title={covered('Best', whole)} info={METRICS.time.meaning}>
+      <Card title={soFar(t('Best'), whole)} info={METRICS.time.meaning()}>
         <Headline tone="best" measure={clockMeasure(top[0].durationSec)} note={note} />
         <RunTrendChart metric="time" trend={progression} />
       </Card>
-      <Card title={covered('Top ten', whole)}>
+      <Card title={soFar(t('Top ten'), whole)}>
         <Rows>
           {top.map((effort, index) => (
             <EffortItem
@@ -42,7 +51,7 @@ export const DistancePage = observer(function DistancePage({ route }: PageProps<
         </Rows>
       </Card>
       {whole.latestRuns === null && (
-        <Card title={covered('Best of each year', whole)}>
+        <Card title={soFar(t('Best of each year'), whole)}>
           <Rows>
             {bests.yearlyOf(distance).map((effort) => (
               <EffortItem key={effort.run.id} effort={effort} caption={effort.run.day.slice(0, 4)} />

@@ -4,7 +4,7 @@ import { Card } from '../../components/layout/Card';
 import { FigureGrid } from '../../components/text/Figure';
 import { Caption, Hint } from '../../components/text/messages';
 import { distanceTitle } from '../../modules/format/bests';
-import { covered } from '../../modules/format/coverage';
+import { soFar } from '../../modules/format/coverage';
 import {
   describeSource,
   formatEstimateMethod,
@@ -13,6 +13,7 @@ import {
   raceMeasure,
 } from '../../modules/format/estimates';
 import { formatClock, measureText, paceMeasure } from '../../modules/format/measures';
+import { t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 import { useOpenRun } from '../navigation';
 
@@ -23,9 +24,9 @@ export const EstimatesCard = observer(function EstimatesCard() {
     settings: { units },
   } = useStores();
   const openRun = useOpenRun();
-  const { estimates, estimateRules, estimatesCoverage } = bests;
+  const { estimates, estimateRules, estimatesCoverage, lockedForEstimates } = bests;
   return (
-    <Card title={covered('Race estimates', estimatesCoverage)} info={formatEstimateMethod(estimateRules)}>
+    <Card title={soFar(t('Race estimates'), estimatesCoverage)} info={formatEstimateMethod(estimateRules)}>
       {estimates ? (
         <>
           <FigureGrid
@@ -41,11 +42,11 @@ export const EstimatesCard = observer(function EstimatesCard() {
             onPress={() => openRun(estimates.from.run)}
           />
           {!estimates.times.some(({ distance }) => distance === 'full') && (
-            <Caption>{formatNoMarathon(estimateRules, units)}</Caption>
+            <Caption>{formatNoMarathon(estimateRules, units, lockedForEstimates.long)}</Caption>
           )}
         </>
       ) : (
-        <Hint>{formatNoEstimates(estimateRules, estimatesCoverage)}</Hint>
+        <Hint>{formatNoEstimates(estimateRules, estimatesCoverage, lockedForEstimates.any)}</Hint>
       )}
     </Card>
   );

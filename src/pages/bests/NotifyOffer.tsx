@@ -2,7 +2,7 @@ import { observer } from 'mobx-react';
 import { Button, TextButton } from '../../components/controls/Button';
 import { Card } from '../../components/layout/Card';
 import { Row } from '../../components/layout/flex';
-import { Hint } from '../../components/text/messages';
+import { t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 
 /** Shown until it is answered, here or by the switch in Settings. */
@@ -11,15 +11,13 @@ export const NotifyOffer = observer(function NotifyOffer() {
   if (!notifications.isWorthOffering) return null;
   async function answer(isOn: boolean) {
     await notices.ifFailed(notifications.setOn(isOn));
-    if (notifications.isBlocked)
-      notices.show('Notifications are blocked in system settings.', () => notifications.isBlocked);
+    if (notifications.isBlocked) notices.show({ cause: 'notifyBlocked' }, () => notifications.isBlocked);
   }
   return (
-    <Card title="Hear of a new best?">
-      <Hint>The app can tell you when it finds one in a new run.</Hint>
+    <Card title={t('Get notified of new bests')}>
       <Row $gap="xl" $wrap>
-        <Button kind="tinted" label="Notify me" onPress={() => void answer(true)} />
-        <TextButton label="No thanks" onPress={() => void answer(false)} />
+        <Button kind="tinted" label={t('Notify me')} onPress={() => void answer(true)} />
+        <TextButton label={t('No thanks')} onPress={() => void answer(false)} />
       </Row>
     </Card>
   );

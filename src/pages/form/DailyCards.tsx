@@ -3,7 +3,8 @@ import { Button } from '../../components/controls/Button';
 import { Notice } from '../../components/feedback/Notice';
 import { Card } from '../../components/layout/Card';
 import { Hint } from '../../components/text/messages';
-import { FAILURE_MESSAGES } from '../../modules/format/messages';
+import { formatFailure } from '../../modules/format/messages';
+import { sentences, t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 import { TrendCard } from '../parts/Trends';
 
@@ -14,14 +15,14 @@ export const DailyCards = observer(function DailyCards() {
     <>
       {daily.failure && !sync.failure && (
         <Notice
-          message={`VO₂max and resting heart rate couldn’t be read. ${FAILURE_MESSAGES[daily.failure]}`}
+          message={sentences(t('VO₂max and resting heart rate couldn’t be read.'), formatFailure(daily.failure))}
           onPress={() => void pipeline.retry()}
         />
       )}
       {daily.needsPrompt ? (
-        <Card title="VO₂max and resting heart rate">
-          <Hint>Both show how your fitness changes. Health asks you before the app may read them.</Hint>
-          <Button label="Continue" onPress={() => void pipeline.connectDaily()} />
+        <Card title={t('VO₂max and resting heart rate')}>
+          <Hint>{t('Both show how your fitness changes. Health asks you before the app may read them.')}</Hint>
+          <Button label={t('Continue')} onPress={() => void pipeline.connectDaily()} />
         </Card>
       ) : (
         <>

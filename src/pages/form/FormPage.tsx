@@ -1,4 +1,5 @@
 import { observer } from 'mobx-react';
+import { t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 import { PassStatus } from '../parts/PassStatus';
 import { RunsScreen } from '../parts/RunsScreen';
@@ -17,7 +18,7 @@ export const FormPage = observer(function FormPage() {
     </>
   );
   return (
-    <RunsScreen title="Form" withoutRuns={form.hasDailyValues && daily}>
+    <RunsScreen title={t('Form')} withoutRuns={form.hasDailyValues && daily}>
       {daily}
       <PassStatus />
       {RUN_METRICS.map((metric) => (

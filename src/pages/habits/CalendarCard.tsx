@@ -6,6 +6,7 @@ import { Headline } from '../../components/text/Figure';
 import type { CalendarDay } from '../../interfaces/habits';
 import { formatDay } from '../../modules/format/dates';
 import { calendarHeadline } from '../../modules/format/habits';
+import { t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 import { useStack } from '../navigation';
 
@@ -24,7 +25,7 @@ export const CalendarCard = observer(function CalendarCard() {
   const pager = years.first < years.last && (
     <Corner>
       <Pager
-        labels={['Earlier year', 'Later year']}
+        labels={[t('Earlier year'), t('Later year')]}
         canGo={[year > years.first, year < years.last]}
         go={(step) => habits.setYear(year + step)}
       />

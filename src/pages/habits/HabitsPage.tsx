@@ -1,3 +1,4 @@
+import { t } from '../../modules/format/words';
 import { RunsScreen } from '../parts/RunsScreen';
 import { ShoesCard } from '../shoes/ShoesCard';
 import { CalendarCard } from './CalendarCard';
@@ -5,7 +6,7 @@ import { HowOftenCard } from './HowOftenCard';
 import { WhenCard } from './WhenCard';
 
 export const HabitsPage = () => (
-  <RunsScreen title="Habits" footer={<ShoesCard />}>
+  <RunsScreen title={t('Habits')} footer={<ShoesCard />}>
     <CalendarCard />
     <WhenCard />
     <HowOftenCard />

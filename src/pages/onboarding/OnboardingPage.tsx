@@ -7,7 +7,8 @@ import { Screen } from '../../components/layout/Screen';
 import { Hero, Point } from '../../components/text/Hero';
 import { Status } from '../../components/text/messages';
 import { Text } from '../../components/text/Text';
-import { DISCLAIMER, FAILURE_MESSAGES } from '../../modules/format/messages';
+import { disclaimer, formatFailure } from '../../modules/format/messages';
+import { sentences, t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 import { SyncProgress } from '../parts/SyncStatus';
 import { PrivacyText } from '../privacy/PrivacyPage';
@@ -20,8 +21,8 @@ export const OnboardingPage = observer(function OnboardingPage() {
       <Screen
         key="policy"
         bare="both"
-        title="Privacy policy"
-        action={<IconButton icon="close" label="Close" onPress={() => setShowsPolicy(false)} />}
+        title={t('Privacy policy')}
+        action={<IconButton icon="close" label={t('Close')} onPress={() => setShowsPolicy(false)} />}
       >
         <PrivacyText />
       </Screen>
@@ -31,30 +32,30 @@ export const OnboardingPage = observer(function OnboardingPage() {
     <Screen bare="both">
       <Fill />
       <Hero icon="bars" title={system.appName}>
-        Charts and analysis of the runs that are already in Apple Health.
+        {t('Charts and analysis of the runs that are already in Apple Health.')}
       </Hero>
       <Card>
-        <Point icon="eye" title="Read-only">
-          The app reads your workouts, routes, heart rate, VO₂max and running form. It never changes Health.
+        <Point icon="eye" title={t('Read-only')}>
+          {t('The app reads your workouts, routes, heart rate, VO₂max and running form. It never changes Health.')}
         </Point>
-        <Point icon="phone" title="Stays on your phone">
-          No account, no ads, no tracking.
+        <Point icon="phone" title={t('Stays on your phone')}>
+          {t('No account, no ads, no tracking.')}
         </Point>
-        <TextButton variant="callout" label="Privacy policy" onPress={() => setShowsPolicy(true)} />
+        <TextButton variant="callout" label={t('Privacy policy')} onPress={() => setShowsPolicy(true)} />
       </Card>
       <Fill />
       <Text variant="caption" tone="secondary" align="center">
-        {DISCLAIMER}
+        {disclaimer()}
       </Text>
       {sync.failure && !sync.isConnecting && (
         <Status tone="error" align="center">
-          {`${FAILURE_MESSAGES[sync.failure]} Try again.`}
+          {sentences(formatFailure(sync.failure), t('Try again.'))}
         </Status>
       )}
       {sync.isConnecting ? (
         <SyncProgress />
       ) : (
-        <Button label="Connect health data" onPress={() => void pipeline.connect()} />
+        <Button label={t('Connect health data')} onPress={() => void pipeline.connect()} />
       )}
     </Screen>
   );

@@ -2,18 +2,19 @@ import { observer } from 'mobx-react';
 import { Segmented } from '../../components/controls/Segmented';
 import { Card } from '../../components/layout/Card';
 import { Caption } from '../../components/text/messages';
+import { t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 import { RunBars } from '../parts/RunBars';
 
-const BAR_UNITS = { week: 'Weeks', month: 'Months', year: 'Years' };
+const barUnits = () => ({ week: t('Weeks'), month: t('Months'), year: t('Years') });
 
 export const DistanceCard = observer(function DistanceCard() {
   const { overview, goals, settings } = useStores();
   return (
-    <Card title="Distance" aside={<Caption>{`in ${settings.units}`}</Caption>}>
+    <Card title={t('Distance')} aside={<Caption>{settings.units}</Caption>}>
       <Segmented
-        label="Bars"
-        options={BAR_UNITS}
+        label={t('Bars')}
+        options={barUnits()}
         value={overview.barUnit}
         onChange={(unit) => overview.setBarUnit(unit)}
       />

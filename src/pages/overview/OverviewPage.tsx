@@ -2,6 +2,7 @@ import { observer } from 'mobx-react';
 import { IconButton, TextButton } from '../../components/controls/Button';
 import { Card, Corner } from '../../components/layout/Card';
 import { Rows } from '../../components/layout/Rows';
+import { t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 import { useStack } from '../navigation';
 import { RunItem } from '../parts/RunItem';
@@ -18,10 +19,10 @@ const LatestRun = observer(function LatestRun() {
   if (!run) return null;
   return (
     <Card
-      title="Latest run"
+      title={t('Latest run')}
       aside={
         <Corner style={{ marginRight: 0 }}>
-          <TextButton label="All runs" onPress={() => stack.navigate('RunList')} />
+          <TextButton label={t('All runs')} onPress={() => stack.navigate('RunList')} />
         </Corner>
       }
     >
@@ -37,8 +38,8 @@ export function OverviewPage() {
   const stack = useStack();
   return (
     <RunsScreen
-      title="Overview"
-      action={<IconButton icon="gear" label="Settings" onPress={() => stack.navigate('Settings')} />}
+      title={t('Overview')}
+      action={<IconButton icon="gear" label={t('Settings')} onPress={() => stack.navigate('Settings')} />}
     >
       <PeriodCard />
       <LatestRun />

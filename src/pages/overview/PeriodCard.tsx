@@ -9,36 +9,25 @@ import { Icon } from '../../components/text/Icon';
 import { Hint } from '../../components/text/messages';
 import { Text } from '../../components/text/Text';
 import type { PastPeriod, PeriodTotals } from '../../interfaces/analysis';
+import { formatDay } from '../../modules/format/dates';
+import { distanceMeasure, formatDistance, measure, measureText, timeMeasure } from '../../modules/format/measures';
 import {
-  distanceMeasure,
-  formatDistance,
-  formatNumber,
-  measure,
-  measureText,
-  timeMeasure,
-} from '../../modules/format/measures';
-import {
-  formatLongestTitle,
   formatPastChange,
   formatPeriodChange,
   formatUsualWeek,
-  formatVersus,
+  lastPeriod,
+  thisPeriod,
 } from '../../modules/format/periods';
+import { t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 import { useOpenPeriod, useOpenRun } from '../navigation';
 import { Outlook, PeriodGoal } from './PeriodGoal';
 
-const PERIODS = { week: 'This week', month: 'This month', year: 'This year' };
-
 interface FiguresProps {
   totals: PeriodTotals;
-  partial: boolean;
-  runsLabel: string;
-  /** The line beneath each figure. */
-  noteOf?: (figureOf: (totals: PeriodTotals) => string) => string | undefined;
 }
 
-const Figures = observer(function Figures({ totals, partial, runsLabel, noteOf }: FiguresProps) {
+const Figures = observer(function Figures({ totals }: FiguresProps) {
   const { units } = useStores().settings;
   const openRun = useOpenRun();
   const { longest } = totals;
@@ -46,18 +35,14 @@ const Figures = observer(function Figures({ totals, partial, runsLabel, noteOf }
     <>
       <FigureGrid
         figures={[
-          {
-            label: 'Time',
-            measure: timeMeasure(totals.durationSec),
-            note: noteOf?.(({ durationSec }) => measureText(timeMeasure(durationSec))),
-          },
-          { label: runsLabel, measure: measure(totals.runs), note: noteOf?.(({ runs }) => formatNumber(runs)) },
+          { label: t('Time'), measure: timeMeasure(totals.durationSec) },
+          { label: t('Runs'), measure: measure(totals.runs) },
         ]}
       />
       {longest && (
         <Readout
-          title={formatLongestTitle({ partial }, longest)}
-          note={noteOf?.((other) => (other.longest ? formatDistance(other.longest.distanceM, units) : 'none')) ?? ''}
+          title={t('Longest of these')}
+          note={formatDay(longest.day)}
           value={formatDistance(longest.distanceM, units)}
           onPress={() => openRun(longest)}
         />
@@ -72,7 +57,7 @@ const InProgress = observer(function InProgress() {
     settings: { units },
   } = useStores();
   const { period, usualWeekM } = overview;
-  const { unit, current, partial } = period;
+  const { current } = period;
   return (
     <>
       <Headline
@@ -81,14 +66,7 @@ const InProgress = observer(function InProgress() {
         measure={distanceMeasure(current.distanceM, units, 1)}
         note={formatPeriodChange(period, units)}
       />
-      {current.runs > 0 && (
-        <Figures
-          totals={current}
-          partial={partial}
-          runsLabel={`Runs this ${unit}`}
-          noteOf={(figureOf) => formatVersus(period, figureOf)}
-        />
-      )}
+      {current.runs > 0 && <Figures totals={current} />}
       {usualWeekM !== null && <Hint>{formatUsualWeek(usualWeekM, units)}</Hint>}
     </>
   );
@@ -97,26 +75,25 @@ const InProgress = observer(function InProgress() {
 const Past = observer(function Past({ past }: { past: PastPeriod }) {
   const { units } = useStores().settings;
   const openPeriod = useOpenPeriod();
-  const { unit, totals, partial } = past;
+  const { unit, totals } = past;
   const distance = distanceMeasure(totals.distanceM, units, 1);
   const change = formatPastChange(past);
   return (
     <>
       <Touchable
-        label={[`Last ${unit}: ${measureText(distance)}`, change].filter(Boolean).join(', ')}
+        label={[lastPeriod(unit), measureText(distance), change].filter(Boolean).join(', ')}
         onPress={() => openPeriod(totals, unit)}
       >
         <Row $spread>
           <Column>
-            <Text variant="headline">{`Last ${unit}: `}</Text>
+            <Text variant="headline">{lastPeriod(unit)}</Text>
             <Figure variant="largeTitle" tone="distance" measure={distance} />
             {change !== null && <Hint>{change}</Hint>}
           </Column>
           <Icon name="forward" size={16} />
         </Row>
       </Touchable>
-      <Figures totals={totals} partial={partial} runsLabel={`Runs last ${unit}`} />
-      <Hint>{`No run yet this ${unit}.`}</Hint>
+      <Figures totals={totals} />
     </>
   );
 });
@@ -126,7 +103,12 @@ export const PeriodCard = observer(function PeriodCard() {
   const { periodUnit: unit, pastPeriod } = overview;
   return (
     <Card>
-      <Segmented label="Period" options={PERIODS} value={unit} onChange={(next) => overview.setPeriodUnit(next)} />
+      <Segmented
+        label={t('Period')}
+        options={{ week: thisPeriod('week'), month: thisPeriod('month'), year: thisPeriod('year') }}
+        value={unit}
+        onChange={(next) => overview.setPeriodUnit(next)}
+      />
       {pastPeriod ? <Past past={pastPeriod} /> : <InProgress />}
       {unit === 'year' && <Outlook />}
       {unit !== 'month' && <PeriodGoal key={unit} unit={unit} />}

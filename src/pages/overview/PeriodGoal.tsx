@@ -9,6 +9,7 @@ import { Digits } from '../../components/text/Text';
 import type { GoalUnit } from '../../interfaces/entries';
 import { formatGoalProgress, formatOutlook } from '../../modules/format/goals';
 import { distanceText } from '../../modules/format/typedDistance';
+import { t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 
 export const Outlook = observer(function Outlook() {
@@ -30,7 +31,7 @@ const GoalForm = observer(function GoalForm({ unit, onClose }: { unit: GoalUnit;
   return (
     <Column>
       <SavingField
-        label={`Goal for each ${unit}, in ${settings.units}`}
+        label={t('{unit, select, week {Weekly} other {Yearly}} goal in {units}', { unit, units: settings.units })}
         saved={distanceText(goalM, settings.units)}
         inputMode="decimal"
         autoFocus
@@ -38,9 +39,12 @@ const GoalForm = observer(function GoalForm({ unit, onClose }: { unit: GoalUnit;
         onSave={save}
       />
       <Row $gap="xl" $wrap>
-        <TextButton label="Cancel" onPress={onClose} />
+        <TextButton label={t('Cancel')} onPress={onClose} />
         {goalM !== null && (
-          <TextButton label="Remove goal" onPress={() => void notices.ifFailed(goals.remove(unit)).then(onClose)} />
+          <TextButton
+            label={t('Remove goal')}
+            onPress={() => void notices.ifFailed(goals.remove(unit)).then(onClose)}
+          />
         )}
       </Row>
     </Column>
@@ -53,12 +57,18 @@ export const PeriodGoal = observer(function PeriodGoal({ unit }: { unit: GoalUni
   const progress = goals.progressOf(unit);
   if (isEditing) return <GoalForm unit={unit} onClose={() => setIsEditing(false)} />;
   if (!progress)
-    return <TextButton variant="callout" label={`Set a ${unit}ly goal`} onPress={() => setIsEditing(true)} />;
+    return (
+      <TextButton
+        variant="callout"
+        label={t('Set a {unit, select, week {weekly} other {yearly}} goal', { unit })}
+        onPress={() => setIsEditing(true)}
+      />
+    );
   return (
     <Column>
       <Row $spread>
         <Digits variant="callout">{formatGoalProgress(progress, settings.units)}</Digits>
-        <TextButton variant="callout" label="Edit goal" onPress={() => setIsEditing(true)} />
+        <TextButton variant="callout" label={t('Edit goal')} onPress={() => setIsEditing(true)} />
       </Row>
       {progress.leftM !== null && <Meter share={progress.doneM / progress.goalM} tone="distance" />}
     </Column>

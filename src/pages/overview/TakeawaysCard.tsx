@@ -2,12 +2,13 @@ import { observer } from 'mobx-react';
 import { Fragment } from 'react';
 import { Touchable } from '../../components/controls/Touchable';
 import { Card } from '../../components/layout/Card';
-import { Row, Separator } from '../../components/layout/flex';
+import { Column, Row, Separator } from '../../components/layout/flex';
 import { Icon } from '../../components/text/Icon';
 import { Text } from '../../components/text/Text';
 import type { Tone } from '../../components/theme';
 import type { Takeaway } from '../../interfaces/analysis';
-import { takeawaySentence } from '../../modules/format/takeaways';
+import { takeawayAnswer } from '../../modules/format/takeaways';
+import { sentences, t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 import { useOpenRun } from '../navigation';
 
@@ -21,20 +22,16 @@ const TONES: Record<Takeaway['kind'], Tone> = {
 const TakeawayLine = observer(function TakeawayLine({ takeaway }: { takeaway: Takeaway }) {
   const { units } = useStores().settings;
   const openRun = useOpenRun();
-  const parts = takeawaySentence(takeaway, units);
-  const [before, figure, after] = parts;
+  const { headline, line } = takeawayAnswer(takeaway, units);
   const sentence = (
-    <Text>
-      {before}
-      <Text variant="headline" tone={TONES[takeaway.kind]}>
-        {figure}
-      </Text>
-      {after}
-    </Text>
+    <Column>
+      <Text variant="headline" tone={TONES[takeaway.kind]}>{`${headline} `}</Text>
+      <Text variant="callout">{line}</Text>
+    </Column>
   );
   if (takeaway.kind !== 'longRun') return sentence;
   return (
-    <Touchable label={parts.join('')} onPress={() => openRun(takeaway.run)}>
+    <Touchable label={sentences(headline, line)} onPress={() => openRun(takeaway.run)}>
       <Row $spread>
         {sentence}
         <Icon name="forward" tone="secondary" size={16} />
@@ -47,7 +44,7 @@ export const TakeawaysCard = observer(function TakeawaysCard() {
   const { takeaways } = useStores().overview;
   if (takeaways.length === 0) return null;
   return (
-    <Card title="Takeaways">
+    <Card title={t('Takeaways')}>
       {takeaways.map((takeaway, index) => (
         <Fragment key={takeaway.kind}>
           {index > 0 && <Separator />}

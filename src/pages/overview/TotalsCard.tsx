@@ -3,6 +3,7 @@ import { Card } from '../../components/layout/Card';
 import { FigureGrid } from '../../components/text/Figure';
 import { totalsTitle } from '../../modules/format/coverage';
 import { clockMeasure, distanceMeasure, measure, timeMeasure } from '../../modules/format/measures';
+import { t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 
 export const TotalsCard = observer(function TotalsCard() {
@@ -14,11 +15,11 @@ export const TotalsCard = observer(function TotalsCard() {
     <Card title={totalsTitle(coverage.ofWorkouts)}>
       <FigureGrid
         figures={[
-          { label: 'Total distance', measure: distanceMeasure(totals.distanceM, units, 1), tone: 'distance' },
-          { label: 'Total time', measure: timeMeasure(totals.durationSec) },
-          { label: 'Average distance', measure: distanceMeasure(average.distanceM, units) },
-          average.durationSec !== null && { label: 'Average duration', measure: clockMeasure(average.durationSec) },
-          { label: 'Runs', measure: measure(totals.runs) },
+          { label: t('Total distance'), measure: distanceMeasure(totals.distanceM, units, 1), tone: 'distance' },
+          { label: t('Total time'), measure: timeMeasure(totals.durationSec) },
+          { label: t('Average distance'), measure: distanceMeasure(average.distanceM, units) },
+          average.durationSec !== null && { label: t('Average duration'), measure: clockMeasure(average.durationSec) },
+          { label: t('Runs'), measure: measure(totals.runs) },
         ]}
       />
     </Card>

@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react';
 import { Card } from '../../components/layout/Card';
 import { Headline } from '../../components/text/Figure';
-import { Caption, Hint } from '../../components/text/messages';
-import { fitnessHeadline, formatFitnessSources, formatNoFitness } from '../../modules/format/fitness';
+import { Hint } from '../../components/text/messages';
+import { fitnessHeadline, formatNoFitness } from '../../modules/format/fitness';
 import { METRICS } from '../../modules/format/metrics';
 import { useStores } from '../../stores/useStores';
 import { SoFar } from '../parts/PassStatus';
@@ -13,18 +13,17 @@ export const FitnessCard = observer(function FitnessCard() {
   const { range, firstDay } = stores.paceHeart.trends;
   const coverage = stores.coverage.since(firstDay);
   const fitness = stores.fitness.of(range);
-  const hasWider = !fitness?.verdict && Boolean(stores.fitness.of('all')?.verdict);
+  const hasHeartRate = stores.paceHeart.trends.latestOf('heartRate') !== null;
   const { name, meaning } = METRICS.fitness;
   return (
-    <Card title={name} info={meaning} aside={fitness && <SoFar />}>
+    <Card title={name()} info={meaning()} aside={fitness && <SoFar />}>
       {fitness ? (
         <>
-          <Headline tone="fitness" {...fitnessHeadline(fitness, stores.settings.units, hasWider)} />
+          <Headline tone="fitness" {...fitnessHeadline(fitness, stores.settings.units, coverage)} />
           <RunTrendChart metric="fitness" trend={fitness.trend} />
-          <Caption>{formatFitnessSources(fitness, coverage)}</Caption>
         </>
       ) : (
-        <Hint>{formatNoFitness(range, coverage)}</Hint>
+        <Hint>{formatNoFitness(coverage, hasHeartRate)}</Hint>
       )}
     </Card>
   );

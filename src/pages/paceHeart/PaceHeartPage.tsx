@@ -2,30 +2,33 @@ import { observer } from 'mobx-react';
 import { Segmented } from '../../components/controls/Segmented';
 import { Card } from '../../components/layout/Card';
 import { Hint } from '../../components/text/messages';
-import { analysed } from '../../modules/format/coverage';
+import { t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
+import { WhyMissing } from '../parts/NoRuns';
 import { PassStatus } from '../parts/PassStatus';
 import { RunsScreen } from '../parts/RunsScreen';
 import { EmptyMetrics, RangePicker, TrendCard } from '../parts/Trends';
 import { FitnessCard } from './FitnessCard';
 import { ZonesCard } from './ZonesCard';
 
-const PACE_VIEWS = { raw: 'Raw', adjusted: 'Length-adjusted' };
+const paceViews = () => ({ raw: t('Raw'), adjusted: t('Length-adjusted') });
 
 const PaceCard = observer(function PaceCard() {
-  const { paceHeart, coverage } = useStores();
+  const { paceHeart } = useStores();
   if (!paceHeart.trends.latestOf('pace')) {
     return (
-      <Card title="Pace">
-        <Hint>{`No ${analysed('run', coverage.ofWorkouts)} has a pace that a runner could hold. Check their distances and times in Health.`}</Hint>
+      <Card title={t('Pace')}>
+        <Hint>
+          {t('None of these runs has a pace that a runner could hold. Check their distances and times in Health.')}
+        </Hint>
       </Card>
     );
   }
   return (
-    <TrendCard trends={paceHeart.trends} metric={paceHeart.view === 'raw' ? 'pace' : 'adjustedPace'} title="Pace">
+    <TrendCard trends={paceHeart.trends} metric={paceHeart.view === 'raw' ? 'pace' : 'adjustedPace'} title={t('Pace')}>
       <Segmented
-        label="Kind of pace"
-        options={PACE_VIEWS}
+        label={t('Kind of pace')}
+        options={paceViews()}
         value={paceHeart.view}
         onChange={(view) => paceHeart.setView(view)}
       />
@@ -40,9 +43,7 @@ const HeartCards = observer(function HeartCards() {
     <>
       <TrendCard trends={trends} metric="heartRate" />
       <EmptyMetrics absent={absent}>
-        {absent.has('none') && sync.hiddenKinds.includes('heartRate') && (
-          <Hint>Run with a watch or strap, and allow Heart Rate for this app in Health.</Hint>
-        )}
+        {absent.has('none') && sync.hiddenKinds.includes('heartRate') && <WhyMissing />}
       </EmptyMetrics>
     </>
   );
@@ -50,7 +51,7 @@ const HeartCards = observer(function HeartCards() {
 
 export function PaceHeartPage() {
   return (
-    <RunsScreen title="Pace & Heart">
+    <RunsScreen title={t('Pace & Heart')}>
       <RangePicker trends={useStores().paceHeart.trends} />
       <PassStatus />
       <FitnessCard />

@@ -6,6 +6,7 @@ import { Caption, Hint } from '../../components/text/messages';
 import type { Zone } from '../../interfaces/analysis';
 import { formatEstimatedZones } from '../../modules/format/runDetail';
 import { formatZoneSources } from '../../modules/format/trends';
+import { sentences, t } from '../../modules/format/words';
 import { formatZoneMethod, zonesHeadline } from '../../modules/format/zones';
 import { useStores } from '../../stores/useStores';
 import { MaxHr } from '../parts/MaxHr';
@@ -15,7 +16,7 @@ const Zones = observer(function Zones({ zones }: { zones: readonly Zone[] }) {
   const { paceHeart, coverage } = useStores();
   const { zoneTime, trends } = paceHeart;
   const { coveredRuns, estimatedRuns } = zoneTime;
-  const sources = formatZoneSources(zoneTime, trends.range, coverage.since(trends.firstDay));
+  const sources = formatZoneSources(zoneTime, coverage.since(trends.firstDay));
   if (coveredRuns === 0) return <Hint>{sources}</Hint>;
   return (
     <>
@@ -29,10 +30,13 @@ const Zones = observer(function Zones({ zones }: { zones: readonly Zone[] }) {
 export const ZonesCard = observer(function ZonesCard() {
   const stores = useStores();
   const { zones } = stores.paceHeart;
-  const method = `${formatZoneMethod(stores.zones.limits, stores.zones.percents)} Pauses count nothing. Settings has other ways to set them.`;
+  const method = sentences(
+    formatZoneMethod(stores.zones.limits, stores.zones.percents),
+    t('Settings has other ways to set them.'),
+  );
   return (
-    <Card title="Heart rate zones" info={method} aside={zones && <SoFar />}>
-      {zones ? <Zones zones={zones} /> : <Hint>Zones are shares of your maximum heart rate.</Hint>}
+    <Card title={t('Heart rate zones')} info={method} aside={zones && <SoFar />}>
+      {zones ? <Zones zones={zones} /> : <Hint>{t('Zones are shares of your maximum heart rate.')}</Hint>}
       <MaxHr />
     </Card>
   );

@@ -3,14 +3,15 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { Button } from '../../components/controls/Button';
 import { Screen } from '../../components/layout/Screen';
 import { Hero } from '../../components/text/Hero';
+import { t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 
 const Fallback = ({ resetErrorBoundary }: FallbackProps) => (
   <Screen bare="both">
-    <Hero icon="alert" title="Something went wrong">
-      This screen couldn’t be shown. Your runs and entries are safe.
+    <Hero icon="alert" title={t('Something went wrong')}>
+      {t('This screen couldn’t be shown. Your runs and entries are safe.')}
     </Hero>
-    <Button label="Try again" onPress={() => resetErrorBoundary()} />
+    <Button label={t('Try again')} onPress={() => resetErrorBoundary()} />
   </Screen>
 );
 

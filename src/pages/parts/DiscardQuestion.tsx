@@ -1,6 +1,7 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
 import { Dialog } from '../../components/feedback/Dialog';
+import { t } from '../../modules/format/words';
 import { useStack } from '../navigation';
 
 /** Asks before a form is left with what was typed into it. */
@@ -15,6 +16,6 @@ export function DiscardQuestion({ hasUnsavedChanges }: { hasUnsavedChanges: bool
     stack.dispatch(action);
   }
 
-  const actions = [{ label: 'Discard', kind: 'destructive', onPress: () => discard(leaving) }] as const;
-  return <Dialog title="Discard what you typed?" actions={actions} onCancel={() => setLeaving(null)} />;
+  const actions = [{ label: t('Discard'), kind: 'destructive', onPress: () => discard(leaving) }] as const;
+  return <Dialog title={t('Discard what you typed?')} actions={actions} onCancel={() => setLeaving(null)} />;
 }

@@ -1,10 +1,12 @@
 import { observer } from 'mobx-react';
 import { Button } from '../../components/controls/Button';
 import { Card } from '../../components/layout/Card';
+import { Fold } from '../../components/layout/Fold';
 import { Hero } from '../../components/text/Hero';
-import { Hint } from '../../components/text/messages';
+import { Caption, Hint } from '../../components/text/messages';
 import { Text } from '../../components/text/Text';
 import { healthSettingsPath } from '../../modules/format/messages';
+import { t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 import { SyncFailureNotice, SyncProgress } from './SyncStatus';
 
@@ -14,20 +16,32 @@ export function HealthSettingsLink() {
   return (
     <>
       <Hint>{healthSettingsPath(system.appName)}</Hint>
-      <Button label="Open system settings" onPress={() => system.openSettings()} />
+      <Button kind="tinted" label={t('Open system settings')} onPress={() => system.openSettings()} />
     </>
   );
 }
+
+/** For a kind of data of which Health shows nothing at all. */
+export const WhyMissing = () => (
+  <Fold label={t('Why?')}>
+    {() => (
+      <>
+        <Hint>{t('Your watch or app may not save it to Health, or this app may not be allowed to read it.')}</Hint>
+        <HealthSettingsLink />
+      </>
+    )}
+  </Fold>
+);
 
 const NoDistances = observer(function NoDistances() {
   const { sync } = useStores();
   return (
     <>
-      <Hero icon="bars" title="No run has a distance">
-        Health shows running workouts, but none with a distance, so there is nothing to count.
+      <Hero icon="bars" title={t('No run has a distance')}>
+        {t('Health shows running workouts, but none with a distance, so there is nothing to count.')}
       </Hero>
       {sync.hiddenKinds.includes('distance') && (
-        <Card title="Is Walking + Running Distance allowed?">
+        <Card title={t('Is Walking + Running Distance allowed?')}>
           <HealthSettingsLink />
         </Card>
       )}
@@ -41,13 +55,28 @@ export const NoRuns = observer(function NoRuns() {
   if (sync.failure) return <SyncFailureNotice />;
   if ((sync.finishedCount === 0 && !runs.isHidden) || (sync.isSyncing && sync.runsRead > 0)) return <SyncProgress />;
   if (runs.lackDistance) return <NoDistances />;
+  const noRuns = t('No runs in the health store yet. Runs from your watch or other apps appear here once saved.');
+  const noAccess = t('No runs readable. Allow access in the system Settings under Health.');
+  if (runs.isHidden && runs.stored.length > 0) {
+    return (
+      <>
+        <Hero icon="lock" title={t('Health shows no runs')}>
+          {noAccess}
+        </Hero>
+        <Card>
+          <HealthSettingsLink />
+        </Card>
+        <Caption align="center">{noRuns}</Caption>
+      </>
+    );
+  }
   return (
     <>
-      <Hero icon="bars" title="No runs to show">
-        No runs in the health store yet. Runs from your watch or other apps appear here once saved.
+      <Hero icon="bars" title={t('No runs to show')}>
+        {noRuns}
       </Hero>
-      <Card title="Expected to see runs?">
-        <Text variant="callout">No runs readable. Allow access in the system Settings under Health.</Text>
+      <Card title={t('Expected to see runs?')}>
+        <Text variant="callout">{noAccess}</Text>
         <HealthSettingsLink />
       </Card>
     </>

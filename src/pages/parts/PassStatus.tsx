@@ -3,8 +3,9 @@ import { Notice } from '../../components/feedback/Notice';
 import { Progress } from '../../components/feedback/Progress';
 import { Card } from '../../components/layout/Card';
 import { Caption } from '../../components/text/messages';
-import { formatCount, formatNumber } from '../../modules/format/measures';
-import { FAILURE_MESSAGES } from '../../modules/format/messages';
+import { formatRuns } from '../../modules/format/measures';
+import { formatFailure } from '../../modules/format/messages';
+import { sentences, t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 
 /** How far the pass has got, or why it has stopped. */
@@ -12,7 +13,10 @@ export const PassStatus = observer(function PassStatus() {
   const { summaries, sync, pipeline } = useStores();
   const { progress, failure } = summaries;
   if (progress) {
-    const label = `Analysed so far: ${formatNumber(progress.done)} of ${formatCount(progress.total, 'run')}`;
+    const label = t('Analysed so far: {done, number} of {runs}', {
+      done: progress.done,
+      runs: formatRuns(progress.total),
+    });
     return (
       <Card>
         <Progress label={label} share={progress.done / progress.total} />
@@ -23,7 +27,7 @@ export const PassStatus = observer(function PassStatus() {
   if (!failure || sync.failure) return null;
   return (
     <Notice
-      message={`Some runs couldn’t be analysed. ${FAILURE_MESSAGES[failure]}`}
+      message={sentences(t('Some runs couldn’t be analysed.'), formatFailure(failure))}
       onPress={() => void pipeline.retry()}
     />
   );
@@ -31,5 +35,5 @@ export const PassStatus = observer(function PassStatus() {
 
 /** Marks figures that the pass may still change. */
 export const SoFar = observer(function SoFar() {
-  return useStores().coverage.whole.isSoFar && <Caption>so far</Caption>;
+  return useStores().coverage.whole.isSoFar && <Caption>{t('so far')}</Caption>;
 });

@@ -2,6 +2,7 @@ import { useIsFocused, type NavigationContainerRef } from '@react-navigation/nat
 import { observer } from 'mobx-react';
 import { useEffect } from 'react';
 import { Toast } from '../../components/feedback/Toast';
+import { formatNews } from '../../modules/format/problems';
 import { useStores } from '../../stores/useStores';
 import type { StackScreens } from '../navigation';
 
@@ -12,7 +13,9 @@ export const PassingNotice = observer(function PassingNotice({ isAboveTabs = fal
   const isFocused = useIsFocused();
   return (
     current &&
-    isFocused && <Toast message={current.message} isAboveTabs={isAboveTabs} onDismiss={() => notices.dismiss()} />
+    isFocused && (
+      <Toast message={formatNews(current.news)} isAboveTabs={isAboveTabs} onDismiss={() => notices.dismiss()} />
+    )
   );
 });
 

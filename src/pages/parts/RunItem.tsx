@@ -4,9 +4,9 @@ import { Thumbnail } from '../../components/runs/Thumbnail';
 import type { Run } from '../../interfaces/run';
 import { formatHeldBests } from '../../modules/format/bests';
 import { formatStart } from '../../modules/format/dates';
-import { KIND_MARKS } from '../../modules/format/kinds';
-import { distanceMeasure, formatClock, measure, measureText, paceMeasure } from '../../modules/format/measures';
-import { INFLATED_MARK } from '../../modules/format/runDetail';
+import { kindMark } from '../../modules/format/kinds';
+import { bpmMeasure, distanceMeasure, formatClock, measureText, paceMeasure } from '../../modules/format/measures';
+import { dotted, t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 import { useStack } from '../navigation';
 
@@ -27,7 +27,7 @@ export const RunItem = observer(function RunItem({ run, isLocked = false, placeO
     heading: labels.of(run)?.name,
     caption: formatStart(run, calendar.style.uses24Hours),
     title: distanceMeasure(run.distanceM, units),
-    values: [formatClock(run.durationSec), pace === null ? 'No pace' : measureText(paceMeasure(pace, units))],
+    values: [formatClock(run.durationSec), pace === null ? t('No pace') : measureText(paceMeasure(pace, units))],
   };
   if (isLocked) {
     return (
@@ -35,7 +35,7 @@ export const RunItem = observer(function RunItem({ run, isLocked = false, placeO
         {...row}
         leading={<Thumbnail icon="lock" />}
         tone="secondary"
-        note="Locked"
+        note={t('Locked')}
         onPress={() => stack.navigate('Unlock')}
       />
     );
@@ -45,17 +45,15 @@ export const RunItem = observer(function RunItem({ run, isLocked = false, placeO
   return (
     <ListRow
       {...row}
-      values={avgHr === null ? row.values : [...row.values, measureText(measure(avgHr, 'bpm'))]}
+      values={avgHr === null ? row.values : [...row.values, measureText(bpmMeasure(avgHr))]}
       leading={placeOnRoute === undefined && <Thumbnail signature={summaries.of(run)?.signature} />}
       badge={held.length > 0 && { icon: 'medal', tone: 'best', text: formatHeldBests(held, coverage.whole) }}
-      note={[
-        ...summaries.kindsOf(run).map((kind) => KIND_MARKS[kind]),
-        summaries.isInflated(run) && INFLATED_MARK,
+      note={dotted(
+        ...summaries.kindsOf(run).map((kind) => kindMark(kind)),
+        summaries.isInflated(run) && t('Distance jumps'),
         placeOnRoute ?? routes.nameOf(run),
         shoes.wearOf(run)?.label,
-      ]
-        .filter(Boolean)
-        .join(' · ')}
+      )}
       onPress={() => stack.navigate('RunDetail', { runId: run.id })}
     />
   );

@@ -15,9 +15,10 @@ import {
   formatChange,
   formatMetricNames,
   formatNothingInRange,
-  RANGE_NAMES,
+  rangeNames,
   typicalMeasure,
 } from '../../modules/format/trends';
+import { t } from '../../modules/format/words';
 import type { TrendsStore } from '../../stores/TrendsStore';
 import { useStores } from '../../stores/useStores';
 import { useOpenRun } from '../navigation';
@@ -31,8 +32,8 @@ export const RangePicker = observer(function RangePicker<Name extends Metric>({
   const { notices } = useStores();
   return (
     <Segmented
-      label="Range"
-      options={RANGE_NAMES}
+      label={t('Range')}
+      options={rangeNames()}
       value={trends.range}
       onChange={(range) => void notices.ifFailed(trends.setRange(range))}
     />
@@ -68,25 +69,25 @@ export const TrendCard = observer(function TrendCard<Name extends Metric>(props:
   const stores = useStores();
   const { units } = stores.settings;
   const { name, meaning } = METRICS[metric];
-  const { title = name } = props;
+  const { title = name() } = props;
   const latest = trends.latestOf(metric);
   if (!latest) return null;
   const trend = trends.of(metric);
   const coverage = stores.coverage.since(trends.firstDay);
   return (
-    <Card title={title} info={meaning} aside={!isDaily && <SoFar />}>
+    <Card title={title} info={meaning()} aside={!isDaily && <SoFar />}>
       {children}
       {trend ? (
         <>
           <Headline
-            measure={typicalMeasure(metric, trend, units, coverage)}
+            measure={typicalMeasure(metric, trend, units)}
             tone={toneOf(metric)}
             note={formatChange(metric, trend, units, coverage)}
           />
           <RunTrendChart metric={metric} trend={trend} />
         </>
       ) : (
-        <Hint>{formatNothingInRange(metric, trends.range, latest, units, coverage)}</Hint>
+        <Hint>{formatNothingInRange(metric, latest, units)}</Hint>
       )}
     </Card>
   );

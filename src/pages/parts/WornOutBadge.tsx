@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react';
 import { Badge } from '../../components/text/Badge';
 import type { Run } from '../../interfaces/run';
+import { t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 
 /** Shows once the run's shoe has reached its limit, until the pair is retired. */
@@ -9,7 +10,7 @@ export const WornOutBadge = observer(function WornOutBadge({ run }: { run: Run }
   if (!wear?.isWornOut || wear.shoe.retiredDay) return null;
   return (
     <Badge icon="alert" tone="error">
-      {`${wear.label}: limit reached`}
+      {t('{pair}: limit reached', { pair: wear.label })}
     </Badge>
   );
 });

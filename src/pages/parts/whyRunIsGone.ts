@@ -1,8 +1,7 @@
+import type { News } from '../../interfaces/problems';
 import type { RunsStore } from '../../stores/RunsStore';
 
-export function whyRunIsGone(runs: RunsStore, runId: string): string {
-  if (runs.isHidden) return 'Health no longer shows that run.';
-  return runs.countedFor(runId)
-    ? `That run is locked, as it is not among your latest ${runs.freeRuns}.`
-    : 'That run is no longer in Health.';
+export function whyRunIsGone(runs: RunsStore, runId: string): News {
+  if (runs.isHidden) return { cause: 'runHidden' };
+  return runs.countedFor(runId) ? { cause: 'runLocked', freeRuns: runs.freeRuns } : { cause: 'runDeleted' };
 }

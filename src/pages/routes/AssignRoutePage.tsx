@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { Card } from '../../components/layout/Card';
 import { Screen } from '../../components/layout/Screen';
 import type { Route } from '../../interfaces/routes';
-import { covered } from '../../modules/format/coverage';
+import { soFar } from '../../modules/format/coverage';
+import { t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 import { useClosesWhenGone, type PageProps } from '../navigation';
 import { RouteRows } from './RouteRows';
@@ -23,7 +24,7 @@ export const AssignRoutePage = observer(function AssignRoutePage({
     (await notices.ifFailed(routes.assign(run, number))) && navigation.isFocused() && navigation.goBack();
   return (
     <Screen bare="bottom">
-      <Card title={covered('Routes', coverage.whole)}>
+      <Card title={soFar(t('Routes'), coverage.whole)}>
         <RouteRows
           routes={routes.choicesFor(run.distanceM, routes.find(current ?? -1))}
           first={12}

@@ -6,6 +6,7 @@ import { DeleteButton } from '../../components/feedback/Dialog';
 import { Card } from '../../components/layout/Card';
 import { Screen } from '../../components/layout/Screen';
 import type { Route } from '../../interfaces/routes';
+import { t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 import { useClosesWhenGone, useStack, type PageProps } from '../navigation';
 import { MergeQuestion } from './MergeQuestion';
@@ -18,21 +19,23 @@ const EditRouteCard = observer(function EditRouteCard({ route }: { route: Route 
   const [isAsking, setIsAsking] = useState(false);
   async function rename(text: string) {
     const refusal = await routes.rename(number, text);
-    setNamesake(refusal?.holder ?? null);
-    return refusal?.message ?? null;
+    setNamesake(refusal?.cause === 'nameTaken' ? refusal.holder : null);
+    return refusal;
   }
   return (
     <Card>
-      <SavingField label="Name" saved={name} onSave={rename} />
-      {namesake && <Button label={`Merge into “${namesake.name}”`} onPress={() => setIsAsking(true)} />}
+      <SavingField label={t('Name')} saved={name} onSave={rename} />
+      {namesake && (
+        <Button label={t('Merge into “{name}”', { name: namesake.name })} onPress={() => setIsAsking(true)} />
+      )}
       {namesake && isAsking && <MergeQuestion from={route} into={namesake} onAnswer={() => setIsAsking(false)} />}
       {routes.choicesFor(null, route).length > 0 && (
-        <Button kind="tinted" label="Merge with…" onPress={() => stack.navigate('MergeRoute', { number })} />
+        <Button kind="tinted" label={t('Merge with…')} onPress={() => stack.navigate('MergeRoute', { number })} />
       )}
       <DeleteButton
-        label="Delete route"
-        title={`Delete “${name}”?`}
-        message="Its runs stay, without a route. New runs there will form a new one. This can’t be undone."
+        label={t('Delete route')}
+        title={t('Delete “{name}”?', { name })}
+        message={t('Its runs stay, without a route. New runs there will form a new one. This can’t be undone.')}
         onDelete={() => void notices.ifFailed(routes.delete(number))}
       />
     </Card>

@@ -2,6 +2,7 @@ import { observer } from 'mobx-react';
 import { Dialog } from '../../components/feedback/Dialog';
 import type { Route } from '../../interfaces/routes';
 import { formatMergeEffect } from '../../modules/format/routes';
+import { t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 
 export const MergeQuestion = observer(function MergeQuestion({
@@ -13,16 +14,16 @@ export const MergeQuestion = observer(function MergeQuestion({
   into: Route;
   onAnswer: () => void;
 }) {
-  const { routes, settings, notices } = useStores();
+  const { routes, notices } = useStores();
   function merge() {
     onAnswer();
     void notices.ifFailed(routes.merge(from.number, into.number));
   }
   return (
     <Dialog
-      title={`Merge “${from.name}” into “${into.name}”?`}
-      message={formatMergeEffect(from, into, routes.ranksLostBy(from, into), settings.units)}
-      actions={[{ label: 'Merge', onPress: merge }]}
+      title={t('Merge “{from}” into “{into}”?', { from: from.name, into: into.name })}
+      message={formatMergeEffect(into, routes.ranksLostBy(from, into))}
+      actions={[{ label: t('Merge'), onPress: merge }]}
       onCancel={onAnswer}
     />
   );

@@ -4,7 +4,8 @@ import { Card } from '../../components/layout/Card';
 import { Screen } from '../../components/layout/Screen';
 import { Hint } from '../../components/text/messages';
 import type { Route } from '../../interfaces/routes';
-import { covered } from '../../modules/format/coverage';
+import { soFar } from '../../modules/format/coverage';
+import { t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 import { useClosesWhenGone, type PageProps } from '../navigation';
 import { MergeQuestion } from './MergeQuestion';
@@ -19,8 +20,8 @@ export const MergeRoutePage = observer(function MergeRoutePage({ route: { params
   if (route?.number !== params.number) return null;
   return (
     <Screen bare="bottom">
-      <Hint>{`Choose the route that takes in the runs of “${route.name}”.`}</Hint>
-      <Card title={covered('Routes', coverage.whole)}>
+      <Hint>{t('Choose the route that takes in the runs of “{name}”.', { name: route.name })}</Hint>
+      <Card title={soFar(t('Routes'), coverage.whole)}>
         <RouteRows routes={routes.choicesFor(route.lengthM, route)} first={12} onChoose={setTarget} />
       </Card>
       {target && <MergeQuestion from={route} into={target} onAnswer={() => setTarget(null)} />}

@@ -15,7 +15,7 @@ import type { Outline } from '../../interfaces/details';
 import type { Route } from '../../interfaces/routes';
 import type { Run } from '../../interfaces/run';
 import type { Units } from '../../interfaces/settings';
-import { covered } from '../../modules/format/coverage';
+import { soFar } from '../../modules/format/coverage';
 import { formatDate } from '../../modules/format/dates';
 import {
   clockMeasure,
@@ -26,10 +26,12 @@ import {
   paceMeasure,
 } from '../../modules/format/measures';
 import { METRICS } from '../../modules/format/metrics';
-import { routeHeadline } from '../../modules/format/trends';
+import { formatChange, typicalMeasure } from '../../modules/format/trends';
+import { t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 import { useClosesWhenGone, useOpenRun, useStack, type PageProps } from '../navigation';
 import { SoFar } from '../parts/PassStatus';
+import { LimitBanner } from '../parts/RunsScreen';
 import { RunTrendChart } from '../parts/Trends';
 import { RouteRunsCard } from './RouteRunsCard';
 
@@ -45,8 +47,12 @@ const PaceOnRoute = observer(function PaceOnRoute({ route }: { route: Route }) {
   const trend = routes.paceTrendOf(route);
   return (
     trend && (
-      <Card title="Pace on this route" info={METRICS.pace.meaning} aside={<SoFar />}>
-        <Headline tone="pace" {...routeHeadline(trend, settings.units, coverage.whole)} />
+      <Card title={t('Pace on this route')} info={METRICS.pace.meaning()} aside={<SoFar />}>
+        <Headline
+          tone="pace"
+          measure={typicalMeasure('pace', trend, settings.units)}
+          note={formatChange('pace', trend, settings.units, coverage.whole)}
+        />
         <RunTrendChart metric="pace" trend={trend} />
       </Card>
     )
@@ -63,15 +69,15 @@ const RouteFigures = observer(function RouteFigures({ route }: { route: Route })
     <Card>
       <FigureGrid
         figures={[
-          lengthM !== null && { label: 'Distance', measure: distanceMeasure(lengthM, units), tone: 'distance' },
-          { label: covered('Runs', coverage.whole), measure: measure(route.runs.length) },
-          medianSec !== null && { label: covered('Typical time', coverage.whole), measure: clockMeasure(medianSec) },
+          lengthM !== null && { label: t('Distance'), measure: distanceMeasure(lengthM, units), tone: 'distance' },
+          { label: soFar(t('Runs'), coverage.whole), measure: measure(route.runs.length) },
+          medianSec !== null && { label: soFar(t('Typical time'), coverage.whole), measure: clockMeasure(medianSec) },
         ]}
       />
       {best && (
         <Rows>
           <ListRow
-            caption={covered('Best', coverage.whole)}
+            caption={soFar(t('Best'), coverage.whole)}
             title={clockMeasure(best.durationSec)}
             tone="best"
             note={formatDistance(best.distanceM, units)}
@@ -89,10 +95,7 @@ export const RouteDetailPage = observer(function RouteDetailPage({ route: { para
   const { routes } = useStores();
   const stack = useStack();
   const route = routes.find(params.number);
-  useClosesWhenGone(
-    !route,
-    routes.exists(params.number) ? 'None of that route’s runs can be shown any more.' : 'The route was deleted.',
-  );
+  useClosesWhenGone(!route, { cause: routes.exists(params.number) ? 'routeEmpty' : 'routeDeleted' });
   if (!route) return null;
   return (
     <Screen bare="bottom">
@@ -100,8 +103,9 @@ export const RouteDetailPage = observer(function RouteDetailPage({ route: { para
         <Text variant="title" role="heading">
           {route.name}
         </Text>
-        <TextButton label="Edit" onPress={() => stack.navigate('EditRoute', { number: route.number })} />
+        <TextButton label={t('Edit')} onPress={() => stack.navigate('EditRoute', { number: route.number })} />
       </Row>
+      <LimitBanner />
       <RouteFigures route={route} />
       <PaceOnRoute route={route} />
       {route.runs.length > 0 && <RouteRunsCard route={route} />}

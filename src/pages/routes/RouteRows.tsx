@@ -15,7 +15,7 @@ export function RouteRows({
   onChoose: (route: Route) => void;
 }) {
   return (
-    <GrowingRows items={routes} first={first} more={MORE_AT_A_TIME} noun="route">
+    <GrowingRows items={routes} first={first} more={MORE_AT_A_TIME}>
       {(route) => <RouteItem key={route.number} route={route} onPress={() => onChoose(route)} />}
     </GrowingRows>
   );

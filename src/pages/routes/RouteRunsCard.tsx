@@ -6,21 +6,22 @@ import { GrowingRows } from '../../components/layout/GrowingRows';
 import type { Route } from '../../interfaces/routes';
 import type { Run } from '../../interfaces/run';
 import { formatPlace } from '../../modules/format/routes';
+import { t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 import { RunItem } from '../parts/RunItem';
 
-const ORDERS = { newest: 'Newest', fastest: 'Fastest' };
+const orders = () => ({ newest: t('Newest'), fastest: t('Fastest') });
 
 export const RouteRunsCard = observer(function RouteRunsCard({ route }: { route: Route }) {
   const { routes, coverage } = useStores();
-  const [order, setOrder] = useState<keyof typeof ORDERS>('newest');
+  const [order, setOrder] = useState<'newest' | 'fastest'>('newest');
   const { runs, ranked } = route;
   const placeOf = (run: Run) => routes.placeOf(run, route);
   const rows = order === 'newest' ? runs : [...ranked, ...runs.filter((run) => typeof placeOf(run) === 'string')];
   return (
-    <Card title="Runs on this route">
-      <Segmented label="Order" options={ORDERS} value={order} onChange={setOrder} />
-      <GrowingRows items={rows} first={4} more={30} noun="run">
+    <Card title={t('Runs on this route')}>
+      <Segmented label={t('Order')} options={orders()} value={order} onChange={setOrder} />
+      <GrowingRows items={rows} first={4} more={30}>
         {(run) => <RunItem key={run.id} run={run} placeOnRoute={formatPlace(placeOf(run), route, coverage.whole)} />}
       </GrowingRows>
     </Card>

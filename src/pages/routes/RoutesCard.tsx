@@ -3,14 +3,16 @@ import { Card } from '../../components/layout/Card';
 import { Fold } from '../../components/layout/Fold';
 import { Hint } from '../../components/text/messages';
 import type { Route } from '../../interfaces/routes';
-import { covered } from '../../modules/format/coverage';
-import { formatCount } from '../../modules/format/measures';
+import { soFar } from '../../modules/format/coverage';
+import { t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 import { useStack } from '../navigation';
 import { RouteRows } from './RouteRows';
 
-const METHOD =
-  'Runs are on the same route when they are about as long and cover the same ground, either way round. A loop can start anywhere.';
+const method = () =>
+  t(
+    'Runs are on the same route when they are about as long and cover the same ground, either way round. A loop can start anywhere.',
+  );
 
 export const RoutesCard = observer(function RoutesCard() {
   const { routes, coverage } = useStores();
@@ -18,18 +20,22 @@ export const RoutesCard = observer(function RoutesCard() {
   const stack = useStack();
   const open = ({ number }: Route) => stack.navigate('RouteDetail', { number });
   return (
-    <Card title={covered('Routes', coverage.whole)} info={METHOD}>
+    <Card title={soFar(t('Routes'), coverage.whole)} info={method()}>
       {list.length === 0 ? (
         <Hint>
           {coverage.whole.isSoFar
-            ? 'None so far'
-            : 'Run the same way twice with GPS on, and it appears here as a route.'}
+            ? t('None so far')
+            : t('Run the same way twice with GPS on, and it appears here as a route.')}
         </Hint>
       ) : (
         <RouteRows routes={list} first={4} onChoose={open} />
       )}
       {dormant.length > 0 && (
-        <Fold label={formatCount(dormant.length, 'other named route')}>
+        <Fold
+          label={t('{count, plural, one {# other named route} other {# other named routes}}', {
+            count: dormant.length,
+          })}
+        >
           {() => <RouteRows routes={dormant} first={4} onChoose={open} />}
         </Fold>
       )}

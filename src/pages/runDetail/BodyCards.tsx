@@ -4,7 +4,8 @@ import { Card } from '../../components/layout/Card';
 import { FigureGrid, Headline } from '../../components/text/Figure';
 import { Hint } from '../../components/text/messages';
 import { METRICS } from '../../modules/format/metrics';
-import { ESTIMATED_ZONES } from '../../modules/format/runDetail';
+import { formatEstimatedZones } from '../../modules/format/runDetail';
+import { t } from '../../modules/format/words';
 import { zonesHeadline } from '../../modules/format/zones';
 import type { RunDetailStore } from '../../stores/RunDetailStore';
 import { useStores } from '../../stores/useStores';
@@ -25,20 +26,20 @@ export const BodyCards = observer(function BodyCards({ detail }: { detail: RunDe
     const value = form?.[field] ?? null;
     return value === null
       ? []
-      : [{ label: METRICS[metric].name, measure: METRICS[metric].measureOf(value, units), tone: metric }];
+      : [{ label: METRICS[metric].name(), measure: METRICS[metric].measureOf(value, units), tone: metric }];
   });
   return (
     <>
       {heartRateCourse && (
-        <Card title="Heart rate zones">
+        <Card title={t('Heart rate zones')}>
           {zones && <Headline tone="heartRate" measure={zonesHeadline(zones)} />}
           {zones && <ZoneBar zones={zones} />}
-          {zones && heartRateCourse.isEstimate && <Hint>{ESTIMATED_ZONES}</Hint>}
+          {zones && heartRateCourse.isEstimate && <Hint>{formatEstimatedZones(1, 1)}</Hint>}
           <MaxHr />
         </Card>
       )}
       {figures.length > 0 && (
-        <Card title="Running form">
+        <Card title={t('Running form')}>
           <FigureGrid figures={figures} />
         </Card>
       )}

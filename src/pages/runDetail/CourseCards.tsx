@@ -2,6 +2,7 @@ import { observer } from 'mobx-react';
 import { ProfileChart } from '../../components/charts/ProfileChart';
 import { Card } from '../../components/layout/Card';
 import { TrackOutline } from '../../components/runs/TrackOutline';
+import { t } from '../../modules/format/words';
 import type { RunDetailStore } from '../../stores/RunDetailStore';
 import { useStores } from '../../stores/useStores';
 
@@ -12,12 +13,12 @@ export const CourseCards = observer(function CourseCards({ detail }: { detail: R
   return (
     <>
       {outline && (
-        <Card title="Track">
+        <Card title={t('Track')}>
           <TrackOutline outline={outline} profile={profile} splits={splits?.splits} units={units} />
         </Card>
       )}
       {profile && (
-        <Card title="Along the way">
+        <Card title={t('Along the way')}>
           <ProfileChart profile={profile} units={units} />
         </Card>
       )}

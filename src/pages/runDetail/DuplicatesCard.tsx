@@ -5,8 +5,9 @@ import { Card } from '../../components/layout/Card';
 import { Rows } from '../../components/layout/Rows';
 import type { Run } from '../../interfaces/run';
 import { formatStart } from '../../modules/format/dates';
-import { distanceMeasure, formatClock, measure, measureText, paceMeasure } from '../../modules/format/measures';
+import { bpmMeasure, distanceMeasure, formatClock, measureText, paceMeasure } from '../../modules/format/measures';
 import { formatCopies } from '../../modules/format/runDetail';
+import { t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 
 /** No rule can tell which recording is right, so the runner can. */
@@ -19,13 +20,13 @@ export const DuplicatesCard = observer(function DuplicatesCard({ copies }: { cop
         <ListRow
           caption={formatStart(duplicate, calendar.style.uses24Hours)}
           title={distanceMeasure(duplicate.distanceM, units)}
-          note={duplicate.avgHr === null ? undefined : measureText(measure(duplicate.avgHr, 'bpm'))}
+          note={duplicate.avgHr === null ? undefined : measureText(bpmMeasure(duplicate.avgHr))}
           values={[formatClock(duplicate.durationSec), measureText(paceMeasure(runs.paceOf(duplicate), units))]}
         />
       </Rows>
       <Button
         kind="tinted"
-        label="Count that one instead"
+        label={t('Count that one instead')}
         onPress={() => void notices.ifFailed(runs.choose(duplicate))}
       />
     </Card>

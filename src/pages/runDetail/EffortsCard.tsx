@@ -5,8 +5,9 @@ import { Card } from '../../components/layout/Card';
 import { Rows } from '../../components/layout/Rows';
 import { Hint } from '../../components/text/messages';
 import type { Run } from '../../interfaces/run';
-import { distanceTitle, effortMarks, rankLines } from '../../modules/format/bests';
+import { distanceTitle, effortMarks, formatRank } from '../../modules/format/bests';
 import { clockMeasure } from '../../modules/format/measures';
+import { t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 import { useStack } from '../navigation';
 
@@ -16,8 +17,8 @@ export const EffortsCard = observer(function EffortsCard({ run }: { run: Run }) 
   const efforts = bests.rankedEffortsOf(run);
   const isLeftOut = bests.isLeftOut(run);
   return (
-    <Card title={efforts.length > 0 ? 'Fastest efforts' : undefined}>
-      {summaries.of(run)?.beatsWorldBest && <Hint>This is faster than anyone has run, so it sets no best.</Hint>}
+    <Card title={efforts.length > 0 ? t('Fastest efforts') : undefined}>
+      {summaries.of(run)?.beatsWorldBest && <Hint>{t('This is faster than anyone has run, so it sets no best.')}</Hint>}
       <Rows>
         {efforts.map((effort) => (
           <ListRow
@@ -26,12 +27,12 @@ export const EffortsCard = observer(function EffortsCard({ run }: { run: Run }) 
             title={clockMeasure(effort.durationSec)}
             tone={effort.rank === 1 ? 'best' : undefined}
             note={effortMarks(effort)}
-            values={rankLines(effort.rank, effort.of, coverage.whole)}
+            values={[formatRank(effort.rank, effort.of, coverage.whole)]}
             onPress={() => stack.navigate('Distance', { distance: effort.distance })}
           />
         ))}
         <Toggle
-          label="Leave out of bests"
+          label={t('Leave out of bests')}
           isOn={isLeftOut}
           onChange={(isOn) => void notices.ifFailed(bests.setLeftOut(run, isOn))}
         />

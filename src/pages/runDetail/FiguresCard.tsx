@@ -5,9 +5,10 @@ import { FigureGrid } from '../../components/text/Figure';
 import { Hint } from '../../components/text/messages';
 import { Text } from '../../components/text/Text';
 import type { Run } from '../../interfaces/run';
-import { clockMeasure, distanceMeasure, lengthMeasure, measure, paceMeasure } from '../../modules/format/measures';
-import { formatHeartRateCoverage, formatInflated, NO_PACE_MESSAGES } from '../../modules/format/runDetail';
+import { bpmMeasure, clockMeasure, distanceMeasure, lengthMeasure, paceMeasure } from '../../modules/format/measures';
+import { formatHeartRateCoverage, formatInflated, formatNoPace } from '../../modules/format/runDetail';
 import { formatPeerComparison } from '../../modules/format/takeaways';
+import { t } from '../../modules/format/words';
 import type { RunDetailStore } from '../../stores/RunDetailStore';
 import { useStores } from '../../stores/useStores';
 
@@ -18,32 +19,33 @@ export const FiguresCard = observer(function FiguresCard({ run, detail }: { run:
     detail;
   const pace = runs.paceOf(run);
   const notes = [
-    noPaceReason && NO_PACE_MESSAGES[noPaceReason],
+    noPaceReason && formatNoPace(noPaceReason),
     lostM > 0 && summaries.isInflated(run) && formatInflated(lostM, units),
     heartRateCourse && formatHeartRateCoverage(heartRateCourse, run, avgHr !== null),
+    detail.hasStrayHeartRate && t('Heart rate was recorded for too little of this run.'),
   ].filter((note) => typeof note === 'string');
   return (
     <Card>
       <FigureGrid
         figures={[
-          { label: 'Distance', measure: distanceMeasure(run.distanceM, units), tone: 'distance', isMain: true },
-          { label: 'Duration', measure: clockMeasure(run.durationSec) },
-          { label: 'Pace', measure: paceMeasure(pace, units), tone: 'pace' },
-          elapsedSec !== null && { label: 'Elapsed time', measure: clockMeasure(elapsedSec) },
+          { label: t('Distance'), measure: distanceMeasure(run.distanceM, units), tone: 'distance', isMain: true },
+          { label: t('Duration'), measure: clockMeasure(run.durationSec) },
+          { label: t('Pace'), measure: paceMeasure(pace, units), tone: 'pace' },
+          elapsedSec !== null && { label: t('Elapsed time'), measure: clockMeasure(elapsedSec) },
           pace !== null && {
-            label: 'Length-adjusted pace',
+            label: t('Length-adjusted pace'),
             measure: paceMeasure(runs.adjustedPaceOf(run), units),
             tone: 'pace',
           },
           levelPaceSecPerKm !== null && {
-            label: 'Grade-adjusted pace',
+            label: t('Grade-adjusted pace'),
             measure: paceMeasure(levelPaceSecPerKm, units),
             tone: 'pace',
           },
-          avgHr !== null && { label: 'Average heart rate', measure: measure(avgHr, 'bpm'), tone: 'heartRate' },
-          maxHr !== null && { label: 'Maximum heart rate', measure: measure(maxHr, 'bpm'), tone: 'heartRate' },
+          avgHr !== null && { label: t('Average heart rate'), measure: bpmMeasure(avgHr), tone: 'heartRate' },
+          maxHr !== null && { label: t('Maximum heart rate'), measure: bpmMeasure(maxHr), tone: 'heartRate' },
           climbM !== null && {
-            label: 'Elevation gain',
+            label: t('Elevation gain'),
             measure: lengthMeasure(climbM, units, 0),
           },
         ]}
@@ -51,12 +53,10 @@ export const FiguresCard = observer(function FiguresCard({ run, detail }: { run:
       {notes.map((note) => (
         <Hint key={note}>{note}</Hint>
       ))}
-      {comparison && (
+      {comparison && comparison.gainSecPerKm !== null && (
         <>
           <Separator />
-          <Text variant="callout" tone={comparison.gainSecPerKm === null ? 'secondary' : 'text'}>
-            {formatPeerComparison(comparison, units)}
-          </Text>
+          <Text variant="callout">{formatPeerComparison(comparison, units)}</Text>
         </>
       )}
     </Card>

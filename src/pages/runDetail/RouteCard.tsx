@@ -8,6 +8,7 @@ import { Thumbnail } from '../../components/runs/Thumbnail';
 import type { Route } from '../../interfaces/routes';
 import type { Run } from '../../interfaces/run';
 import { formatPlace } from '../../modules/format/routes';
+import { t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 import { useStack } from '../navigation';
 
@@ -25,7 +26,7 @@ export const RouteCard = observer(function RouteCard({ run }: { run: Run }) {
   // After a removal each row keeps its place, so that a second tap lands on no other button.
   const isRemoved = !route && removedFrom !== null;
   return (
-    <Card title="Route">
+    <Card title={t('Route')}>
       <Rows>
         {route && (
           <ListRow
@@ -35,15 +36,17 @@ export const RouteCard = observer(function RouteCard({ run }: { run: Run }) {
             onPress={() => stack.navigate('RouteDetail', { number: route.number })}
           />
         )}
-        {isRemoved && <ListRow leading={<Thumbnail icon="route" />} title="No route" tone="secondary" />}
+        {isRemoved && <ListRow leading={<Thumbnail icon="route" />} title={t('No route')} tone="secondary" />}
 
         <TextButton
-          label="Assign to route…"
+          label={t('Assign to route…')}
           disabled={!hasChoice}
           onPress={() => stack.navigate('AssignRoute', { runId: run.id })}
         />
-        {route && <TextButton label="Remove from route" onPress={() => remove(route)} />}
-        {isRemoved && <TextButton label={`Removed from “${removedFrom}”`} disabled onPress={() => undefined} />}
+        {route && <TextButton label={t('Remove from route')} onPress={() => remove(route)} />}
+        {isRemoved && (
+          <TextButton label={t('Removed from “{name}”', { name: removedFrom })} disabled onPress={() => undefined} />
+        )}
       </Rows>
     </Card>
   );

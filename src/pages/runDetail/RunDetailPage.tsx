@@ -9,9 +9,10 @@ import { Hint } from '../../components/text/messages';
 import { Text } from '../../components/text/Text';
 import type { Run } from '../../interfaces/run';
 import { formatHeldBests } from '../../modules/format/bests';
-import { formatDay, formatLongDay, formatTimeOfDay } from '../../modules/format/dates';
-import { formatTemperature, KIND_MARKS } from '../../modules/format/kinds';
-import { FAILURE_MESSAGES, skippedMessage } from '../../modules/format/messages';
+import { formatDay, formatTimeOfDay } from '../../modules/format/dates';
+import { formatTemperature, kindMark } from '../../modules/format/kinds';
+import { formatFailure, skippedMessage } from '../../modules/format/messages';
+import { dotted, sentences, t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 import { useClosesWhenGone, useStack, type PageProps } from '../navigation';
 import { whyRunIsGone } from '../parts/whyRunIsGone';
@@ -33,19 +34,19 @@ const RunHeading = observer(function RunHeading({ run }: { run: Run }) {
   const facts = [
     name && formatDay(run.day),
     formatTimeOfDay(run.startMinute, calendar.style.uses24Hours),
-    ...summaries.kindsOf(run).map((kind) => KIND_MARKS[kind]),
+    ...summaries.kindsOf(run).map((kind) => kindMark(kind)),
     run.temperatureC !== null && formatTemperature(run.temperatureC, system.usesFahrenheit),
-    `${run.userEntered ? 'Typed into' : 'Recorded by'} ${run.sourceName}`,
+    run.userEntered ? t('Typed into {app}', { app: run.sourceName }) : t('Recorded by {app}', { app: run.sourceName }),
   ];
   return (
     <Column $gap="xs">
       <Row $spread>
         <Text variant="title" role="heading">
-          {name || formatLongDay(run.day)}
+          {name || formatDay(run.day)}
         </Text>
-        <TextButton label="Edit" onPress={() => stack.navigate('RunForm', { runId: run.id })} />
+        <TextButton label={t('Edit')} onPress={() => stack.navigate('RunForm', { runId: run.id })} />
       </Row>
-      <Hint>{facts.filter(Boolean).join(' · ')}</Hint>
+      <Hint>{dotted(...facts)}</Hint>
       {held.length > 0 && (
         <Badge icon="medal" tone="best">
           {formatHeldBests(held, coverage.whole)}
@@ -75,7 +76,7 @@ export const RunDetailPage = observer(function RunDetailPage({ route }: PageProp
       <FiguresCard run={run} detail={detail} />
       {failure && (
         <Notice
-          message={`This run’s details couldn’t be read. ${FAILURE_MESSAGES[failure]}`}
+          message={sentences(t('This run’s details couldn’t be read.'), formatFailure(failure))}
           onPress={() => void detail.load()}
         />
       )}

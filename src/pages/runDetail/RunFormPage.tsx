@@ -6,6 +6,8 @@ import { Toggle } from '../../components/controls/Toggle';
 import { Card } from '../../components/layout/Card';
 import { Screen } from '../../components/layout/Screen';
 import { Status } from '../../components/text/messages';
+import { formatProblem } from '../../modules/format/problems';
+import { t } from '../../modules/format/words';
 import { RunFormStore } from '../../stores/RunFormStore';
 import { useStores } from '../../stores/useStores';
 import { useClosesWhenGone, type PageProps } from '../navigation';
@@ -17,24 +19,24 @@ const RunForm = observer(function RunForm({ form }: { form: RunFormStore }) {
     <Screen bare="bottom">
       <Card>
         <Field
-          label="Name"
-          placeholder="Optional"
+          label={t('Name')}
+          placeholder={t('Optional')}
           value={draft.name}
           error={errors.name}
           onChangeText={(name) => form.change({ name })}
         />
         <Field
-          label="Note"
-          placeholder="Optional"
+          label={t('Note')}
+          placeholder={t('Optional')}
           multiline
           value={draft.note}
           error={errors.note}
           onChangeText={(note) => form.change({ note })}
         />
-        <Toggle label="This was a race" isOn={draft.isRace} onChange={(isRace) => form.change({ isRace })} />
+        <Toggle label={t('This was a race')} isOn={draft.isRace} onChange={(isRace) => form.change({ isRace })} />
       </Card>
-      {form.failure !== null && <Status tone="error">{form.failure}</Status>}
-      <Button label="Save" busy={form.state === 'saving'} onPress={() => void form.submit()} />
+      {form.failure !== null && <Status tone="error">{formatProblem(form.failure)}</Status>}
+      <Button label={t('Save')} busy={form.state === 'saving'} onPress={() => void form.submit()} />
       <DiscardQuestion hasUnsavedChanges={form.hasUnsavedChanges} />
     </Screen>
   );

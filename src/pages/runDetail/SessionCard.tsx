@@ -5,6 +5,7 @@ import { Row } from '../../components/layout/flex';
 import { Headline } from '../../components/text/Figure';
 import { Hint } from '../../components/text/messages';
 import { sessionHeadline } from '../../modules/format/sessions';
+import { t } from '../../modules/format/words';
 import { RunDetailStore } from '../../stores/RunDetailStore';
 import { useStores } from '../../stores/useStores';
 import { RunTables } from './RunTables';
@@ -20,10 +21,10 @@ export const SessionCard = observer(function SessionCard({ detail }: { detail: R
       <RunTables detail={detail} />
       {session.isFound && (
         <Row $spread $wrap>
-          <Hint>Found from your pace.</Hint>
+          <Hint>{t('Found from your pace.')}</Hint>
           <TextButton
             variant="callout"
-            label="Not intervals"
+            label={t('Not intervals')}
             onPress={() => void notices.ifFailed(detail.dismissSession(true))}
           />
         </Row>

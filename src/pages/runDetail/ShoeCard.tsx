@@ -3,10 +3,11 @@ import { WheelPicker } from '../../components/controls/WheelPicker';
 import { Card } from '../../components/layout/Card';
 import { Fold } from '../../components/layout/Fold';
 import type { Run } from '../../interfaces/run';
+import { t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 import { WornOutBadge } from '../parts/WornOutBadge';
 
-const NONE = { value: '', label: 'None' };
+const NONE = '';
 
 export const ShoeCard = observer(function ShoeCard({ run }: { run: Run }) {
   const { shoes, notices } = useStores();
@@ -14,19 +15,19 @@ export const ShoeCard = observer(function ShoeCard({ run }: { run: Run }) {
   const worn = shoes.wearOf(run);
   const options = shoes.wear.map(({ shoe, label }) => ({
     value: String(shoe.id),
-    label: label + (shoe.retiredDay ? ' (retired)' : ''),
+    label: shoe.retiredDay ? t('{pair} (retired)', { pair: label }) : label,
   }));
   // Folded, so that scrolling past the wheel cannot turn it.
   return (
-    <Card title="Shoe">
+    <Card title={t('Shoe')}>
       <WornOutBadge run={run} />
-      <Fold label={worn?.label ?? 'Choose a shoe'}>
+      <Fold label={worn?.label ?? t('Choose a shoe')}>
         {() => (
           <WheelPicker
-            label="Shoe"
-            options={[NONE, ...options]}
-            value={String(worn?.shoe.id ?? NONE.value)}
-            onChange={(id) => notices.ifFailed(shoes.assign(run, id === NONE.value ? null : Number(id)))}
+            label={t('Shoe')}
+            options={[{ value: NONE, label: t('None') }, ...options]}
+            value={String(worn?.shoe.id ?? NONE)}
+            onChange={(id) => notices.ifFailed(shoes.assign(run, id === NONE ? null : Number(id)))}
           />
         )}
       </Fold>

@@ -4,6 +4,7 @@ import { Progress } from '../../components/feedback/Progress';
 import { Card } from '../../components/layout/Card';
 import { Text } from '../../components/text/Text';
 import { formatHalves } from '../../modules/format/sessions';
+import { t } from '../../modules/format/words';
 import { RunDetailStore } from '../../stores/RunDetailStore';
 import { useStores } from '../../stores/useStores';
 import { RunTables } from './RunTables';
@@ -11,15 +12,15 @@ import { RunTables } from './RunTables';
 export const SplitsCard = observer(function SplitsCard({ detail }: { detail: RunDetailStore }) {
   const { settings, notices } = useStores();
   const { splits, failure, halves } = detail;
-  if (!splits) return !failure && <Progress label="Reading this run…" />;
+  if (!splits) return !failure && <Progress label={t('Reading this run…')} />;
   return (
-    <Card title="Splits">
+    <Card title={t('Splits')}>
       {halves && <Text>{formatHalves(halves, settings.units)}</Text>}
       <RunTables detail={detail} />
       {detail.isSessionDismissed && (
         <TextButton
           variant="callout"
-          label="Show as intervals again"
+          label={t('Show as intervals again')}
           onPress={() => void notices.ifFailed(detail.dismissSession(false))}
         />
       )}

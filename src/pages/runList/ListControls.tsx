@@ -5,16 +5,17 @@ import { Chips } from '../../components/controls/Chips';
 import { SearchField } from '../../components/controls/Field';
 import { Segmented } from '../../components/controls/Segmented';
 import { Column } from '../../components/layout/flex';
-import { KIND_FILTERS } from '../../modules/format/kinds';
+import { kindFilter } from '../../modules/format/kinds';
+import { t } from '../../modules/format/words';
 import { RunListStore } from '../../stores/RunListStore';
 
-const ORDERS = { newest: 'Newest', longest: 'Longest', fastest: 'Fastest' };
+const orders = () => ({ newest: t('Newest'), longest: t('Longest'), fastest: t('Fastest') });
 
 const Search = observer(function Search({ list }: { list: RunListStore }) {
   return (
     <SearchField
-      label="Search runs"
-      placeholder="Name, note, route or shoe"
+      label={t('Search runs')}
+      placeholder={t('Name, month, route or kind')}
       value={list.query}
       onChangeText={(query) => list.setQuery(query)}
     />
@@ -24,24 +25,29 @@ const Search = observer(function Search({ list }: { list: RunListStore }) {
 export const ListControls = observer(function ListControls({ list }: { list: RunListStore }) {
   const { space } = useTheme();
   const years = [
-    { value: null, label: 'All years' },
+    { value: null, label: t('All years') },
     ...list.years.map((year) => ({ value: year, label: String(year) })),
   ];
   const kinds = [
-    { value: null, label: 'All kinds' },
-    ...list.kinds.map((kind) => ({ value: kind, label: KIND_FILTERS[kind] })),
+    { value: null, label: t('All kinds') },
+    ...list.kinds.map((kind) => ({ value: kind, label: kindFilter(kind) })),
   ];
   return (
     <View style={{ paddingHorizontal: space.lg }}>
       <Column $gap="sm">
         <Search list={list} />
-        <Segmented label="Order" options={ORDERS} value={list.order} onChange={(order) => list.setOrder(order)} />
+        <Segmented
+          label={t('Order')}
+          options={orders()}
+          value={list.order}
+          onChange={(order) => list.setOrder(order)}
+        />
       </Column>
       {list.years.length > 1 && (
-        <Chips label="Year" options={years} value={list.year} onChange={(year) => list.setYear(year)} />
+        <Chips label={t('Year')} options={years} value={list.year} onChange={(year) => list.setYear(year)} />
       )}
       {list.kinds.length > 0 && (
-        <Chips label="Kind" options={kinds} value={list.kind} onChange={(kind) => list.setKind(kind)} />
+        <Chips label={t('Kind')} options={kinds} value={list.kind} onChange={(kind) => list.setKind(kind)} />
       )}
     </View>
   );

@@ -6,6 +6,7 @@ import type { RunListSummary } from '../../interfaces/analysis';
 import { formatDay } from '../../modules/format/dates';
 import { distanceMeasure, formatDistance } from '../../modules/format/measures';
 import { formatListTotals } from '../../modules/format/runList';
+import { t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 import { useOpenRun } from '../navigation';
 
@@ -24,7 +25,7 @@ export const ListSummary = observer(function ListSummary({ summary }: { summary:
       />
       {totals.runs > 1 && (
         <Readout
-          title="Longest of these"
+          title={t('Longest of these')}
           note={formatDay(longest.day)}
           value={formatDistance(longest.distanceM, units)}
           onPress={() => openRun(longest)}

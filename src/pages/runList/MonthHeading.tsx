@@ -5,20 +5,21 @@ import { Caption } from '../../components/text/messages';
 import { Text } from '../../components/text/Text';
 import type { RunListHeading } from '../../interfaces/analysis';
 import { formatLongMonth, formatSpan } from '../../modules/format/dates';
-import { formatCount, formatDistance, formatNumber } from '../../modules/format/measures';
+import { formatDistance, formatRuns } from '../../modules/format/measures';
+import { dotted, t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 
 export const MonthHeading = observer(function MonthHeading({ heading }: { heading: RunListHeading }) {
   const { heads, totals, lockedCount } = heading;
   const { units } = useStores().settings;
   const figures = [
-    totals.runs > 0 && `${formatCount(totals.runs, 'run')} · ${formatDistance(totals.distanceM, units, 1)}`,
-    lockedCount > 0 && `${formatNumber(lockedCount)} locked`,
+    totals.runs > 0 && dotted(formatRuns(totals.runs), formatDistance(totals.distanceM, units, 1)),
+    lockedCount > 0 && t('{count, number} locked', { count: lockedCount }),
   ];
   return (
     <Opaque $spread $wrap accessible role="heading">
       <Text variant="headline">{`${typeof heads === 'string' ? formatLongMonth(heads) : formatSpan(heads)} `}</Text>
-      <Caption>{figures.filter(Boolean).join(' · ')}</Caption>
+      <Caption>{dotted(...figures)}</Caption>
     </Opaque>
   );
 });

@@ -8,6 +8,7 @@ import { usePullToRefresh } from '../../components/layout/Screen';
 import { Hint } from '../../components/text/messages';
 import type { RunListItem } from '../../interfaces/analysis';
 import { formatNoMatch } from '../../modules/format/runList';
+import { t } from '../../modules/format/words';
 import type { RunListStore } from '../../stores/RunListStore';
 import { useStores } from '../../stores/useStores';
 import type { PageProps } from '../navigation';
@@ -23,8 +24,8 @@ const Empty = observer(function Empty({ list }: { list: RunListStore }) {
   const { runs } = useStores();
   if (list.isSearched) return <Hint>{formatNoMatch(list.coverage)}</Hint>;
   const reason = list.isAllLocked
-    ? 'These runs are locked, so they are listed only under Newest.'
-    : 'No runs to show here.';
+    ? t('These runs are locked, so they are listed only under Newest.')
+    : t('No runs to show here.');
   return <Column $gap="md">{runs.counted.length === 0 ? <NoRuns /> : <Hint>{reason}</Hint>}</Column>;
 });
 

@@ -3,8 +3,9 @@ import { useState } from 'react';
 import { Button } from '../../components/controls/Button';
 import { Card } from '../../components/layout/Card';
 import { Hint, Status } from '../../components/text/messages';
-import { formatCount } from '../../modules/format/measures';
-import { FAILURE_MESSAGES } from '../../modules/format/messages';
+import { formatRuns } from '../../modules/format/measures';
+import { formatFailure } from '../../modules/format/messages';
+import { sentences, t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 
 export const ResyncCard = observer(function ResyncCard() {
@@ -15,16 +16,16 @@ export const ResyncCard = observer(function ResyncCard() {
     void pipeline.resyncAll().then(() => setState('done'));
   }
   function result(): string {
-    if (sync.failure) return `The sync failed. ${FAILURE_MESSAGES[sync.failure]}`;
-    if (runs.counted.length > 0) return `Up to date: ${formatCount(runs.counted.length, 'run')}.`;
+    if (sync.failure) return sentences(t('The sync failed.'), formatFailure(sync.failure));
+    if (runs.counted.length > 0) return t('Up to date: {runs}.', { runs: formatRuns(runs.counted.length) });
     return runs.lackDistance
-      ? 'No run in Health has a distance.'
-      : 'No runs readable. Allow access in the system Settings under Health.';
+      ? t('No run in Health has a distance.')
+      : t('No runs readable. Allow access in the system Settings under Health.');
   }
   return (
-    <Card title="Health data">
-      <Hint>Reads every run from Health again. Your shoes, routes and choices are kept.</Hint>
-      <Button kind="tinted" label="Resync all" busy={state === 'busy'} onPress={resync} />
+    <Card title={t('Health data')}>
+      <Hint>{t('Reads every run from Health again. Your shoes, routes and choices are kept.')}</Hint>
+      <Button kind="tinted" label={t('Resync all')} busy={state === 'busy'} onPress={resync} />
       {state === 'done' && (
         <Status tone={sync.failure ? 'error' : 'text'} align="center">
           {result()}

@@ -5,7 +5,8 @@ import { WheelPicker } from '../../components/controls/WheelPicker';
 import { Card } from '../../components/layout/Card';
 import { Screen } from '../../components/layout/Screen';
 import { Caption, Hint } from '../../components/text/messages';
-import { DISCLAIMER } from '../../modules/format/messages';
+import { disclaimer } from '../../modules/format/messages';
+import { t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 import { useStack } from '../navigation';
 import { PurchaseStatus, RestoreButton, usePurchaseWatch } from '../unlock/PurchaseStatus';
@@ -13,10 +14,11 @@ import { NotificationsCard } from './NotificationsCard';
 import { ResyncCard } from './ResyncCard';
 import { ZoneSettingsCard } from './ZoneSettingsCard';
 
-const UNITS = [
-  { value: 'km', label: 'Kilometres' },
-  { value: 'mi', label: 'Miles' },
-] as const;
+const units = () =>
+  [
+    { value: 'km', label: t('Kilometres') },
+    { value: 'mi', label: t('Miles') },
+  ] as const;
 
 export const SettingsPage = observer(function SettingsPage() {
   const { runs, settings, system, unlock, notices } = useStores();
@@ -24,29 +26,33 @@ export const SettingsPage = observer(function SettingsPage() {
   usePurchaseWatch();
   return (
     <Screen bare="bottom">
-      <Card title="Units">
+      <Card title={t('Units')}>
         <WheelPicker
-          label="Units"
-          options={UNITS}
+          label={t('Units')}
+          options={units()}
           value={settings.units}
           onChange={(units) => notices.ifFailed(settings.setUnits(units))}
         />
       </Card>
       <ZoneSettingsCard />
       <NotificationsCard />
-      <Card title="Full history">
+      <Card title={t('Full history')}>
         <Hint>
-          {unlock.unlocked ? 'All your runs are unlocked.' : `Your latest ${runs.freeRuns} runs are analysed for free.`}
+          {unlock.unlocked
+            ? t('All your runs are unlocked.')
+            : t('Your latest {latest} runs are free.', { latest: runs.freeRuns })}
         </Hint>
-        {!unlock.unlocked && <Button kind="tinted" label="Unlock all runs" onPress={() => stack.navigate('Unlock')} />}
+        {!unlock.unlocked && (
+          <Button kind="tinted" label={t('Unlock all runs')} onPress={() => stack.navigate('Unlock')} />
+        )}
         <RestoreButton />
         <PurchaseStatus />
       </Card>
       <ResyncCard />
       <Card>
-        <ListRow title="Privacy policy" onPress={() => stack.navigate('Privacy')} />
+        <ListRow title={t('Privacy policy')} onPress={() => stack.navigate('Privacy')} />
       </Card>
-      <Caption align="center">{`${DISCLAIMER}\n\n${system.appName} ${system.appVersion}`}</Caption>
+      <Caption align="center">{`${disclaimer()}\n\n${system.appName} ${system.appVersion}`}</Caption>
     </Screen>
   );
 });

@@ -7,11 +7,12 @@ import { ZoneLimitsForm } from '../../components/controls/ZoneLimitsForm';
 import { Card } from '../../components/layout/Card';
 import { Hint } from '../../components/text/messages';
 import type { ZoneMethod } from '../../interfaces/settings';
+import { t } from '../../modules/format/words';
 import { formatNoReserve, formatZoneMethod } from '../../modules/format/zones';
 import { useStores } from '../../stores/useStores';
 import { MaxHr } from '../parts/MaxHr';
 
-const METHODS: Record<ZoneMethod, string> = { max: 'Maximum', reserve: 'Reserve', own: 'Own limits' };
+const methods = (): Record<ZoneMethod, string> => ({ max: t('Maximum'), reserve: t('Reserve'), own: t('Own limits') });
 
 export const ZoneSettingsCard = observer(function ZoneSettingsCard() {
   const { settings, zones, notices } = useStores();
@@ -32,10 +33,10 @@ export const ZoneSettingsCard = observer(function ZoneSettingsCard() {
 
   const lacksReserve = settings.zoneMethod === 'reserve' && limits?.method === 'max';
   return (
-    <Card title="Heart rate zones">
+    <Card title={t('Heart rate zones')}>
       <Segmented
-        label="Zones are set by"
-        options={METHODS}
+        label={t('Zones are set by')}
+        options={methods()}
         value={isTyping ? 'own' : settings.zoneMethod}
         onChange={choose}
       />
@@ -55,7 +56,7 @@ export const ZoneSettingsCard = observer(function ZoneSettingsCard() {
             </>
           )}
           {limits?.method === 'own' ? (
-            <TextButton label="Change limits" onPress={() => setIsTyping(true)} />
+            <TextButton label={t('Change limits')} onPress={() => setIsTyping(true)} />
           ) : (
             <MaxHr />
           )}

@@ -11,7 +11,9 @@ import { Screen } from '../../components/layout/Screen';
 import { Hint, Status } from '../../components/text/messages';
 import { Text } from '../../components/text/Text';
 import type { ShoeMove } from '../../interfaces/habits';
+import { formatProblem } from '../../modules/format/problems';
 import { formatMove } from '../../modules/format/shoes';
+import { sentences, t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 import { useClosesWhenGone, type PageProps } from '../navigation';
 import { DiscardQuestion } from '../parts/DiscardQuestion';
@@ -23,7 +25,7 @@ export const ShoeFormPage = observer(function ShoeFormPage({ route }: PageProps<
   const { units } = stores.settings;
   useClosesWhenGone(form.state === 'done', null);
   const describe = (moves: readonly ShoeMove[]) =>
-    moves.map((move) => formatMove(move, shoe?.id ?? null, stores.entries.shoes)).join(' ');
+    sentences(...moves.map((move) => formatMove(move, shoe?.id ?? null, stores.entries.shoes)));
   const fieldOf = (name: 'name' | 'limit' | 'starting') => ({
     value: draft[name],
     error: errors[name],
@@ -32,35 +34,40 @@ export const ShoeFormPage = observer(function ShoeFormPage({ route }: PageProps<
   return (
     <Screen bare="bottom">
       <Card>
-        <Field label="Name" autoCapitalize="words" {...fieldOf('name')} />
+        <Field label={t('Name')} autoCapitalize="words" {...fieldOf('name')} />
         <Row $spread $wrap>
-          <Text variant="callout">Start date</Text>
-          <DatePicker label="Start date" day={draft.startDay} onChange={(startDay) => form.change({ startDay })} />
+          <Text variant="callout">{t('Start date')}</Text>
+          <DatePicker label={t('Start date')} day={draft.startDay} onChange={(startDay) => form.change({ startDay })} />
         </Row>
-        {errors.startDay !== undefined && <Status tone="error">{errors.startDay}</Status>}
-        <Field label={`Limit in ${units}`} placeholder="Optional" inputMode="decimal" {...fieldOf('limit')} />
+        {errors.startDay !== undefined && <Status tone="error">{formatProblem(errors.startDay)}</Status>}
         <Field
-          label={`Starting distance in ${units}`}
-          placeholder="Optional"
+          label={t('Limit in {units}', { units })}
+          placeholder={t('Optional')}
+          inputMode="decimal"
+          {...fieldOf('limit')}
+        />
+        <Field
+          label={t('Starting distance in {units}', { units })}
+          placeholder={t('Optional')}
           inputMode="decimal"
           {...fieldOf('starting')}
         />
         {!shoe?.retiredDay && (
           <Toggle
-            label="Default for new runs"
+            label={t('Default for new runs')}
             isOn={draft.isDefault}
             onChange={(isDefault) => form.change({ isDefault })}
           />
         )}
         {form.moves.length > 0 && <Hint>{describe(form.moves)}</Hint>}
       </Card>
-      {form.failure !== null && <Status tone="error">{form.failure}</Status>}
-      <Button label="Save" busy={form.state === 'saving'} onPress={() => void form.submit()} />
+      {form.failure !== null && <Status tone="error">{formatProblem(form.failure)}</Status>}
+      <Button label={t('Save')} busy={form.state === 'saving'} onPress={() => void form.submit()} />
       {shoe && (
         <DeleteButton
-          label="Delete shoe"
-          title={`Delete “${shoe.name}”?`}
-          message={`${describe(stores.shoes.movesOfDeleting(shoe.id))} This can’t be undone.`.trim()}
+          label={t('Delete shoe')}
+          title={t('Delete “{name}”?', { name: shoe.name })}
+          message={sentences(describe(stores.shoes.movesOfDeleting(shoe.id)), t('This can’t be undone.'))}
           onDelete={() => void form.delete()}
         />
       )}

@@ -14,8 +14,9 @@ import { Rows } from '../../components/layout/Rows';
 import { Hint } from '../../components/text/messages';
 import { Text } from '../../components/text/Text';
 import type { ShoeWear } from '../../interfaces/habits';
-import { formatCount } from '../../modules/format/measures';
+import { formatRuns } from '../../modules/format/measures';
 import { formatDefault, formatNoDefault, wearLines } from '../../modules/format/shoes';
+import { dotted, t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 import { useStack } from '../navigation';
 
@@ -41,21 +42,24 @@ const ShoeRow = observer(function ShoeRow({ wear }: { wear: ShoeWear }) {
     <Column>
       <ListRow
         title={name}
-        badge={isWornOut && { icon: 'alert', tone: 'error', text: 'Limit reached' }}
-        note={[formatCount(runCount, 'run'), turn && formatDefault(turn.from, calendar.today)]
-          .filter(Boolean)
-          .join(' · ')}
+        badge={isWornOut && { icon: 'alert', tone: 'error', text: t('Limit reached') }}
+        note={dotted(formatRuns(runCount), turn && formatDefault(turn.from, calendar.today))}
         values={wearLines(wear, units)}
         onPress={() => stack.navigate('RunList', { title: name, scope: { shoeId: id } })}
       />
       {limitM !== null && <Meter share={distanceM / limitM} tone={isWornOut ? 'error' : 'distance'} />}
       <Row $spread $wrap>
-        <Touchable label={`Edit ${name}`} onPress={() => stack.navigate('ShoeForm', { shoeId: id })}>
+        <Touchable label={t('Edit {name}', { name })} onPress={() => stack.navigate('ShoeForm', { shoeId: id })}>
           <Text variant="callout" tone="accent">
-            Edit
+            {t('Edit')}
           </Text>
         </Touchable>
-        <Toggle label="Retired" spoken={`Retired: ${name}`} isOn={retiredDay !== null} onChange={setRetired} />
+        <Toggle
+          label={t('Retired')}
+          spoken={t('Retired: {name}', { name })}
+          isOn={retiredDay !== null}
+          onChange={setRetired}
+        />
       </Row>
     </Column>
   );
@@ -80,12 +84,16 @@ export const ShoesCard = observer(function ShoesCard() {
   const [retired, inUse] = partition(({ shoe }) => foldedIds.includes(shoe.id), wear);
   const nextDay = defaults.at(0)?.from ?? null;
   return (
-    <Card title="Shoes">
-      {wear.length === 0 && <Hint>Add a pair to see how far it has gone, and when it is worn out.</Hint>}
+    <Card title={t('Shoes')}>
+      {wear.length === 0 && <Hint>{t('Add a pair to see how far it has gone, and when it is worn out.')}</Hint>}
       {rowsOf(inUse)}
       {wear.length > 0 && (nextDay === null || nextDay > calendar.today) && <Hint>{formatNoDefault(nextDay)}</Hint>}
-      {retired.length > 0 && <Fold label={formatCount(retired.length, 'retired pair')}>{() => rowsOf(retired)}</Fold>}
-      <Button kind="tinted" label="Add shoe" onPress={() => stack.navigate('ShoeForm')} />
+      {retired.length > 0 && (
+        <Fold label={t('{count, plural, one {# retired pair} other {# retired pairs}}', { count: retired.length })}>
+          {() => rowsOf(retired)}
+        </Fold>
+      )}
+      <Button kind="tinted" label={t('Add shoe')} onPress={() => stack.navigate('ShoeForm')} />
     </Card>
   );
 });

@@ -4,7 +4,8 @@ import { useCallback } from 'react';
 import { Button } from '../../components/controls/Button';
 import { Status } from '../../components/text/messages';
 import type { PurchaseOutcome, StoreProblem } from '../../interfaces/purchases';
-import { PURCHASE_MESSAGES } from '../../modules/format/messages';
+import { formatPurchase } from '../../modules/format/messages';
+import { t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 
 const FAILURES: readonly PurchaseOutcome[] = ['error', 'unreachable', 'restricted', 'notListed', 'restoreUnfinished'];
@@ -26,7 +27,7 @@ export const PurchaseStatus = observer(function PurchaseStatus({ problem }: { pr
     (each) =>
       each && (
         <Status key={each} tone={FAILURES.includes(each) ? 'error' : 'text'} align="center">
-          {PURCHASE_MESSAGES[each]}
+          {formatPurchase(each)}
         </Status>
       ),
   );
@@ -37,7 +38,7 @@ export const RestoreButton = observer(function RestoreButton() {
   return (
     <Button
       kind="tinted"
-      label="Restore purchase"
+      label={t('Restore purchase')}
       busy={unlock.busyWith === 'restore'}
       disabled={unlock.busyWith !== null}
       onPress={() => void unlock.restore()}

@@ -9,8 +9,9 @@ import { Screen } from '../../components/layout/Screen';
 import { Hero, Point } from '../../components/text/Hero';
 import { useAnnouncement } from '../../components/text/messages';
 import { formatLongMonth } from '../../modules/format/dates';
-import { formatCount, formatDistance } from '../../modules/format/measures';
-import { PURCHASE_MESSAGES } from '../../modules/format/messages';
+import { formatDistance } from '../../modules/format/measures';
+import { formatPurchase } from '../../modules/format/messages';
+import { t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 import { useStack } from '../navigation';
 import { PurchaseStatus, RestoreButton, usePurchaseWatch } from './PurchaseStatus';
@@ -19,11 +20,11 @@ const BuyButton = observer(function BuyButton() {
   const { unlock } = useStores();
   const { offer, busyWith } = unlock;
   useEffect(() => void unlock.loadOffer(), [unlock]);
-  if (!offer) return <Progress label="Asking the App Store…" />;
-  if (offer.problem) return <Button label="Try again" onPress={() => void unlock.loadOffer()} />;
+  if (!offer) return <Progress label={t('Asking the App Store…')} />;
+  if (offer.problem) return <Button label={t('Try again')} onPress={() => void unlock.loadOffer()} />;
   return (
     <Button
-      label={`Buy for ${offer.price}`}
+      label={t('Buy for {price}', { price: offer.price })}
       busy={busyWith === 'buy'}
       disabled={busyWith !== null}
       onPress={() => void unlock.buy()}
@@ -39,25 +40,32 @@ const Gain = observer(function Gain() {
   const lockedM = sum(locked.map(({ distanceM }) => distanceM));
   return (
     <>
-      <Hero icon="lock" title="Unlock all runs">
+      <Hero icon="lock" title={t('Unlock all runs')}>
         {oldest
-          ? `${formatCount(locked.length, 'more run')}, back to ${formatLongMonth(oldest.day)}`
-          : `Your latest ${runs.freeRuns} runs are free. The unlock keeps every run in view as more come.`}
+          ? t('{count, plural, one {# more run} other {# more runs}}, back to {month}', {
+              count: locked.length,
+              month: formatLongMonth(oldest.day),
+            })
+          : t('Your latest {freeRuns} runs are free. The unlock keeps every run in view as more come.', {
+              freeRuns: runs.freeRuns,
+            })}
       </Hero>
       <Card>
-        <Point icon="bars" title="Your whole history">
+        <Point icon="bars" title={t('Your whole history')}>
           {oldest
-            ? `${formatDistance(lockedM, settings.units, 0)} more in every total, chart and calendar.`
-            : 'In every total, chart and calendar.'}
+            ? t('{distance} more in every total, chart and calendar.', {
+                distance: formatDistance(lockedM, settings.units, 0),
+              })
+            : t('In every total, chart and calendar.')}
         </Point>
-        <Point icon="medal" title="Your true bests">
-          From every run, with each year’s best.
+        <Point icon="medal" title={t('Your true bests')}>
+          {t('From every run, with each year’s best.')}
         </Point>
-        <Point icon="route" title="Years and routes compared">
-          See whether you are getting faster.
+        <Point icon="route" title={t('Years and routes compared')}>
+          {t('See whether you are getting faster.')}
         </Point>
-        <Point icon="check" title="Pay once">
-          Not a subscription.
+        <Point icon="check" title={t('Pay once')}>
+          {t('Not a subscription.')}
         </Point>
       </Card>
     </>
@@ -66,14 +74,14 @@ const Gain = observer(function Gain() {
 
 function Unlocked() {
   const stack = useStack();
-  useAnnouncement(PURCHASE_MESSAGES.success);
+  useAnnouncement(formatPurchase('success'));
   return (
     <>
-      <Hero icon="check" title="Unlocked">
-        Every run now counts. Thank you.
+      <Hero icon="check" title={t('Unlocked')}>
+        {t('Every run now counts. Thank you.')}
       </Hero>
       <Fill />
-      <Button label="Done" onPress={() => stack.goBack()} />
+      <Button label={t('Done')} onPress={() => stack.goBack()} />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
-import type { Parsed } from './numbers';
+import type { Parsed } from '../../../interfaces/problems';
 
 const MAX_CHARACTERS = 40;
 
@@ -12,9 +12,9 @@ const isLongerThan = (characters: number, text: string) =>
 /** Trimmed, on one line, and of 1 to 40 characters as a reader counts them. */
 export function parseName(typed: string): Parsed<string> {
   const name = typed.replace(/\s*[\0-\x1f\u2028\u2029]+\s*/g, ' ').trim();
-  if (/^[\s\u200b-\u200f\u2060]*$/.test(name)) return { error: 'Enter a name.' };
+  if (/^[\s\u200b-\u200f\u2060]*$/.test(name)) return { error: { cause: 'noName' } };
   if (isLongerThan(MAX_CHARACTERS, name)) {
-    return { error: `Use at most ${MAX_CHARACTERS} characters.` };
+    return { error: { cause: 'tooLong', most: MAX_CHARACTERS } };
   }
   return { value: name };
 }
@@ -24,5 +24,7 @@ const MAX_NOTE_CHARACTERS = 1000;
 /** It keeps its lines, and may be empty. */
 export function parseNote(typed: string): Parsed<string> {
   const note = typed.replace(/[\0-\x08\x0b-\x1f]/g, '').trim();
-  return isLongerThan(MAX_NOTE_CHARACTERS, note) ? { error: 'Use at most 1,000 characters.' } : { value: note };
+  return isLongerThan(MAX_NOTE_CHARACTERS, note)
+    ? { error: { cause: 'tooLong', most: MAX_NOTE_CHARACTERS } }
+    : { value: note };
 }

@@ -45,7 +45,9 @@ export function standingsOf({
       if (longer) return 'noSamples';
       if (allEfforts[key].length > 0 || leftOut.some(covers)) return 'leftOut';
       if (visible.some(covers)) return 'noRun';
-      return locked.some((run) => run.distanceM >= distanceM * (1 - WHOLE_RUN_TOLERANCE)) ? 'locked' : 'notRun';
+      if (locked.some(covers)) return 'locked';
+      // Whether a run that is a little short counts is known only once it is read.
+      return locked.some((run) => run.distanceM >= distanceM * (1 - WHOLE_RUN_TOLERANCE)) ? 'notInLatest' : 'notRun';
     }
     return {
       distance: key,

@@ -1,15 +1,15 @@
 import type { RouteEntry } from '../../../interfaces/entries';
-
-const numbered = (number: number) => `Route ${number}`;
+import { numberedRoute } from '../../format/routes';
 
 export const nameKey = (name: string) => name.normalize().toLowerCase().replace(/\s+/g, ' ');
 
 export const routeNames = (standing: readonly RouteEntry[]): Map<number, string> =>
-  new Map(standing.map(({ number, name }) => [number, name ?? numbered(number)]));
+  new Map(standing.map(({ number, name }) => [number, name ?? numberedRoute(number)]));
 
 /** The number of the other route that has this name, or that would be given it. */
 export function holderOf(name: string, number: number, names: ReadonlyMap<number, string>): number | null {
   const named = [...names].find(([other, otherName]) => other !== number && nameKey(otherName) === nameKey(name));
-  const holder = named?.[0] ?? Number(/^route ([1-9]\d*)$/.exec(nameKey(name))?.[1] ?? number);
+  const typedNumber = Number(/[1-9]\d*/.exec(name)?.[0]);
+  const holder = named?.[0] ?? (nameKey(numberedRoute(typedNumber)) === nameKey(name) ? typedNumber : number);
   return holder === number ? null : holder;
 }

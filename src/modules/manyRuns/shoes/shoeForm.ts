@@ -26,8 +26,8 @@ export function parseShoe(
   const starting = parseDistanceM(draft.starting, stored?.startingM ?? null, units);
   const errors: ShoeErrors = {
     name: name.error,
-    startDay: isDay(draft.startDay) ? undefined : 'Choose a date.',
-    limit: limit.value === 0 ? 'Enter a limit above zero, or leave it empty.' : limit.error,
+    startDay: isDay(draft.startDay) ? undefined : { cause: 'noDate' },
+    limit: limit.value === 0 ? { cause: 'zeroLimit' } : limit.error,
     starting: starting.error,
   };
   if (name.value === undefined || Object.values(errors).some(Boolean)) return { errors };

@@ -27,20 +27,27 @@ test('the headline is the range’s median, and its change from the range before
   expect([trend.points.length, trend.median, formatChange('pace', trend, 'km', WHOLE)]).toEqual([
     23,
     300,
-    '0:12/km faster than the 3 months before',
+    '12 s/km faster than the 3 months before',
   ]);
   trends.setRange('all');
   expect(trends.of('pace')).toMatchObject({ median: 312, change: { amount: -12, recent: { to: '2026-06-24' } } });
 });
 
 test.each([
-  [7, 'Too few runs to show a change'],
-  [26, 'About the same in 31 May – 24 Jun 2026 as in 28 Mar – 21 Apr 2026'],
-  [27, 'About the same as in 12–24 Mar 2026'],
+  [7, 'Too little yet to show a change'],
+  [26, '12 s/km faster than in March 2026'],
+  [27, '12 s/km faster than in March 2026'],
 ])(
   'with %s runs, the change reads %j: it needs 4 runs, and names no period that the history lacks',
   async (count, text) => {
-    expect(formatChange('pace', (await trendsOf(everyFourDays(count))).of('pace'), 'km', WHOLE)).toBe(text);
+    expect(
+      formatChange(
+        'pace',
+        (await trendsOf(everyFourDays(count, (days) => ({ durationSec: days < 50 ? 1500 : 1560 })))).of('pace'),
+        'km',
+        WHOLE,
+      ),
+    ).toBe(text);
   },
 );
 

@@ -17,6 +17,9 @@ const STANDSTILL_LACK = { ofRun: 0.01, ofRoom: 0.2 };
 /** A smaller loss is the error of judging a jump, and is left to the scaling. */
 const MIN_LOST_M = 10;
 
+/** Up to this many samples that are too fast are totals, each stamped with one instant. More are a recording that jumps. */
+const MOST_TOTALS = 10;
+
 const speedOf = (distanceM: number, run: Run) => distanceM / (run.durationSec * 1000);
 
 const roomIn = ({ steps, holes }: Survey, speed: number) => sum(holes.map((hole) => roomOf(hole, steps, speed)));
@@ -57,7 +60,8 @@ export function buildCurve(moving: Series, run: Run, basis: CurveBasis, trackOf:
   if (asGiven.lengthM === 0) return { curve: 'noSamples', lostM: 0 };
   if (!asGiven.isFine) return { curve: 'tooCoarse', lostM: 0 };
   const tamed = tameJumps(asGiven, movingMs, basis);
-  if (!tamed) return { curve: isTooFast(run) ? 'tooFast' : 'tooCoarse', lostM: 0 };
+  if (!tamed)
+    return { curve: isTooFast(run) || asGiven.steps.value.length > MOST_TOTALS ? 'tooFast' : 'tooCoarse', lostM: 0 };
   const { surveyed, jumps } = tamed;
   if (!surveyed.isFine || surveyed.lengthM === 0) return { curve: 'tooCoarse', lostM: 0 };
 

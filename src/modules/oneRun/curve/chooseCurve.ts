@@ -26,6 +26,9 @@ export function chooseCurve(run: Run, { distance, track, records }: StoredDetail
   const byTrack = buildCurve(movingTrack(), run, 'track', emptySeries);
   if (typeof byTrack.curve !== 'string') return byTrack;
   if (run.userEntered) return { curve: 'typedIn', lostM: 0 };
+  const hasOnlyTrack = bySamples.curve === 'noSamples' || bySamples.curve === 'tooCoarse';
+  if (hasOnlyTrack && byTrack.curve !== 'noSamples')
+    return byTrack.curve === 'tooManyHoles' ? byTrack : { curve: 'poorTrack', lostM: byTrack.lostM };
   if (bySamples.curve !== 'noSamples') return bySamples;
   return records.distance?.isSkipped || records.track?.isSkipped ? { curve: 'skipped', lostM: 0 } : byTrack;
 }

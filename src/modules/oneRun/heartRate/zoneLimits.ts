@@ -1,4 +1,4 @@
-import type { Parsed } from '../../basics/input/numbers';
+import type { Parsed, Problem } from '../../../interfaces/problems';
 import { MAX_MAX_HR, parseBpm } from './maxHr';
 
 /** Where Z1 to Z5 start, in percent of the maximum heart rate or of the reserve. */
@@ -9,11 +9,11 @@ const MIN_LIMIT_BPM = 40;
 export const limitsFrom = (maxHr: number, restingBpm = 0): number[] =>
   ZONE_PERCENTS.map((percent) => Math.ceil(restingBpm + ((maxHr - restingBpm) * percent) / 100));
 
-function faultOf(limitBpm: number, index: number, limitsBpm: readonly number[]): string | null {
+function faultOf(limitBpm: number, index: number, limitsBpm: readonly number[]): Problem | null {
   if (!Number.isInteger(limitBpm) || limitBpm < MIN_LIMIT_BPM || limitBpm > MAX_MAX_HR)
-    return `Z${index + 1} needs a whole number in the range ${MIN_LIMIT_BPM}–${MAX_MAX_HR}.`;
+    return { cause: 'zoneRange', zone: index + 1, least: MIN_LIMIT_BPM, most: MAX_MAX_HR };
   const belowBpm = limitsBpm[index - 1];
-  return limitBpm <= belowBpm ? `Z${index + 1} must start above Z${index}, which starts at ${belowBpm}.` : null;
+  return limitBpm <= belowBpm ? { cause: 'zoneOrder', zone: index + 1, belowBpm } : null;
 }
 
 const firstFaultOf = (limitsBpm: readonly number[]) => limitsBpm.map(faultOf).find((fault) => fault !== null);

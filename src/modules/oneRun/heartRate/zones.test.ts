@@ -126,12 +126,12 @@ describe('readings that cover a part of the run', () => {
       11,
       null,
       null,
-      expect.stringMatching(/cover 11.* of 50.*too little for an average/),
+      expect.stringMatching(/covers 11.* of 50.*too little for an average/),
     ]);
   });
 
   test('30 of 50 minutes give both, and say how much they cover', async () => {
-    expect(await coveredFor(30, 50)).toEqual([30, 125, 125, expect.stringMatching(/cover 30.* of 50[^,]*$/)]);
+    expect(await coveredFor(30, 50)).toEqual([30, 125, 125, expect.stringMatching(/covers 30.* of 50[^,]*$/)]);
   });
 
   test('46 of 50 minutes need no note', async () => {

@@ -97,7 +97,7 @@ test.each([
       [2500, 750],
       [2500, 785],
     ],
-    'Second half 14 s/km slower, at 3 bpm higher',
+    'You slowed by 14 s/km after halfway. Heart rate rose 3 bpm.',
   ],
   [
     'halves within 1 %',
@@ -105,7 +105,7 @@ test.each([
       [2500, 750],
       [2500, 756],
     ],
-    'Even, with the second half at 3 bpm higher',
+    'You held an even pace. Heart rate rose 3 bpm.',
   ],
 ])('how it held up: %s', async (_, parts, text) => {
   const { fields } = legs(...parts);
@@ -122,5 +122,5 @@ test('a climb at the same effort held up evenly', async () => {
     ],
     (atM) => 400 + Math.max(0, atM - 2500) / 10,
   );
-  expect(formatHalves(detail.halves, 'km')).toBe('Even, allowing for hills');
+  expect(formatHalves(detail.halves, 'km')).toBe('You held an even pace. That allows for hills.');
 });

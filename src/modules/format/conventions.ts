@@ -1,0 +1,33 @@
+import type { Locale } from 'expo-localization';
+import type { Conventions } from '../../interfaces/locale';
+
+const LANGUAGE = 'en';
+
+/** The report's. */
+const PLAIN: Conventions = { language: LANGUAGE, region: null, decimalMark: '.', groupMark: ',' };
+
+let current = PLAIN;
+
+export const conventions = (): Conventions => current;
+
+export type PhoneLocale = Partial<Pick<Locale, 'regionCode' | 'decimalSeparator' | 'digitGroupingSeparator'>>;
+
+/** Once per launch, as iOS restarts an app when the language or the region changes. */
+export function followPhone({ regionCode, decimalSeparator, digitGroupingSeparator }: PhoneLocale): void {
+  current = {
+    language: LANGUAGE,
+    region: regionCode ?? null,
+    decimalMark: decimalSeparator ?? PLAIN.decimalMark,
+    groupMark: digitGroupingSeparator ?? PLAIN.groupMark,
+  };
+}
+
+/** Makes each value once for the conventions in use, as formatters are slow to make. */
+export function madeOnce<Key, Value>(make: (key: Key) => Value): (key: Key) => Value {
+  const made = new WeakMap<Conventions, Map<Key, Value>>();
+  return (key) => {
+    const values = made.get(current) ?? new Map<Key, Value>();
+    if (!values.has(key)) made.set(current, values.set(key, make(key)));
+    return values.get(key) as Value;
+  };
+}
