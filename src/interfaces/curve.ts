@@ -30,6 +30,8 @@ export interface Curve {
   readonly guesses: readonly Interval[];
   /** The holes that the track has filled. */
   readonly fromTrack: readonly Interval[];
+  /** It is scaled over a gap that may be a hole or a stand, which moves all of it. */
+  readonly isInDoubt: boolean;
 }
 
 export interface CurveResult {

@@ -57,7 +57,7 @@ export interface ProfileStep {
   /** Null where it would be a guess. */
   readonly paceSecPerKm: number | null;
   readonly bpm: number | null;
-  /** Null on a flat run. */
+  /** Null on a flat run, and where the track has none. */
   readonly altitudeM: number | null;
 }
 

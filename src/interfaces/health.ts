@@ -26,7 +26,8 @@ export interface Workout extends Interval {
   readonly events: readonly PauseEvent[];
   /** The steps of a structured workout. */
   readonly activities: readonly Interval[];
-  readonly lapEndsMs: readonly number[];
+  /** Both ends of each lap event, which are one instant unless it has a duration. */
+  readonly lapBoundsMs: readonly number[];
   readonly markersMs: readonly number[];
 }
 

@@ -8,7 +8,11 @@ export interface Hills {
   readonly heightM: readonly number[];
   readonly climbs: readonly Climb[];
   readonly climbM: number;
-  /** The level distance so far, every 50 m along the curve. Null without a curve. */
+  /** Where the track has no height. */
+  readonly gaps: readonly Interval[];
+  /** They take at most a tenth of the run. */
+  readonly isWhole: boolean;
+  /** The level distance so far, every 50 m along the curve. Null without a curve, and unless whole. */
   readonly level: { readonly timeMs: readonly number[]; readonly distanceM: readonly number[] } | null;
 }
 

@@ -47,6 +47,8 @@ export interface StoredRun extends RunWindow {
   readonly temperatureC: number | null;
   /** Where one lap ends and the next begins, counted from the start. */
   readonly lapCutsMs: readonly number[];
+  /** The same for its markers, which serve where it has no laps, or only automatic ones. */
+  readonly markerCutsMs: readonly number[];
   readonly isIndoor: boolean;
   readonly sourceId: string;
   readonly sourceName: string;

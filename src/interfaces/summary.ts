@@ -1,6 +1,7 @@
 import type { CurveBasis } from './curve';
 import type { ReadState } from './details';
 import type { SteadyMinutes } from './fitness';
+import type { SessionSummary } from './laps';
 import type { TimeByBpm } from './samples';
 
 export interface FormFigures {
@@ -51,8 +52,8 @@ export interface Summary extends RunEfforts {
   /** As the track shows them. The workout's own climb stands above this. */
   readonly climbM: number | null;
   readonly levelDistanceM: number | null;
-  /** Where its reps come from, if it is an interval session. */
-  readonly reps: 'laps' | 'found' | null;
+  /** Null unless it is an interval session. */
+  readonly session: SessionSummary | null;
   readonly signature: Signature | null;
 }
 

@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { range } from 'ramda';
+import { condense } from '../../history/condense';
 import { dailyRuns, daysAgo, even, northward, readings, run, spans } from '../../tests/support/builders';
 import { newPhone } from '../../tests/support/phone';
 import { lacks, meanwhile, openApp, reopenApp, shows, texts } from '../../tests/support/screens';
+import { asActivities, entryOf, repeated } from '../../tests/support/sessions';
 
 async function onTab(tab, entries, options) {
   const opened = await openApp(newPhone(entries, options));
@@ -118,4 +120,10 @@ test.each([
     dailyRuns(6, (age) => (age > 0 ? { durationSec } : {})),
   );
   shows(`${gap} faster than similar recent runs.`);
+});
+
+test('a condensed treadmill session of short steps shows its laps’ times, and why it has no reps', async () => {
+  const parts = [[2700, 900], ...repeated(6, [260, 60], [200, 90]), [1800, 600]];
+  await onTab(/^Mon 4 May/, [condense(entryOf(parts, asActivities, { indoor: true }))]);
+  shows('1:00', '1:30', 'Health kept too little to measure laps this short, or to tell reps.');
 });

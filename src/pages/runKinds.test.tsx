@@ -12,7 +12,7 @@ test('found reps head their run and say so, and "Not intervals" dismisses them f
   const { app, press } = await openApp(phone);
   await press(/^Mon 4 May.*Intervals/);
   expect(screen.getByText('7:00 · Intervals · 18\u00A0°C · Recorded by Watch')).toBeOnTheScreen();
-  for (const label of ['6 × 800 m, 3:00 on average, 2:30 between', 'Rep 6, 800 m, 3:00, 3:45 per kilometre'])
+  for (const label of ['6 × about 800 m, 3:45/km on average, 2:30 between', 'Rep 6, ≈800 m, 3:00, 3:45 per kilometre'])
     expect(screen.getByLabelText(label)).toBeOnTheScreen();
   await press('Splits', 'radio');
   expect(screen.getByLabelText(/^kilometre 1, /)).toBeOnTheScreen();

@@ -12,8 +12,8 @@ import { addTo } from '../modules/basics/maths/addTo';
 import { SingleFlight } from '../modules/basics/tasks/singleFlight';
 import { METRES_PER_UNIT } from '../modules/format/units';
 import { compareWithPeers } from '../modules/manyRuns/takeaways/takeaways';
-import { climbOf, shownLevel } from '../modules/oneRun/hills/hills';
-import { lapsOf } from '../modules/oneRun/laps/laps';
+import { climbOf, shownHills, shownLevel } from '../modules/oneRun/hills/hills';
+import { hasUnmeasuredLaps, lapsOf } from '../modules/oneRun/laps/laps';
 import { sessionOf } from '../modules/oneRun/laps/session';
 import { halvesOf } from '../modules/oneRun/splits/halves';
 import { profileOf } from '../modules/oneRun/splits/profile';
@@ -146,6 +146,15 @@ export class RunDetailStore {
     return run && distanceM && hasPace(run) ? paceSecPerKm({ distanceM, durationSec: run.durationSec }) : null;
   }
 
+  /** The track has the height of only a part of a run that climbs. */
+  get lacksHeights(): boolean {
+    return this.analysis !== null && shownHills(this.analysis)?.isWhole === false;
+  }
+
+  get hasUnmeasuredLaps(): boolean {
+    return hasUnmeasuredLaps(this.laps);
+  }
+
   get halves(): Halves | null {
     return this.analysis && this.splits?.splits ? halvesOf(this.analysis) : null;
   }
@@ -160,7 +169,7 @@ export class RunDetailStore {
 
   get isSessionDismissed(): boolean {
     const { run } = this;
-    return Boolean(run && this.sessionAsRead?.isFound && this.dependencies.runs.entryOf('notIntervals', run));
+    return Boolean(run && this.sessionAsRead && this.dependencies.runs.entryOf('notIntervals', run));
   }
 
   get outline(): Outline | null {

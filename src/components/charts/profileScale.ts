@@ -41,7 +41,7 @@ function plotsOf({ steps, paces }: Profile, units: Units): ProfilePlot[] {
   const altitudesM = steps.flatMap(({ altitudeM }) => altitudeM ?? []);
   if (altitudesM.length > 0) {
     const scale = valueScale(Math.min(...altitudesM), Math.max(...altitudesM), { metric: 'altitude', ...nextBand() });
-    plots.push({ ...scale, tone: 'altitude', values: altitudesM });
+    plots.push({ ...scale, tone: 'altitude', values: steps.map(({ altitudeM }) => altitudeM) });
   }
   return plots;
 }

@@ -10,11 +10,12 @@ import {
   spokenPace,
 } from '../../modules/format/measures';
 import { formatNumber } from '../../modules/format/numbers';
+import { ESTIMATE_SIGN } from '../../modules/format/runDetail';
 import { t } from '../../modules/format/words';
 import { Column } from '../layout/flex';
 import { TableCell, TableRow } from './TableCell';
 
-const WIDTHS = { number: 26, distance: 62, time: 48, pace: 42, heartRate: 32 };
+const WIDTHS = { number: 26, distance: 70, time: 48, pace: 42, heartRate: 32 };
 
 /** Short laps are run on tracks, which are in metres everywhere. */
 const MAX_IN_METRES = 995;
@@ -22,15 +23,16 @@ const MAX_IN_METRES = 995;
 /** Less is a standstill. */
 const MIN_PACE_M = 20;
 
-function cellsOf({ distanceM, durationSec, medianHr }: Lap, units: Units) {
+function lengthOf(distanceM: number, isEstimate: boolean, units: Units): string {
+  const shownM = isEstimate ? Math.round(distanceM / 10) * 10 : distanceM;
+  const text = shownM < MAX_IN_METRES ? measureText(measure(shownM, 'm')) : formatDistance(shownM, units);
+  return isEstimate ? ESTIMATE_SIGN + text : text;
+}
+
+function cellsOf({ distanceM, durationSec, medianHr, isEstimate }: Lap, units: Units) {
   const hasPace = distanceM !== null && distanceM >= MIN_PACE_M;
   return {
-    distance:
-      distanceM === null
-        ? null
-        : distanceM < MAX_IN_METRES
-          ? measureText(measure(distanceM, 'm'))
-          : formatDistance(distanceM, units),
+    distance: distanceM === null ? null : lengthOf(distanceM, isEstimate, units),
     time: formatClock(durationSec),
     pace: hasPace ? formatPace((durationSec * 1000) / distanceM, units) : null,
     heartRate: medianHr === null ? null : formatNumber(medianHr),

@@ -1,7 +1,7 @@
-import { mean, sortBy, sum } from 'ramda';
-import type { Halves, Session } from '../../interfaces/laps';
+import { mean, median, partition, sortBy, sum } from 'ramda';
+import type { Halves, Rep, Session } from '../../interfaces/laps';
 import type { Units } from '../../interfaces/settings';
-import { formatClock, formatPaceGap, formatRoundDistance, measure, measureText, paceMeasure } from './measures';
+import { formatClock, formatPaceGap, formatRoundDistance, measure, measureText, paceText } from './measures';
 import { formatNumber } from './numbers';
 import { METRES_PER_UNIT } from './units';
 import { sentences, t } from './words';
@@ -15,6 +15,9 @@ const USUAL_SEC = [
 ];
 const USUAL_TOLERANCE = 0.03;
 
+/** How far an estimate may be off, and the step to which it is rounded where no usual value is that near. */
+const ESTIMATE = { offM: 65, stepM: 100, offSec: 12, stepSec: 10 };
+
 /** Reps that differ by more in both time and distance are not named by either. */
 const MAX_SPREAD = 0.15;
 
@@ -22,50 +25,84 @@ const MAX_SPREAD = 0.15;
 const SPREAD_TIE = 0.01;
 
 /** The nearest usual value, if one is near enough. */
-function usualOf(value: number, usual: readonly number[]): number | null {
+function usualOf(value: number, usual: readonly number[], slack = 0): number | null {
   const [nearest] = sortBy((each) => Math.abs(each - value), usual);
-  return Math.abs(nearest - value) <= nearest * USUAL_TOLERANCE ? nearest : null;
+  return Math.abs(nearest - value) <= Math.max(slack, nearest * USUAL_TOLERANCE) ? nearest : null;
 }
 
-const usualDistanceOf = (distanceM: number) =>
-  usualOf(distanceM, [...USUAL_M, ...USUAL_MILES.map((miles) => miles * METRES_PER_UNIT.mi)]);
+const usualDistanceOf = (distanceM: number, slackM = 0) =>
+  usualOf(distanceM, [...USUAL_M, ...USUAL_MILES.map((miles) => miles * METRES_PER_UNIT.mi)], slackM);
 
-function nameDistance(distanceM: number): string {
-  const usualM = usualDistanceOf(distanceM);
+function nameDistance(distanceM: number, isExact: boolean): string {
+  const usualM = usualDistanceOf(distanceM, isExact ? 0 : ESTIMATE.offM);
   if (usualM !== null && !Number.isInteger(usualM)) return formatRoundDistance(usualM, 'mi');
   if (usualM !== null && usualM % 1000 === 0) return formatRoundDistance(usualM, 'km');
-  const stepM = distanceM < 200 ? 1 : 10;
+  const exactStepM = distanceM < 200 ? 1 : 10;
+  const stepM = isExact ? exactStepM : ESTIMATE.stepM;
   return `${formatNumber(usualM ?? Math.round(distanceM / stepM) * stepM)} m`;
 }
 
-function nameTime(durationSec: number): string {
-  const seconds = usualOf(durationSec, USUAL_SEC) ?? Math.round(durationSec);
+function nameTime(durationSec: number, isExact: boolean): string {
+  const stepSec = isExact ? 1 : ESTIMATE.stepSec;
+  const seconds =
+    usualOf(durationSec, USUAL_SEC, isExact ? 0 : ESTIMATE.offSec) ?? Math.round(durationSec / stepSec) * stepSec;
   if (seconds < 120) return measureText(measure(seconds, t('s')));
   return seconds % 60 === 0 ? measureText(measure(seconds / 60, t('min'))) : formatClock(seconds);
 }
 
 const spreadOf = (values: number[]) => (Math.max(...values) - Math.min(...values)) / (2 * mean(values));
 
-/** "6 × 800 m", and "3:02 on average, 90 s between". Reps are named by what was steadier. */
-export function sessionHeadline({ reps, recoverySec }: Session, units: Units): { title: string; note: string | null } {
-  if (reps.length === 0) return { title: t('Intervals'), note: null };
-  const [distancesM, timesSec] = [reps.map((rep) => rep.distanceM), reps.map((rep) => rep.durationSec)];
+/** By what was steadier. Null for reps that differ in both distance and time. */
+function nameSort(reps: readonly Rep[]): { name: string; isByDistance: boolean } | null {
+  const measured = reps.filter(({ isEstimate }) => !isEstimate);
+  const isExact = measured.length * 2 > reps.length;
+  const named = isExact ? measured : reps;
+  const [distancesM, timesSec] = [named.map((rep) => rep.distanceM), named.map((rep) => rep.durationSec)];
   const [distanceSpread, timeSpread] = [distancesM, timesSec].map(spreadOf);
-  const pace = measureText(paceMeasure((sum(timesSec) * 1000) / sum(distancesM), units));
-  const headline = (title: string, average: string) => ({
-    title,
+  if (Math.min(distanceSpread, timeSpread) > MAX_SPREAD) return null;
+  const isTie = Math.abs(distanceSpread - timeSpread) <= SPREAD_TIE;
+  const isByDistance = isTie ? usualDistanceOf(mean(distancesM)) !== null || !isExact : distanceSpread < timeSpread;
+  const typical = isExact ? mean : median;
+  const length = isByDistance ? nameDistance(typical(distancesM), isExact) : nameTime(typical(timesSec), isExact);
+  const count = reps.length;
+  return { name: isExact ? `${count} × ${length}` : t('{count} × about {length}', { count, length }), isByDistance };
+}
+
+/** "2 × 2 km, 8 × 400 m". Null unless they are of just two sorts, each of them repeated. */
+function nameTwoSorts(reps: readonly Rep[]): string | null {
+  const [first, others] = partition((rep) => spreadOf([rep.distanceM, reps[0].distanceM]) <= MAX_SPREAD, reps);
+  const [a, b] = [first, others].map((sort) => (sort.length > 1 ? nameSort(sort)?.name : undefined));
+  return a && b ? t('{a}, {b}', { a, b }) : null;
+}
+
+/** "6 × 800 m", and "3:02 on average, 90 s between". */
+export function sessionHeadline(
+  { reps, recoverySec, isFound }: Session,
+  units: Units,
+): { title: string; note: string | null } {
+  if (reps.length === 0) return { title: t('Intervals'), note: null };
+  const sort = nameSort(reps);
+  const timesSec = reps.map((rep) => rep.durationSec);
+  // The ends of found reps are known to a few seconds, which moves their time more than their pace.
+  const average =
+    sort?.isByDistance && !isFound
+      ? formatClock(mean(timesSec))
+      : paceText((sum(timesSec) * 1000) / sum(reps.map((rep) => rep.distanceM)), units);
+  return {
+    title: sort?.name ?? nameTwoSorts(reps) ?? t('{count} reps', { count: reps.length }),
     note:
       recoverySec === null
         ? t('{average} on average', { average })
-        : t('{average} on average, {recovery} between', { average, recovery: nameTime(recoverySec) }),
-  });
-  if (Math.min(distanceSpread, timeSpread) > MAX_SPREAD)
-    return headline(t('{count} reps', { count: reps.length }), pace);
-  const isTie = Math.abs(distanceSpread - timeSpread) <= SPREAD_TIE;
-  const isByDistance = isTie ? usualDistanceOf(mean(distancesM)) !== null : distanceSpread < timeSpread;
-  return isByDistance
-    ? headline(`${reps.length} × ${nameDistance(mean(distancesM))}`, formatClock(mean(timesSec)))
-    : headline(`${reps.length} × ${nameTime(mean(timesSec))}`, pace);
+        : t('{average} on average, {recovery} between', {
+            average,
+            recovery: nameTime(recoverySec, !isFound),
+          }),
+  };
+}
+
+export function formatRepSource({ reps, isFound }: Session): string {
+  if (isFound) return t('Found from your pace.');
+  return reps.some(({ isEstimate }) => isEstimate) ? t('≈ is an estimate.') : t('From your laps.');
 }
 
 export function formatHalves({ slowerSecPerKm, isEven, isGradeAdjusted, higherBpm }: Halves, units: Units): string {

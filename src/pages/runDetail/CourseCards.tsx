@@ -2,6 +2,7 @@ import { observer } from 'mobx-react';
 import { ProfileChart } from '../../components/charts/ProfileChart';
 import { Card } from '../../components/layout/Card';
 import { TrackOutline } from '../../components/runs/TrackOutline';
+import { Hint } from '../../components/text/messages';
 import { t } from '../../modules/format/words';
 import type { RunDetailStore } from '../../stores/RunDetailStore';
 import { useStores } from '../../stores/useStores';
@@ -20,6 +21,9 @@ export const CourseCards = observer(function CourseCards({ detail }: { detail: R
       {profile && (
         <Card title={t('Along the way')}>
           <ProfileChart profile={profile} units={units} />
+          {detail.lacksHeights && (
+            <Hint>{t('The GPS track misses part of this run, so its height there isn’t known.')}</Hint>
+          )}
         </Card>
       )}
     </>

@@ -34,13 +34,13 @@ const SplitsOrReason = observer(function SplitsOrReason({ detail }: { detail: Ru
 export const RunTables = observer(function RunTables({ detail }: { detail: RunDetailStore }) {
   const { units } = useStores().settings;
   const [chosen, setChosen] = useState<string | null>(null);
-  const { laps, session } = detail;
+  const { laps, session, hasUnmeasuredLaps } = detail;
   const reps = session?.reps ?? [];
   const names = ([reps.length > 0 && 'reps', 'splits', laps.length > 0 && 'laps'] as const).filter(
     (name) => name !== false,
   );
   const titles = { reps: t('Reps'), splits: t('Splits'), laps: t('Laps') };
-  const shown = names.find((name) => name === chosen) ?? names[0];
+  const shown = names.find((name) => name === chosen) ?? (hasUnmeasuredLaps ? 'laps' : names[0]);
   return (
     <>
       {names.length > 1 && (
@@ -54,6 +54,9 @@ export const RunTables = observer(function RunTables({ detail }: { detail: RunDe
       {shown === 'reps' && <LapsTable laps={reps} kind="rep" units={units} />}
       {shown === 'splits' && <SplitsOrReason detail={detail} />}
       {shown === 'laps' && <LapsTable laps={laps} kind="lap" units={units} />}
+      {shown === 'laps' && hasUnmeasuredLaps && (
+        <Hint>{t('Health kept too little to measure laps this short, or to tell reps.')}</Hint>
+      )}
     </>
   );
 });

@@ -4,7 +4,7 @@ import { Card } from '../../components/layout/Card';
 import { Row } from '../../components/layout/flex';
 import { Headline } from '../../components/text/Figure';
 import { Hint } from '../../components/text/messages';
-import { sessionHeadline } from '../../modules/format/sessions';
+import { formatRepSource, sessionHeadline } from '../../modules/format/sessions';
 import { t } from '../../modules/format/words';
 import { RunDetailStore } from '../../stores/RunDetailStore';
 import { useStores } from '../../stores/useStores';
@@ -19,16 +19,14 @@ export const SessionCard = observer(function SessionCard({ detail }: { detail: R
     <Card>
       <Headline tone="pace" measure={[{ value: title }]} note={note} />
       <RunTables detail={detail} />
-      {session.isFound && (
-        <Row $spread $wrap>
-          <Hint>{t('Found from your pace.')}</Hint>
-          <TextButton
-            variant="callout"
-            label={t('Not intervals')}
-            onPress={() => void notices.ifFailed(detail.dismissSession(true))}
-          />
-        </Row>
-      )}
+      <Row $spread $wrap>
+        <Hint>{formatRepSource(session)}</Hint>
+        <TextButton
+          variant="callout"
+          label={t('Not intervals')}
+          onPress={() => void notices.ifFailed(detail.dismissSession(true))}
+        />
+      </Row>
     </Card>
   );
 });

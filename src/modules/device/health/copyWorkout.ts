@@ -47,7 +47,10 @@ export async function copyWorkout(calls: HealthCalls, proxy: WorkoutProxy): Prom
       startMs: startDate.getTime(),
       endMs: endDate.getTime(),
     })),
-    lapEndsMs: ofType(WorkoutEventType.lap).map(({ endDate }) => endDate.getTime()),
+    lapBoundsMs: ofType(WorkoutEventType.lap).flatMap(({ startDate, endDate }) => [
+      startDate.getTime(),
+      endDate.getTime(),
+    ]),
     markersMs: ofType(WorkoutEventType.marker).map(({ startDate }) => startDate.getTime()),
     events: events.flatMap(({ type, startDate }) => {
       const event = PAUSE_EVENTS[type];

@@ -10,8 +10,7 @@ export const RUN_KINDS: readonly RunKind[] = ['race', 'intervals', 'hilly', 'tre
 const PLAIN: readonly RunKind[] = [];
 
 export function kindsOf(run: Run, summary: Summary | null, runs: Pick<RunLog, 'entryOf'>): readonly RunKind[] {
-  const reps = summary?.reps ?? null;
-  const isIntervals = reps === 'laps' || (reps === 'found' && !runs.entryOf('notIntervals', run));
+  const isIntervals = Boolean(summary?.session) && !runs.entryOf('notIntervals', run);
   const hasHills = isHilly(run, climbOf(run, summary));
   const isRace = Boolean(runs.entryOf('race', run));
   if (!isRace && !isIntervals && !hasHills && !run.isIndoor) return PLAIN;

@@ -1,10 +1,12 @@
 import { clamp, sum } from 'ramda';
 import type { CurveBasis, CurveResult } from '../../../interfaces/curve';
-import type { Run } from '../../../interfaces/run';
+import type { Interval, Run } from '../../../interfaces/run';
 import type { Series } from '../../../interfaces/samples';
+import { emptySeries } from '../samples/series';
 import { movingTimeMs, runningTimeMs } from '../workout/movingTime';
 import { isTooFast } from '../workout/pace';
 import { NO_PATCH, patchFrom, roomOf, withGuesses, withPatch, type TrackPatch } from './holes';
+import type { HoleKind } from './indoorHoles';
 import { tameJumps, type Tamed } from './jumps';
 import { survey, type Survey } from './survey';
 
@@ -53,8 +55,22 @@ function fillHoles(measured: Survey, run: Run, basis: CurveBasis, distanceM: num
   };
 }
 
-/** Steps of distance as a curve. `trackOf` gives the track's steps, on the moving clock, should there be holes. */
-export function buildCurve(moving: Series, run: Run, basis: CurveBasis, trackOf: () => Series): CurveResult {
+/** What else can tell of a curve's holes. Each is asked only should there be any. */
+interface Witnesses {
+  /** The track's steps, on the moving clock. */
+  readonly trackOf: () => Series;
+  readonly kindOf: (indoorHole: Interval) => HoleKind;
+}
+
+const NO_WITNESSES: Witnesses = { trackOf: emptySeries, kindOf: () => 'unknown' };
+
+/** Steps of distance as a curve. */
+export function buildCurve(
+  moving: Series,
+  run: Run,
+  basis: CurveBasis,
+  { trackOf, kindOf } = NO_WITNESSES,
+): CurveResult {
   const movingMs = movingTimeMs(run);
   const asGiven = survey(moving, movingMs, basis);
   if (asGiven.lengthM === 0) return { curve: 'noSamples', lostM: 0 };
@@ -67,14 +83,18 @@ export function buildCurve(moving: Series, run: Run, basis: CurveBasis, trackOf:
 
   const lostM = lostFromTotal(tamed, run);
   const distanceM = run.distanceM - lostM;
-  // A treadmill's total is calibrated, so what its samples lack lies in no hole.
-  const measured = run.isIndoor ? { ...surveyed, holes: [] } : surveyed;
+  // A treadmill's total is calibrated, so what its samples lack need not lie in a hole.
+  const kinds = run.isIndoor ? surveyed.holes.map(kindOf) : null;
+  const measured = kinds
+    ? { ...surveyed, holes: surveyed.holes.filter((_, index) => kinds[index] === 'ran') }
+    : surveyed;
   const patch = basis !== 'track' && measured.holes.length > 0 ? patchFrom(trackOf(), measured.holes) : NO_PATCH;
   const { steps, lengthM, guesses, guessedMs } = fillHoles(measured, run, basis, distanceM, patch);
   if (Math.abs(lengthM - distanceM) > distanceM * MAX_SCALING[basis]) return { curve: 'distanceMismatch', lostM };
   if (guessedMs > runningTimeMs(run) * MAX_GUESSED_SHARE) return { curve: 'tooManyHoles', lostM };
+  const isInDoubt = Boolean(kinds?.includes('unknown')) && distanceM - lengthM > distanceM * STANDSTILL_LACK.ofRun;
   return {
-    curve: { basis, steps, lengthM, distanceM, guesses: [...jumps, ...guesses], fromTrack: patch.holes },
+    curve: { basis, steps, lengthM, distanceM, guesses: [...jumps, ...guesses], fromTrack: patch.holes, isInDoubt },
     lostM,
   };
 }

@@ -7,6 +7,7 @@ import { onMovingClock } from '../samples/movingClock';
 import { emptySeries } from '../samples/series';
 import { movingTimeMs } from '../workout/movingTime';
 import { buildCurve } from './buildCurve';
+import { holeJudge } from './indoorHoles';
 import { tameJumps } from './jumps';
 import { trackSteps } from './steps';
 import { survey } from './survey';
@@ -14,16 +15,21 @@ import { survey } from './survey';
 const movingSteps = (track: Track, run: Run) => onMovingClock(trackSteps(track, run), 'distance', run);
 
 /** The run's one curve: from the distance samples, else from the track. */
-export function chooseCurve(run: Run, { distance, track, records }: StoredDetail): CurveResult {
+export function chooseCurve(run: Run, detail: StoredDetail): CurveResult {
+  const { distance, track, records } = detail;
+  const judge = once(() => holeJudge(run, detail));
   const movingTrack = once(() => movingSteps(track, run));
   function tamedTrack() {
     const movingMs = movingTimeMs(run);
     return tameJumps(survey(movingTrack(), movingMs, 'track'), movingMs, 'track')?.surveyed.steps ?? emptySeries();
   }
   const basis = records.distance?.isByMinute ? 'minutes' : 'samples';
-  const bySamples = buildCurve(onMovingClock(distance, 'distance', run), run, basis, tamedTrack);
+  const bySamples = buildCurve(onMovingClock(distance, 'distance', run), run, basis, {
+    trackOf: tamedTrack,
+    kindOf: (hole) => judge()(hole),
+  });
   if (typeof bySamples.curve !== 'string') return bySamples;
-  const byTrack = buildCurve(movingTrack(), run, 'track', emptySeries);
+  const byTrack = buildCurve(movingTrack(), run, 'track');
   if (typeof byTrack.curve !== 'string') return byTrack;
   if (run.userEntered) return { curve: 'typedIn', lostM: 0 };
   const hasOnlyTrack = bySamples.curve === 'noSamples' || bySamples.curve === 'tooCoarse';
@@ -35,4 +41,4 @@ export function chooseCurve(run: Run, { distance, track, records }: StoredDetail
 
 /** For what minutes are too long to measure. */
 export const trackCurveOf = (run: Run, track: Track): CurveResult['curve'] =>
-  buildCurve(movingSteps(track, run), run, 'track', emptySeries).curve;
+  buildCurve(movingSteps(track, run), run, 'track').curve;

@@ -99,7 +99,8 @@ describe('a hole in the samples of 10 km', () => {
 
 test('a treadmill’s samples are 9 % short, and the runner stands for 2 minutes in km 3', async () => {
   const distance = [...spans(0, 750, 3, 9.1), ...spans(870, 1620, 3, 9.1)];
-  expect(await figuresOf({ indoor: true, durationSec: 1620, samples: { distance } })).toMatchObject({
+  const heartRate = readings(0, 1620, 5, (atSec) => (atSec > 770 && atSec < 880 ? 120 : 150));
+  expect(await figuresOf({ indoor: true, durationSec: 1620, samples: { distance, heartRate } })).toMatchObject({
     splits: ['5:00', '5:00', '7:00', '5:00', '5:00'],
     estimates: [],
   });

@@ -45,5 +45,5 @@ const meets = (stretch: Interval, other: Interval) =>
     : overlapMs(stretch, other) > TOUCH_MS;
 
 /** Whether a stretch of the moving clock is timed by anything but distance samples. */
-export const isEstimated = ({ basis, guesses, fromTrack }: Curve, stretch: Interval): boolean =>
-  basis !== 'samples' || [...guesses, ...fromTrack].some((other) => meets(stretch, other));
+export const isEstimated = ({ basis, guesses, fromTrack, isInDoubt }: Curve, stretch: Interval): boolean =>
+  basis !== 'samples' || isInDoubt || [...guesses, ...fromTrack].some((other) => meets(stretch, other));

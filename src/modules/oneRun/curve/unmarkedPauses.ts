@@ -15,6 +15,9 @@ const MIN_PAUSE_MS = 10_000;
 /** A gap that is this much longer than the time to explain is still taken for that pause. */
 const EXCESS_SHARE = 0.1;
 
+/** A long step at under this share of the run's speed is a wait, and the drift of GPS during it. */
+const IDLE_SHARE = 0.2;
+
 interface Gap extends Interval {
   /** The runner seems to have gone on through it. */
   readonly isDoubtful: boolean;
@@ -38,7 +41,8 @@ function gapsIn(steps: Series, run: Run, track: Series): Gap[] {
   const moving = movingIntervals(run);
   const gaps: Gap[] = [];
   for (let index = 0, reachedMs = run.startMs, stillM = 0; index <= count; index++) {
-    if (index < count && value[index] <= (endMs[index] - startMs[index]) * STANDSTILL_M_PER_MS) {
+    const spanMs = endMs[index] - startMs[index];
+    if (value[index] <= spanMs * (spanMs > MIN_PAUSE_MS ? speed * IDLE_SHARE : STANDSTILL_M_PER_MS)) {
       stillM += value[index];
       continue;
     }

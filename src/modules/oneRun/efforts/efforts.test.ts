@@ -116,7 +116,9 @@ test('property: an effort equals a brute-force search', () => {
         else fields.durationSec += 20;
         left[left.length - 1] = atSec += 20;
       }
-      for (const { metres, secPerM, stop } of stretches) {
+      // A pause at either end would be a wait.
+      const end = { metres: 60, secPerM: 0.5, stop: null };
+      for (const { metres, secPerM, stop } of [end, ...stretches, end]) {
         const fromSec = atSec;
         for (let metre = 1; metre <= metres; metre++) {
           atSec = Math.round((atSec + secPerM) * 10) / 10;

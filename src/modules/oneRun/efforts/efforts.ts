@@ -1,7 +1,8 @@
+import { sum } from 'ramda';
 import type { Curve, RunAnalysis } from '../../../interfaces/curve';
-import type { Run, TimedDistance } from '../../../interfaces/run';
+import type { Interval, Run, TimedDistance } from '../../../interfaces/run';
 import type { BestDistance, EffortsSec, RunEfforts } from '../../../interfaces/summary';
-import { isEstimated } from '../curve/readCurve';
+import { distancesAtM, isEstimated } from '../curve/readCurve';
 import { lastMovementMs, movingMsAt } from '../workout/movingTime';
 import { isInflated, isLeftRunning, isTooFast } from '../workout/pace';
 import { BEST_DISTANCES } from './distances';
@@ -18,7 +19,29 @@ const MIN_PAUSE_MS = 1000;
 
 type Timer = (targetM: number) => { timeSec: number; isEstimate: boolean; hasPause: boolean } | null;
 
-function curveTimer(run: Run, curve: Curve): Timer {
+/** A pause this near to either end is a wait before the start, or after the finish. */
+const WAIT_WITHIN_M = 50;
+
+/** The run with the same moving time, but without such waits. */
+function withoutWaits(run: Run, curve: Curve): Run {
+  if (run.pauses.length === 0) return run;
+  const placesM = distancesAtM(
+    curve,
+    run.pauses.map(({ startMs }) => movingMsAt(run, startMs)),
+  );
+  const before = run.pauses.filter((_, index) => placesM[index] <= WAIT_WITHIN_M);
+  const after = run.pauses.filter((_, index) => placesM[index] >= curve.distanceM - WAIT_WITHIN_M);
+  const lengthMs = (pauses: readonly Interval[]) => sum(pauses.map(({ startMs, endMs }) => endMs - startMs));
+  return {
+    ...run,
+    startMs: run.startMs + lengthMs(before),
+    endMs: run.endMs - lengthMs(after),
+    pauses: run.pauses.slice(before.length, run.pauses.length - after.length),
+  };
+}
+
+function curveTimer(withWaits: Run, curve: Curve): Timer {
+  const run = withoutWaits(withWaits, curve);
   const clockCurve = onWallClock(curve.steps, run);
   const totalM = clockCurve.distanceM[clockCurve.distanceM.length - 1];
   return (targetM) => {

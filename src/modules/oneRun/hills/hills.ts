@@ -1,7 +1,7 @@
-import { clamp, sum } from 'ramda';
+import { clamp, range, sum } from 'ramda';
 import type { Curve, CurveResult, RunAnalysis } from '../../../interfaces/curve';
 import type { Hills } from '../../../interfaces/hills';
-import type { Run } from '../../../interfaces/run';
+import type { Interval, Run } from '../../../interfaces/run';
 import type { Track } from '../../../interfaces/samples';
 import { risesOf } from '../../basics/maths/risesOf';
 import { valuesAt } from '../../basics/maths/valuesAt';
@@ -9,11 +9,22 @@ import { markTimesMs } from '../curve/readCurve';
 import { joined } from '../samples/series';
 import { canClimb, HEIGHT_JITTER_M } from '../tracks/cleanAltitudes';
 import { stretchesOf } from '../tracks/geometry';
-import { movingMsAt, movingTimeMs } from '../workout/movingTime';
+import { lastMovementMs, movingMsAt, movingTimeMs, overlapMs } from '../workout/movingTime';
 import { gradeCost } from './gradeCost';
 
 /** Turning points that are closer in height are the sensor's noise. */
 const MIN_RISE_M = 3;
+
+/** Ground whose heights, but for a tenth of them, lie within this is level. There, only twice their spread is a rise. */
+const LEVEL_SPREAD_M = 10;
+const SPREAD_SAMPLES = 200;
+
+/** Longer without a point, nothing is known of the height. */
+const MAX_HEIGHT_GAP_MS = 90_000;
+const MAX_UNKNOWN_SHARE = 0.1;
+
+/** Steeper than any vertical kilometre, or faster than its record. */
+const MOST_CLIMB = { perM: 0.7, perSec: 0.7 };
 
 const GRADE_STEP_M = 50;
 
@@ -55,13 +66,38 @@ function levelOf(heights: Pick<Hills, 'timeMs' | 'heightM'>, curve: Curve, run: 
   return { timeMs, distanceM };
 }
 
+function leastRiseM(heightM: readonly number[]): number {
+  const some = range(0, SPREAD_SAMPLES)
+    .map((index) => heightM[Math.floor((index * heightM.length) / SPREAD_SAMPLES)])
+    .sort((a, b) => a - b);
+  const spreadM = some[SPREAD_SAMPLES * 0.95] - some[SPREAD_SAMPLES * 0.05];
+  return spreadM < LEVEL_SPREAD_M ? Math.max(MIN_RISE_M, 2 * spreadM) : MIN_RISE_M;
+}
+
+function gapsIn(timeMs: readonly number[], endMs: number): Interval[] {
+  const gaps: Interval[] = [];
+  for (let index = 0, count = timeMs.length, beforeMs = 0, mostMs = MAX_HEIGHT_GAP_MS; index <= count; index++) {
+    const atMs = index < count ? timeMs[index] : endMs;
+    if (atMs - beforeMs > mostMs) gaps.push({ startMs: beforeMs, endMs: atMs });
+    beforeMs = atMs;
+  }
+  return gaps;
+}
+
+/** The track has the height of all but a tenth of that stretch of the moving clock. */
+export const isHeightKnown = ({ gaps }: Pick<Hills, 'gaps'>, stretch: Interval): boolean =>
+  sum(gaps.map((gap) => overlapMs(gap, stretch))) <= (stretch.endMs - stretch.startMs) * MAX_UNKNOWN_SHARE;
+
 /** Null without altitude. Indoors, GPS heights are only noise. */
 export function hillsOf(track: Track, run: Run, curve: CurveResult['curve']): Hills | null {
   if (track.altitudeM.length === 0 || run.isIndoor) return null;
   const heights = heightsOf(track, run);
   const { timeMs, heightM } = heights;
   if (timeMs.length === 0) return null;
-  const climbs = risesOf(heightM, MIN_RISE_M).map(({ low, high }) => ({
+  const whole = { startMs: 0, endMs: movingMsAt(run, lastMovementMs(run)) };
+  const gaps = gapsIn(timeMs, whole.endMs);
+  const isWhole = isHeightKnown({ gaps }, whole);
+  const climbs = risesOf(heightM, leastRiseM(heightM)).map(({ low, high }) => ({
     startMs: timeMs[low],
     endMs: timeMs[high],
     fromM: heightM[low],
@@ -70,8 +106,10 @@ export function hillsOf(track: Track, run: Run, curve: CurveResult['curve']): Hi
   return {
     ...heights,
     climbs,
+    gaps,
+    isWhole,
     climbM: sum(climbs.map(({ fromM, toM }) => toM - fromM)),
-    level: typeof curve === 'string' ? null : levelOf(heights, curve, run),
+    level: typeof curve === 'string' || !isWhole ? null : levelOf(heights, curve, run),
   };
 }
 
@@ -87,14 +125,18 @@ export function climbedShares({ timeMs, heightM, climbs, climbM }: Hills, timesM
   });
 }
 
-/** The workout's own total, else what its track shows. */
-export const climbOf = (run: Run, ofTrack: { readonly climbM: number | null } | null): number | null =>
-  run.elevationGainM ?? ofTrack?.climbM ?? null;
+/** The workout's own total if the run can have climbed it, else what its track shows. */
+export function climbOf(run: Run, ofTrack: { readonly climbM: number | null } | null): number | null {
+  const mostM = Math.min(run.distanceM * MOST_CLIMB.perM, run.durationSec * MOST_CLIMB.perSec);
+  return run.elevationGainM !== null && run.elevationGainM <= mostM ? run.elevationGainM : (ofTrack?.climbM ?? null);
+}
 
 const climbsPerKm = (run: Run, climbM: number | null, leastM: number) => (climbM ?? 0) * 1000 >= run.distanceM * leastM;
 
 export const isHilly = (run: Run, climbM: number | null): boolean => climbsPerKm(run, climbM, MIN_HILLY_M_PER_KM);
 
-/** The level distance along the run, if it climbs enough for grade-adjusted figures to be shown. */
-export const shownLevel = ({ run, hills }: RunAnalysis): Hills['level'] =>
-  hills && climbsPerKm(run, climbOf(run, hills), MIN_SHOWN_M_PER_KM) ? hills.level : null;
+/** The run's hills, if it climbs enough for them to be shown. */
+export const shownHills = ({ run, hills }: RunAnalysis): Hills | null =>
+  climbsPerKm(run, climbOf(run, hills), MIN_SHOWN_M_PER_KM) ? hills : null;
+
+export const shownLevel = (analysis: RunAnalysis): Hills['level'] => shownHills(analysis)?.level ?? null;

@@ -1,11 +1,33 @@
+import type { Run } from '../../../interfaces/run';
 import { differences } from '../../basics/maths/differences';
 import { medianInPlace } from '../../basics/maths/median';
-import type { CoveredStretch } from './stretches';
+import { lastMovementMs, movingMsAt } from '../workout/movingTime';
+import { spanMsOf, type CoveredStretch } from './stretches';
 
-/** Reps are looked for on the distance so far at each of these steps of the moving clock. */
+/** Reps are looked for on the distance so far at each of these steps of time. */
 export const CELL_MS = 5000;
 
 export type Cells = readonly number[];
+
+/** A longer pause is as good a recovery, and no better. */
+const MOST_PAUSE_MS = 300_000;
+
+/** The moving time of each cell. A pause has cells too, as a stand has, since it may be a recovery. */
+export function cellTimesOf(run: Run): number[] {
+  const timesMs = [0];
+  const endMs = movingMsAt(run, lastMovementMs(run));
+  const runUntil = (untilMs: number) => {
+    for (let atMs = timesMs[timesMs.length - 1] + CELL_MS; atMs <= untilMs; atMs += CELL_MS) timesMs.push(atMs);
+  };
+  for (const pause of run.pauses) {
+    const atMs = movingMsAt(run, pause.startMs);
+    if (atMs >= endMs) break;
+    runUntil(atMs);
+    for (let ms = CELL_MS; ms <= Math.min(spanMsOf(pause), MOST_PAUSE_MS); ms += CELL_MS) timesMs.push(atMs);
+  }
+  runUntil(endMs);
+  return timesMs;
+}
 
 /** The stretch between two times, to the nearest cell, and within the run. */
 export function stretchOf(cells: Cells, fromMs: number, toMs: number): CoveredStretch {

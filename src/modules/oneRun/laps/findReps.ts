@@ -13,6 +13,7 @@ const TURN_SEC = 3;
 /** A rep of 30 s may lose a cell at each end. */
 const MIN_REP_MS = 25_000;
 const MIN_RECOVERY_MS = 20_000;
+const MAX_SET_BREAK_MS = 420_000;
 
 /** How far the reps of a chain may differ, and its recoveries. A surge under this share of a rep does not break it. */
 const REP_TOLERANCE = 0.2;
@@ -41,19 +42,25 @@ function gainsOn(speed: number, cells: Cells): CoveredStretch[] {
   }));
 }
 
-/** The longest chain of like stretches with like recoveries. */
+/** The longest chain of like stretches with like recoveries, in one set or several. */
 function longestChain(stretches: readonly CoveredStretch[]): CoveredStretch[] {
   let longest: CoveredStretch[] = [];
   for (let first = 0; first < stretches.length - longest.length; first++) {
     const chain = [stretches[first]];
+    let inSet = 1;
     for (let next = first + 1; next < stretches.length; next++) {
       const stretch = stretches[next];
       if (spanMsOf(stretch) < spanMsOf(chain[0]) * SURGE_SHARE) continue;
       const recoveryMs = stretch.startMs - chain[chain.length - 1].endMs;
       if (recoveryMs < MIN_RECOVERY_MS || !isAlike(stretch, chain[0], REP_TOLERANCE)) break;
-      if (chain.length > 1 && !isWithin(recoveryMs, chain[1].startMs - chain[0].endMs, RECOVERY_TOLERANCE)) break;
+      const usualMs = chain.length > 1 ? chain[1].startMs - chain[0].endMs : recoveryMs;
+      if (isWithin(recoveryMs, usualMs, RECOVERY_TOLERANCE)) inSet++;
+      else if (inSet >= MIN_REPS && recoveryMs > usualMs && recoveryMs <= MAX_SET_BREAK_MS) inSet = 1;
+      else break;
       chain.push(stretch);
     }
+    // Too few after a longer break are no set.
+    if (inSet < MIN_REPS) chain.length -= inSet;
     if (chain.length > longest.length) longest = chain;
   }
   return longest;

@@ -1,4 +1,4 @@
-import { once } from 'ramda';
+import { aperture, once } from 'ramda';
 import type { CurveResult, RunAnalysis } from '../../../interfaces/curve';
 import type { Lap } from '../../../interfaces/laps';
 import type { Run } from '../../../interfaces/run';
@@ -6,23 +6,24 @@ import type { Track } from '../../../interfaces/samples';
 import { differences } from '../../basics/maths/differences';
 import { METRES_PER_UNIT } from '../../format/units';
 import { trackCurveOf } from '../curve/chooseCurve';
-import { distancesAtM } from '../curve/readCurve';
-import { medianBpms } from '../splits/medians';
+import { distancesAtM, isEstimated } from '../curve/readCurve';
+import { coveredBpms } from '../splits/medians';
 import { movingMsAt, movingTimeMs } from '../workout/movingTime';
 import { isLeftRunning } from '../workout/pace';
 import { MIN_LAP_MS } from './lapCuts';
+import { isWithin, MIN_REPS, spanMsOf } from './stretches';
 
 /** Minutes cannot measure a shorter lap. */
 const MIN_LAP_BY_MINUTE_MS = 180_000;
 
-/** Laps this near to a kilometre or a mile are the watch's own splits. */
-const SPLIT_TOLERANCE = 0.025;
+/** Automatic laps are of one length to within this. */
+const AUTOMATIC_TOLERANCE = 0.025;
 
 /** The start of the run, each cut, and its end, on the moving clock. */
-function boundsOf(run: Run): number[] {
+function boundsOf(run: Run, cutsMs: readonly number[]): number[] {
   const endMs = movingTimeMs(run);
   const boundsMs = [0];
-  for (const cutMs of run.lapCutsMs) {
+  for (const cutMs of cutsMs) {
     const atMs = movingMsAt(run, run.startMs + cutMs);
     if (atMs - boundsMs[boundsMs.length - 1] >= MIN_LAP_MS && endMs - atMs >= MIN_LAP_MS) boundsMs.push(atMs);
   }
@@ -32,42 +33,53 @@ function boundsOf(run: Run): number[] {
 const lengthsOn = (curve: CurveResult['curve'], boundsMs: readonly number[]) =>
   typeof curve === 'string' ? null : differences(distancesAtM(curve, boundsMs));
 
-function repeatsSplits(laps: readonly Lap[]): boolean {
-  return Object.values(METRES_PER_UNIT).some((splitM) =>
-    laps.every(({ distanceM }, index) => {
-      const offShare = (distanceM ?? Infinity) / splitM - 1;
-      return index === laps.length - 1
-        ? distanceM === null || offShare <= SPLIT_TOLERANCE
-        : Math.abs(offShare) <= SPLIT_TOLERANCE;
-    }),
-  );
+/** Tells the laps that the watch ended by itself. No lap can be longer than those, and it ends at least two. */
+export function automaticAmong(laps: readonly Lap[]): (lap: Lap) => boolean {
+  const longestM = Math.max(...laps.map(({ distanceM }) => distanceM ?? 0));
+  const isLongest = ({ distanceM }: Lap) => distanceM !== null && distanceM >= longestM * (1 - 2 * AUTOMATIC_TOLERANCE);
+  return laps.filter(isLongest).length >= 2 ? isLongest : () => false;
 }
 
 /** The stretches between these times, each with its heart rate. */
-export function lapsBetween(
-  { heartRate: { course } }: RunAnalysis,
-  boundsMs: readonly number[],
-  lengthsM: readonly (number | null)[],
-): Lap[] {
+export function lapsBetween({ heartRate, curve }: RunAnalysis, boundsMs: readonly number[]): Lap[] {
   // The first median is of what comes before the first bound, and the last of what follows the last.
-  const medians = course && medianBpms(course.moving, [...boundsMs, Infinity]);
-  return lengthsM.map((distanceM, index) => {
-    const [startMs, endMs] = [boundsMs[index], boundsMs[index + 1]];
-    return { startMs, endMs, distanceM, durationSec: (endMs - startMs) / 1000, medianHr: medians?.[index + 1] ?? null };
-  });
+  const medians = heartRate.course && coveredBpms(heartRate.course.moving, [...boundsMs, Infinity]);
+  const lengthsM = lengthsOn(curve, boundsMs);
+  return aperture(2, boundsMs).map(([startMs, endMs], index) => ({
+    startMs,
+    endMs,
+    distanceM: lengthsM?.[index] ?? null,
+    durationSec: (endMs - startMs) / 1000,
+    medianHr: medians?.[index + 1] ?? null,
+    isEstimate: typeof curve !== 'string' && isEstimated(curve, { startMs, endMs }),
+  }));
 }
 
-/** Empty without laps, and where they only repeat the splits. */
-export function lapsOf(analysis: RunAnalysis, track: Track): Lap[] {
+function lapsAt(cutsMs: readonly number[], analysis: RunAnalysis, track: Track): Lap[] {
   const { run, curve } = analysis;
-  const boundsMs = boundsOf(run);
-  if (boundsMs.length < 3 || isLeftRunning(run)) return [];
-  const onCurve = lengthsOn(curve, boundsMs);
+  const boundsMs = boundsOf(run, cutsMs);
+  if (boundsMs.length < 3) return [];
   const onTrack = once(() => lengthsOn(trackCurveOf(run, track), boundsMs));
   const isByMinute = typeof curve !== 'string' && curve.basis === 'minutes';
-  const lengthsM = differences(boundsMs).map(
-    (spanMs, index) => (isByMinute && spanMs < MIN_LAP_BY_MINUTE_MS ? onTrack() : onCurve)?.[index] ?? null,
+  const laps = lapsBetween(analysis, boundsMs).map((lap, index) =>
+    isByMinute && spanMsOf(lap) < MIN_LAP_BY_MINUTE_MS ? { ...lap, distanceM: onTrack()?.[index] ?? null } : lap,
   );
-  const laps = lapsBetween(analysis, boundsMs, lengthsM);
-  return repeatsSplits(laps) ? [] : laps;
+  const isAutomatic = automaticAmong(laps);
+  const isSplit = ({ distanceM }: Lap) =>
+    Object.values(METRES_PER_UNIT).some((splitM) => isWithin(distanceM ?? 0, splitM, AUTOMATIC_TOLERANCE));
+  const whole = laps.slice(0, -1);
+  const isOneSplit = laps.length === 2 && isSplit(laps[0]) && spanMsOf(laps[1]) < spanMsOf(laps[0]);
+  return whole.every(isAutomatic) || isOneSplit ? [] : laps;
 }
+
+/** Those that the runner or a workout's steps made. Automatic laps leave the markers to speak. */
+export function lapsOf(analysis: RunAnalysis, track: Track): Lap[] {
+  const { run } = analysis;
+  if (isLeftRunning(run)) return [];
+  const laps = lapsAt(run.lapCutsMs, analysis, track);
+  return laps.length > 0 ? laps : lapsAt(run.markerCutsMs, analysis, track);
+}
+
+/** Health kept too little of the run to measure several of its laps, and so to tell reps among them. */
+export const hasUnmeasuredLaps = (laps: readonly Lap[]): boolean =>
+  laps.filter(({ distanceM }) => distanceM === null).length >= MIN_REPS;

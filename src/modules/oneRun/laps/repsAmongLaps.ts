@@ -1,82 +1,99 @@
-import { sortBy, sum } from 'ramda';
-import { isAlike, MIN_CONTRAST, MIN_REPS, spanMsOf, speedOf, type CoveredStretch } from './stretches';
+import { sum } from 'ramda';
+import { firstAtLeast } from '../../basics/maths/firstAtLeast';
+import { medianInPlace } from '../../basics/maths/median';
+import { isAlike, MIN_CONTRAST, MIN_REPS, spanMsOf, type CoveredStretch } from './stretches';
+
+// A lap that is 15 % slower than its neighbour is a recovery, and so is a pause. The work between two recoveries is a
+// rep if its pace is nearer the typical rep's than the warm-up's. A tired one counts if it repeats a rep's length.
+
+/** A lap, or several in a row. */
+export interface Step extends CoveredStretch {
+  readonly levelM: number;
+  /** The watch ended it, at its usual length. */
+  readonly isAutomatic: boolean;
+  readonly endsInPause: boolean;
+}
 
 /** Steps that a watch has set are equal to within this, however the runner did. */
-const SAME_STEP_TOLERANCE = 0.03;
+const SAME_STEP_TOLERANCE = 0.02;
 
-/** A stretch of another length is a rep only at nearly the typical rep's speed. */
-const MIN_SPEED_SHARE = 0.93;
+/** Beside longer reps, a burst of half a minute is a stride or a drill. */
+const isBurst = (step: Step) => spanMsOf(step) < 35_000 && step.distanceM < 160;
 
-/** Anything shorter than this share of the typical rep is a stride. */
-const MIN_TIME_SHARE = 0.25;
+/** A tired first or last rep is still this much faster than the warm-up. */
+const MIN_OVER_EASY = 1.08;
 
-const joinLaps = (laps: readonly CoveredStretch[]): CoveredStretch => ({
-  startMs: laps[0].startMs,
-  endMs: laps[laps.length - 1].endMs,
-  distanceM: sum(laps.map(({ distanceM }) => distanceM)),
+export const levelSpeedOf = (step: Step): number => (step.levelM * 1000) / spanMsOf(step);
+
+const isFasterThan = (step: Step, other: Step) => levelSpeedOf(step) >= levelSpeedOf(other) * MIN_CONTRAST;
+
+export const joinSteps = (steps: readonly Step[]): Step => ({
+  ...steps[steps.length - 1],
+  startMs: steps[0].startMs,
+  distanceM: sum(steps.map(({ distanceM }) => distanceM)),
+  levelM: sum(steps.map(({ levelM }) => levelM)),
 });
 
-/** The laps in a row that are no recovery. */
-function groupsOf(laps: readonly CoveredStretch[]): CoveredStretch[][] {
-  const speeds = laps.map((lap) => speedOf([lap]));
-  const groups: CoveredStretch[][] = [[]];
-  laps.forEach((lap, index) => {
-    const isRecovery = [index - 1, index + 1].some((other) => speeds[other] >= speeds[index] * MIN_CONTRAST);
-    if (isRecovery) groups.push([]);
-    else groups[groups.length - 1].push(lap);
+/** Without the cuts that the watch made in the middle of a step. */
+function withoutAutomaticCuts(laps: readonly Step[]): Step[] {
+  const goesOn = (lap: Step, next: Step) =>
+    lap.isAutomatic && !lap.endsInPause && !isFasterThan(lap, next) && !isFasterThan(next, lap);
+  return runsOf(laps, goesOn).map(joinSteps);
+}
+
+function runsOf(steps: readonly Step[], goesOn: (step: Step, next: Step) => boolean): Step[][] {
+  const runs: Step[][] = [];
+  steps.forEach((step, index) => {
+    if (index > 0 && goesOn(steps[index - 1], step)) runs[runs.length - 1].push(step);
+    else runs.push([step]);
   });
-  return groups.filter((group) => group.length > 0);
+  return runs;
 }
 
-/** The length that is repeated for the most time, which neither many strides nor one fast lap of the warm-up is. */
-function typicalOf(stretches: readonly CoveredStretch[]): CoveredStretch {
-  const repeatedMs = (stretch: CoveredStretch) =>
-    (stretches.filter((other) => isAlike(other, stretch, SAME_STEP_TOLERANCE)).length - 1) * spanMsOf(stretch);
-  const fastestFirst = sortBy((stretch) => -speedOf([stretch]), stretches);
-  const [most] = sortBy((stretch) => -repeatedMs(stretch), fastestFirst);
-  const repeats = fastestFirst.filter((other) => isAlike(other, most, SAME_STEP_TOLERANCE));
-  return repeats[repeats.length >> 1];
-}
+function repsAmong(steps: readonly Step[], mayBeRep: (step: Step) => boolean): Step[] {
+  const [first, last] = [steps[0], steps[steps.length - 1]];
+  const endingAt = new Map(steps.map((step) => [step.endMs, step]));
+  const startingAt = new Map(steps.map((step) => [step.startMs, step]));
+  const besides = (step: Step) => [endingAt.get(step.startMs) ?? [], startingAt.get(step.endMs) ?? []].flat();
+  const standsOut = (step: Step) =>
+    step.endsInPause ||
+    endingAt.get(step.startMs)?.endsInPause ||
+    besides(step).some((other) => isFasterThan(step, other));
+  const isInner = ({ startMs, endMs }: Step) => startMs > first.startMs && endMs < last.endMs;
 
-/** Empty unless there are at least three. `laps` follow one another without a gap. */
-export function repsAmongLaps(laps: readonly CoveredStretch[]): CoveredStretch[] {
-  const [first, last] = [laps[0], laps[laps.length - 1]];
-  const standsOut = (stretch: CoveredStretch) =>
-    laps.some(
-      (lap) =>
-        (lap.endMs === stretch.startMs || lap.startMs === stretch.endMs) &&
-        speedOf([stretch]) >= speedOf([lap]) * MIN_CONTRAST,
-    );
-  const groups = groupsOf(laps);
-  const isAtAnEnd = (group: readonly CoveredStretch[]) => group[0] === first || group[group.length - 1] === last;
-  const inner = groups
-    .filter((group) => !isAtAnEnd(group))
-    .map(joinLaps)
-    .filter(standsOut);
+  const work = steps.filter((step) => mayBeRep(step) && !besides(step).some((other) => isFasterThan(other, step)));
+  const inRows = (some: readonly Step[]) =>
+    runsOf(some, (step, next) => step.endMs === next.startMs && !step.endsInPause);
+  const inner = inRows(work).map(joinSteps).filter(isInner).filter(standsOut);
   if (inner.length === 0) return [];
 
-  const typical = typicalOf(inner);
+  const typical = medianInPlace(inner.map(levelSpeedOf));
+  const easy = Math.min(levelSpeedOf(spanMsOf(last) > spanMsOf(first) ? last : first), typical / MIN_CONTRAST);
+  const halfway = 2 / (1 / typical + 1 / easy);
+  // A brisk warm-up or cool-down is no rep if it is longer than they are.
   const longestM = Math.max(...inner.map(({ distanceM }) => distanceM)) * (1 + SAME_STEP_TOLERANCE);
-  function isRep(part: readonly CoveredStretch[]): boolean {
-    const stretch = joinLaps(part);
-    const speedShare = speedOf(part) / speedOf([typical]);
-    if (!standsOut(stretch)) return false;
-    if (isAlike(stretch, typical, SAME_STEP_TOLERANCE)) return part.length === 1 || speedShare >= 1 / MIN_CONTRAST;
-    return (
-      spanMsOf(stretch) >= spanMsOf(typical) * MIN_TIME_SHARE &&
-      stretch.distanceM <= longestM &&
-      speedShare >= MIN_SPEED_SHARE
-    );
-  }
+  const fresh = inRows(work.filter((step) => levelSpeedOf(step) >= halfway))
+    .map((row) => (joinSteps(row).distanceM > longestM ? row.filter(isInner) : row))
+    .filter((row) => row.length > 0)
+    .map(joinSteps)
+    .filter(standsOut);
 
-  const reps = groups.flatMap((group) => {
-    // A warm-up may run straight into the first rep, and the last into the cool-down.
-    const endsRun = group[group.length - 1] === last;
-    const parts = isAtAnEnd(group)
-      ? group.map((_, index) => (endsRun ? group.slice(0, group.length - index) : group.slice(index)))
-      : [group];
-    const candidates = parts.filter(isRep).map(joinLaps);
-    return candidates.find((stretch) => isAlike(stretch, typical, SAME_STEP_TOLERANCE)) ?? candidates.slice(0, 1);
+  const startsMs = fresh.map(({ startMs }) => startMs);
+  const tired = work.filter((step) => {
+    const next = firstAtLeast(startsMs, step.endMs, 0);
+    const around = fresh.slice(Math.max(0, next - 1), next + 1);
+    if (!standsOut(step) || (next > 0 && fresh[next - 1].endMs > step.startMs)) return false;
+    const isRunning = levelSpeedOf(step) >= Math.min(easy * MIN_OVER_EASY, typical / MIN_CONTRAST);
+    return (around.length === 2 || isRunning) && around.some((rep) => isAlike(step, rep, SAME_STEP_TOLERANCE));
   });
-  return reps.length >= MIN_REPS ? reps : [];
+  return [...fresh, ...tired].sort((a, b) => a.startMs - b.startMs);
+}
+
+/** `laps` follow one another without a gap. Empty where most of them begin at an automatic cut, as in a race. */
+export function repsAmongLaps(laps: readonly Step[]): Step[] {
+  const steps = withoutAutomaticCuts(laps);
+  const long = repsAmong(steps, (step) => !isBurst(step));
+  const reps = long.length >= MIN_REPS ? long : repsAmong(steps, () => true);
+  const automaticCutsMs = new Set(laps.filter((lap) => lap.isAutomatic && !lap.endsInPause).map(({ endMs }) => endMs));
+  return reps.filter(({ startMs }) => automaticCutsMs.has(startMs)).length * 2 < reps.length ? reps : [];
 }

@@ -1,28 +1,17 @@
 import * as fc from 'fast-check';
-import { aperture } from 'ramda';
 import { condense } from '../../../../history/condense';
 import { generateRun } from '../../../../history/generatedRun';
-import { legs, run, SESSION, START, trackOver } from '../../../../tests/support/builders';
+import { SESSION, START, trackOver } from '../../../../tests/support/builders';
 import { openOnly } from '../../../../tests/support/phone';
-import { sessionHeadline } from '../../format/sessions';
-
-const activitiesOf = (boundsSec) =>
-  aperture(
-    2,
-    boundsSec.map((atSec) => START + atSec * 1000),
-  );
-const asActivities = (boundsSec) => ({ activities: activitiesOf(boundsSec) });
-const asEvents = (type) => (boundsSec) => ({ events: boundsSec.slice(1, -1).map((atSec) => [type, atSec]) });
-const unmarked = () => ({});
-
-function entryOf(parts, mark, more = {}) {
-  const { fields, boundsSec } = legs(...parts);
-  return run({ ...fields, ...mark(boundsSec), ...more });
-}
-
-const open = async (...args) => (await openOnly(entryOf(...args))).detail;
-const headlineOf = ({ session }) => session && Object.values(sessionHeadline(session, 'km')).filter(Boolean).join(', ');
-const repeated = (count, ...parts) => Array(count).fill(parts).flat();
+import {
+  asActivities,
+  asEvents,
+  entryOf,
+  headlineOf,
+  open,
+  repeated,
+  unmarked,
+} from '../../../../tests/support/sessions';
 
 describe('laps', () => {
   const PARTS = [
@@ -48,10 +37,10 @@ describe('laps', () => {
     expect(details.map(lengthsOf)).toEqual([[1500, 2000, 1500], [2000, 3000], [1000, 4000], []]);
   });
 
-  test('end where a lap event that is an interval does', async () => {
+  test('are cut at both ends of a lap event with a duration', async () => {
     const entry = entryOf(PARTS, unmarked);
-    entry.workout.events = [{ type: 'lap', from: START, at: START + 450_000 }];
-    expect(lengthsOf((await openOnly(entry)).detail)).toEqual([1500, 3500]);
+    entry.workout.events = [{ type: 'lap', from: START + 450_000, at: START + 1_050_000 }];
+    expect(lengthsOf((await openOnly(entry)).detail)).toEqual([1500, 2000, 1500]);
   });
 
   test.each([1000, 1609.344])('that only repeat the splits of %s m are not shown', async (lapM) => {
@@ -83,7 +72,10 @@ test.each([
   ['no laps', unmarked, true],
 ])('15 minutes easy, 6 × 800 m in 3:00 with jogs, 10 minutes easy, with %s', async (_, mark, isFound) => {
   const detail = await open(SESSION, mark);
-  expect([headlineOf(detail), detail.session.isFound]).toEqual(['6 × 800 m, 3:00 on average, 2:30 between', isFound]);
+  expect([headlineOf(detail), detail.session.isFound]).toEqual([
+    `6 × ${isFound ? 'about 800 m, 3:45/km' : '800 m, 3:00'} on average, 2:30 between`,
+    isFound,
+  ]);
   expect([detail.profile.axis, detail.profile.reps.length]).toEqual(['time', 6]);
 });
 

@@ -3,7 +3,7 @@ import type { Halves } from '../../../interfaces/laps';
 import { differences } from '../../basics/maths/differences';
 import { valuesAt } from '../../basics/maths/valuesAt';
 import { markTimesMs } from '../curve/readCurve';
-import { shownLevel } from '../hills/hills';
+import { climbOf, isHilly, shownLevel } from '../hills/hills';
 import { movingTimeMs } from '../workout/movingTime';
 import { medianBpms } from './medians';
 
@@ -13,12 +13,14 @@ const EVEN_SHARE = 0.01;
 /** With less of the run covered, one half's heart rate may be that of a few minutes. */
 const MIN_COVERED_SHARE = 0.8;
 
-/** By distance. Null for a short run, and without a curve. */
+/** By distance. Null for a short run, without a curve, and for hills that cannot be allowed for. */
 export function halvesOf(analysis: RunAnalysis): Halves | null {
   const { run, curve, heartRate } = analysis;
   if (typeof curve === 'string' || run.durationSec < MIN_DURATION_SEC) return null;
   const boundsMs = [0, ...markTimesMs(curve, curve.distanceM / 2, 1), movingTimeMs(run)];
   const level = shownLevel(analysis);
+  // Without its heights, a climb would read as a fade.
+  if (!level && isHilly(run, climbOf(run, analysis.hills))) return null;
   const lengthsM = level
     ? differences(valuesAt(level.timeMs, level.distanceM, boundsMs))
     : [curve.distanceM / 2, curve.distanceM / 2];

@@ -1,5 +1,7 @@
 import type { Series } from '../../../interfaces/samples';
-import { VALID } from '../samples/limits';
+import { firstAtLeast } from '../../basics/maths/firstAtLeast';
+import { MIN_READING_SHARE, VALID } from '../samples/limits';
+import { gapCapMs } from '../samples/readings';
 
 /** The mean of the two middle values, or the one, among `total` that were counted by value. */
 function medianOfCounts(counts: readonly number[], total: number): number {
@@ -35,5 +37,18 @@ export function medianBpms({ startMs, endMs, value }: Series, endsMs: readonly n
     next = index;
     spilling = spills;
     return total > 0 ? medianOfCounts(counts, total) : null;
+  });
+}
+
+/** The same, but null for a stretch whose readings are strays, such as the last two of a dying strap. */
+export function coveredBpms(moving: Series, endsMs: readonly number[]): (number | null)[] {
+  const capMs = gapCapMs(moving);
+  return medianBpms(moving, endsMs).map((median, index) => {
+    const [fromMs, toMs] = [endsMs[index - 1] ?? 0, endsMs[index]];
+    if (median === null || toMs === Infinity) return median;
+    const first = firstAtLeast(moving.endMs, fromMs, 0);
+    const last = firstAtLeast(moving.startMs, toMs, first) - 1;
+    const coveredMs = Math.min(toMs, moving.endMs[last] + capMs) - Math.max(fromMs, moving.startMs[first]);
+    return coveredMs < (toMs - fromMs) * MIN_READING_SHARE ? null : median;
   });
 }

@@ -6,7 +6,7 @@ import type { Interval } from '../../../interfaces/run';
 import { firstAtLeast } from '../../basics/maths/firstAtLeast';
 import { valuesAt } from '../../basics/maths/valuesAt';
 import { distancesAtM, markTimesMs } from '../curve/readCurve';
-import { shownLevel } from '../hills/hills';
+import { shownHills } from '../hills/hills';
 import { gapCapMs } from '../samples/readings';
 import { lastMovementMs, movingMsAt, movingTimeMs, overlapMs } from '../workout/movingTime';
 import { isLeftRunning, paceSecPerKm } from '../workout/pace';
@@ -52,13 +52,14 @@ function paceSpanOf(steps: readonly ProfileStep[]): Profile['paces'] {
   return { fastestSecPerKm: paces[0], slowestSecPerKm: Math.max(...paces.filter((pace) => pace <= limit)) };
 }
 
-function altitudesAlong(analysis: RunAnalysis, endsMs: readonly number[]): number[] | null {
+function altitudesAlong(analysis: RunAnalysis, endsMs: readonly number[]): (number | null)[] | null {
   const { hills } = analysis;
   if (!hills) return null;
   const middlesMs = endsMs.map((endMs, index) => (endMs + (endsMs[index - 1] ?? 0)) / 2);
   const altitudesM = valuesAt(hills.timeMs, hills.altitudeM, middlesMs);
-  const isFlat = Math.max(...altitudesM) - Math.min(...altitudesM) < MIN_HEIGHT_SPAN_M && !shownLevel(analysis);
-  return isFlat ? null : altitudesM;
+  const isFlat = Math.max(...altitudesM) - Math.min(...altitudesM) < MIN_HEIGHT_SPAN_M && !shownHills(analysis);
+  const isUnknown = (atMs: number) => hills.gaps.some(({ startMs, endMs }) => atMs > startMs && atMs < endMs);
+  return isFlat ? null : altitudesM.map((altitudeM, index) => (isUnknown(middlesMs[index]) ? null : altitudeM));
 }
 
 function stepsAlong(analysis: RunAnalysis, curve: Curve | null, endsMs: readonly number[]): ProfileStep[] {

@@ -3,10 +3,10 @@ import type { Split, Splits } from '../../../interfaces/details';
 import { differences } from '../../basics/maths/differences';
 import { valuesAt } from '../../basics/maths/valuesAt';
 import { isEstimated, markTimesMs } from '../curve/readCurve';
-import { climbedShares, climbOf, shownLevel } from '../hills/hills';
+import { climbedShares, climbOf, isHeightKnown, shownHills } from '../hills/hills';
 import { movingTimeMs, timeToleranceMs } from '../workout/movingTime';
 import { isLeftRunning, paceSecPerKm } from '../workout/pace';
-import { medianBpms } from './medians';
+import { coveredBpms } from './medians';
 
 /** A shorter rest is rounding, and stays in the split before it. */
 const MIN_SPLIT_M = 0.5;
@@ -19,13 +19,16 @@ const MIN_PACE_DISTANCE_M = 50;
 
 /** Each split's share of the climb, and its level distance. Null where the run is too flat to show them. */
 function hillsBySplit(analysis: RunAnalysis, endsMs: readonly number[]) {
-  const { run, hills } = analysis;
-  const level = shownLevel(analysis);
-  if (!hills || !level) return null;
-  const climbM = climbOf(run, hills) ?? 0;
+  const hills = shownHills(analysis);
+  if (!hills) return null;
+  const { level } = hills;
+  // The workout's total also holds what was climbed where the track has no height.
+  const climbM = (hills.isWhole ? climbOf(analysis.run, hills) : null) ?? hills.climbM;
   return {
-    climbsM: differences([0, ...climbedShares(hills, endsMs)]).map((share) => share * climbM),
-    levelM: differences([0, ...valuesAt(level.timeMs, level.distanceM, endsMs)]),
+    climbsM: differences([0, ...climbedShares(hills, endsMs)]).map((share, index) =>
+      isHeightKnown(hills, { startMs: endsMs[index - 1] ?? 0, endMs: endsMs[index] }) ? share * climbM : null,
+    ),
+    levelM: level && differences([0, ...valuesAt(level.timeMs, level.distanceM, endsMs)]),
   };
 }
 
@@ -43,7 +46,7 @@ export function splitsOf(analysis: RunAnalysis, splitM: number): Splits {
 
   const marks = Math.floor((curve.distanceM - MIN_SPLIT_M) / splitM);
   const endsMs = [...markTimesMs(curve, splitM, marks), movingMs];
-  const medians = course && medianBpms(course.moving, endsMs);
+  const medians = course && coveredBpms(course.moving, endsMs);
   const hills = hillsBySplit(analysis, endsMs);
   const splits = endsMs.map((endMs, index): Split => {
     const startMs = endsMs[index - 1] ?? 0;
@@ -58,7 +61,7 @@ export function splitsOf(analysis: RunAnalysis, splitM: number): Splits {
       isFull: distanceM >= splitM * FULL_SHARE,
       paceSecPerKm: paceOver(distanceM),
       climbM: hills && hills.climbsM[index],
-      levelPaceSecPerKm: hills && paceOver(hills.levelM[index]),
+      levelPaceSecPerKm: hills?.levelM ? paceOver(hills.levelM[index]) : null,
       medianHr: medians?.[index] ?? null,
       isEstimate: isEstimated(curve, { startMs, endMs }),
     };

@@ -4,13 +4,13 @@ import type { Summary, SummaryRecord } from '../../../interfaces/summary';
 import { effortsOf } from '../efforts/efforts';
 import { steadyMinutesOf } from '../heartRate/steadyMinutes';
 import { lapsOf } from '../laps/laps';
-import { sessionOf } from '../laps/session';
+import { sessionOf, summariseSession } from '../laps/session';
 import { signatureOf } from '../tracks/signature';
 import { analyse } from './analyse';
 import { formFiguresOf } from './form';
 
 /** Raise it whenever `summarise` gives another answer. Older summaries are then made again from the stored detail. */
-export const SUMMARY_VERSION = 5;
+export const SUMMARY_VERSION = 6;
 
 export function summarise(run: Run, detail: StoredDetail): Summary {
   const analysis = analyse(run, detail);
@@ -27,7 +27,7 @@ export function summarise(run: Run, detail: StoredDetail): Summary {
     effortBasis: typeof curve === 'string' ? null : curve.basis,
     climbM: hills?.climbM ?? null,
     levelDistanceM: hills?.level?.distanceM.at(-1) ?? null,
-    reps: session && (session.isFound ? 'found' : 'laps'),
+    session: session && summariseSession(session),
     signature: signatureOf(detail.track, run),
   };
 }

@@ -1,7 +1,7 @@
 import type { Workout } from '../../../interfaces/health';
 import type { LocalTime, StoredRun } from '../../../interfaces/run';
 import { localTimeInZone, localTimeOnPhone } from '../../basics/calendar/timeZones';
-import { lapCutsOf } from '../laps/lapCuts';
+import { cutsOf } from '../laps/lapCuts';
 import { MAX_DISTANCE_M, MAX_DURATION_SEC, MIN_DISTANCE_M, MIN_DURATION_SEC } from './limits';
 import { findPauses } from './pauses';
 
@@ -68,7 +68,7 @@ export function importWorkout(
     elevationGainM:
       elevationGainM && elevationGainM > 0 && elevationGainM <= MAX_ELEVATION_GAIN_M ? elevationGainM : null,
     temperatureC: temperatureC !== null && Math.abs(temperatureC) <= MAX_TEMPERATURE_C ? temperatureC : null,
-    lapCutsMs: lapCutsOf({ ...workout, endMs }),
+    ...cutsOf({ ...workout, endMs }),
     isIndoor,
     sourceId,
     sourceName,

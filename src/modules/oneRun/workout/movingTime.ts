@@ -1,19 +1,39 @@
+import { scan } from 'ramda';
 import type { Interval, RunWindow } from '../../../interfaces/run';
+import { firstAtLeast } from '../../basics/maths/firstAtLeast';
 
 type Window = Omit<RunWindow, 'durationSec'>;
 
 /** Moving for this many times its duration, a workout was left open or saved with a wrong end. */
 const MAX_MOVING_IN_DURATIONS = 2;
 
+const tallies = new WeakMap<Window['pauses'], { startsMs: number[]; pausedMs: number[] }>();
+
+/** Where each pause starts, and the time in pauses before it. */
+function tallyOf(pauses: Window['pauses']) {
+  const tally = tallies.get(pauses) ?? {
+    startsMs: pauses.map(({ startMs }) => startMs),
+    pausedMs: scan((totalMs, { startMs, endMs }) => totalMs + endMs - startMs, 0, pauses),
+  };
+  tallies.set(pauses, tally);
+  return tally;
+}
+
 /** The moving time from the run's start up to an instant. */
-export function movingMsAt(run: Window, timeMs: number): number {
-  const untilMs = Math.min(Math.max(timeMs, run.startMs), run.endMs);
-  let movingMs = untilMs - run.startMs;
-  for (const pause of run.pauses) {
-    if (pause.startMs >= untilMs) break;
-    movingMs -= Math.min(pause.endMs, untilMs) - pause.startMs;
-  }
-  return movingMs;
+export function movingMsAt({ startMs, endMs, pauses }: Window, timeMs: number): number {
+  const untilMs = Math.min(Math.max(timeMs, startMs), endMs);
+  if (pauses.length === 0 || untilMs <= pauses[0].startMs) return untilMs - startMs;
+  const { startsMs, pausedMs } = tallyOf(pauses);
+  const begun = firstAtLeast(startsMs, untilMs, 0);
+  return untilMs - startMs - pausedMs[begun] + Math.max(0, pauses[begun - 1].endMs - untilMs);
+}
+
+/** The time in the pauses that fall in each of these ascending stretches of the moving clock, ends included. */
+export function pausedMsIn(run: Window, stretches: readonly Interval[]): number[] {
+  const placesMs = run.pauses.map(({ startMs }) => movingMsAt(run, startMs));
+  const { pausedMs } = tallyOf(run.pauses);
+  const pausedBefore = (atMs: number) => pausedMs[firstAtLeast(placesMs, atMs, 0)];
+  return stretches.map(({ startMs, endMs }) => pausedBefore(endMs + 1) - pausedBefore(startMs));
 }
 
 export const movingTimeMs = (run: Window): number => movingMsAt(run, run.endMs);

@@ -9,8 +9,15 @@ const known = new WeakMap<Run, number>();
 export function fingerprintOf(run: Run): number {
   let fingerprint = known.get(run);
   if (fingerprint === undefined) {
-    const { distanceM, durationSec, elevationGainM, lapCutsMs } = run;
-    fingerprint = checksumOf([distanceM, durationSec, movingTimeMs(run), elevationGainM, ...lapCutsMs]);
+    const { distanceM, durationSec, elevationGainM, lapCutsMs, markerCutsMs } = run;
+    fingerprint = checksumOf([
+      distanceM,
+      durationSec,
+      movingTimeMs(run),
+      elevationGainM,
+      ...lapCutsMs,
+      ...markerCutsMs,
+    ]);
     known.set(run, fingerprint);
   }
   return fingerprint;

@@ -14,11 +14,14 @@ import { toDetailRow, unpackRow, type DetailPart, type DetailRow } from './detai
 import { checksumOfRow, toRun, type RunRow } from './runRows';
 
 // Sound rows leave this step with today's checksum, and damaged ones with one that fails.
+// Dropping the anchor has every workout read again, for its markers.
 
 const SCRIPT = `
   ALTER TABLE runs DROP COLUMN next_distance_read_ms;
   ALTER TABLE runs DROP COLUMN next_own_hr_read_ms;
   ALTER TABLE runs ADD COLUMN settled_at_ms INTEGER;
+  ALTER TABLE runs ADD COLUMN marker_cuts TEXT;
+  DELETE FROM sync_state WHERE key = 'anchor';
   ALTER TABLE details RENAME COLUMN is_left_out TO is_skipped;
   ALTER TABLE summaries RENAME COLUMN next_read_ms TO lacking_at_ms;
   UPDATE summaries SET lacking_at_ms = 0 WHERE lacking_at_ms IS NOT NULL;

@@ -2,6 +2,8 @@ import type { Interval, StoredRun } from '../../../interfaces/run';
 import type { SqlConnection } from '../../../interfaces/sql';
 import { checksumOf } from './checksum';
 
+const cutsText = (cutsMs: readonly number[]) => (cutsMs.length > 0 ? JSON.stringify(cutsMs) : null);
+
 const columnsOf = (run: StoredRun) => ({
   id: run.id,
   start_ms: run.startMs,
@@ -17,7 +19,8 @@ const columnsOf = (run: StoredRun) => ({
   settled_at_ms: run.settledAtMs,
   elevation_gain_m: run.elevationGainM,
   temperature_c: run.temperatureC,
-  lap_cuts: run.lapCutsMs.length > 0 ? JSON.stringify(run.lapCutsMs) : null,
+  lap_cuts: cutsText(run.lapCutsMs),
+  marker_cuts: cutsText(run.markerCutsMs),
   is_indoor: Number(run.isIndoor),
   source_id: run.sourceId,
   source_name: run.sourceName,
@@ -43,6 +46,7 @@ export const checksumOfRow = (row: Columns) =>
     row.has_own_hr + 2 * row.is_indoor + 4 * row.user_entered,
     row.temperature_c,
     row.lap_cuts,
+    row.marker_cuts,
   ]);
 
 export function toRunRow(run: StoredRun): RunRow {
@@ -66,6 +70,7 @@ const COLUMNS: readonly (keyof RunRow)[] = [
   'elevation_gain_m',
   'temperature_c',
   'lap_cuts',
+  'marker_cuts',
   'is_indoor',
   'source_id',
   'source_name',
@@ -86,6 +91,8 @@ export async function readRunRows(sql: SqlConnection): Promise<RunRow[]> {
 const NO_PAUSES: readonly Interval[] = [];
 const NO_CUTS: readonly number[] = [];
 
+const cutsIn = (text: string | null) => (text === null ? NO_CUTS : (JSON.parse(text) as number[]));
+
 /** Null for a damaged row. */
 export function toRun(row: RunRow): StoredRun | null {
   if (row.checksum !== checksumOfRow(row)) return null;
@@ -104,7 +111,8 @@ export function toRun(row: RunRow): StoredRun | null {
     settledAtMs: row.settled_at_ms,
     elevationGainM: row.elevation_gain_m,
     temperatureC: row.temperature_c,
-    lapCutsMs: row.lap_cuts === null ? NO_CUTS : (JSON.parse(row.lap_cuts) as number[]),
+    lapCutsMs: cutsIn(row.lap_cuts),
+    markerCutsMs: cutsIn(row.marker_cuts),
     isIndoor: row.is_indoor === 1,
     sourceId: row.source_id,
     sourceName: row.source_name,
