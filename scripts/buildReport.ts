@@ -58,6 +58,7 @@ async function describeRun(app: RootStore, { id }: Run) {
       isEstimate,
     })),
     kinds: app.summaries.kindsOf(run),
+    isDoubtful: app.runs.isDoubtful(run),
     climbM: app.summaries.climbOf(run),
     levelDistanceM: app.summaries.of(run)?.levelDistanceM ?? null,
     laps: detail.laps.map(timedDistanceOf),

@@ -73,3 +73,9 @@ export async function awaitPass(page: Page): Promise<void> {
     .first()
     .waitFor({ state: 'hidden', timeout: 900_000 });
 }
+
+export async function addRun(page: Page, km: string, time: string): Promise<void> {
+  await page.getByLabel('Kilometres').fill(km);
+  await page.getByLabel('Time taken').fill(time);
+  await button(page, 'Add a run').click();
+}

@@ -8,6 +8,8 @@ export interface Effort extends TimedDistance {
   /** Not timed from distance samples all the way. */
   readonly isEstimate: boolean;
   readonly hasPause: boolean;
+  /** The race's own result, as the runner typed it. */
+  readonly isOfficial?: boolean;
 }
 
 /** For each distance, its efforts, fastest first. */
@@ -34,7 +36,8 @@ export interface RaceEstimates {
   readonly times: readonly RaceTime[];
 }
 
-export type NoBestReason = 'pending' | 'leftOut' | 'noSamples' | 'noRun' | 'locked' | 'notInLatest' | 'notRun';
+export type NoBestReason =
+  'pending' | 'leftOut' | 'doubtful' | 'noSamples' | 'noRun' | 'locked' | 'notInLatest' | 'notRun';
 
 /** One distance of the bests. */
 export interface BestStanding {
@@ -45,3 +48,5 @@ export interface BestStanding {
   /** A longer run without a curve that averaged faster. It sets no best. */
   readonly untimed: Run | null;
 }
+
+export type SetAsideReason = 'leftOut' | 'doubtful';

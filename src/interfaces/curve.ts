@@ -1,3 +1,4 @@
+import type { StoredDetail } from './details';
 import type { Hills } from './hills';
 import type { Interval, Run } from './run';
 import type { Series, TimeByBpm } from './samples';
@@ -60,8 +61,10 @@ export interface RunHeartRate {
 
 /** What every figure of a run is read from. */
 export interface RunAnalysis extends CurveResult {
-  /** With the pauses that only its samples or track show. */
+  /** As corrected, and with the pauses that only its samples or track show. */
   readonly run: Run;
   readonly heartRate: RunHeartRate;
   readonly hills: Hills | null;
+  /** Without what is cut or discarded. */
+  readonly detail: StoredDetail;
 }

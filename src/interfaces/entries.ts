@@ -1,9 +1,12 @@
+import type { CorrectionKind } from './corrections';
 import type { Day, Departure } from './run';
 
 /**
  * - `chosen`: 1 on the duplicate that the runner wants counted.
  * - `leftOut`: 1 on a run that sets no best.
- * - `notIntervals`: 1 on a run whose found reps the runner has dismissed.
+ * - `notCounted`: 1 on a run that is only listed.
+ * - `wasARun`: 1 on a doubtful run that the runner has vouched for.
+ * - `notIntervals`: 1 on a run whose reps the runner has dismissed.
  * - `race`: 1 on a run that the runner calls a race.
  * - `label`: the id of its name and note, which its duplicates share.
  * - `arrival`: the run has been seen, and how far its announcement has got.
@@ -11,7 +14,18 @@ import type { Day, Departure } from './run';
  * - `shoe`: the id of the pair that the runner chose. Null is "None".
  */
 export type RunEntryKind =
-  'chosen' | 'leftOut' | 'notIntervals' | 'race' | 'label' | 'arrival' | 'matchedRoute' | 'assignedRoute' | 'shoe';
+  | CorrectionKind
+  | 'chosen'
+  | 'leftOut'
+  | 'notCounted'
+  | 'wasARun'
+  | 'notIntervals'
+  | 'race'
+  | 'label'
+  | 'arrival'
+  | 'matchedRoute'
+  | 'assignedRoute'
+  | 'shoe';
 
 export interface RunEntry {
   readonly kind: RunEntryKind;

@@ -14,6 +14,8 @@ export interface RunLog {
   readonly recordings: readonly Run[];
   readonly rivals: CountedRuns['rivals'];
   isVisible(run: Run): boolean;
+  /** Left out of bests by the runner, or too fast to be theirs. */
+  isSetAside(run: Run): boolean;
   /** The run that counts for this workout: itself, or the duplicate that beat it. */
   countedFor(id: string): Run | null;
   /** The run itself, then its duplicates. */

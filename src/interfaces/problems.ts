@@ -6,8 +6,21 @@ import type { Units } from './settings';
 export type Problem =
   | {
       readonly cause:
-        'notSaved' | 'notifyFailed' | 'noName' | 'noDate' | 'notANumber' | 'negative' | 'zeroLimit' | 'smallGoal';
+        | 'notSaved'
+        | 'notifyFailed'
+        | 'noName'
+        | 'noDate'
+        | 'notANumber'
+        | 'negative'
+        | 'zeroLimit'
+        | 'smallGoal'
+        | 'notATime'
+        | 'tooLittleLeft'
+        | 'impossiblePace'
+        | 'needsBoth';
     }
+  | { readonly cause: 'pastTheEnd'; readonly endSec: number }
+  | { readonly cause: 'farFromRun'; readonly distanceM: number; readonly units: Units }
   | { readonly cause: 'tooLong'; readonly most: number }
   | { readonly cause: 'tooFar'; readonly most: number; readonly units: Units }
   | { readonly cause: 'ambiguous'; readonly typed: string; readonly whole: number | null; readonly decimal: number }

@@ -23,7 +23,8 @@ export type ShapeState =
   | { readonly state: 'pending'; readonly next: Run }
   | { readonly state: 'gone' };
 
-export type NoRankReason = 'leftOut' | 'indoor' | 'noPace' | 'jumps' | 'notRun' | 'otherLength' | 'noGround';
+export type NoRankReason =
+  'leftOut' | 'doubtful' | 'indoor' | 'noPace' | 'jumps' | 'notRun' | 'otherLength' | 'noGround';
 
 /** Ground that is run again and again, as far as the visible runs show it. */
 export interface Route {

@@ -1,3 +1,5 @@
+import type { Correction, Kept } from './corrections';
+
 export interface Interval {
   readonly startMs: number;
   readonly endMs: number;
@@ -55,11 +57,16 @@ export interface StoredRun extends RunWindow {
   readonly userEntered: boolean;
   /** Null for a run of the first full sync. */
   readonly arrivedAtMs: number | null;
+  readonly kept: Kept | null;
+  /** From the entries, and never stored with the run. */
+  readonly correction?: Correction;
 }
 
 /** A run that is far enough to count. */
 export interface Run extends StoredRun {
   readonly distanceM: number;
+  /** As Health has it, where this run is cut or corrected. */
+  readonly recorded?: Run;
 }
 
 export type NoPaceReason = 'tooFast' | 'leftRunning';

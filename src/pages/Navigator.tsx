@@ -22,7 +22,8 @@ import { EditRoutePage } from './routes/EditRoutePage';
 import { MergeRoutePage } from './routes/MergeRoutePage';
 import { RouteDetailPage } from './routes/RouteDetailPage';
 import { RunDetailPage } from './runDetail/RunDetailPage';
-import { RunFormPage } from './runDetail/RunFormPage';
+import { RunFormPage } from './runEdit/RunFormPage';
+import { TrimPage } from './runEdit/TrimPage';
 import { RunListPage } from './runList/RunListPage';
 import { SettingsPage } from './settings/SettingsPage';
 import { ShoeFormPage } from './shoes/ShoeFormPage';
@@ -74,6 +75,7 @@ export function Navigator({ isDark }: { isDark: boolean }) {
         />
         <Stack.Screen name="RunDetail" component={RunDetailPage} options={{ title: t('Run') }} />
         <Stack.Screen name="RunForm" component={RunFormPage} options={{ title: t('Edit run') }} />
+        <Stack.Screen name="Trim" component={TrimPage} options={{ title: t('Trim') }} />
         <Stack.Screen
           name="Distance"
           component={DistancePage}

@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation, useRoute } from '@react-navigation/native';
+import { CommonActions, useNavigation, useRoute, type NavigationState } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
 import { useEffect, useEffectEvent } from 'react';
 import type { PeriodUnit, RunScope } from '../interfaces/analysis';
@@ -21,6 +21,7 @@ export type StackScreens = {
   RunList: { title: string; scope: RunScope } | undefined;
   RunDetail: { runId: string };
   RunForm: { runId: string };
+  Trim: { runId: string };
   Distance: { distance: BestDistance };
   RouteDetail: { number: number };
   EditRoute: { number: number };
@@ -46,6 +47,14 @@ export function useOpenPeriod(): (days: DayRange, unit: PeriodUnit) => void {
   return ({ from, to }, unit) =>
     stack.navigate('RunList', { title: formatPeriod({ from, to }, unit), scope: { days: { from, to } } });
 }
+
+/** Opens a screen, and takes another off the stack if it is still there. */
+export const inPlaceOf =
+  <Name extends keyof StackScreens>(old: keyof StackScreens, name: Name, params: StackScreens[Name]) =>
+  (state: NavigationState) => {
+    const routes = [...state.routes.filter((route) => route.name !== old), { name, params }];
+    return CommonActions.reset({ ...state, routes, index: routes.length - 1 } as NavigationState);
+  };
 
 /** Takes this screen off the stack once what it shows is gone, also from under another, and says why. */
 export function useClosesWhenGone(isGone: boolean, reason: News | null): void {

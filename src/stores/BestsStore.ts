@@ -1,5 +1,5 @@
 import { makeAutoObservable } from 'mobx';
-import type { BestStanding, Effort, RaceEstimates, RankedEffort, Rankings } from '../interfaces/bests';
+import type { BestStanding, Effort, RaceEstimates, RankedEffort, Rankings, SetAsideReason } from '../interfaces/bests';
 import type { Coverage } from '../interfaces/coverage';
 import type { Saving } from '../interfaces/problems';
 import type { Run } from '../interfaces/run';
@@ -44,7 +44,7 @@ export class BestsStore {
   }
 
   get rankings(): Rankings {
-    const leftOut = new Set(this.leftOut);
+    const leftOut = new Set(this.setAside);
     if (leftOut.size === 0) return this.withLeftOut;
     const rankings = { ...this.withLeftOut };
     for (const key of this.distances) rankings[key] = rankings[key].filter(({ run }) => !leftOut.has(run));
@@ -55,14 +55,26 @@ export class BestsStore {
   get leftOut(): Run[] {
     const { runs, entries } = this.dependencies;
     const found = [...entries.byRun('leftOut').keys()].map((id) => runs.visibleFor(id)).filter((run) => run !== null);
-    return [...new Set(found)].filter((run) => this.isLeftOut(run)).sort((a, b) => b.startMs - a.startMs);
+    return [...new Set(found)]
+      .filter((run) => this.isLeftOut(run) && runs.isCounted(run))
+      .sort((a, b) => b.startMs - a.startMs);
+  }
+
+  /** Newest first, without those that the runner has left out anyway. */
+  get doubtful(): Run[] {
+    const { runs } = this.dependencies;
+    return runs.visible.filter((run) => runs.isDoubtful(run) && !this.isLeftOut(run));
+  }
+
+  private get setAside(): Run[] {
+    return [...this.leftOut, ...this.doubtful];
   }
 
   get standings(): BestStanding[] {
     const { visible, locked } = this.dependencies.runs;
-    const { withLeftOut: allEfforts, rankings, leftOut, untimed } = this;
+    const { withLeftOut: allEfforts, rankings, leftOut, doubtful, untimed } = this;
     const { isSoFar } = this.dependencies.coverage.whole;
-    return standingsOf({ allEfforts, rankings, visible, locked, leftOut, untimed, isSoFar });
+    return standingsOf({ allEfforts, rankings, visible, locked, leftOut, doubtful, untimed, isSoFar });
   }
 
   get estimatesCoverage(): Coverage {
@@ -101,7 +113,7 @@ export class BestsStore {
   /** All that a row's medal needs. */
   private get leaders(): ReadonlyMap<BestDistance, Run | undefined> {
     const { runs, summaries } = this.dependencies;
-    const leftOut = new Set(this.leftOut);
+    const leftOut = new Set(this.setAside);
     const eligible = runs.visible.filter((run) => !leftOut.has(run));
     return new Map(
       this.distances.map((distance) => [distance, fastestRuns(distance, eligible, summaries.records).at(0)]),
@@ -127,9 +139,9 @@ export class BestsStore {
     return recordTrend(points, this.dependencies.runs.visible[0]?.day);
   }
 
-  /** A run that is left out has none. */
+  /** A run that is set aside has none. */
   effortsOf(run: Run): Effort[] {
-    return this.isLeftOut(run) ? [] : effortsOfRun(run, this.dependencies.summaries.of(run));
+    return this.dependencies.runs.isSetAside(run) ? [] : effortsOfRun(run, this.dependencies.summaries.of(run));
   }
 
   rankedEffortsOf(run: Run): RankedEffort[] {
@@ -146,6 +158,11 @@ export class BestsStore {
 
   isLeftOut(run: Run): boolean {
     return Boolean(this.dependencies.runs.entryOf('leftOut', run));
+  }
+
+  whySetAside(run: Run): SetAsideReason | null {
+    if (!this.dependencies.runs.isSetAside(run)) return null;
+    return this.dependencies.runs.isDoubtful(run) ? 'doubtful' : 'leftOut';
   }
 
   setLeftOut(run: Run, isLeftOut: boolean): Saving {

@@ -26,7 +26,7 @@ export class CoverageStore {
 
   /** Of a figure that needs only the workouts, and so not the pass. */
   get ofWorkouts(): Coverage {
-    return { latestRuns: this.runs.locked.length > 0 ? this.runs.visible.length : null, isSoFar: false };
+    return { latestRuns: this.runs.locked.length > 0 ? this.runs.freeRuns : null, isSoFar: false };
   }
 
   /** Of a figure from the runs of that day and later. */

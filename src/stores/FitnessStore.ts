@@ -74,6 +74,8 @@ export class FitnessStore {
   private since(day: Day): FitnessRun[] {
     const { runs, summaries } = this.dependencies;
     const { records, kindsOf } = summaries;
-    return fitnessRunsSince(day, { counted: runs.counted, visibleCount: runs.visible.length, records, kindsOf });
+    return fitnessRunsSince(day, { counted: runs.counted, visibleCount: runs.visible.length, records, kindsOf }).filter(
+      ({ run }) => !runs.isDoubtful(run),
+    );
   }
 }

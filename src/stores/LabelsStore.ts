@@ -1,5 +1,5 @@
 import { makeObservable } from 'mobx';
-import type { RunEdit, RunLabel } from '../interfaces/entries';
+import type { EntriesChange, RunEdit, RunLabel } from '../interfaces/entries';
 import type { Saving } from '../interfaces/problems';
 import type { Run } from '../interfaces/run';
 import { nextNumber } from '../modules/basics/maths/nextNumber';
@@ -29,17 +29,15 @@ export class LabelsStore {
     return { name, note, isRace: Boolean(this.runs.entryOf('race', run)) };
   }
 
-  save(run: Run, { name, note, isRace }: RunEdit): Saving {
+  save(run: Run, edit: RunEdit): Saving {
+    // A duplicate may have taken its place while the runner typed.
+    return this.entries.save(() => this.changeFor(this.runs.countedFor(run.id) ?? run, edit));
+  }
+
+  changeFor(run: Run, { name, note, isRace }: RunEdit): EntriesChange {
     const { runs, entries } = this;
-    return entries.save(() => {
-      // A duplicate may have taken its place while the runner typed.
-      const counted = runs.countedFor(run.id) ?? run;
-      const id = this.of(counted)?.id ?? nextNumber(this.byId.keys(), entries.byRun('label').values());
-      const raceMark = isRace === this.editOf(counted).isRace ? [] : runs.entriesFor('race', counted, Number(isRace));
-      return {
-        labels: [{ id, name, note }],
-        runEntries: [...runs.entriesFor('label', counted, id), ...raceMark],
-      };
-    });
+    const id = this.of(run)?.id ?? nextNumber(this.byId.keys(), entries.byRun('label').values());
+    const raceMark = isRace === this.editOf(run).isRace ? [] : runs.entriesFor('race', run, Number(isRace));
+    return { labels: [{ id, name, note }], runEntries: [...runs.entriesFor('label', run, id), ...raceMark] };
   }
 }

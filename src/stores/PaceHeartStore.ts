@@ -34,7 +34,7 @@ export class PaceHeartStore {
       {
         pace: () => pointsOfRuns(summaries.paced, paceSecPerKm),
         adjustedPace: () => pointsOfRuns(summaries.paced, adjustedPaceSecPerKm),
-        heartRate: () => pointsOfRuns(runs.visible, (run) => summaries.avgHrOf(run)),
+        heartRate: () => pointsOfRuns(runs.visible, (run) => (runs.isDoubtful(run) ? null : summaries.avgHrOf(run))),
       },
       { pace: summaries.kindsOf, adjustedPace: summaries.kindsOf },
     );

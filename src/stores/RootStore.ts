@@ -8,6 +8,7 @@ import { EntriesRepository } from '../modules/storage/entries/EntriesRepository'
 import { entriesFormat } from '../modules/storage/entries/format';
 import { BestsStore } from './BestsStore';
 import { CalendarStore } from './CalendarStore';
+import { CorrectionsStore } from './CorrectionsStore';
 import { CoverageStore } from './CoverageStore';
 import { DailyStore } from './DailyStore';
 import { EntriesStore } from './EntriesStore';
@@ -31,6 +32,7 @@ import { ShoeFormStore } from './ShoeFormStore';
 import { ShoesStore } from './ShoesStore';
 import { SummaryStore } from './SummaryStore';
 import { SyncStore } from './SyncStore';
+import { TrimStore } from './TrimStore';
 import { UnlockStore } from './UnlockStore';
 import { ZonesStore } from './ZonesStore';
 
@@ -60,6 +62,7 @@ export class RootStore {
   readonly labels: LabelsStore;
   readonly notifications: NotificationsStore;
   readonly pipeline: Pipeline;
+  readonly corrections: CorrectionsStore;
   readonly logFailure = logFailure;
 
   private readonly databases: readonly Database[];
@@ -82,7 +85,12 @@ export class RootStore {
       entriesDatabase,
       new EntriesRepository(entriesDatabase, ports.entriesSql),
     ));
-    const runs = (this.runs = new RunsStore({ unlock, calendar, entries }));
+    const runs = (this.runs = new RunsStore({
+      unlock,
+      calendar,
+      entries,
+      avgHrOf: (run) => this.summaries.avgHrOf(run),
+    }));
     const sync = (this.sync = new SyncStore(runs));
     const summaries = (this.summaries = new SummaryStore(runs));
     const coverage = (this.coverage = new CoverageStore(runs, summaries, sync));
@@ -115,6 +123,7 @@ export class RootStore {
       routes,
       notifications,
     });
+    this.corrections = new CorrectionsStore(runs, entries, this.pipeline);
   }
 
   get stage(): SyncStore['stage'] {
@@ -154,7 +163,11 @@ export class RootStore {
   }
 
   editRun(run: Run): RunFormStore {
-    return new RunFormStore(this.labels, run);
+    return new RunFormStore(this, run);
+  }
+
+  async trimRun(run: Run): Promise<TrimStore> {
+    return new TrimStore(this.corrections, run, await this.pipeline.storedDetail(run));
   }
 
   editShoe(shoeId?: number): ShoeFormStore {

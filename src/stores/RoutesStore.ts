@@ -13,6 +13,7 @@ import { groundsOf, NO_ROUTE, standingRoutes } from '../modules/manyRuns/routes/
 import { hasLengthOf } from '../modules/manyRuns/routes/matching';
 import { holderOf, routeNames } from '../modules/manyRuns/routes/routeNames';
 import { pointsOfRuns, sparseTrend } from '../modules/manyRuns/trends/trend';
+import { correctedRun } from '../modules/oneRun/corrections/correctedRun';
 import { outlineOf } from '../modules/oneRun/tracks/outline';
 import { paceSecPerKm } from '../modules/oneRun/workout/pace';
 import { loadDetail } from '../modules/pipeline/pass/storedDetail';
@@ -62,13 +63,13 @@ export class RoutesStore {
       const entry = this.entryOf(run);
       if (entry) addTo(members, entry, run);
     }
-    const isLeftOut = (run: Run) => bests.isLeftOut(run);
+    const whySetAside = (run: Run) => bests.whySetAside(run);
     return this.grounds
       .flatMap((ground) => {
         const { entry } = ground;
         const name = this.names.get(entry.number);
         if (name === undefined || (entry.name === null && !members.has(entry))) return [];
-        return [describeRoute(ground, name, members.get(entry) ?? [], summaries, isLeftOut)];
+        return [describeRoute(ground, name, members.get(entry) ?? [], summaries, whySetAside)];
       })
       .sort((a, b) => b.runs.length - a.runs.length || (b.runs[0]?.startMs ?? 0) - (a.runs[0]?.startMs ?? 0));
   }
@@ -82,7 +83,7 @@ export class RoutesStore {
   /** Of every route that there ever was. Locked runs give shapes too. */
   get grounds(): readonly Ground[] {
     const { runs, entries } = this.dependencies;
-    return entries.routes.length === 0 ? [] : groundsOf(runs.recordings, entries);
+    return entries.routes.length === 0 ? [] : groundsOf(runs.recordings.map(correctedRun), entries);
   }
 
   /** By number, the route that each has become. Deleted ones are absent. */
@@ -112,7 +113,7 @@ export class RoutesStore {
   /** The run's rank on a route, from 1, or why it has none. */
   placeOf(run: Run, { lengthM, ranked }: Route): number | NoRankReason {
     const { summaries, bests } = this.dependencies;
-    return whyNoRank(run, lengthM, summaries.of(run), bests.isLeftOut(run)) ?? ranked.indexOf(run) + 1;
+    return whyNoRank(run, lengthM, summaries.of(run), bests.whySetAside(run)) ?? ranked.indexOf(run) + 1;
   }
 
   /** How many of a route's ranked runs would have no rank on the one that takes it in. */

@@ -94,7 +94,7 @@ export class RunDetailStore {
 
   /** It has readings, but too few to stand for the run. */
   get hasStrayHeartRate(): boolean {
-    const hasReadings = Boolean(this.detail?.records.heartRate?.count) && this.noPaceReason !== 'leftRunning';
+    const hasReadings = Boolean(this.analysis?.detail.records.heartRate?.count) && this.noPaceReason !== 'leftRunning';
     return hasReadings && this.analysis?.heartRate.avgHr === null && this.heartRateCourse === null;
   }
 
@@ -160,7 +160,7 @@ export class RunDetailStore {
   }
 
   get laps(): Lap[] {
-    return this.analysis && this.detail ? lapsOf(this.analysis, this.detail.track) : [];
+    return this.analysis ? lapsOf(this.analysis) : [];
   }
 
   get session(): Session | null {
@@ -173,7 +173,7 @@ export class RunDetailStore {
   }
 
   get outline(): Outline | null {
-    return this.analysis && this.detail && outlineOf(this.detail.track, this.analysis.run);
+    return this.analysis && outlineOf(this.analysis.detail.track, this.analysis.run);
   }
 
   /** The run's other recordings, with identical ones together. */

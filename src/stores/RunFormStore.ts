@@ -1,27 +1,75 @@
 import { action, makeObservable } from 'mobx';
-import type { RunEdit } from '../interfaces/entries';
+import type { RunDraft } from '../interfaces/corrections';
 import type { Parsed } from '../interfaces/problems';
 import type { Run } from '../interfaces/run';
 import { parseName, parseNote } from '../modules/basics/input/names';
+import { figureTexts, parseFigures } from '../modules/manyRuns/counting/correctionForm';
+import type { CorrectionChange, CorrectionsStore } from './CorrectionsStore';
 import { DraftForm } from './DraftForm';
-import { LabelsStore } from './LabelsStore';
+import type { LabelsStore } from './LabelsStore';
+import type { RunsStore } from './RunsStore';
+import type { SettingsStore } from './SettingsStore';
+import type { SummaryStore } from './SummaryStore';
 
-/** One open form for a run's name, note and race mark. */
-export class RunFormStore extends DraftForm<RunEdit> {
+interface Dependencies {
+  readonly labels: LabelsStore;
+  readonly corrections: CorrectionsStore;
+  readonly runs: RunsStore;
+  readonly summaries: SummaryStore;
+  readonly settings: SettingsStore;
+}
+
+/** One open form for a run's name, note, race mark and typed corrections. */
+export class RunFormStore extends DraftForm<RunDraft> {
+  /** Only those that fit the run. */
+  readonly offers: { readonly trim: boolean; readonly duration: boolean; readonly heartRate: boolean };
+
   constructor(
-    private readonly labels: LabelsStore,
-    private readonly run: Run,
+    private readonly dependencies: Dependencies,
+    readonly run: Run,
   ) {
-    super(labels.editOf(run));
+    const { labels, runs, summaries, settings } = dependencies;
+    const discardsHeartRate = Boolean(run.correction?.noHeartRate);
+    super({
+      ...labels.editOf(run),
+      ...figureTexts(run, settings.units),
+      discardsHeartRate,
+      isNotCounted: !runs.isCounted(run),
+    });
+    const summary = summaries.of(run);
+    this.offers = {
+      trim: Boolean(summary?.effortBasis),
+      duration: summary?.effortBasis === null || Boolean(run.correction?.durationSec),
+      heartRate: discardsHeartRate || summaries.avgHrOf(run) !== null || Boolean(summary?.timeByBpm.bpm.length),
+    };
     makeObservable(this, { submit: action });
   }
 
   async submit(): Promise<void> {
-    const { draft } = this;
+    const { draft, run } = this;
+    const { labels, corrections, runs, settings } = this.dependencies;
     const name: Parsed<string> = draft.name.trim() === '' ? { value: '' } : parseName(draft.name);
     const note = parseNote(draft.note);
-    this.errors = { name: name.error, note: note.error };
-    if (name.error !== undefined || note.error !== undefined) return;
-    await this.finish(() => this.labels.save(this.run, { name: name.value, note: note.value, isRace: draft.isRace }));
+    const figures = parseFigures(draft, run, settings.units);
+    this.errors = { name: name.error, note: note.error, ...figures.errors };
+    if (name.error !== undefined || note.error !== undefined || Object.values(figures.errors).some(Boolean)) return;
+    const change = { ...figures.change, noHeartRate: draft.discardsHeartRate ? 1 : null } as CorrectionChange;
+    await this.finish(() =>
+      corrections.save(run, change, (counted) => {
+        const { runEntries = [], ...label } = labels.changeFor(counted, {
+          name: name.value,
+          note: note.value,
+          isRace: draft.isRace,
+        });
+        const isSame = draft.isNotCounted === !runs.isCounted(counted);
+        return {
+          ...label,
+          runEntries: [
+            ...runEntries,
+            ...(isSame ? [] : runs.entriesFor('notCounted', counted, Number(draft.isNotCounted))),
+          ],
+        };
+      }),
+    );
   }
 }

@@ -69,7 +69,7 @@ export class RunListStore {
     const { runs, summaries } = this.dependencies;
     const isVisible = runs.locked.length > 0 ? (run: Run) => runs.isVisible(run) : () => true;
     return this.order === 'newest'
-      ? byMonth(this.listed, isVisible, this.scope.days)
+      ? byMonth(this.listed, isVisible, (run) => runs.isCounted(run), this.scope.days)
       : sorted(this.listedVisible, this.order, (run) => summaries.comparablePaceOf(run));
   }
 
@@ -89,7 +89,7 @@ export class RunListStore {
 
   /** It has runs, but none that this order may show. */
   get isAllLocked(): boolean {
-    return this.items.length === 0 && this.listed.length > 0;
+    return this.items.length === 0 && this.listed.some((run) => !this.dependencies.runs.isVisible(run));
   }
 
   private get words(): string[] {
@@ -106,7 +106,7 @@ export class RunListStore {
   }
 
   private get listedVisible(): readonly Run[] {
-    return this.onlyVisible(this.listed);
+    return this.onlyVisible(this.listed).filter((run) => this.dependencies.runs.isCounted(run));
   }
 
   private get byKind(): ReadonlyMap<RunKind, Run[]> {
@@ -139,8 +139,8 @@ export class RunListStore {
   private get inScope(): readonly Run[] {
     const { runs, shoes } = this.dependencies;
     const { days, shoeId } = this.scope;
-    const inDays = days ? runsWithin(runs.counted, days) : runs.counted;
-    return shoeId === undefined ? inDays : inDays.filter((run) => shoes.of(run)?.id === shoeId);
+    const inDays = days ? runsWithin(runs.listed, days) : runs.listed;
+    return shoeId === undefined ? inDays : inDays.filter((run) => runs.isCounted(run) && shoes.of(run)?.id === shoeId);
   }
 
   setOrder(order: RunOrder): void {

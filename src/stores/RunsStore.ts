@@ -1,4 +1,5 @@
-import { makeAutoObservable, observableRef } from 'mobx';
+import { computed, makeAutoObservable, observableRef } from 'mobx';
+import { equals } from 'ramda';
 import type { Horizon } from '../interfaces/analysis';
 import type { RunEntry, RunEntryKind } from '../interfaces/entries';
 import type { RunLog } from '../interfaces/pipeline';
@@ -6,7 +7,10 @@ import type { Saving } from '../interfaces/problems';
 import type { CountedRuns, Day, Run, StoredRun } from '../interfaces/run';
 import { DAY_MS } from '../modules/basics/calendar/days';
 import { countedRuns } from '../modules/manyRuns/counting/countedRuns';
+import { isDoubtful, suspectsAmong, type Suspect } from '../modules/manyRuns/counting/doubtful';
 import { sharesEntriesWith } from '../modules/manyRuns/counting/duplicates';
+import { withCorrections } from '../modules/manyRuns/counting/withCorrections';
+import { asRecorded, correctedRun } from '../modules/oneRun/corrections/correctedRun';
 import { FREE_RUNS } from '../modules/oneRun/workout/limits';
 import { adjustedPaceSecPerKm, paceSecPerKm } from '../modules/oneRun/workout/pace';
 import type { CalendarStore } from './CalendarStore';
@@ -20,6 +24,7 @@ interface Dependencies {
   readonly unlock: Pick<UnlockStore, 'unlocked'>;
   readonly calendar: CalendarStore;
   readonly entries: EntriesStore;
+  readonly avgHrOf: (run: Run) => number | null;
 }
 
 export class RunsStore implements RunLog {
@@ -31,7 +36,18 @@ export class RunsStore implements RunLog {
   isHidden = false;
 
   constructor(private readonly dependencies: Dependencies) {
-    makeAutoObservable<this, 'dependencies' | 'futureCount' | 'byId' | 'visibleIds'>(this, {
+    makeAutoObservable<
+      this,
+      | 'dependencies'
+      | 'all'
+      | 'onlyCounted'
+      | 'corrected'
+      | 'suspects'
+      | 'doubtfulIds'
+      | 'futureCount'
+      | 'byId'
+      | 'visibleIds'
+    >(this, {
       freeRuns: false,
       paceOf: false,
       adjustedPaceOf: false,
@@ -43,6 +59,14 @@ export class RunsStore implements RunLog {
       entriesFor: false,
       countedFor: false,
       isVisible: false,
+      isCounted: false,
+      onlyCounted: false,
+      isDoubtful: false,
+      isSetAside: false,
+      corrected: kept,
+      everCounted: kept,
+      suspects: kept,
+      doubtfulIds: computed({ equals, keepAlive: true }),
       stored: observableRef,
       recordings: kept,
       futureCount: kept,
@@ -55,15 +79,32 @@ export class RunsStore implements RunLog {
     });
   }
 
-  /** What counts of the stored runs, also while Health hides them. */
-  get all(): CountedRuns {
-    const chosen = this.dependencies.entries.byRun('chosen');
-    return countedRuns(this.stored.slice(this.futureCount), ({ id }) => Boolean(chosen.get(id)));
+  /** Duplicates are found among the workouts as recorded. */
+  private get all(): CountedRuns {
+    const { entries } = this.dependencies;
+    const chosen = entries.byRun('chosen');
+    return countedRuns(withCorrections(this.stored.slice(this.futureCount), entries), ({ id }) =>
+      Boolean(chosen.get(id)),
+    );
+  }
+
+  private get corrected(): readonly Run[] {
+    return this.all.runs.map(correctedRun);
+  }
+
+  /** Newest first, before the free limit, with those that the runner does not count. */
+  get listed(): readonly Run[] {
+    return this.isHidden ? NONE : this.corrected;
+  }
+
+  /** Also while Health hides them. */
+  get everCounted(): readonly Run[] {
+    return this.onlyCounted(this.corrected);
   }
 
   /** Newest first, before the free limit. */
   get counted(): readonly Run[] {
-    return this.isHidden ? NONE : this.all.runs;
+    return this.isHidden ? NONE : this.everCounted;
   }
 
   /** The counted runs and their duplicates, newest first. */
@@ -77,17 +118,17 @@ export class RunsStore implements RunLog {
 
   /** The one list that every total, chart, best and route reads. */
   get visible(): readonly Run[] {
-    return this.isLimited ? this.counted.slice(0, FREE_RUNS) : this.counted;
+    return this.isLimited ? this.onlyCounted(this.listed.slice(0, FREE_RUNS)) : this.counted;
   }
 
   /** Newest first. */
   get locked(): readonly Run[] {
-    return this.isLimited ? this.counted.slice(FREE_RUNS) : NONE;
+    return this.isLimited ? this.counted.slice(this.visible.length) : NONE;
   }
 
   /** Health shows runs, but none that has a distance. */
   get lackDistance(): boolean {
-    return !this.isHidden && this.counted.length === 0 && this.stored.some(({ distanceM }) => distanceM === null);
+    return !this.isHidden && this.listed.length === 0 && this.stored.some(({ distanceM }) => distanceM === null);
   }
 
   /** Time zones can put the first day, or the last locked one, on another run than the order suggests. */
@@ -106,7 +147,7 @@ export class RunsStore implements RunLog {
   }
 
   private get isLimited(): boolean {
-    return !this.dependencies.unlock.unlocked && this.counted.length > FREE_RUNS;
+    return !this.dependencies.unlock.unlocked && this.listed.length > FREE_RUNS;
   }
 
   /** A run that starts over a day from now is left out until then. */
@@ -117,8 +158,8 @@ export class RunsStore implements RunLog {
 
   private get byId(): ReadonlyMap<string, Run> {
     const byId = new Map<string, Run>();
-    const { runs, duplicates } = this.all;
-    for (const run of runs) {
+    const { duplicates } = this.all;
+    for (const run of this.corrected) {
       byId.set(run.id, run);
       duplicates.get(run.id)?.forEach(({ id }) => byId.set(id, run));
     }
@@ -126,7 +167,29 @@ export class RunsStore implements RunLog {
   }
 
   private get visibleIds(): ReadonlySet<string> {
-    return new Set(this.visible.map(({ id }) => id));
+    return new Set(this.listed.slice(0, FREE_RUNS).map(({ id }) => id));
+  }
+
+  private get suspects(): Suspect[] {
+    return suspectsAmong(this.counted);
+  }
+
+  private get doubtfulIds(): ReadonlySet<string> {
+    const isVouchedFor = ({ run }: Suspect) => this.entryOf('wasARun', run) || this.entryOf('race', run);
+    const doubtful = this.suspects.filter((each) => !isVouchedFor(each) && isDoubtful(each, this.dependencies.avgHrOf));
+    return new Set(doubtful.map(({ run }) => run.id));
+  }
+
+  isCounted(run: Run): boolean {
+    return !this.entryOf('notCounted', run);
+  }
+
+  isDoubtful(run: Run): boolean {
+    return this.doubtfulIds.has(run.id);
+  }
+
+  isSetAside(run: Run): boolean {
+    return this.isDoubtful(run) || !this.isCounted(run) || Boolean(this.entryOf('leftOut', run));
   }
 
   duplicatesOf(run: Run): readonly Run[] {
@@ -144,7 +207,7 @@ export class RunsStore implements RunLog {
     const own = values.get(run.id);
     if (own !== undefined || values.size === 0) return own;
     const holder = this.duplicatesOf(run).find(
-      (other) => values.has(other.id) && sharesEntriesWith(other, run, this.rivals),
+      (other) => values.has(other.id) && sharesEntriesWith(other, asRecorded(run), this.rivals),
     );
     return holder && values.get(holder.id);
   }
@@ -152,7 +215,7 @@ export class RunsStore implements RunLog {
   /** The rows that make an entry on a run and its duplicates. */
   entriesFor(kind: RunEntryKind, run: Run, value: RunEntry['value']): RunEntry[] {
     const takers = this.recordingsOf(run).filter(
-      (other) => other === run || sharesEntriesWith(run, other, this.rivals),
+      (other) => other === run || sharesEntriesWith(asRecorded(run), other, this.rivals),
     );
     return takers.map(({ id }) => ({ kind, runId: id, value }));
   }
@@ -182,5 +245,9 @@ export class RunsStore implements RunLog {
   show(stored: readonly StoredRun[], isHidden: boolean): void {
     this.stored = stored;
     this.isHidden = isHidden;
+  }
+
+  private onlyCounted(runs: readonly Run[]): readonly Run[] {
+    return this.dependencies.entries.byRun('notCounted').size === 0 ? runs : runs.filter((run) => this.isCounted(run));
   }
 }

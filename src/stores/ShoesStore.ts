@@ -33,7 +33,7 @@ export class ShoesStore {
   get wear(): ShoeWear[] {
     const { runs, entries } = this.dependencies;
     const sums = new Map(entries.shoes.map((shoe) => [shoe.id, { shoe, distanceM: shoe.startingM, runCount: 0 }]));
-    for (const run of sums.size > 0 ? runs.all.runs : []) {
+    for (const run of sums.size > 0 ? runs.everCounted : []) {
       const sum = sums.get(this.of(run)?.id ?? -1);
       if (!sum) continue;
       sum.distanceM += run.distanceM;
@@ -125,7 +125,7 @@ export class ShoesStore {
 
   private movesTo(shoes: readonly Shoe[]): ShoeMove[] {
     const { runs } = this.dependencies;
-    return movesBetween(this.worn, wornShoes(shoes, runs), runs.all.runs);
+    return movesBetween(this.worn, wornShoes(shoes, runs), runs.everCounted);
   }
 
   /** The runs that a deleted pair was chosen for keep its id, so that is not used again. */

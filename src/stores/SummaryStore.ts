@@ -6,7 +6,7 @@ import type { Summary, SummaryRecords } from '../interfaces/summary';
 import { kindsOf } from '../modules/manyRuns/counting/kinds';
 import { climbOf } from '../modules/oneRun/hills/hills';
 import { isSummarised } from '../modules/oneRun/summary/summarise';
-import { hasPace, isInflated, isLeftRunning, paceSecPerKm } from '../modules/oneRun/workout/pace';
+import { isInflated, isLeftRunning, paceSecPerKm } from '../modules/oneRun/workout/pace';
 import { kept } from './kept';
 import { RunsStore } from './RunsStore';
 
@@ -53,10 +53,7 @@ export class SummaryStore implements Readings {
 
   /** The visible runs whose pace can be compared with another's, newest first. */
   get paced(): readonly Run[] {
-    const { records } = this;
-    return this.runs.visible.filter(
-      (run) => hasPace(run) && !isInflated(run, records.get(run.id)?.summary?.lostM ?? 0),
-    );
+    return this.runs.visible.filter((run) => this.comparablePaceOf(run) !== null);
   }
 
   of(run: Run): Summary | null {
@@ -80,9 +77,9 @@ export class SummaryStore implements Readings {
     return isInflated(run, this.of(run)?.lostM ?? 0);
   }
 
-  /** Null also where jumps make it too fast to compare. */
+  /** Null also where jumps make it too fast to compare, and for a doubtful run. */
   comparablePaceOf(run: Run): number | null {
-    return this.isInflated(run) ? null : paceSecPerKm(run);
+    return this.isInflated(run) || this.runs.isDoubtful(run) ? null : paceSecPerKm(run);
   }
 
   show({ records, failures }: Readings, stoppedBy: Failure | null): void {

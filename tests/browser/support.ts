@@ -3,6 +3,8 @@ import { join } from 'node:path';
 import { button, startPreviewBrowser } from '../../scripts/previewBrowser';
 import { afterTest, scratchDirectory } from '../support/cleanUp';
 
+export { addRun } from '../../scripts/previewBrowser';
+
 /** What the app logs of the failures that the preview's controls play. */
 const PLAYED_FAILURE = /^Failed while .*(Code=6|deferred-payment)/s;
 
@@ -54,12 +56,6 @@ export function recordingOf(entries) {
 export async function reopenBy(page, control) {
   await Promise.all([page.waitForEvent('load'), button(page, control).click()]);
   await page.getByRole('tab').or(button(page, 'Back')).first().waitFor();
-}
-
-export async function addRun(page, km, time) {
-  await page.getByLabel('Kilometres').fill(km);
-  await page.getByLabel('Time taken').fill(time);
-  await button(page, 'Add a run').click();
 }
 
 /** Waits until the screen before has gone. */

@@ -37,6 +37,8 @@ interface Props {
   summary: string;
   box: ReturnType<typeof useWidth>;
   height: number;
+  /** Called when a finger comes down. */
+  onGrab?: (spot: Spot) => void;
   /** Called on a tap, and at each step of a drag. */
   onPoint?: (spot: Spot, isTap: boolean) => void;
   steps?: Steps;
@@ -44,7 +46,7 @@ interface Props {
 }
 
 /** The box that a drawing fills. It is one element to VoiceOver, and one target for a finger. */
-export function Canvas({ summary, box, height, onPoint, steps, children }: Props) {
+export function Canvas({ summary, box, height, onGrab, onPoint, steps, children }: Props) {
   const touch = useRef({ x: 0, y: 0, pageX: 0, pageY: 0, isDragging: false });
   const lockScrolling = useScrollLock();
 
@@ -78,6 +80,7 @@ export function Canvas({ summary, box, height, onPoint, steps, children }: Props
       onStartShouldSetResponder={() => onPoint !== undefined}
       onResponderGrant={({ nativeEvent: { locationX, locationY, pageX, pageY } }) => {
         touch.current = { x: locationX, y: locationY, pageX, pageY, isDragging: false };
+        onGrab?.(touch.current);
       }}
       onResponderMove={(event) => follow(event, false)}
       onResponderRelease={(event) => follow(event, true)}

@@ -37,7 +37,7 @@ function pathsOf({ values, y, isOff }: ProfilePlot, xOf: ProfileScale['xOf']) {
   return { line, arrows };
 }
 
-const Plot = memo(function Plot({ scale }: { scale: ProfileScale }) {
+export const ProfilePlots = memo(function ProfilePlots({ scale }: { scale: ProfileScale }) {
   const { colors } = useTheme();
   const { width, height, across, plots, reps, xOf } = scale;
   const shades = reps.map(([left, right]) =>
@@ -119,7 +119,7 @@ export function ProfileChart({ profile, units }: { profile: Profile; units: Unit
         }}
       >
         <Cursor x={scale.xOf(index)} height={scale.height} />
-        <Plot scale={scale} />
+        <ProfilePlots scale={scale} />
         {scale.plots.map(({ values, tone, y }) => {
           const value = values[index];
           return value !== null && <Marker key={tone} x={scale.xOf(index)} y={y(value)} tone={tone} />;

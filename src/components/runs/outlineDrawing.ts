@@ -20,8 +20,8 @@ export interface DrawnPoint extends Spot {
 }
 
 /** One scale for both axes keeps the proportions true. */
-export function placeOutline({ widthM, heightM, stretches }: Outline, width: number) {
-  const height = OUTLINE_HEIGHT - PADDING.side - PADDING.bottom;
+export function placeOutline({ widthM, heightM, stretches }: Outline, width: number, fullHeight = OUTLINE_HEIGHT) {
+  const height = fullHeight - PADDING.side - PADDING.bottom;
   const pointsPerM = Math.min((width - 2 * PADDING.side) / widthM, height / heightM);
   const place = ({ eastM, southM, movingMs }: OutlinePoint): DrawnPoint => ({
     x: width / 2 + (eastM - widthM / 2) * pointsPerM,

@@ -57,7 +57,8 @@ export function formatRank(rank: number, of: number, coverage: Coverage): string
 }
 
 /** Why an effort may be less exact, or slower, than it looks. */
-export function effortMarks({ run, isEstimate, hasPause }: Performance): string {
+export function effortMarks({ run, isEstimate, hasPause, isOfficial }: Performance): string {
+  if (isOfficial) return t('Official');
   if (run.userEntered) return t('Typed in');
   return dotted(run.isIndoor && t('Treadmill'), isEstimate && t('Estimated'), hasPause && t('With stops'));
 }
@@ -96,6 +97,7 @@ export function formatHeldBests(held: readonly BestDistance[], coverage: Coverag
 export const formatNoBest = (reason: NoBestReason, coverage: Coverage): string =>
   ({
     pending: t('None so far'),
+    doubtful: t('Only in a run that is set aside'),
     leftOut: t('Left out of bests'),
     noSamples: t('No distance samples to time'),
     noRun: t('No run this long can be timed'),

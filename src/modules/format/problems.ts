@@ -1,4 +1,5 @@
 import type { News, Problem } from '../../interfaces/problems';
+import { formatClock, formatDistance } from './measures';
 import { formatPurchase } from './messages';
 import { formatNumber, formatShortNumber } from './numbers';
 import { t } from './words';
@@ -21,6 +22,20 @@ export function formatProblem(problem: Problem): string {
       return t('Enter a limit above zero, or leave it empty.');
     case 'smallGoal':
       return t('Enter a distance of 1 or more.');
+    case 'notATime':
+      return t('Enter a time, such as 45:00 or 1:05:30.');
+    case 'tooLittleLeft':
+      return t('A run needs at least 200 m and a minute.');
+    case 'impossiblePace':
+      return t('Nobody runs at that pace. Check the distance and the time.');
+    case 'needsBoth':
+      return t('Enter both the official distance and the time.');
+    case 'pastTheEnd':
+      return t('The run ends at {time}.', { time: formatClock(problem.endSec) });
+    case 'farFromRun':
+      return t('That is far from the run’s {distance}.', {
+        distance: formatDistance(problem.distanceM, problem.units),
+      });
     case 'tooLong':
       return t('Use at most {most, number} characters.', { most: problem.most });
     case 'tooFar':

@@ -10,6 +10,7 @@ export const numberedRoute = (number: number): string => t('Route {number}', { n
 
 const formatNoRank = (reason: NoRankReason) =>
   ({
+    doubtful: t('No rank: it may not be a run'),
     leftOut: t('No rank: left out of bests'),
     indoor: t('No rank: run indoors'),
     noPace: t('No rank: it has no pace'),

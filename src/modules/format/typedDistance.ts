@@ -8,6 +8,9 @@ import { inUnits, METRES_PER_UNIT } from './units';
 /** In either unit. No shoe lasts a tenth of it, and nobody runs half of it in a year. */
 const MAX_DISTANCE = 50_000;
 
+/** So "42.195" is no whole number. */
+const MAX_RUN_DISTANCE = 999;
+
 const TYPED_UNIT = /(?:(km|kilomet(?:re|er)s?)|(mi|miles?))\.?$/i;
 
 /** A distance as a field shows it. */
@@ -15,7 +18,12 @@ export const distanceText = (distanceM: number | null, units: Units): string =>
   distanceM ? formatShortNumber(inUnits(distanceM, units), 2) : '';
 
 /** In the unit that is typed with it, else in `units`. A field that was left alone keeps its stored metres. */
-export function parseDistanceM(typed: string, storedM: number | null, units: Units): Parsed<number | null> {
+export function parseDistanceM(
+  typed: string,
+  storedM: number | null,
+  units: Units,
+  isOneRun = false,
+): Parsed<number | null> {
   const text = typed.trim();
   if (text === distanceText(storedM, units)) return { value: storedM };
   if (text === '') return { value: null };
@@ -23,7 +31,7 @@ export function parseDistanceM(typed: string, storedM: number | null, units: Uni
   const unit = km ? 'km' : mi ? 'mi' : units;
   const { value, error } = parseDecimal(
     text.slice(0, text.length - suffix.length),
-    MAX_DISTANCE,
+    isOneRun ? MAX_RUN_DISTANCE : MAX_DISTANCE,
     conventions().groupMark,
   );
   if (error !== undefined) return { error };

@@ -83,6 +83,21 @@ const LeftOut = observer(function LeftOut() {
   );
 });
 
+const Doubtful = observer(function Doubtful() {
+  const { doubtful } = useStores().bests;
+  if (doubtful.length === 0) return null;
+  return (
+    <Fold
+      label={t(
+        '{count, plural, one {# run looks too fast, and is set aside} other {# runs look too fast, and are set aside}}',
+        { count: doubtful.length },
+      )}
+    >
+      {() => doubtful.map((run) => <RunItem key={run.id} run={run} />)}
+    </Fold>
+  );
+});
+
 export const BestsCard = observer(function BestsCard() {
   const { bests, coverage } = useStores();
   return (
@@ -93,6 +108,7 @@ export const BestsCard = observer(function BestsCard() {
         ))}
       </Rows>
       <LeftOut />
+      <Doubtful />
     </Card>
   );
 });

@@ -40,6 +40,9 @@ export const RunItem = observer(function RunItem({ run, isLocked = false, placeO
       />
     );
   }
+  const open = () => stack.navigate('RunDetail', { runId: run.id });
+  if (!runs.isCounted(run))
+    return <ListRow {...row} leading={<Thumbnail />} tone="secondary" note={t('Not counted')} onPress={open} />;
   const avgHr = placeOnRoute === undefined ? null : summaries.avgHrOf(run);
   const held = bests.heldBy(run);
   return (
@@ -51,10 +54,11 @@ export const RunItem = observer(function RunItem({ run, isLocked = false, placeO
       note={dotted(
         ...summaries.kindsOf(run).map((kind) => kindMark(kind)),
         summaries.isInflated(run) && t('Distance jumps'),
+        runs.isDoubtful(run) && t('Was this a run?'),
         placeOnRoute ?? routes.nameOf(run),
         shoes.wearOf(run)?.label,
       )}
-      onPress={() => stack.navigate('RunDetail', { runId: run.id })}
+      onPress={open}
     />
   );
 });

@@ -24,7 +24,7 @@ export const LimitBanner = observer(function LimitBanner() {
   const { latestRuns } = coverage.ofWorkouts;
   return (
     latestRuns !== null && (
-      <UnlockBanner analysed={latestRuns} total={runs.counted.length} onPress={() => stack.navigate('Unlock')} />
+      <UnlockBanner analysed={latestRuns} total={runs.listed.length} onPress={() => stack.navigate('Unlock')} />
     )
   );
 });
@@ -35,7 +35,7 @@ export const RunsScreen = observer(function RunsScreen({ title, action, children
   return (
     <Screen bare="top" title={title} action={action} onRefresh={() => pipeline.retry()}>
       <EntriesNotice />
-      {runs.counted.length === 0 ? (
+      {runs.listed.length === 0 ? (
         <>
           {withoutRuns}
           <NoRuns />

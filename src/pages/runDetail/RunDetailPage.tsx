@@ -17,6 +17,7 @@ import { useStores } from '../../stores/useStores';
 import { useClosesWhenGone, useStack, type PageProps } from '../navigation';
 import { whyRunIsGone } from '../parts/whyRunIsGone';
 import { BodyCards } from './BodyCards';
+import { CorrectionCard } from './CorrectionCard';
 import { CourseCards } from './CourseCards';
 import { DuplicatesCard } from './DuplicatesCard';
 import { EffortsCard } from './EffortsCard';
@@ -74,6 +75,7 @@ export const RunDetailPage = observer(function RunDetailPage({ route }: PageProp
     <Screen bare="bottom">
       <RunHeading run={run} />
       <FiguresCard run={run} detail={detail} />
+      <CorrectionCard run={run} />
       {failure && (
         <Notice
           message={sentences(t('This run’s details couldn’t be read.'), formatFailure(failure))}

@@ -26,7 +26,7 @@ const Empty = observer(function Empty({ list }: { list: RunListStore }) {
   const reason = list.isAllLocked
     ? t('These runs are locked, so they are listed only under Newest.')
     : t('No runs to show here.');
-  return <Column $gap="md">{runs.counted.length === 0 ? <NoRuns /> : <Hint>{reason}</Hint>}</Column>;
+  return <Column $gap="md">{runs.listed.length === 0 ? <NoRuns /> : <Hint>{reason}</Hint>}</Column>;
 });
 
 const Header = observer(function Header({ list }: { list: RunListStore }) {
@@ -34,7 +34,7 @@ const Header = observer(function Header({ list }: { list: RunListStore }) {
   const { space } = useTheme();
   return (
     <Column $gap="sm" style={{ paddingTop: space.sm }}>
-      {runs.counted.length > 0 && <SyncFailureNotice />}
+      {runs.listed.length > 0 && <SyncFailureNotice />}
       {(list.order !== 'newest' || list.isSearched) && <LimitBanner />}
       {list.summary && <ListSummary summary={list.summary} />}
     </Column>

@@ -33,7 +33,7 @@ export class EntryStages {
   match(): Promise<void> {
     const { ports, cache, runs, entries, routes, summaries } = this.parts;
     return this.attempt('matching runs to routes', async (save) => {
-      if (runs.counted.length === 0 || entries.isUnreadable) return;
+      if (runs.listed.length === 0 || entries.isUnreadable) return;
       await matchRoutes({ runs, entries, routes, readings: summaries, cache, clock: ports.clock, save });
     });
   }

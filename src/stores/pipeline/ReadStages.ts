@@ -4,9 +4,10 @@ import type { StoredDetail } from '../../interfaces/details';
 import type { Failure } from '../../interfaces/health';
 import type { Run } from '../../interfaces/run';
 import { logFailure } from '../../modules/basics/failures/failureOf';
+import { asRecorded } from '../../modules/oneRun/corrections/correctedRun';
 import { isSummarised } from '../../modules/oneRun/summary/summarise';
 import { FailedReads } from '../../modules/pipeline/FailedReads';
-import { Pass } from '../../modules/pipeline/pass/Pass';
+import { isStale, Pass } from '../../modules/pipeline/pass/Pass';
 import type { Job } from '../../modules/pipeline/pass/readRun';
 import { loadDetail, toDetail } from '../../modules/pipeline/pass/storedDetail';
 import { supportingRuns } from '../../modules/pipeline/pass/supportingRuns';
@@ -102,13 +103,18 @@ export class ReadStages {
     const { cache, runs } = this.parts;
     const isFirst = !this.openedIds.has(run.id);
     try {
-      if (!isFirst && cache.summaries.recordOf(run.id)?.state === 'read')
+      const record = cache.summaries.recordOf(run.id);
+      const isRead = !isFirst && record?.state === 'read';
+      if (isRead && !isStale(record, asRecorded(runs.countedFor(run.id) ?? run)))
         return { detail: await loadDetail(cache, run), failure: null };
       this.sources.failedReads.forget(run.id);
       if (!run.hasTotal) await settle([run], this.sources).then(() => this.showStored());
       const current = runs.countedFor(run.id);
       if (current?.id !== run.id) return { detail: null, failure: null };
-      const [{ parts, failure }] = await this.pass.readBatch([{ run: current, scope: 'opened' }], () => false);
+      const [{ parts, failure }] = await this.pass.readBatch(
+        [{ run: asRecorded(current), scope: isRead ? 'stored' : 'opened' }],
+        () => false,
+      );
       if (failure === null) this.openedIds.add(run.id);
       return { detail: toDetail(parts), failure };
     } catch (error) {

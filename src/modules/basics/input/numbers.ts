@@ -14,6 +14,7 @@ export function parseDecimal(typed: string, most: number, groupMark: string): Pa
   if (/^[-−]\s*[\d.,]/.test(text)) return { error: { cause: 'negative' } };
   if (/^[1-9]\d{0,2}[.,]\d{3}$/.test(text)) {
     const [whole, decimal] = [Number(text.replace(/\D/, '')), Number(text.replace(',', '.'))];
+    if (most < 1000) return { value: decimal };
     if (text.includes(groupMark) && whole <= most) return { value: whole };
     return { error: { cause: 'ambiguous', typed: text, whole: whole > most ? null : whole, decimal } };
   }
@@ -21,4 +22,12 @@ export function parseDecimal(typed: string, most: number, groupMark: string): Pa
   const plain = /^\d{1,3}([.,])\d{3}(?!\1)[.,]\d+$/.test(text) ? text.replace(/[.,]/, '') : text;
   if (!/^(\d+[.,]?\d*|[.,]\d+)$/.test(plain)) return { error: { cause: 'notANumber' } };
   return { value: Number(plain.replace(',', '.')) };
+}
+
+/** "45:00", "1:05:30" or "1.05.30", in seconds. A number alone is minutes. */
+export function parseClock(typed: string): Parsed<number> {
+  const text = withPlainDigits(typed).replace(/\s*[:：.,]\s*/g, ':');
+  if (!/^\d{1,4}(:[0-5]\d){0,2}$/.test(text)) return { error: { cause: 'notATime' } };
+  const parts = text.split(':').map(Number);
+  return { value: parts.length === 1 ? parts[0] * 60 : parts.reduce((total, part) => total * 60 + part) };
 }

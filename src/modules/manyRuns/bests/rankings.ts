@@ -3,6 +3,7 @@ import type { Effort, Rankings } from '../../../interfaces/bests';
 import type { Run } from '../../../interfaces/run';
 import type { BestDistance, Summary, SummaryRecords } from '../../../interfaces/summary';
 import { yearOf } from '../../basics/calendar/days';
+import { officialOf } from '../../oneRun/corrections/official';
 import { BEST_DISTANCES, DISTANCES_M } from '../../oneRun/efforts/distances';
 
 function effortOf(run: Run, distance: BestDistance, summary?: Summary | null): Effort | null {
@@ -15,6 +16,7 @@ function effortOf(run: Run, distance: BestDistance, summary?: Summary | null): E
     durationSec,
     isEstimate: summary.estimatedEfforts.includes(distance),
     hasPause: summary.pausedEfforts.includes(distance),
+    isOfficial: officialOf(run)?.distance === distance,
   };
 }
 

@@ -11,6 +11,7 @@ interface Sources {
   readonly visible: readonly Run[];
   readonly locked: readonly Run[];
   readonly leftOut: readonly Run[];
+  readonly doubtful: readonly Run[];
   /** As `untimedRuns` gives them. */
   readonly untimed: readonly Run[];
   readonly isSoFar: boolean;
@@ -31,6 +32,7 @@ export function standingsOf({
   visible,
   locked,
   leftOut,
+  doubtful,
   untimed,
   isSoFar,
 }: Sources): BestStanding[] {
@@ -43,6 +45,7 @@ export function standingsOf({
     function whyNone(): NoBestReason {
       if (isSoFar) return 'pending';
       if (longer) return 'noSamples';
+      if (doubtful.some(covers)) return 'doubtful';
       if (allEfforts[key].length > 0 || leftOut.some(covers)) return 'leftOut';
       if (visible.some(covers)) return 'noRun';
       if (locked.some(covers)) return 'locked';

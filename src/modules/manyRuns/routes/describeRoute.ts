@@ -1,3 +1,4 @@
+import type { SetAsideReason } from '../../../interfaces/bests';
 import type { Readings } from '../../../interfaces/pipeline';
 import type { Ground, NoRankReason, Route } from '../../../interfaces/routes';
 import type { Run } from '../../../interfaces/run';
@@ -12,9 +13,9 @@ export function whyNoRank(
   run: Run,
   lengthM: number | null,
   summary: Summary | null,
-  isLeftOut: boolean,
+  setAside: SetAsideReason | null,
 ): NoRankReason | null {
-  if (isLeftOut) return 'leftOut';
+  if (setAside) return setAside;
   if (run.isIndoor) return 'indoor';
   if (!hasPace(run)) return 'noPace';
   if (isInflated(run, summary?.lostM ?? 0)) return 'jumps';
@@ -32,12 +33,12 @@ export function describeRoute(
   name: string,
   runs: Run[],
   readings: Readings,
-  isLeftOut: (run: Run) => boolean,
+  whySetAside: (run: Run) => SetAsideReason | null,
 ): Route {
   const shape = firstShapeOf(ground.givers, readings.records);
   const lengthM = (shape?.run ?? ground.givers.at(0))?.distanceM ?? null;
   const ranked = runs
-    .filter((run) => !whyNoRank(run, lengthM, readings.records.get(run.id)?.summary ?? null, isLeftOut(run)))
+    .filter((run) => !whyNoRank(run, lengthM, readings.records.get(run.id)?.summary ?? null, whySetAside(run)))
     .sort(fasterFirst);
   const medianSec = ranked.length > 0 ? medianInPlace(ranked.map(({ durationSec }) => durationSec)) : null;
   return { number: ground.entry.number, name, shape, lengthM, runs, ranked, medianSec };

@@ -7,14 +7,24 @@ import { totalsOf } from '../volume/totals';
 const SHORTEST_MONTH_DAYS = 28;
 
 /** Each month's heading, with the totals of its visible runs, and then its runs. A list of fewer `days` has one heading. */
-export function byMonth(newestFirst: readonly Run[], isVisible: (run: Run) => boolean, days?: DayRange): RunListItem[] {
+export function byMonth(
+  newestFirst: readonly Run[],
+  isVisible: (run: Run) => boolean,
+  isCounted: (run: Run) => boolean,
+  days?: DayRange,
+): RunListItem[] {
   const fewDays = days && days.to < addDays(days.from, SHORTEST_MONTH_DAYS - 1) ? days : null;
   const months = new Map<Month, Run[]>();
   for (const run of newestFirst) addTo(months, monthOf(fewDays?.from ?? run.day), run);
   return [...months].flatMap(([month, runs]) => {
     const visible = runs.filter(isVisible);
     return [
-      { key: month, heads: fewDays ?? month, totals: totalsOf(visible), lockedCount: runs.length - visible.length },
+      {
+        key: month,
+        heads: fewDays ?? month,
+        totals: totalsOf(visible.filter(isCounted)),
+        lockedCount: runs.length - visible.length,
+      },
       ...runs.map((run) => ({ key: run.id, run, isLocked: visible.length < runs.length && !isVisible(run) })),
     ];
   });

@@ -2,6 +2,7 @@ import { sum } from 'ramda';
 import type { Curve, RunAnalysis } from '../../../interfaces/curve';
 import type { Interval, Run, TimedDistance } from '../../../interfaces/run';
 import type { BestDistance, EffortsSec, RunEfforts } from '../../../interfaces/summary';
+import { officialOf } from '../corrections/official';
 import { distancesAtM, isEstimated } from '../curve/readCurve';
 import { lastMovementMs, movingMsAt } from '../workout/movingTime';
 import { isInflated, isLeftRunning, isTooFast } from '../workout/pace';
@@ -76,7 +77,7 @@ function wholeRunTimer(run: Run): Timer {
 }
 
 /** Its average alone beats the world's best over a distance that it covers, so it was not run. */
-const averagesOverWorldBest = ({ distanceM, durationSec }: TimedDistance): boolean =>
+export const beatsWorldBest = ({ distanceM, durationSec }: TimedDistance): boolean =>
   BEST_DISTANCES.some(
     (best) => best.distanceM <= distanceM && (durationSec * best.distanceM) / distanceM < best.worldBestSec,
   );
@@ -84,11 +85,12 @@ const averagesOverWorldBest = ({ distanceM, durationSec }: TimedDistance): boole
 const NO_EFFORTS: RunEfforts = { effortsSec: {}, estimatedEfforts: [], pausedEfforts: [], beatsWorldBest: false };
 const NOT_RUN: RunEfforts = { ...NO_EFFORTS, beatsWorldBest: true };
 
-/** The run's fastest time, by the clock, over each distance that it covers. */
-export function effortsOf({ run, curve, lostM }: Omit<RunAnalysis, 'heartRate' | 'hills'>): RunEfforts {
+type Timed = Pick<RunAnalysis, 'run' | 'curve' | 'lostM'>;
+
+function timedEfforts({ run, curve, lostM }: Timed): RunEfforts {
   const hasCurve = typeof curve !== 'string';
   if (isTooFast(run) || (!hasCurve && (isLeftRunning(run) || isInflated(run, lostM)))) return NO_EFFORTS;
-  if (!hasCurve && averagesOverWorldBest(run)) return NOT_RUN;
+  if (!hasCurve && beatsWorldBest(run)) return NOT_RUN;
   const timeOver = hasCurve ? curveTimer(run, curve) : wholeRunTimer(run);
   const effortsSec: EffortsSec = {};
   const estimatedEfforts: BestDistance[] = [];
@@ -103,4 +105,17 @@ export function effortsOf({ run, curve, lostM }: Omit<RunAnalysis, 'heartRate' |
     if (effort.hasPause) pausedEfforts.push(key);
   }
   return { effortsSec, estimatedEfforts, pausedEfforts, beatsWorldBest: false };
+}
+
+/** The run's fastest time, by the clock, over each distance that it covers. A race's official time stands above it. */
+export function effortsOf(timed: Timed): RunEfforts {
+  const [efforts, official] = [timedEfforts(timed), officialOf(timed.run)];
+  if (!official?.distance) return efforts;
+  const others = (distances: readonly BestDistance[]) => distances.filter((distance) => distance !== official.distance);
+  return {
+    ...efforts,
+    effortsSec: { ...efforts.effortsSec, [official.distance]: official.durationSec },
+    estimatedEfforts: others(efforts.estimatedEfforts),
+    pausedEfforts: others(efforts.pausedEfforts),
+  };
 }

@@ -2,7 +2,6 @@ import { aperture, once } from 'ramda';
 import type { CurveResult, RunAnalysis } from '../../../interfaces/curve';
 import type { Lap } from '../../../interfaces/laps';
 import type { Run } from '../../../interfaces/run';
-import type { Track } from '../../../interfaces/samples';
 import { differences } from '../../basics/maths/differences';
 import { METRES_PER_UNIT } from '../../format/units';
 import { trackCurveOf } from '../curve/chooseCurve';
@@ -55,11 +54,11 @@ export function lapsBetween({ heartRate, curve }: RunAnalysis, boundsMs: readonl
   }));
 }
 
-function lapsAt(cutsMs: readonly number[], analysis: RunAnalysis, track: Track): Lap[] {
-  const { run, curve } = analysis;
+function lapsAt(cutsMs: readonly number[], analysis: RunAnalysis): Lap[] {
+  const { run, curve, detail } = analysis;
   const boundsMs = boundsOf(run, cutsMs);
   if (boundsMs.length < 3) return [];
-  const onTrack = once(() => lengthsOn(trackCurveOf(run, track), boundsMs));
+  const onTrack = once(() => lengthsOn(trackCurveOf(run, detail.track), boundsMs));
   const isByMinute = typeof curve !== 'string' && curve.basis === 'minutes';
   const laps = lapsBetween(analysis, boundsMs).map((lap, index) =>
     isByMinute && spanMsOf(lap) < MIN_LAP_BY_MINUTE_MS ? { ...lap, distanceM: onTrack()?.[index] ?? null } : lap,
@@ -73,11 +72,11 @@ function lapsAt(cutsMs: readonly number[], analysis: RunAnalysis, track: Track):
 }
 
 /** Those that the runner or a workout's steps made. Automatic laps leave the markers to speak. */
-export function lapsOf(analysis: RunAnalysis, track: Track): Lap[] {
+export function lapsOf(analysis: RunAnalysis): Lap[] {
   const { run } = analysis;
   if (isLeftRunning(run)) return [];
-  const laps = lapsAt(run.lapCutsMs, analysis, track);
-  return laps.length > 0 ? laps : lapsAt(run.markerCutsMs, analysis, track);
+  const laps = lapsAt(run.lapCutsMs, analysis);
+  return laps.length > 0 ? laps : lapsAt(run.markerCutsMs, analysis);
 }
 
 /** Health kept too little of the run to measure several of its laps, and so to tell reps among them. */

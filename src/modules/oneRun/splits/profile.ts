@@ -113,3 +113,7 @@ export function profileOf(analysis: RunAnalysis, session: Session | null): Profi
   if (session) return alongTime(analysis, curve, session.reps);
   return alongDistance(analysis, curve) ?? alongTime(analysis, null, []);
 }
+
+/** A run with a curve along its time, as a trim needs it. */
+export const profileInTime = (analysis: RunAnalysis): Profile | null =>
+  typeof analysis.curve === 'string' ? null : alongTime(analysis, analysis.curve, []);

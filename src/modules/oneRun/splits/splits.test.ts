@@ -49,7 +49,7 @@ test.each([
   ],
   ['one sample without a span', { samples: { distance: [[1500, 1500, 5000]] } }, 'tooCoarse'],
   ['a ride at 40 km/h', { durationSec: 450, samples: { distance: spans(0, 450, 0.9, 10) } }, 'tooFast'],
-  ['a workout that was left running', { durationSec: 43_200, samples: { distance: STEADY } }, 'leftRunning'],
+  ['a workout that was left running', { durationSec: 43_200 }, 'leftRunning'],
   ['half of a route', { route: northward(0, 750, 10 / 3) }, 'tooManyHoles'],
   ['a track that is 6 % too long', { route: northward(0, 1500, 3.54) }, 'poorTrack'],
   ['nothing', {}, 'noSamples'],

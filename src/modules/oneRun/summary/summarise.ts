@@ -1,27 +1,24 @@
-import type { StoredDetail } from '../../../interfaces/details';
-import type { Run } from '../../../interfaces/run';
+import type { RunAnalysis } from '../../../interfaces/curve';
 import type { Summary, SummaryRecord } from '../../../interfaces/summary';
 import { effortsOf } from '../efforts/efforts';
 import { steadyMinutesOf } from '../heartRate/steadyMinutes';
 import { lapsOf } from '../laps/laps';
 import { sessionOf, summariseSession } from '../laps/session';
 import { signatureOf } from '../tracks/signature';
-import { analyse } from './analyse';
 import { formFiguresOf } from './form';
 
 /** Raise it whenever `summarise` gives another answer. Older summaries are then made again from the stored detail. */
 export const SUMMARY_VERSION = 6;
 
-export function summarise(run: Run, detail: StoredDetail): Summary {
-  const analysis = analyse(run, detail);
-  const { heartRate, curve, lostM, hills } = analysis;
-  const session = sessionOf(analysis, lapsOf(analysis, detail.track));
+export function summarise(analysis: RunAnalysis): Summary {
+  const { run, detail, heartRate, curve, lostM, hills } = analysis;
+  const session = sessionOf(analysis, lapsOf(analysis));
   return {
     avgHr: heartRate.avgHr,
     timeByBpm: heartRate.course?.timeByBpm ?? { bpm: [], timeMs: [] },
     isHrEstimate: heartRate.course?.isEstimate ?? false,
     steady: steadyMinutesOf(analysis),
-    form: formFiguresOf(analysis.run, detail),
+    form: formFiguresOf(run, detail),
     lostM,
     ...effortsOf(analysis),
     effortBasis: typeof curve === 'string' ? null : curve.basis,

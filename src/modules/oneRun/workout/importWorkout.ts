@@ -73,6 +73,7 @@ export function importWorkout(
     sourceId,
     sourceName,
     userEntered,
+    kept: stored?.kept ?? null,
     arrivedAtMs: stored ? stored.arrivedAtMs : arrivedAtMs,
   };
 }

@@ -28,6 +28,14 @@ export function movingMsAt({ startMs, endMs, pauses }: Window, timeMs: number): 
   return untilMs - startMs - pausedMs[begun] + Math.max(0, pauses[begun - 1].endMs - untilMs);
 }
 
+/** The instant at which the moving clock first shows that time. */
+export function clockMsAt({ startMs, pauses }: Window, movingMs: number): number {
+  return pauses.reduce(
+    (atMs, pause) => (pause.startMs < atMs ? atMs + pause.endMs - pause.startMs : atMs),
+    startMs + movingMs,
+  );
+}
+
 /** The time in the pauses that fall in each of these ascending stretches of the moving clock, ends included. */
 export function pausedMsIn(run: Window, stretches: readonly Interval[]): number[] {
   const placesMs = run.pauses.map(({ startMs }) => movingMsAt(run, startMs));

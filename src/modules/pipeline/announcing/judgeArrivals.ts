@@ -65,7 +65,7 @@ function isNewBest({ run, distance, durationSec }: Effort, eligible: readonly Ru
 function judge(run: Run, eligible: readonly Run[], { runs, entries, readings: { records }, nowMs }: Judging) {
   const states = runs.recordingsOf(run).map(({ id }) => entries.byRun('arrival').get(id));
   const record = records.get(run.id);
-  const mayHoldBest = isNews(run, nowMs) && runs.isVisible(run) && !runs.entryOf('leftOut', run);
+  const mayHoldBest = isNews(run, nowMs) && runs.isVisible(run) && !run.correction && eligible.includes(run);
   if (!record || !mayHoldBest || states.includes(ARRIVAL.done)) return { bests: [], state: ARRIVAL.done };
 
   const efforts = hasCurve(record) || states.includes(ARRIVAL.new) ? effortsOfRun(run, record.summary) : [];
@@ -80,7 +80,7 @@ export function judgeArrivals(judging: Judging): Verdict {
   const isReady = awaiting.length > 0 && runs.visible.every((run) => isTimed(run, readings));
   if (!isReady || awaitsHistory(judging)) return { bests: [], runEntries: [] };
 
-  const eligible = runs.counted.filter((run) => !runs.entryOf('leftOut', run));
+  const eligible = runs.counted.filter((run) => !runs.isSetAside(run));
   const verdicts = awaiting.map((run) => ({ run, ...judge(run, eligible, judging) }));
   return {
     bests: verdicts.flatMap(({ bests }) => bests).sort((a, b) => b.distanceM - a.distanceM),

@@ -3,10 +3,14 @@ import type { RememberedRun, RunEntry, RunEntryKind, RunLabel } from '../../../i
 import type { EntriesLog, RunLog } from '../../../interfaces/pipeline';
 import type { CountedRuns, RunIdentity } from '../../../interfaces/run';
 import { findRivals, sharesEntriesWith } from '../../manyRuns/counting/duplicates';
+import { CORRECTION_KINDS, OF_A_RECORDING } from '../../oneRun/corrections/correctedRun';
 
 /** What the runner has chosen or typed, and cannot be worked out again. */
 export const OWN_KINDS: readonly RunEntryKind[] = [
+  ...CORRECTION_KINDS,
   'chosen',
+  'notCounted',
+  'wasARun',
   'leftOut',
   'notIntervals',
   'race',
@@ -14,6 +18,9 @@ export const OWN_KINDS: readonly RunEntryKind[] = [
   'assignedRoute',
   'shoe',
 ];
+
+/** They pass only to the same recording, when it is saved again. */
+const OF_ONE_RECORDING: readonly RunEntryKind[] = ['chosen', ...OF_A_RECORDING];
 
 const KINDS: readonly RunEntryKind[] = [...OWN_KINDS, 'arrival', 'matchedRoute'];
 
@@ -37,7 +44,7 @@ export function inheritedEntries(gone: readonly RememberedRun[], runs: RunLog, e
 
   function gives(giver: RunIdentity, kind: RunEntryKind, taker: RunIdentity): boolean {
     if (!entries.byRun(kind).has(giver.id)) return false;
-    if (kind === 'chosen') return goneById.has(giver.id) && giver.sourceId === taker.sourceId;
+    if (OF_ONE_RECORDING.includes(kind)) return goneById.has(giver.id) && giver.sourceId === taker.sourceId;
     return kind === 'arrival' || sharesEntriesWith(giver, taker, rivals);
   }
 

@@ -3,6 +3,7 @@ import type { Failure } from '../../../interfaces/health';
 import type { Run } from '../../../interfaces/run';
 import type { SummaryRecord } from '../../../interfaces/summary';
 import { Attempts } from '../../basics/failures/readEach';
+import { asRecorded } from '../../oneRun/corrections/correctedRun';
 import { isWaitOver, isYoung, readTimesOf, type ReadTimes } from '../schedule';
 import type { Sources } from '../sources';
 import { fingerprintOf } from './fingerprint';
@@ -41,7 +42,7 @@ export class Pass {
     if (this.stoppedBy === 'storage') return [];
     const times = await readTimesOf(cache, clock);
     const jobs: Job[] = [];
-    for (const run of runs) {
+    for (const run of runs.map(asRecorded)) {
       const record = cache.summaries.recordOf(run.id);
       const scope = mayAsk ? this.dueScope(run, record, times) : null;
       if (scope) jobs.push({ run, scope });
@@ -107,5 +108,5 @@ export class Pass {
   }
 }
 
-const isStale = (record: SummaryRecord | undefined, run: Run) =>
+export const isStale = (record: SummaryRecord | undefined, run: Run) =>
   record !== undefined && (record.summary === null || record.runFingerprint !== fingerprintOf(run));

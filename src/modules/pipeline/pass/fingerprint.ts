@@ -5,7 +5,7 @@ import { checksumOf } from '../../storage/cache/checksum';
 /** The pass asks for every run's whenever it plans. */
 const known = new WeakMap<Run, number>();
 
-/** A checksum of the run's own fields that go into its summary. It changes when late samples lengthen the run. */
+/** A checksum of the run's own fields and corrections that go into its summary. It changes when late samples lengthen the run. */
 export function fingerprintOf(run: Run): number {
   let fingerprint = known.get(run);
   if (fingerprint === undefined) {
@@ -17,6 +17,7 @@ export function fingerprintOf(run: Run): number {
       elevationGainM,
       ...lapCutsMs,
       ...markerCutsMs,
+      JSON.stringify(run.correction ?? null),
     ]);
     known.set(run, fingerprint);
   }

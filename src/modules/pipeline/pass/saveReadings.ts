@@ -1,6 +1,9 @@
+import { equals, omit } from 'ramda';
 import type { ReadState } from '../../../interfaces/details';
+import type { Run, StoredRun } from '../../../interfaces/run';
 import type { SummaryRecord } from '../../../interfaces/summary';
 import { hasHeartRate } from '../../oneRun/heartRate/heartRate';
+import { analyse } from '../../oneRun/summary/analyse';
 import { DETAIL_KINDS } from '../../oneRun/summary/kinds';
 import { summarise } from '../../oneRun/summary/summarise';
 import type { Cache } from '../../storage/cache/openCache';
@@ -24,17 +27,19 @@ function lackingAtMsOf({ run, parts, isWhole }: Reading, known: SummaryRecord | 
 
 export interface SummarisedRun extends Reading {
   readonly record: SummaryRecord;
+  readonly kept: Run['kept'];
 }
 
 export function summariseReading(reading: Reading, { summaries }: Cache, times: ReadTimes): SummarisedRun {
   const { run, parts } = reading;
+  const analysis = analyse(run, toDetail(parts));
   const record = {
-    summary: summarise(run, toDetail(parts)),
+    summary: summarise(analysis),
     runFingerprint: fingerprintOf(run),
     state: stateOf(parts),
     lackingAtMs: lackingAtMsOf(reading, summaries.recordOf(run.id), times),
   };
-  return { ...reading, record };
+  return { ...reading, record, kept: analysis.run.kept };
 }
 
 /** A statistic can come from a few stray readings, which only all the samples show. */
@@ -44,11 +49,16 @@ function hasOnlyStrays({ run, parts, record }: SummarisedRun): boolean {
   return Boolean(records.heartRate?.isOwn) && !hasHeartRate(heartRate, run);
 }
 
+function changedRunOf(reading: SummarisedRun): StoredRun[] {
+  const { kept } = reading;
+  const run = omit(['correction'], { ...reading.run, kept });
+  if (hasOnlyStrays(reading)) return [{ ...run, hasOwnHr: false, avgHr: null }];
+  return equals(kept, reading.run.kept) ? [] : [run];
+}
+
 /** Writes only what has changed. */
 export async function saveReadings(readings: readonly SummarisedRun[], { runs, summaries }: Cache): Promise<void> {
-  await runs.commit({
-    runs: readings.filter(hasOnlyStrays).map(({ run }) => ({ ...run, hasOwnHr: false, avgHr: null })),
-  });
+  await runs.commit({ runs: readings.flatMap(changedRunOf) });
   const isNew = ({ run, changed, record }: SummarisedRun) =>
     changed.length > 0 || JSON.stringify(record) !== JSON.stringify(summaries.recordOf(run.id));
   await summaries.save(

@@ -20,12 +20,13 @@ function trackLenders({ runs, readings: { records } }: Input): Run[] {
   return lenders;
 }
 
-/** Workouts that are not visible themselves, but that a route rests on. The pass reads them last. */
+/** Workouts that are not visible themselves, but that a route rests on, or whose trim a shoe needs. The pass reads them last. */
 export function supportingRuns(input: Input): Run[] {
   const { grounds, readings } = input;
   const givers = grounds.flatMap((ground) => {
     const shape = shapeStateOf(ground, readings);
     return shape.state === 'pending' ? [shape.next] : [];
   });
-  return [...new Set([...trackLenders(input), ...givers])];
+  const corrected = input.runs.counted.filter(({ correction }) => correction);
+  return [...new Set([...trackLenders(input), ...givers, ...corrected])];
 }

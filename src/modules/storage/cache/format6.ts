@@ -21,6 +21,7 @@ const SCRIPT = `
   ALTER TABLE runs DROP COLUMN next_own_hr_read_ms;
   ALTER TABLE runs ADD COLUMN settled_at_ms INTEGER;
   ALTER TABLE runs ADD COLUMN marker_cuts TEXT;
+  ALTER TABLE runs ADD COLUMN kept TEXT;
   DELETE FROM sync_state WHERE key = 'anchor';
   ALTER TABLE details RENAME COLUMN is_left_out TO is_skipped;
   ALTER TABLE summaries RENAME COLUMN next_read_ms TO lacking_at_ms;

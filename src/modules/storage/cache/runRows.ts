@@ -1,3 +1,4 @@
+import type { Kept } from '../../../interfaces/corrections';
 import type { Interval, StoredRun } from '../../../interfaces/run';
 import type { SqlConnection } from '../../../interfaces/sql';
 import { checksumOf } from './checksum';
@@ -21,6 +22,7 @@ const columnsOf = (run: StoredRun) => ({
   temperature_c: run.temperatureC,
   lap_cuts: cutsText(run.lapCutsMs),
   marker_cuts: cutsText(run.markerCutsMs),
+  kept: run.kept && JSON.stringify(run.kept),
   is_indoor: Number(run.isIndoor),
   source_id: run.sourceId,
   source_name: run.sourceName,
@@ -47,6 +49,7 @@ export const checksumOfRow = (row: Columns) =>
     row.temperature_c,
     row.lap_cuts,
     row.marker_cuts,
+    row.kept,
   ]);
 
 export function toRunRow(run: StoredRun): RunRow {
@@ -71,6 +74,7 @@ const COLUMNS: readonly (keyof RunRow)[] = [
   'temperature_c',
   'lap_cuts',
   'marker_cuts',
+  'kept',
   'is_indoor',
   'source_id',
   'source_name',
@@ -113,6 +117,7 @@ export function toRun(row: RunRow): StoredRun | null {
     temperatureC: row.temperature_c,
     lapCutsMs: cutsIn(row.lap_cuts),
     markerCutsMs: cutsIn(row.marker_cuts),
+    kept: row.kept === null ? null : (JSON.parse(row.kept) as Kept),
     isIndoor: row.is_indoor === 1,
     sourceId: row.source_id,
     sourceName: row.source_name,

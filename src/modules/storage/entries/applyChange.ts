@@ -1,9 +1,13 @@
-import { groupBy, sortBy, uniqBy } from 'ramda';
+import { fromPairs, groupBy, sortBy, uniqBy } from 'ramda';
 import type { Entries, EntriesChange } from '../../../interfaces/entries';
+import { CORRECTION_KINDS } from '../../oneRun/corrections/correctedRun';
 
 export const NO_ENTRIES: Entries = {
   byRun: {
+    ...fromPairs(CORRECTION_KINDS.map((kind) => [kind, new Map()])),
     chosen: new Map(),
+    notCounted: new Map(),
+    wasARun: new Map(),
     leftOut: new Map(),
     notIntervals: new Map(),
     race: new Map(),

@@ -4,17 +4,38 @@ import { Button } from '../../components/controls/Button';
 import { Field } from '../../components/controls/Field';
 import { Toggle } from '../../components/controls/Toggle';
 import { Card } from '../../components/layout/Card';
+import { Rows } from '../../components/layout/Rows';
 import { Screen } from '../../components/layout/Screen';
 import { Status } from '../../components/text/messages';
 import { formatProblem } from '../../modules/format/problems';
 import { t } from '../../modules/format/words';
 import { RunFormStore } from '../../stores/RunFormStore';
 import { useStores } from '../../stores/useStores';
-import { useClosesWhenGone, type PageProps } from '../navigation';
+import { inPlaceOf, useClosesWhenGone, useStack, type PageProps } from '../navigation';
 import { DiscardQuestion } from '../parts/DiscardQuestion';
 
 const RunForm = observer(function RunForm({ form }: { form: RunFormStore }) {
-  const { draft, errors } = form;
+  const { units } = useStores().settings;
+  const stack = useStack();
+  const { draft, errors, offers } = form;
+  const figure = (
+    name: 'distance' | 'duration' | 'officialDistance' | 'officialTime',
+    label: string,
+    isTime = false,
+  ) => (
+    <Field
+      label={label}
+      keyboardType={isTime ? 'numbers-and-punctuation' : 'decimal-pad'}
+      value={draft[name]}
+      error={errors[name]}
+      onChangeText={(text) => form.change({ [name]: text })}
+    />
+  );
+  // The trim changes the figures that this form shows, so it takes the form's place.
+  async function trim() {
+    if (form.hasUnsavedChanges) await form.submit();
+    if (!form.hasUnsavedChanges) stack.dispatch(inPlaceOf('RunForm', 'Trim', { runId: form.run.id }));
+  }
   return (
     <Screen bare="bottom">
       <Card>
@@ -34,6 +55,27 @@ const RunForm = observer(function RunForm({ form }: { form: RunFormStore }) {
           onChangeText={(note) => form.change({ note })}
         />
         <Toggle label={t('This was a race')} isOn={draft.isRace} onChange={(isRace) => form.change({ isRace })} />
+        {draft.isRace && figure('officialDistance', t('Official distance in {units}', { units }))}
+        {draft.isRace && figure('officialTime', t('Official time'), true)}
+      </Card>
+      <Card title={t('Put it right')} info={t('Health is never changed, and you can always put the run back.')}>
+        {offers.trim && <Button kind="tinted" label={t('Trim the start or end')} onPress={() => void trim()} />}
+        {figure('distance', t('Distance in {units}', { units }))}
+        {offers.duration && figure('duration', t('Duration'), true)}
+        <Rows>
+          {offers.heartRate && (
+            <Toggle
+              label={t('Discard its heart rate')}
+              isOn={draft.discardsHeartRate}
+              onChange={(discardsHeartRate) => form.change({ discardsHeartRate })}
+            />
+          )}
+          <Toggle
+            label={t('Don’t count this run')}
+            isOn={draft.isNotCounted}
+            onChange={(isNotCounted) => form.change({ isNotCounted })}
+          />
+        </Rows>
       </Card>
       {form.failure !== null && <Status tone="error">{formatProblem(form.failure)}</Status>}
       <Button label={t('Save')} busy={form.state === 'saving'} onPress={() => void form.submit()} />

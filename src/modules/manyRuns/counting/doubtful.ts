@@ -1,0 +1,75 @@
+import type { Run } from '../../../interfaces/run';
+import { medianInPlace } from '../../basics/maths/median';
+import { equivalentSec, hasPace } from '../../oneRun/workout/pace';
+
+const MIN_DISTANCE_M = 1000;
+const NEIGHBOURS = { most: 60, least: 10 };
+const FAST_PERCENTILE = 0.9;
+
+/** Times the speed of the runner's fast runs: from here a run is doubtful, and from there if it also came too easily. */
+const TOO_FAST = 1.5;
+const TOO_EASY = { speed: 1.2, perBeat: 1.7, leastSec: 600 };
+
+/** A run that is well faster than those around it. Its heart rate may clear it. */
+export interface Suspect {
+  readonly run: Run;
+  readonly speedRatio: number;
+  readonly neighbours: readonly Run[];
+}
+
+/** The places of the runs nearest in time. Null as soon as too many are faster than `speed` for it to be above their 90th percentile. */
+function slowerNeighbours(
+  place: number,
+  runs: readonly Run[],
+  speeds: readonly number[],
+  speed: number,
+): number[] | null {
+  const places: number[] = [];
+  const { startMs } = runs[place];
+  for (let later = place - 1, earlier = place + 1, faster = 0; places.length < NEIGHBOURS.most;) {
+    if (later < 0 && earlier >= runs.length) break;
+    const takesLater =
+      earlier >= runs.length || (later >= 0 && runs[later].startMs - startMs <= startMs - runs[earlier].startMs);
+    const next = takesLater ? later-- : earlier++;
+    if (speeds[next] >= speed && ++faster > NEIGHBOURS.most * (1 - FAST_PERCENTILE) + 1) return null;
+    places.push(next);
+  }
+  return places;
+}
+
+function percentile(values: number[], share: number): number {
+  const place = (values.sort((a, b) => a - b).length - 1) * share;
+  const [low, high] = [values[Math.floor(place)], values[Math.ceil(place)]];
+  return low + (high - low) * (place % 1);
+}
+
+export function suspectsAmong(newestFirst: readonly Run[]): Suspect[] {
+  const runs = newestFirst.filter((run) => run.distanceM >= MIN_DISTANCE_M && hasPace(run));
+  if (runs.length <= NEIGHBOURS.least) return [];
+  const speeds = runs.map((run) => 1 / equivalentSec(run, MIN_DISTANCE_M));
+  const suspects: Suspect[] = [];
+  runs.forEach((run, place) => {
+    const places = slowerNeighbours(place, runs, speeds, speeds[place] / TOO_EASY.speed);
+    if (!places) return;
+    const speedRatio =
+      speeds[place] /
+      percentile(
+        places.map((other) => speeds[other]),
+        FAST_PERCENTILE,
+      );
+    if (speedRatio >= TOO_EASY.speed)
+      suspects.push({ run, speedRatio, neighbours: places.map((other) => runs[other]) });
+  });
+  return suspects;
+}
+
+/** Too fast to be the runner's own, as rides and broken recordings are. */
+export function isDoubtful({ run, speedRatio, neighbours }: Suspect, avgHrOf: (run: Run) => number | null): boolean {
+  if (speedRatio > TOO_FAST) return true;
+  function perBeatOf(each: Run) {
+    const avgHr = avgHrOf(each);
+    return avgHr ? [each.distanceM / (avgHr * each.durationSec)] : [];
+  }
+  const [[own], usual] = [perBeatOf(run), neighbours.flatMap(perBeatOf)];
+  return run.durationSec >= TOO_EASY.leastSec && usual.length > 0 && own > medianInPlace(usual) * TOO_EASY.perBeat;
+}
