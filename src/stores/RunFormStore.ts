@@ -21,14 +21,11 @@ interface Dependencies {
 
 /** One open form for a run's name, note, race mark and typed corrections. */
 export class RunFormStore extends DraftForm<RunDraft> {
-  /** Only those that fit the run. */
-  readonly offers: { readonly trim: boolean; readonly duration: boolean; readonly heartRate: boolean };
-
   constructor(
     private readonly dependencies: Dependencies,
     readonly run: Run,
   ) {
-    const { labels, runs, summaries, settings } = dependencies;
+    const { labels, runs, settings } = dependencies;
     const discardsHeartRate = Boolean(run.correction?.noHeartRate);
     super({
       ...labels.editOf(run),
@@ -36,13 +33,19 @@ export class RunFormStore extends DraftForm<RunDraft> {
       discardsHeartRate,
       isNotCounted: !runs.isCounted(run),
     });
+    makeObservable(this, { submit: action });
+  }
+
+  /** Only those that fit the run. */
+  get offers(): { readonly trim: boolean; readonly duration: boolean; readonly heartRate: boolean } {
+    const { run } = this;
+    const { summaries } = this.dependencies;
     const summary = summaries.of(run);
-    this.offers = {
+    return {
       trim: Boolean(summary?.effortBasis),
       duration: summary?.effortBasis === null || Boolean(run.correction?.durationSec),
-      heartRate: discardsHeartRate || summaries.avgHrOf(run) !== null || Boolean(summary?.timeByBpm.bpm.length),
+      heartRate: Boolean(run.correction?.noHeartRate || summaries.avgHrOf(run) || summary?.timeByBpm.bpm.length),
     };
-    makeObservable(this, { submit: action });
   }
 
   async submit(): Promise<void> {

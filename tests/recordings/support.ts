@@ -1,8 +1,10 @@
+import { action, runInAction } from 'mobx';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
-import { median, memoizeWith } from 'ramda';
+import { median, memoizeWith, range } from 'ramda';
 import { parseRecording } from '../../history/recording';
+import { NodePhone } from '../../stand-ins/NodePhone';
 import { runReportIn } from '../support/report';
 
 export const pathOf = (file) => join(process.env.RECORDINGS ?? '../shared/recordings', file);
@@ -10,6 +12,35 @@ export const pathOf = (file) => join(process.env.RECORDINGS ?? '../shared/record
 export const historyOf = memoizeWith(String, (name) =>
   parseRecording(String(gunzipSync(readFileSync(pathOf(`${name}.json.gz`))))),
 );
+
+export const CROWD = range(1, 31).map((number) => `crowd/${String(number).padStart(2, '0')}`);
+
+/** The app on a recording, as of its last run. `moveTo` takes the phone to another time, with the runs that it had then. */
+export async function openOn(name, { unlocked = true } = {}) {
+  const history = historyOf(name);
+  const phone = new NodePhone(history, Math.max(...history.entries.map(({ workout }) => workout.end)) + 60_000);
+  phone.timeZone = 'UTC';
+  const app = phone.createApp();
+  await app.start();
+  await app.unlock.buy();
+  await app.pipeline.connect();
+  await app.idle();
+  await app.stop();
+  const { stored } = app.runs;
+  function moveTo(nowMs) {
+    phone.nowMs = nowMs;
+    runInAction(() => {
+      app.calendar.update();
+      app.runs.show(
+        stored.filter(({ startMs }) => startMs <= nowMs),
+        false,
+      );
+    });
+  }
+  const setUnlocked = action((isUnlocked) => (app.unlock.unlocked = isUnlocked));
+  setUnlocked(unlocked);
+  return { app, moveTo, setUnlocked };
+}
 
 export const deviceOf = memoizeWith(String, (name) => JSON.parse(readFileSync(pathOf(`${name}.device.json`), 'utf8')));
 
