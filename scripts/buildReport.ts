@@ -72,13 +72,14 @@ async function describeRun(app: RootStore, { id }: Run) {
 /** What the five tabs show, over all of the visible history. */
 export function describeTabs(app: RootStore) {
   const { runs, settings, overview, paceHeart, zones, daily, bests, routes, habits } = app;
-  void paceHeart.trends.setRange('all');
+  paceHeart.trends.showRange('all');
   const periodOf = (unit: PeriodUnit) => {
     const { current, earlier } = overview.periodOf(unit);
     const { distanceM, durationSec } = current;
     return { distanceM, durationSec, runs: current.runs, earlierM: earlier?.distanceM ?? null };
   };
   const fitness = app.fitness.of('all');
+  const verdict = fitness?.trend.verdict;
   return {
     runCount: runs.counted.length,
     totals: overview.totals,
@@ -95,12 +96,12 @@ export function describeTabs(app: RootStore) {
     usualWeekdays: habits.usualTimes.weekdays,
     usualHours: habits.usualTimes.hours,
     streakWeeks: habits.frequency.streakWeeks,
-    takeaways: overview.takeaways.map((takeaway) => formatTakeaway(takeaway, settings.units)),
+    takeaways: app.takeaways.all.map((takeaway) => formatTakeaway(takeaway, settings.units, runs.horizon.today)),
     zonesSec: paceHeart.zones?.map(({ timeSec }) => timeSec) ?? null,
     suggestedMaxHr: zones.suggestedMaxHr,
     fitness: {
       bpm: app.fitness.usualBpm,
-      changeSecPerKm: fitness?.verdict?.changeSecPerKm ?? null,
+      changeSecPerKm: verdict ? { steady: 0, change: verdict.amount, scattered: null }[verdict.kind] : null,
       group: fitness?.group ?? null,
       runs: fitness?.metresPerBeat.size ?? 0,
     },
@@ -112,6 +113,7 @@ export function describeTabs(app: RootStore) {
       ['5k', '10k', 'half', 'full'],
       (key) => bests.estimates?.times.find(({ distance }) => distance === key)?.durationSec,
     ),
+    marathonRangeSec: bests.estimates?.marathonRangeSec ?? null,
     routes: routes.list.map((route) => ({
       name: route.name,
       runIds: route.runs.map(({ id }) => id),

@@ -1,7 +1,8 @@
+import type { NewBest } from './bests';
 import type { Coverage, NoComparison } from './coverage';
-import type { FitnessVerdict } from './fitness';
-import type { Day, DayRange, Month, Run, SetAside } from './run';
+import type { Day, DayRange, Month, Run } from './run';
 import type { TimeByBpm } from './samples';
+import type { TrendRange, Verdict } from './trends';
 
 /** How far the visible history reaches, and the calendar that it is counted in. */
 export interface Horizon {
@@ -43,8 +44,6 @@ export interface Period {
   /** Up to the same day. Null with a reason in `whyNot`. */
   readonly earlier: PeriodTotals | null;
   readonly whyNot: NoComparison | null;
-  /** The current period over as many days as `earlier` has: fewer than have passed when the month before was shorter. */
-  readonly compared: PeriodTotals;
 }
 
 /** The whole period before one that has no run yet. */
@@ -74,32 +73,32 @@ export interface YearLine {
   readonly partial: boolean;
 }
 
-export type Takeaway =
+export type SpeedTakeaway = { readonly verdict: Verdict; readonly range: TrendRange } & (
+  | { readonly kind: 'fitness'; readonly bpm: number }
+  /** Against those of the three months before that the history reaches. */
+  | { readonly kind: 'monthPace'; readonly earlierMonths: readonly Month[] }
+  | { readonly kind: 'pace'; readonly typicalSecPerKm: number }
+);
+
+/** The last so many weeks against those before, or the mean length of the latest runs against as many before. */
+export interface VolumeTakeaway {
+  readonly kind: 'weeks' | 'lengths';
+  readonly count: number;
+  readonly recentM: number;
+  readonly earlierM: number;
+}
+
+export type NewsTakeaway =
+  | { readonly kind: 'best'; readonly best: NewBest; readonly coverage: Coverage }
   | { readonly kind: 'longRun'; readonly run: Run; readonly earlierM: number; readonly days: number }
-  | { readonly kind: 'fitness'; readonly bpm: number; readonly verdict: FitnessVerdict }
-  | {
-      readonly kind: 'monthPace';
-      readonly gainSecPerKm: number;
-      /** Those of the three months before that the history reaches. */
-      readonly earlierMonths: readonly Month[];
-      readonly setAside: readonly SetAside[];
-      readonly coverage: Coverage;
-    }
-  | {
-      readonly kind: 'distance';
-      readonly days: number;
-      readonly endsToday: boolean;
-      readonly recentM: number;
-      readonly earlierM: number;
-    };
+  | { readonly kind: 'streak'; readonly weeks: number };
+
+export type Takeaway = SpeedTakeaway | VolumeTakeaway | NewsTakeaway;
 
 /** A run's pace against the median of the runs of about its length before it. */
 export interface PeerComparison {
   /** Null with too few of them. */
   readonly gainSecPerKm: number | null;
-  readonly runs: number;
-  readonly days: number;
-  readonly coverage: Coverage;
 }
 
 /** Where Z1 to Z5 start, and how that was arrived at. */

@@ -8,6 +8,7 @@ export interface Effort extends TimedDistance {
   /** Not timed from distance samples all the way. */
   readonly isEstimate: boolean;
   readonly hasPause: boolean;
+  readonly isDownhill?: boolean;
   /** The race's own result, as the runner typed it. */
   readonly isOfficial?: boolean;
 }
@@ -34,6 +35,10 @@ export interface RaceEstimates {
   readonly isPartOfRun: boolean;
   /** Without the marathon, unless a recent run was long enough. */
   readonly times: readonly RaceTime[];
+  /** From the fastest that the marathon is likely to be, to the slowest. */
+  readonly marathonRangeSec: readonly [number, number] | null;
+  /** The source's time on the level, where hills moved it. */
+  readonly levelSec: number | null;
 }
 
 export type NoBestReason =
@@ -45,8 +50,13 @@ export interface BestStanding {
   readonly best: Effort | NoBestReason;
   /** Beside a best from a treadmill. */
   readonly outdoor: Effort | null;
-  /** A longer run without a curve that averaged faster. It sets no best. */
+  /** A longer run without a curve that averaged faster. It leads the row, and the best then has no medal. */
   readonly untimed: Run | null;
 }
 
 export type SetAsideReason = 'leftOut' | 'doubtful';
+
+/** An effort that has just become the best, or the best outdoors behind one from a treadmill. */
+export interface NewBest extends Effort {
+  readonly isOutdoorsOnly: boolean;
+}

@@ -1,4 +1,4 @@
-import type { DayRange, Run } from './run';
+import type { Run } from './run';
 import type { Trend } from './trends';
 
 /** A run's steady minutes, gathered by their whole bpm, lowest first. */
@@ -11,23 +11,12 @@ export interface SteadyMinutes {
 /** Runs whose figures can be held against one another. */
 export type FitnessGroup = 'outdoor' | 'indoor' | 'wholeRuns';
 
-/** The latest third of a range's runs against the earliest. */
-export interface FitnessVerdict {
-  /** Below zero is faster. Zero where the change lies within chance. */
-  readonly changeSecPerKm: number;
-  readonly recent: DayRange;
-  readonly earlier: DayRange;
-  /** How much warmer the recent runs were. Null unless that is enough to matter. */
-  readonly warmerC: number | null;
-}
-
 /** The pace at the runner's usual heart rate, over a range. */
 export interface Fitness {
   readonly bpm: number;
   readonly group: FitnessGroup;
   readonly metresPerBeat: ReadonlyMap<Run, number>;
   readonly trend: Trend;
-  readonly verdict: FitnessVerdict | null;
   /** How many more runs a verdict needs. */
   readonly runsNeeded: number;
 }

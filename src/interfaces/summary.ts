@@ -22,6 +22,10 @@ export interface RunEfforts {
   readonly estimatedEfforts: readonly BestDistance[];
   /** Those whose clock runs through a pause. */
   readonly pausedEfforts: readonly BestDistance[];
+  /** Their times on the level, where the run has hills or the effort is downhill. */
+  readonly levelEffortsSec: EffortsSec;
+  /** Those that drop over 10 m per km. */
+  readonly downhillEfforts: readonly BestDistance[];
   /** It was not run on foot, and so has none. */
   readonly beatsWorldBest: boolean;
 }

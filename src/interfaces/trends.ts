@@ -1,5 +1,5 @@
 import type { Absence } from './coverage';
-import type { Day, DayRange, Run, SetAside } from './run';
+import type { Day, Run, SetAside } from './run';
 
 export type TrendRange = '3months' | 'year' | 'all';
 
@@ -15,11 +15,16 @@ export interface TrendPoint extends TimeValue {
   readonly run?: Run;
 }
 
-export interface TrendChange {
+/** Later values against earlier ones. Under 2 % is steady. More is a change if it is beyond chance, and else scattered. */
+export interface Verdict {
+  readonly kind: 'steady' | 'change' | 'scattered';
+  /** Of the medians, the later less the earlier. */
   readonly amount: number;
-  /** Null for the chart's whole range, and for the whole range before it. */
-  readonly recent: DayRange | null;
-  readonly earlier: DayRange | null;
+  /** The middle day of each side. */
+  readonly earlierDay: Day;
+  readonly recentDay: Day;
+  /** How much warmer the recent outdoor runs were. Null unless that is enough to matter. */
+  readonly warmerC: number | null;
 }
 
 /** The values within a range, oldest first. Never empty. */
@@ -28,15 +33,15 @@ export interface Trend {
   readonly fromMs: number;
   readonly toMs: number;
   readonly points: readonly TrendPoint[];
-  /** Those that the line, the median and the change leave out, and what they are. */
+  /** Those that the line, the axis and the verdict leave out, and what they are. */
   readonly aside: ReadonlySet<TrendPoint>;
   readonly setAside: readonly SetAside[];
   /** The line through the points, in a piece for each stretch without a long gap. */
   readonly lines: readonly (readonly TimeValue[])[];
   readonly median: number;
-  /** Of the median: from the range before, else from the first third of the points to the last. */
-  readonly change: TrendChange | null;
-  /** The span that holds every point but the far outliers. */
+  /** The latest third of the points that count, against the earliest. Null with too few. */
+  readonly verdict: Verdict | null;
+  /** The span that holds every point that counts but the far outliers. */
   readonly low: number;
   readonly high: number;
 }
@@ -50,3 +55,5 @@ export type Metric = FormMetric | 'pace' | 'adjustedPace' | 'heartRate' | 'fitne
 
 /** The metrics that have no value at all, by why. */
 export type AbsentMetrics = ReadonlyMap<Absence, readonly Metric[]>;
+
+export type PaceReason = 'lowerHeartRate' | 'higherHeartRate' | 'otherRuns';

@@ -14,7 +14,7 @@ const history = (count) => range(0, count).map((age) => steady(1 + age * 3, age 
 test('Fitness is headed by its verdict, says what it rests on, and its points open their runs', async () => {
   const { press } = await openApp(newPhone(history(24)));
   await press('Pace & Heart');
-  expect(screen.getByLabelText('12 s/km faster, At 145 bpm, against April 2026.')).toBeVisible();
+  expect(screen.getByLabelText('You’re getting fitter., 12 s/km faster at 145 bpm than in May.')).toBeVisible();
   await press(/^Tue 23 Jun 2026.*Latest/);
   expect(screen.getByText('Fastest efforts')).toBeOnTheScreen();
 });
@@ -66,4 +66,11 @@ test('a treadmill best has the outdoor best beside it, and estimates say what th
   expect(button('Outdoors: 8:03')).toBeVisible();
   expect(button('From your 5 km, Sun 21 Jun 2026 · Part of a 6 km run, 25:00')).toBeVisible();
   expect(screen.getByText('A marathon estimate needs a run of 18 km in the last 90 days.')).toBeVisible();
+});
+
+test('a takeaway opens its chart on the range that it speaks of', async () => {
+  const { app, press } = await openApp(newPhone(history(24)));
+  await meanwhile(app, () => app.paceHeart.trends.setRange('all'));
+  await press(/^You’re getting fitter/);
+  expect(screen.getByRole('radio', { name: '3 months' })).toBeChecked();
 });

@@ -36,9 +36,10 @@ test('mountain runs at 9:00/km only this month leave the pace of road runs about
 });
 
 test('a run is compared with its own kind', async () => {
-  const others = range(1, 11).map((days) => daysAgo(days, days % 2 ? mountain : {}));
-  const { press } = await openApp(newPhone([daysAgo(0, { ...mountain, durationSec: 2640 }), ...others]));
-  await press(/^Wed 24 Jun.*Hilly/);
+  const belt = { durationSec: 2700, indoor: true };
+  const others = range(1, 11).map((days) => daysAgo(days, days % 2 ? belt : {}));
+  const { press } = await openApp(newPhone([daysAgo(0, { ...belt, durationSec: 2640 }), ...others]));
+  await press(/^Wed 24 Jun.*Treadmill/);
   expect(screen.getByText('12 s/km faster than similar recent runs.')).toBeOnTheScreen();
 });
 

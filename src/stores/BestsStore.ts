@@ -1,16 +1,25 @@
 import { makeAutoObservable } from 'mobx';
-import type { BestStanding, Effort, RaceEstimates, RankedEffort, Rankings, SetAsideReason } from '../interfaces/bests';
+import type {
+  BestStanding,
+  Effort,
+  NewBest,
+  RaceEstimates,
+  RankedEffort,
+  Rankings,
+  SetAsideReason,
+} from '../interfaces/bests';
 import type { Coverage } from '../interfaces/coverage';
 import type { Saving } from '../interfaces/problems';
-import type { Run } from '../interfaces/run';
+import type { DayRange, Run } from '../interfaces/run';
 import type { BestDistance } from '../interfaces/summary';
 import type { Trend } from '../interfaces/trends';
 import { ESTIMATE_DAYS, firstEstimateDay, MIN_LONG_RUN_M, raceEstimates } from '../modules/manyRuns/bests/estimates';
+import { newBestsAmong } from '../modules/manyRuns/bests/newBests';
 import { effortsOfRun, fastestRuns, progression, rank, yearlyBests } from '../modules/manyRuns/bests/rankings';
-import { standingsOf, untimedRuns } from '../modules/manyRuns/bests/standings';
+import { outpaces, standingsOf, untimedRuns } from '../modules/manyRuns/bests/standings';
 import { pointOfRun, recordTrend } from '../modules/manyRuns/trends/trend';
 import { longestOf, runsWithin } from '../modules/manyRuns/volume/totals';
-import { RECENT_WEEKS, recentWeeklyM } from '../modules/manyRuns/volume/weeklyMean';
+import { RECENT_WEEKS } from '../modules/manyRuns/volume/weeklyMean';
 import { BEST_DISTANCES, DISTANCES_M } from '../modules/oneRun/efforts/distances';
 import { CoverageStore } from './CoverageStore';
 import type { EntriesStore } from './EntriesStore';
@@ -40,6 +49,7 @@ export class BestsStore {
       dependencies: false,
       withLeftOut: kept,
       rankings: kept,
+      newBestsWithin: false,
     });
   }
 
@@ -84,16 +94,9 @@ export class BestsStore {
 
   get estimates(): RaceEstimates | null {
     const { runs, summaries } = this.dependencies;
-    const from = firstEstimateDay(runs.horizon.today);
-    const recent = summaries.paced.filter(
-      (run) => run.day >= from && !this.isLeftOut(run) && !summaries.of(run)?.beatsWorldBest,
-    );
-    return raceEstimates({
-      efforts: runs.visible.filter(({ day }) => day >= from).flatMap((run) => this.effortsOf(run)),
-      untimed: untimedRuns(recent, summaries.records),
-      longestM: Math.max(0, ...recent.map(({ distanceM }) => distanceM)),
-      weeklyM: recentWeeklyM(runs.visible, runs.horizon) ?? 0,
-    });
+    const { visible, horizon } = runs;
+    const eligible = summaries.paced.filter((run) => !this.isLeftOut(run) && !summaries.of(run)?.beatsWorldBest);
+    return raceEstimates({ eligible, visible, horizon, summaryOf: (run) => summaries.of(run) });
   }
 
   /** Whether a run that the estimates need, of 5 km or a long one, is among the locked ones. */
@@ -110,14 +113,30 @@ export class BestsStore {
     return rank(runs.visible, summaries.records);
   }
 
-  /** All that a row's medal needs. */
+  /** All that a row's medal needs. A best that a longer run's average outdoes has none. */
   private get leaders(): ReadonlyMap<BestDistance, Run | undefined> {
     const { runs, summaries } = this.dependencies;
+    const { records } = summaries;
     const leftOut = new Set(this.setAside);
     const eligible = runs.visible.filter((run) => !leftOut.has(run));
-    return new Map(
-      this.distances.map((distance) => [distance, fastestRuns(distance, eligible, summaries.records).at(0)]),
-    );
+    const untimed = eligible.filter(({ id }) => records.get(id)?.summary?.effortBasis === null);
+    function leaderOf(distance: BestDistance): Run | undefined {
+      const [run] = fastestRuns(distance, eligible, records);
+      const best = run && {
+        distanceM: DISTANCES_M[distance],
+        durationSec: summaries.of(run)?.effortsSec[distance] ?? 0,
+      };
+      return best && untimed.some((other) => outpaces(other, summaries.of(other), best)) ? undefined : run;
+    }
+    return new Map(this.distances.map((distance) => [distance, leaderOf(distance)]));
+  }
+
+  /** Those that the runs of these days have set, longest first. */
+  newBestsWithin(days: DayRange): NewBest[] {
+    const { runs, summaries } = this.dependencies;
+    const field = { runs: runs.visible, records: summaries.records, isSetAside: (run: Run) => runs.isSetAside(run) };
+    const efforts = runsWithin(runs.visible, days).flatMap((run) => this.effortsOf(run));
+    return newBestsAmong(efforts, field).sort((a, b) => b.distanceM - a.distanceM);
   }
 
   private get untimed(): Run[] {

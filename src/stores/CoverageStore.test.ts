@@ -26,9 +26,10 @@ function claimsOf(app, ids) {
     if (progress) claims[`progress ${distance}`] = progress;
   }
   for (const unit of ['week', 'month', 'year']) claims[unit] = formatPeriodChange(overview.periodOf(unit), 'km');
-  for (const takeaway of overview.takeaways) {
-    // Months that are named say what is covered.
-    if (!takeaway.earlierMonths) claims[takeaway.kind] = formatTakeaway(takeaway, 'km');
+  for (const takeaway of app.takeaways.all) {
+    // The others give way to these, or describe their own chart.
+    if (takeaway.kind === 'best' || (takeaway.kind === 'weeks' && takeaway.count === 4))
+      claims[takeaway.kind] = formatTakeaway(takeaway, 'km', app.calendar.today);
   }
   const streaks = streakMeasures(habits.frequency, ofWorkouts);
   const year = yearHeadline(form.lead, 'km');

@@ -3,7 +3,6 @@ import { equals } from 'ramda';
 import type { Absence, Coverage } from '../interfaces/coverage';
 import type { DetailKind } from '../interfaces/details';
 import type { Day } from '../interfaces/run';
-import type { PaceSources } from '../modules/manyRuns/takeaways/takeaways';
 import { isCut } from '../modules/manyRuns/volume/totals';
 import { RunsStore } from './RunsStore';
 import { SummaryStore } from './SummaryStore';
@@ -36,11 +35,6 @@ export class CoverageStore {
       latestRuns: isCut(day, this.runs.horizon) ? this.ofWorkouts.latestRuns : null,
       isSoFar: newestUnread !== null && newestUnread.day >= day,
     };
-  }
-
-  get paceSources(): PaceSources {
-    const { paced, kindsOf } = this.summaries;
-    return { paced, kindsOf, coverageSince: (day) => this.since(day) };
   }
 
   /** Why no visible run has this kind. Locked runs are not read, so nothing is known of them. */

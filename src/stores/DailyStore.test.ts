@@ -22,14 +22,18 @@ test('a resting heart rate from 23:50 on Monday to 23:40 on Tuesday is Tuesdayâ€
 });
 
 test('each month takes the source with the most days, then the lower bundle id', async () => {
-  const june = [at('2026-06-01T08:00Z', 45, 'Ring'), at('2026-06-02T08:00Z', 53), at('2026-07-01T08:00Z', 45, 'Ring')];
-  const values = await valuesOf('restingHr', [
-    ...may(30, 52),
-    ...may(12, 44, 'Ring'),
-    at('2026-05-31T08:00Z', 44, 'Ring'),
-    ...june,
-  ]);
+  const june = [at('2026-06-01T08:00Z', 45, 'Ring'), at('2026-06-01T09:00Z', 53)];
+  const values = await valuesOf('restingHr', [...may(30, 52), ...may(12, 44, 'Ring'), ...june]);
   expect(values.map(({ value }) => value)).toEqual([...Array(30).fill(52), 45]);
+});
+
+test('the new watchâ€™s days stay when the old one is worn once more', async () => {
+  const values = await valuesOf('vo2max', [
+    ...may(24, 48, 'Old'),
+    ...may(31, 51, 'New').slice(24),
+    at('2026-06-10T08:00Z', 48, 'Old'),
+  ]);
+  expect(values.filter(({ value }) => value === 51)).toHaveLength(7);
 });
 
 test.each([13, 20])('an old watch until the %sth and a new one from the day after are both shown', async (lastDay) => {

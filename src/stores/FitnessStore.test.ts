@@ -4,7 +4,7 @@ import { daysAgo, even, HOUR, legs, readings, run, SESSION, trackOver } from '..
 import { install, openOnly, relaunch, runOf } from '../../tests/support/phone';
 import { addDays } from '../modules/basics/calendar/days';
 import { formatTakeaway } from '../modules/format/takeaways';
-import { verdictOf } from '../modules/manyRuns/fitness/verdict';
+import { verdictOf } from '../modules/manyRuns/trends/verdict';
 
 /** Half an hour at an even pace and heart rate. */
 function steady(secPerKm = 300, bpm = 150, fields = {}) {
@@ -19,7 +19,7 @@ function ofLegs(parts, fields = {}, bpm = 150) {
 
 const appOf = async (entries, unlocked = true) => (await install(entries, { unlocked, inMemory: true })).app;
 const figureOf = (app, entry) => app.fitness.of('all')?.metresPerBeat.get(runOf(app, entry)) ?? null;
-const takeawaysOf = (app) => app.overview.takeaways.map((takeaway) => formatTakeaway(takeaway, 'km'));
+const takeawaysOf = (app) => app.takeaways.all.map((takeaway) => formatTakeaway(takeaway, 'km', app.calendar.today));
 
 describe('steady minutes', () => {
   const uphill = [[6000, 1800]];
@@ -113,7 +113,7 @@ describe('the verdict', () => {
 
   test('a change leads the takeaways, and needs only the free 20 runs', async () => {
     expect(takeawaysOf(await appOf(stepped(288), false))[0]).toBe(
-      'You’re getting fitter. 12 s/km faster at 145 bpm than in April 2026.',
+      'You’re getting fitter. 12 s/km faster at 145 bpm than in May.',
     );
   });
 
@@ -122,10 +122,13 @@ describe('the verdict', () => {
     expect(takeawaysOf(app)[0]).toMatch(/15 s\/km slower .* It was much cooler then\.$/);
   });
 
-  test('no change is no takeaway, and nine runs give no verdict', async () => {
+  test('no change is steady, and nine runs give no verdict', async () => {
     const app = await appOf(stepped(300));
-    expect([app.fitness.of('all').verdict.changeSecPerKm, app.fitness.takeaway]).toEqual([0, null]);
-    expect((await appOf(stepped(300).slice(0, 9))).fitness.of('all')).toMatchObject({ verdict: null, runsNeeded: 1 });
+    expect(takeawaysOf(app)[0]).toBe('Your fitness is steady. About as fast at 145 bpm as in April.');
+    expect((await appOf(stepped(300).slice(0, 9))).fitness.of('all')).toMatchObject({
+      trend: { verdict: null },
+      runsNeeded: 1,
+    });
   });
 
   test('the tab opens on the range that Overview speaks of, and then remembers the runner’s choice', async () => {
@@ -133,7 +136,7 @@ describe('the verdict', () => {
     const { phone, app } = await install(entries, { unlocked: true });
     expect([app.paceHeart.trends.range, app.fitness.takeaway.verdict]).toEqual([
       'year',
-      app.fitness.of('year').verdict,
+      app.fitness.of('year').trend.verdict,
     ]);
     await app.paceHeart.trends.setRange('all');
     const reopened = await relaunch(phone, app);
@@ -148,7 +151,7 @@ describe('the verdict', () => {
         day: addDays('2026-01-01', index),
         value: 300 * (index < 18 ? 1 : 1 - stepShare) * (1 + 0.03 * gaussian()),
       }));
-      return verdictOf(points, 'outdoor').changeSecPerKm !== 0;
+      return verdictOf(points).kind === 'change';
     });
     return changes.length / 200;
   }

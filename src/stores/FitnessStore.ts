@@ -1,9 +1,9 @@
 import { makeAutoObservable, type IComputedValue } from 'mobx';
 import { fromPairs } from 'ramda';
-import type { Takeaway } from '../interfaces/analysis';
+import type { SpeedTakeaway } from '../interfaces/analysis';
 import type { Fitness } from '../interfaces/fitness';
 import type { Day } from '../interfaces/run';
-import type { TrendRange } from '../interfaces/trends';
+import type { TrendRange, Verdict } from '../interfaces/trends';
 import { fitnessOf } from '../modules/manyRuns/fitness/fitness';
 import { fitnessRunsSince, usualBpmOf, type FitnessRun } from '../modules/manyRuns/fitness/fitnessRuns';
 import { RANGES, rangeStart } from '../modules/manyRuns/trends/ranges';
@@ -37,17 +37,21 @@ export class FitnessStore {
     return usualBpmOf(this.lastYear) ?? usualBpmOf(this.allYears);
   }
 
-  /** The shortest range within a year that shows a change, else the shortest with a verdict. */
+  /** The shortest range within a year that shows a change, else the shortest that is steady, else the shortest with a verdict. */
   get tellingRange(): TrendRange | null {
-    const changed = RANGES.find((range) => range !== 'all' && this.of(range)?.verdict?.changeSecPerKm);
-    return changed ?? RANGES.find((range) => this.of(range)?.verdict) ?? null;
+    const kindOf = (range: TrendRange) => this.of(range)?.trend.verdict?.kind;
+    const withinYear = (kind: Verdict['kind']) => RANGES.find((range) => range !== 'all' && kindOf(range) === kind);
+    return withinYear('change') ?? withinYear('steady') ?? RANGES.find(kindOf) ?? null;
   }
 
-  /** A change that reaches into the last 3 months. */
-  get takeaway(): Takeaway | null {
-    if (this.dependencies.coverage.whole.isSoFar || !this.of('3months') || !this.tellingRange) return null;
-    const fitness = this.of(this.tellingRange);
-    return fitness?.verdict?.changeSecPerKm ? { kind: 'fitness', bpm: fitness.bpm, verdict: fitness.verdict } : null;
+  /** A verdict that reaches into the last 3 months, and is not too scattered to tell. */
+  get takeaway(): SpeedTakeaway | null {
+    const range = this.of('3months') && this.tellingRange;
+    const fitness = range && this.of(range);
+    const verdict = fitness?.trend.verdict;
+    return range && verdict && verdict.kind !== 'scattered'
+      ? { kind: 'fitness', bpm: fitness.bpm, verdict, range }
+      : null;
   }
 
   private get lastYear(): FitnessRun[] {

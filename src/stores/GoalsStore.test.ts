@@ -99,10 +99,8 @@ describe('a much longer run', () => {
     [16, 10, 12, 8].map((km, index) => daysAgo(10 + index * 5, { distanceM: km * 1000, durationSec: km * 330 }));
   const long = (days, km) => daysAgo(days, { distanceM: km * 1000, durationSec: 7000 });
   async function takeawayOf(entries, unlocked = true) {
-    const { overview } = await appOn('2026-06-24', entries, unlocked);
-    return overview.takeaways
-      .filter(({ kind }) => kind === 'longRun')
-      .map((takeaway) => formatTakeaway(takeaway, 'km'));
+    const { takeaways } = await appOn('2026-06-24', entries, unlocked);
+    return takeaways.all.filter(({ kind }) => kind === 'longRun').map((takeaway) => formatTakeaway(takeaway, 'km'));
   }
 
   test('21 km after at most 16 is 31 % longer', async () => {

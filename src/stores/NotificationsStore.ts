@@ -1,5 +1,5 @@
 import { makeAutoObservable, runInAction } from 'mobx';
-import type { Effort } from '../interfaces/bests';
+import type { NewBest } from '../interfaces/bests';
 import type { NotificationPermission, NotificationsPort } from '../interfaces/notifications';
 import type { Saving } from '../interfaces/problems';
 import { logFailure } from '../modules/basics/failures/failureOf';
@@ -67,7 +67,7 @@ export class NotificationsStore {
   }
 
   /** Shows the notification, if it is wanted and allowed. Never rejects. */
-  async announce(longestFirst: readonly Effort[]): Promise<void> {
+  async announce(longestFirst: readonly NewBest[]): Promise<void> {
     const { port, coverage } = this.dependencies;
     if (!this.isOn) return;
     await this.checkPermission();

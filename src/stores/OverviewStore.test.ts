@@ -43,9 +43,9 @@ describe('this month’s pace', () => {
 
   test('is compared with the three months before, in the chosen unit', async () => {
     const { app } = await install([...runsOn('02', [20, 22, 24, 26, 28], { durationSec: 2400 }), ...earlier, ...june]);
-    expect(about(app, 'Against')).toBe('12 s/km faster this month. Against March, April and May.');
+    expect(about(app, 'this month')).toBe('You’re faster this month. 12 s/km faster than in March, April and May.');
     await app.settings.setUnits('mi');
-    expect(about(app, 'Against')).toContain('19 s/mi faster');
+    expect(about(app, 'this month')).toContain('19 s/mi faster');
   });
 
   test.each([
@@ -53,14 +53,14 @@ describe('this month’s pace', () => {
     ['the months before have three', [...earlier.slice(1), ...june]],
     ['the fourth is a typing error', [...earlier, ...june.slice(1), ...runsOn('06', [20], { durationSec: 341 })]],
   ])('is not compared when %s', async (_, entries) => {
-    expect(about((await install(entries)).app, 'Against')).toBeUndefined();
+    expect(about((await install(entries)).app, 'this month')).toBeUndefined();
   });
 
   test('ends with the month, without a restart', async () => {
     const { phone, app } = await install([...earlier, ...june]);
     phone.nowMs += 7 * DAY;
     await returnToApp(phone, app);
-    expect(about(app, 'Against')).toBeUndefined();
+    expect(about(app, 'this month')).toBeUndefined();
   });
 });
 
@@ -135,7 +135,10 @@ test('no period is compared across the free limit, or with a time before the fir
 
 test('ten runs from 27 December to 5 January speak of December, and not of the three months before', async () => {
   const app = await appOn('2027-01-05T20:00Z', everyMorningBefore('2027-01-06', 10));
-  expect(takeawaysOf(app)).toEqual(['Your pace is steady. Against December.']);
+  expect(takeawaysOf(app)).toEqual([
+    'Your pace is steady. This month matches December.',
+    'Your last 5 runs averaged 5.0 km. As long as the 5 before.',
+  ]);
 });
 
 test('a history that begins within the earlier 28 days is not said to have risen', async () => {

@@ -1,11 +1,8 @@
 import { makeAutoObservable } from 'mobx';
-import type { Bar, PastPeriod, Period, PeriodUnit, Takeaway, Totals } from '../interfaces/analysis';
-import { findTakeaways } from '../modules/manyRuns/takeaways/takeaways';
+import type { Bar, PastPeriod, Period, PeriodUnit, Totals } from '../interfaces/analysis';
 import { barsOf, pastPeriodOf, periodOf, usualBefore } from '../modules/manyRuns/volume/periods';
 import { totalsOf } from '../modules/manyRuns/volume/totals';
 import { isLeftRunning } from '../modules/oneRun/workout/pace';
-import { CoverageStore } from './CoverageStore';
-import { FitnessStore } from './FitnessStore';
 import { kept } from './kept';
 import type { RunsStore } from './RunsStore';
 
@@ -13,18 +10,11 @@ export class OverviewStore {
   periodUnit: PeriodUnit = 'week';
   barUnit: PeriodUnit = 'month';
 
-  constructor(
-    private readonly runs: RunsStore,
-    private readonly coverage: CoverageStore,
-    private readonly fitness: FitnessStore,
-  ) {
-    makeAutoObservable<this, 'runs' | 'coverage' | 'fitness'>(this, {
-      coverage: false,
-      fitness: false,
+  constructor(private readonly runs: RunsStore) {
+    makeAutoObservable<this, 'runs'>(this, {
       runs: false,
       period: kept,
       bars: kept,
-      takeaways: kept,
     });
   }
 
@@ -49,10 +39,6 @@ export class OverviewStore {
   get bars(): Bar[] {
     const { visible, horizon } = this.runs;
     return barsOf(visible, this.barUnit, horizon, horizon.today);
-  }
-
-  get takeaways(): Takeaway[] {
-    return findTakeaways(this.runs.visible, this.coverage.paceSources, this.runs.horizon, this.fitness.takeaway);
   }
 
   get totals(): Totals {

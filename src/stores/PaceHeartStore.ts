@@ -1,7 +1,8 @@
 import { makeAutoObservable } from 'mobx';
 import type { Zone, ZoneTime } from '../interfaces/analysis';
-import type { AbsentMetrics, PaceView } from '../interfaces/trends';
+import type { AbsentMetrics, PaceReason, PaceView } from '../interfaces/trends';
 import { pointsOfRuns } from '../modules/manyRuns/trends/trend';
+import { directionOf } from '../modules/manyRuns/trends/verdict';
 import { sumTimeByBpm } from '../modules/oneRun/heartRate/heartRate';
 import { adjustedPaceSecPerKm, paceSecPerKm } from '../modules/oneRun/workout/pace';
 import { CoverageStore } from './CoverageStore';
@@ -10,6 +11,7 @@ import { kept } from './kept';
 import type { RunsStore } from './RunsStore';
 import type { SettingsStore } from './SettingsStore';
 import type { SummaryStore } from './SummaryStore';
+import { TakeawaysStore } from './TakeawaysStore';
 import { TrendsStore } from './TrendsStore';
 import { ZonesStore } from './ZonesStore';
 
@@ -20,6 +22,7 @@ interface Dependencies {
   readonly summaries: SummaryStore;
   readonly fitness: FitnessStore;
   readonly zones: ZonesStore;
+  readonly takeaways: TakeawaysStore;
 }
 
 export class PaceHeartStore {
@@ -28,15 +31,15 @@ export class PaceHeartStore {
   readonly trends: TrendsStore<'pace' | 'adjustedPace' | 'heartRate'>;
 
   constructor(private readonly dependencies: Dependencies) {
-    const { runs, settings, summaries, fitness } = dependencies;
+    const { runs, settings, summaries, fitness, takeaways } = dependencies;
     this.trends = new TrendsStore(
-      { runs, settings, setting: 'paceHeartRange', leastRange: () => fitness.tellingRange },
+      { runs, settings, setting: 'paceHeartRange', leastRange: () => takeaways.speed?.range ?? fitness.tellingRange },
       {
         pace: () => pointsOfRuns(summaries.paced, paceSecPerKm),
         adjustedPace: () => pointsOfRuns(summaries.paced, adjustedPaceSecPerKm),
         heartRate: () => pointsOfRuns(runs.visible, (run) => (runs.isDoubtful(run) ? null : summaries.avgHrOf(run))),
       },
-      { pace: summaries.kindsOf, adjustedPace: summaries.kindsOf },
+      { pace: summaries.kindsOf, adjustedPace: summaries.kindsOf, heartRate: summaries.kindsOf },
     );
     makeAutoObservable<this, 'dependencies'>(this, {
       dependencies: false,
@@ -48,6 +51,16 @@ export class PaceHeartStore {
   get absent(): AbsentMetrics {
     const absence = this.dependencies.coverage.absenceOf('heartRate');
     return this.trends.absent((metric) => (metric === 'heartRate' ? absence : null));
+  }
+
+  /** Why the pace has changed and fitness has not gone with it. Null where they agree. */
+  get paceReason(): PaceReason | null {
+    const pace = directionOf(this.trends.of(this.view === 'raw' ? 'pace' : 'adjustedPace')?.verdict);
+    const fitness = this.dependencies.fitness.of(this.trends.range)?.trend.verdict;
+    if (pace === 0 || !fitness || directionOf(fitness) === pace) return null;
+    const higherBpm = Math.round(this.trends.of('heartRate')?.verdict?.amount ?? 0);
+    if (Math.sign(higherBpm) !== -pace) return directionOf(fitness) === 0 ? null : 'otherRuns';
+    return higherBpm < 0 ? 'lowerHeartRate' : 'higherHeartRate';
   }
 
   /** Within the range. Null until their limits are set. */

@@ -32,6 +32,7 @@ import { ShoeFormStore } from './ShoeFormStore';
 import { ShoesStore } from './ShoesStore';
 import { SummaryStore } from './SummaryStore';
 import { SyncStore } from './SyncStore';
+import { TakeawaysStore } from './TakeawaysStore';
 import { TrimStore } from './TrimStore';
 import { UnlockStore } from './UnlockStore';
 import { ZonesStore } from './ZonesStore';
@@ -52,6 +53,7 @@ export class RootStore {
   readonly zones: ZonesStore;
   readonly fitness: FitnessStore;
   readonly overview: OverviewStore;
+  readonly takeaways: TakeawaysStore;
   readonly paceHeart: PaceHeartStore;
   readonly form: FormStore;
   readonly bests: BestsStore;
@@ -104,8 +106,17 @@ export class RootStore {
     }));
     const zones = (this.zones = new ZonesStore({ settings, runs, summaries, daily }));
     const fitness = (this.fitness = new FitnessStore({ runs, summaries, coverage }));
-    this.overview = new OverviewStore(runs, coverage, fitness);
-    this.paceHeart = new PaceHeartStore({ coverage, settings, runs, summaries, fitness, zones });
+    this.overview = new OverviewStore(runs);
+    this.takeaways = new TakeawaysStore({ runs, summaries, coverage, fitness, bests });
+    this.paceHeart = new PaceHeartStore({
+      coverage,
+      settings,
+      runs,
+      summaries,
+      fitness,
+      zones,
+      takeaways: this.takeaways,
+    });
     this.form = new FormStore({ coverage, settings, runs, summaries, daily });
     this.habits = new HabitsStore(runs);
     this.shoes = new ShoesStore({ settings, runs, entries });

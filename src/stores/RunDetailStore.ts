@@ -11,7 +11,7 @@ import { logFailure } from '../modules/basics/failures/failureOf';
 import { addTo } from '../modules/basics/maths/addTo';
 import { SingleFlight } from '../modules/basics/tasks/singleFlight';
 import { METRES_PER_UNIT } from '../modules/format/units';
-import { compareWithPeers } from '../modules/manyRuns/takeaways/takeaways';
+import { compareWithPeers } from '../modules/manyRuns/takeaways/peers';
 import { climbOf, shownHills, shownLevel } from '../modules/oneRun/hills/hills';
 import { hasUnmeasuredLaps, lapsOf } from '../modules/oneRun/laps/laps';
 import { sessionOf } from '../modules/oneRun/laps/session';
@@ -113,9 +113,15 @@ export class RunDetailStore {
   }
 
   get comparison(): PeerComparison | null {
-    const { summaries, coverage } = this.dependencies;
-    const { run } = this;
-    return run && summaries.paced.includes(run) ? compareWithPeers(run, coverage.paceSources) : null;
+    const { runs, summaries } = this.dependencies;
+    const { visible, horizon } = runs;
+    if (!this.run || summaries.fairPaceOf(this.run) === null) return null;
+    return compareWithPeers(this.run, {
+      visible,
+      horizon,
+      kindsOf: summaries.kindsOf,
+      paceOf: (run) => summaries.fairPaceOf(run),
+    });
   }
 
   /** Null while too little has been read to give splits, or to say why there are none. */

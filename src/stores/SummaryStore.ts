@@ -4,6 +4,7 @@ import type { Readings } from '../interfaces/pipeline';
 import type { KindsOf, Run } from '../interfaces/run';
 import type { Summary, SummaryRecords } from '../interfaces/summary';
 import { kindsOf } from '../modules/manyRuns/counting/kinds';
+import { fairPaceOf } from '../modules/oneRun/hills/fairPace';
 import { climbOf } from '../modules/oneRun/hills/hills';
 import { isSummarised } from '../modules/oneRun/summary/summarise';
 import { isInflated, isLeftRunning, paceSecPerKm } from '../modules/oneRun/workout/pace';
@@ -80,6 +81,10 @@ export class SummaryStore implements Readings {
   /** Null also where jumps make it too fast to compare, and for a doubtful run. */
   comparablePaceOf(run: Run): number | null {
     return this.isInflated(run) || this.runs.isDoubtful(run) ? null : paceSecPerKm(run);
+  }
+
+  fairPaceOf(run: Run): number | null {
+    return this.runs.isDoubtful(run) || this.isInflated(run) ? null : fairPaceOf(run, this.of(run));
   }
 
   show({ records, failures }: Readings, stoppedBy: Failure | null): void {

@@ -78,6 +78,11 @@ export class TrendsStore<Name extends Metric> {
     return absent;
   }
 
+  /** Without remembering it, as when a takeaway opens its chart. */
+  showRange(range: TrendRange): void {
+    this.chosen = range;
+  }
+
   /** It shows at once. Resolves to the message to show when it was not saved. */
   setRange(range: TrendRange): Saving {
     this.chosen = range;

@@ -34,7 +34,11 @@ const rounded = (value) =>
   JSON.parse(JSON.stringify(value, (_, item) => (typeof item === 'number' ? Number(item.toFixed(4)) : item)));
 
 /** What the changelog names as changed since a release showed it. */
-const WORKED_OUT_ANEW = { '0.1.0': ['takeaways'], '0.2.0': ['takeaways', 'estimatesSec'], '0.3.0': ['takeaways'] };
+const WORKED_OUT_ANEW = {
+  '0.1.0': ['takeaways'],
+  '0.2.0': ['takeaways', 'estimatesSec', 'periods'],
+  '0.3.0': ['takeaways', 'estimatesSec', 'periods'],
+};
 
 const read = (version, name) => JSON.parse(readFileSync(join(RELEASES, version, name), 'utf8'));
 
@@ -124,7 +128,7 @@ test.each(['0.1.0', '0.2.0'])(
     expect(describeTabs(app)).toMatchObject({
       yearOutlookM: some,
       suggestedMaxHr: some,
-      fitness: { bpm: some, changeSecPerKm: some },
+      fitness: { bpm: some, runs: some },
       bests: { mile: { length: 10 } },
       estimatesSec: { '5k': some },
     });

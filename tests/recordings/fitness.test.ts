@@ -1,7 +1,7 @@
 import { median, range, sortBy } from 'ramda';
 import { seededRandom } from '../../history/random';
 import { dayNumberOf } from '../../src/modules/basics/calendar/days';
-import { verdictOf } from '../../src/modules/manyRuns/fitness/verdict';
+import { verdictOf } from '../../src/modules/manyRuns/trends/verdict';
 import { measured, reportOf } from './support';
 
 jest.setTimeout(300_000);
@@ -40,12 +40,7 @@ describe.each([
         ([key]) => key,
         runs.map((run) => [random(), 60_000 / (run.metresPerBeat * bpm)]),
       );
-      return (
-        verdictOf(
-          shuffled.map(([, value], index) => ({ day: runs[index].day, value })),
-          'outdoor',
-        ).changeSecPerKm !== 0
-      );
+      return verdictOf(shuffled.map(([, value], index) => ({ day: runs[index].day, value }))).kind === 'change';
     });
     expect(measured(`${name} shuffles with a change`, changed.length)).toBeLessThanOrEqual(20);
   });

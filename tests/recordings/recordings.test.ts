@@ -25,7 +25,7 @@ test.each([
   ['fit-trails', 102, 864_122, 415_771],
   // Without the 42,544 s of 5314399F, a run of 7 km that was left running. Three of its runs, and one of the next, end standing.
   ['fit-intervals', 356, 1_895_011, 740_004],
-  ['garmin-daily', 18, 104_174, 51_720],
+  ['garmin-daily', 18, 104_173, 51_720],
 ])('%s has %s runs, %s m and %s s, and its splits and zones add up', (name, count, distanceM, durationSec) => {
   const { runCount, totals, months, zonesSec, runs } = reportOf(name);
   expect([runCount, Math.round(totals.distanceM), Math.round(totals.durationSec)]).toEqual([

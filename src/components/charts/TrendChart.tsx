@@ -50,6 +50,7 @@ export function TrendChart({ metric, trend, units, uses24Hours, onOpenRun }: Pro
   const notes = [
     found < 0 && t('Latest'),
     run && formatDistance(run.distanceM, units),
+    trend.aside.has(points[index]) && t('Doesn’t count'),
     scale.isOff(value) && t('Off the scale'),
   ];
   const summary = t('{name} of {points}, {from} to {to}. Typically {typical}, latest {latest}.', {

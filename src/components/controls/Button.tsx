@@ -50,6 +50,18 @@ export const TextButton = ({ variant, ...action }: Action & { variant?: TextVari
   </Touchable>
 );
 
+/** A line of plain text that leads somewhere. */
+export const QuietLink = (action: Action) => (
+  <Touchable {...action}>
+    <Row $spread>
+      <Text variant="callout" tone="secondary">
+        {action.label}
+      </Text>
+      <Icon name="forward" tone="secondary" size={16} />
+    </Row>
+  </Touchable>
+);
+
 /** Back and forward through a row of pages. `go` is given −1 or 1. */
 export const Pager = (props: {
   labels: readonly [string, string];

@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from 'react';
-import { RefreshControl, ScrollView, type ScrollViewProps } from 'react-native';
+import { useState, type ReactNode, type Ref } from 'react';
+import { RefreshControl, ScrollView, type ScrollViewInstance, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled, useTheme } from 'styled-components/native';
 import { Text } from '../text/Text';
@@ -23,10 +23,11 @@ interface Props {
   title?: string;
   action?: ReactNode;
   onRefresh?: () => Promise<void>;
+  scrollRef?: Ref<ScrollViewInstance>;
   children: ReactNode;
 }
 
-export function Screen({ bare, title, action, onRefresh, children }: Props) {
+export function Screen({ bare, title, action, onRefresh, scrollRef, children }: Props) {
   const { space } = useTheme();
   const insets = useSafeAreaInsets();
   const [isLocked, setLocked] = useState(false);
@@ -34,6 +35,7 @@ export function Screen({ bare, title, action, onRefresh, children }: Props) {
   return (
     <Ground style={{ paddingTop: bare === 'bottom' ? 0 : insets.top }}>
       <ScrollView
+        ref={scrollRef}
         testID="screen"
         tabIndex={0}
         scrollEnabled={!isLocked}

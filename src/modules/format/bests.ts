@@ -1,5 +1,5 @@
 import { partition } from 'ramda';
-import type { Effort, NoBestReason, Performance } from '../../interfaces/bests';
+import type { Effort, NewBest, NoBestReason, Performance } from '../../interfaces/bests';
 import type { Coverage } from '../../interfaces/coverage';
 import type { Run } from '../../interfaces/run';
 import type { Units } from '../../interfaces/settings';
@@ -7,7 +7,7 @@ import type { BestDistance } from '../../interfaces/summary';
 import type { Trend } from '../../interfaces/trends';
 import { isWhole, latestOf, soFar } from './coverage';
 import { formatLongMonth } from './dates';
-import { formatClock, formatRoundDistance, paceText } from './measures';
+import { formatClock, formatRoundDistance, inWords, paceMeasure, type Measure } from './measures';
 import { dotted, formatList, sentences, t } from './words';
 
 /** Race distances keep their names in miles too. */
@@ -57,10 +57,15 @@ export function formatRank(rank: number, of: number, coverage: Coverage): string
 }
 
 /** Why an effort may be less exact, or slower, than it looks. */
-export function effortMarks({ run, isEstimate, hasPause, isOfficial }: Performance): string {
+export function effortMarks({ run, isEstimate, hasPause, isOfficial, isDownhill }: Performance): string {
   if (isOfficial) return t('Official');
   if (run.userEntered) return t('Typed in');
-  return dotted(run.isIndoor && t('Treadmill'), isEstimate && t('Estimated'), hasPause && t('With stops'));
+  return dotted(
+    run.isIndoor && t('Treadmill'),
+    isDownhill && t('Downhill'),
+    isEstimate && t('Estimated'),
+    hasPause && t('With stops'),
+  );
 }
 
 const listTimes = (efforts: readonly Effort[]) =>
@@ -70,14 +75,27 @@ const listTimes = (efforts: readonly Effort[]) =>
     ),
   );
 
-export function formatNewBests([longest, ...others]: readonly Effort[], { latestRuns: latest }: Coverage): string {
-  const [distance, time] = [distanceName(longest.distance), formatClock(longest.durationSec)];
+/** "New 5 km best: 23:41.", and what it is the best of. */
+export function formatNewBest(best: NewBest, { latestRuns: latest }: Coverage): string {
+  const [distance, time] = [distanceName(best.distance), formatClock(best.durationSec)];
+  const where = best.run.isIndoor ? 'treadmill' : best.isOutdoorsOnly ? 'outdoors' : 'anywhere';
+  return latest === null
+    ? t(
+        '{where, select, treadmill {New {distance} best, on the treadmill} outdoors {New outdoor {distance} best} other {New {distance} best}}: {time}.',
+        { where, distance, time },
+      )
+    : t(
+        '{where, select, treadmill {Best {distance} of your latest {latest} runs, on the treadmill} outdoors {Best outdoor {distance} of your latest {latest} runs} other {Best {distance} of your latest {latest} runs}}: {time}.',
+        { where, distance, latest, time },
+      );
+}
+
+export function formatNewBests([longest, ...rest]: readonly NewBest[], coverage: Coverage): string {
+  const others = rest.filter(({ isOutdoorsOnly }) => longest.isOutdoorsOnly || !isOutdoorsOnly);
   const [own, elsewhere] = partition(({ run }) => run.id === longest.run.id, others);
   const runs = new Set(elsewhere.map(({ run }) => run.id)).size;
   return sentences(
-    latest === null
-      ? t('New {distance} best: {time}.', { distance, time })
-      : t('Best {distance} of your latest {latest} runs: {time}.', { distance, latest, time }),
+    formatNewBest(longest, coverage),
     own.length > 0 && t('Also {times}.', { times: listTimes(own) }),
     runs > 0 &&
       t('{runs, plural, one {In another run} other {In other runs}}: {times}.', { runs, times: listTimes(elsewhere) }),
@@ -106,11 +124,11 @@ export const formatNoBest = (reason: NoBestReason, coverage: Coverage): string =
     notRun: t('Not run yet'),
   })[reason];
 
-export const formatUntimed = ({ distanceM, durationSec }: Run, units: Units): string =>
-  t('Your {distance} averaged {pace}', {
-    distance: formatRoundDistance(distanceM, units),
-    pace: paceText((durationSec * 1000) / distanceM, units),
-  });
+/** "4:36/km, over 10 km". */
+export const untimedMeasure = ({ distanceM, durationSec }: Run, units: Units): Measure =>
+  inWords(paceMeasure((durationSec * 1000) / distanceM, units), (pace) =>
+    t('{pace}, over {distance}', { pace, distance: formatRoundDistance(distanceM, units) }),
+  );
 
 /** How the best has fallen. Null where the first is not known. */
 export function formatProgress({ points }: Trend, efforts: number, coverage: Coverage): string | null {

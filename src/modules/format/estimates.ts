@@ -3,7 +3,7 @@ import type { Coverage } from '../../interfaces/coverage';
 import type { Units } from '../../interfaces/settings';
 import { distanceName, effortMarks } from './bests';
 import { formatDay } from './dates';
-import { clockMeasure, formatRoundDistance, timeMeasure, type Measure } from './measures';
+import { clockMeasure, formatClock, formatRoundDistance, timeMeasure, type Measure } from './measures';
 import { dotted, t } from './words';
 
 interface Rules {
@@ -14,7 +14,7 @@ interface Rules {
 
 export const formatEstimateMethod = ({ days, weeks }: Rules): string =>
   t(
-    'What you could race, from your strongest effort of 5 km or more in the last {days} days, by Riegel’s formula. The marathon also allows for your last {weeks} weeks, after Vickers and Vertosick.',
+    'From your strongest effort of 5 km or more in the last {days} days, as if on level ground, by Riegel’s formula (1981). The marathon blends Vickers and Vertosick (2016), Tanda (2011) on your last {weeks} weeks, and your fastest marathon of the last 18 months. A little over half of real marathons fall in its range.',
     { days, weeks },
   );
 
@@ -38,7 +38,10 @@ export const raceMeasure = ({ distance, durationSec }: RaceTime): Measure =>
   distance === 'full' ? timeMeasure(durationSec) : clockMeasure(durationSec);
 
 /** The effort that the estimates come from. */
-export function describeSource({ from, isPartOfRun }: RaceEstimates, units: Units): { title: string; note: string } {
+export function describeSource(
+  { from, isPartOfRun, levelSec }: RaceEstimates,
+  units: Units,
+): { title: string; note: string } {
   const runLength = formatRoundDistance(from.run.distanceM, units);
   return {
     title: t('From your {distance}', { distance: from.distance ? distanceName(from.distance) : runLength }),
@@ -46,6 +49,12 @@ export function describeSource({ from, isPartOfRun }: RaceEstimates, units: Unit
       formatDay(from.run.day),
       isPartOfRun && t('Part of a {distance} run', { distance: runLength }),
       effortMarks(from),
+      levelSec !== null && t('{time} on the flat', { time: formatClock(levelSec) }),
     ),
   };
 }
+
+const hoursAndMinutes = (durationSec: number) => formatClock(Math.round(durationSec / 60) * 60).slice(0, -3);
+
+export const formatMarathonRange = ([fastestSec, slowestSec]: readonly [number, number]): string =>
+  t('Likely {from} to {to}', { from: hoursAndMinutes(fastestSec), to: hoursAndMinutes(slowestSec) });

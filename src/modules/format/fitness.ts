@@ -1,9 +1,11 @@
 import type { Coverage } from '../../interfaces/coverage';
 import type { Fitness } from '../../interfaces/fitness';
+import type { Day } from '../../interfaces/run';
 import type { Units } from '../../interfaces/settings';
-import { formatLongMonth } from './dates';
+import type { Verdict } from '../../interfaces/trends';
 import { inWords, paceGapMeasure, paceMeasure, type Measure } from './measures';
-import { sentences, t } from './words';
+import { formatDifference, formatThen } from './trends';
+import { sentences, t, type Answer } from './words';
 
 /** "12 s/km faster". */
 export const paceChange = (changeSecPerKm: number, units: Units): Measure =>
@@ -16,22 +18,35 @@ export function formatWeather(warmerC: number | null): string | null {
   return warmerC > 0 ? t('It was much cooler then.') : t('It was much warmer then.');
 }
 
+export function fitnessAnswer(verdict: Verdict, bpm: number, units: Units, today: Day): Answer {
+  if (verdict.kind === 'scattered')
+    return {
+      headline: t('Too scattered to tell.'),
+      line: t('Your pace at {bpm} bpm varies a lot from run to run.', { bpm }),
+    };
+  const then = formatThen(verdict, today);
+  if (verdict.kind === 'steady')
+    return { headline: t('Your fitness is steady.'), line: t('About as fast at {bpm} bpm as {then}.', { bpm, then }) };
+  const difference = formatDifference('fitness', verdict, units);
+  return {
+    headline: verdict.amount < 0 ? t('You’re getting fitter.') : t('Your fitness has dipped.'),
+    line: sentences(
+      t('{difference} at {bpm} bpm than {then}.', { difference, bpm, then }),
+      formatWeather(verdict.warmerC),
+    ),
+  };
+}
+
 /** The verdict, or the typical pace and what a verdict still needs. */
 export function fitnessHeadline(
-  { bpm, trend, verdict, runsNeeded }: Fitness,
+  { bpm, trend, runsNeeded }: Fitness,
   units: Units,
   coverage: Coverage,
+  today: Day,
 ): { measure: Measure; note: string } {
-  if (verdict) {
-    const measure =
-      verdict.changeSecPerKm === 0 ? [{ value: t('About the same') }] : paceChange(verdict.changeSecPerKm, units);
-    return {
-      measure,
-      note: sentences(
-        t('At {bpm} bpm, against {month}.', { bpm, month: formatLongMonth(verdict.earlier.from) }),
-        formatWeather(verdict.warmerC),
-      ),
-    };
+  if (trend.verdict) {
+    const { headline, line } = fitnessAnswer(trend.verdict, bpm, units, today);
+    return { measure: [{ value: headline }], note: line };
   }
   return {
     measure: inWords(paceMeasure(trend.median, units), (pace) => t('{pace} at {bpm} bpm', { pace, bpm })),

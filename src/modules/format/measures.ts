@@ -74,12 +74,10 @@ const FIGURE = '\uFFFC';
 
 /** A figure within a message, whose other words are set as small as its unit: 39 km ahead. */
 export function inWords(parts: Measure, say: (figure: string) => string): Measure {
-  const [before, after] = say(FIGURE)
-    .split(FIGURE)
-    .map((words) => words.trim());
+  const [before, after] = say(FIGURE).split(FIGURE);
   const last = parts[parts.length - 1];
-  const ending = { ...last, unit: `${last.unit ?? ''} ${after}`.trim() };
-  return [...(before ? [{ value: '', unit: before }] : []), ...parts.slice(0, -1), ending];
+  const ending = { ...last, unit: `${last.unit ?? ''}${after}`.trim() };
+  return [...(before ? [{ value: '', unit: before.trim() }] : []), ...parts.slice(0, -1), ending];
 }
 
 /** To a tenth, without a zero there: 10 km, 7.4 km. */

@@ -43,7 +43,10 @@ export const METRICS: Record<Metric, MetricFormat> = {
   pace: {
     ...asPace,
     name: () => t('Pace'),
-    meaning: () => t('Each dot is a run, and the line is their smoothed trend. Faster is higher.'),
+    meaning: () =>
+      t(
+        'Each dot is a run, and the line is their smoothed trend. Faster is higher. The latest third of the dots is compared with the earliest, and under 2% is steady.',
+      ),
   },
   adjustedPace: {
     ...asPace,
@@ -61,7 +64,7 @@ export const METRICS: Record<Metric, MetricFormat> = {
     name: () => t('Fitness'),
     meaning: () =>
       t(
-        'Your pace at your usual heart rate, from the minutes of even, level running in each run’s first hour. Intervals, and runs straight after another, are left out. The latest third of the runs is compared with the earliest, and a change within chance is “about the same”.',
+        'Your pace at your usual heart rate, from the minutes of even, level running in each run’s first hour. Intervals, and runs straight after another, are left out. The latest third of the runs is compared with the earliest, and under 2% is steady.',
       ),
   },
   vo2max: {

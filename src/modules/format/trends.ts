@@ -1,9 +1,11 @@
 import type { ZoneTime } from '../../interfaces/analysis';
 import type { Coverage } from '../../interfaces/coverage';
+import type { Day } from '../../interfaces/run';
 import type { Units } from '../../interfaces/settings';
-import type { Metric, Trend, TrendPoint, TrendRange } from '../../interfaces/trends';
-import { formatDate, formatLongMonth } from './dates';
-import { inWords, isZero, measureText, type Measure } from './measures';
+import type { Metric, PaceReason, Trend, TrendPoint, TrendRange, Verdict } from '../../interfaces/trends';
+import { addMonths, monthOf } from '../basics/calendar/days';
+import { formatDate, formatLongMonth, formatMonthName, formatShortDate } from './dates';
+import { inWords, measureText, type Measure } from './measures';
 import { METRICS } from './metrics';
 import { dotted, t } from './words';
 
@@ -16,22 +18,44 @@ export const rangeNames = (): Record<TrendRange, string> => ({
 export const typicalMeasure = (metric: Metric, trend: Trend, units: Units): Measure =>
   inWords(METRICS[metric].measureOf(trend.median, units), (figure) => t('{figure} typical', { figure }));
 
-/** How the typical value has changed, or why that cannot be said. */
-export function formatChange(metric: Metric, { range, change }: Trend, units: Units, { latestRuns }: Coverage): string {
-  if (!change)
+/** "in June", for a verdict's earlier side. The year is named only where the month alone could mislead. */
+export function formatThen({ earlierDay, recentDay }: Verdict, today: Day): string {
+  if (monthOf(earlierDay) === monthOf(recentDay)) return t('around {date}', { date: formatShortDate(earlierDay) });
+  const isWithinYear = monthOf(earlierDay) > addMonths(monthOf(today), -11);
+  return t('in {month}', { month: isWithinYear ? formatMonthName(earlierDay, 'long') : formatLongMonth(earlierDay) });
+}
+
+export function formatDifference(metric: Metric, { amount }: Verdict, units: Units): string {
+  const { measureOf, gapOf = measureOf, sayChange } = METRICS[metric];
+  return sayChange(measureText(gapOf(Math.abs(amount), units)), amount > 0);
+}
+
+/** A chart's verdict, or why it has none. */
+export function formatChange(
+  metric: Metric,
+  { verdict }: Trend,
+  units: Units,
+  { latestRuns }: Coverage,
+  today: Day,
+): string {
+  if (!verdict)
     return latestRuns === null
       ? t('Too little yet to show a change')
       : t('Too little to show a change. Older runs are locked.');
-  const { measureOf, gapOf = measureOf, sayChange } = METRICS[metric];
-  const gap = gapOf(Math.abs(change.amount), units);
-  if (isZero(gap)) return t('Steady');
-  const difference = sayChange(measureText(gap), change.amount > 0);
-  if (change.earlier)
-    return t('{difference} than in {month}', { difference, month: formatLongMonth(change.earlier.from) });
-  return range === 'year'
-    ? t('{difference} than the year before', { difference })
-    : t('{difference} than the 3 months before', { difference });
+  if (verdict.kind === 'change')
+    return t('{difference} than {then}', {
+      difference: formatDifference(metric, verdict, units),
+      then: formatThen(verdict, today),
+    });
+  return verdict.kind === 'steady' ? t('Steady') : t('Too scattered to tell a change');
 }
+
+export const formatPaceReason = (reason: PaceReason): string =>
+  ({
+    lowerHeartRate: t('Slower, at a lower heart rate.'),
+    higherHeartRate: t('Faster, at a higher heart rate.'),
+    otherRuns: t('Fitness differs, as it counts only steady running at your usual heart rate.'),
+  })[reason];
 
 export const formatNothingInRange = (metric: Metric, latest: TrendPoint, units: Units): string =>
   t('Nothing since {date}, when it was {figure}.', {

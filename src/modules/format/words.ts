@@ -22,6 +22,12 @@ const compiled = madeOnce(
 /** A whole ICU message, whose English text is its id. `npm run words` extracts these calls into the catalogue. */
 export const t = (message: string, values?: Values): string => compiled(message).format(values) as string;
 
+/** The answer first, then one line of evidence. */
+export interface Answer {
+  readonly headline: string;
+  readonly line: string;
+}
+
 export interface Span {
   readonly text: string;
   readonly isStrong: boolean;

@@ -1,13 +1,15 @@
 import { observer } from 'mobx-react';
-import { Button, IconButton, TextButton } from '../../components/controls/Button';
+import { Button, IconButton, QuietLink } from '../../components/controls/Button';
 import { ListRow } from '../../components/controls/ListRow';
 import { Card } from '../../components/layout/Card';
 import { Column, Fill, Row } from '../../components/layout/flex';
 import { Fold } from '../../components/layout/Fold';
 import { Rows } from '../../components/layout/Rows';
 import type { BestStanding } from '../../interfaces/bests';
-import { distanceTitle, formatNoBest, formatUntimed } from '../../modules/format/bests';
+import type { Run } from '../../interfaces/run';
+import { distanceTitle, formatNoBest, untimedMeasure } from '../../modules/format/bests';
 import { soFar } from '../../modules/format/coverage';
+import { formatDate } from '../../modules/format/dates';
 import { formatClock, formatRuns } from '../../modules/format/measures';
 import { t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
@@ -32,32 +34,37 @@ const BestRow = observer(function BestRow({
   const stack = useStack();
   const openRun = useOpenRun();
   const title = distanceTitle(distance);
+  const hasBest = typeof best !== 'string';
+  const beneath = (label: string, run: Run) => <QuietLink label={label} onPress={() => openRun(run)} />;
   return (
-    <Column>
-      {typeof best === 'string' ? (
-        <ListRow title={title} tone="secondary" values={[formatNoBest(best, coverage.whole)]} />
-      ) : (
-        <Row $gap="xs">
-          <Fill>
+    <Column $gap="xs">
+      <Row $gap="xs">
+        <Fill>
+          {untimed ? (
+            <ListRow
+              caption={title}
+              title={untimedMeasure(untimed, units)}
+              note={untimed.isIndoor ? t('Treadmill') : undefined}
+              values={[formatDate(untimed.day)]}
+              hidesChevron={hasBest}
+              onPress={() => openRun(untimed)}
+            />
+          ) : hasBest ? (
             <EffortItem effort={best} caption={title} tone="best" hidesChevron />
-          </Fill>
+          ) : (
+            <ListRow title={title} tone="secondary" values={[formatNoBest(best, coverage.whole)]} />
+          )}
+        </Fill>
+        {hasBest && (
           <IconButton
             icon="list"
             label={t('Top ten: {title}', { title })}
             onPress={() => stack.navigate('Distance', { distance })}
           />
-        </Row>
-      )}
-      {outdoor && (
-        <TextButton
-          variant="callout"
-          label={t('Outdoors: {time}', { time: formatClock(outdoor.durationSec) })}
-          onPress={() => openRun(outdoor.run)}
-        />
-      )}
-      {untimed && (
-        <TextButton variant="callout" label={formatUntimed(untimed, units)} onPress={() => openRun(untimed)} />
-      )}
+        )}
+      </Row>
+      {untimed && hasBest && beneath(t('Fastest timed: {time}', { time: formatClock(best.durationSec) }), best.run)}
+      {outdoor && beneath(t('Outdoors: {time}', { time: formatClock(outdoor.durationSec) }), outdoor.run)}
     </Column>
   );
 });

@@ -30,12 +30,13 @@ export const DistancePage = observer(function DistancePage({ route }: PageProps<
       </Screen>
     );
   }
-  const note = formatProgress(progression, top.length, whole);
+  const hasMedal = bests.heldBy(top[0].run).includes(distance);
+  const note = hasMedal ? formatProgress(progression, top.length, whole) : t('You averaged faster in a longer run.');
   return (
     <Screen bare="bottom">
       <LimitBanner />
-      <Card title={soFar(t('Best'), whole)} info={METRICS.time.meaning()}>
-        <Headline tone="best" measure={clockMeasure(top[0].durationSec)} note={note} />
+      <Card title={soFar(hasMedal ? t('Best') : t('Fastest timed'), whole)} info={METRICS.time.meaning()}>
+        <Headline tone={hasMedal ? 'best' : undefined} measure={clockMeasure(top[0].durationSec)} note={note} />
         <RunTrendChart metric="time" trend={progression} />
       </Card>
       <Card title={soFar(t('Top ten'), whole)}>
@@ -45,7 +46,7 @@ export const DistancePage = observer(function DistancePage({ route }: PageProps<
               key={effort.run.id}
               effort={effort}
               caption={ordinal(index + 1)}
-              tone={index === 0 ? 'best' : undefined}
+              tone={index === 0 && hasMedal ? 'best' : undefined}
             />
           ))}
         </Rows>

@@ -8,11 +8,12 @@ import { soFar } from '../../modules/format/coverage';
 import {
   describeSource,
   formatEstimateMethod,
+  formatMarathonRange,
   formatNoEstimates,
   formatNoMarathon,
   raceMeasure,
 } from '../../modules/format/estimates';
-import { formatClock, measureText, paceMeasure } from '../../modules/format/measures';
+import { formatClock, paceText } from '../../modules/format/measures';
 import { t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 import { useOpenRun } from '../navigation';
@@ -33,7 +34,10 @@ export const EstimatesCard = observer(function EstimatesCard() {
             figures={estimates.times.map((time) => ({
               label: distanceTitle(time.distance),
               measure: raceMeasure(time),
-              note: measureText(paceMeasure(runs.paceOf(time), units)),
+              note:
+                time.distance === 'full' && estimates.marathonRangeSec
+                  ? formatMarathonRange(estimates.marathonRangeSec)
+                  : paceText(runs.paceOf(time), units),
             }))}
           />
           <Readout

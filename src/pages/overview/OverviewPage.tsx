@@ -1,4 +1,6 @@
 import { observer } from 'mobx-react';
+import { useRef } from 'react';
+import { View, type ScrollViewInstance } from 'react-native';
 import { IconButton, TextButton } from '../../components/controls/Button';
 import { Card, Corner } from '../../components/layout/Card';
 import { Rows } from '../../components/layout/Rows';
@@ -35,16 +37,21 @@ const LatestRun = observer(function LatestRun() {
 });
 
 export function OverviewPage() {
+  const scroll = useRef<ScrollViewInstance>(null);
+  const distanceTop = useRef(0);
   const stack = useStack();
   return (
     <RunsScreen
       title={t('Overview')}
+      scrollRef={scroll}
       action={<IconButton icon="gear" label={t('Settings')} onPress={() => stack.navigate('Settings')} />}
     >
       <PeriodCard />
       <LatestRun />
-      <TakeawaysCard />
-      <DistanceCard />
+      <TakeawaysCard onShowDistance={() => scroll.current?.scrollTo({ y: distanceTop.current })} />
+      <View onLayout={({ nativeEvent }) => (distanceTop.current = nativeEvent.layout.y)}>
+        <DistanceCard />
+      </View>
       <TotalsCard />
     </RunsScreen>
   );

@@ -1,3 +1,5 @@
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react';
 import { Fragment } from 'react';
 import { Touchable } from '../../components/controls/Touchable';
@@ -10,45 +12,63 @@ import type { Takeaway } from '../../interfaces/analysis';
 import { takeawayAnswer } from '../../modules/format/takeaways';
 import { sentences, t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
-import { useOpenRun } from '../navigation';
+import { useOpenRun, type TabScreens } from '../navigation';
 
 const TONES: Record<Takeaway['kind'], Tone> = {
   fitness: 'fitness',
-  longRun: 'distance',
   monthPace: 'pace',
-  distance: 'distance',
+  pace: 'pace',
+  weeks: 'distance',
+  lengths: 'distance',
+  best: 'best',
+  longRun: 'distance',
+  streak: 'distance',
 };
 
-const TakeawayLine = observer(function TakeawayLine({ takeaway }: { takeaway: Takeaway }) {
-  const { units } = useStores().settings;
+interface Props {
+  /** Brings the Distance card into view. */
+  onShowDistance: () => void;
+}
+
+const TakeawayLine = observer(function TakeawayLine({ takeaway, onShowDistance }: Props & { takeaway: Takeaway }) {
+  const { settings, calendar, paceHeart, overview } = useStores();
   const openRun = useOpenRun();
-  const { headline, line } = takeawayAnswer(takeaway, units);
-  const sentence = (
-    <Column>
-      <Text variant="headline" tone={TONES[takeaway.kind]}>{`${headline} `}</Text>
-      <Text variant="callout">{line}</Text>
-    </Column>
-  );
-  if (takeaway.kind !== 'longRun') return sentence;
+  const tabs = useNavigation<BottomTabNavigationProp<TabScreens>>();
+  const { headline, line } = takeawayAnswer(takeaway, settings.units, calendar.today);
+  function open() {
+    if (takeaway.kind === 'longRun') return openRun(takeaway.run);
+    if (takeaway.kind === 'best') return openRun(takeaway.best.run);
+    if (takeaway.kind === 'streak') return tabs.navigate('Habits');
+    if (!('range' in takeaway)) {
+      overview.setBarUnit('week');
+      return onShowDistance();
+    }
+    paceHeart.setView('raw');
+    paceHeart.trends.showRange(takeaway.range);
+    tabs.navigate('PaceHeart');
+  }
   return (
-    <Touchable label={sentences(headline, line)} onPress={() => openRun(takeaway.run)}>
+    <Touchable label={sentences(headline, line)} onPress={open}>
       <Row $spread>
-        {sentence}
+        <Column>
+          <Text variant="headline" tone={TONES[takeaway.kind]}>{`${headline} `}</Text>
+          <Text variant="callout">{line}</Text>
+        </Column>
         <Icon name="forward" tone="secondary" size={16} />
       </Row>
     </Touchable>
   );
 });
 
-export const TakeawaysCard = observer(function TakeawaysCard() {
-  const { takeaways } = useStores().overview;
+export const TakeawaysCard = observer(function TakeawaysCard(props: Props) {
+  const takeaways = useStores().takeaways.all;
   if (takeaways.length === 0) return null;
   return (
     <Card title={t('Takeaways')}>
       {takeaways.map((takeaway, index) => (
         <Fragment key={takeaway.kind}>
           {index > 0 && <Separator />}
-          <TakeawayLine takeaway={takeaway} />
+          <TakeawayLine takeaway={takeaway} {...props} />
         </Fragment>
       ))}
     </Card>

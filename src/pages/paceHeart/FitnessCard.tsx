@@ -19,7 +19,11 @@ export const FitnessCard = observer(function FitnessCard() {
     <Card title={name()} info={meaning()} aside={fitness && <SoFar />}>
       {fitness ? (
         <>
-          <Headline tone="fitness" {...fitnessHeadline(fitness, stores.settings.units, coverage)} />
+          <Headline
+            tone="fitness"
+            variant="title"
+            {...fitnessHeadline(fitness, stores.settings.units, coverage, stores.calendar.today)}
+          />
           <RunTrendChart metric="fitness" trend={fitness.trend} />
         </>
       ) : (

@@ -2,7 +2,9 @@ import { observer } from 'mobx-react';
 import { Segmented } from '../../components/controls/Segmented';
 import { Card } from '../../components/layout/Card';
 import { Hint } from '../../components/text/messages';
-import { t } from '../../modules/format/words';
+import { formatTakeaway } from '../../modules/format/takeaways';
+import { formatPaceReason } from '../../modules/format/trends';
+import { sentences, t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 import { WhyMissing } from '../parts/NoRuns';
 import { PassStatus } from '../parts/PassStatus';
@@ -14,7 +16,14 @@ import { ZonesCard } from './ZonesCard';
 const paceViews = () => ({ raw: t('Raw'), adjusted: t('Length-adjusted') });
 
 const PaceCard = observer(function PaceCard() {
-  const { paceHeart } = useStores();
+  const { paceHeart, takeaways, settings, calendar } = useStores();
+  const { speed } = takeaways;
+  const { paceReason } = paceHeart;
+  const isOfMonth = speed?.kind === 'monthPace' && speed.range === paceHeart.trends.range && paceHeart.view === 'raw';
+  const remark = sentences(
+    paceReason && formatPaceReason(paceReason),
+    isOfMonth && formatTakeaway(speed, settings.units, calendar.today),
+  );
   if (!paceHeart.trends.latestOf('pace')) {
     return (
       <Card title={t('Pace')}>
@@ -25,7 +34,12 @@ const PaceCard = observer(function PaceCard() {
     );
   }
   return (
-    <TrendCard trends={paceHeart.trends} metric={paceHeart.view === 'raw' ? 'pace' : 'adjustedPace'} title={t('Pace')}>
+    <TrendCard
+      trends={paceHeart.trends}
+      metric={paceHeart.view === 'raw' ? 'pace' : 'adjustedPace'}
+      title={t('Pace')}
+      remark={remark}
+    >
       <Segmented
         label={t('Kind of pace')}
         options={paceViews()}

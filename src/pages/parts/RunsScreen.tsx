@@ -1,5 +1,6 @@
 import { observer } from 'mobx-react';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
+import type { ScrollViewInstance } from 'react-native';
 import { UnlockBanner } from '../../components/feedback/UnlockBanner';
 import { Screen } from '../../components/layout/Screen';
 import { useStores } from '../../stores/useStores';
@@ -16,6 +17,7 @@ interface Props {
   /** Shown above the empty state. */
   withoutRuns?: ReactNode;
   footer?: ReactNode;
+  scrollRef?: Ref<ScrollViewInstance>;
 }
 
 export const LimitBanner = observer(function LimitBanner() {
@@ -30,10 +32,17 @@ export const LimitBanner = observer(function LimitBanner() {
 });
 
 /** A tab: it refreshes when pulled, and says which runs it covers. */
-export const RunsScreen = observer(function RunsScreen({ title, action, children, withoutRuns, footer }: Props) {
+export const RunsScreen = observer(function RunsScreen({
+  title,
+  action,
+  children,
+  withoutRuns,
+  footer,
+  scrollRef,
+}: Props) {
   const { runs, pipeline } = useStores();
   return (
-    <Screen bare="top" title={title} action={action} onRefresh={() => pipeline.retry()}>
+    <Screen bare="top" title={title} action={action} scrollRef={scrollRef} onRefresh={() => pipeline.retry()}>
       <EntriesNotice />
       {runs.listed.length === 0 ? (
         <>

@@ -7,6 +7,7 @@ import { Card } from '../../components/layout/Card';
 import { Rows } from '../../components/layout/Rows';
 import { Headline } from '../../components/text/Figure';
 import { Hint } from '../../components/text/messages';
+import { Text } from '../../components/text/Text';
 import { toneOf } from '../../components/theme';
 import type { AbsentMetrics, Metric, Trend } from '../../interfaces/trends';
 import { formatAbsence } from '../../modules/format/coverage';
@@ -59,13 +60,15 @@ interface Props<Name extends Metric> {
   title?: string;
   /** Its values do not come from the pass. */
   isDaily?: boolean;
+  /** Beneath the verdict. */
+  remark?: string | null;
   /** Above the headline. */
   children?: ReactNode;
 }
 
 /** One metric over the tab's range. Without any value it is left to `EmptyMetrics`. */
 export const TrendCard = observer(function TrendCard<Name extends Metric>(props: Props<Name>) {
-  const { trends, metric, isDaily, children } = props;
+  const { trends, metric, isDaily, remark, children } = props;
   const stores = useStores();
   const { units } = stores.settings;
   const { name, meaning } = METRICS[metric];
@@ -82,8 +85,9 @@ export const TrendCard = observer(function TrendCard<Name extends Metric>(props:
           <Headline
             measure={typicalMeasure(metric, trend, units)}
             tone={toneOf(metric)}
-            note={formatChange(metric, trend, units, coverage)}
+            note={formatChange(metric, trend, units, coverage, stores.calendar.today)}
           />
+          {remark ? <Text variant="callout">{remark}</Text> : null}
           <RunTrendChart metric={metric} trend={trend} />
         </>
       ) : (

@@ -43,7 +43,7 @@ function RouteOutline({ run, units }: { run: Run; units: Units }) {
 }
 
 const PaceOnRoute = observer(function PaceOnRoute({ route }: { route: Route }) {
-  const { routes, settings, coverage } = useStores();
+  const { routes, settings, coverage, calendar } = useStores();
   const trend = routes.paceTrendOf(route);
   return (
     trend && (
@@ -51,7 +51,7 @@ const PaceOnRoute = observer(function PaceOnRoute({ route }: { route: Route }) {
         <Headline
           tone="pace"
           measure={typicalMeasure('pace', trend, settings.units)}
-          note={formatChange('pace', trend, settings.units, coverage.whole)}
+          note={formatChange('pace', trend, settings.units, coverage.whole, calendar.today)}
         />
         <RunTrendChart metric="pace" trend={trend} />
       </Card>

@@ -25,7 +25,7 @@ export const EffortsCard = observer(function EffortsCard({ run }: { run: Run }) 
             key={effort.distance}
             caption={distanceTitle(effort.distance)}
             title={clockMeasure(effort.durationSec)}
-            tone={effort.rank === 1 ? 'best' : undefined}
+            tone={bests.heldBy(run).includes(effort.distance) ? 'best' : undefined}
             note={effortMarks(effort)}
             values={[formatRank(effort.rank, effort.of, coverage.whole)]}
             onPress={() => stack.navigate('Distance', { distance: effort.distance })}

@@ -1,4 +1,4 @@
-import type { Effort } from '../../interfaces/bests';
+import type { NewBest } from '../../interfaces/bests';
 import type { EntriesChange } from '../../interfaces/entries';
 import { logFailure } from '../../modules/basics/failures/failureOf';
 import { judgeArrivals } from '../../modules/pipeline/announcing/judgeArrivals';
@@ -41,7 +41,7 @@ export class EntryStages {
   /** Resolves to whether there was a new best. */
   async announce(): Promise<boolean> {
     const { ports, cache, runs, entries, summaries, notifications } = this.parts;
-    let bests: readonly Effort[] = [];
+    let bests: readonly NewBest[] = [];
     await this.attempt('looking for new bests', async (save) => {
       const [remembered, syncState] = [await ports.remembered.load(), await cache.runs.state()];
       const verdict = judgeArrivals({

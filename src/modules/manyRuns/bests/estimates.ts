@@ -1,11 +1,19 @@
-import { sortBy } from 'ramda';
-import type { Effort, Performance, RaceEstimates, RaceTime } from '../../../interfaces/bests';
-import type { Day, Run } from '../../../interfaces/run';
-import { addDays } from '../../basics/calendar/days';
+import { mean, sortBy } from 'ramda';
+import type { Horizon } from '../../../interfaces/analysis';
+import type { Performance, RaceEstimates, RaceTime } from '../../../interfaces/bests';
+import type { Day, Run, TimedDistance } from '../../../interfaces/run';
+import type { Summary } from '../../../interfaces/summary';
+import { addDays, addMonths, monthOf, sameDayIn } from '../../basics/calendar/days';
 import { METRES_PER_UNIT } from '../../format/units';
+import { officialOf } from '../../oneRun/corrections/official';
 import { DISTANCES_M } from '../../oneRun/efforts/distances';
 import { WHOLE_RUN_TOLERANCE, wholeRunTime } from '../../oneRun/efforts/efforts';
+import { fairPaceOf } from '../../oneRun/hills/fairPace';
+import { climbOf, isHilly } from '../../oneRun/hills/hills';
 import { equivalentSec } from '../../oneRun/workout/pace';
+import { runsWithin, totalsOf } from '../volume/totals';
+import { recentWeeks } from '../volume/weeklyMean';
+import { effortsOfRun } from './rankings';
 
 export const ESTIMATE_DAYS = 90;
 /** Shorter runs say little of a marathon. */
@@ -13,48 +21,111 @@ export const MIN_LONG_RUN_M = 18_000;
 
 export const firstEstimateDay = (today: Day): Day => addDays(today, 1 - ESTIMATE_DAYS);
 
-/** Of the last 90 days, without the runs that set no best. */
+/** A marathon of this time still says something of the next. */
+const MARATHON_MONTHS = 18;
+
+/** A marathon as a watch measures it, which may be 5 % long. */
+const MARATHON_M = { least: 41_900, most: 44_300 };
+
+const MARATHON_RANGE = [0.94, 1.12];
+
 export interface EstimateSources {
-  readonly efforts: readonly Effort[];
-  /** The runs without a curve. */
-  readonly untimed: readonly Run[];
-  readonly longestM: number;
-  readonly weeklyM: number;
+  /** Newest first, without the runs that set no best. */
+  readonly eligible: readonly Run[];
+  /** Newest first. */
+  readonly visible: readonly Run[];
+  readonly summaryOf: (run: Run) => Summary | null;
+  readonly horizon: Horizon;
 }
 
-const asWhole = (run: Run): Performance => ({
-  run,
-  distance: null,
-  distanceM: run.distanceM,
-  isEstimate: true,
-  ...wholeRunTime(run),
+interface Candidate {
+  readonly from: Performance;
+  readonly levelSec: number | null;
+}
+
+const onTheLevel = ({ from, levelSec }: Candidate): TimedDistance => ({
+  distanceM: from.distanceM,
+  durationSec: levelSec ?? from.durationSec,
 });
 
-/** Midway between Riegel's time and model 1 of Vickers and Vertosick (2016), which allows for the weekly distance. */
-function marathonSec(from: Performance, weeklyM: number): number {
-  const { full } = DISTANCES_M;
-  const riegelSpeed = full / (from.durationSec * (full / from.distanceM) ** 1.07);
-  const modelSpeed = 0.16018617 + 0.83076202 * riegelSpeed + 0.006423826 * (weeklyM / METRES_PER_UNIT.mi);
-  return (equivalentSec(from, full) + full / modelSpeed) / 2;
+/** Its efforts, and without a curve the whole run. A hilly run's count only by their time on the level. */
+function candidatesOf(run: Run, summary: Summary | null): Candidate[] {
+  if (!summary) return [];
+  const whole: Performance = { run, distance: null, distanceM: run.distanceM, isEstimate: true, ...wholeRunTime(run) };
+  const isOfficial = officialOf(run) !== null;
+  const performances = [...effortsOfRun(run, summary), ...(summary.effortBasis === null && !isOfficial ? [whole] : [])];
+  return performances
+    .map((from) => ({ from, levelSec: (from.distance && summary.levelEffortsSec[from.distance]) ?? null }))
+    .filter(({ levelSec }) => levelSec !== null || !isHilly(run, climbOf(run, summary)));
 }
 
-/** All from the one performance of 5 km or more that gives the fastest 10 km, outdoors if there is one. */
-export function raceEstimates({ efforts, untimed, longestM, weeklyM }: EstimateSources): RaceEstimates | null {
-  const all = [...efforts, ...untimed.map(asWhole)].filter(({ distanceM }) => distanceM >= DISTANCES_M['5k']);
-  const outdoors = all.filter(({ run }) => !run.isIndoor);
-  const from = sortBy((each) => equivalentSec(each, DISTANCES_M['10k']), outdoors.length > 0 ? outdoors : all).at(0);
-  if (!from) return null;
+/** Model 1 of Vickers and Vertosick (2016). */
+function vickersSec(from: TimedDistance, weeklyM: number): number {
+  const { full } = DISTANCES_M;
+  const riegelSpeed = full / (from.durationSec * (full / from.distanceM) ** 1.07);
+  return full / (0.16018617 + 0.83076202 * riegelSpeed + 0.006423826 * (weeklyM / METRES_PER_UNIT.mi));
+}
+
+/** Tanda (2011). */
+const tandaSec = (weeklyM: number, trainingSecPerKm: number) =>
+  ((17.1 + 140 * Math.exp((-0.0053 * weeklyM) / 1000) + 0.55 * trainingSecPerKm) * DISTANCES_M.full) / 1000;
+
+/** Time over distance of the runs that are not hilly, or without any, by their fair pace. */
+function trainingPaceOf(runs: readonly Run[], summaryOf: EstimateSources['summaryOf']): number | null {
+  const flat = totalsOf(runs.filter((run) => !isHilly(run, climbOf(run, summaryOf(run)))));
+  if (flat.runs > 0) return (flat.durationSec * 1000) / flat.distanceM;
+  const fair = runs.flatMap((run) => fairPaceOf(run, summaryOf(run)) ?? []);
+  return fair.length > 0 ? mean(fair) : null;
+}
+
+function marathonSec(from: TimedDistance, { eligible, visible, summaryOf, horizon }: EstimateSources): number {
+  const { today } = horizon;
+  // A history without a whole week has only its last days to go by.
+  const weeks = recentWeeks(horizon) ?? { from: addDays(today, -6), to: today, weeks: 1 };
+  const weeklyM = totalsOf(runsWithin(visible, weeks)).distanceM / weeks.weeks;
+  const trainingPace = trainingPaceOf(runsWithin(eligible, weeks), summaryOf);
+  const fastestSince = (day: Day) =>
+    Math.min(
+      ...runsWithin(eligible, { from: day, to: today })
+        .filter(({ distanceM }) => distanceM >= MARATHON_M.least && distanceM <= MARATHON_M.most)
+        .map((run) => (officialOf(run) ?? run).durationSec),
+    );
+  const timesSec = [
+    vickersSec(from, weeklyM),
+    trainingPace === null ? Infinity : tandaSec(weeklyM, trainingPace),
+    fastestSince(sameDayIn(addMonths(monthOf(today), -MARATHON_MONTHS), today)),
+  ].filter(Number.isFinite);
+  // Easy training can make the blend faster than two halves, which no marathon is.
+  const blendSec = Math.max(Math.exp(mean(timesSec.map(Math.log))), 2 * equivalentSec(from, DISTANCES_M.half));
+  return Math.min(blendSec, fastestSince(firstEstimateDay(today)));
+}
+
+/** From the one performance of 5 km or more whose time on the level gives the fastest 10 km, outdoors if there is one. */
+export function raceEstimates(sources: EstimateSources): RaceEstimates | null {
+  const { today } = sources.horizon;
+  const recent = runsWithin(sources.eligible, { from: firstEstimateDay(today), to: addDays(today, 1) });
+  const all = recent
+    .flatMap((run) => candidatesOf(run, sources.summaryOf(run)))
+    .filter(({ from }) => from.distanceM >= DISTANCES_M['5k']);
+  const outdoors = all.filter(({ from }) => !from.run.isIndoor);
+  const best = sortBy(
+    (each) => equivalentSec(onTheLevel(each), DISTANCES_M['10k']),
+    outdoors.length > 0 ? outdoors : all,
+  ).at(0);
+  if (!best) return null;
 
   const times = (['5k', '10k', 'half'] as const).map((distance): RaceTime => {
     const distanceM = DISTANCES_M[distance];
-    return { distance, distanceM, durationSec: equivalentSec(from, distanceM) };
+    return { distance, distanceM, durationSec: equivalentSec(onTheLevel(best), distanceM) };
   });
-  if (longestM >= MIN_LONG_RUN_M) {
-    // The model knows neither a marathon that was just run, nor that one takes longer than two halves.
-    const runSecs = outdoors.filter(({ distance }) => distance === 'full').map(({ durationSec }) => durationSec);
-    const twoHalvesSec = 2 * equivalentSec(from, DISTANCES_M.half);
-    const durationSec = Math.max(twoHalvesSec, Math.min(marathonSec(from, weeklyM), ...runSecs));
-    times.push({ distance: 'full', distanceM: DISTANCES_M.full, durationSec });
-  }
-  return { from, isPartOfRun: from.run.distanceM > from.distanceM * (1 + WHOLE_RUN_TOLERANCE), times };
+  const fullSec = recent.some(({ distanceM }) => distanceM >= MIN_LONG_RUN_M)
+    ? marathonSec(onTheLevel(best), sources)
+    : null;
+  if (fullSec) times.push({ distance: 'full', distanceM: DISTANCES_M.full, durationSec: fullSec });
+  return {
+    ...best,
+    isPartOfRun: best.from.run.distanceM > best.from.distanceM * (1 + WHOLE_RUN_TOLERANCE),
+    times,
+    marathonRangeSec: fullSec ? [fullSec * MARATHON_RANGE[0], fullSec * MARATHON_RANGE[1]] : null,
+  };
 }

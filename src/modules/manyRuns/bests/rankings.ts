@@ -16,6 +16,7 @@ function effortOf(run: Run, distance: BestDistance, summary?: Summary | null): E
     durationSec,
     isEstimate: summary.estimatedEfforts.includes(distance),
     hasPause: summary.pausedEfforts.includes(distance),
+    isDownhill: summary.downhillEfforts.includes(distance),
     isOfficial: officialOf(run)?.distance === distance,
   };
 }

@@ -3,6 +3,7 @@ import type { Run, TimedDistance } from '../../../interfaces/run';
 import type { Summary, SummaryRecords } from '../../../interfaces/summary';
 import { BEST_DISTANCES } from '../../oneRun/efforts/distances';
 import { WHOLE_RUN_TOLERANCE } from '../../oneRun/efforts/efforts';
+import { hasPace, isInflated } from '../../oneRun/workout/pace';
 
 interface Sources {
   /** Also those of runs that are left out. */
@@ -20,6 +21,14 @@ interface Sources {
 const secPerM = ({ distanceM, durationSec }: TimedDistance) => durationSec / distanceM;
 
 const isUntimed = (summary?: Summary | null) => summary?.effortBasis === null && !summary.beatsWorldBest;
+
+/** A longer run without a curve averaged faster than this, so the runner has been faster than it. */
+export const outpaces = (run: Run, summary: Summary | null | undefined, best: TimedDistance): boolean =>
+  run.distanceM > best.distanceM * (1 + WHOLE_RUN_TOLERANCE) &&
+  secPerM(run) < secPerM(best) &&
+  isUntimed(summary) &&
+  hasPace(run) &&
+  !isInflated(run, summary?.lostM ?? 0);
 
 /** The runs that have only their average to show, fastest first. `paced` are those whose pace can be compared. */
 export const untimedRuns = (paced: readonly Run[], records: SummaryRecords): Run[] =>

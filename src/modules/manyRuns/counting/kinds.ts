@@ -23,14 +23,13 @@ export function kindsOf(run: Run, summary: Summary | null, runs: Pick<RunLog, 'e
   return kinds.filter((kind) => kind !== false);
 }
 
-/** Races, intervals and hills are left out, and then the treadmill or the outdoors, whichever has fewer runs. */
-export function likeWithLike(runs: readonly Run[], kindsOfRun: KindsOf): Likeness {
+/** Races, intervals and hills are left out, and then the treadmill or the outdoors, whichever has fewer runs. Null where too few are left. */
+export function likeWithLike(runs: readonly Run[], kindsOfRun: KindsOf): Likeness | null {
   const isPlain = (run: Run) => kindsOfRun(run).every((kind) => kind === 'treadmill');
   const plain = runs.filter(isPlain);
   const indoorCount = plain.filter((run) => run.isIndoor).length;
   const isIndoors = indoorCount > plain.length / 2;
-  if ((isIndoors ? indoorCount : plain.length - indoorCount) < MIN_RUNS_PER_WINDOW)
-    return { isAlike: () => true, setAside: [] };
+  if ((isIndoors ? indoorCount : plain.length - indoorCount) < MIN_RUNS_PER_WINDOW) return null;
 
   const isAlike = (run: Run) => run.isIndoor === isIndoors && isPlain(run);
   const whyAside = (run: Run): SetAside => kindsOfRun(run)[0] ?? 'outdoor';

@@ -1,5 +1,5 @@
 import type { DailyKind, DailyReading, DailySample, DayValue } from '../../../interfaces/daily';
-import type { Day, DayRange, Month } from '../../../interfaces/run';
+import type { Day, Month } from '../../../interfaces/run';
 import { monthOf } from '../../basics/calendar/days';
 import { localTimeOnPhone } from '../../basics/calendar/timeZones';
 
@@ -28,27 +28,25 @@ export function importReading(kind: DailyKind, sample: DailySample, phoneZone: s
 
 type DaySums = Map<Day, { sum: number; count: number }>;
 
-/** The source with the most days, between those that had ended when it began and those that take over when it ends. */
-function daysOfMonth(sources: ReadonlyMap<string, DaySums>, lives: ReadonlyMap<string, DayRange>): DayValue[] {
+/** The source with the most days. The others fill the days before its first reading, and after its last. */
+function daysOfMonth(sources: ReadonlyMap<string, DaySums>): DayValue[] {
   const ranked = [...sources].sort(([a, aDays], [b, bDays]) => bDays.size - aDays.size || (a < b ? -1 : 1));
-  let values: DayValue[] = [];
-  let taken: DayRange | null = null;
-  for (const [sourceId, days] of ranked) {
-    const { from, to }: DayRange = lives.get(sourceId) ?? { from: '', to: '' };
-    const own = [...days].map(([day, { sum, count }]) => ({ day, value: sum / count }));
-    const span: DayRange = taken ?? { from, to };
-    if (!taken) values = own;
-    else if (to <= span.from) values = [...own.filter(({ day }) => day < span.from), ...values];
-    else values = [...values, ...own.filter(({ day }) => day > span.to)];
-    taken = { from: to <= span.from ? from : span.from, to: to > span.to ? to : span.to };
-  }
-  return values;
+  const [main, ...others] = ranked.map(([, days]) =>
+    [...days].map(([day, { sum, count }]) => ({ day, value: sum / count })),
+  );
+  return others.reduce(
+    (taken, own) => [
+      ...own.filter(({ day }) => day < taken[0].day),
+      ...taken,
+      ...own.filter(({ day }) => day > taken[taken.length - 1].day),
+    ],
+    main,
+  );
 }
 
-/** The mean of each day's readings. Sources measure differently, so each month takes one for as long as that writes. */
+/** The mean of each day's readings. Sources measure differently, so each month takes one. */
 export function dailyValues(oldestFirst: readonly DailyReading[]): DayValue[] {
   const months = new Map<Month, Map<string, DaySums>>();
-  const lives = new Map<string, DayRange>();
   for (const { day, value, sourceId } of oldestFirst) {
     const month = monthOf(day);
     let sources = months.get(month);
@@ -57,7 +55,6 @@ export function dailyValues(oldestFirst: readonly DailyReading[]): DayValue[] {
     if (!days) sources.set(sourceId, (days = new Map()));
     const before = days.get(day);
     days.set(day, { sum: (before?.sum ?? 0) + value, count: (before?.count ?? 0) + 1 });
-    lives.set(sourceId, { from: lives.get(sourceId)?.from ?? day, to: day });
   }
-  return [...months.values()].flatMap((sources) => daysOfMonth(sources, lives));
+  return [...months.values()].flatMap(daysOfMonth);
 }

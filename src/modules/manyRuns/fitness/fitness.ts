@@ -5,8 +5,8 @@ import type { Run } from '../../../interfaces/run';
 import type { TrendRange } from '../../../interfaces/trends';
 import { rangeStart } from '../trends/ranges';
 import { pointOfRun, trendOf } from '../trends/trend';
+import { MIN_FOR_VERDICT } from '../trends/verdict';
 import { metresPerBeatOf, type FitnessRun } from './fitnessRuns';
-import { MIN_RUNS_FOR_VERDICT, verdictOf } from './verdict';
 
 function groupOf({ run, steady }: FitnessRun): FitnessGroup {
   if (steady === null) return 'wholeRuns';
@@ -35,6 +35,6 @@ export function fitnessOf(
   const points = [...metresPerBeat].reverse().map(([run, metres]) => pointOfRun(run, 60_000 / (metres * bpm)));
   const trend = trendOf(points, range, horizon);
   if (!trend) return null;
-  const runsNeeded = Math.max(0, MIN_RUNS_FOR_VERDICT - points.length);
-  return { bpm, group, metresPerBeat, trend, verdict: verdictOf(points, group), runsNeeded };
+  const runsNeeded = Math.max(0, MIN_FOR_VERDICT - points.length);
+  return { bpm, group, metresPerBeat, trend, runsNeeded };
 }

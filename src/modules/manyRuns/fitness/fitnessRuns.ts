@@ -1,8 +1,11 @@
-import { repeat } from 'ramda';
+import { sum } from 'ramda';
 import type { SteadyMinutes } from '../../../interfaces/fitness';
 import type { Day, KindsOf, Run } from '../../../interfaces/run';
 import type { SummaryRecords } from '../../../interfaces/summary';
 import { medianInPlace } from '../../basics/maths/median';
+import { MIN_RUNNING_M_PER_SEC } from '../../oneRun/heartRate/steadyMinutes';
+import { VALID } from '../../oneRun/samples/limits';
+import { medianOfCounts } from '../../oneRun/splits/medians';
 import { lastMovementMs } from '../../oneRun/workout/movingTime';
 import { hasPace, isInflated, isLeftRunning } from '../../oneRun/workout/pace';
 import { rangeStart } from '../trends/ranges';
@@ -38,10 +41,14 @@ export function fitnessRunsSince(from: Day, { counted, visibleCount, records, ki
     const before = counted.at(index + 1);
     if (before && !isLeftRunning(before) && run.startMs - lastMovementMs(before) <= MIN_REST_MS) continue;
     const kinds = kindsOf(run);
-    if (kinds.includes('intervals')) continue;
+    if (kinds.includes('intervals') || (kinds.includes('hilly') && summary.levelDistanceM === null)) continue;
     const { steady, avgHr } = summary;
     if (steady) found.push({ run, steady });
-    else if (avgHr !== null && run.durationSec >= MIN_WHOLE_RUN_SEC && !kinds.includes('hilly'))
+    else if (
+      avgHr !== null &&
+      run.durationSec >= MIN_WHOLE_RUN_SEC &&
+      run.distanceM > run.durationSec * MIN_RUNNING_M_PER_SEC
+    )
       found.push({ run, steady, avgHr });
   }
   return found;
@@ -52,14 +59,15 @@ export function usualBpmOf(newestFirst: readonly FitnessRun[]): number | null {
   const telling = newestFirst.filter(({ steady }) => steady === null || steady.bpm.length > 0);
   if (telling.length === 0) return null;
   const from = rangeStart('year', telling[0].run.day);
-  const minuteBpms: number[] = [];
+  const minutesByBpm = new Array<number>(VALID.heartRate.max + 1).fill(0);
   const averages: number[] = [];
   for (const each of telling) {
     if (each.run.day < from) break;
     if (each.steady === null) averages.push(each.avgHr);
-    else each.steady.minutes.forEach((minutes, index) => minuteBpms.push(...repeat(each.steady.bpm[index], minutes)));
+    else each.steady.minutes.forEach((minutes, index) => (minutesByBpm[each.steady.bpm[index]] += minutes));
   }
-  const medianBpm = medianInPlace(minuteBpms.length > 0 ? minuteBpms : averages);
+  const minutes = sum(minutesByBpm);
+  const medianBpm = minutes > 0 ? medianOfCounts(minutesByBpm, minutes) : medianInPlace(averages);
   return Math.round(medianBpm / USUAL_STEP_BPM) * USUAL_STEP_BPM;
 }
 

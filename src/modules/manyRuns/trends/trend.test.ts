@@ -21,35 +21,34 @@ test('a tab opens on no range in which one of its charts is empty', async () => 
   expect((await trendsOf([daysAgo(0), daysAgo(200, { samples: { heartRate: [[0, 1500, 150]] } })])).range).toBe('year');
 });
 
-test('the headline is the range’s median, and its change from the range before', async () => {
+const TODAY = '2026-06-24';
+
+test('the verdict describes the chart beneath it, and nothing before its range', async () => {
   const trends = await trendsOf(everyFourDays(60, (days) => ({ durationSec: days < 92 ? 1500 : 1560 })));
   const trend = trends.of('pace');
-  expect([trend.points.length, trend.median, formatChange('pace', trend, 'km', WHOLE)]).toEqual([
+  expect([trend.points.length, trend.median, formatChange('pace', trend, 'km', WHOLE, TODAY)]).toEqual([
     23,
     300,
-    '12 s/km faster than the 3 months before',
+    'Steady',
   ]);
   trends.setRange('all');
-  expect(trends.of('pace')).toMatchObject({ median: 312, change: { amount: -12, recent: { to: '2026-06-24' } } });
+  expect(formatChange('pace', trends.of('pace'), 'km', WHOLE, TODAY)).toBe('12 s/km faster than in December');
 });
 
 test.each([
-  [7, 'Too little yet to show a change'],
-  [26, '12 s/km faster than in March 2026'],
-  [27, '12 s/km faster than in March 2026'],
-])(
-  'with %s runs, the change reads %j: it needs 4 runs, and names no period that the history lacks',
-  async (count, text) => {
-    expect(
-      formatChange(
-        'pace',
-        (await trendsOf(everyFourDays(count, (days) => ({ durationSec: days < 50 ? 1500 : 1560 })))).of('pace'),
-        'km',
-        WHOLE,
-      ),
-    ).toBe(text);
-  },
-);
+  ['9 runs', 9, (days) => (days < 18 ? 1500 : 1560), 'Too little yet to show a change'],
+  ['10 runs', 10, (days) => (days < 18 ? 1500 : 1560), '12 s/km faster than in May'],
+  ['a change of under 2 %', 10, (days) => (days < 18 ? 1500 : 1525), 'Steady'],
+  [
+    'a change within chance',
+    10,
+    (days) => (days < 18 ? 1500 : 1560) + ((days % 20) - 8) * 25,
+    'Too scattered to tell a change',
+  ],
+])('%s', async (_, count, secondsOf, text) => {
+  const trends = await trendsOf(everyFourDays(count, (days) => ({ durationSec: secondsOf(days) })));
+  expect(formatChange('pace', trends.of('pace'), 'km', WHOLE, TODAY)).toBe(text);
+});
 
 test('the range also applies to the zones, which say how many runs they cover', async () => {
   const withHr = { samples: { heartRate: readings(0, 1500, 5, 150) } };

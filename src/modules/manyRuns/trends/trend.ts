@@ -3,19 +3,15 @@ import type { Horizon } from '../../../interfaces/analysis';
 import type { DayValue } from '../../../interfaces/daily';
 import type { Day, KindsOf, Run } from '../../../interfaces/run';
 import type { Trend, TrendPoint, TrendRange } from '../../../interfaces/trends';
-import { addDays, DAY_MS, dayNumberOf } from '../../basics/calendar/days';
+import { DAY_MS, dayNumberOf } from '../../basics/calendar/days';
 import { medianInPlace } from '../../basics/maths/median';
 import { spanWithoutOutliers } from '../../basics/maths/outliers';
 import { likeWithLike } from '../counting/kinds';
-import { isCut } from '../volume/totals';
-import { changeFrom, changeWithin, medianOf, valuesOf } from './change';
 import { rangeStart } from './ranges';
 import { smoothedLines, unbrokenLines } from './smoothing';
+import { valuesOf, verdictOf, verdictOnRoute } from './verdict';
 
 const NOON = 720;
-
-/** Values that begin this soon after a range does cover it. */
-const LATE_START_DAYS = 14;
 
 const timeOf = (day: Day, minute = NOON) => dayNumberOf(day) * DAY_MS + minute * 60_000;
 
@@ -65,16 +61,11 @@ export function trendOf(
   const likeness =
     kindsOf &&
     likeWithLike(
-      points.flatMap(({ run }) => run ?? []),
+      points.map(({ run }) => run as Run),
       kindsOf,
     );
-  const counts = ({ run }: TrendPoint) => !run || !likeness || likeness.isAlike(run);
-  const [counted, aside] = partition(counts, points);
-  const earlierFrom = rangeStart(range, today, 2);
-  const earlier = all.slice(indexFrom(all, earlierFrom), first).filter(counts);
-  const isWhole = first > 0 && all[0].day <= addDays(earlierFrom, LATE_START_DAYS) && !isCut(earlierFrom, horizon);
+  const [counted, aside] = likeness ? partition(({ run }) => likeness.isAlike(run as Run), points) : [points, []];
   const lastMs = points[points.length - 1].timeMs;
-  const span = spanWithoutOutliers(valuesOf(points));
   return {
     range,
     fromMs: first > 0 ? timeOf(from, 0) : points[0].timeMs,
@@ -83,14 +74,10 @@ export function trendOf(
     aside: new Set(aside),
     setAside: likeness?.setAside ?? [],
     lines: smoothedLines(counted),
-    change: changeFrom(earlier, counted, isWhole) ?? changeWithin(counted),
-    ...span,
-    median: aside.length > 0 ? medianOf(counted) : span.median,
+    verdict: likeness === null ? null : verdictOf(counted),
+    ...spanWithoutOutliers(valuesOf(counted)),
   };
 }
-
-/** Runs over the same ground are so alike that fewer of them show a change. */
-const LEAST_ON_ONE_ROUTE = 2;
 
 /** Of all points, with one line through them, where gaps of months are normal. Null without a point. */
 export function sparseTrend(points: readonly TrendPoint[]): Trend | null {
@@ -102,7 +89,7 @@ export function sparseTrend(points: readonly TrendPoint[]): Trend | null {
     points,
     ...NOTHING_ASIDE,
     lines: unbrokenLines(points),
-    change: changeWithin(points, LEAST_ON_ONE_ROUTE),
+    verdict: verdictOnRoute(points),
     ...spanWithoutOutliers(valuesOf(points)),
   };
 }
@@ -125,7 +112,7 @@ export function recordTrend(points: readonly TrendPoint[], lastDay: Day): Trend 
     ...NOTHING_ASIDE,
     lines: [steps],
     median: medianInPlace(values),
-    change: null,
+    verdict: null,
     low,
     high,
   };

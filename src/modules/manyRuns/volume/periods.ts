@@ -10,7 +10,7 @@ import {
   sameDayIn,
   weekStartOf,
 } from '../../basics/calendar/days';
-import { isCut, lastComparedDay, longestOf, runsWithin, totalsOf, whyNotCompared } from './totals';
+import { isCut, lastComparedDay, LATE_START_DAYS, longestOf, runsWithin, totalsOf, whyNotCompared } from './totals';
 
 function periodAround(day: Day, unit: PeriodUnit, firstWeekday: number): DayRange {
   if (unit === 'year') return { from: `${day.slice(0, 4)}-01-01`, to: `${day.slice(0, 4)}-12-31` };
@@ -58,16 +58,13 @@ export function periodOf(runs: readonly Run[], unit: PeriodUnit, horizon: Horizo
   const lastDay = lastComparedDay(runs, horizon);
   const from = dayBefore(days.from, unit);
   const to = lastDay < days.from ? addDays(from, -1) : dayBefore(lastDay, unit);
-  const whyNot = whyNotCompared({ from, to }, horizon);
-  // On 30 March, February has only 28 days to hold against this month's.
-  const isShorter = unit === 'month' && lastDay >= days.from && to.slice(8) < lastDay.slice(8);
+  const whyNot = whyNotCompared({ from, to }, horizon, LATE_START_DAYS[unit]);
   return {
     unit,
     current,
     partial: isCut(days.from, horizon),
     earlier: whyNot ? null : totalsWithin(runs, { from, to }),
     whyNot,
-    compared: isShorter ? totalsWithin(runs, { from: days.from, to: sameDayIn(monthOf(lastDay), to) }) : current,
   };
 }
 
@@ -80,7 +77,7 @@ export function usualBefore(runs: readonly Run[], from: Day, unit: PeriodUnit, h
     from: unit === 'week' ? addDays(from, -7 * USUAL_WEEKS) : dayBefore(from, unit),
     to: addDays(from, -1),
   };
-  if (whyNotCompared(days, horizon)) return null;
+  if (whyNotCompared(days, horizon, LATE_START_DAYS[unit])) return null;
   return totalsOf(runsWithin(runs, days)).distanceM / (unit === 'week' ? USUAL_WEEKS : 1);
 }
 

@@ -1,7 +1,7 @@
-import type { Horizon, Totals } from '../../../interfaces/analysis';
+import type { Horizon, PeriodUnit, Totals } from '../../../interfaces/analysis';
 import type { NoComparison } from '../../../interfaces/coverage';
 import type { Day, DayRange, Run } from '../../../interfaces/run';
-import { addDays } from '../../basics/calendar/days';
+import { addDays, DAY_MS, dayNumberOf } from '../../basics/calendar/days';
 import { isLeftRunning } from '../../oneRun/workout/pace';
 
 export function totalsOf(runs: readonly Run[]): Totals {
@@ -14,8 +14,25 @@ export function totalsOf(runs: readonly Run[]): Totals {
   return { runs: runs.length, distanceM, durationSec };
 }
 
-export const runsWithin = (runs: readonly Run[], { from, to }: DayRange): Run[] =>
-  runs.filter(({ day }) => day >= from && day <= to);
+/** A run's local day lies within this of its start in UTC. */
+const ZONE_REACH_MS = DAY_MS;
+
+/** The place of the first run that started before that time. */
+function placeBefore(newestFirst: readonly Run[], atMs: number): number {
+  let [low, high] = [0, newestFirst.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (newestFirst[middle].startMs < atMs) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}
+
+export function runsWithin(newestFirst: readonly Run[], { from, to }: DayRange): Run[] {
+  const first = placeBefore(newestFirst, (dayNumberOf(to) + 1) * DAY_MS + ZONE_REACH_MS);
+  const end = placeBefore(newestFirst, dayNumberOf(from) * DAY_MS - ZONE_REACH_MS);
+  return newestFirst.slice(first, end).filter(({ day }) => day >= from && day <= to);
+}
 
 /** Whether the free limit hides runs of a window that starts on this day. */
 export const isCut = (from: Day, { lastLockedDay }: Horizon): boolean =>
@@ -23,16 +40,16 @@ export const isCut = (from: Day, { lastLockedDay }: Horizon): boolean =>
 
 /** Where a comparison ends. Today counts on either side only once it has a run. */
 export const lastComparedDay = (runs: readonly Run[], { today }: Horizon): Day =>
-  runs.some(({ day }) => day >= today) ? today : addDays(today, -1);
+  runsWithin(runs, { from: today, to: addDays(today, 2) }).length > 0 ? today : addDays(today, -1);
 
 /** A history that begins later in a window would make any volume after it look like a rise. */
-const LATE_START_DAYS = 7;
+export const LATE_START_DAYS: Record<PeriodUnit, number> = { week: 1, month: 0, year: 7 };
 
 /** Why the distance of these days is not compared with that of later ones. Null if it is. */
-export function whyNotCompared({ from, to }: DayRange, horizon: Horizon): NoComparison | null {
+export function whyNotCompared({ from, to }: DayRange, horizon: Horizon, lateDays = 0): NoComparison | null {
   if (isCut(from, horizon)) return { reason: 'locked' };
   const { startDay } = horizon;
-  const isLate = startDay > addDays(from, LATE_START_DAYS) || (startDay > to && startDay > from);
+  const isLate = startDay > addDays(from, lateDays) || (startDay > to && startDay > from);
   return isLate ? { reason: 'lateStart', startDay } : null;
 }
 

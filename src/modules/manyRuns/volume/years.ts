@@ -1,7 +1,7 @@
 import type { Horizon, YearLead, YearLine } from '../../../interfaces/analysis';
 import type { Day, Run } from '../../../interfaces/run';
 import { yearOf } from '../../basics/calendar/days';
-import { isCut, whyNotCompared } from './totals';
+import { isCut, LATE_START_DAYS, whyNotCompared } from './totals';
 
 const DATES = 366;
 const FIRST_DATE_OF_MONTH = [0, 31, 60, 91, 121, 152, 182, 213, 244, 274, 305, 335];
@@ -39,7 +39,7 @@ export function yearLines(runs: readonly Run[], horizon: Horizon): YearLine[] {
 /** How far this year is ahead of another by the end of a date. Without another, it says why there is none. */
 export function yearLead(current: YearLine, other: YearLine | null, date: number, horizon: Horizon): YearLead {
   const year = other?.year ?? current.year - 1;
-  const whyNot = whyNotCompared({ from: `${year}-01-01`, to: `${year}-12-31` }, horizon);
+  const whyNot = whyNotCompared({ from: `${year}-01-01`, to: `${year}-12-31` }, horizon, LATE_START_DAYS.year);
   const isCompared = other !== null && whyNot === null && date < current.cumulativeM.length;
   return {
     date,

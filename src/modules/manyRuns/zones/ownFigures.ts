@@ -5,6 +5,7 @@ import { addDays } from '../../basics/calendar/days';
 import { medianInPlace } from '../../basics/maths/median';
 import { heldBpm } from '../../oneRun/heartRate/heartRate';
 import { isValidMaxHr } from '../../oneRun/heartRate/maxHr';
+import { limitsFrom } from '../../oneRun/heartRate/zoneLimits';
 import { rangeStart } from '../trends/ranges';
 
 const HELD_MS = 30_000;
@@ -14,17 +15,21 @@ const RESTING_DAYS = 30;
 /** The second highest heart rate that runs held in the year up to the latest, as the highest may be a strap's fault. */
 export function suggestedMaxHr(newestFirst: readonly Run[], records: SummaryRecords): number | null {
   const heldBpms: number[] = [];
+  const averages: number[] = [];
   let from: Day | null = null;
   for (const { id, day } of newestFirst) {
     if (from !== null && day < from) break;
-    const timeByBpm = records.get(id)?.summary?.timeByBpm;
+    const { timeByBpm, avgHr } = records.get(id)?.summary ?? {};
     const bpm = timeByBpm ? heldBpm(timeByBpm, HELD_MS) : null;
     if (bpm === null) continue;
     from ??= rangeStart('year', day);
     heldBpms.push(bpm);
+    averages.push(avgHr ?? bpm);
   }
   const [, second] = heldBpms.sort((a, b) => b - a);
-  return heldBpms.length >= MIN_RUNS && isValidMaxHr(second) ? second : null;
+  if (heldBpms.length < MIN_RUNS || !isValidMaxHr(second)) return null;
+  // Easy runs alone would put a typical run in Z5.
+  return medianInPlace(averages) < limitsFrom(second)[4] ? second : null;
 }
 
 /** The median of the last 30 days that were recorded. `values` are oldest first. */

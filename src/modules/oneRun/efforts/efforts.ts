@@ -1,9 +1,14 @@
 import { sum } from 'ramda';
 import type { Curve, RunAnalysis } from '../../../interfaces/curve';
+import type { Hills } from '../../../interfaces/hills';
 import type { Interval, Run, TimedDistance } from '../../../interfaces/run';
 import type { BestDistance, EffortsSec, RunEfforts } from '../../../interfaces/summary';
+import { differences } from '../../basics/maths/differences';
+import { valuesAt } from '../../basics/maths/valuesAt';
 import { officialOf } from '../corrections/official';
 import { distancesAtM, isEstimated } from '../curve/readCurve';
+import { gradeCost } from '../hills/gradeCost';
+import { climbOf, showsHills } from '../hills/hills';
 import { lastMovementMs, movingMsAt } from '../workout/movingTime';
 import { isInflated, isLeftRunning, isTooFast } from '../workout/pace';
 import { BEST_DISTANCES } from './distances';
@@ -18,7 +23,12 @@ export const WHOLE_RUN_TOLERANCE = 0.02;
 /** A shorter stop changes no time as it is shown. */
 const MIN_PAUSE_MS = 1000;
 
-type Timer = (targetM: number) => { timeSec: number; isEstimate: boolean; hasPause: boolean } | null;
+type Timer = (
+  targetM: number,
+) => { timeSec: number; isEstimate: boolean; hasPause: boolean; stretch: Interval | null } | null;
+
+const DOWNHILL_M_PER_KM = 10;
+const EASIEST_GRADE = -0.1;
 
 /** A pause this near to either end is a wait before the start, or after the finish. */
 const WAIT_WITHIN_M = 50;
@@ -54,6 +64,7 @@ function curveTimer(withWaits: Run, curve: Curve): Timer {
     return {
       timeSec: ((endMs - startMs) * wantedM) / coveredM / 1000,
       isEstimate: isEstimated(curve, moving),
+      stretch: moving,
       hasPause: endMs - startMs >= moving.endMs - moving.startMs + MIN_PAUSE_MS,
     };
   };
@@ -72,7 +83,7 @@ function wholeRunTimer(run: Run): Timer {
   const { durationSec, hasPause } = wholeRunTime(run);
   return (targetM) =>
     Math.abs(run.distanceM - targetM) <= targetM * WHOLE_RUN_TOLERANCE
-      ? { timeSec: (durationSec * targetM) / run.distanceM, isEstimate: true, hasPause }
+      ? { timeSec: (durationSec * targetM) / run.distanceM, isEstimate: true, hasPause, stretch: null }
       : null;
 }
 
@@ -82,12 +93,27 @@ export const beatsWorldBest = ({ distanceM, durationSec }: TimedDistance): boole
     (best) => best.distanceM <= distanceM && (durationSec * best.distanceM) / distanceM < best.worldBestSec,
   );
 
-const NO_EFFORTS: RunEfforts = { effortsSec: {}, estimatedEfforts: [], pausedEfforts: [], beatsWorldBest: false };
+const NO_EFFORTS: RunEfforts = {
+  effortsSec: {},
+  estimatedEfforts: [],
+  pausedEfforts: [],
+  levelEffortsSec: {},
+  downhillEfforts: [],
+  beatsWorldBest: false,
+};
 const NOT_RUN: RunEfforts = { ...NO_EFFORTS, beatsWorldBest: true };
 
-type Timed = Pick<RunAnalysis, 'run' | 'curve' | 'lostM'>;
+type Timed = Pick<RunAnalysis, 'run' | 'curve' | 'lostM' | 'hills'>;
 
-function timedEfforts({ run, curve, lostM }: Timed): RunEfforts {
+/** Null where the heights are not known. */
+function slopeOf({ startMs, endMs }: Interval, hills: Hills | null): { levelM: number; dropM: number } | null {
+  if (!hills?.level) return null;
+  const [levelM] = differences(valuesAt(hills.level.timeMs, hills.level.distanceM, [startMs, endMs]));
+  const [riseM] = differences(valuesAt(hills.timeMs, hills.heightM, [startMs, endMs]));
+  return { levelM, dropM: -riseM };
+}
+
+function timedEfforts({ run, curve, lostM, hills }: Timed): RunEfforts {
   const hasCurve = typeof curve !== 'string';
   if (isTooFast(run) || (!hasCurve && (isLeftRunning(run) || isInflated(run, lostM)))) return NO_EFFORTS;
   if (!hasCurve && beatsWorldBest(run)) return NOT_RUN;
@@ -95,6 +121,8 @@ function timedEfforts({ run, curve, lostM }: Timed): RunEfforts {
   const effortsSec: EffortsSec = {};
   const estimatedEfforts: BestDistance[] = [];
   const pausedEfforts: BestDistance[] = [];
+  const levelEffortsSec: EffortsSec = {};
+  const downhillEfforts: BestDistance[] = [];
   for (const { key, distanceM, worldBestSec } of BEST_DISTANCES) {
     const effort = timeOver(distanceM);
     if (!effort) continue;
@@ -103,8 +131,16 @@ function timedEfforts({ run, curve, lostM }: Timed): RunEfforts {
     effortsSec[key] = Math.round(effort.timeSec * 1000) / 1000;
     if (effort.isEstimate) estimatedEfforts.push(key);
     if (effort.hasPause) pausedEfforts.push(key);
+    const slope = effort.stretch && slopeOf(effort.stretch, hills);
+    if (!slope) continue;
+    const isDownhill = slope.dropM * 1000 > distanceM * DOWNHILL_M_PER_KM;
+    if (isDownhill) downhillEfforts.push(key);
+    // A steep descent costs the legs, but is no sign of speed on the level.
+    const mostM = isDownhill ? distanceM * gradeCost(Math.max(EASIEST_GRADE, -slope.dropM / distanceM)) : Infinity;
+    if (isDownhill || showsHills(run, climbOf(run, hills)))
+      levelEffortsSec[key] = Math.round((effort.timeSec * distanceM) / Math.min(slope.levelM, mostM));
   }
-  return { effortsSec, estimatedEfforts, pausedEfforts, beatsWorldBest: false };
+  return { effortsSec, estimatedEfforts, pausedEfforts, levelEffortsSec, downhillEfforts, beatsWorldBest: false };
 }
 
 /** The run's fastest time, by the clock, over each distance that it covers. A race's official time stands above it. */

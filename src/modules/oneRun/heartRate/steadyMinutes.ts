@@ -14,7 +14,9 @@ const FIRST_MINUTE = 6;
 const LAST_MINUTE = 60;
 /** A minute is judged together with this many before it. */
 const LEAD_IN_MINUTES = 2;
-const MIN_METRES_A_MINUTE = 1.7 * 60;
+/** Slower is a walk, in which a heartbeat covers far less. */
+export const MIN_RUNNING_M_PER_SEC = 1.7;
+const MIN_METRES_A_MINUTE = MIN_RUNNING_M_PER_SEC * 60;
 /** Of the slowest minute against the fastest. */
 const MIN_SPEED_SHARE = 0.85;
 const MAX_GRADE = 0.03;

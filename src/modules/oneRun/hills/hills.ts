@@ -135,8 +135,10 @@ const climbsPerKm = (run: Run, climbM: number | null, leastM: number) => (climbM
 
 export const isHilly = (run: Run, climbM: number | null): boolean => climbsPerKm(run, climbM, MIN_HILLY_M_PER_KM);
 
+export const showsHills = (run: Run, climbM: number | null): boolean => climbsPerKm(run, climbM, MIN_SHOWN_M_PER_KM);
+
 /** The run's hills, if it climbs enough for them to be shown. */
 export const shownHills = ({ run, hills }: RunAnalysis): Hills | null =>
-  climbsPerKm(run, climbOf(run, hills), MIN_SHOWN_M_PER_KM) ? hills : null;
+  showsHills(run, climbOf(run, hills)) ? hills : null;
 
 export const shownLevel = (analysis: RunAnalysis): Hills['level'] => shownHills(analysis)?.level ?? null;

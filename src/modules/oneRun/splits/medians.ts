@@ -4,7 +4,7 @@ import { MIN_READING_SHARE, VALID } from '../samples/limits';
 import { gapCapMs } from '../samples/readings';
 
 /** The mean of the two middle values, or the one, among `total` that were counted by value. */
-function medianOfCounts(counts: readonly number[], total: number): number {
+export function medianOfCounts(counts: readonly number[], total: number): number {
   let value = VALID.heartRate.min;
   let seen = counts[value];
   while (seen * 2 < total) seen += counts[++value];

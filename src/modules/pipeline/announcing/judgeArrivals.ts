@@ -1,10 +1,11 @@
-import type { Effort } from '../../../interfaces/bests';
+import type { NewBest } from '../../../interfaces/bests';
 import type { RememberedRun, RunEntry } from '../../../interfaces/entries';
 import type { EntriesLog, Readings, RunLog } from '../../../interfaces/pipeline';
 import type { Run } from '../../../interfaces/run';
-import type { SummaryRecord, SummaryRecords } from '../../../interfaces/summary';
+import type { SummaryRecord } from '../../../interfaces/summary';
 import { DAY_MS } from '../../basics/calendar/days';
-import { effortsOfRun, fastestRuns } from '../../manyRuns/bests/rankings';
+import { newBestsAmong } from '../../manyRuns/bests/newBests';
+import { effortsOfRun } from '../../manyRuns/bests/rankings';
 import { isSummarised } from '../../oneRun/summary/summarise';
 import type { SyncState } from '../../storage/cache/syncState';
 import { ARRIVAL, arrivalRows, isNews } from '../arrivals/arrivalStates';
@@ -21,9 +22,9 @@ export interface Judging {
   readonly nowMs: number;
 }
 
-export interface Verdict {
+export interface Judgement {
   /** Longest first. */
-  readonly bests: readonly Effort[];
+  readonly bests: readonly NewBest[];
   /** They keep the runs from being judged again. */
   readonly runEntries: readonly RunEntry[];
 }
@@ -54,34 +55,25 @@ function awaitingRuns({ runs, entries }: Judging): Run[] {
   return [...found];
 }
 
-/** Faster than that of every other run, locked ones too, with an earlier one to beat. */
-function isNewBest({ run, distance, durationSec }: Effort, eligible: readonly Run[], records: SummaryRecords): boolean {
-  const [best, ...others] = fastestRuns(distance, eligible, records);
-  if (best !== run || !others.some(({ startMs }) => startMs < run.startMs)) return false;
-  const runnerUpSec = records.get(others[0].id)?.summary?.effortsSec[distance] ?? 0;
-  return Math.round(runnerUpSec) > Math.round(durationSec);
-}
-
-function judge(run: Run, eligible: readonly Run[], { runs, entries, readings: { records }, nowMs }: Judging) {
+function judge(run: Run, { runs, entries, readings: { records }, nowMs }: Judging) {
   const states = runs.recordingsOf(run).map(({ id }) => entries.byRun('arrival').get(id));
   const record = records.get(run.id);
-  const mayHoldBest = isNews(run, nowMs) && runs.isVisible(run) && !run.correction && eligible.includes(run);
+  const mayHoldBest = isNews(run, nowMs) && runs.isVisible(run) && !run.correction && !runs.isSetAside(run);
   if (!record || !mayHoldBest || states.includes(ARRIVAL.done)) return { bests: [], state: ARRIVAL.done };
 
   const efforts = hasCurve(record) || states.includes(ARRIVAL.new) ? effortsOfRun(run, record.summary) : [];
-  const bests = efforts.filter((effort) => isNewBest(effort, eligible, records));
+  const bests = newBestsAmong(efforts, { runs: runs.counted, records, isSetAside: (other) => runs.isSetAside(other) });
   return { bests, state: bests.length === 0 && !hasCurve(record) ? ARRIVAL.lacksCurve : ARRIVAL.done };
 }
 
 /** The last step: it finds the new bests among the runs that have arrived. It waits while the true bests are unknown. */
-export function judgeArrivals(judging: Judging): Verdict {
+export function judgeArrivals(judging: Judging): Judgement {
   const { runs, readings } = judging;
   const awaiting = awaitingRuns(judging);
   const isReady = awaiting.length > 0 && runs.visible.every((run) => isTimed(run, readings));
   if (!isReady || awaitsHistory(judging)) return { bests: [], runEntries: [] };
 
-  const eligible = runs.counted.filter((run) => !runs.isSetAside(run));
-  const verdicts = awaiting.map((run) => ({ run, ...judge(run, eligible, judging) }));
+  const verdicts = awaiting.map((run) => ({ run, ...judge(run, judging) }));
   return {
     bests: verdicts.flatMap(({ bests }) => bests).sort((a, b) => b.distanceM - a.distanceM),
     runEntries: verdicts.flatMap(({ run, state }) => arrivalRows(runs.recordingsOf(run), state)),

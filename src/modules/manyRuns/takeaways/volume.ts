@@ -1,0 +1,27 @@
+import type { Horizon, VolumeTakeaway } from '../../../interfaces/analysis';
+import type { Run } from '../../../interfaces/run';
+import { addDays } from '../../basics/calendar/days';
+import { MIN_RUNS_PER_WINDOW } from '../../oneRun/workout/limits';
+import { lastComparedDay, runsWithin, totalsOf, whyNotCompared } from '../volume/totals';
+
+const MOST_LATEST_RUNS = 5;
+
+function lastWeeks(count: number, runs: readonly Run[], horizon: Horizon): VolumeTakeaway | null {
+  const lastDay = lastComparedDay(runs, horizon);
+  const [recent, earlier] = [0, 1].map((back) => {
+    const to = addDays(lastDay, -back * count * 7);
+    const days = { from: addDays(to, 1 - count * 7), to };
+    return { ...days, ...totalsOf(runsWithin(runs, days)) };
+  });
+  if (whyNotCompared(earlier, horizon) || Math.min(recent.runs, earlier.runs) < MIN_RUNS_PER_WINDOW) return null;
+  return { kind: 'weeks', count, recentM: recent.distanceM, earlierM: earlier.distanceM };
+}
+
+function latestLengths(runs: readonly Run[]): VolumeTakeaway | null {
+  const count = Math.min(MOST_LATEST_RUNS, runs.length >> 1);
+  const [recentM, earlierM] = [0, count].map((from) => totalsOf(runs.slice(from, from + count)).distanceM / count);
+  return count < MIN_RUNS_PER_WINDOW ? null : { kind: 'lengths', count, recentM, earlierM };
+}
+
+export const volumeTakeaway = (newestFirst: readonly Run[], horizon: Horizon): VolumeTakeaway | null =>
+  lastWeeks(4, newestFirst, horizon) ?? lastWeeks(2, newestFirst, horizon) ?? latestLengths(newestFirst);

@@ -1,0 +1,58 @@
+import { makeObservable } from 'mobx';
+import type { NewsTakeaway, SpeedTakeaway, Takeaway } from '../interfaces/analysis';
+import { lastSevenDays, muchLongerRun, roundStreak } from '../modules/manyRuns/takeaways/news';
+import { monthPace, overallPace, type PaceSources } from '../modules/manyRuns/takeaways/speed';
+import { volumeTakeaway } from '../modules/manyRuns/takeaways/volume';
+import { rangeStart } from '../modules/manyRuns/trends/ranges';
+import { BestsStore } from './BestsStore';
+import { CoverageStore } from './CoverageStore';
+import { FitnessStore } from './FitnessStore';
+import { kept } from './kept';
+import { RunsStore } from './RunsStore';
+import { SummaryStore } from './SummaryStore';
+
+interface Dependencies {
+  readonly runs: RunsStore;
+  readonly summaries: SummaryStore;
+  readonly coverage: CoverageStore;
+  readonly fitness: FitnessStore;
+  readonly bests: BestsStore;
+}
+
+/** At most one on each subject, from the first source that the runner has. */
+export class TakeawaysStore {
+  constructor(private readonly dependencies: Dependencies) {
+    makeObservable(this, { speed: kept, all: kept });
+  }
+
+  get all(): Takeaway[] {
+    const { visible, horizon } = this.dependencies.runs;
+    return [this.speed, volumeTakeaway(visible, horizon), this.news].filter((takeaway) => takeaway !== null);
+  }
+
+  /** It waits for the runs that it speaks of, as their kinds and heart rate would change it. */
+  get speed(): SpeedTakeaway | null {
+    const { runs, fitness, coverage } = this.dependencies;
+    if (coverage.since(rangeStart('year', runs.horizon.today)).isSoFar) return null;
+    return (
+      fitness.takeaway ?? monthPace(this.sources) ?? (coverage.since('').isSoFar ? null : overallPace(this.sources))
+    );
+  }
+
+  private get news(): NewsTakeaway | null {
+    const { runs, bests, coverage } = this.dependencies;
+    const best = coverage.whole.isSoFar ? undefined : bests.newBestsWithin(lastSevenDays(runs.horizon)).at(0);
+    if (best) return { kind: 'best', best, coverage: coverage.whole };
+    return muchLongerRun(this.sources) ?? roundStreak(runs.visible, runs.horizon);
+  }
+
+  private get sources(): PaceSources {
+    const { runs, summaries } = this.dependencies;
+    return {
+      visible: runs.visible,
+      horizon: runs.horizon,
+      kindsOf: summaries.kindsOf,
+      paceOf: (run) => summaries.comparablePaceOf(run),
+    };
+  }
+}
