@@ -61,14 +61,14 @@ function detailWithin(detail: StoredDetail, { startMs, endMs }: Interval): Store
 /** The part between two times of the moving clock, which covers `distanceM`. */
 function partOf({ run, detail, curve }: Measured, { startMs, endMs }: Interval, distanceM: number): Measured {
   const hills = run.elevationGainM === null ? null : hillsOf(detail.track, run, curve);
-  const [fromShare, toShare] = hills?.climbM ? climbedShares(hills, [startMs, endMs]) : [0, 1];
+  const [fromPart, toPart] = hills?.climbM ? climbedShares(hills, [startMs, endMs]) : [0, 1];
   const part = withOnly(run, {
     fromMs: clockMsAt(run, startMs + 1) - 1 - run.startMs,
     toMs: clockMsAt(run, endMs) - run.startMs,
     distanceM,
     // A duration that is shorter than the moving time has left some standing out already.
     durationSec: Math.min(run.durationSec, (endMs - startMs) / 1000),
-    elevationGainM: run.elevationGainM && run.elevationGainM * (toShare - fromShare),
+    elevationGainM: run.elevationGainM && run.elevationGainM * (toPart - fromPart),
   });
   return measure(part, detailWithin(detail, part));
 }
