@@ -1,6 +1,7 @@
 import * as healthKit from '@kingstinct/react-native-healthkit';
 import storage from '@react-native-async-storage/async-storage';
 import { Directory, File, Paths } from 'expo-file-system';
+import { selectionAsync } from 'expo-haptics';
 import * as iap from 'expo-iap';
 import { openSettings } from 'expo-linking';
 import { getCalendars, getLocales } from 'expo-localization';
@@ -28,6 +29,7 @@ const stores = createStores({
   locale: getLocales()[0],
   appState: AppState,
   openSettings,
+  selectionAsync,
   getCalendars,
   privacyPolicy,
 });

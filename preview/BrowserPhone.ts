@@ -138,6 +138,8 @@ export class BrowserPhone {
       privacyPolicy,
       clock: this.clock,
       appState: this.appState,
+      // In a browser the library would vibrate.
+      selectionAsync: async () => undefined,
       openSettings: async () => alert('On an iPhone, the system settings open here.'),
     });
   }

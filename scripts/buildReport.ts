@@ -59,6 +59,7 @@ async function describeRun(app: RootStore, { id }: Run) {
     })),
     kinds: app.summaries.kindsOf(run),
     isDoubtful: app.runs.isDoubtful(run),
+    counterpart: detail.ghost.duel && { runId: detail.ghost.duel.other.id, aheadSec: detail.ghost.aheadSec },
     climbM: app.summaries.climbOf(run),
     levelDistanceM: app.summaries.of(run)?.levelDistanceM ?? null,
     laps: detail.laps.map(timedDistanceOf),

@@ -33,6 +33,7 @@ export class NodePhone {
   /** As expo-localization gives it: Sunday is 1. */
   readonly calendar = { firstWeekday: 2, uses24hourClock: true };
   settingsOpened = 0;
+  ticks = 0;
   private readonly timers = new Set<{ atMs: number; call: () => void }>();
 
   readonly clock: Clock = {
@@ -78,6 +79,7 @@ export class NodePhone {
       clock: this.clock,
       appState: this.appState,
       openSettings: async () => void this.settingsOpened++,
+      selectionAsync: async () => void this.ticks++,
       privacyPolicy: PRIVACY_POLICY,
       ...replaced,
     });

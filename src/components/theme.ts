@@ -5,6 +5,7 @@ const scales = {
   radius: { sm: 4, md: 10, lg: 16 },
   touchTarget: 44,
   type: {
+    hero: { fontSize: 52, fontWeight: '800', letterSpacing: -1.5 },
     largeTitle: { fontSize: 32, fontWeight: '700' },
     figure: { fontSize: 28, fontWeight: '700' },
     title: { fontSize: 22, fontWeight: '700' },
@@ -45,6 +46,8 @@ const lightColors = {
   groundContact: '#8A5A2B',
   power: '#6B7500',
   best: '#8F6400',
+  /** For drawings, where `best` is too dark to read as gold. */
+  gold: '#D99A00',
   altitude: '#5C6B73',
 
   /** Below Z1, then Z1 to Z5. */
@@ -52,7 +55,7 @@ const lightColors = {
   /** From the least to the most. */
   distanceShades: ['#B3D4F7', '#6FAEF0', '#2B7FDE', '#084C99'],
   /** From the slowest to the fastest. */
-  paceShades: ['#A5D8D3', '#62BDB6', '#219C96', '#007370', '#00403F'],
+  paceShades: ['#9DB5D1', '#68A8D0', '#27A6C4', '#00A8A0', '#00A36C'],
 };
 
 const darkColors: typeof lightColors = {
@@ -82,11 +85,12 @@ const darkColors: typeof lightColors = {
   groundContact: '#D9A873',
   power: '#C6D64A',
   best: '#FFCB45',
+  gold: '#FFCB45',
   altitude: '#A9B8C0',
 
   zones: ['#76767D', '#4D9FFF', '#2CCFC0', '#F5CE29', '#FF9029', '#FF3B4E'],
   distanceShades: ['#1B4573', '#2268B5', '#3F97F5', '#A3D0FF'],
-  paceShades: ['#245755', '#22807C', '#26ADA6', '#4FE0D6', '#C2FFF9'],
+  paceShades: ['#2C5C94', '#2384B8', '#22B4CE', '#3DE0D0', '#8CFFC4'],
 };
 
 export const lightTheme = { ...scales, colors: lightColors };

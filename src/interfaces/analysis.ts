@@ -95,12 +95,6 @@ export type NewsTakeaway =
 
 export type Takeaway = SpeedTakeaway | VolumeTakeaway | NewsTakeaway;
 
-/** A run's pace against the median of the runs of about its length before it. */
-export interface PeerComparison {
-  /** Null with too few of them. */
-  readonly gainSecPerKm: number | null;
-}
-
 /** Where Z1 to Z5 start, and how that was arrived at. */
 export type ZoneLimits = { readonly limitsBpm: readonly number[] } & (
   { readonly method: 'max' | 'own' } | { readonly method: 'reserve'; readonly restingBpm: number }

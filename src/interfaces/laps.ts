@@ -1,4 +1,4 @@
-import type { Interval, TimedDistance } from './run';
+import type { Interval } from './run';
 
 /** A lap or a rep. Its start and end are on the moving clock. */
 export interface Lap extends Interval {
@@ -31,7 +31,16 @@ export interface Halves {
   readonly higherBpm: number | null;
 }
 
-/** A session's count of reps, and the typical one. All are zero where the count is in doubt. */
-export interface SessionSummary extends TimedDistance {
-  readonly count: number;
+/** Of a race or a long run. */
+export interface Milestones {
+  readonly halfwaySec: number;
+  /** Where it slowed for good. */
+  readonly fadeStartM: number | null;
+}
+
+export type RepFigures = Omit<Rep, keyof Interval>;
+
+/** A session without where its reps lie in the run. */
+export interface SessionSummary extends Omit<Session, 'reps'> {
+  readonly reps: readonly RepFigures[];
 }

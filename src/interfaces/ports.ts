@@ -32,6 +32,8 @@ export interface SystemPort {
   /** Returns the function that stops listening. */
   onForeground(listener: () => void): () => void;
   openSettings(): void;
+  /** The light tap of a value that changes under the finger. */
+  tick(): void;
 }
 
 export interface Ports {

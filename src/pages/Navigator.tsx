@@ -7,6 +7,7 @@ import {
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { IconButton } from '../components/controls/Button';
 import { Inert } from '../components/layout/Inert';
@@ -46,7 +47,7 @@ const screenLayout = ({ children }: { children: ReactNode }) => <ScreenLayer>{ch
 
 export function Navigator({ isDark }: { isDark: boolean }) {
   const container = useNavigationContainerRef<StackScreens>();
-  const { colors, space } = useTheme();
+  const { colors, space, type } = useTheme();
   const { accent, background, card, separator, text } = colors;
   const theme = {
     ...DefaultTheme,
@@ -58,12 +59,15 @@ export function Navigator({ isDark }: { isDark: boolean }) {
       <NoticeKeeper navigation={container} />
       <Stack.Navigator
         screenLayout={screenLayout}
+        // A browser gives a detached screen no size, and a list's rows that are still mounting then measure as zero.
+        detachInactiveScreens={Platform.OS !== 'web'}
         screenOptions={({ navigation }) => ({
           cardStyle: { flex: 1 },
           headerTitleAlign: 'center',
           headerShadowVisible: false,
           headerStyle: { backgroundColor: background },
           headerLeftContainerStyle: { paddingLeft: space.xs },
+          headerRightContainerStyle: { paddingRight: space.md },
           headerLeft: () => <IconButton icon="back" label={t('Back')} onPress={() => navigation.goBack()} />,
         })}
       >
@@ -73,7 +77,11 @@ export function Navigator({ isDark }: { isDark: boolean }) {
           component={RunListPage}
           options={({ route }) => ({ title: route.params?.title ?? t('Runs') })}
         />
-        <Stack.Screen name="RunDetail" component={RunDetailPage} options={{ title: t('Run') }} />
+        <Stack.Screen
+          name="RunDetail"
+          component={RunDetailPage}
+          options={{ title: '', headerTitleStyle: type.callout }}
+        />
         <Stack.Screen name="RunForm" component={RunFormPage} options={{ title: t('Edit run') }} />
         <Stack.Screen name="Trim" component={TrimPage} options={{ title: t('Trim') }} />
         <Stack.Screen

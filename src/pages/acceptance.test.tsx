@@ -71,7 +71,7 @@ test('6: a 24:10 after a best of 25:00 is announced and listed, and a tap opens 
   expect(button('5 km, 24:10, Estimated, 4:50/km, 24 Jun 2026')).toBeVisible();
 
   await reopenApp(phone, app, () => phone.notifications.tap(phone.notifications.shown[0]));
-  expect(await screen.findByLabelText('Duration: 24:10')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Time: 24:10')).toBeOnTheScreen();
   expect(screen.getByText('Best 5 km')).toBeOnTheScreen();
 });
 
@@ -118,6 +118,7 @@ test('8: a run assigned by hand stays on its route after "Resync all"', async ()
   await renameFirstRoute(opened);
   await press('Overview');
   await press(/^Sat 20 Jun/);
+  await press(/^Route,/);
   await press('Assign to route…');
   await press(/River loop/);
   expect(await screen.findByRole('button', { name: 'River loop, Fastest of 3' })).toBeOnTheScreen();

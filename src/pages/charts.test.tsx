@@ -67,6 +67,7 @@ test.each([
 ])('on %s, VoiceOver steps back through %s to "%s"', async (where, name, text) => {
   const { press } = await openApp(newPhone([run(), daysAgo(0, even(5000, 1500))]));
   await press(where);
+  if (where instanceof RegExp) await press('Along the way');
   const { step, spoken } = await chartNamed(name);
   await step('decrement');
   expect(spoken()).toBe(text);

@@ -50,6 +50,8 @@ describe('while runs are locked', () => {
     await press('All runs');
     shows('Best 1 km, mile and 5 km of your latest 20');
     await press(/^Wed 24 Jun/);
+    await press('Fastest efforts');
+    await press(/^Route,/);
     shows('Best 1 km, mile and 5 km of your latest 20', 'Fastest of your latest 20');
     expect(button(/^5 km, 23:20, .*Fastest of your latest 20$/)).toBeOnTheScreen();
     await press(/Route 1, Fastest/);
@@ -122,7 +124,7 @@ describe('a distance without a best gives the true reason', () => {
     );
     expect(screen.getByLabelText('10 km, Not run yet')).toBeVisible();
     await press(/^5 km, 5:00\/km, over 6 km/);
-    expect(screen.getByLabelText('Duration: 30:00')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Time: 30:00')).toBeOnTheScreen();
   });
 
   test('5 km in 60:00, and 10 km in 46:00 as one sample', async () => {
@@ -261,6 +263,7 @@ test('an effort that holds a pause says so', async () => {
   const distance = [...spans(0, 750, 3, 10), ...spans(870, 1620, 3, 10)];
   const { press } = await openApp(newPhone([run({ ...paused([750, 870]), samples: { distance } })]));
   await press(/^Mon 4 May/);
+  await press('Fastest efforts');
   for (const name of [/^5 km, 27:00, With stops/, /^1 km, 5:00, The only/]) expect(button(name)).toBeOnTheScreen();
 });
 
@@ -269,6 +272,7 @@ test('identical copies of a run share one card', async () => {
     newPhone([run({ distanceM: 5010 }), ...['Relay', 'Relay', 'Sync'].map((source) => run({ source }))]),
   );
   await press(/^Mon 4 May/);
+  await press(/^Recording/);
   expect(texts().filter((text) => text.startsWith('Also recorded'))).toEqual([
     'Also recorded by Relay and Sync (3 copies)',
   ]);
@@ -282,9 +286,10 @@ test('the bars reach the current period', async () => {
 test('Back retraces each screen, also when one run was opened twice', async () => {
   const { press } = await openApp(newPhone([run()]));
   await press(/^Mon 4 May/);
+  await press('Fastest efforts');
   await press(/^5 km, 25:00/);
   await press(/^1st, 25:00/);
-  for (const heading of ['Top ten', 'Fastest efforts', 'Latest run']) {
+  for (const heading of ['Top ten', 'Mon 4 May 2026, 7:00', 'Latest run']) {
     await press('Back');
     expect(await screen.findByRole('heading', { name: heading })).toBeOnTheScreen();
   }

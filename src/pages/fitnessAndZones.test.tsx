@@ -25,12 +25,11 @@ test('with too few runs it says what it still needs', async () => {
   expect(screen.getByText('3 more steady runs will show a trend.')).toBeVisible();
 });
 
-test('the suggested maximum is one tap, and on Run detail a change of it can be cancelled', async () => {
+test('the suggested maximum is one tap, and a change of it can be cancelled', async () => {
   const { app, press } = await openApp(newPhone(history(10)));
   await press('Pace & Heart');
   await press('Use 186');
   expect(screen.getByLabelText(/^97% in zone 3, From 10 of 10 runs/)).toBeVisible();
-  await press(/^Tue 23 Jun 2026.*Latest/);
   await press('Change');
   await type('Max heart rate', '200');
   await fireEvent(screen.getByLabelText('Max heart rate'), 'blur');

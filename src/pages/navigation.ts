@@ -39,7 +39,9 @@ export const useStack = () => useNavigation<StackNavigationProp<StackScreens>>()
 
 export function useOpenRun(): (run: Run) => void {
   const stack = useStack();
-  return (run) => stack.navigate('RunDetail', { runId: run.id });
+  // From one run's page, `navigate` would only change that page's run.
+  const isOnRun = useRoute().name === 'RunDetail';
+  return ({ id: runId }) => (isOnRun ? stack.push('RunDetail', { runId }) : stack.navigate('RunDetail', { runId }));
 }
 
 export function useOpenPeriod(): (days: DayRange, unit: PeriodUnit) => void {

@@ -74,9 +74,10 @@ describe('a run says what it lacks', () => {
   });
 
   test('where the strap dies after 8 of 50 minutes', async () => {
-    await onTab(/^Mon 4 May/, [
+    const { press } = await onTab(/^Mon 4 May/, [
       run({ distanceM: 10_000, durationSec: 3000, samples: { heartRate: readings(0, 480, 5, 150) } }),
     ]);
+    await press('Form and figures');
     shows('Heart rate was recorded for too little of this run.');
   });
 });
@@ -98,6 +99,7 @@ test('the page of the only half stays when another recording of it is counted', 
   ]);
   await press('Top ten: Half marathon');
   await press(/^1st/);
+  await press(/^Recording/);
   await press('Count that one instead');
   expect(screen.queryByRole('alert')).toBeNull();
   await press('Back');
@@ -119,11 +121,12 @@ test.each([
     /^Wed 24 Jun/,
     dailyRuns(6, (age) => (age > 0 ? { durationSec } : {})),
   );
-  shows(`${gap} faster than similar recent runs.`);
+  shows(`${gap} faster than similar recent runs`);
 });
 
 test('a condensed treadmill session of short steps shows its laps’ times, and why it has no reps', async () => {
   const parts = [[2700, 900], ...repeated(6, [260, 60], [200, 90]), [1800, 600]];
-  await onTab(/^Mon 4 May/, [condense(entryOf(parts, asActivities, { indoor: true }))]);
+  const { press } = await onTab(/^Mon 4 May/, [condense(entryOf(parts, asActivities, { indoor: true }))]);
+  await press('All splits');
   shows('1:00', '1:30', 'Health kept too little to measure laps this short, or to tell reps.');
 });

@@ -20,7 +20,7 @@ test('a route leads to its best in one tap, and its rows show their rank and sor
   const ranks = labelsOf(runRows()).flatMap((label) => label.match(/[\w ]*astest of 3/) ?? []);
   expect(ranks).toEqual([' Fastest of 3', ' 2nd fastest of 3', ' 3rd fastest of 3']);
   await press(/^Best, 24:10/);
-  expect(screen.getByLabelText('Duration: 24:10')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Time: 24:10')).toBeOnTheScreen();
 });
 
 test('a name that is taken is refused on leaving its field, with the offer to merge, which tells of lost ranks', async () => {
@@ -38,6 +38,8 @@ test('a name that is taken is refused on leaving its field, with the offer to me
 test('a ride says why it has no best or rank, and can be left out', async () => {
   const { press } = await openApp(newPhone([onLoop(4, 144), onLoop(5), onLoop(6)]));
   await press(/^Sat 20 Jun/);
+  await press(/^Route,/);
+  await press('Fastest efforts');
   expect(button('Route 1, No rank: faster than anyone can run')).toBeOnTheScreen();
   expect(screen.getByRole('switch', { name: 'Leave out of bests' })).toBeOnTheScreen();
 });

@@ -3,15 +3,16 @@ import { rmSync } from 'node:fs';
 import { range } from 'ramda';
 import { daysAgo, legs, run, SESSION } from '../../tests/support/builders';
 import { cachePath, newPhone } from '../../tests/support/phone';
-import { openApp, reopenApp, texts } from '../../tests/support/screens';
+import { meanwhile, openApp, reopenApp, runRows, shows, texts } from '../../tests/support/screens';
 
 const mountain = { durationSec: 2700, elevationGainM: 400 };
 
 test('found reps head their run and say so, and "Not intervals" dismisses them for good, until it is undone', async () => {
   const phone = newPhone([run({ ...legs(...SESSION).fields, temperatureC: 17.6 })]);
   const { app, press } = await openApp(phone);
-  await press(/^Mon 4 May.*Intervals/);
-  expect(screen.getByText('7:00 · Intervals · 18\u00A0°C · Recorded by Watch')).toBeOnTheScreen();
+  await press(/^Mon 4 May.*Intervals.*, 6 × about 800 m$/);
+  expect(screen.getByText('Intervals · 18\u00A0°C')).toBeOnTheScreen();
+  await press('Reps and splits');
   for (const label of ['6 × about 800 m, 3:45/km on average, 2:30 between', 'Rep 6, ≈800 m, 3:00, 3:45 per kilometre'])
     expect(screen.getByLabelText(label)).toBeOnTheScreen();
   await press('Splits', 'radio');
@@ -21,7 +22,9 @@ test('found reps head their run and say so, and "Not intervals" dismisses them f
   const reopened = await reopenApp(phone, app, () => rmSync(cachePath(phone)));
   expect(screen.queryByText(/Intervals/)).toBeNull();
   await reopened.press(/^Mon 4 May/);
+  await reopened.press('All splits');
   await reopened.press('Show as intervals again');
+  await reopened.press('Reps and splits');
   expect(screen.getByText('Found from your pace.')).toBeOnTheScreen();
 });
 
@@ -40,7 +43,7 @@ test('a run is compared with its own kind', async () => {
   const others = range(1, 11).map((days) => daysAgo(days, days % 2 ? belt : {}));
   const { press } = await openApp(newPhone([daysAgo(0, { ...belt, durationSec: 2640 }), ...others]));
   await press(/^Wed 24 Jun.*Treadmill/);
-  expect(screen.getByText('12 s/km faster than similar recent runs.')).toBeOnTheScreen();
+  expect(screen.getByText('12 s/km faster than similar recent runs')).toBeOnTheScreen();
 });
 
 test.each([
@@ -52,4 +55,29 @@ test.each([
   await press('Pace & Heart');
   expect(screen.getByLabelText(new RegExp(`^${typical}/km typical`))).toBeVisible();
   expect(texts().filter((text) => text.startsWith('Grey'))).toEqual(aside ? [`Grey dots don’t count: ${aside}.`] : []);
+});
+
+test('a filter that lost its only race stays off when another is marked', async () => {
+  const { app, press } = await openApp(newPhone(range(0, 3).map((days) => daysAgo(days))));
+  const mark = (index, isRace) =>
+    meanwhile(app, () => app.labels.save(app.runs.visible[index], { name: '', note: '', isRace }));
+  await mark(0, true);
+  await press('All runs');
+  await press('Races', 'radio');
+  await mark(0, false);
+  await mark(1, true);
+  expect(screen.getByRole('radio', { name: 'Races' })).not.toBeChecked();
+  expect(runRows()).toHaveLength(3);
+});
+
+test('a jump is named at the top, and a run like this one opens above it', async () => {
+  const jumped = daysAgo(0, legs([5000, 1550], [903, 1], [5000, 1550]).fields);
+  const others = range(1, 5).map((days) => daysAgo(days, { distanceM: 10_000, durationSec: 3000 }));
+  const { press } = await openApp(newPhone([jumped, ...others]));
+  await press(/^Wed 24 Jun/);
+  shows('Jumps in the recording added about 0.9 km. Without them, your pace was 5:10/km.');
+  await press(/^23 Jun, 10.0 km/);
+  shows('50:00');
+  await press('Back');
+  shows('10 s/km slower than similar recent runs');
 });

@@ -136,7 +136,7 @@ test('when every run lacks a distance, it says so, and asks for no access that w
 test('a screen that fails logs its cause, and leaves a way back', async () => {
   mayLog(/TypeError/);
   const { app, press } = await openApp(newPhone([run()]));
-  const failing = jest.spyOn(app.bests, 'rankedEffortsOf').mockImplementation(() => null.effort);
+  const failing = jest.spyOn(app.comparisons, 'claimOf').mockImplementation(() => null.effort);
   await press(/^Mon 4 May/);
   expect([screen.getByText('Something went wrong'), logged()]).toEqual([
     expect.anything(),
@@ -227,7 +227,7 @@ test('a route that goes away closes its screen from under another, and says why'
   await press(/^Sat 20 Jun/);
   await meanwhile(app, () => app.routes.delete(1));
   expect(screen.getByRole('alert')).toHaveTextContent('The route was deleted.');
-  expect(screen.getByLabelText('Duration: 25:00')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Time: 25:00')).toBeOnTheScreen();
   await press('Back');
   expect(await screen.findByText(/^Run the same way twice/)).toBeVisible();
 });
@@ -245,7 +245,7 @@ test('the Shoe form says what it takes, asks before dropping what was typed, and
   await press(/^Pegasus, 2 runs/);
   expect(runRows()).toHaveLength(2);
   await press(/^Wed 24 Jun/);
-  await press('Pegasus');
+  await press('Shoe, Pegasus');
   await fireEvent(screen.getByTestId('Shoe'), 'change', { nativeEvent: { newValue: '', newIndex: 0 } });
   await press('Back');
   await press('Back');
@@ -278,13 +278,8 @@ describe('run detail', () => {
   test('shows what was recorded, and nothing for what was not', async () => {
     const { press } = await openApp(newPhone([run({ samples, route: northward(0, 1500, 10 / 3) })]));
     await press(/^Mon 4 May/);
-    const labels = [
-      'Distance: 5.00 km',
-      'Duration: 25:00',
-      'Pace: 5:00/km',
-      'Average heart rate: 150 bpm',
-      'Cadence: 180 spm',
-    ];
+    for (const row of ['All splits', 'Form and figures', /^Recording/]) await press(row);
+    const labels = ['Distance: 5.00 km', 'Time: 25:00', 'Pace: 5:00/km', 'Heart rate: 150 bpm', 'Cadence: 180 spm'];
     for (const label of [
       ...labels,
       'kilometre 5, 5:00 per kilometre, 150 bpm',
@@ -294,7 +289,7 @@ describe('run detail', () => {
     ]) {
       expect(screen.getByLabelText(label)).toBeOnTheScreen();
     }
-    expect(screen.getByText('7:00 · Recorded by Watch')).toBeOnTheScreen();
+    expect(screen.getByText('Recorded by Watch')).toBeOnTheScreen();
     expect(screen.queryByText('Power')).toBeNull();
   });
 
@@ -302,7 +297,7 @@ describe('run detail', () => {
     const { press } = await openApp(newPhone([run({ userEntered: true })]));
     await press(/^Mon 4 May/);
     expect(screen.getByText('No splits: this run was typed in.')).toBeOnTheScreen();
-    expect(screen.queryByText('Average heart rate')).toBeNull();
+    expect(screen.queryByText('Heart rate')).toBeNull();
   });
 
   test('marks the fastest split, and gives a rest of a few metres no row', async () => {
@@ -311,6 +306,8 @@ describe('run detail', () => {
       newPhone([run({ distanceM: 2008, durationSec: 555, elapsedSec: 555, indoor: true, samples: { distance } })]),
     );
     await press(/^Mon 4 May/);
+    await press('All splits');
+    await press('Fastest efforts');
     expect(labelsOf(screen.getAllByLabelText(/^(kilometre|last) /))).toEqual([
       'kilometre 1, 5:00 per kilometre',
       'kilometre 2, 4:10 per kilometre, fastest',
@@ -333,6 +330,9 @@ describe('run detail', () => {
       newPhone([run({ distanceM: 8050, durationSec: 2400, source: 'Treadmill' }), run({ samples })]),
     );
     await press(/^Mon 4 May/);
+    await press(/^Recording/);
+    await press('Form and figures');
+    await press('Fastest efforts');
     expect(screen.getByLabelText('Mon 4 May 2026, 7:00, 5.00 km, 25:00, 5:00/km')).toBeOnTheScreen();
     await press('Count that one instead');
     for (const label of ['Distance: 5.00 km', 'Cadence: 180 spm'])

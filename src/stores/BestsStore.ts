@@ -38,6 +38,7 @@ interface Dependencies {
 
 export class BestsStore {
   readonly distances = BEST_DISTANCES.map(({ key }) => key);
+  readonly topCount = TOP;
   readonly estimateRules = { days: ESTIMATE_DAYS, longRunM: MIN_LONG_RUN_M, weeks: RECENT_WEEKS };
 
   constructor(private readonly dependencies: Dependencies) {
@@ -45,6 +46,7 @@ export class BestsStore {
       untimed: kept,
       leaders: kept,
       distances: false,
+      topCount: false,
       estimateRules: false,
       dependencies: false,
       withLeftOut: kept,

@@ -1,9 +1,9 @@
 import { range } from 'ramda';
 import { describeTabs } from '../../scripts/buildReport';
 import { dailyRuns, DAY, daysAgo, run } from '../../tests/support/builders';
-import { install, launch, newPhone, openRun, returnToApp } from '../../tests/support/phone';
+import { install, launch, newPhone, returnToApp, runOf } from '../../tests/support/phone';
+import { peerVerdict } from '../modules/format/comparison';
 import { formatPeriodChange } from '../modules/format/periods';
-import { formatPeerComparison } from '../modules/format/takeaways';
 
 const unlocked = { unlocked: true };
 const runsOn = (month, days, overrides) =>
@@ -146,14 +146,14 @@ test('a history that begins within the earlier 28 days is not said to have risen
 });
 
 test.each([
-  [4, '12 s/km faster than similar recent runs.'],
+  [4, '12 s/km faster than similar recent runs'],
   [3, null],
 ])('a run with %s others of about its length in the 90 days before', async (count, text) => {
   const [entry, slower] = [daysAgo(5), { durationSec: 1560 }];
   const others = [daysAgo(0, slower), daysAgo(96, slower), daysAgo(9, { distanceM: 6100 })];
   const { app } = await install([entry, ...others, ...range(0, count).map((index) => daysAgo(95 - index, slower))]);
-  const { comparison } = await openRun(app, entry);
-  expect(formatPeerComparison(comparison, 'km')).toBe(text);
+  const peers = app.comparisons.peersOf(runOf(app, entry));
+  expect(peers && peerVerdict(peers, 'km').headline).toBe(text);
 });
 
 test('1,000 km by 20 March, after 961 km by that date last year, is 39 km ahead', async () => {

@@ -8,6 +8,7 @@ import { EntriesRepository } from '../modules/storage/entries/EntriesRepository'
 import { entriesFormat } from '../modules/storage/entries/format';
 import { BestsStore } from './BestsStore';
 import { CalendarStore } from './CalendarStore';
+import { ComparisonsStore } from './ComparisonsStore';
 import { CorrectionsStore } from './CorrectionsStore';
 import { CoverageStore } from './CoverageStore';
 import { DailyStore } from './DailyStore';
@@ -58,6 +59,7 @@ export class RootStore {
   readonly form: FormStore;
   readonly bests: BestsStore;
   readonly routes: RoutesStore;
+  readonly comparisons: ComparisonsStore;
   readonly habits: HabitsStore;
   readonly shoes: ShoesStore;
   readonly goals: GoalsStore;
@@ -99,6 +101,7 @@ export class RootStore {
     const daily = (this.daily = new DailyStore(runs));
     const bests = (this.bests = new BestsStore({ runs, summaries, entries, coverage }));
     const routes = (this.routes = new RoutesStore({ runs, summaries, entries, bests, cache }));
+    this.comparisons = new ComparisonsStore({ runs, summaries, bests, routes });
     const notifications = (this.notifications = new NotificationsStore({
       port: ports.notifications,
       settings,

@@ -1,9 +1,10 @@
 import { makeAutoObservable, observableRef, runInAction } from 'mobx';
-import type { PeerComparison, Zone } from '../interfaces/analysis';
+import type { Zone } from '../interfaces/analysis';
+import type { Cloud } from '../interfaces/comparison';
 import type { HeartRateCourse, RunAnalysis } from '../interfaces/curve';
-import type { Outline, Profile, Splits, StoredDetail } from '../interfaces/details';
+import type { Outline, Profile, Split, Splits, StoredDetail } from '../interfaces/details';
 import type { Failure } from '../interfaces/health';
-import type { Halves, Lap, Session } from '../interfaces/laps';
+import type { Halves, Lap, Milestones, Session } from '../interfaces/laps';
 import type { Saving } from '../interfaces/problems';
 import type { NoPaceReason, Run } from '../interfaces/run';
 import type { FormFigures } from '../interfaces/summary';
@@ -11,11 +12,10 @@ import { logFailure } from '../modules/basics/failures/failureOf';
 import { addTo } from '../modules/basics/maths/addTo';
 import { SingleFlight } from '../modules/basics/tasks/singleFlight';
 import { METRES_PER_UNIT } from '../modules/format/units';
-import { compareWithPeers } from '../modules/manyRuns/takeaways/peers';
 import { climbOf, shownHills, shownLevel } from '../modules/oneRun/hills/hills';
 import { hasUnmeasuredLaps, lapsOf } from '../modules/oneRun/laps/laps';
 import { sessionOf } from '../modules/oneRun/laps/session';
-import { halvesOf } from '../modules/oneRun/splits/halves';
+import { halvesOf, milestonesOf } from '../modules/oneRun/splits/halves';
 import { profileOf } from '../modules/oneRun/splits/profile';
 import { splitsOf } from '../modules/oneRun/splits/splits';
 import { analyse } from '../modules/oneRun/summary/analyse';
@@ -25,6 +25,7 @@ import { lastMovementMs } from '../modules/oneRun/workout/movingTime';
 import { hasPace, paceSecPerKm, whyNoPace } from '../modules/oneRun/workout/pace';
 import { CoverageStore } from './CoverageStore';
 import { EntriesStore } from './EntriesStore';
+import { GhostStore, type GhostDependencies } from './GhostStore';
 import { Pipeline } from './pipeline/Pipeline';
 import type { RunsStore } from './RunsStore';
 import type { SettingsStore } from './SettingsStore';
@@ -35,7 +36,12 @@ import { ZonesStore } from './ZonesStore';
 /** Stopping the watch takes a moment, which is no pause. */
 const MIN_STOPPED_SEC = 10;
 
-interface Dependencies {
+const TELLING_JUMPS_SHARE = 0.01;
+/** From this many splits on, the columns show them by five. */
+const GROUPED = { from: 15, by: 5 };
+const LONG_RUN_M = 15_000;
+
+interface Dependencies extends GhostDependencies {
   readonly runs: RunsStore;
   readonly settings: SettingsStore;
   readonly zones: ZonesStore;
@@ -49,6 +55,7 @@ interface Dependencies {
 /** One open run. Its samples are in memory only as long as this is. */
 export class RunDetailStore {
   failure: Failure | null = null;
+  readonly ghost: GhostStore;
   private loaded: { readonly runId: string; readonly detail: StoredDetail } | null = null;
   private readonly flight = new SingleFlight(() => this.loadOnce());
 
@@ -56,10 +63,12 @@ export class RunDetailStore {
     private readonly runId: string,
     private readonly dependencies: Dependencies,
   ) {
+    this.ghost = new GhostStore(this, dependencies);
     makeAutoObservable<this, 'runId' | 'dependencies' | 'loaded' | 'flight'>(this, {
       runId: false,
       dependencies: false,
       flight: false,
+      ghost: false,
       loaded: observableRef,
     });
   }
@@ -112,16 +121,16 @@ export class RunDetailStore {
     return (this.run && this.dependencies.summaries.of(this.run)?.form) ?? null;
   }
 
-  get comparison(): PeerComparison | null {
-    const { runs, summaries } = this.dependencies;
-    const { visible, horizon } = runs;
-    if (!this.run || summaries.fairPaceOf(this.run) === null) return null;
-    return compareWithPeers(this.run, {
-      visible,
-      horizon,
-      kindsOf: summaries.kindsOf,
-      paceOf: (run) => summaries.fairPaceOf(run),
-    });
+  /** The jumps move its pace by enough to be named. */
+  get hasTellingJumps(): boolean {
+    return this.run !== null && this.lostM >= this.run.distanceM * TELLING_JUMPS_SHARE;
+  }
+
+  /** Null where a ghost or another session's reps stand in its place. */
+  get cloud(): Cloud | null {
+    const { duel, gap, isLoading } = this.ghost;
+    if (!this.run || gap || isLoading || duel?.sort === 'session') return null;
+    return this.dependencies.comparisons.cloudOf(this.run);
   }
 
   /** Null while too little has been read to give splits, or to say why there are none. */
@@ -133,6 +142,23 @@ export class RunDetailStore {
     );
     if (typeof analysis.curve === 'string' && isUnread) return null;
     return splitsOf(analysis, METRES_PER_UNIT[this.dependencies.settings.units]);
+  }
+
+  get splitGroups(): readonly Split[] | null {
+    const { analysis } = this;
+    const splits = this.splits?.splits;
+    if (!analysis || !splits) return null;
+    if (splits.filter(({ isFull }) => isFull).length < GROUPED.from) return splits;
+    return splitsOf(analysis, GROUPED.by * METRES_PER_UNIT[this.dependencies.settings.units]).splits ?? null;
+  }
+
+  /** Null unless it is a race or a long run. */
+  get milestones(): Milestones | null {
+    const { run, analysis } = this;
+    const splits = this.splits?.splits;
+    if (!run || !analysis || !splits) return null;
+    const hasThem = run.distanceM >= LONG_RUN_M || this.dependencies.summaries.kindsOf(run).includes('race');
+    return hasThem ? milestonesOf(analysis, splits, this.halves) : null;
   }
 
   get profile(): Profile | null {
@@ -205,7 +231,7 @@ export class RunDetailStore {
     return this.loaded && this.loaded.runId === this.run?.id ? this.loaded.detail : null;
   }
 
-  private get analysis(): RunAnalysis | null {
+  get analysis(): RunAnalysis | null {
     return this.run && this.detail && analyse(this.run, this.detail);
   }
 
@@ -232,9 +258,12 @@ export class RunDetailStore {
     let failure: Failure | null = null;
     try {
       if (!this.detail) show(await pipeline.storedDetail(run));
+      await this.ghost.load();
       const opened = await pipeline.open(run);
       if (opened.detail) show(opened.detail);
       failure = opened.failure;
+      // Its first summary may have given it a counterpart.
+      await this.ghost.load();
     } catch (error) {
       failure = logFailure('reading a run', error);
     }

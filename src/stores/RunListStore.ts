@@ -1,4 +1,4 @@
-import { makeAutoObservable } from 'mobx';
+import { autorun, makeAutoObservable } from 'mobx';
 import { memoizeWith } from 'ramda';
 import type { RunListItem, RunListSummary, RunOrder, RunScope } from '../interfaces/analysis';
 import type { Coverage } from '../interfaces/coverage';
@@ -141,6 +141,14 @@ export class RunListStore {
     const { days, shoeId } = this.scope;
     const inDays = days ? runsWithin(runs.listed, days) : runs.listed;
     return shoeId === undefined ? inDays : inDays.filter((run) => runs.isCounted(run) && shoes.of(run)?.id === shoeId);
+  }
+
+  /** A filter that loses its last run is off, and stays off when another such run comes. */
+  follow(): () => void {
+    return autorun(() => {
+      if (this.chosenKind !== null && this.kind === null) this.setKind(null);
+      if (this.chosenYear !== null && this.year === null) this.setYear(null);
+    });
   }
 
   setOrder(order: RunOrder): void {

@@ -106,7 +106,7 @@ test.each(CASES)(
     await button(page, 'All runs').click();
     await check('Run list', page.getByTestId('run-list'));
     await runRows(page).first().click();
-    await check('Run detail', page.getByRole('heading', { name: 'Splits' }).or(radio(page, 'Splits')));
+    await check('Run detail', button(page, 'Along the way'));
     await button(page, 'Edit').click();
     await check('Edit run', page.getByLabel('Note'));
   },

@@ -29,6 +29,7 @@ test('an export is loaded and shows a run’s splits, outlasts a bad file, is se
   await loadRecording(page, good);
   await connect(page);
   await runRows(page).click();
+  await button(page, 'All splits').click();
   await page.getByLabel(/^kilometre 6, 5:00/).waitFor();
 
   await page.getByLabel('A recording').setInputFiles(bad);

@@ -1,5 +1,5 @@
 import { findLast, range } from 'ramda';
-import { Fragment, memo, useMemo, useState } from 'react';
+import { Fragment, memo, useMemo } from 'react';
 import { Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import type { Profile } from '../../interfaces/details';
@@ -90,12 +90,21 @@ function summaryOf({ steps, paces }: Profile, units: Units): string {
   return t('Pace along the run, from {fastest} to {slowest}.', { fastest, slowest });
 }
 
+interface Props {
+  profile: Profile;
+  /** The moment under the finger, on the moving clock. */
+  atMs: number | null;
+  onPoint: (movingMs: number) => void;
+  units: Units;
+}
+
 /** Pace, heart rate and height, under one finger. */
-export function ProfileChart({ profile, units }: { profile: Profile; units: Units }) {
+export function ProfileChart({ profile, atMs, onPoint, units }: Props) {
   const box = useWidth();
   const scale = useMemo(() => profileScale(profile, units, box.width), [profile, units, box.width]);
   const { steps } = profile;
-  const [chosen, setChosen] = useState<number | null>(null);
+  const chosen = atMs === null ? null : steps.filter(({ endMs }) => endMs < atMs).length;
+  const setChosen = (step: number) => onPoint(((steps[step - 1]?.endMs ?? 0) + steps[step].endMs) / 2);
   // At first the middle, or the last step before it that has every value.
   const isWhole = (at: number) => scale.plots.every(({ values }) => values[at] !== null);
   const index = Math.min(

@@ -8,12 +8,19 @@ const SIZE = 13;
 
 // Views on top of the drawing, so that moving one redraws nothing else.
 
-export function Marker({ x, y, tone }: Spot & { tone: Tone }) {
+export function Marker({ x, y, tone, isFilled, testID }: Spot & { tone: Tone; isFilled?: boolean; testID?: string }) {
   const { colors } = useTheme();
   const ring = { width: SIZE, height: SIZE, borderRadius: SIZE, borderWidth: 3, borderColor: colors[tone] };
   return (
     <View
-      style={{ position: 'absolute', left: x - SIZE / 2, top: y - SIZE / 2, backgroundColor: colors.card, ...ring }}
+      testID={testID}
+      style={{
+        position: 'absolute',
+        left: x - SIZE / 2,
+        top: y - SIZE / 2,
+        backgroundColor: colors[isFilled ? tone : 'card'],
+        ...ring,
+      }}
     />
   );
 }

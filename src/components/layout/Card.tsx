@@ -2,12 +2,14 @@ import { useState, type ReactNode } from 'react';
 import { styled } from 'styled-components/native';
 import { t } from '../../modules/format/words';
 import { IconButton } from '../controls/Button';
-import { Status } from '../text/messages';
+import { Hint, Status } from '../text/messages';
 import { Text } from '../text/Text';
-import { Fill, Row } from './flex';
+import { Column, Fill, Row } from './flex';
 
 interface Props {
   title?: string;
+  /** The evidence for a title that is an answer. */
+  line?: string | null;
   /** The method, or what the figure means. It shows behind an info button. */
   info?: string;
   /** Beside the title. */
@@ -15,15 +17,18 @@ interface Props {
   children?: ReactNode;
 }
 
-export function Card({ title, info, aside, children }: Props) {
+export function Card({ title, line, info, aside, children }: Props) {
   const [showsInfo, setShowsInfo] = useState(false);
   return (
     <Surface>
       {title !== undefined && (
-        <Row $spread>
-          <Text variant="headline" role="heading">
-            {title}
-          </Text>
+        <Row $spread $gap="xs" style={{ alignItems: line ? 'flex-start' : 'center' }}>
+          <Column $gap="xs">
+            <Text variant="headline" role="heading">
+              {title}
+            </Text>
+            {line ? <Hint>{line}</Hint> : null}
+          </Column>
           <Fill />
           {aside}
           {info !== undefined && (
@@ -56,4 +61,9 @@ export const Corner = styled.View`
   flex-direction: row;
   margin: -${({ theme }) => theme.space.md}px;
   margin-left: 0px;
+`;
+
+/** A card's last row of links, whose touch areas reach into its padding. */
+export const CardFoot = styled(Row).attrs({ $spread: true, $wrap: true })`
+  margin: -${({ theme }) => theme.space.sm}px 0;
 `;

@@ -144,5 +144,6 @@ const PaceBar = styled.View<{ $isFastest: boolean }>`
   height: ${({ theme }) => theme.space.lg}px;
   padding-left: ${({ theme }) => theme.space.sm}px;
   border-radius: ${({ theme }) => theme.radius.sm}px;
-  background-color: ${({ theme, $isFastest }) => ($isFastest ? theme.colors.pace : theme.colors.paceShades[0])};
+  background-color: ${({ theme }) => theme.colors.pace};
+  opacity: ${({ $isFastest }) => ($isFastest ? 1 : 0.38)};
 `;

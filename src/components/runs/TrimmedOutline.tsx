@@ -7,13 +7,13 @@ import { Canvas, useWidth } from '../charts/Canvas';
 import { linePath, ROUND_LINE } from '../charts/paths';
 import { placeOutline } from './outlineDrawing';
 
-const HEIGHT = 150;
+const HEIGHT = 130;
 
 /** The whole track in grey, and in colour what lies between two times of the moving clock. */
 export function TrimmedOutline({ outline, fromMs, toMs }: { outline: Outline; fromMs: number; toMs: number }) {
   const { colors } = useTheme();
   const box = useWidth();
-  const { lines } = useMemo(() => placeOutline(outline, box.width, HEIGHT), [outline, box.width]);
+  const lines = useMemo(() => placeOutline(outline, box.width, HEIGHT), [outline, box.width]);
   const whole = useMemo(() => lines.map(linePath).join(''), [lines]);
   const kept = lines.map((line) => linePath(line.filter(({ movingMs }) => movingMs >= fromMs && movingMs <= toMs)));
   return (

@@ -11,7 +11,13 @@ interface Props extends TextProps {
 }
 
 /** Large type grows less with the system's text size, so that a figure still fits a narrow phone. */
-const MAX_SCALE: Partial<Record<TextVariant, number>> = { largeTitle: 1.3, figure: 1.4, title: 1.6, axis: 1.2 };
+const MAX_SCALE: Partial<Record<TextVariant, number>> = {
+  hero: 1.1,
+  largeTitle: 1.3,
+  figure: 1.4,
+  title: 1.6,
+  axis: 1.2,
+};
 const DEFAULT_MAX_SCALE = 2;
 
 export function Text({ variant = 'body', tone = 'text', align, style, ...props }: Props) {

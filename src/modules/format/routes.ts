@@ -38,5 +38,10 @@ export const formatMergeEffect = (into: Route, ranksLost: number): string =>
     t('This can’t be undone.'),
   );
 
-export const formatPlace = (place: number | NoRankReason, { ranked }: Route, coverage: Coverage): string =>
-  typeof place === 'string' ? formatNoRank(place) : formatRank(place, ranked.length, coverage);
+/** A rank beyond this says nothing. */
+const TOP = 10;
+
+export const formatPlace = (place: number | NoRankReason, { ranked }: Route, coverage: Coverage): string => {
+  if (typeof place === 'string') return formatNoRank(place);
+  return place > TOP ? '' : formatRank(place, ranked.length, coverage);
+};

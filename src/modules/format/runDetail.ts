@@ -3,7 +3,7 @@ import type { CurveBasis, HeartRateCourse, NoCurveReason } from '../../interface
 import type { Split } from '../../interfaces/details';
 import type { NoPaceReason, Run } from '../../interfaces/run';
 import type { Units } from '../../interfaces/settings';
-import { formatDistance, measureText, timeMeasure } from './measures';
+import { formatDistance, measureText, paceText, timeMeasure } from './measures';
 import { formatList, sentences, t } from './words';
 
 export const formatNoSplits = (reason: NoCurveReason): string =>
@@ -39,9 +39,10 @@ export const splitsNotes = (splits: readonly Split[], basis: CurveBasis, lostM: 
     lostM > 0 && t('Without {distance} that jumps added.', { distance: formatDistance(lostM, units) }),
   );
 
-export const formatInflated = (lostM: number, units: Units): string =>
-  t('Jumps in the recording added about {distance}, so this pace is too fast.', {
+export const formatJumps = ({ distanceM, durationSec }: Run, lostM: number, units: Units): string =>
+  t('Jumps in the recording added about {distance}. Without them, your pace was {pace}.', {
     distance: formatDistance(lostM, units, 1),
+    pace: paceText((durationSec * 1000) / (distanceM - lostM), units),
   });
 
 const FULL_COVERAGE = 0.9;

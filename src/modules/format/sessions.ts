@@ -1,10 +1,10 @@
 import { mean, median, partition, sortBy, sum } from 'ramda';
-import type { Halves, Rep, Session } from '../../interfaces/laps';
+import type { RepFigures, Session, SessionSummary } from '../../interfaces/laps';
 import type { Units } from '../../interfaces/settings';
-import { formatClock, formatPaceGap, formatRoundDistance, measure, measureText, paceText } from './measures';
+import { formatClock, formatPace, formatRoundDistance, measure, measureText, paceText } from './measures';
 import { formatNumber } from './numbers';
 import { METRES_PER_UNIT } from './units';
-import { sentences, t } from './words';
+import { t } from './words';
 
 const USUAL_M = [
   50, 60, 80, 100, 150, 200, 250, 300, 400, 500, 600, 800, 1000, 1200, 1500, 1600, 2000, 2400, 3000, 4000, 5000,
@@ -53,7 +53,7 @@ function nameTime(durationSec: number, isExact: boolean): string {
 const spreadOf = (values: number[]) => (Math.max(...values) - Math.min(...values)) / (2 * mean(values));
 
 /** By what was steadier. Null for reps that differ in both distance and time. */
-function nameSort(reps: readonly Rep[]): { name: string; isByDistance: boolean } | null {
+function nameSort(reps: readonly RepFigures[]): { name: string; isByDistance: boolean } | null {
   const measured = reps.filter(({ isEstimate }) => !isEstimate);
   const isExact = measured.length * 2 > reps.length;
   const named = isExact ? measured : reps;
@@ -69,7 +69,7 @@ function nameSort(reps: readonly Rep[]): { name: string; isByDistance: boolean }
 }
 
 /** "2 × 2 km, 8 × 400 m". Null unless they are of just two sorts, each of them repeated. */
-function nameTwoSorts(reps: readonly Rep[]): string | null {
+function nameTwoSorts(reps: readonly RepFigures[]): string | null {
   const [first, others] = partition((rep) => spreadOf([rep.distanceM, reps[0].distanceM]) <= MAX_SPREAD, reps);
   const [a, b] = [first, others].map((sort) => (sort.length > 1 ? nameSort(sort)?.name : undefined));
   return a && b ? t('{a}, {b}', { a, b }) : null;
@@ -77,7 +77,7 @@ function nameTwoSorts(reps: readonly Rep[]): string | null {
 
 /** "6 × 800 m", and "3:02 on average, 90 s between". */
 export function sessionHeadline(
-  { reps, recoverySec, isFound }: Session,
+  { reps, recoverySec, isFound }: SessionSummary,
   units: Units,
 ): { title: string; note: string | null } {
   if (reps.length === 0) return { title: t('Intervals'), note: null };
@@ -105,16 +105,12 @@ export function formatRepSource({ reps, isFound }: Session): string {
   return reps.some(({ isEstimate }) => isEstimate) ? t('≈ is an estimate.') : t('From your laps.');
 }
 
-export function formatHalves({ slowerSecPerKm, isEven, isGradeAdjusted, higherBpm }: Halves, units: Units): string {
-  const [gap, bpm] = [formatPaceGap(slowerSecPerKm, units), Math.round(Math.abs(higherBpm ?? 0))];
-  const change =
-    slowerSecPerKm > 0
-      ? t('You slowed by {gap} after halfway.', { gap })
-      : t('You sped up by {gap} after halfway.', { gap });
-  return sentences(
-    isEven ? t('You held an even pace.') : change,
-    isGradeAdjusted && t('That allows for hills.'),
-    bpm > 0 &&
-      ((higherBpm ?? 0) > 0 ? t('Heart rate rose {bpm} bpm.', { bpm }) : t('Heart rate fell {bpm} bpm.', { bpm })),
-  );
+/** Reps of one distance show their times, and others their paces. */
+export function repColumns({ reps, isFound }: SessionSummary, units: Units) {
+  const showsTimes = nameSort(reps)?.isByDistance && !isFound;
+  return reps.map((rep, index) => {
+    const paceSecPerKm = (rep.durationSec * 1000) / rep.distanceM;
+    const label = showsTimes ? formatClock(rep.durationSec) : formatPace(paceSecPerKm, units);
+    return { name: String(index + 1), label, paceSecPerKm, bpm: rep.medianHr };
+  });
 }

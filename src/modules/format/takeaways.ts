@@ -1,10 +1,10 @@
-import type { PeerComparison, SpeedTakeaway, Takeaway, VolumeTakeaway } from '../../interfaces/analysis';
+import type { SpeedTakeaway, Takeaway, VolumeTakeaway } from '../../interfaces/analysis';
 import type { Day } from '../../interfaces/run';
 import type { Units } from '../../interfaces/settings';
 import { formatNewBest } from './bests';
 import { formatMonthName, formatWeekday } from './dates';
-import { fitnessAnswer, paceChange } from './fitness';
-import { formatDistance, formatRoundDistance, isZero, measureText, paceGapMeasure, paceText } from './measures';
+import { fitnessAnswer } from './fitness';
+import { formatDistance, formatRoundDistance, paceText } from './measures';
 import { percentApart } from './periods';
 import { formatDifference, formatThen } from './trends';
 import { formatList, sentences, t, type Answer } from './words';
@@ -95,11 +95,4 @@ export function takeawayAnswer(takeaway: Takeaway, units: Units, today: Day): An
 export function formatTakeaway(takeaway: Takeaway, units: Units, today: Day): string {
   const { headline, line } = takeawayAnswer(takeaway, units, today);
   return sentences(headline, line);
-}
-
-/** Null with too few runs to compare. */
-export function formatPeerComparison({ gainSecPerKm }: PeerComparison, units: Units): string | null {
-  if (gainSecPerKm === null) return null;
-  if (isZero(paceGapMeasure(gainSecPerKm, units))) return t('The same pace as similar recent runs.');
-  return t('{change} than similar recent runs.', { change: measureText(paceChange(-gainSecPerKm, units)) });
 }

@@ -6,6 +6,7 @@ import { formatHeldBests } from '../../modules/format/bests';
 import { formatStart } from '../../modules/format/dates';
 import { kindMark } from '../../modules/format/kinds';
 import { bpmMeasure, distanceMeasure, formatClock, measureText, paceMeasure } from '../../modules/format/measures';
+import { sessionHeadline } from '../../modules/format/sessions';
 import { dotted, t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 import { useStack } from '../navigation';
@@ -45,14 +46,19 @@ export const RunItem = observer(function RunItem({ run, isLocked = false, placeO
     return <ListRow {...row} leading={<Thumbnail />} tone="secondary" note={t('Not counted')} onPress={open} />;
   const avgHr = placeOnRoute === undefined ? null : summaries.avgHrOf(run);
   const held = bests.heldBy(run);
+  const kinds = summaries.kindsOf(run);
+  const session = kinds.includes('intervals') ? summaries.of(run)?.session : null;
+  // A session's whole pace mostly tells how it recovered.
+  const reps = session?.reps.length ? sessionHeadline(session, units) : null;
+  const values = reps ? [row.values[0], reps.title] : row.values;
   return (
     <ListRow
       {...row}
-      values={avgHr === null ? row.values : [...row.values, measureText(bpmMeasure(avgHr))]}
+      values={avgHr === null ? values : [...values, measureText(bpmMeasure(avgHr))]}
       leading={placeOnRoute === undefined && <Thumbnail signature={summaries.of(run)?.signature} />}
       badge={held.length > 0 && { icon: 'medal', tone: 'best', text: formatHeldBests(held, coverage.whole) }}
       note={dotted(
-        ...summaries.kindsOf(run).map((kind) => kindMark(kind)),
+        ...kinds.map((kind) => kindMark(kind)),
         summaries.isInflated(run) && t('Distance jumps'),
         runs.isDoubtful(run) && t('Was this a run?'),
         placeOnRoute ?? routes.nameOf(run),

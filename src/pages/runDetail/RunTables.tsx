@@ -1,32 +1,31 @@
 import { observer } from 'mobx-react';
 import { useState } from 'react';
+import { TextButton } from '../../components/controls/Button';
 import { Segmented } from '../../components/controls/Segmented';
+import { Row } from '../../components/layout/flex';
 import { LapsTable } from '../../components/runs/LapsTable';
 import { SplitsTable } from '../../components/runs/SplitsTable';
 import { Hint } from '../../components/text/messages';
-import { formatNoSplits, splitsNotes } from '../../modules/format/runDetail';
+import { splitsNotes } from '../../modules/format/runDetail';
+import { formatRepSource } from '../../modules/format/sessions';
 import { t } from '../../modules/format/words';
 import { RunDetailStore } from '../../stores/RunDetailStore';
 import { useStores } from '../../stores/useStores';
-import { WhyMissing } from '../parts/NoRuns';
 
-const SplitsOrReason = observer(function SplitsOrReason({ detail }: { detail: RunDetailStore }) {
-  const { units } = useStores().settings;
-  const { splits, mayLackAccess, lostM } = detail;
-  if (!splits) return null;
-  if (!splits.splits)
-    return (
-      <>
-        <Hint>{formatNoSplits(splits.reason)}</Hint>
-        {mayLackAccess && <WhyMissing />}
-      </>
-    );
-  const notes = splitsNotes(splits.splits, splits.basis, lostM, units);
+/** Where the reps come from, and the way to dismiss them or get them back. */
+const SessionChoice = observer(function SessionChoice({ detail }: { detail: RunDetailStore }) {
+  const { notices } = useStores();
+  const { session, isSessionDismissed } = detail;
+  if (!session && !isSessionDismissed) return null;
   return (
-    <>
-      <SplitsTable splits={splits.splits} basis={splits.basis} units={units} />
-      {notes !== '' && <Hint>{notes}</Hint>}
-    </>
+    <Row $spread $wrap>
+      {session && <Hint>{formatRepSource(session)}</Hint>}
+      <TextButton
+        variant="callout"
+        label={session ? t('Not intervals') : t('Show as intervals again')}
+        onPress={() => void notices.ifFailed(detail.dismissSession(session !== null))}
+      />
+    </Row>
   );
 });
 
@@ -34,13 +33,14 @@ const SplitsOrReason = observer(function SplitsOrReason({ detail }: { detail: Ru
 export const RunTables = observer(function RunTables({ detail }: { detail: RunDetailStore }) {
   const { units } = useStores().settings;
   const [chosen, setChosen] = useState<string | null>(null);
-  const { laps, session, hasUnmeasuredLaps } = detail;
+  const { laps, session, splits, hasUnmeasuredLaps, lostM } = detail;
   const reps = session?.reps ?? [];
-  const names = ([reps.length > 0 && 'reps', 'splits', laps.length > 0 && 'laps'] as const).filter(
-    (name) => name !== false,
-  );
+  const names = (
+    [reps.length > 0 && 'reps', Boolean(splits?.splits) && 'splits', laps.length > 0 && 'laps'] as const
+  ).filter((name) => name !== false);
   const titles = { reps: t('Reps'), splits: t('Splits'), laps: t('Laps') };
   const shown = names.find((name) => name === chosen) ?? (hasUnmeasuredLaps ? 'laps' : names[0]);
+  const notes = splits?.splits ? splitsNotes(splits.splits, splits.basis, lostM, units) : '';
   return (
     <>
       {names.length > 1 && (
@@ -52,11 +52,15 @@ export const RunTables = observer(function RunTables({ detail }: { detail: RunDe
         />
       )}
       {shown === 'reps' && <LapsTable laps={reps} kind="rep" units={units} />}
-      {shown === 'splits' && <SplitsOrReason detail={detail} />}
+      {shown === 'splits' && splits?.splits && (
+        <SplitsTable splits={splits.splits} basis={splits.basis} units={units} />
+      )}
+      {shown === 'splits' && notes !== '' && <Hint>{notes}</Hint>}
       {shown === 'laps' && <LapsTable laps={laps} kind="lap" units={units} />}
       {shown === 'laps' && hasUnmeasuredLaps && (
         <Hint>{t('Health kept too little to measure laps this short, or to tell reps.')}</Hint>
       )}
+      <SessionChoice detail={detail} />
     </>
   );
 });

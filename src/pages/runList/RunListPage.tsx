@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled, useTheme } from 'styled-components/native';
@@ -53,6 +53,7 @@ const renderItem = ({ item }: { item: RunListItem }) =>
 export const RunListPage = observer(function RunListPage({ route }: PageProps<'RunList'>) {
   const stores = useStores();
   const [list] = useState(() => stores.listRuns(route.params?.scope));
+  useEffect(() => list.follow(), [list]);
   const { space } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const { items } = list;

@@ -2,7 +2,7 @@ import type { Calendar, Locale } from 'expo-localization';
 import type { SystemPort } from '../../../interfaces/ports';
 import { logFailure } from '../../basics/failures/failureOf';
 
-/** The parts of React Native's AppState, expo-linking and expo-localization that the app calls. */
+/** The parts of React Native's AppState, expo-linking, expo-haptics and expo-localization that the app calls. */
 export interface SystemLibraries {
   readonly appState: {
     readonly currentState: string | null | undefined;
@@ -10,13 +10,14 @@ export interface SystemLibraries {
   };
   readonly locale: Partial<Pick<Locale, 'temperatureUnit'>>;
   readonly openSettings: () => Promise<void>;
+  readonly selectionAsync: () => Promise<void>;
   readonly getCalendars: () => readonly Pick<Calendar, 'firstWeekday' | 'uses24hourClock' | 'timeZone'>[];
 }
 
 const MONDAY = 2;
 
 export const createSystemAdapter = (
-  { appState, locale, openSettings, getCalendars }: SystemLibraries,
+  { appState, locale, openSettings, selectionAsync, getCalendars }: SystemLibraries,
   app: { readonly name: string; readonly version: string; readonly privacyPolicy: string },
 ): SystemPort => ({
   appName: app.name,
@@ -33,5 +34,6 @@ export const createSystemAdapter = (
     const subscription = appState.addEventListener('change', (state) => state === 'active' && listener());
     return () => subscription.remove();
   },
+  tick: () => void selectionAsync().catch((error: unknown) => logFailure('giving a tick', error)),
   openSettings: () => void openSettings().catch((error: unknown) => logFailure('opening the system settings', error)),
 });

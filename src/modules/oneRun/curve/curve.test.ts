@@ -1,6 +1,6 @@
 import { range } from 'ramda';
 import { daysAgo, even, idOf, northward, readings, run, spans } from '../../../../tests/support/builders';
-import { install, openOnly, openRun, runOf } from '../../../../tests/support/phone';
+import { install, openOnly, runOf } from '../../../../tests/support/phone';
 import { formatClock } from '../../format/measures';
 
 const steady = (fromSec, toSec) => spans(fromSec, toSec, 3, 10);
@@ -144,7 +144,7 @@ describe('a run whose jumps make up over a tenth of it', () => {
       isMarked: app.summaries.isInflated(runOf(app, entry)),
       isFirst: list.items[0].run.id === idOf(entry),
       isCharted: app.paceHeart.trends.of('pace').points.length === 9,
-      isCompared: (await openRun(app, entry)).comparison !== null,
+      isCompared: app.comparisons.peersOf(runOf(app, entry)) !== null,
     }).toEqual({ isMarked: isInflated, isFirst: !isInflated, isCharted: !isInflated, isCompared: !isInflated });
   });
 });

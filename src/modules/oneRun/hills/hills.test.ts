@@ -2,8 +2,10 @@ import * as fc from 'fast-check';
 import { clamp, range, sum } from 'ramda';
 import { legs, paused, readings, run, trackOver } from '../../../../tests/support/builders';
 import { openOnly } from '../../../../tests/support/phone';
-import { formatHalves } from '../../format/sessions';
+import { pacingAnswer } from '../../format/splits';
 import { gradeCost } from './gradeCost';
+
+const pacingOf = ({ halves }) => Object.values(pacingAnswer(halves, null, 'km')).join('. ');
 
 const FLAT_5K = [[5000, 1500]];
 
@@ -111,7 +113,7 @@ test.each([
   const { fields } = legs(...parts);
   const heartRate = readings(0, 1500, 5, (atSec) => (atSec < 750 ? 150 : 153));
   const { detail } = await openOnly(run({ ...fields, samples: { ...fields.samples, heartRate } }));
-  expect(formatHalves(detail.halves, 'km')).toBe(text);
+  expect(pacingOf(detail)).toBe(text);
 });
 
 test('a climb at the same effort held up evenly', async () => {
@@ -122,5 +124,5 @@ test('a climb at the same effort held up evenly', async () => {
     ],
     (atM) => 400 + Math.max(0, atM - 2500) / 10,
   );
-  expect(formatHalves(detail.halves, 'km')).toBe('You held an even pace. That allows for hills.');
+  expect(pacingOf(detail)).toBe('You held an even pace. That allows for hills.');
 });

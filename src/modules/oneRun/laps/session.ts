@@ -142,11 +142,12 @@ export function sessionOf(analysis: RunAnalysis, laps: readonly Lap[]): Session 
   return { reps, isFound: !lapped, recoverySec: recoveryMs && recoveryMs / 1000 };
 }
 
-export function summariseSession({ reps }: Session): SessionSummary {
-  const meanOf = (values: number[]) => Math.round(mean(values) * 10 || 0) / 10;
-  return {
-    count: reps.length,
-    distanceM: meanOf(reps.map(({ distanceM }) => distanceM)),
-    durationSec: meanOf(reps.map(({ durationSec }) => durationSec)),
-  };
-}
+export const summariseSession = (session: Session): SessionSummary => ({
+  ...session,
+  reps: session.reps.map(({ distanceM, durationSec, medianHr, isEstimate }) => ({
+    distanceM: Math.round(distanceM * 100) / 100,
+    durationSec: Math.round(durationSec * 1000) / 1000,
+    medianHr,
+    isEstimate,
+  })),
+});

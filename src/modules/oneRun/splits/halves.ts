@@ -1,10 +1,12 @@
 import type { RunAnalysis } from '../../../interfaces/curve';
-import type { Halves } from '../../../interfaces/laps';
+import type { Split } from '../../../interfaces/details';
+import type { Halves, Milestones } from '../../../interfaces/laps';
 import { differences } from '../../basics/maths/differences';
 import { valuesAt } from '../../basics/maths/valuesAt';
 import { markTimesMs } from '../curve/readCurve';
 import { climbOf, isHilly, shownLevel } from '../hills/hills';
 import { movingTimeMs } from '../workout/movingTime';
+import { fadeStartM } from './fade';
 import { medianBpms } from './medians';
 
 const MIN_DURATION_SEC = 20 * 60;
@@ -33,5 +35,20 @@ export function halvesOf(analysis: RunAnalysis): Halves | null {
     isEven: Math.abs(second - first) <= first * EVEN_SHARE,
     isGradeAdjusted: level !== null,
     higherBpm: firstBpm === null || secondBpm === null ? null : secondBpm - firstBpm,
+  };
+}
+
+/** A fade is named only where the second half was slower, so that the two never disagree. */
+export function milestonesOf(
+  { run, curve }: RunAnalysis,
+  splits: readonly Split[],
+  halves: Halves | null,
+): Milestones | null {
+  if (typeof curve === 'string') return null;
+  const [halfwayMs] = markTimesMs(curve, curve.distanceM / 2, 1);
+  const hasSlowed = halves !== null && !halves.isEven && halves.slowerSecPerKm > 0;
+  return {
+    halfwaySec: (halfwayMs * run.durationSec) / movingTimeMs(run),
+    fadeStartM: hasSlowed ? fadeStartM(splits) : null,
   };
 }

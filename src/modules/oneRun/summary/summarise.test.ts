@@ -24,7 +24,7 @@ const OUTPUT_BY_VERSION = {
   3: 'e2a1257356a8354e',
   4: 'bc9101076611c00f',
   5: 'eb2f03880fa62a39',
-  6: 'ea57edd4f5ea3b77',
+  6: '3ad47fb2b24f6f25',
 };
 
 const wave = (base, size) => (atSec) => base + size * ((atSec % 400) / 400);

@@ -97,10 +97,9 @@ describe('a workout that is deleted and saved again', () => {
     const again = savedAgain(entry);
     phone.health.delete(idOf(entry));
     await addRuns(phone, app, again);
-    expect([app.summaries.of(runOf(app, again)).session.count, app.summaries.kindsOf(runOf(app, again))]).toEqual([
-      6,
-      [],
-    ]);
+    expect([app.summaries.of(runOf(app, again)).session.reps.length, app.summaries.kindsOf(runOf(app, again))]).toEqual(
+      [6, []],
+    );
   });
 
   test.each([

@@ -292,7 +292,7 @@ describe('a run is read again', () => {
     phone.health.add({ ...entry, workout: { ...entry.workout, events: lapEnds } });
     const reads = phone.health.queries.samples;
     await returnToApp(phone, app);
-    expect([app.summaries.of(runOf(app, entry)).session.count, phone.health.queries.samples]).toEqual([6, reads]);
+    expect([app.summaries.of(runOf(app, entry)).session.reps.length, phone.health.queries.samples]).toEqual([6, reads]);
   });
 
   test('if the first sync found it without a track, and then only for that', async () => {

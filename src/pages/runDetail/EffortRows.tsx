@@ -1,7 +1,6 @@
 import { observer } from 'mobx-react';
 import { ListRow } from '../../components/controls/ListRow';
 import { Toggle } from '../../components/controls/Toggle';
-import { Card } from '../../components/layout/Card';
 import { Rows } from '../../components/layout/Rows';
 import { Hint } from '../../components/text/messages';
 import type { Run } from '../../interfaces/run';
@@ -11,13 +10,13 @@ import { t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 import { useStack } from '../navigation';
 
-export const EffortsCard = observer(function EffortsCard({ run }: { run: Run }) {
+export const EffortRows = observer(function EffortRows({ run }: { run: Run }) {
   const { bests, summaries, coverage, notices } = useStores();
   const stack = useStack();
   const efforts = bests.rankedEffortsOf(run);
   const isLeftOut = bests.isLeftOut(run);
   return (
-    <Card title={efforts.length > 0 ? t('Fastest efforts') : undefined}>
+    <>
       {summaries.of(run)?.beatsWorldBest && <Hint>{t('This is faster than anyone has run, so it sets no best.')}</Hint>}
       <Rows>
         {efforts.map((effort) => (
@@ -27,7 +26,7 @@ export const EffortsCard = observer(function EffortsCard({ run }: { run: Run }) 
             title={clockMeasure(effort.durationSec)}
             tone={bests.heldBy(run).includes(effort.distance) ? 'best' : undefined}
             note={effortMarks(effort)}
-            values={[formatRank(effort.rank, effort.of, coverage.whole)]}
+            values={effort.rank <= bests.topCount ? [formatRank(effort.rank, effort.of, coverage.whole)] : []}
             onPress={() => stack.navigate('Distance', { distance: effort.distance })}
           />
         ))}
@@ -37,6 +36,6 @@ export const EffortsCard = observer(function EffortsCard({ run }: { run: Run }) 
           onChange={(isOn) => void notices.ifFailed(bests.setLeftOut(run, isOn))}
         />
       </Rows>
-    </Card>
+    </>
   );
 });

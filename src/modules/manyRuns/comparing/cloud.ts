@@ -1,0 +1,28 @@
+import type { Cloud, CloudDot } from '../../../interfaces/comparison';
+import type { Run } from '../../../interfaces/run';
+import { runsBefore } from './peers';
+
+/** Fewer make no picture. */
+const MIN_DOTS = 3;
+
+function unbeaten(dots: readonly CloudDot[]): CloudDot[] {
+  const found: CloudDot[] = [];
+  for (const dot of [...dots].sort((a, b) => b.run.distanceM - a.run.distanceM || a.paceSecPerKm - b.paceSecPerKm)) {
+    if (dot.paceSecPerKm < (found.at(-1)?.paceSecPerKm ?? Infinity)) found.push(dot);
+  }
+  return found.reverse();
+}
+
+/** One run among the others. Only those that may set a best draw the line of the fastest. */
+export function cloudOf(run: Run, paced: readonly Run[], maySetBest: (run: Run) => boolean): Cloud | null {
+  const dots = paced.map((each) => ({ run: each, paceSecPerKm: (each.durationSec * 1000) / each.distanceM }));
+  const own = dots.find((dot) => dot.run.id === run.id);
+  if (!own || dots.length < MIN_DOTS) return null;
+  const recent = new Set(runsBefore(run, paced));
+  return {
+    own,
+    recent: dots.filter((dot) => recent.has(dot.run)),
+    others: dots.filter((dot) => dot !== own && !recent.has(dot.run)),
+    fastest: unbeaten(dots.filter((dot) => maySetBest(dot.run))),
+  };
+}

@@ -1,0 +1,55 @@
+import { observer } from 'mobx-react';
+import { Card } from '../../components/layout/Card';
+import { Fold } from '../../components/layout/Fold';
+import { Rows } from '../../components/layout/Rows';
+import type { Run } from '../../interfaces/run';
+import { t } from '../../modules/format/words';
+import type { RunDetailStore } from '../../stores/RunDetailStore';
+import { useStores } from '../../stores/useStores';
+import { WornOutBadge } from '../parts/WornOutBadge';
+import { AlongTheWay, MoreFigures, RunZones } from './BodyFolds';
+import { EffortRows } from './EffortRows';
+import { RecordingRows } from './RecordingRows';
+import { RouteFold } from './RouteFold';
+import { RunTables } from './RunTables';
+import { ShoePicker } from './ShoePicker';
+
+/** The rest of the run, a row for each subject that it has. */
+export const FoldsCard = observer(function FoldsCard({ run, detail }: { run: Run; detail: RunDetailStore }) {
+  const { shoes, bests, routes } = useStores();
+  const { profile, zones, session, laps, splitGroups, copies } = detail;
+  const hasOwnTables = session !== null || (!splitGroups && laps.length > 0);
+  const hasRoutes = routes.grounds.length > 0;
+  return (
+    <Card>
+      <Rows>
+        {hasOwnTables && (
+          <Fold label={session ? t('Reps and splits') : t('Laps')}>{() => <RunTables detail={detail} />}</Fold>
+        )}
+        {profile && <Fold label={t('Along the way')}>{() => <AlongTheWay detail={detail} profile={profile} />}</Fold>}
+        {zones && (
+          <Fold label={t('Heart rate zones')}>
+            {() => <RunZones zones={zones} isEstimate={Boolean(detail.heartRateCourse?.isEstimate)} />}
+          </Fold>
+        )}
+        <Fold label={t('Form and figures')}>{() => <MoreFigures run={run} detail={detail} />}</Fold>
+        <Fold label={t('Fastest efforts')} value={bests.isLeftOut(run) ? t('Left out') : undefined}>
+          {() => <EffortRows run={run} />}
+        </Fold>
+        {hasRoutes && <RouteFold run={run} />}
+        {shoes.wear.length > 0 && (
+          <Fold label={t('Shoe')} value={shoes.wearOf(run)?.label ?? t('None')}>
+            {() => <ShoePicker run={run} />}
+          </Fold>
+        )}
+        <Fold
+          label={t('Recording')}
+          value={copies.length > 0 ? t('{app} and others', { app: run.sourceName }) : run.sourceName}
+        >
+          {() => <RecordingRows run={run} copies={copies} />}
+        </Fold>
+      </Rows>
+      <WornOutBadge run={run} />
+    </Card>
+  );
+});
