@@ -5,7 +5,7 @@ import type { PeriodUnit } from '../src/interfaces/analysis';
 import type { Lap } from '../src/interfaces/laps';
 import type { Run } from '../src/interfaces/run';
 import type { Units } from '../src/interfaces/settings';
-import { monthOf, yearOf } from '../src/modules/basics/calendar/days';
+import { isDay, monthOf, yearOf } from '../src/modules/basics/calendar/days';
 import { formatPace } from '../src/modules/format/measures';
 import { formatProblem } from '../src/modules/format/problems';
 import { formatNoSplits } from '../src/modules/format/runDetail';
@@ -19,6 +19,8 @@ export interface ReportOptions {
   readonly units: Units;
   readonly nowMs: number;
   readonly condensed?: boolean;
+  /** As `2027-04-25,42195`. */
+  readonly race?: string;
   readonly weekStart?: 'mon' | 'sun';
 }
 
@@ -80,6 +82,7 @@ export function describeTabs(app: RootStore) {
     return { distanceM, durationSec, runs: current.runs, earlierM: earlier?.distanceM ?? null };
   };
   const fitness = app.fitness.of('all');
+  const { progress } = app.race;
   const verdict = fitness?.trend.verdict;
   return {
     runCount: runs.counted.length,
@@ -93,6 +96,12 @@ export function describeTabs(app: RootStore) {
       .barsOf('week')
       .map(({ from, runs: count, distanceM, partial }) => ({ start: from, runs: count, distanceM, partial })),
     years: overview.barsOf('year').map(({ from, distanceM, partial }) => ({ year: yearOf(from), distanceM, partial })),
+    race: progress && {
+      weeksToGo: progress.weeksToGo,
+      weeklyM: progress.weeklyM,
+      earlierRunId: progress.earlier?.run.id ?? null,
+      earlierWeeklyM: progress.earlier?.weeklyM ?? null,
+    },
     weekdayHours: habits.weekdayHours,
     usualWeekdays: habits.usualTimes.weekdays,
     usualHours: habits.usualTimes.hours,
@@ -124,10 +133,21 @@ export function describeTabs(app: RootStore) {
   };
 }
 
+async function setRace(app: RootStore, typed: string): Promise<void> {
+  const [day, metres, ...more] = typed.split(',').map((part) => part.trim());
+  if (!isDay(day) || !(Number(metres) > 0) || more.length > 0)
+    throw new Error(`--race "${typed}": use a day and metres, such as 2027-04-25,42195.`);
+  const form = app.editRace();
+  form.change({ day, distance: `${(Number(metres) / 1000).toFixed(4)} km` });
+  await form.submit();
+  const problem = form.errors.day ?? form.errors.distance ?? form.failure;
+  if (problem) throw new Error(`--race "${typed}": ${formatProblem(problem)}`);
+}
+
 /** Uses the app as a runner would, and returns what its screens would show. */
 export async function buildReport(
   history: History,
-  { unlocked, maxHr, units, nowMs, condensed, weekStart }: ReportOptions,
+  { unlocked, maxHr, units, nowMs, condensed, weekStart, race }: ReportOptions,
 ) {
   const phone = new NodePhone(condensed ? condenseAll(history) : history, nowMs);
   phone.calendar.firstWeekday = weekStart === 'sun' ? 1 : 2;
@@ -143,6 +163,7 @@ export async function buildReport(
     const failure = app.sync.failure ?? app.summaries.failure ?? app.daily.failure;
     if (failure) throw new Error(`The sync failed (${failure}).`);
 
+    if (race !== undefined) await setRace(app, race);
     // First, as opening a run reads in full what a long history left by the minute.
     const runs = [];
     for (const run of app.runs.visible) runs.push(await describeRun(app, run));

@@ -5,7 +5,7 @@ import { readHistoryPath } from '../history/readHistoryPath';
 import { buildReport } from './buildReport';
 
 const USAGE =
-  'Usage: npm run -s report -- EXPORT_OR_RECORDING [--unlocked] [--max-hr N] [--units km|mi] [--now ISO] [--condensed] [--week-start mon|sun]';
+  'Usage: npm run -s report -- EXPORT_OR_RECORDING [--unlocked] [--max-hr N] [--units km|mi] [--now ISO] [--condensed] [--week-start mon|sun] [--race DAY,METRES]';
 
 async function main(): Promise<void> {
   const { values, positionals } = parseArgs({
@@ -16,6 +16,7 @@ async function main(): Promise<void> {
       units: { type: 'string', default: 'km' },
       now: { type: 'string' },
       condensed: { type: 'boolean', default: false },
+      race: { type: 'string' },
       'week-start': { type: 'string', default: 'mon' },
     },
   });
@@ -37,6 +38,7 @@ async function main(): Promise<void> {
     nowMs: now.valueOf(),
     condensed: values.condensed,
     weekStart,
+    race: values.race,
   });
   console.log(JSON.stringify(report, null, 2));
 }

@@ -46,6 +46,9 @@ const lightColors = {
   groundContact: '#8A5A2B',
   power: '#6B7500',
   best: '#8F6400',
+  brick: '#6FAEF0',
+  longBrick: '#084C99',
+  onBrick: '#FFFFFF',
   /** For drawings, where `best` is too dark to read as gold. */
   gold: '#D99A00',
   altitude: '#5C6B73',
@@ -85,6 +88,9 @@ const darkColors: typeof lightColors = {
   groundContact: '#D9A873',
   power: '#C6D64A',
   best: '#FFCB45',
+  brick: '#6FB4FA',
+  longBrick: '#1C62B5',
+  onBrick: '#FFFFFF',
   gold: '#FFCB45',
   altitude: '#A9B8C0',
 

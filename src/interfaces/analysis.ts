@@ -32,8 +32,14 @@ export interface Bar extends DayRange {
   readonly partial: boolean;
 }
 
-export interface PeriodTotals extends Totals, DayRange {
-  readonly longest: Run | null;
+export type PeriodTotals = Totals & DayRange;
+
+/** A day of a week or month, or a month of a year. */
+export interface Slot extends DayRange {
+  readonly distanceM: number;
+  /** The same slot of the period before. */
+  readonly behindM: number;
+  readonly isLocked: boolean;
 }
 
 /** The period in progress, against the one before it. */

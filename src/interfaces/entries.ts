@@ -1,4 +1,5 @@
 import type { CorrectionKind } from './corrections';
+import type { RaceEntry } from './race';
 import type { Day, Departure } from './run';
 
 /**
@@ -93,6 +94,7 @@ export interface EntryRecords {
   readonly shoes: readonly Shoe[];
   readonly labels: readonly RunLabel[];
   readonly goals: readonly Goal[];
+  readonly races: readonly RaceEntry[];
 }
 
 /** What damage has cost the runner. */

@@ -6,6 +6,10 @@ export interface GoalProgress {
   readonly doneM: number;
   /** Zero once it is reached. Null short of that, where locked runs cut the period. */
   readonly leftM: number | null;
+  /** Where the period ends if the rest of it goes as usual. Null with too little to go by. */
+  readonly outlookM: number | null;
+  /** After today. */
+  readonly daysLeft: number;
 }
 
 /** Where the year ends, if its other weeks are like the last ones. */

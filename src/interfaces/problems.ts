@@ -17,10 +17,14 @@ export type Problem =
         | 'notATime'
         | 'tooLittleLeft'
         | 'impossiblePace'
-        | 'needsBoth';
+        | 'needsBoth'
+        | 'pastDay'
+        | 'farDay'
+        | 'beatsWorldBest';
     }
   | { readonly cause: 'pastTheEnd'; readonly endSec: number }
   | { readonly cause: 'farFromRun'; readonly distanceM: number; readonly units: Units }
+  | { readonly cause: 'raceDistance'; readonly leastM: number; readonly mostM: number }
   | { readonly cause: 'tooLong'; readonly most: number }
   | { readonly cause: 'tooFar'; readonly most: number; readonly units: Units }
   | { readonly cause: 'ambiguous'; readonly typed: string; readonly whole: number | null; readonly decimal: number }

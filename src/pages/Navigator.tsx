@@ -18,6 +18,8 @@ import type { StackScreens } from './navigation';
 import { Boundary } from './parts/Boundary';
 import { NoticeKeeper, PassingNotice } from './parts/PassingNotice';
 import { PrivacyPage } from './privacy/PrivacyPage';
+import { BuildUpPage } from './race/BuildUpPage';
+import { RaceFormPage } from './race/RaceFormPage';
 import { AssignRoutePage } from './routes/AssignRoutePage';
 import { EditRoutePage } from './routes/EditRoutePage';
 import { MergeRoutePage } from './routes/MergeRoutePage';
@@ -98,6 +100,8 @@ export function Navigator({ isDark }: { isDark: boolean }) {
           component={ShoeFormPage}
           options={({ route }) => ({ title: route.params ? t('Shoe') : t('New shoe') })}
         />
+        <Stack.Screen name="RaceForm" component={RaceFormPage} options={{ title: t('Next race') }} />
+        <Stack.Screen name="BuildUp" component={BuildUpPage} options={{ title: t('Build-up') }} />
         <Stack.Screen name="Settings" component={SettingsPage} options={{ title: t('Settings') }} />
         <Stack.Screen name="Privacy" component={PrivacyPage} options={{ title: t('Privacy policy') }} />
         <Stack.Screen

@@ -31,14 +31,15 @@ test('a point that is off the scale says so', async () => {
   expect(button(/Off the scale, 30:00\/km$/)).toBeVisible();
 });
 
-test('the bars mark years, hold their scale, fill every page, and lead to their runs', async () => {
+test('the bars mark years, fit their scale, fill every page, and lead to their runs', async () => {
   const months = range(0, 13).map((month) =>
     run({ start: Date.UTC(2025, 5 + month, 9), distanceM: month === 0 ? 40_000 : 5000, durationSec: 9000 }),
   );
   const { press } = await openApp(newPhone(months));
   const { touch, chart } = await chartNamed(/^Distance by month/);
-  for (const text of ['2025', '2026', '40']) expect(screen.getByText(text, hidden)).toBeOnTheScreen();
+  for (const text of ['2025', '2026', '5']) expect(screen.getByText(text, hidden)).toBeOnTheScreen();
   await press('Earlier');
+  expect(screen.getByText('40', hidden)).toBeOnTheScreen();
   expect(chart().props['aria-label'].match(/km/g)).toHaveLength(12);
   await touch([40, 50]);
   await press('June 2025, 1 run, 40.0 km');
@@ -57,7 +58,7 @@ test('a day of the calendar shows its distance and leads to its run', async () =
 });
 
 test.each([
-  ['Overview', /^Distance by month/, 'May 2026: 5.0 km'],
+  ['Overview', /^Distance by week/, 'Week of 15 Jun 2026: 0.0 km'],
   ['Pace & Heart', /^Pace of/, 'Mon 4 May 2026, 7:00, 5:00/km'],
   ['Form', /^Distance through the year/, '2026 by 17 Jun: 5 km'],
   ['Habits', /^Calendar/, 'Tue 23 Jun 2026, Rest'],
@@ -71,4 +72,16 @@ test.each([
   const { step, spoken } = await chartNamed(name);
   await step('decrement');
   expect(spoken()).toBe(text);
+});
+
+test('a brick opens its run, and the room above it chooses its week', async () => {
+  const { press } = await openApp(
+    newPhone([daysAgo(0), daysAgo(7, { distanceM: 20_000, durationSec: 6000 }), daysAgo(8)]),
+  );
+  const { touch } = await chartNamed(/^Distance by week/);
+  await touch([100, 2]);
+  expect(screen.getByRole('button', { name: 'Week of 15 Jun 2026, 2 runs, 25.0 km' })).toBeVisible();
+  await touch([100, 100]);
+  expect(await screen.findByLabelText('Distance: 20.00 km')).toBeOnTheScreen();
+  await press('Back');
 });

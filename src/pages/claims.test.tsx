@@ -158,7 +158,7 @@ describe('a period is compared with the one before it', () => {
     );
     for (const period of ['This month', 'This year']) {
       await press(period, 'radio');
-      shows('Nothing to compare with: your runs start on 18 Nov 2026.');
+      shows(/^\d+ runs · /);
       lacks(/^By this time/);
     }
   });
@@ -279,7 +279,8 @@ test('identical copies of a run share one card', async () => {
 });
 
 test('the bars reach the current period', async () => {
-  await openApp(newPhone([run({ start: '2026-04-04' })]));
+  const { press } = await openApp(newPhone([run({ start: '2026-04-04' })]));
+  await press('Months', 'radio');
   expect(screen.getByRole('adjustable', { name: /May 2026: 0.0 km. June 2026: 0.0 km.$/ })).toBeVisible();
 });
 
@@ -289,7 +290,7 @@ test('Back retraces each screen, also when one run was opened twice', async () =
   await press('Fastest efforts');
   await press(/^5 km, 25:00/);
   await press(/^1st, 25:00/);
-  for (const heading of ['Top ten', 'Mon 4 May 2026, 7:00', 'Latest run']) {
+  for (const heading of ['Top ten', 'Mon 4 May 2026, 7:00', 'Overview']) {
     await press('Back');
     expect(await screen.findByRole('heading', { name: heading })).toBeOnTheScreen();
   }

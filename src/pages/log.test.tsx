@@ -45,17 +45,18 @@ test('a save that fails says so, and keeps the text', async () => {
 
 test('a week without a run leads with the last, which opens its runs, and a goal shows on the weekly bars', async () => {
   const { press } = await openApp(newPhone([3, 4, 10, 17, 24, 31, 38].map((days) => daysAgo(days))));
-  await press('Set a weekly goal');
+  await press('Set a goal');
   await type('Weekly goal in km', '20');
   await press('Save');
-  expect(screen.getByText('20 km to go of 20 km')).toBeVisible();
+  expect(screen.getByText('Heading for 6 km, short of 20 km. 20 km to go.')).toBeVisible();
   await press('Weeks', 'radio');
   expect(screen.getByText('The line is your goal of 20 km.')).toBeVisible();
   await press('Edit goal');
   await press('Remove goal');
   expect(screen.queryByText(/goal of/)).toBeNull();
 
-  await press('Last week, 10.0 km, 100% above your four weeks before.');
+  expect(screen.getByText('100% above your four weeks before.')).toBeVisible();
+  await press('Last week, 10.0 km');
   expect(runRows()).toHaveLength(2);
 });
 

@@ -28,6 +28,8 @@ export type StackScreens = {
   AssignRoute: { runId: string };
   MergeRoute: { number: number };
   ShoeForm: { shoeId: number } | undefined;
+  RaceForm: { isNew: true } | undefined;
+  BuildUp: { runId: string };
   Settings: undefined;
   Privacy: undefined;
   Unlock: undefined;
@@ -44,10 +46,14 @@ export function useOpenRun(): (run: Run) => void {
   return ({ id: runId }) => (isOnRun ? stack.push('RunDetail', { runId }) : stack.navigate('RunDetail', { runId }));
 }
 
-export function useOpenPeriod(): (days: DayRange, unit: PeriodUnit) => void {
+export function useOpenDays(): (days: DayRange, title: string) => void {
   const stack = useStack();
-  return ({ from, to }, unit) =>
-    stack.navigate('RunList', { title: formatPeriod({ from, to }, unit), scope: { days: { from, to } } });
+  return ({ from, to }, title) => stack.navigate('RunList', { title, scope: { days: { from, to } } });
+}
+
+export function useOpenPeriod(): (days: DayRange, unit: PeriodUnit) => void {
+  const openDays = useOpenDays();
+  return (days, unit) => openDays(days, formatPeriod(days, unit));
 }
 
 /** Opens a screen, and takes another off the stack if it is still there. */

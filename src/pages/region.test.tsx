@@ -25,11 +25,11 @@ test.each([
   const { app, press } = await openIn(locale, [daysAgo(0, { distanceM: 5980 })]);
   expect(screen.getAllByLabelText(new RegExp(`${km} km`))).not.toEqual([]);
   await press('This year', 'radio');
-  await press('Set a yearly goal');
+  await press('Set a goal');
   await type('Yearly goal in km', goal);
   await press('Save');
   expect(app.goals.distanceOf('year')).toBe(1_250_500);
-  shows(new RegExp(`to go of ${goal} km`));
+  shows(new RegExp(`Goal: ${goal} km`));
   await press('Edit goal');
   await press('Save');
   expect(app.goals.distanceOf('year')).toBe(1_250_500);

@@ -14,6 +14,7 @@ export class EntriesStore implements EntriesLog {
   shoes = NO_ENTRIES.shoes;
   labels = NO_ENTRIES.labels;
   goals = NO_ENTRIES.goals;
+  races = NO_ENTRIES.races;
   loss = NO_ENTRIES.loss;
   /** The file could not be read, so what is shown lacks the runner's entries. */
   isUnreadable = false;
@@ -37,6 +38,7 @@ export class EntriesStore implements EntriesLog {
       shoes: observableRef,
       labels: observableRef,
       goals: observableRef,
+      races: observableRef,
       loss: observableRef,
       isUnreadable: observableRef,
       isBehind: observableRef,
@@ -55,10 +57,7 @@ export class EntriesStore implements EntriesLog {
     return this.queue.runExclusive(async () => void (await this.ensureLoaded()));
   }
 
-  /**
-   * Saves run one at a time, and each plans its change when its turn has come, so none undoes another.
-   *
-   */
+  /** Saves run one at a time, and each plans its change when its turn has come, so none undoes another. */
   save(plan: () => EntriesChange): Saving {
     return this.queue.runExclusive(async () => {
       const entries = await this.ensureLoaded();
@@ -105,6 +104,7 @@ export class EntriesStore implements EntriesLog {
     this.shoes = entries.shoes;
     this.labels = entries.labels;
     this.goals = entries.goals;
+    this.races = entries.races;
     this.loss = entries.loss;
     this.isUnreadable = false;
   }

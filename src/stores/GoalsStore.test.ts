@@ -79,7 +79,7 @@ describe('a period without a run', () => {
 
   test('is not held against weeks before the first run', async () => {
     const { overview } = await appOn('2026-06-22', weeks(38, 42, 36, 44, 47.2).slice(2));
-    expect(formatPastChange(overview.pastPeriod)).toBeNull();
+    expect(formatPastChange(overview.pastPeriod)).toBe('1 run · 4 h 20 min');
   });
 
   test('once it has one, the week leads, with the mean of the four before', async () => {

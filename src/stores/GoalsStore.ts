@@ -2,9 +2,11 @@ import { makeAutoObservable } from 'mobx';
 import type { GoalUnit } from '../interfaces/entries';
 import type { GoalProgress, YearOutlook } from '../interfaces/goals';
 import type { Saving } from '../interfaces/problems';
+import { addDays } from '../modules/basics/calendar/days';
 import { parseDistanceM } from '../modules/format/typedDistance';
-import { progressOf, yearOutlookOf } from '../modules/manyRuns/goals/goals';
+import { progressOf, shortOf, yearOutlookOf } from '../modules/manyRuns/goals/goals';
 import { periodOf } from '../modules/manyRuns/volume/periods';
+import { isCut, runsWithin, totalsOf } from '../modules/manyRuns/volume/totals';
 import { EntriesStore } from './EntriesStore';
 import { RunsStore } from './RunsStore';
 import { SettingsStore } from './SettingsStore';
@@ -27,6 +29,18 @@ export class GoalsStore {
     return yearOutlookOf(visible, periodOf(visible, 'year', horizon), horizon);
   }
 
+  /** What last week lacked of the goal, until this week has got going. Null where locked runs hide that. */
+  get lastWeekShortM(): number | null {
+    const { visible, horizon } = this.dependencies.runs;
+    const goalM = this.distanceOf('week');
+    const { current } = periodOf(visible, 'week', horizon);
+    const days = { from: addDays(current.from, -7), to: addDays(current.from, -1) };
+    const { runs, distanceM } = totalsOf(runsWithin(visible, days));
+    if (goalM === null || runs === 0 || (current.runs > 0 && horizon.today > current.from)) return null;
+    const shortM = shortOf(goalM, distanceM);
+    return shortM > 0 && isCut(days.from, horizon) ? null : shortM;
+  }
+
   distanceOf(unit: GoalUnit): number | null {
     return this.dependencies.entries.goals.find((goal) => goal.unit === unit)?.distanceM ?? null;
   }
@@ -34,7 +48,7 @@ export class GoalsStore {
   progressOf(unit: GoalUnit): GoalProgress | null {
     const { visible, horizon } = this.dependencies.runs;
     const goalM = this.distanceOf(unit);
-    return goalM === null ? null : progressOf(unit, goalM, periodOf(visible, unit, horizon));
+    return goalM === null ? null : progressOf(unit, goalM, visible, horizon);
   }
 
   async set(unit: GoalUnit, typed: string): Saving {

@@ -1,18 +1,24 @@
 import { makeAutoObservable } from 'mobx';
-import type { Bar, PastPeriod, Period, PeriodUnit, Totals } from '../interfaces/analysis';
-import { barsOf, pastPeriodOf, periodOf, usualBefore } from '../modules/manyRuns/volume/periods';
-import { totalsOf } from '../modules/manyRuns/volume/totals';
+import type { Bar, PastPeriod, Period, PeriodUnit, Slot, Totals } from '../interfaces/analysis';
+import type { DayRange, Run } from '../interfaces/run';
+import { addDays } from '../modules/basics/calendar/days';
+import { barsOf, pastPeriodOf, periodOf, slotsOf, usualBefore } from '../modules/manyRuns/volume/periods';
+import { runsWithin, totalsOf } from '../modules/manyRuns/volume/totals';
 import { isLeftRunning } from '../modules/oneRun/workout/pace';
 import { kept } from './kept';
 import type { RunsStore } from './RunsStore';
 
+/** A shorter history has too few months to make a picture. */
+const FEW_MONTHS_DAYS = 91;
+
 export class OverviewStore {
   periodUnit: PeriodUnit = 'week';
-  barUnit: PeriodUnit = 'month';
+  private chosenBarUnit: PeriodUnit | null = null;
 
   constructor(private readonly runs: RunsStore) {
     makeAutoObservable<this, 'runs'>(this, {
       runs: false,
+      runsOf: false,
       period: kept,
       bars: kept,
     });
@@ -27,12 +33,20 @@ export class OverviewStore {
     return pastPeriodOf(this.runs.visible, this.period, this.runs.horizon);
   }
 
-  /** The mean of the four weeks before this one, while it is shown and has a run. */
+  get slots(): Slot[] {
+    const { visible, horizon } = this.runs;
+    return slotsOf(visible, this.pastPeriod?.totals ?? this.period.current, this.periodUnit, horizon);
+  }
+
+  /** The mean of the last four whole weeks. */
   get usualWeekM(): number | null {
-    const { unit, current } = this.period;
-    return unit === 'week' && current.runs > 0
-      ? usualBefore(this.runs.visible, current.from, unit, this.runs.horizon)
-      : null;
+    return usualBefore(this.runs.visible, this.periodOf('week').current.from, 'week', this.runs.horizon);
+  }
+
+  get barUnit(): PeriodUnit {
+    const { visible, horizon } = this.runs;
+    const isShort = visible.length > 0 && visible[0].day < addDays(horizon.firstDay, FEW_MONTHS_DAYS);
+    return this.chosenBarUnit ?? (isShort ? 'week' : 'month');
   }
 
   /** On to the current period. */
@@ -54,6 +68,8 @@ export class OverviewStore {
       : null;
   }
 
+  readonly runsOf = (days: DayRange): Run[] => runsWithin(this.runs.visible, days);
+
   periodOf(unit: PeriodUnit): Period {
     return periodOf(this.runs.visible, unit, this.runs.horizon);
   }
@@ -68,6 +84,6 @@ export class OverviewStore {
   }
 
   setBarUnit(unit: PeriodUnit): void {
-    this.barUnit = unit;
+    this.chosenBarUnit = unit;
   }
 }

@@ -23,6 +23,8 @@ import { NotificationsStore } from './NotificationsStore';
 import { OverviewStore } from './OverviewStore';
 import { PaceHeartStore } from './PaceHeartStore';
 import { Pipeline } from './pipeline/Pipeline';
+import { RaceFormStore } from './RaceFormStore';
+import { RaceStore } from './RaceStore';
 import { RoutesStore } from './RoutesStore';
 import { RunDetailStore } from './RunDetailStore';
 import { RunFormStore } from './RunFormStore';
@@ -63,6 +65,7 @@ export class RootStore {
   readonly habits: HabitsStore;
   readonly shoes: ShoesStore;
   readonly goals: GoalsStore;
+  readonly race: RaceStore;
   readonly labels: LabelsStore;
   readonly notifications: NotificationsStore;
   readonly pipeline: Pipeline;
@@ -109,8 +112,10 @@ export class RootStore {
     }));
     const zones = (this.zones = new ZonesStore({ settings, runs, summaries, daily }));
     const fitness = (this.fitness = new FitnessStore({ runs, summaries, coverage }));
+    const labels = (this.labels = new LabelsStore(runs, entries));
+    const race = (this.race = new RaceStore({ runs, summaries, bests, entries, labels }));
     this.overview = new OverviewStore(runs);
-    this.takeaways = new TakeawaysStore({ runs, summaries, coverage, fitness, bests });
+    this.takeaways = new TakeawaysStore({ runs, summaries, coverage, fitness, bests, race });
     this.paceHeart = new PaceHeartStore({
       coverage,
       settings,
@@ -124,7 +129,6 @@ export class RootStore {
     this.habits = new HabitsStore(runs);
     this.shoes = new ShoesStore({ settings, runs, entries });
     this.goals = new GoalsStore({ settings, runs, entries });
-    this.labels = new LabelsStore(runs, entries);
     this.pipeline = new Pipeline({
       ports,
       cache,
@@ -135,6 +139,7 @@ export class RootStore {
       summaries,
       daily,
       routes,
+      race,
       notifications,
     });
     this.corrections = new CorrectionsStore(runs, entries, this.pipeline);
@@ -182,6 +187,10 @@ export class RootStore {
 
   async trimRun(run: Run): Promise<TrimStore> {
     return new TrimStore(this.corrections, run, await this.pipeline.storedDetail(run));
+  }
+
+  editRace(isNew = false): RaceFormStore {
+    return new RaceFormStore(this, isNew ? null : this.race.next);
   }
 
   editShoe(shoeId?: number): ShoeFormStore {

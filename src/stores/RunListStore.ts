@@ -75,7 +75,7 @@ export class RunListStore {
 
   /** Null until the list is narrowed, and where it shows no visible run. */
   get summary(): RunListSummary | null {
-    const longest = this.isSearched || this.year !== null ? longestOf(this.listedVisible) : null;
+    const longest = this.isSearched || this.year !== null || this.isPeriod ? longestOf(this.listedVisible) : null;
     return longest && { totals: totalsOf(this.listedVisible), longest, coverage: this.coverage };
   }
 
@@ -90,6 +90,11 @@ export class RunListStore {
   /** It has runs, but none that this order may show. */
   get isAllLocked(): boolean {
     return this.items.length === 0 && this.listed.some((run) => !this.dependencies.runs.isVisible(run));
+  }
+
+  private get isPeriod(): boolean {
+    const { days } = this.scope;
+    return days !== undefined && days.from < days.to;
   }
 
   private get words(): string[] {

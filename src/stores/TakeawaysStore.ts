@@ -1,5 +1,5 @@
 import { makeObservable } from 'mobx';
-import type { NewsTakeaway, SpeedTakeaway, Takeaway } from '../interfaces/analysis';
+import type { NewsTakeaway, SpeedTakeaway, Takeaway, VolumeTakeaway } from '../interfaces/analysis';
 import { lastSevenDays, muchLongerRun, roundStreak } from '../modules/manyRuns/takeaways/news';
 import { monthPace, overallPace, type PaceSources } from '../modules/manyRuns/takeaways/speed';
 import { volumeTakeaway } from '../modules/manyRuns/takeaways/volume';
@@ -8,6 +8,7 @@ import { BestsStore } from './BestsStore';
 import { CoverageStore } from './CoverageStore';
 import { FitnessStore } from './FitnessStore';
 import { kept } from './kept';
+import { RaceStore } from './RaceStore';
 import { RunsStore } from './RunsStore';
 import { SummaryStore } from './SummaryStore';
 
@@ -17,6 +18,7 @@ interface Dependencies {
   readonly coverage: CoverageStore;
   readonly fitness: FitnessStore;
   readonly bests: BestsStore;
+  readonly race: Pick<RaceStore, 'isResting'>;
 }
 
 /** At most one on each subject, from the first source that the runner has. */
@@ -26,8 +28,7 @@ export class TakeawaysStore {
   }
 
   get all(): Takeaway[] {
-    const { visible, horizon } = this.dependencies.runs;
-    return [this.speed, volumeTakeaway(visible, horizon), this.news].filter((takeaway) => takeaway !== null);
+    return [this.speed, this.volume, this.news].filter((takeaway) => takeaway !== null);
   }
 
   /** It waits for the runs that it speaks of, as their kinds and heart rate would change it. */
@@ -37,6 +38,12 @@ export class TakeawaysStore {
     return (
       fitness.takeaway ?? monthPace(this.sources) ?? (coverage.since('').isSoFar ? null : overallPace(this.sources))
     );
+  }
+
+  private get volume(): VolumeTakeaway | null {
+    const { runs, race } = this.dependencies;
+    const volume = volumeTakeaway(runs.visible, runs.horizon);
+    return volume && volume.recentM < volume.earlierM && race.isResting ? null : volume;
   }
 
   private get news(): NewsTakeaway | null {

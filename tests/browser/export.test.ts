@@ -35,7 +35,10 @@ test('an export is loaded and shows a run’s splits, outlasts a bad file, is se
   await page.getByLabel('A recording').setInputFiles(bad);
   expect(await textOf(page.getByRole('alert'))).toMatch(/other.zip: the zip is cut short or damaged/);
   await Promise.all([page.waitForEvent('load'), page.getByLabel('See it as of its last run').click()]);
-  await page.getByText('Nothing to compare with', { exact: false }).waitFor();
+  await page
+    .getByText(/^\d runs? · /)
+    .first()
+    .waitFor();
   await tab(page, 'Bests & Routes').click();
   await page.getByLabel(/^5 km: 25:00/).waitFor();
 

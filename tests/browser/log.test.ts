@@ -7,7 +7,7 @@ test('a goal is set and reached, and a named race is found by a word of its note
   const page = await open({ runs: 0 });
   await connect(page);
   await addRun(page, '5', '25:00');
-  await button(page, 'Set a weekly goal').click();
+  await button(page, 'Set a goal').click();
   await page.getByLabel('Weekly goal in km').fill('12');
   await button(page, 'Save').click();
   await page.getByText(/km to go of 12 km/).waitFor();

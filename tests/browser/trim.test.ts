@@ -19,7 +19,7 @@ test('a trim changes the week, a best and the shoe, outlasts a restart, and is p
     await tab(page, 'Bests & Routes').click();
     await shown(best);
     await tab(page, 'Overview').click();
-    await shown(new RegExp(`^${distance}[.\\d]*\\skm`));
+    await shown(new RegExp(`^This week, ${distance}[.\\d]*\\skm`));
   }
   await sees('12', /^10 km, \d\d:\d\d/);
 

@@ -1,6 +1,7 @@
 import { Fragment, memo } from 'react';
 import { View } from 'react-native';
 import { formatNumber } from '../../modules/format/numbers';
+import { BRICKS } from './brickLayout';
 // By its path, which keeps the library's other charts out of the bundle.
 import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
 import { useTheme } from 'styled-components/native';
@@ -8,11 +9,11 @@ import type { Bar, PeriodUnit } from '../../interfaces/analysis';
 import { formatMonthName } from '../../modules/format/dates';
 import { CentredLabel } from './Axes';
 
-const PLOT_HEIGHT = 120;
+const PLOT_HEIGHT = BRICKS.plotHeight;
 /** The library's margin above the plot. */
 const TOP = 10;
 export const BARS_HEIGHT = TOP + PLOT_HEIGHT + 38;
-export const BARS_AXIS_WIDTH = 36;
+export const BARS_AXIS_WIDTH = BRICKS.left;
 
 const MAX_BAR_WIDTH = 44;
 const MIN_SLOT_FOR_NAME = 30;
@@ -34,15 +35,12 @@ function labelsOf(page: readonly Bar[], index: number, unit: PeriodUnit, isNarro
 
 interface Props {
   page: readonly Bar[];
-  unit: PeriodUnit;
   valueOf: (bar: Bar) => number;
   ticks: readonly number[];
-  /** Drawn as a line, unless it is zero. */
-  goal: number;
   width: number;
 }
 
-export const BarsPlot = memo(function BarsPlot({ page, unit, valueOf, ticks, goal, width }: Props) {
+export const BarsPlot = memo(function BarsPlot({ page, valueOf, ticks, width }: Props) {
   const { colors, radius, type } = useTheme();
   const slot = (width - BARS_AXIS_WIDTH) / page.length;
   const barWidth = Math.min(MAX_BAR_WIDTH, slot * 0.68);
@@ -53,56 +51,55 @@ export const BarsPlot = memo(function BarsPlot({ page, unit, valueOf, ticks, goa
   // The library's own initialSpacing counts twice on the web, so an empty bar makes the margin.
   const margin = { value: 0, barWidth: (slot - barWidth) / 2, spacing: 0 };
   return (
-    <>
-      <BarChart
-        data={[margin, ...bars]}
-        width={width - BARS_AXIS_WIDTH}
-        height={PLOT_HEIGHT}
-        barWidth={barWidth}
-        spacing={slot - barWidth}
-        initialSpacing={0}
-        endSpacing={0}
-        barBorderTopLeftRadius={radius.sm}
-        barBorderTopRightRadius={radius.sm}
-        maxValue={ticks[ticks.length - 1]}
-        noOfSections={ticks.length - 1}
-        yAxisLabelTexts={ticks.map((tick) => formatNumber(tick))}
-        yAxisLabelWidth={BARS_AXIS_WIDTH}
-        yAxisTextStyle={{ ...type.axis, color: colors.secondary }}
-        yAxisThickness={0}
-        xAxisColor={colors.separator}
-        rulesType="solid"
-        rulesColor={colors.separator}
-        showReferenceLine1={goal > 0}
-        referenceLine1Position={goal}
-        referenceLine1Config={{ type: 'solid', color: colors.text, thickness: 2, width: width - BARS_AXIS_WIDTH }}
-        allowFontScaling={false}
-        disablePress
-        disableScroll
-      />
-      {page.map(({ from, partial }, index) => {
-        const [own, beneath] = labelsOf(page, index, unit, slot < MIN_SLOT_FOR_NAME);
-        const x = BARS_AXIS_WIDTH + (index + 0.5) * slot;
-        return (
-          <Fragment key={from}>
-            <CentredLabel x={x} top={TOP + PLOT_HEIGHT + 5}>
-              {own + (partial ? '*' : '')}
-            </CentredLabel>
-            {beneath && (
-              <CentredLabel
-                x={Math.min(x, width - (beneath.length > 4 ? 20 : 14))}
-                top={TOP + PLOT_HEIGHT + 20}
-                tone="text"
-              >
-                {beneath}
-              </CentredLabel>
-            )}
-          </Fragment>
-        );
-      })}
-    </>
+    <BarChart
+      data={[margin, ...bars]}
+      width={width - BARS_AXIS_WIDTH}
+      height={PLOT_HEIGHT}
+      barWidth={barWidth}
+      spacing={slot - barWidth}
+      initialSpacing={0}
+      endSpacing={0}
+      barBorderTopLeftRadius={radius.sm}
+      barBorderTopRightRadius={radius.sm}
+      maxValue={ticks[ticks.length - 1]}
+      noOfSections={ticks.length - 1}
+      yAxisLabelTexts={ticks.map((tick) => formatNumber(tick))}
+      yAxisLabelWidth={BARS_AXIS_WIDTH}
+      yAxisTextStyle={{ ...type.axis, color: colors.secondary }}
+      yAxisThickness={0}
+      xAxisColor={colors.separator}
+      rulesType="solid"
+      rulesColor={colors.separator}
+      allowFontScaling={false}
+      disablePress
+      disableScroll
+    />
   );
 });
+
+export function BarLabels({ page, unit, width }: { page: readonly Bar[]; unit: PeriodUnit; width: number }) {
+  const slot = (width - BARS_AXIS_WIDTH) / page.length;
+  return page.map(({ from, partial }, index) => {
+    const [own, beneath] = labelsOf(page, index, unit, slot < MIN_SLOT_FOR_NAME);
+    const x = BARS_AXIS_WIDTH + (index + 0.5) * slot;
+    return (
+      <Fragment key={from}>
+        <CentredLabel x={x} top={TOP + PLOT_HEIGHT + 5}>
+          {own + (partial ? '*' : '')}
+        </CentredLabel>
+        {beneath && (
+          <CentredLabel
+            x={Math.min(x, width - (beneath.length > 4 ? 20 : 14))}
+            top={TOP + PLOT_HEIGHT + 20}
+            tone="text"
+          >
+            {beneath}
+          </CentredLabel>
+        )}
+      </Fragment>
+    );
+  });
+}
 
 /** The band behind the chosen bar. */
 export function BarBand({ index, count, width }: { index: number; count: number; width: number }) {

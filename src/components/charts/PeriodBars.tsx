@@ -1,6 +1,7 @@
 import { clamp, findLastIndex } from 'ramda';
 import { useCallback, useMemo, useState } from 'react';
 import type { Bar, PeriodUnit } from '../../interfaces/analysis';
+import type { Run } from '../../interfaces/run';
 import type { Units } from '../../interfaces/settings';
 import { formatPeriod, formatShortMonth } from '../../modules/format/dates';
 import { formatDistance, formatRoundDistance, formatRuns } from '../../modules/format/measures';
@@ -10,7 +11,9 @@ import { Pager } from '../controls/Button';
 import { Column, Row } from '../layout/flex';
 import { Caption } from '../text/messages';
 import { axisTicks, WHOLE_STEPS } from './axis';
-import { BarBand, BARS_AXIS_WIDTH, BARS_HEIGHT, BarsPlot } from './BarsPlot';
+import { BarBand, BarLabels, BARS_AXIS_WIDTH, BARS_HEIGHT, BarsPlot } from './BarsPlot';
+import { layBricks } from './brickLayout';
+import { BricksPlot } from './BricksPlot';
 import { Canvas, useWidth } from './Canvas';
 import { Readout } from './Readout';
 
@@ -25,6 +28,8 @@ interface Props {
   /** Drawn as a line across the bars. */
   goalM?: number | null;
   onOpen: (bar: Bar) => void;
+  /** Draws each bar as a stack of its runs. */
+  bricks?: { runsOf: (bar: Bar) => readonly Run[]; onOpen: (run: Run) => void };
 }
 
 interface BarsView {
@@ -39,7 +44,7 @@ function firstView(bars: readonly Bar[]): BarsView {
 }
 
 /** Twelve at a time, the newest first in view, so that ten years draw as fast as one. Give it its unit as its key. */
-export function PeriodBars({ bars, unit, shows, units, goalM = null, onOpen }: Props) {
+export function PeriodBars({ bars, unit, shows, units, goalM = null, onOpen, bricks }: Props) {
   const box = useWidth();
   // Both count back from the newest bar, and so stay put when older runs are unlocked.
   const [chosenView, setView] = useState<BarsView | null>(null);
@@ -55,8 +60,12 @@ export function PeriodBars({ bars, unit, shows, units, goalM = null, onOpen }: P
     (bar: Bar) => (shows === 'runs' ? bar.runs : inUnits(bar.distanceM, units)),
     [shows, units],
   );
-  const goal = goalM === null ? 0 : inUnits(goalM, units);
-  const ticks = useMemo(() => axisTicks(0, Math.max(goal, ...bars.map(valueOf)), WHOLE_STEPS), [bars, valueOf, goal]);
+  const ticks = useMemo(() => axisTicks(0, Math.max(...page.map(valueOf)), WHOLE_STEPS, 5), [page, valueOf]);
+  const runsOf = bricks?.runsOf;
+  const layout = useMemo(
+    () => runsOf && layBricks(page.map(runsOf), goalM ?? 0, units, box.width),
+    [runsOf, page, goalM, units, box.width],
+  );
 
   function choose(index: number) {
     const back = bars.length - 1 - index;
@@ -87,11 +96,19 @@ export function PeriodBars({ bars, unit, shows, units, goalM = null, onOpen }: P
         summary={`${name}. ${page.map(spoken).join('. ')}.`}
         box={box}
         height={BARS_HEIGHT}
-        onPoint={({ x }) => choose(bars.length - pageBack - size + placeAt(x))}
+        onPoint={(spot, isTap) => {
+          const run = isTap && layout?.runAt(spot);
+          return run ? bricks?.onOpen(run) : choose(bars.length - pageBack - size + placeAt(spot.x));
+        }}
         steps={{ index: bars.length - 1 - chosenBack, count: bars.length, text: spoken(chosen), onStep: choose }}
       >
         <BarBand index={size - 1 - (chosenBack - pageBack)} count={size} width={box.width} />
-        <BarsPlot page={page} unit={unit} valueOf={valueOf} ticks={ticks} goal={goal} width={box.width} />
+        {layout ? (
+          <BricksPlot layout={layout} goalM={goalM} units={units} />
+        ) : (
+          <BarsPlot page={page} valueOf={valueOf} ticks={ticks} width={box.width} />
+        )}
+        <BarLabels page={page} unit={unit} width={box.width} />
       </Canvas>
       {goalM !== null && (
         <Caption>{t('The line is your goal of {goal}.', { goal: formatRoundDistance(goalM, units) })}</Caption>

@@ -3,6 +3,7 @@ import { styled, useTheme } from 'styled-components/native';
 import { Row } from '../layout/flex';
 import { Icon, type IconName } from '../text/Icon';
 import { Text, type TextVariant } from '../text/Text';
+import type { Tone } from '../theme';
 import { Touchable } from './Touchable';
 
 interface Action {
@@ -42,8 +43,9 @@ export const IconButton = ({ icon, ...action }: Action & { icon: IconName }) => 
   </Centred>
 );
 
-export const TextButton = ({ variant, ...action }: Action & { variant?: TextVariant }) => (
-  <Touchable {...action}>
+/** `hint` tells VoiceOver what a label such as a date leads to. */
+export const TextButton = ({ variant, hint, ...action }: Action & { variant?: TextVariant; hint?: string }) => (
+  <Touchable {...action} label={hint ? `${action.label}, ${hint}` : action.label}>
     <Text variant={variant} tone="accent">
       {action.label}
     </Text>
@@ -51,10 +53,10 @@ export const TextButton = ({ variant, ...action }: Action & { variant?: TextVari
 );
 
 /** A line of plain text that leads somewhere. */
-export const QuietLink = (action: Action) => (
+export const QuietLink = ({ tone = 'secondary', ...action }: Action & { tone?: Tone }) => (
   <Touchable {...action}>
     <Row $spread>
-      <Text variant="callout" tone="secondary">
+      <Text variant="callout" tone={tone}>
         {action.label}
       </Text>
       <Icon name="forward" tone="secondary" size={16} />

@@ -128,6 +128,19 @@ export function peerVerdict(
   return { headline: pace, line: sentences(heart, hills) };
 }
 
+/** The verdict in one line. */
+export function formatPeerLine(peers: PeerComparison, units: Units): string {
+  const { effort, higherBpm } = peers;
+  if (effort === null) return peerVerdict(peers, units).headline;
+  return t(
+    '{effort, select, easy {An easy run, {bpm} bpm below your usual} other {A hard run, {bpm} bpm above your usual}}',
+    {
+      effort,
+      bpm: Math.round(Math.abs(higherBpm ?? 0)),
+    },
+  );
+}
+
 export function formatClaim(claim: RunClaim, coverage: Coverage): string {
   const latest = coverage.latestRuns ?? 0;
   switch (claim.kind) {

@@ -44,6 +44,7 @@ export const formatDate = inStyle('date');
 export const formatShortDate = inStyle('shortDate');
 export const formatShortMonth = inStyle('shortMonth');
 export const formatLongMonth = inStyle('longMonth');
+export const formatNarrowWeekday = inStyle('narrowWeekday');
 export const formatWeekday = inStyle('longWeekday');
 
 export const formatMonthName = (month: Month | Day, width: Width = 'short'): string =>

@@ -19,6 +19,7 @@ export function formatLoss({ wasSetAside, rows }: EntriesLoss): string {
     rows.routes > 0 && t('{count, plural, one {# route} other {# routes}}', { count: rows.routes }),
     rows.labels > 0 && t('{count, plural, one {# note} other {# notes}}', { count: rows.labels }),
     rows.goals > 0 && t('{count, plural, one {# goal} other {# goals}}', { count: rows.goals }),
+    rows.races > 0 && t('your next race'),
     rows.runEntries > 0 &&
       t('{count, plural, one {# choice about a run} other {# choices about runs}}', { count: rows.runEntries }),
   ];

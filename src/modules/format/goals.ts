@@ -1,17 +1,41 @@
 import type { GoalProgress, YearOutlook } from '../../interfaces/goals';
 import type { Units } from '../../interfaces/settings';
-import { formatDistance, formatRoundDistance } from './measures';
+import { formatDistance, formatRoundDistance, measure, measureText } from './measures';
 import { inUnits } from './units';
-import { t } from './words';
+import { sentences, t } from './words';
 
-export function formatGoalProgress({ goalM, leftM }: GoalProgress, units: Units): string {
+/** The last metres must not read as none. */
+const formatLeft = (leftM: number, units: Units) =>
+  inUnits(leftM, units) < 0.1 ? formatDistance(leftM, units) : formatRoundDistance(leftM, units);
+
+/** Whether the goal will be met, and what that takes. */
+export function formatGoalProgress({ unit, goalM, leftM, outlookM, daysLeft }: GoalProgress, units: Units): string {
   const goal = formatRoundDistance(goalM, units);
   if (leftM === null) return t('Goal: {goal}. Locked runs aren’t counted.', { goal });
   if (leftM === 0) return t('Goal of {goal} reached', { goal });
-  // The last metres must not read as none.
-  const left = inUnits(leftM, units) < 0.1 ? formatDistance(leftM, units) : formatRoundDistance(leftM, units);
-  return t('{left} to go of {goal}', { left, goal });
+  const left = formatLeft(leftM, units);
+  const needs =
+    unit === 'year' && daysLeft >= 7
+      ? t('It takes {distance} a week.', { distance: formatLeft((leftM * 7) / daysLeft, units) })
+      : t('{left} to go.', { left });
+  if (outlookM === null)
+    return unit === 'week'
+      ? t('{left} to go of {goal}', { left, goal })
+      : sentences(t('Goal: {goal}.', { goal }), needs);
+  // Rounded down, so that it never reads as the goal itself.
+  const outlook = measureText(measure(Math.floor(inUnits(outlookM, units)), units));
+  return sentences(
+    outlookM >= goalM
+      ? t('On course for your goal of {goal}.', { goal })
+      : t('Heading for {outlook}, short of {goal}.', { outlook, goal }),
+    needs,
+  );
 }
+
+export const formatLastWeek = (shortM: number, units: Units): string =>
+  shortM === 0
+    ? t('Last week met your goal.')
+    : t('Last week was {distance} short of your goal.', { distance: formatLeft(shortM, units) });
 
 export const formatOutlook = ({ distanceM }: YearOutlook, units: Units): string =>
   t('On course for {distance} this year.', { distance: formatDistance(distanceM, units, 0) });

@@ -1,37 +1,49 @@
-import type { PastPeriod, Period, PeriodUnit, YearLead } from '../../interfaces/analysis';
+import type { PastPeriod, Period, PeriodUnit, Totals, YearLead } from '../../interfaces/analysis';
 import type { Units } from '../../interfaces/settings';
 import { formatLateStart } from './coverage';
 import { formatDateIndex } from './dates';
-import { distanceMeasure, formatDistance, inWords, isZero, type Measure } from './measures';
-import { t } from './words';
+import {
+  distanceMeasure,
+  formatDistance,
+  formatRuns,
+  inWords,
+  isZero,
+  measureText,
+  timeMeasure,
+  type Measure,
+} from './measures';
+import { dotted, t } from './words';
 
 export const percentApart = (recentM: number, earlierM: number): number =>
   recentM === earlierM ? 0 : Math.round(Math.abs(recentM / earlierM - 1) * 100);
 
+/** Where there is nothing to compare with. */
+const formatEffort = ({ runs, durationSec }: Totals) =>
+  dotted(formatRuns(runs), durationSec > 0 && measureText(timeMeasure(durationSec)));
+
 /** How the period in progress stands against the one before it. */
-export function formatPeriodChange({ unit, current, partial, whyNot, earlier }: Period, units: Units): string | null {
+export function formatPeriodChange({ unit, current, partial, whyNot, earlier }: Period, units: Units): string {
   if (partial) return t('Without its locked runs.');
   if (current.runs === 0)
     return t(
       '{unit, select, week {No run this week or last.} month {No run this month or last.} other {No run this year or last.}}',
       { unit },
     );
-  if (whyNot?.reason === 'lateStart') return formatLateStart(whyNot.startDay);
+  if (whyNot?.reason === 'lateStart' || (whyNot && unit === 'week')) return formatEffort(current);
   if (!earlier)
-    return t(
-      '{unit, select, week {Unlock to compare with last week.} month {Unlock to compare with last month.} other {Unlock to compare with last year.}}',
-      { unit },
-    );
+    return t('{unit, select, month {Unlock to compare with last month.} other {Unlock to compare with last year.}}', {
+      unit,
+    });
   return t(
     '{unit, select, week {By this time last week} month {By this time last month} other {By this time last year}}: {distance}.',
-    { unit, distance: formatDistance(earlier.distanceM, units, 1) },
+    { unit, distance: formatDistance(earlier.distanceM, units, unit === 'year' ? 0 : 1) },
   );
 }
 
 /** How a whole period stands against those before it. */
-export function formatPastChange({ unit, totals, partial, usualM }: PastPeriod): string | null {
+export function formatPastChange({ unit, totals, partial, usualM }: PastPeriod, isResting = false): string {
   if (partial) return t('Without its locked runs.');
-  if (!usualM) return null;
+  if (!usualM || (isResting && unit === 'week' && totals.distanceM < usualM)) return formatEffort(totals);
   const percent = percentApart(totals.distanceM, usualM);
   if (percent === 0)
     return t(
@@ -50,7 +62,7 @@ export function formatPastChange({ unit, totals, partial, usualM }: PastPeriod):
 }
 
 export const formatUsualWeek = (usualM: number, units: Units): string =>
-  t('The four weeks before averaged {distance}.', { distance: formatDistance(usualM, units, 1) });
+  t('Your last four weeks averaged {distance}.', { distance: formatDistance(usualM, units, 1) });
 
 export const thisPeriod = (unit: PeriodUnit): string =>
   ({ week: t('This week'), month: t('This month'), year: t('This year') })[unit];

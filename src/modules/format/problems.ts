@@ -1,5 +1,5 @@
 import type { News, Problem } from '../../interfaces/problems';
-import { formatClock, formatDistance } from './measures';
+import { formatClock, formatDistance, formatRoundDistance } from './measures';
 import { formatPurchase } from './messages';
 import { formatNumber, formatShortNumber } from './numbers';
 import { t } from './words';
@@ -30,6 +30,17 @@ export function formatProblem(problem: Problem): string {
       return t('Nobody runs at that pace. Check the distance and the time.');
     case 'needsBoth':
       return t('Enter both the official distance and the time.');
+    case 'pastDay':
+      return t('That day has passed. Choose today or later.');
+    case 'farDay':
+      return t('Choose a day within the next two years.');
+    case 'beatsWorldBest':
+      return t('That would beat the world’s best for this distance.');
+    case 'raceDistance':
+      return t('Enter a distance from {least} to {most}.', {
+        least: formatRoundDistance(problem.leastM, 'km'),
+        most: formatRoundDistance(problem.mostM, 'km'),
+      });
     case 'pastTheEnd':
       return t('The run ends at {time}.', { time: formatClock(problem.endSec) });
     case 'farFromRun':

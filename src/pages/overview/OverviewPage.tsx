@@ -1,40 +1,15 @@
-import { observer } from 'mobx-react';
 import { useRef } from 'react';
 import { View, type ScrollViewInstance } from 'react-native';
-import { IconButton, TextButton } from '../../components/controls/Button';
-import { Card, Corner } from '../../components/layout/Card';
-import { Rows } from '../../components/layout/Rows';
+import { IconButton } from '../../components/controls/Button';
 import { t } from '../../modules/format/words';
-import { useStores } from '../../stores/useStores';
 import { useStack } from '../navigation';
-import { RunItem } from '../parts/RunItem';
 import { RunsScreen } from '../parts/RunsScreen';
-import { WornOutBadge } from '../parts/WornOutBadge';
+import { RaceCard } from '../race/RaceCard';
 import { DistanceCard } from './DistanceCard';
+import { LatestRunCard } from './LatestRunCard';
 import { PeriodCard } from './PeriodCard';
 import { TakeawaysCard } from './TakeawaysCard';
 import { TotalsCard } from './TotalsCard';
-
-const LatestRun = observer(function LatestRun() {
-  const [run] = useStores().runs.visible;
-  const stack = useStack();
-  if (!run) return null;
-  return (
-    <Card
-      title={t('Latest run')}
-      aside={
-        <Corner style={{ marginRight: 0 }}>
-          <TextButton label={t('All runs')} onPress={() => stack.navigate('RunList')} />
-        </Corner>
-      }
-    >
-      <Rows>
-        <RunItem run={run} />
-      </Rows>
-      <WornOutBadge run={run} />
-    </Card>
-  );
-});
 
 export function OverviewPage() {
   const scroll = useRef<ScrollViewInstance>(null);
@@ -46,8 +21,9 @@ export function OverviewPage() {
       scrollRef={scroll}
       action={<IconButton icon="gear" label={t('Settings')} onPress={() => stack.navigate('Settings')} />}
     >
+      <LatestRunCard />
       <PeriodCard />
-      <LatestRun />
+      <RaceCard />
       <TakeawaysCard onShowDistance={() => scroll.current?.scrollTo({ y: distanceTop.current })} />
       <View onLayout={({ nativeEvent }) => (distanceTop.current = nativeEvent.layout.y)}>
         <DistanceCard />

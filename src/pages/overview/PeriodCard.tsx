@@ -1,106 +1,73 @@
 import { observer } from 'mobx-react';
+import { useState } from 'react';
+import { View } from 'react-native';
 import { Readout } from '../../components/charts/Readout';
+import { SlotBars } from '../../components/charts/SlotBars';
 import { Segmented } from '../../components/controls/Segmented';
-import { Touchable } from '../../components/controls/Touchable';
+import { MaybeTouchable } from '../../components/controls/Touchable';
 import { Card } from '../../components/layout/Card';
 import { Column, Row } from '../../components/layout/flex';
-import { Figure, FigureGrid, Headline } from '../../components/text/Figure';
-import { Icon } from '../../components/text/Icon';
-import { Hint } from '../../components/text/messages';
-import { Text } from '../../components/text/Text';
-import type { PastPeriod, PeriodTotals } from '../../interfaces/analysis';
-import { formatDay } from '../../modules/format/dates';
-import { distanceMeasure, formatDistance, measure, measureText, timeMeasure } from '../../modules/format/measures';
-import {
-  formatPastChange,
-  formatPeriodChange,
-  formatUsualWeek,
-  lastPeriod,
-  thisPeriod,
-} from '../../modules/format/periods';
+import { Figure } from '../../components/text/Figure';
+import { Caption, Hint } from '../../components/text/messages';
+import type { Slot } from '../../interfaces/analysis';
+import { formatDay, formatLongMonth } from '../../modules/format/dates';
+import { distanceMeasure, formatDistance, measureText } from '../../modules/format/measures';
+import { formatPastChange, formatPeriodChange, lastPeriod, thisPeriod } from '../../modules/format/periods';
 import { t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
-import { useOpenPeriod, useOpenRun } from '../navigation';
-import { Outlook, PeriodGoal } from './PeriodGoal';
+import { useOpenDays, useOpenPeriod } from '../navigation';
+import { PeriodGoal } from './PeriodGoal';
 
-interface FiguresProps {
-  totals: PeriodTotals;
-}
-
-const Figures = observer(function Figures({ totals }: FiguresProps) {
-  const { units } = useStores().settings;
-  const openRun = useOpenRun();
-  const { longest } = totals;
+/** A period without a run yet leads with the one before. */
+const PeriodPicture = observer(function PeriodPicture() {
+  const { overview, settings, calendar } = useStores();
+  const { units } = settings;
+  const [openPeriod, openDays] = [useOpenPeriod(), useOpenDays()];
+  const [chosen, setChosen] = useState<number | null>(null);
+  const { periodUnit: unit, period, pastPeriod, slots } = overview;
+  const totals = pastPeriod?.totals ?? period.current;
+  const name = pastPeriod ? lastPeriod(unit) : thisPeriod(unit);
+  const distance = distanceMeasure(totals.distanceM, units, unit === 'year' ? 0 : 1);
+  const index = Math.min(chosen ?? 0, slots.length - 1);
+  const slot = slots[index];
+  const nameOf = ({ from }: Slot) => (unit === 'year' ? formatLongMonth(from) : formatDay(from));
+  const value = slot.isLocked ? t('Locked') : formatDistance(slot.distanceM, units, 1);
   return (
-    <>
-      <FigureGrid
-        figures={[
-          { label: t('Time'), measure: timeMeasure(totals.durationSec) },
-          { label: t('Runs'), measure: measure(totals.runs) },
-        ]}
-      />
-      {longest && (
+    <Column $gap="xs">
+      <Row $spread $wrap style={{ alignItems: 'flex-end' }}>
+        <MaybeTouchable
+          label={`${name}, ${measureText(distance)}`}
+          onPress={totals.runs > 0 ? () => openPeriod(totals, unit) : undefined}
+        >
+          {pastPeriod && <Caption>{`${name} `}</Caption>}
+          <Figure variant="hero" measure={distance} />
+        </MaybeTouchable>
+        <View style={{ flexGrow: 1, flexBasis: 120, maxWidth: 320 }}>
+          <SlotBars
+            summary={t('{period}, with the one before in grey.', { period: name })}
+            slots={slots}
+            unit={unit}
+            today={calendar.today}
+            steps={{ index, count: slots.length, text: `${nameOf(slot)}: ${value}`, onStep: setChosen }}
+          />
+        </View>
+      </Row>
+      {chosen !== null && (
         <Readout
-          title={t('Longest of these')}
-          note={formatDay(longest.day)}
-          value={formatDistance(longest.distanceM, units)}
-          onPress={() => openRun(longest)}
+          title={nameOf(slot)}
+          note=""
+          value={value}
+          onPress={slot.distanceM > 0 ? () => openDays(slot, nameOf(slot)) : undefined}
         />
       )}
-    </>
-  );
-});
-
-const InProgress = observer(function InProgress() {
-  const {
-    overview,
-    settings: { units },
-  } = useStores();
-  const { period, usualWeekM } = overview;
-  const { current } = period;
-  return (
-    <>
-      <Headline
-        variant="largeTitle"
-        tone="distance"
-        measure={distanceMeasure(current.distanceM, units, 1)}
-        note={formatPeriodChange(period, units)}
-      />
-      {current.runs > 0 && <Figures totals={current} />}
-      {usualWeekM !== null && <Hint>{formatUsualWeek(usualWeekM, units)}</Hint>}
-    </>
-  );
-});
-
-const Past = observer(function Past({ past }: { past: PastPeriod }) {
-  const { units } = useStores().settings;
-  const openPeriod = useOpenPeriod();
-  const { unit, totals } = past;
-  const distance = distanceMeasure(totals.distanceM, units, 1);
-  const change = formatPastChange(past);
-  return (
-    <>
-      <Touchable
-        label={[lastPeriod(unit), measureText(distance), change].filter(Boolean).join(', ')}
-        onPress={() => openPeriod(totals, unit)}
-      >
-        <Row $spread>
-          <Column>
-            <Text variant="headline">{lastPeriod(unit)}</Text>
-            <Figure variant="largeTitle" tone="distance" measure={distance} />
-            {change !== null && <Hint>{change}</Hint>}
-          </Column>
-          <Icon name="forward" size={16} />
-        </Row>
-      </Touchable>
-      <Figures totals={totals} />
-    </>
+    </Column>
   );
 });
 
 export const PeriodCard = observer(function PeriodCard() {
-  const { overview } = useStores();
-  const { periodUnit: unit, pastPeriod } = overview;
+  const { overview, race, settings } = useStores();
+  const { periodUnit: unit, period, pastPeriod } = overview;
+  const line = pastPeriod ? formatPastChange(pastPeriod, race.isResting) : formatPeriodChange(period, settings.units);
   return (
     <Card>
       <Segmented
@@ -109,9 +76,8 @@ export const PeriodCard = observer(function PeriodCard() {
         value={unit}
         onChange={(next) => overview.setPeriodUnit(next)}
       />
-      {pastPeriod ? <Past past={pastPeriod} /> : <InProgress />}
-      {unit === 'year' && <Outlook />}
-      {unit !== 'month' && <PeriodGoal key={unit} unit={unit} />}
+      <PeriodPicture key={unit} />
+      {unit === 'month' ? <Hint>{line}</Hint> : <PeriodGoal key={`goal-${unit}`} unit={unit} line={line} />}
     </Card>
   );
 });

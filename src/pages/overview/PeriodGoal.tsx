@@ -3,20 +3,15 @@ import { useState } from 'react';
 import { TextButton } from '../../components/controls/Button';
 import { SavingField } from '../../components/controls/SavingField';
 import { Meter } from '../../components/feedback/Progress';
-import { Column, Row } from '../../components/layout/flex';
+import { CardFoot } from '../../components/layout/Card';
+import { Column, Fill, Row } from '../../components/layout/flex';
 import { Hint } from '../../components/text/messages';
 import { Digits } from '../../components/text/Text';
 import type { GoalUnit } from '../../interfaces/entries';
-import { formatGoalProgress, formatOutlook } from '../../modules/format/goals';
+import { formatGoalProgress, formatLastWeek, formatOutlook } from '../../modules/format/goals';
 import { distanceText } from '../../modules/format/typedDistance';
 import { t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
-
-export const Outlook = observer(function Outlook() {
-  const { goals, settings } = useStores();
-  const outlook = goals.yearOutlook;
-  return outlook && outlook.weeklyM > 0 && <Hint>{formatOutlook(outlook, settings.units)}</Hint>;
-});
 
 const GoalForm = observer(function GoalForm({ unit, onClose }: { unit: GoalUnit; onClose: () => void }) {
   const { goals, settings, notices } = useStores();
@@ -51,26 +46,40 @@ const GoalForm = observer(function GoalForm({ unit, onClose }: { unit: GoalUnit;
   );
 });
 
-export const PeriodGoal = observer(function PeriodGoal({ unit }: { unit: GoalUnit }) {
+/** The period's own line, and beneath it how its goal stands. */
+export const PeriodGoal = observer(function PeriodGoal({ unit, line }: { unit: GoalUnit; line: string }) {
   const { goals, settings } = useStores();
+  const { units } = settings;
   const [isEditing, setIsEditing] = useState(false);
-  const progress = goals.progressOf(unit);
   if (isEditing) return <GoalForm unit={unit} onClose={() => setIsEditing(false)} />;
-  if (!progress)
-    return (
-      <TextButton
-        variant="callout"
-        label={t('Set a {unit, select, week {weekly} other {yearly}} goal', { unit })}
-        onPress={() => setIsEditing(true)}
-      />
-    );
+  const progress = goals.progressOf(unit);
+  const outlook = unit === 'year' && !progress?.leftM ? goals.yearOutlook : null;
+  const lastWeekShortM = unit === 'week' ? goals.lastWeekShortM : null;
+  const lines = [
+    lastWeekShortM !== null && formatLastWeek(lastWeekShortM, units),
+    progress && formatGoalProgress(progress, units),
+    outlook && outlook.weeklyM > 0 && formatOutlook(outlook, units),
+  ].filter((text) => typeof text === 'string');
   return (
-    <Column>
-      <Row $spread>
-        <Digits variant="callout">{formatGoalProgress(progress, settings.units)}</Digits>
-        <TextButton variant="callout" label={t('Edit goal')} onPress={() => setIsEditing(true)} />
-      </Row>
-      {progress.leftM !== null && <Meter share={progress.doneM / progress.goalM} tone="distance" />}
-    </Column>
+    <>
+      {progress && progress.leftM !== null && progress.doneM > 0 && (
+        <Meter share={progress.doneM / progress.goalM} tone="distance" />
+      )}
+      <CardFoot>
+        <Fill>
+          <Hint>{line}</Hint>
+          {lines.map((text) => (
+            <Digits key={text} variant="callout">
+              {text}
+            </Digits>
+          ))}
+        </Fill>
+        <TextButton
+          variant="callout"
+          label={progress ? t('Edit goal') : t('Set a goal')}
+          onPress={() => setIsEditing(true)}
+        />
+      </CardFoot>
+    </>
   );
 });

@@ -10,7 +10,7 @@ import { Text } from '../../components/text/Text';
 import type { Tone } from '../../components/theme';
 import type { Takeaway } from '../../interfaces/analysis';
 import { takeawayAnswer } from '../../modules/format/takeaways';
-import { sentences, t } from '../../modules/format/words';
+import { sentences } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 import { useOpenRun, type TabScreens } from '../navigation';
 
@@ -64,7 +64,7 @@ export const TakeawaysCard = observer(function TakeawaysCard(props: Props) {
   const takeaways = useStores().takeaways.all;
   if (takeaways.length === 0) return null;
   return (
-    <Card title={t('Takeaways')}>
+    <Card>
       {takeaways.map((takeaway, index) => (
         <Fragment key={takeaway.kind}>
           {index > 0 && <Separator />}

@@ -1,4 +1,5 @@
 import { observer } from 'mobx-react';
+import { QuietLink } from '../../components/controls/Button';
 import { Card } from '../../components/layout/Card';
 import { Fold } from '../../components/layout/Fold';
 import { Rows } from '../../components/layout/Rows';
@@ -6,6 +7,7 @@ import type { Run } from '../../interfaces/run';
 import { t } from '../../modules/format/words';
 import type { RunDetailStore } from '../../stores/RunDetailStore';
 import { useStores } from '../../stores/useStores';
+import { useStack } from '../navigation';
 import { WornOutBadge } from '../parts/WornOutBadge';
 import { AlongTheWay, MoreFigures, RunZones } from './BodyFolds';
 import { EffortRows } from './EffortRows';
@@ -16,13 +18,17 @@ import { ShoePicker } from './ShoePicker';
 
 /** The rest of the run, a row for each subject that it has. */
 export const FoldsCard = observer(function FoldsCard({ run, detail }: { run: Run; detail: RunDetailStore }) {
-  const { shoes, bests, routes } = useStores();
+  const { shoes, bests, routes, race } = useStores();
+  const stack = useStack();
   const { profile, zones, session, laps, splitGroups, copies } = detail;
   const hasOwnTables = session !== null || (!splitGroups && laps.length > 0);
   const hasRoutes = routes.grounds.length > 0;
   return (
     <Card>
       <Rows>
+        {race.buildUpTo(run) && (
+          <QuietLink tone="text" label={t('Build-up')} onPress={() => stack.navigate('BuildUp', { runId: run.id })} />
+        )}
         {hasOwnTables && (
           <Fold label={session ? t('Reps and splits') : t('Laps')}>{() => <RunTables detail={detail} />}</Fold>
         )}

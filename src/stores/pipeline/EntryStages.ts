@@ -16,7 +16,7 @@ export class EntryStages {
   constructor(private readonly parts: PipelineParts) {}
 
   noteArrivals(): Promise<void> {
-    const { ports, cache, runs, entries } = this.parts;
+    const { ports, cache, runs, entries, race } = this.parts;
     return this.attempt('noting arrivals', async (save) => {
       await entries.load();
       if (entries.isUnreadable) return;
@@ -27,6 +27,7 @@ export class EntryStages {
       if (departures.length > 0) await cache.runs.clearDepartures();
       if (await save(() => arrivalEntries(runs, entries, remembered, nowMs)))
         await save(() => erasedLabels(remembered, entries));
+      await save(() => race.marking());
     });
   }
 

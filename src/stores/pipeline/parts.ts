@@ -4,6 +4,7 @@ import { CalendarStore } from '../CalendarStore';
 import { DailyStore } from '../DailyStore';
 import { EntriesStore } from '../EntriesStore';
 import { NotificationsStore } from '../NotificationsStore';
+import { RaceStore } from '../RaceStore';
 import { RoutesStore } from '../RoutesStore';
 import { RunsStore } from '../RunsStore';
 import { SummaryStore } from '../SummaryStore';
@@ -20,5 +21,6 @@ export interface PipelineParts {
   readonly summaries: SummaryStore;
   readonly daily: DailyStore;
   readonly routes: RoutesStore;
+  readonly race: RaceStore;
   readonly notifications: NotificationsStore;
 }

@@ -1,18 +1,45 @@
+import { mean, range } from 'ramda';
 import type { Horizon, Period } from '../../../interfaces/analysis';
 import type { GoalUnit } from '../../../interfaces/entries';
 import type { GoalProgress, YearOutlook } from '../../../interfaces/goals';
 import type { Run } from '../../../interfaces/run';
-import { dayNumberOf } from '../../basics/calendar/days';
+import { addDays, dayNumberOf } from '../../basics/calendar/days';
+import { periodOf, usualBefore } from '../volume/periods';
+import { lastComparedDay, runsWithin, totalsOf } from '../volume/totals';
 import { recentWeeklyM } from '../volume/weeklyMean';
 
 /** Less is shown as nothing, in either unit. */
 const REACHED_WITHIN_M = 9;
 
-export function progressOf(unit: GoalUnit, goalM: number, { current, partial }: Period): GoalProgress {
-  const progress = { unit, goalM, doneM: current.distanceM };
-  const leftM = goalM - current.distanceM;
-  if (leftM < REACHED_WITHIN_M) return { ...progress, leftM: 0 };
-  return { ...progress, leftM: partial ? null : leftM };
+const USUAL_WEEKS = 4;
+
+/** What a goal lacks. Zero once it is reached. */
+export const shortOf = (goalM: number, doneM: number): number => (goalM - doneM < REACHED_WITHIN_M ? 0 : goalM - doneM);
+
+/** It adds what the weekdays to come brought in the last four weeks, so that a Sunday's long run is expected. */
+function weekOutlookM(runs: readonly Run[], { current }: Period, horizon: Horizon): number | null {
+  if (usualBefore(runs, current.from, 'week', horizon) === null) return null;
+  const firstOpenDay = addDays(lastComparedDay(runs, horizon), 1);
+  const rests = range(1, USUAL_WEEKS + 1).map((back) => ({
+    from: addDays(firstOpenDay, -7 * back),
+    to: addDays(current.to, -7 * back),
+  }));
+  return current.distanceM + mean(rests.map((days) => totalsOf(runsWithin(runs, days)).distanceM));
+}
+
+export function progressOf(unit: GoalUnit, goalM: number, runs: readonly Run[], horizon: Horizon): GoalProgress {
+  const period = periodOf(runs, unit, horizon);
+  const doneM = period.current.distanceM;
+  const leftM = shortOf(goalM, doneM);
+  return {
+    unit,
+    goalM,
+    doneM,
+    leftM: period.partial && leftM > 0 ? null : leftM,
+    outlookM:
+      unit === 'week' ? weekOutlookM(runs, period, horizon) : (yearOutlookOf(runs, period, horizon)?.distanceM ?? null),
+    daysLeft: dayNumberOf(period.current.to) - dayNumberOf(horizon.today),
+  };
 }
 
 /** Null where locked runs cut the year, and without a whole week to go by. */

@@ -1,4 +1,5 @@
-import type { Bar, Horizon, PastPeriod, Period, PeriodTotals, PeriodUnit } from '../../../interfaces/analysis';
+import { range } from 'ramda';
+import type { Bar, Horizon, PastPeriod, Period, PeriodTotals, PeriodUnit, Slot } from '../../../interfaces/analysis';
 import type { Day, DayRange, Run } from '../../../interfaces/run';
 import {
   addDays,
@@ -10,7 +11,7 @@ import {
   sameDayIn,
   weekStartOf,
 } from '../../basics/calendar/days';
-import { isCut, lastComparedDay, LATE_START_DAYS, longestOf, runsWithin, totalsOf, whyNotCompared } from './totals';
+import { isCut, lastComparedDay, LATE_START_DAYS, runsWithin, totalsOf, whyNotCompared } from './totals';
 
 function periodAround(day: Day, unit: PeriodUnit, firstWeekday: number): DayRange {
   if (unit === 'year') return { from: `${day.slice(0, 4)}-01-01`, to: `${day.slice(0, 4)}-12-31` };
@@ -43,10 +44,10 @@ export function barsOf(newestFirst: readonly Run[], unit: PeriodUnit, horizon: H
   return bars;
 }
 
-function totalsWithin(runs: readonly Run[], days: DayRange): PeriodTotals {
-  const within = runsWithin(runs, days);
-  return { ...totalsOf(within), ...days, longest: longestOf(within) };
-}
+const totalsWithin = (runs: readonly Run[], days: DayRange): PeriodTotals => ({
+  ...totalsOf(runsWithin(runs, days)),
+  ...days,
+});
 
 const dayBefore = (day: Day, unit: PeriodUnit) =>
   unit === 'week' ? addDays(day, -7) : sameDayIn(addMonths(monthOf(day), unit === 'month' ? -1 : -12), day);
@@ -88,4 +89,25 @@ export function pastPeriodOf(runs: readonly Run[], { unit, current }: Period, ho
   const totals = totalsWithin(runs, days);
   if (totals.runs === 0) return null;
   return { unit, totals, partial: isCut(days.from, horizon), usualM: usualBefore(runs, days.from, unit, horizon) };
+}
+
+function slotRanges({ from, to }: DayRange, unit: PeriodUnit): DayRange[] {
+  if (unit === 'year')
+    return range(0, 12).map((month) => periodAround(`${addMonths(monthOf(from), month)}-01`, 'month', 0));
+  return range(dayNumberOf(from), dayNumberOf(to) + 1)
+    .map(dayOfNumber)
+    .map((day) => ({ from: day, to: day }));
+}
+
+export function slotsOf(runs: readonly Run[], days: DayRange, unit: PeriodUnit, horizon: Horizon): Slot[] {
+  const distanceOf = (slot?: DayRange) => (slot ? totalsOf(runsWithin(runs, slot)).distanceM : 0);
+  const before = periodAround(addDays(days.from, -1), unit, horizon.firstWeekday);
+  // Its locked days would look like rest.
+  const behind = isCut(before.from, horizon) ? [] : slotRanges(before, unit);
+  return slotRanges(days, unit).map((slot, index) => ({
+    ...slot,
+    distanceM: distanceOf(slot),
+    behindM: distanceOf(behind[index]),
+    isLocked: isCut(slot.to, horizon) && distanceOf(slot) === 0,
+  }));
 }

@@ -77,6 +77,7 @@ export class EntriesRepository {
         shoes: await readTable(sql, 'shoes'),
         labels: await readTable(sql, 'labels'),
         goals: await readTable(sql, 'goals'),
+        races: await readTable(sql, 'races'),
       };
       const runEntries = await readRunEntries(sql);
       const lostRows = {
@@ -92,6 +93,7 @@ export class EntriesRepository {
         shoes: tables.shoes.entries,
         labels: tables.labels.entries,
         goals: tables.goals.entries,
+        races: tables.races.entries,
         loss: wasSetAside || lostCount > 0 ? { wasSetAside, rows: lostRows } : null,
       };
     });

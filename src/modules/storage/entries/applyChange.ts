@@ -21,6 +21,7 @@ export const NO_ENTRIES: Entries = {
   shoes: [],
   labels: [],
   goals: [],
+  races: [],
   loss: null,
 };
 
@@ -51,6 +52,7 @@ export function applyChange(entries: Entries, change: EntriesChange): Entries {
     shoes: change.deletedShoeId === undefined ? shoes : shoes.filter(({ id }) => id !== change.deletedShoeId),
     labels: merged(entries.labels, change.labels, ({ id }) => id),
     goals: merged(entries.goals, change.goals, ({ unit }) => unit),
+    races: merged(entries.races, change.races, ({ id }) => id),
     loss: change.acknowledgesLoss ? null : entries.loss,
   };
 }

@@ -8,6 +8,7 @@ import type {
   RunLabel,
   Shoe,
 } from '../../../interfaces/entries';
+import type { RaceEntry } from '../../../interfaces/race';
 import type { Day } from '../../../interfaces/run';
 import { isDay } from '../../basics/calendar/days';
 import type { Row } from '../database/statements';
@@ -76,6 +77,25 @@ const toLabel = ({ id, name, note }: Row): RunLabel | null =>
 const toGoal = ({ unit, distance_m: distanceM }: Row): Goal | null =>
   (unit === 'week' || unit === 'year') && (distanceM === null || isNumber(distanceM)) ? { unit, distanceM } : null;
 
+const toRaceRow = ({ id, race }: RaceEntry): Row => ({
+  id,
+  day: race?.day ?? null,
+  distance_m: race?.distanceM ?? null,
+  name: race?.name ?? null,
+  goal_sec: race?.goalSec ?? null,
+  earlier_run_id: race?.earlierRunId ?? null,
+  is_marked: race && Number(race.isMarked),
+});
+
+function toRace(row: Row): RaceEntry | null {
+  const { id, day, distance_m: distanceM, name, goal_sec: goalSec, earlier_run_id: earlierRunId } = row;
+  if (id !== 1) return null;
+  if (day === null && distanceM === null) return { id, race: null };
+  if (!isDay(day) || !isNumber(distanceM) || distanceM === 0 || !isText(name)) return null;
+  if ((goalSec !== null && !isNumber(goalSec)) || (earlierRunId !== null && !isText(earlierRunId))) return null;
+  return { id, race: { day, distanceM, name, goalSec, earlierRunId, isMarked: row.is_marked === 1 } };
+}
+
 export type TableName = keyof EntryRecords;
 export type RecordOf<Name extends TableName> = EntryRecords[Name][number];
 
@@ -91,6 +111,7 @@ export const TABLES: { readonly [Name in TableName]: Table<RecordOf<Name>> } = {
   shoes: { key: 'id', toRow: toShoeRow, read: toShoe },
   labels: { key: 'id', toRow: ({ id, name, note }) => ({ id, name, note }), read: toLabel },
   goals: { key: 'unit', toRow: ({ unit, distanceM }) => ({ unit, distance_m: distanceM }), read: toGoal },
+  races: { key: 'id', toRow: toRaceRow, read: toRace },
 };
 
 export const TABLE_NAMES = Object.keys(TABLES) as TableName[];

@@ -60,6 +60,17 @@ async function toFormat5(sql: SqlConnection): Promise<void> {
   }
 }
 
+const FORMAT_7 = `
+  CREATE TABLE races (
+    id INTEGER PRIMARY KEY,
+    day TEXT,
+    distance_m REAL,
+    name TEXT,
+    goal_sec INTEGER,
+    earlier_run_id TEXT,
+    is_marked INTEGER
+  ) STRICT`;
+
 /** Those of the latest format. */
 export const COLUMNS = {
   run_entries: ['kind', 'run_id', 'value'],
@@ -68,11 +79,12 @@ export const COLUMNS = {
   flags: ['name', 'value'],
   labels: ['id', 'name', 'note'],
   goals: ['unit', 'distance_m'],
+  races: ['id', 'day', 'distance_m', 'name', 'goal_sec', 'earlier_run_id', 'is_marked'],
 };
 
 /** Without a write-ahead log, so that each save is in the one file, and on disk, when it is reported done. Erased text is overwritten. */
 export const entriesFormat = (loadRunDays: LoadRunDays): DatabaseFormat => ({
   pragmas: 'PRAGMA journal_mode = DELETE; PRAGMA synchronous = FULL; PRAGMA secure_delete = ON',
-  migrations: [FORMAT_1, FORMAT_2, FORMAT_3, FORMAT_4, toFormat5, (sql) => toFormat6(sql, loadRunDays)],
+  migrations: [FORMAT_1, FORMAT_2, FORMAT_3, FORMAT_4, toFormat5, (sql) => toFormat6(sql, loadRunDays), FORMAT_7],
   isCache: false,
 });

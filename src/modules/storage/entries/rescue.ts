@@ -41,4 +41,5 @@ export const rescueEntries = (sql: SqlConnection, blank: SqlConnection): Promise
     shoes: await rescueRecords(sql, 'shoes'),
     labels: await rescueRecords(sql, 'labels'),
     goals: await rescueRecords(sql, 'goals'),
+    races: await rescueRecords(sql, 'races'),
   }));

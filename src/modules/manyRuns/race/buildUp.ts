@@ -1,0 +1,60 @@
+import { range } from 'ramda';
+import type { Horizon } from '../../../interfaces/analysis';
+import type { BuildUp, BuildUpWeek, RaceProgress } from '../../../interfaces/race';
+import type { Day, Run } from '../../../interfaces/run';
+import { dayNumberOf, dayOfNumber, weekStartOf } from '../../basics/calendar/days';
+import { isCut, LATE_START_DAYS, longestOf, runsWithin, totalsOf, whyNotCompared } from '../volume/totals';
+
+const BUILD_UP_WEEKS = 16;
+const STAGE_WEEKS = 4;
+
+const raceWeekOf = (day: Day, { firstWeekday }: Horizon) => weekStartOf(dayNumberOf(day), firstWeekday);
+
+function weekFrom(start: number, runs: readonly Run[], horizon: Horizon): BuildUpWeek {
+  const days = { from: dayOfNumber(start), to: dayOfNumber(start + 6) };
+  const isKnown = whyNotCompared(days, horizon, LATE_START_DAYS.week) === null;
+  const { distanceM, runs: count } = totalsOf(runsWithin(runs, days));
+  return { ...days, distanceM, runs: count, partial: isCut(days.from, horizon), isKnown };
+}
+
+/** The build-up to a race, as it stood on a day. */
+export function buildUpOf(raceDay: Day, asOf: number, runs: readonly Run[], horizon: Horizon): BuildUp {
+  const weeksBefore = (start: number, count: number) =>
+    range(-count, 0).map((back) => weekFrom(start + 7 * back, runs, horizon));
+  const weeks = weeksBefore(raceWeekOf(raceDay, horizon) + 7, BUILD_UP_WEEKS);
+  const lately = weeksBefore(weekStartOf(asOf, horizon.firstWeekday), STAGE_WEEKS).filter(({ isKnown }) => isKnown);
+  const soFar = { from: weeks[0].from, to: dayOfNumber(Math.min(asOf, dayNumberOf(raceDay) - 1)) };
+  return {
+    weeks,
+    weeklyM: lately.length > 0 ? lately.reduce((totalM, week) => totalM + week.distanceM, 0) / lately.length : null,
+    longest: longestOf(runsWithin(runs, soFar)),
+  };
+}
+
+/** Race week lines up with race week. An earlier stage with a locked or missing week is not compared. */
+function earlierBuildUp(run: Run, shiftDays: number, runs: readonly Run[], horizon: Horizon) {
+  const asOf = dayNumberOf(horizon.today) - shiftDays;
+  const { weeks, weeklyM, longest } = buildUpOf(run.day, asOf, runs, horizon);
+  const firstOfStage = weekFrom(weekStartOf(asOf, horizon.firstWeekday) - 7 * STAGE_WEEKS, runs, horizon);
+  return {
+    run,
+    weeks,
+    weeklyM: firstOfStage.isKnown && weeklyM ? weeklyM : null,
+    longest: weeks[0].isKnown ? longest : null,
+  };
+}
+
+export function raceProgressOf(
+  raceDay: Day,
+  earlier: Run | null,
+  runs: readonly Run[],
+  horizon: Horizon,
+): RaceProgress {
+  const raceWeek = raceWeekOf(raceDay, horizon);
+  return {
+    ...buildUpOf(raceDay, dayNumberOf(horizon.today), runs, horizon),
+    weeksToGo: (raceWeek - raceWeekOf(horizon.today, horizon)) / 7,
+    daysToGo: dayNumberOf(raceDay) - dayNumberOf(horizon.today),
+    earlier: earlier && earlierBuildUp(earlier, raceWeek - raceWeekOf(earlier.day, horizon), runs, horizon),
+  };
+}
