@@ -95,7 +95,16 @@ export function describeTabs(app: RootStore) {
     weeks: overview
       .barsOf('week')
       .map(({ from, runs: count, distanceM, partial }) => ({ start: from, runs: count, distanceM, partial })),
-    years: overview.barsOf('year').map(({ from, distanceM, partial }) => ({ year: yearOf(from), distanceM, partial })),
+    years: overview.barsOf('year').map(({ from, distanceM, partial }) => {
+      const { year, longest, biggestMonth } = app.review.of(yearOf(from));
+      return {
+        year,
+        distanceM,
+        partial,
+        longestRunId: longest?.id ?? null,
+        biggestMonth: biggestMonth && monthOf(biggestMonth.from),
+      };
+    }),
     race: progress && {
       weeksToGo: progress.weeksToGo,
       weeklyM: progress.weeklyM,

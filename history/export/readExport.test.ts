@@ -87,7 +87,8 @@ async function reportOn(history) {
   const report = await buildReport(history, { unlocked: true, maxHr: '190', units: 'km', nowMs: NOW });
   return JSON.stringify(
     report,
-    (key, value) => (/^(id|runId)$/.test(key) ? '' : typeof value === 'number' ? Math.round(value * 1.0001) : value),
+    (key, value) =>
+      /^(id|runId|longestRunId)$/.test(key) ? '' : typeof value === 'number' ? Math.round(value * 1.0001) : value,
     1,
   );
 }

@@ -61,13 +61,13 @@ export interface PastPeriod {
   readonly usualM: number | null;
 }
 
-/** This year against another, by the end of one of the 366 dates. */
+/** One year against another, by the end of one of the 366 dates. */
 export interface YearLead {
   readonly date: number;
   readonly current: YearLine;
   readonly other: YearLine | null;
-  /** Null with a reason in `whyNot`, or where this year has not reached the date. */
-  readonly leadM: number | null;
+  /** Null with a reason in `whyNot`, or where either has not reached the date. */
+  readonly distancesM: readonly [number, number] | null;
   readonly whyNot: NoComparison | null;
 }
 
@@ -76,6 +76,8 @@ export interface YearLine {
   readonly distanceM: number;
   /** The distance by the end of each of the 366 dates. This year's ends today. */
   readonly cumulativeM: readonly number[];
+  /** Where the line starts: in a first or a partly locked year, with its first visible run. */
+  readonly firstDate: number;
   readonly partial: boolean;
 }
 

@@ -4,13 +4,14 @@ import type { Day, Run } from './run';
 
 export interface CalendarDay {
   readonly day: Day;
-  readonly state: 'run' | 'rest' | 'locked' | 'toCome';
+  readonly state: 'run' | 'rest' | 'locked' | 'toCome' | 'beforeFirst';
   readonly distanceM: number;
   readonly runs: readonly Run[];
 }
 
 export interface CalendarYear {
   readonly year: number;
+  /** From the month of the first run, to that of today. */
   readonly days: readonly CalendarDay[];
   /** The first day's place in its week, from 0. */
   readonly firstPlace: number;

@@ -20,6 +20,7 @@ import { NoticeKeeper, PassingNotice } from './parts/PassingNotice';
 import { PrivacyPage } from './privacy/PrivacyPage';
 import { BuildUpPage } from './race/BuildUpPage';
 import { RaceFormPage } from './race/RaceFormPage';
+import { ReviewPage } from './review/ReviewPage';
 import { AssignRoutePage } from './routes/AssignRoutePage';
 import { EditRoutePage } from './routes/EditRoutePage';
 import { MergeRoutePage } from './routes/MergeRoutePage';
@@ -102,13 +103,14 @@ export function Navigator({ isDark }: { isDark: boolean }) {
         />
         <Stack.Screen name="RaceForm" component={RaceFormPage} options={{ title: t('Next race') }} />
         <Stack.Screen name="BuildUp" component={BuildUpPage} options={{ title: t('Build-up') }} />
+        <Stack.Screen name="Review" component={ReviewPage} options={{ title: t('Year in review') }} />
         <Stack.Screen name="Settings" component={SettingsPage} options={{ title: t('Settings') }} />
         <Stack.Screen name="Privacy" component={PrivacyPage} options={{ title: t('Privacy policy') }} />
         <Stack.Screen
           name="Unlock"
           component={UnlockPage}
           options={({ navigation }) => ({
-            title: t('Unlock'),
+            title: '',
             presentation: 'modal',
             headerLeft: () => <IconButton icon="close" label={t('Close')} onPress={() => navigation.goBack()} />,
           })}

@@ -85,3 +85,15 @@ test('a brick opens its run, and the room above it chooses its week', async () =
   expect(await screen.findByLabelText('Distance: 20.00 km')).toBeOnTheScreen();
   await press('Back');
 });
+
+test('a runner who always runs 5 km has one shade, and the calendar leads to the year’s review and its runs', async () => {
+  const { press } = await openApp(newPhone(range(0, 9).map((days) => daysAgo(days, { distanceM: 4950 + days * 15 }))));
+  await press('Habits');
+  expect(screen.getAllByText(/^(<\d+|\d+–\d+|\d+\+) km$/, hidden).map(({ children }) => children.join())).toEqual([
+    '4–6 km',
+  ]);
+  await press('Year in review');
+  expect(screen.getByRole('image', { name: 'The ring of 2026, with 9 runs.' })).toBeOnTheScreen();
+  await press(/^Biggest week/);
+  expect(runRows()).toHaveLength(6);
+});

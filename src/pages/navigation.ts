@@ -30,6 +30,7 @@ export type StackScreens = {
   ShoeForm: { shoeId: number } | undefined;
   RaceForm: { isNew: true } | undefined;
   BuildUp: { runId: string };
+  Review: { year: number };
   Settings: undefined;
   Privacy: undefined;
   Unlock: undefined;

@@ -66,8 +66,7 @@ test('a year’s dotted line is a new path once the unlock makes it solid', asyn
   const { app, press } = await openApp(newPhone(dailyRuns(25)));
   await press('Form');
   await chartNamed(/^Distance through the year/);
-  const thisYear = () =>
-    hostsWhere(({ props }) => props.d && Number(props.strokeWidth) === 3 && props.d.length > 200)[0];
+  const thisYear = () => hostsWhere(({ props }) => props.d && Number(props.strokeWidth) === 3)[0];
   const dotted = thisYear();
   expect(dotted.props.strokeDasharray).toHaveLength(2);
   await meanwhile(app, () => app.unlock.buy());

@@ -141,6 +141,16 @@ export class BestsStore {
     return newBestsAmong(efforts, field).sort((a, b) => b.distanceM - a.distanceM);
   }
 
+  /** For each distance, the best as these days left it, if they set it. Longest first. */
+  setWithin({ from, to }: DayRange): Effort[] {
+    const { summaries } = this.dependencies;
+    const untimed = this.untimed.filter((run) => run.day <= to && !this.isLeftOut(run));
+    return this.distances
+      .flatMap((distance) => this.rankings[distance].find(({ run }) => run.day <= to) ?? [])
+      .filter((best) => best.run.day >= from && !untimed.some((run) => outpaces(run, summaries.of(run), best)))
+      .reverse();
+  }
+
   private get untimed(): Run[] {
     const { paced, records } = this.dependencies.summaries;
     return untimedRuns(paced, records);

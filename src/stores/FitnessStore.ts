@@ -2,7 +2,7 @@ import { makeAutoObservable, type IComputedValue } from 'mobx';
 import { fromPairs } from 'ramda';
 import type { SpeedTakeaway } from '../interfaces/analysis';
 import type { Fitness } from '../interfaces/fitness';
-import type { Day } from '../interfaces/run';
+import type { Day, DayRange } from '../interfaces/run';
 import type { TrendRange, Verdict } from '../interfaces/trends';
 import { fitnessOf } from '../modules/manyRuns/fitness/fitness';
 import { fitnessRunsSince, usualBpmOf, type FitnessRun } from '../modules/manyRuns/fitness/fitnessRuns';
@@ -67,6 +67,11 @@ export class FitnessStore {
   /** Null where no run in the range has a figure. */
   of(range: TrendRange): Fitness | null {
     return this.byRange[range].get();
+  }
+
+  within({ from, to }: DayRange): Fitness | null {
+    const inDays = this.since(from).filter(({ run }) => run.day <= to);
+    return this.usualBpm === null ? null : fitnessOf(inDays, this.usualBpm, 'all', this.dependencies.runs.horizon);
   }
 
   private workOut(range: TrendRange): Fitness | null {

@@ -17,8 +17,8 @@ test('today counts on either side only once it has a run', async () => {
         '2026-03-20T05:00Z',
         ['2025-01-01', '2025-03-20', '2026-03-19'].map((day) => on(day)),
       )
-    ).lead.leadM,
-  ).toBe(0);
+    ).lead.distancesM,
+  ).toEqual([5000, 5000]);
 });
 
 test('1 March 2024 is above 1 March 2025, and this year’s line ends today', async () => {
@@ -28,7 +28,7 @@ test('1 March 2024 is above 1 March 2025, and this year’s line ends today', as
     [2024, 60, 366],
     [2025, 60, 70],
   ]);
-  expect(form.lead.leadM).toBe(0);
+  expect(form.lead.distancesM).toEqual([5000, 5000]);
   form.compareWith(2022);
   expect(form.lead.whyNot).toEqual({ reason: 'lateStart', startDay: '2022-12-31' });
 });
@@ -39,7 +39,7 @@ test('a year that the free limit cuts is marked, and is not compared', async () 
     range(0, 25).map((index) => daysAgo(index * 14)),
     false,
   );
-  expect([form.years.map(({ partial }) => partial), form.lead.leadM]).toEqual([[true, false], null]);
+  expect([form.years.map(({ partial }) => partial), form.lead.distancesM]).toEqual([[true, false], null]);
 });
 
 test('a form figure has its latest value and its trend, or nothing', async () => {

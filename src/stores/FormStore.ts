@@ -31,6 +31,7 @@ interface Dependencies {
 
 export class FormStore {
   readonly trends: TrendsStore<FormMetric>;
+  private shownYear: number | null = null;
   private chosenYear: number | null = null;
   private chosenDate: number | null = null;
 
@@ -62,14 +63,21 @@ export class FormStore {
     return yearLines(runs.visible, runs.horizon);
   }
 
-  /** By the chosen date. At first that is today once it has a run, and else yesterday. */
+  /** By the chosen date. At first that is today once it has a run, else yesterday, or for two past years their end. */
   get lead(): YearLead {
     const { visible, horizon } = this.dependencies.runs;
-    const earlier = this.years.slice(0, -1);
-    const other = earlier.find(({ year }) => year === this.chosenYear) ?? earlier.at(-1) ?? null;
+    const { years } = this;
+    const current = years.find(({ year }) => year === this.shownYear) ?? years[years.length - 1];
+    const others = years.filter((line) => line !== current);
+    const other =
+      others.find(({ year }) => year === this.chosenYear) ??
+      others.findLast(({ year }) => year < current.year) ??
+      others.at(0) ??
+      null;
     const lastDay = lastComparedDay(visible, horizon);
-    const date = this.chosenDate ?? (yearOf(lastDay) < yearOf(horizon.today) ? 0 : dateIndexOf(lastDay));
-    return yearLead(this.years[this.years.length - 1], other, date, horizon);
+    const today = yearOf(lastDay) < yearOf(horizon.today) ? 0 : dateIndexOf(lastDay);
+    const hasThisYear = [current, other].includes(years[years.length - 1]);
+    return yearLead(current, other, this.chosenDate ?? (hasThisYear ? today : current.cumulativeM.length - 1), horizon);
   }
 
   get absent(): AbsentMetrics {
@@ -82,6 +90,11 @@ export class FormStore {
 
   get hasDailyValues(): boolean {
     return this.trends.latestOf('vo2max') !== null || this.trends.latestOf('restingHr') !== null;
+  }
+
+  showYear(year: number): void {
+    this.shownYear = year;
+    this.chosenDate = null;
   }
 
   compareWith(year: number): void {

@@ -44,7 +44,7 @@ test('locked days look locked, and no streak or average reaches into them', asyn
 
 test('one ultra does not set the heatmap’s scale', async () => {
   expect(
-    (await appWith([...dailyRuns(5), daysAgo(9, { distanceM: 100_000, durationSec: 40_000 })])).habits.longDayM,
+    (await appWith([...dailyRuns(5), daysAgo(9, { distanceM: 100_000, durationSec: 40_000 })])).habits.usualDayM,
   ).toBe(5000);
 });
 

@@ -3,7 +3,7 @@ import { clamp } from 'ramda';
 import type { Bar } from '../interfaces/analysis';
 import type { BusiestHour, CalendarYear, Frequency, UsualTimes } from '../interfaces/habits';
 import { yearOf } from '../modules/basics/calendar/days';
-import { calendarYear, longDayM } from '../modules/manyRuns/habits/calendarYear';
+import { calendarYear, usualDayM } from '../modules/manyRuns/habits/calendarYear';
 import { frequencyOf } from '../modules/manyRuns/habits/frequency';
 import { busiestHour, usualTimes, weekdayHours } from '../modules/manyRuns/habits/weekdayHours';
 import { barsOf } from '../modules/manyRuns/volume/periods';
@@ -17,7 +17,7 @@ export class HabitsStore {
     makeAutoObservable<this, 'runs'>(this, {
       runs: false,
       calendar: kept,
-      longDayM: kept,
+      usualDayM: kept,
       weekdayHours: kept,
       weeks: kept,
     });
@@ -35,8 +35,8 @@ export class HabitsStore {
     return calendarYear(visible, year, horizon);
   }
 
-  get longDayM(): number {
-    return longDayM(this.runs.visible);
+  get usualDayM(): number {
+    return usualDayM(this.runs.visible);
   }
 
   get weekdayHours(): number[][] {

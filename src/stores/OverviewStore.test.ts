@@ -159,5 +159,8 @@ test.each([
 test('1,000 km by 20 March, after 961 km by that date last year, is 39 km ahead', async () => {
   const on = (start, distanceM) => run({ start, distanceM, durationSec: distanceM * 0.3 });
   const app = await appOn('2026-03-20T20:00Z', [on('2025-01-02', 961_000), on('2026-03-01', 1_000_000)]);
-  expect([changeOf(app, 'year'), app.form.lead.leadM]).toEqual(['By this time last year: 961 km.', 39_000]);
+  expect([changeOf(app, 'year'), app.form.lead.distancesM]).toEqual([
+    'By this time last year: 961 km.',
+    [1_000_000, 961_000],
+  ]);
 });

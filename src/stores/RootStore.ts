@@ -25,6 +25,7 @@ import { PaceHeartStore } from './PaceHeartStore';
 import { Pipeline } from './pipeline/Pipeline';
 import { RaceFormStore } from './RaceFormStore';
 import { RaceStore } from './RaceStore';
+import { ReviewStore } from './ReviewStore';
 import { RoutesStore } from './RoutesStore';
 import { RunDetailStore } from './RunDetailStore';
 import { RunFormStore } from './RunFormStore';
@@ -66,6 +67,7 @@ export class RootStore {
   readonly shoes: ShoesStore;
   readonly goals: GoalsStore;
   readonly race: RaceStore;
+  readonly review: ReviewStore;
   readonly labels: LabelsStore;
   readonly notifications: NotificationsStore;
   readonly pipeline: Pipeline;
@@ -126,6 +128,7 @@ export class RootStore {
       takeaways: this.takeaways,
     });
     this.form = new FormStore({ coverage, settings, runs, summaries, daily });
+    this.review = new ReviewStore({ runs, summaries, coverage, bests, routes, fitness });
     this.habits = new HabitsStore(runs);
     this.shoes = new ShoesStore({ settings, runs, entries });
     this.goals = new GoalsStore({ settings, runs, entries });

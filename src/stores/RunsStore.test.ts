@@ -23,7 +23,7 @@ async function everythingShown(entries) {
     trendsOf(paceHeart, ['pace', 'adjustedPace', 'heartRate']),
     app.fitness.of('all'),
     trendsOf(form, ['vo2max', 'restingHr', 'cadence', 'strideLength', 'groundContact', 'power']),
-    [form.years, form.leadM, bests.rankings, bests.estimates, routes.list],
+    [form.years, form.distancesM, bests.rankings, bests.estimates, routes.list],
     [habits.calendar, habits.longDayM, habits.frequency, habits.recentWeeks, habits.busiestHour],
   ];
   return { shown, shoeM: shoes.wear[0].distanceM };

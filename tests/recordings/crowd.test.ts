@@ -10,3 +10,19 @@ test('the crowd has few doubtful runs, and no marathon among them', async () => 
   }
   expect([doubtful.length, doubtful.filter(({ distanceM }) => distanceM > 40_000)]).toEqual([21, []]);
 }, 300_000);
+
+test.each(CROWD)('each year’s review of %s agrees with the tabs', async (name) => {
+  const { app } = await openOn(name);
+  const most = (values) => Math.max(...values.map(({ distanceM }) => distanceM));
+  for (const { from, distanceM, runs } of app.overview.barsOf('year').filter((bar) => bar.runs > 0)) {
+    const year = Number(from.slice(0, 4));
+    const { totals, biggestMonth, biggestWeek, longest } = app.review.of(year);
+    const own = app.listRuns({ days: { from, to: `${year}-12-31` } }).items.flatMap(({ run }) => run ?? []);
+    expect([totals.runs, app.review.ringOf(year).ticks.length]).toEqual([runs, runs]);
+    expect(totals.distanceM).toBeCloseTo(distanceM);
+    expect(totals.distanceM).toBeCloseTo(app.form.years.find((line) => line.year === year).distanceM);
+    expect(biggestMonth.distanceM).toBe(most(app.overview.barsOf('month').filter((bar) => bar.from.startsWith(year))));
+    if (biggestWeek) expect(app.overview.barsOf('week')).toContainEqual(biggestWeek);
+    expect(longest?.distanceM ?? -Infinity).toBe(most(own.filter((run) => !app.runs.isDoubtful(run))));
+  }
+});

@@ -7,6 +7,7 @@ import type { Units } from '../../interfaces/settings';
 import { dayOfDateIndex, formatDateIndex, formatMonthName } from '../../modules/format/dates';
 import { distanceMeasure, formatDistance, measure, measureText } from '../../modules/format/measures';
 import { formatNumber } from '../../modules/format/numbers';
+import { distanceByDate } from '../../modules/format/periods';
 import { inUnits } from '../../modules/format/units';
 import { t } from '../../modules/format/words';
 import { Column } from '../layout/flex';
@@ -22,8 +23,8 @@ const LAST_DATE = 365;
 const QUARTERS = [0, 91, 182, 274];
 
 interface Props {
-  /** Oldest first. The last is this year. */
   years: readonly YearLine[];
+  current: YearLine;
   compared: YearLine | null;
   units: Units;
   /** One of the 366. */
@@ -47,16 +48,18 @@ function yearScale(years: readonly YearLine[], units: Units, width: number) {
 
 const Plot = memo(function Plot({
   years,
+  current,
   compared,
   scale,
-}: Pick<Props, 'years' | 'compared'> & { scale: ReturnType<typeof yearScale> }) {
+}: Pick<Props, 'years' | 'current' | 'compared'> & { scale: ReturnType<typeof yearScale> }) {
   const { colors } = useTheme();
-  const current = years[years.length - 1];
   // Every third date is a point or two apart.
-  const pathOf = ({ cumulativeM }: YearLine) =>
+  const pathOf = ({ cumulativeM, firstDate }: YearLine) =>
     linePath(
       cumulativeM.flatMap((distanceM, date) =>
-        date % 3 === 0 || date === cumulativeM.length - 1 ? [{ x: scale.x(date), y: scale.y(distanceM) }] : [],
+        date >= firstDate && ((date - firstDate) % 3 === 0 || date === cumulativeM.length - 1)
+          ? [{ x: scale.x(date), y: scale.y(distanceM) }]
+          : [],
       ),
     );
   function line(lines: readonly YearLine[], stroke: string, strokeWidth: number) {
@@ -87,19 +90,18 @@ const Plot = memo(function Plot({
 });
 
 /** Distance through the year, a line for each. */
-export function YearChart({ years, compared, units, date, onChoose }: Props) {
+export function YearChart({ years, current, compared, units, date, onChoose }: Props) {
   const box = useWidth();
   const scale = useMemo(() => yearScale(years, units, box.width), [years, units, box.width]);
-  const current = years[years.length - 1];
   const shown = [current, ...(compared ? [compared] : [])].map((line) => ({
     line,
     tone: line === current ? ('distance' as const) : ('text' as const),
-    distanceM: line.cumulativeM[date] as number | undefined,
+    distanceM: distanceByDate(line, date),
   }));
   const nameOf = ({ year, partial }: YearLine) => (partial ? t('{period} (partial)', { period: year }) : String(year));
   const figures = shown.map(({ line, tone, distanceM }) => ({
     label: t('{year} by {date}', { year: nameOf(line), date: formatDateIndex(date) }),
-    measure: distanceM === undefined ? measure(null) : distanceMeasure(distanceM, units, 0),
+    measure: distanceM === null ? measure(null) : distanceMeasure(distanceM, units, 0),
     tone,
   }));
   return (
@@ -118,11 +120,11 @@ export function YearChart({ years, compared, units, date, onChoose }: Props) {
         }}
       >
         <Cursor x={scale.x(date)} height={HEIGHT} />
-        <Plot years={years} compared={compared} scale={scale} />
+        <Plot years={years} current={current} compared={compared} scale={scale} />
         {shown
           .map(
             ({ tone, distanceM }) =>
-              distanceM !== undefined && <Marker key={tone} x={scale.x(date)} y={scale.y(distanceM)} tone={tone} />,
+              distanceM !== null && <Marker key={tone} x={scale.x(date)} y={scale.y(distanceM)} tone={tone} />,
           )
           .reverse()}
       </Canvas>

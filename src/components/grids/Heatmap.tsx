@@ -1,3 +1,4 @@
+import { scan } from 'ramda';
 import { memo, useMemo, useState } from 'react';
 import { useTheme } from 'styled-components/native';
 import type { CalendarDay, CalendarYear } from '../../interfaces/habits';
@@ -13,34 +14,48 @@ import { Legend } from '../charts/Legend';
 import { Readout } from '../charts/Readout';
 import { Column } from '../layout/flex';
 import { CellFrame, Cells, cellSign, HATCHED, HOLLOW } from './Cells';
-import { DAY_HEIGHT, HEATMAP_HEIGHT, heatmapLayout } from './heatmapLayout';
+import { DAY_HEIGHT, heatmapLayout } from './heatmapLayout';
 
-const stateNames = () => ({ rest: t('Rest'), locked: t('Locked'), toCome: t('To come') });
+const stateNames = () => ({
+  rest: t('Rest'),
+  locked: t('Locked'),
+  toCome: t('To come'),
+  beforeFirst: t('Before your first run'),
+});
 
 interface Props {
   calendar: CalendarYear;
   /** 0 is Sunday. */
   firstWeekday: number;
-  longDayM: number;
+  usualDayM: number;
   units: Units;
   onOpen: (day: CalendarDay) => void;
 }
 
-/** Each shade spans this many whole kilometres or miles. The darkest has no end, so an ultra washes out nothing. */
-const shadeSpan = (longDayM: number, units: Units) => Math.max(1, Math.round(inUnits(longDayM, units) / 4));
+/** Where a usual day, a long one and a very long one begin, as shares of the runner's typical day. */
+const SHADE_STARTS = [0.75, 1.25, 1.75];
+
+/** In whole kilometres or miles. */
+const shadeStarts = (usualDayM: number, units: Units) =>
+  scan((before, share) => Math.max(before + 1, Math.round(inUnits(usualDayM, units) * share)), 0, SHADE_STARTS).slice(
+    1,
+  );
+
+const shadeOf = (distanceM: number, starts: readonly number[], units: Units) =>
+  starts.filter((start) => inUnits(distanceM, units) >= start).length;
 
 const Grid = memo(function Grid({
   calendar,
   firstWeekday,
-  longDayM,
+  usualDayM,
   units,
   layout,
 }: Omit<Props, 'onOpen'> & { layout: ReturnType<typeof heatmapLayout> }) {
   const { colors } = useTheme();
-  const span = shadeSpan(longDayM, units);
-  const looks = { rest: colors.fill, locked: HATCHED, toCome: HOLLOW };
+  const starts = shadeStarts(usualDayM, units);
+  const looks = { rest: colors.fill, locked: HATCHED, toCome: HOLLOW, beforeFirst: HOLLOW };
   const lookOf = ({ state, distanceM }: CalendarDay) =>
-    state === 'run' ? colors.distanceShades[Math.min(3, Math.floor(inUnits(distanceM, units) / span))] : looks[state];
+    state === 'run' ? colors.distanceShades[shadeOf(distanceM, starts, units)] : looks[state];
   const cells = calendar.days.map((day, index) => ({ ...layout.place(index), look: lookOf(day) }));
   const topOf = (y: number) => layout.blockTops.filter((top) => top <= y).at(-1) ?? 0;
   return (
@@ -50,7 +65,7 @@ const Grid = memo(function Grid({
         cellWidth={layout.dayWidth}
         cellHeight={DAY_HEIGHT}
         width={layout.width}
-        height={HEATMAP_HEIGHT}
+        height={layout.height}
       />
       {calendar.days.map(
         ({ day }, index) =>
@@ -76,7 +91,7 @@ const Grid = memo(function Grid({
 });
 
 /** A year of days, shaded by distance. */
-export function Heatmap({ calendar, firstWeekday, longDayM, units, onOpen }: Props) {
+export function Heatmap({ calendar, firstWeekday, usualDayM, units, onOpen }: Props) {
   const { colors } = useTheme();
   const box = useWidth();
   const layout = useMemo(() => heatmapLayout(calendar, box.width), [calendar, box.width]);
@@ -88,8 +103,11 @@ export function Heatmap({ calendar, firstWeekday, longDayM, units, onOpen }: Pro
   const index = found < 0 ? Math.max(0, states.lastIndexOf('run')) : found;
   const day = days[index];
   const value = day.state === 'run' ? formatDistance(day.distanceM, units) : stateNames()[day.state];
-  const span = shadeSpan(longDayM, units);
-  const shadeNames = [`<${span}`, `${span}–${2 * span}`, `${2 * span}–${3 * span}`, `${3 * span}+ ${units}`];
+  const starts = shadeStarts(usualDayM, units);
+  const used = new Set(
+    days.filter(({ state }) => state === 'run').map(({ distanceM }) => shadeOf(distanceM, starts, units)),
+  );
+  const shadeNames = [`<${starts[0]}`, `${starts[0]}–${starts[1]}`, `${starts[1]}–${starts[2]}`, `${starts[2]}+`];
   const runDays = states.filter((state) => state === 'run').length;
   return (
     <Column $gap="sm">
@@ -99,19 +117,19 @@ export function Heatmap({ calendar, firstWeekday, longDayM, units, onOpen }: Pro
           days: runDays,
         })}
         box={box}
-        height={HEATMAP_HEIGHT}
+        height={layout.height}
         onPoint={(spot) => setChosen(layout.indexAt(spot))}
         steps={{ index, count: days.length, text: `${formatDay(day.day)}, ${value}`, onStep: setChosen }}
       >
-        <Grid calendar={calendar} longDayM={longDayM} firstWeekday={firstWeekday} units={units} layout={layout} />
+        <Grid calendar={calendar} usualDayM={usualDayM} firstWeekday={firstWeekday} units={units} layout={layout} />
         <CellFrame {...layout.place(index)} cellWidth={layout.dayWidth} cellHeight={DAY_HEIGHT} />
       </Canvas>
       <Legend
         items={[
-          ...shadeNames.map((label, shade) => runDays > 0 && { label, sign: [colors.distanceShades[shade]] }),
-          { label: stateNames().rest, sign: [colors.fill] },
+          ...shadeNames.map(
+            (label, shade) => used.has(shade) && { label: `${label} ${units}`, sign: [colors.distanceShades[shade]] },
+          ),
           states.includes('locked') && { label: stateNames().locked, sign: cellSign(HATCHED) },
-          states.includes('toCome') && { label: stateNames().toCome, sign: cellSign(HOLLOW) },
         ]}
       />
       <Readout

@@ -1,5 +1,5 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { RefreshControl, ScrollView, type ScrollViewInstance, type ScrollViewProps } from 'react-native';
+import { RefreshControl, ScrollView, View, type ScrollViewInstance, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled, useTheme } from 'styled-components/native';
 import { Text } from '../text/Text';
@@ -24,10 +24,12 @@ interface Props {
   action?: ReactNode;
   onRefresh?: () => Promise<void>;
   scrollRef?: Ref<ScrollViewInstance>;
+  /** Stays in sight beneath what scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
-export function Screen({ bare, title, action, onRefresh, scrollRef, children }: Props) {
+export function Screen({ bare, title, action, onRefresh, scrollRef, footer, children }: Props) {
   const { space } = useTheme();
   const insets = useSafeAreaInsets();
   const [isLocked, setLocked] = useState(false);
@@ -41,7 +43,12 @@ export function Screen({ bare, title, action, onRefresh, scrollRef, children }: 
         scrollEnabled={!isLocked}
         automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ flexGrow: 1, gap: space.md, padding: space.lg, paddingBottom }}
+        contentContainerStyle={{
+          flexGrow: 1,
+          gap: space.md,
+          padding: space.lg,
+          paddingBottom: footer ? space.lg : paddingBottom,
+        }}
         {...usePullToRefresh(onRefresh)}
       >
         {title !== undefined && (
@@ -54,6 +61,9 @@ export function Screen({ bare, title, action, onRefresh, scrollRef, children }: 
         )}
         <ScrollLock value={setLocked}>{children}</ScrollLock>
       </ScrollView>
+      {footer && (
+        <View style={{ gap: space.sm, padding: space.lg, paddingTop: space.sm, paddingBottom }}>{footer}</View>
+      )}
     </Ground>
   );
 }

@@ -6,11 +6,13 @@ import { Hint } from './messages';
 import { Text } from './Text';
 
 /** The head of a screen that has one thing to say. */
-export const Hero = ({ icon, title, children }: { icon: IconName; title: string; children: ReactNode }) => (
+export const Hero = ({ icon, title, children }: { icon?: IconName; title: string; children: ReactNode }) => (
   <Centred>
-    <Tile>
-      <Icon name={icon} size={36} />
-    </Tile>
+    {icon && (
+      <Tile>
+        <Icon name={icon} size={36} />
+      </Tile>
+    )}
     <Text variant="figure" align="center" role="heading">
       {title}
     </Text>

@@ -53,6 +53,10 @@ export function timeMeasure(durationSec: number): Measure {
   return [...(minutes >= 60 ? measure(Math.floor(minutes / 60), t('h')) : []), ...measure(minutes % 60, t('min'))];
 }
 
+/** From ten hours on, to the hour. */
+export const roundTimeMeasure = (durationSec: number): Measure =>
+  durationSec < 10 * 3600 ? timeMeasure(durationSec) : measure(durationSec / 3600, t('h'));
+
 function partText({ value, unit }: Measure[number]): string {
   if (!unit || !value) return unit ?? value;
   return unit.startsWith('/') ? value + unit : `${value} ${unit}`;

@@ -1,4 +1,4 @@
-import type { PastPeriod, Period, PeriodUnit, Totals, YearLead } from '../../interfaces/analysis';
+import type { PastPeriod, Period, PeriodUnit, Totals, YearLead, YearLine } from '../../interfaces/analysis';
 import type { Units } from '../../interfaces/settings';
 import { formatLateStart } from './coverage';
 import { formatDateIndex } from './dates';
@@ -7,11 +7,12 @@ import {
   formatDistance,
   formatRuns,
   inWords,
-  isZero,
+  measure,
   measureText,
   timeMeasure,
   type Measure,
 } from './measures';
+import { inUnits } from './units';
 import { dotted, t } from './words';
 
 export const percentApart = (recentM: number, earlierM: number): number =>
@@ -70,25 +71,37 @@ export const thisPeriod = (unit: PeriodUnit): string =>
 export const lastPeriod = (unit: PeriodUnit): string =>
   ({ week: t('Last week'), month: t('Last month'), year: t('Last year') })[unit];
 
+/** In whole units, between the two figures as they are shown. */
+export const roundedLead = (distanceM: number, otherM: number, units: Units): number =>
+  Math.round(inUnits(distanceM, units)) - Math.round(inUnits(otherM, units));
+
+/** Null where the line has not begun, or has ended. */
+export const distanceByDate = ({ cumulativeM, firstDate, partial }: YearLine, date: number): number | null =>
+  partial && date < firstDate ? null : (cumulativeM[date] ?? null);
+
 export function yearHeadline(
-  { date, current, other, leadM, whyNot }: YearLead,
+  { date, current, other, distancesM, whyNot }: YearLead,
   units: Units,
 ): { measure: Measure; note: string } {
   const year = other?.year ?? current.year - 1;
-  if (leadM === null) {
-    const measure = distanceMeasure(current.distanceM, units, 0);
-    if (!whyNot) return { measure, note: t('{date} is still to come.', { date: formatDateIndex(date) }) };
+  if (distancesM === null) {
+    const byDateM = distanceByDate(current, Math.min(date, current.cumulativeM.length - 1));
+    const figure = byDateM === null ? [{ value: t('Locked') }] : distanceMeasure(byDateM, units, 0);
+    if (!whyNot) return { measure: figure, note: t('{date} is still to come.', { date: formatDateIndex(date) }) };
     return {
-      measure,
+      measure: figure,
       note:
         whyNot.reason === 'locked' ? t('Unlock to compare with {year}.', { year }) : formatLateStart(whyNot.startDay),
     };
   }
-  const lead = distanceMeasure(Math.abs(leadM), units, 0);
+  const lead = roundedLead(...distancesM, units);
   return {
-    measure: isZero(lead)
-      ? [{ value: t('Level') }]
-      : inWords(lead, (gap) => (leadM > 0 ? t('{gap} ahead', { gap }) : t('{gap} behind', { gap }))),
+    measure:
+      lead === 0
+        ? [{ value: t('Level') }]
+        : inWords(measure(Math.abs(lead), units), (gap) =>
+            lead > 0 ? t('{gap} ahead', { gap }) : t('{gap} behind', { gap }),
+          ),
     note: t('Against {year} by {date}', { year, date: formatDateIndex(date) }),
   };
 }

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react';
-import { Pager } from '../../components/controls/Button';
+import { Pager, TextButton } from '../../components/controls/Button';
 import { Heatmap } from '../../components/grids/Heatmap';
-import { Card, Corner } from '../../components/layout/Card';
+import { Card, CardFoot, Corner } from '../../components/layout/Card';
 import { Headline } from '../../components/text/Figure';
 import type { CalendarDay } from '../../interfaces/habits';
 import { formatDay } from '../../modules/format/dates';
@@ -36,11 +36,14 @@ export const CalendarCard = observer(function CalendarCard() {
       <Headline tone="distance" {...calendarHeadline(calendar, units)} />
       <Heatmap
         calendar={calendar}
-        longDayM={habits.longDayM}
+        usualDayM={habits.usualDayM}
         firstWeekday={runs.horizon.firstWeekday}
         units={units}
         onOpen={open}
       />
+      <CardFoot>
+        <TextButton variant="callout" label={t('Year in review')} onPress={() => stack.navigate('Review', { year })} />
+      </CardFoot>
     </Card>
   );
 });

@@ -1,9 +1,12 @@
 import { observer } from 'mobx-react';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Button, IconButton, TextButton } from '../../components/controls/Button';
 import { Card } from '../../components/layout/Card';
 import { Fill } from '../../components/layout/flex';
 import { Screen } from '../../components/layout/Screen';
+import { WELCOME_RINGS } from '../../components/rings/drawnRings';
+import { RingsPicture } from '../../components/rings/RingsPicture';
 import { Hero, Point } from '../../components/text/Hero';
 import { Status } from '../../components/text/messages';
 import { Text } from '../../components/text/Text';
@@ -16,6 +19,7 @@ import { PrivacyText } from '../privacy/PrivacyPage';
 export const OnboardingPage = observer(function OnboardingPage() {
   const { sync, system, pipeline } = useStores();
   const [showsPolicy, setShowsPolicy] = useState(false);
+  const { height } = useWindowDimensions();
   if (showsPolicy) {
     return (
       <Screen
@@ -31,9 +35,8 @@ export const OnboardingPage = observer(function OnboardingPage() {
   return (
     <Screen bare="both">
       <Fill />
-      <Hero icon="bars" title={system.appName}>
-        {t('Charts and analysis of the runs that are already in Apple Health.')}
-      </Hero>
+      <RingsPicture rings={WELCOME_RINGS} size={Math.min(220, height / 4)} />
+      <Hero title={system.appName}>{t('Charts and analysis of the runs that are already in Apple Health.')}</Hero>
       <Card>
         <Point icon="eye" title={t('Read-only')}>
           {t('The app reads your workouts, routes, heart rate, VO₂max and running form. It never changes Health.')}

@@ -8,6 +8,7 @@ import { RaceCard } from '../race/RaceCard';
 import { DistanceCard } from './DistanceCard';
 import { LatestRunCard } from './LatestRunCard';
 import { PeriodCard } from './PeriodCard';
+import { ReviewOffer } from './ReviewOffer';
 import { TakeawaysCard } from './TakeawaysCard';
 import { TotalsCard } from './TotalsCard';
 
@@ -24,6 +25,7 @@ export function OverviewPage() {
       <LatestRunCard />
       <PeriodCard />
       <RaceCard />
+      <ReviewOffer />
       <TakeawaysCard onShowDistance={() => scroll.current?.scrollTo({ y: distanceTop.current })} />
       <View onLayout={({ nativeEvent }) => (distanceTop.current = nativeEvent.layout.y)}>
         <DistanceCard />

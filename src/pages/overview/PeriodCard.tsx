@@ -3,9 +3,10 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Readout } from '../../components/charts/Readout';
 import { SlotBars } from '../../components/charts/SlotBars';
+import { TextButton } from '../../components/controls/Button';
 import { Segmented } from '../../components/controls/Segmented';
 import { MaybeTouchable } from '../../components/controls/Touchable';
-import { Card } from '../../components/layout/Card';
+import { Card, CardFoot } from '../../components/layout/Card';
 import { Column, Row } from '../../components/layout/flex';
 import { Figure } from '../../components/text/Figure';
 import { Caption, Hint } from '../../components/text/messages';
@@ -15,7 +16,7 @@ import { distanceMeasure, formatDistance, measureText } from '../../modules/form
 import { formatPastChange, formatPeriodChange, lastPeriod, thisPeriod } from '../../modules/format/periods';
 import { t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
-import { useOpenDays, useOpenPeriod } from '../navigation';
+import { useOpenDays, useOpenPeriod, useStack } from '../navigation';
 import { PeriodGoal } from './PeriodGoal';
 
 /** A period without a run yet leads with the one before. */
@@ -66,6 +67,7 @@ const PeriodPicture = observer(function PeriodPicture() {
 
 export const PeriodCard = observer(function PeriodCard() {
   const { overview, race, settings } = useStores();
+  const stack = useStack();
   const { periodUnit: unit, period, pastPeriod } = overview;
   const line = pastPeriod ? formatPastChange(pastPeriod, race.isResting) : formatPeriodChange(period, settings.units);
   return (
@@ -78,6 +80,15 @@ export const PeriodCard = observer(function PeriodCard() {
       />
       <PeriodPicture key={unit} />
       {unit === 'month' ? <Hint>{line}</Hint> : <PeriodGoal key={`goal-${unit}`} unit={unit} line={line} />}
+      {unit === 'year' && (
+        <CardFoot>
+          <TextButton
+            variant="callout"
+            label={t('Year in review')}
+            onPress={() => stack.navigate('Review', { year: Number(period.current.from.slice(0, 4)) })}
+          />
+        </CardFoot>
+      )}
     </Card>
   );
 });

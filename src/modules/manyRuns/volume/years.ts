@@ -1,6 +1,6 @@
 import type { Horizon, YearLead, YearLine } from '../../../interfaces/analysis';
 import type { Day, Run } from '../../../interfaces/run';
-import { yearOf } from '../../basics/calendar/days';
+import { isDay, yearOf } from '../../basics/calendar/days';
 import { isCut, LATE_START_DAYS, whyNotCompared } from './totals';
 
 const DATES = 366;
@@ -9,6 +9,9 @@ const FIRST_DATE_OF_MONTH = [0, 31, 60, 91, 121, 152, 182, 213, 244, 274, 305, 3
 /** A day's place among the 366 dates, so that years line up by month and day whatever the leap day does. */
 export const dateIndexOf = (day: Day): number =>
   FIRST_DATE_OF_MONTH[Number(day.slice(5, 7)) - 1] + Number(day.slice(8)) - 1;
+
+const isFirstOrCut = (year: number, horizon: Horizon) =>
+  yearOf(horizon.startDay) === year || isCut(`${year}-01-01`, horizon);
 
 /** A line for each year with a run, for this year, and for last year if it had none. Oldest first. */
 export function yearLines(runs: readonly Run[], horizon: Horizon): YearLine[] {
@@ -32,20 +35,34 @@ export function yearLines(runs: readonly Run[], horizon: Horizon): YearLine[] {
       const cumulativeM = dates
         .slice(0, year === thisYear ? dateIndexOf(horizon.today) + 1 : DATES)
         .map((dateM) => (distanceM += dateM));
-      return { year, distanceM, cumulativeM, partial: isCut(`${year}-01-01`, horizon) };
+      const firstDate =
+        yearOf(horizon.firstDay) === year && isFirstOrCut(year, horizon) ? dateIndexOf(horizon.firstDay) : 0;
+      return {
+        year,
+        distanceM,
+        cumulativeM,
+        firstDate: Math.min(firstDate, cumulativeM.length - 1),
+        partial: isCut(`${year}-01-01`, horizon),
+      };
     });
 }
 
-/** How far this year is ahead of another by the end of a date. Without another, it says why there is none. */
-export function yearLead(current: YearLine, other: YearLine | null, date: number, horizon: Horizon): YearLead {
-  const year = other?.year ?? current.year - 1;
+const LEAP_DATE = 59;
+const isLeapYear = ({ year }: YearLine) => isDay(`${year}-02-29`);
+
+/** Two years by the end of a date. Without another, it says why there is none. */
+export function yearLead(current: YearLine, other: YearLine | null, chosenDate: number, horizon: Horizon): YearLead {
+  const hasLeapDay = isLeapYear(current) || (other !== null && isLeapYear(other));
+  const date = chosenDate === LEAP_DATE && !hasLeapDay ? LEAP_DATE - 1 : chosenDate;
+  const year = Math.min(current.year, other?.year ?? current.year - 1);
   const whyNot = whyNotCompared({ from: `${year}-01-01`, to: `${year}-12-31` }, horizon, LATE_START_DAYS.year);
-  const isCompared = other !== null && whyNot === null && date < current.cumulativeM.length;
+  const isCompared =
+    other !== null && whyNot === null && [current, other].every((line) => date < line.cumulativeM.length);
   return {
     date,
     current,
     other,
     whyNot,
-    leadM: isCompared ? current.cumulativeM[date] - other.cumulativeM[date] : null,
+    distancesM: isCompared ? [current.cumulativeM[date], other.cumulativeM[date]] : null,
   };
 }
