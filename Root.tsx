@@ -9,7 +9,7 @@ import * as notifications from 'expo-notifications';
 import * as sqlite from 'expo-sqlite';
 import { AppState } from 'react-native';
 import { createStores } from './createStores';
-import privacyPolicy from './docs/privacy.md';
+import { privacyPolicies } from './privacyPolicies';
 import { App } from './src/pages/App';
 
 /** expo-sqlite's default folder, which it makes when it first opens a file there. */
@@ -31,7 +31,8 @@ const stores = createStores({
   openSettings,
   selectionAsync,
   getCalendars,
-  privacyPolicy,
+  languageCodes: getLocales().map(({ languageCode }) => languageCode),
+  privacyPolicies,
 });
 void stores.start();
 

@@ -1,4 +1,5 @@
 import config from './app.json';
+import type { Language } from './src/interfaces/locale';
 import type { Clock } from './src/interfaces/ports';
 import { createHealthKitAdapter } from './src/modules/device/health/healthKitAdapter';
 import type { HealthKitLibrary } from './src/modules/device/health/healthKitTypes';
@@ -9,7 +10,7 @@ import {
 import { ExpoIapAdapter, type IapLibrary } from './src/modules/device/purchases/expoIapAdapter';
 import { createSystemAdapter, type SystemLibraries } from './src/modules/device/system/systemAdapter';
 import { systemClock } from './src/modules/device/system/systemClock';
-import { followPhone, type PhoneLocale } from './src/modules/format/conventions';
+import { conventions, followPhone, type PhoneLocale } from './src/modules/format/conventions';
 import { RUNS_DATABASE } from './src/modules/storage/cache/format';
 import {
   createCacheFile,
@@ -36,15 +37,17 @@ export interface Libraries extends SystemLibraries {
   readonly databaseFolder: DatabaseFolder;
   readonly storage: KeyValueLibrary;
   readonly locale: Parameters<typeof unitsOfLocale>[0] & SystemLibraries['locale'] & PhoneLocale;
-  /** The text of docs/privacy.md. */
-  readonly privacyPolicy: string;
+  /** The phone's languages, in the runner's order. */
+  readonly languageCodes: readonly (string | null)[];
+  /** The text of docs/privacy.md, and its translations. */
+  readonly privacyPolicies: Readonly<Record<Language, string>>;
   readonly clock?: Clock;
 }
 
 /** The one wiring of libraries to adapters to stores. The phone, the preview, the report and the tests all use it. */
 export function createStores(libraries: Libraries): RootStore {
   const { sqlite, cacheDirectory, clock = systemClock } = libraries;
-  followPhone(libraries.locale);
+  followPhone(libraries.locale, libraries.languageCodes);
   return new RootStore({
     health: createHealthKitAdapter(libraries.healthKit, clock),
     runsSql: createCacheFile(sqlite, RUNS_DATABASE, cacheDirectory),
@@ -53,7 +56,10 @@ export function createStores(libraries: Libraries): RootStore {
     remembered: createRememberedRuns(libraries.storage),
     purchases: new ExpoIapAdapter(libraries.iap, config.expo.extra.unlockProductId),
     notifications: createNotificationsAdapter(libraries.notifications),
-    system: createSystemAdapter(libraries, { ...config.expo, privacyPolicy: libraries.privacyPolicy }),
+    system: createSystemAdapter(libraries, {
+      ...config.expo,
+      privacyPolicy: libraries.privacyPolicies[conventions().language],
+    }),
     clock,
   });
 }

@@ -90,7 +90,7 @@ module.exports = defineConfig([
   },
   {
     // All of our code that ships.
-    files: ['src/**', 'index.ts', 'Root.tsx', 'createStores.ts'],
+    files: ['src/**', 'index.ts', 'Root.tsx', 'createStores.ts', 'privacyPolicies.ts'],
     ignores: TESTS,
     rules: {
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: [...zones, ...groupZones] }],
@@ -108,6 +108,8 @@ module.exports = defineConfig([
     ignores: TESTS,
     rules: noPackages(`^(react$|mobx|${NATIVE})`, 'Modules hold no React or state, and load in plain Node.'),
   },
+  // An import would evaluate every language at launch.
+  { files: ['src/modules/format/catalogues/index.ts'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: ['src/stores/**/*.ts'], ignores: TESTS, rules: noPackages(`^(${NATIVE})`, 'Stores load in plain Node.') },
   { files: ['src/components/**/*.{ts,tsx}'], ignores: TESTS, rules: noPackages('^mobx', 'Components know no store.') },
 ]);

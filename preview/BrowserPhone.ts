@@ -2,10 +2,10 @@ import type { ObjectTypeIdentifier } from '@kingstinct/react-native-healthkit/ty
 import storage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 import { createStores } from '../createStores';
-import privacyPolicy from '../docs/privacy.md';
 import { FAVOURITES, generateHistory } from '../history/generatedHistory';
 import { generateRun } from '../history/generatedRun';
 import type { History } from '../history/types';
+import { privacyPolicies } from '../privacyPolicies';
 import type { Clock } from '../src/interfaces/ports';
 import { nextNumber } from '../src/modules/basics/maths/nextNumber';
 import { READ_TYPES } from '../src/modules/device/health/healthKitTypes';
@@ -135,7 +135,8 @@ export class BrowserPhone {
         measurementSystem: MILE_REGIONS.includes(getLocales()[0].regionCode ?? '') ? 'us' : 'metric',
       },
       getCalendars: () => [browserCalendar()],
-      privacyPolicy,
+      languageCodes: getLocales().map(({ languageCode }) => languageCode),
+      privacyPolicies,
       clock: this.clock,
       appState: this.appState,
       // In a browser the library would vibrate.

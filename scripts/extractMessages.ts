@@ -18,11 +18,16 @@ const namesIn = (elements: readonly MessageFormatElement[]): string[] =>
     if (isLiteralElement(element) || isPoundElement(element)) return [];
     if (isTagElement(element)) return namesIn(element.children);
     const options = isPluralElement(element) || isSelectElement(element) ? Object.values(element.options) : [];
-    return [element.value, ...options.flatMap(({ value }) => namesIn(value))];
+    const cases = isSelectElement(element)
+      ? Object.keys(element.options).map((name) => `${element.value}=${name}`)
+      : [];
+    return [element.value, ...cases, ...options.flatMap(({ value }) => namesIn(value))];
   });
 
 /** Sorted. Throws for a message that is no valid ICU. */
-export const argumentsOf = (message: string): string[] => uniq(namesIn(parse(message))).sort();
+export const argumentsAndCasesOf = (message: string): string[] => uniq(namesIn(parse(message))).sort();
+
+const argumentsOf = (message: string) => argumentsAndCasesOf(message).filter((name) => !name.includes('='));
 
 function messageOf(call: ts.CallExpression): string {
   const [message, values] = call.arguments;

@@ -1,8 +1,10 @@
 import { mkdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { mapObjIndexed } from 'ramda';
 import { createStores, type Libraries } from '../createStores';
 import type { History } from '../history/types';
 import type { Clock } from '../src/interfaces/ports';
+import { CATALOGUES } from '../src/modules/format/catalogues';
 import type { PhoneLocale } from '../src/modules/format/conventions';
 import type { KeyValueLibrary } from '../src/modules/storage/settings/settingsStorage';
 import type { RootStore } from '../src/stores/RootStore';
@@ -12,7 +14,11 @@ import { IapStandIn } from './IapStandIn';
 import { NotificationsStandIn } from './NotificationsStandIn';
 import { SqliteStandIn } from './SqliteStandIn';
 
-const PRIVACY_POLICY = readFileSync(join(__dirname, '../docs/privacy.md'), 'utf8');
+const PRIVACY_POLICIES = mapObjIndexed(
+  (_, language) =>
+    readFileSync(join(__dirname, language === 'en' ? '../docs/privacy.md' : `../docs/privacy.${language}.md`), 'utf8'),
+  CATALOGUES,
+);
 
 /** Everything around the app, for the report, the benchmark and the tests. It outlasts each launch. */
 export class NodePhone {
@@ -30,6 +36,7 @@ export class NodePhone {
   timeZone: string | null = null;
   measurementSystem: 'metric' | 'us' | 'uk' = 'metric';
   locale: PhoneLocale = {};
+  languageCodes = ['en'];
   /** As expo-localization gives it: Sunday is 1. */
   readonly calendar = { firstWeekday: 2, uses24hourClock: true };
   settingsOpened = 0;
@@ -80,7 +87,8 @@ export class NodePhone {
       appState: this.appState,
       openSettings: async () => void this.settingsOpened++,
       selectionAsync: async () => void this.ticks++,
-      privacyPolicy: PRIVACY_POLICY,
+      languageCodes: this.languageCodes,
+      privacyPolicies: PRIVACY_POLICIES,
       ...replaced,
     });
   }

@@ -1,6 +1,8 @@
+export type Language = 'en' | 'de' | 'es' | 'ja';
+
 /** How the phone's owner reads and writes. */
 export interface Conventions {
-  readonly language: 'en';
+  readonly language: Language;
   /** Such as `US`. Null where the phone names none. */
   readonly region: string | null;
   readonly decimalMark: string;

@@ -18,12 +18,17 @@ import { whyRunIsGone } from './parts/whyRunIsGone';
 
 const Tab = createBottomTabNavigator<TabScreens>();
 
+const LEAST_TAB_WIDTH = 44;
+
+/** Roughly, with its padding. Japanese letters are twice as wide. */
+const labelWidthOf = (title: string) => 12 + 5.4 * title.replace(/[\u3000-\u9fff]/g, '..').length;
+
 const tabOptions = (title: string, icon: IconName): BottomTabNavigationOptions => ({
   title,
   tabBarAccessibilityLabel: title,
   tabBarIcon: ({ focused }) => <Icon name={icon} tone={focused ? 'accent' : 'secondary'} />,
   // Five equal tabs would cut the long titles short on a narrow phone.
-  tabBarItemStyle: { flexGrow: 1, flexBasis: title.length > 8 ? 86 : title.length > 6 ? 58 : 45 },
+  tabBarItemStyle: { flexGrow: 1, flexBasis: Math.max(LEAST_TAB_WIDTH, labelWidthOf(title)) },
 });
 
 /** A tab out of sight keeps its state but hears of no change, so the pass does not make it render. */

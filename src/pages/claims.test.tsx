@@ -290,7 +290,7 @@ test('Back retraces each screen, also when one run was opened twice', async () =
   await press('Fastest efforts');
   await press(/^5 km, 25:00/);
   await press(/^1st, 25:00/);
-  for (const heading of ['Top ten', 'Mon 4 May 2026, 7:00', 'Overview']) {
+  for (const heading of ['Top ten', 'Mon 4 May 2026', 'Overview']) {
     await press('Back');
     expect(await screen.findByRole('heading', { name: heading })).toBeOnTheScreen();
   }

@@ -21,7 +21,7 @@ test('Edit gives a run its name, note and race mark, refuses what is too long, a
   await press('This was a race', 'switch');
   await press('Save');
   expect(await screen.findByRole('heading', { name: 'Spring 5 k' })).toBeOnTheScreen();
-  expect(screen.getByText('Race')).toBeOnTheScreen();
+  expect(screen.getByText('7:00 · Race')).toBeOnTheScreen();
   await press('Back');
   expect(button(/^Spring 5 k, Mon 4 May 2026, .*Race/)).toBeVisible();
 });

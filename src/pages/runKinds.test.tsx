@@ -11,7 +11,7 @@ test('found reps head their run and say so, and "Not intervals" dismisses them f
   const phone = newPhone([run({ ...legs(...SESSION).fields, temperatureC: 17.6 })]);
   const { app, press } = await openApp(phone);
   await press(/^Mon 4 May.*Intervals.*, 6 × about 800 m$/);
-  expect(screen.getByText('Intervals · 18\u00A0°C')).toBeOnTheScreen();
+  expect(screen.getByText('7:00 · Intervals · 18\u00A0°C')).toBeOnTheScreen();
   await press('Reps and splits');
   for (const label of ['6 × about 800 m, 3:45/km on average, 2:30 between', 'Rep 6, ≈800 m, 3:00, 3:45 per kilometre'])
     expect(screen.getByLabelText(label)).toBeOnTheScreen();

@@ -1,6 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { button, startPreviewBrowser } from '../../scripts/previewBrowser';
+import { t } from '../../src/modules/format/words';
 import { afterTest, scratchDirectory } from '../support/cleanUp';
 
 export { addRun } from '../../scripts/previewBrowser';
@@ -39,7 +40,7 @@ export const figure = async (page, name) =>
   (await page.getByRole('group', { name: new RegExp(`^${name}: `) }).getAttribute('aria-label')).split(': ')[1];
 
 export async function loadRecording(page, path) {
-  await button(page, 'Connect health data').waitFor();
+  await button(page, t('Connect health data')).waitFor();
   await Promise.all([page.waitForURL((url) => url.search === ''), page.getByLabel('A recording').setInputFiles(path)]);
 }
 
@@ -60,7 +61,7 @@ export async function reopenBy(page, control) {
 
 /** Waits until the screen before has gone. */
 export async function goBack(page) {
-  await button(page, 'Back').click();
+  await button(page, t('Back')).click();
   await page.waitForTimeout(100);
 }
 

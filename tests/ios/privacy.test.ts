@@ -3,6 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, readdirSync, readFileSync, symlinkSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { assocPath, once } from 'ramda';
+import { CATALOGUES } from '../../src/modules/format/catalogues';
 import { scratchDirectory } from '../support/cleanUp';
 import { bundleFaults, projectFaults } from './privacyChecks';
 
@@ -41,6 +42,9 @@ function prebuild(changeConfig = (config) => config) {
   return {
     entitlements: { ...plist.parse(readOnlyFile(ios, /\.entitlements$/)) },
     info: { ...plist.parse(readOnlyFile(ios, /\/Info\.plist$/)) },
+    prompts: Object.fromEntries(
+      ['de', 'es', 'ja'].map((code) => [code, readOnlyFile(ios, new RegExp(`${code}.lproj/InfoPlist.strings$`))]),
+    ),
     project: readOnlyFile(ios, /project\.pbxproj$/),
   };
 }
@@ -127,4 +131,11 @@ test('the HealthKit library is patched to throw where it would end the app', () 
   const source = readFileSync('node_modules/@kingstinct/react-native-healthkit/ios/WorkoutProxy.swift', 'utf8');
   expect(source).toContain('try await getRouteLocations(');
   expect(source).not.toContain('try!');
+});
+
+test('iOS is told each language of the catalogues, and gets Health’s prompt in it', () => {
+  const { info, prompts } = generated();
+  expect(info.CFBundleLocalizations).toEqual(Object.keys(CATALOGUES));
+  for (const text of Object.values(prompts))
+    expect(text).toMatch(/NSHealthShareUsageDescription.*iPhone[^]*NSHealthUpdateUsageDescription/);
 });

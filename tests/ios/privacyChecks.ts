@@ -1,6 +1,13 @@
 // Each check returns what is wrong, so that a test can also show that it finds its fault.
 
-const OUTSIDE_SRC = ['/Root.tsx', '/app.json', '/createStores.ts', '/docs/privacy.md', '/index.ts'];
+const OUTSIDE_SRC = [
+  '/Root.tsx',
+  '/app.json',
+  '/createStores.ts',
+  '/privacyPolicies.ts',
+  '/index.ts',
+  ...['', '.de', '.es', '.ja'].map((code) => `/docs/privacy${code}.md`),
+];
 
 const FORBIDDEN = {
   network: /\b(fetch|XMLHttpRequest|WebSocket|EventSource|sendBeacon|downloadFileAsync|openURL)\b|\b(https?|wss?):\/\//,

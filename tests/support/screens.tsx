@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { t } from '../../src/modules/format/words';
 import { App } from '../../src/pages/App';
 import { idOf } from './builders';
 import { createApp, gate, settle } from './phone';
@@ -27,7 +28,7 @@ export async function openApp(phone) {
     await fireEvent.press((await screen.findAllByRole(role, { name }))[0]);
     await endTransition(app);
   };
-  if (app.stage === 'onboarding') await press('Connect health data');
+  if (app.stage === 'onboarding') await press(t('Connect health data'));
   return { app, press };
 }
 

@@ -1,6 +1,7 @@
 import { Fragment, memo } from 'react';
 import { View } from 'react-native';
 import { formatNumber } from '../../modules/format/numbers';
+import { t } from '../../modules/format/words';
 import { BRICKS } from './brickLayout';
 // By its path, which keeps the library's other charts out of the bundle.
 import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
@@ -30,7 +31,11 @@ function labelsOf(page: readonly Bar[], index: number, unit: PeriodUnit, isNarro
   const isMarked = index > 0 ? begins(index) : !isNarrow || !(begins(1) || (unit === 'week' && begins(2)));
   if (unit === 'month') return [formatMonthName(from, isNarrow ? 'narrow' : 'short'), isMarked && year];
   const hasYear = index === 0 || from.slice(5, 7) === '01';
-  return [String(Number(from.slice(8))), isMarked && formatMonthName(from) + (hasYear ? ` ’${year.slice(2)}` : '')];
+  return [
+    String(Number(from.slice(8))),
+    isMarked &&
+      (hasYear ? t('{month} ’{year}', { month: formatMonthName(from), year: year.slice(2) }) : formatMonthName(from)),
+  ];
 }
 
 interface Props {

@@ -21,7 +21,7 @@ export const Legend = ({ items }: { items: readonly (LegendItem | false)[] }) =>
     {items
       .filter((item) => item !== false)
       .map(({ label, sign }) => (
-        <Row key={label} $gap="xs">
+        <Row key={label} $gap="xs" style={{ flexShrink: 1 }}>
           {'drawing' in sign
             ? sign.drawing
             : sign.map((backgroundColor) => <Swatch key={backgroundColor} style={{ backgroundColor }} />)}

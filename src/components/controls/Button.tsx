@@ -52,6 +52,15 @@ export const TextButton = ({ variant, hint, ...action }: Action & { variant?: Te
   </Touchable>
 );
 
+/** Beside a title, which keeps its size whatever the system's. */
+export const HeaderButton = (action: Action) => (
+  <Touchable {...action}>
+    <Text tone="accent" align="right" maxFontSizeMultiplier={1}>
+      {action.label}
+    </Text>
+  </Touchable>
+);
+
 /** A line of plain text that leads somewhere. */
 export const QuietLink = ({ tone = 'secondary', ...action }: Action & { tone?: Tone }) => (
   <Touchable {...action}>

@@ -17,6 +17,7 @@ export function Chips<Value>({ label, options, value, onChange }: Props<Value>) 
   return (
     <ScrollView
       horizontal
+      testID="chips"
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={{ flexGrow: 0, flexShrink: 0 }}

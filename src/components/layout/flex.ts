@@ -26,3 +26,8 @@ export const Separator = styled.View`
   height: ${StyleSheet.hairlineWidth}px;
   background-color: ${({ theme }) => theme.colors.separator};
 `;
+
+/** The same beside a link, in a row that wraps. With large text the link moves beneath it. */
+export const WideFill = styled(Fill)`
+  min-width: 58%;
+`;

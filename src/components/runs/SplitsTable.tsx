@@ -123,7 +123,7 @@ export function SplitsTable({
                 >
                   {split === marked && hasRoomForMark && (
                     <Text variant="axis" tone="card" maxFontSizeMultiplier={1} style={{ fontWeight: '600' }}>
-                      {t('Fastest')}
+                      {t('Fastest split')}
                     </Text>
                   )}
                 </PaceBar>

@@ -67,7 +67,7 @@ export const MainFigure = ({ aside, ...figure }: LabelledFigure & { aside?: stri
 
 /** Up to four figures side by side, each above its name. They wrap where they must. */
 export const FigureRow = ({ figures }: { figures: readonly (LabelledFigure | false)[] }) => (
-  <Grid>
+  <Grid style={{ columnGap: 4 }}>
     {figures
       .filter((figure) => figure !== false)
       .map((figure) => (

@@ -1,10 +1,9 @@
 import type { Locale } from 'expo-localization';
-import type { Conventions } from '../../interfaces/locale';
-
-const LANGUAGE = 'en';
+import type { Conventions, Language } from '../../interfaces/locale';
+import { CATALOGUES } from './catalogues';
 
 /** The report's. */
-const PLAIN: Conventions = { language: LANGUAGE, region: null, decimalMark: '.', groupMark: ',' };
+const PLAIN: Conventions = { language: 'en', region: null, decimalMark: '.', groupMark: ',' };
 
 let current = PLAIN;
 
@@ -12,10 +11,15 @@ export const conventions = (): Conventions => current;
 
 export type PhoneLocale = Partial<Pick<Locale, 'regionCode' | 'decimalSeparator' | 'digitGroupingSeparator'>>;
 
+const isLanguage = (code: string | null): code is Language => code !== null && Object.keys(CATALOGUES).includes(code);
+
 /** Once per launch, as iOS restarts an app when the language or the region changes. */
-export function followPhone({ regionCode, decimalSeparator, digitGroupingSeparator }: PhoneLocale): void {
+export function followPhone(
+  { regionCode, decimalSeparator, digitGroupingSeparator }: PhoneLocale,
+  languageCodes: readonly (string | null)[] = [],
+): void {
   current = {
-    language: LANGUAGE,
+    language: languageCodes.find(isLanguage) ?? PLAIN.language,
     region: regionCode ?? null,
     decimalMark: decimalSeparator ?? PLAIN.decimalMark,
     groupMark: digitGroupingSeparator ?? PLAIN.groupMark,

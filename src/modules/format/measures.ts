@@ -57,9 +57,12 @@ export function timeMeasure(durationSec: number): Measure {
 export const roundTimeMeasure = (durationSec: number): Measure =>
   durationSec < 10 * 3600 ? timeMeasure(durationSec) : measure(durationSec / 3600, t('h'));
 
+/** "/km", and a unit in Japanese. */
+const JOINED_UNIT = /^[/\u3040-\u9fff]/;
+
 function partText({ value, unit }: Measure[number]): string {
   if (!unit || !value) return unit ?? value;
-  return unit.startsWith('/') ? value + unit : `${value} ${unit}`;
+  return JOINED_UNIT.test(unit) ? value + unit : `${value} ${unit}`;
 }
 
 export const measureText = (parts: Measure): string => parts.map(partText).join(' ');

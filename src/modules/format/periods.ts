@@ -63,7 +63,7 @@ export function formatPastChange({ unit, totals, partial, usualM }: PastPeriod, 
 }
 
 export const formatUsualWeek = (usualM: number, units: Units): string =>
-  t('Your last four weeks averaged {distance}.', { distance: formatDistance(usualM, units, 1) });
+  t('{distance} a week in the last four weeks.', { distance: formatDistance(usualM, units, 1) });
 
 export const thisPeriod = (unit: PeriodUnit): string =>
   ({ week: t('This week'), month: t('This month'), year: t('This year') })[unit];

@@ -65,7 +65,10 @@ function nameSort(reps: readonly RepFigures[]): { name: string; isByDistance: bo
   const typical = isExact ? mean : median;
   const length = isByDistance ? nameDistance(typical(distancesM), isExact) : nameTime(typical(timesSec), isExact);
   const count = reps.length;
-  return { name: isExact ? `${count} × ${length}` : t('{count} × about {length}', { count, length }), isByDistance };
+  return {
+    name: isExact ? t('{count} × {length}', { count, length }) : t('{count} × about {length}', { count, length }),
+    isByDistance,
+  };
 }
 
 /** "2 × 2 km, 8 × 400 m". Null unless they are of just two sorts, each of them repeated. */

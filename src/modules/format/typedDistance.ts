@@ -11,7 +11,7 @@ const MAX_DISTANCE = 50_000;
 /** So "42.195" is no whole number. */
 const MAX_RUN_DISTANCE = 999;
 
-const TYPED_UNIT = /(?:(km|kilomet(?:re|er)s?)|(mi|miles?))\.?$/i;
+const TYPED_UNIT = /(?:(km|kil[oó]met(?:re|er|ro)s?|キロ)|(mi|miles?|meilen?|millas?|マイル))\.?$/i;
 
 /** A distance as a field shows it. */
 export const distanceText = (distanceM: number | null, units: Units): string =>
@@ -24,7 +24,7 @@ export function parseDistanceM(
   units: Units,
   isOneRun = false,
 ): Parsed<number | null> {
-  const text = typed.trim();
+  const text = typed.normalize('NFKC').trim();
   if (text === distanceText(storedM, units)) return { value: storedM };
   if (text === '') return { value: null };
   const [suffix = '', km, mi] = TYPED_UNIT.exec(text) ?? [];

@@ -1,5 +1,6 @@
 import { IntlMessageFormat, type Formatters } from 'intl-messageformat';
 import 'intl-pluralrules'; // Hermes has no plural rules of its own.
+import { CATALOGUES } from './catalogues';
 import { conventions, madeOnce } from './conventions';
 import { formatNumber } from './numbers';
 
@@ -15,9 +16,12 @@ const FORMATTERS: Formatters = {
   getDateTimeFormat: (...options) => new Intl.DateTimeFormat(...options),
 };
 
-const compiled = madeOnce(
-  (message: string) => new IntlMessageFormat(message, conventions().language, undefined, { formatters: FORMATTERS }),
-);
+const compiled = madeOnce((message: string) => {
+  const { language } = conventions();
+  return new IntlMessageFormat(CATALOGUES[language]()[message] ?? message, language, undefined, {
+    formatters: FORMATTERS,
+  });
+});
 
 /** A whole ICU message, whose English text is its id. `npm run words` extracts these calls into the catalogue. */
 export const t = (message: string, values?: Values): string => compiled(message).format(values) as string;
@@ -54,4 +58,6 @@ export const dotted = (...facts: readonly (string | false | null | undefined)[])
 
 /** Whole sentences, one after another. */
 export const sentences = (...each: readonly (string | false | null | undefined)[]): string =>
-  each.filter(Boolean).join(' ');
+  each
+    .filter((sentence): sentence is string => Boolean(sentence))
+    .reduce((sentence, next) => (sentence === '' ? next : t('{sentence} {next}', { sentence, next })), '');

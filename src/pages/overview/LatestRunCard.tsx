@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react';
 import { TextButton } from '../../components/controls/Button';
 import { Card } from '../../components/layout/Card';
-import { Fill, Row } from '../../components/layout/flex';
+import { Row, WideFill } from '../../components/layout/flex';
 import { Rows } from '../../components/layout/Rows';
 import { Text } from '../../components/text/Text';
 import type { Run } from '../../interfaces/run';
@@ -35,8 +35,8 @@ export const LatestRunCard = observer(function LatestRunCard() {
     <Card>
       <Rows>
         {run && <RunItem run={run} />}
-        <Row $gap="md">
-          <Fill>{run && <Verdict run={run} />}</Fill>
+        <Row $gap="md" $wrap>
+          <WideFill>{run && <Verdict run={run} />}</WideFill>
           <TextButton variant="callout" label={t('All runs')} onPress={() => stack.navigate('RunList')} />
         </Row>
       </Rows>

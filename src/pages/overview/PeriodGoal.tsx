@@ -4,7 +4,7 @@ import { TextButton } from '../../components/controls/Button';
 import { SavingField } from '../../components/controls/SavingField';
 import { Meter } from '../../components/feedback/Progress';
 import { CardFoot } from '../../components/layout/Card';
-import { Column, Fill, Row } from '../../components/layout/flex';
+import { Column, Row, WideFill } from '../../components/layout/flex';
 import { Hint } from '../../components/text/messages';
 import { Digits } from '../../components/text/Text';
 import type { GoalUnit } from '../../interfaces/entries';
@@ -66,14 +66,14 @@ export const PeriodGoal = observer(function PeriodGoal({ unit, line }: { unit: G
         <Meter share={progress.doneM / progress.goalM} tone="distance" />
       )}
       <CardFoot>
-        <Fill>
+        <WideFill>
           <Hint>{line}</Hint>
           {lines.map((text) => (
             <Digits key={text} variant="callout">
               {text}
             </Digits>
           ))}
-        </Fill>
+        </WideFill>
         <TextButton
           variant="callout"
           label={progress ? t('Edit goal') : t('Set a goal')}

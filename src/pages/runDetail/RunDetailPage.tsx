@@ -1,11 +1,11 @@
 import { observer } from 'mobx-react';
 import { useEffect, useLayoutEffect, useMemo } from 'react';
-import { TextButton } from '../../components/controls/Button';
+import { HeaderButton } from '../../components/controls/Button';
 import { Notice } from '../../components/feedback/Notice';
 import { Screen } from '../../components/layout/Screen';
 import { Settling } from '../../components/layout/Settling';
 import { Hint } from '../../components/text/messages';
-import { formatStart } from '../../modules/format/dates';
+import { formatDay } from '../../modules/format/dates';
 import { formatFailure, skippedMessage } from '../../modules/format/messages';
 import { formatNoSplits } from '../../modules/format/runDetail';
 import { sentences, t } from '../../modules/format/words';
@@ -31,10 +31,10 @@ export const RunDetailPage = observer(function RunDetailPage({ route, navigation
   const [summary, rivalSummary] = [run, detail.ghost.rival].map((each) => each && stores.summaries.of(each));
   useEffect(() => void detail.load(), [detail, finishedCount, run?.id, summary, rivalSummary]);
 
-  const title = run ? formatStart(run, stores.calendar.style.uses24Hours) : '';
+  const title = run ? formatDay(run.day) : '';
   useLayoutEffect(() => {
     const edit = () => navigation.navigate('RunForm', { runId });
-    navigation.setOptions({ title, headerRight: () => <TextButton label={t('Edit')} onPress={edit} /> });
+    navigation.setOptions({ title, headerRight: () => <HeaderButton label={t('Edit')} onPress={edit} /> });
   }, [navigation, title, runId]);
 
   useClosesWhenGone(!run, run ? null : whyRunIsGone(stores.runs, runId));

@@ -10,6 +10,7 @@ import { Text } from '../../components/text/Text';
 import type { RunClaim } from '../../interfaces/comparison';
 import type { Run } from '../../interfaces/run';
 import { formatClaim } from '../../modules/format/comparison';
+import { formatTimeOfDay } from '../../modules/format/dates';
 import { formatTemperature, kindMark } from '../../modules/format/kinds';
 import { bpmMeasure, clockMeasure, distanceMeasure, lengthMeasure, paceMeasure } from '../../modules/format/measures';
 import { formatJumps, formatNoPace } from '../../modules/format/runDetail';
@@ -50,11 +51,12 @@ const Picture = observer(function Picture({ run, detail }: { run: Run; detail: R
 
 /** The run at a glance: its picture, the best that can be said of it, and its figures. */
 export const RunTop = observer(function RunTop({ run, detail }: { run: Run; detail: RunDetailStore }) {
-  const { runs, settings, labels, summaries, system } = useStores();
+  const { runs, settings, labels, summaries, system, calendar } = useStores();
   const { units } = settings;
   const { name, note } = labels.editOf(run);
   const { avgHr, climbM, noPaceReason, lostM } = detail;
   const facts = dotted(
+    formatTimeOfDay(run.startMinute, calendar.style.uses24Hours),
     ...summaries.kindsOf(run).map((kind) => kindMark(kind)),
     run.temperatureC !== null && formatTemperature(run.temperatureC, system.usesFahrenheit),
   );

@@ -3,10 +3,11 @@ import type { Parsed } from '../../../interfaces/problems';
 /** Takes the digits and separators of Arabic, Persian and East Asian keypads too. */
 export const withPlainDigits = (text: string): string =>
   text
+    .normalize('NFKC')
     .trim()
-    .replace(/[٠-٩۰-۹０-９]/g, (digit) => String(digit.charCodeAt(0) % 16))
-    .replace(/[٫．]/g, '.')
-    .replace(/，/g, ',');
+    .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/[٫。]/g, '.')
+    .replace(/、/g, ',');
 
 /** A number from zero up, with a comma or a point before its decimals. "1,000" is a thousand where the phone groups so, and else refused. */
 export function parseDecimal(typed: string, most: number, groupMark: string): Parsed<number> {
@@ -24,9 +25,15 @@ export function parseDecimal(typed: string, most: number, groupMark: string): Pa
   return { value: Number(plain.replace(',', '.')) };
 }
 
+/** "1時間45分". */
+const IN_KANJI = /^(?:(\d{1,3})時間)?(?:(\d{1,3})分)?(?:(\d{1,2})秒)?$/;
+
 /** "45:00", "1:05:30" or "1.05.30", in seconds. A number alone is minutes. */
 export function parseClock(typed: string): Parsed<number> {
-  const text = withPlainDigits(typed).replace(/\s*[:：.,]\s*/g, ':');
+  const plain = withPlainDigits(typed);
+  const [inKanji, hours = 0, minutes = 0, seconds = 0] = IN_KANJI.exec(plain) ?? [];
+  if (inKanji) return { value: Number(hours) * 3600 + Number(minutes) * 60 + Number(seconds) };
+  const text = plain.replace(/\s*[:.,]\s*/g, ':');
   if (!/^\d{1,4}(:[0-5]\d){0,2}$/.test(text)) return { error: { cause: 'notATime' } };
   const parts = text.split(':').map(Number);
   return { value: parts.length === 1 ? parts[0] * 60 : parts.reduce((total, part) => total * 60 + part) };

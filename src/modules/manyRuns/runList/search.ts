@@ -17,12 +17,16 @@ const PLAIN: Readonly<Record<string, string>> = {
 };
 const NOT_PLAIN = new RegExp(`[${Object.keys(PLAIN).join('')}]`, 'g');
 
-/** Without case and accents. */
+/** Each lies this far above the hiragana of the same sound. */
+const KATAKANA = { pattern: /[\u30a1-\u30f6]/g, offset: 0x60 };
+
+/** Without case and accents, and with one kind of kana. */
 export const folded = (text: string): string =>
   text
     .normalize('NFKD')
     .toLowerCase()
     .replace(MARKS, '')
+    .replace(KATAKANA.pattern, (kana) => String.fromCharCode(kana.charCodeAt(0) - KATAKANA.offset))
     .replace(NOT_PLAIN, (letter) => PLAIN[letter]);
 
 export const wordsOf = (query: string): string[] => folded(query).split(/\s+/).filter(Boolean);
