@@ -16,12 +16,12 @@ test.each([
   ['interfaces/run.ts', reexports('../modules/oneRun/workout/limits'), [PATHS]],
   [
     'modules/oneRun/workout/limits.ts',
-    reexports('../../../stores/SettingsStore', '../../../../history/random', 'mobx'),
+    reexports('../../../stores/phone/SettingsStore', '../../../../history/random', 'mobx'),
     [PATHS, PATHS, '@typescript-eslint/no-restricted-imports'],
   ],
   [
     'components/layout/flex.ts',
-    reexports('../../modules/format/units', '../../modules/oneRun/workout/limits', '../../stores/RunsStore'),
+    reexports('../../modules/format/units', '../../modules/oneRun/workout/limits', '../../stores/history/RunsStore'),
     [PATHS, PATHS],
   ],
   [
@@ -33,7 +33,7 @@ test.each([
   ['stores/useStores.ts', reexports('../modules/oneRun/workout/limits', '../components/theme'), [PATHS]],
   [
     'pages/navigation.ts',
-    `${reexports('../stores/RunsStore', '../modules/oneRun/workout/limits')}\nfetch('/');`,
+    `${reexports('../stores/history/RunsStore', '../modules/oneRun/workout/limits')}\nfetch('/');`,
     [PATHS, 'no-restricted-syntax'],
   ],
   ['components/text/Badge.tsx', 'export const A = () => <>Fastest</>;', ['no-restricted-syntax']],

@@ -20,7 +20,7 @@ import {
   typicalMeasure,
 } from '../../modules/format/trends';
 import { t } from '../../modules/format/words';
-import type { TrendsStore } from '../../stores/TrendsStore';
+import type { TrendsStore } from '../../stores/analysis/TrendsStore';
 import { useStores } from '../../stores/useStores';
 import { useOpenRun } from '../navigation';
 import { SoFar } from './PassStatus';

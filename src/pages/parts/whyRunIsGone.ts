@@ -1,5 +1,5 @@
 import type { News } from '../../interfaces/problems';
-import type { RunsStore } from '../../stores/RunsStore';
+import type { RunsStore } from '../../stores/history/RunsStore';
 
 export function whyRunIsGone(runs: RunsStore, runId: string): News {
   if (runs.isHidden) return { cause: 'runHidden' };

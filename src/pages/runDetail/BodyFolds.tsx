@@ -11,7 +11,7 @@ import { METRICS } from '../../modules/format/metrics';
 import { formatEstimatedZones, formatHeartRateCoverage } from '../../modules/format/runDetail';
 import { t } from '../../modules/format/words';
 import { zonesHeadline } from '../../modules/format/zones';
-import type { RunDetailStore } from '../../stores/RunDetailStore';
+import type { RunDetailStore } from '../../stores/screens/RunDetailStore';
 import { useStores } from '../../stores/useStores';
 import { RunOutline } from './RunOutline';
 

@@ -5,7 +5,7 @@ import { Fold } from '../../components/layout/Fold';
 import { Rows } from '../../components/layout/Rows';
 import type { Run } from '../../interfaces/run';
 import { t } from '../../modules/format/words';
-import type { RunDetailStore } from '../../stores/RunDetailStore';
+import type { RunDetailStore } from '../../stores/screens/RunDetailStore';
 import { useStores } from '../../stores/useStores';
 import { useStack } from '../navigation';
 import { WornOutBadge } from '../parts/WornOutBadge';

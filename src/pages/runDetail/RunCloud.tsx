@@ -7,7 +7,7 @@ import type { Run } from '../../interfaces/run';
 import { formatOtherDay } from '../../modules/format/comparison';
 import { formatDistance, paceText } from '../../modules/format/measures';
 import { dotted, t } from '../../modules/format/words';
-import type { RunDetailStore } from '../../stores/RunDetailStore';
+import type { RunDetailStore } from '../../stores/screens/RunDetailStore';
 import { useStores } from '../../stores/useStores';
 import { useOpenRun } from '../navigation';
 

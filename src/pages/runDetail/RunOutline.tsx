@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react';
 import { TrackOutline } from '../../components/runs/TrackOutline';
-import type { RunDetailStore } from '../../stores/RunDetailStore';
+import type { RunDetailStore } from '../../stores/screens/RunDetailStore';
 import { useStores } from '../../stores/useStores';
 
 /** The outline, with the dots that follow the finger. */

@@ -9,7 +9,7 @@ import { Hint } from '../../components/text/messages';
 import { splitsNotes } from '../../modules/format/runDetail';
 import { formatRepSource } from '../../modules/format/sessions';
 import { t } from '../../modules/format/words';
-import { RunDetailStore } from '../../stores/RunDetailStore';
+import { RunDetailStore } from '../../stores/screens/RunDetailStore';
 import { useStores } from '../../stores/useStores';
 
 /** Where the reps come from, and the way to dismiss them or get them back. */

@@ -15,7 +15,7 @@ import { formatTemperature, kindMark } from '../../modules/format/kinds';
 import { bpmMeasure, clockMeasure, distanceMeasure, lengthMeasure, paceMeasure } from '../../modules/format/measures';
 import { formatJumps, formatNoPace } from '../../modules/format/runDetail';
 import { dotted, t } from '../../modules/format/words';
-import type { RunDetailStore } from '../../stores/RunDetailStore';
+import type { RunDetailStore } from '../../stores/screens/RunDetailStore';
 import { useStores } from '../../stores/useStores';
 import { useStack } from '../navigation';
 import { RunOutline } from './RunOutline';

@@ -7,7 +7,7 @@ import { Card, CardFoot } from '../../components/layout/Card';
 import { Caption } from '../../components/text/messages';
 import { formatColumnsKey, pacingAnswer, splitColumns } from '../../modules/format/splits';
 import { t } from '../../modules/format/words';
-import type { RunDetailStore } from '../../stores/RunDetailStore';
+import type { RunDetailStore } from '../../stores/screens/RunDetailStore';
 import { useStores } from '../../stores/useStores';
 import { RunTables } from './RunTables';
 

@@ -9,7 +9,7 @@ import { Screen } from '../../components/layout/Screen';
 import { Status } from '../../components/text/messages';
 import { formatProblem } from '../../modules/format/problems';
 import { t } from '../../modules/format/words';
-import { RunFormStore } from '../../stores/RunFormStore';
+import { RunFormStore } from '../../stores/forms/RunFormStore';
 import { useStores } from '../../stores/useStores';
 import { inPlaceOf, useClosesWhenGone, useStack, type PageProps } from '../navigation';
 import { DiscardQuestion } from '../parts/DiscardQuestion';

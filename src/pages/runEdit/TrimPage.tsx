@@ -13,7 +13,7 @@ import { Status } from '../../components/text/messages';
 import { distanceMeasure, formatClock, paceText } from '../../modules/format/measures';
 import { formatProblem } from '../../modules/format/problems';
 import { dotted, t } from '../../modules/format/words';
-import type { TrimEnd, TrimStore } from '../../stores/TrimStore';
+import type { TrimEnd, TrimStore } from '../../stores/forms/TrimStore';
 import { useStores } from '../../stores/useStores';
 import { useClosesWhenGone, type PageProps } from '../navigation';
 import { DiscardQuestion } from '../parts/DiscardQuestion';

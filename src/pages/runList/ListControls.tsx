@@ -7,7 +7,7 @@ import { Segmented } from '../../components/controls/Segmented';
 import { Column } from '../../components/layout/flex';
 import { kindFilter } from '../../modules/format/kinds';
 import { t } from '../../modules/format/words';
-import { RunListStore } from '../../stores/RunListStore';
+import { RunListStore } from '../../stores/screens/RunListStore';
 
 const orders = () => ({ newest: t('Newest'), longest: t('Longest'), fastest: t('Fastest') });
 

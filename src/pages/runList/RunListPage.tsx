@@ -9,7 +9,7 @@ import { Hint } from '../../components/text/messages';
 import type { RunListItem } from '../../interfaces/analysis';
 import { formatNoMatch } from '../../modules/format/runList';
 import { t } from '../../modules/format/words';
-import type { RunListStore } from '../../stores/RunListStore';
+import type { RunListStore } from '../../stores/screens/RunListStore';
 import { useStores } from '../../stores/useStores';
 import type { PageProps } from '../navigation';
 import { NoRuns } from '../parts/NoRuns';

@@ -1,14 +1,14 @@
 import type { Ports } from '../../interfaces/ports';
 import type { Cache } from '../../modules/storage/cache/openCache';
-import { CalendarStore } from '../CalendarStore';
-import { DailyStore } from '../DailyStore';
-import { EntriesStore } from '../EntriesStore';
-import { NotificationsStore } from '../NotificationsStore';
-import { RaceStore } from '../RaceStore';
-import { RoutesStore } from '../RoutesStore';
-import { RunsStore } from '../RunsStore';
-import { SummaryStore } from '../SummaryStore';
-import { SyncStore } from '../SyncStore';
+import { EntriesStore } from '../entries/EntriesStore';
+import { RaceStore } from '../entries/RaceStore';
+import { RoutesStore } from '../entries/RoutesStore';
+import { DailyStore } from '../history/DailyStore';
+import { RunsStore } from '../history/RunsStore';
+import { SummaryStore } from '../history/SummaryStore';
+import { SyncStore } from '../history/SyncStore';
+import { CalendarStore } from '../phone/CalendarStore';
+import { NotificationsStore } from '../phone/NotificationsStore';
 
 /** What the pipeline works with. */
 export interface PipelineParts {

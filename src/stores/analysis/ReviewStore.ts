@@ -1,0 +1,96 @@
+import { makeAutoObservable } from 'mobx';
+import type { Effort } from '../../interfaces/bests';
+import type { Fitness } from '../../interfaces/fitness';
+import type { Rings, YearReview } from '../../interfaces/review';
+import type { Route } from '../../interfaces/routes';
+import type { Run } from '../../interfaces/run';
+import { yearOf } from '../../modules/basics/calendar/days';
+import { ringsOf } from '../../modules/manyRuns/review/rings';
+import { daysOfYear, reviewOf } from '../../modules/manyRuns/review/yearReview';
+import { runsWithin } from '../../modules/manyRuns/volume/totals';
+import type { RoutesStore } from '../entries/RoutesStore';
+import type { CoverageStore } from '../history/CoverageStore';
+import type { RunsStore } from '../history/RunsStore';
+import type { SummaryStore } from '../history/SummaryStore';
+import type { BestsStore } from './BestsStore';
+import type { FitnessStore } from './FitnessStore';
+
+/** Fewer make no favourite. */
+const MIN_ROUTE_RUNS = 3;
+
+interface Dependencies {
+  readonly runs: RunsStore;
+  readonly summaries: SummaryStore;
+  readonly coverage: CoverageStore;
+  readonly bests: BestsStore;
+  readonly routes: RoutesStore;
+  readonly fitness: FitnessStore;
+}
+
+/** A year, or all of them, looked back on. What needs the pass is left out until that has ended. */
+export class ReviewStore {
+  constructor(private readonly dependencies: Dependencies) {
+    makeAutoObservable<this, 'dependencies'>(this, { dependencies: false });
+  }
+
+  get allRings(): Rings {
+    const { visible, locked } = this.dependencies.runs;
+    return this.ringsAmong(visible, locked);
+  }
+
+  /** Those with a run, locked ones too. Newest first. */
+  get years(): number[] {
+    return [...new Set(this.dependencies.runs.counted.map(({ day }) => yearOf(day)))].sort((a, b) => b - a);
+  }
+
+  /** Last year, in January. */
+  get offeredYear(): number | null {
+    const { counted, horizon } = this.dependencies.runs;
+    const year = yearOf(horizon.today) - 1;
+    return horizon.today.slice(5, 7) === '01' && runsWithin(counted, daysOfYear(year)).length > 0 ? year : null;
+  }
+
+  ringOf(year: number): Rings {
+    const { visible, locked } = this.dependencies.runs;
+    return this.ringsAmong(runsWithin(visible, daysOfYear(year)), runsWithin(locked, daysOfYear(year)));
+  }
+
+  of(year: number): YearReview {
+    const { runs } = this.dependencies;
+    return reviewOf(year, runs.visible, (run) => runs.isDoubtful(run), runs.horizon);
+  }
+
+  /** None while runs are locked, as those may be faster. */
+  bestsOf(year: number): Effort[] {
+    const { bests, coverage } = this.dependencies;
+    const { isSoFar, latestRuns } = coverage.whole;
+    return isSoFar || latestRuns !== null ? [] : bests.setWithin(daysOfYear(year));
+  }
+
+  racesOf(year: number): Run[] {
+    const { runs } = this.dependencies;
+    return runsWithin(runs.visible, daysOfYear(year)).filter((run) => runs.entryOf('race', run));
+  }
+
+  favouriteRouteOf(year: number): { readonly route: Route; readonly runs: number } | null {
+    const { routes, coverage } = this.dependencies;
+    const counted = routes.list.map((route) => ({ route, runs: runsWithin(route.runs, daysOfYear(year)).length }));
+    const [most] = counted.sort((a, b) => b.runs - a.runs);
+    return most?.runs >= MIN_ROUTE_RUNS && !coverage.whole.isSoFar ? most : null;
+  }
+
+  fitnessOf(year: number): Fitness | null {
+    const { fitness, coverage } = this.dependencies;
+    return coverage.whole.isSoFar ? null : fitness.within(daysOfYear(year));
+  }
+
+  private ringsAmong(visible: readonly Run[], locked: readonly Run[]): Rings {
+    const { runs, summaries } = this.dependencies;
+    return ringsOf({
+      visible,
+      locked,
+      paceOf: (run) => summaries.comparablePaceOf(run),
+      isDoubtful: (run) => runs.isDoubtful(run),
+    });
+  }
+}

@@ -1,0 +1,65 @@
+import { makeObservable } from 'mobx';
+import type { NewsTakeaway, SpeedTakeaway, Takeaway, VolumeTakeaway } from '../../interfaces/analysis';
+import { lastSevenDays, muchLongerRun, roundStreak } from '../../modules/manyRuns/takeaways/news';
+import { monthPace, overallPace, type PaceSources } from '../../modules/manyRuns/takeaways/speed';
+import { volumeTakeaway } from '../../modules/manyRuns/takeaways/volume';
+import { rangeStart } from '../../modules/manyRuns/trends/ranges';
+import { RaceStore } from '../entries/RaceStore';
+import { CoverageStore } from '../history/CoverageStore';
+import { RunsStore } from '../history/RunsStore';
+import { SummaryStore } from '../history/SummaryStore';
+import { kept } from '../kept';
+import { BestsStore } from './BestsStore';
+import { FitnessStore } from './FitnessStore';
+
+interface Dependencies {
+  readonly runs: RunsStore;
+  readonly summaries: SummaryStore;
+  readonly coverage: CoverageStore;
+  readonly fitness: FitnessStore;
+  readonly bests: BestsStore;
+  readonly race: Pick<RaceStore, 'isResting'>;
+}
+
+/** At most one on each subject, from the first source that the runner has. */
+export class TakeawaysStore {
+  constructor(private readonly dependencies: Dependencies) {
+    makeObservable(this, { speed: kept, all: kept });
+  }
+
+  get all(): Takeaway[] {
+    return [this.speed, this.volume, this.news].filter((takeaway) => takeaway !== null);
+  }
+
+  /** It waits for the runs that it speaks of, as their kinds and heart rate would change it. */
+  get speed(): SpeedTakeaway | null {
+    const { runs, fitness, coverage } = this.dependencies;
+    if (coverage.since(rangeStart('year', runs.horizon.today)).isSoFar) return null;
+    return (
+      fitness.takeaway ?? monthPace(this.sources) ?? (coverage.since('').isSoFar ? null : overallPace(this.sources))
+    );
+  }
+
+  private get volume(): VolumeTakeaway | null {
+    const { runs, race } = this.dependencies;
+    const volume = volumeTakeaway(runs.visible, runs.horizon);
+    return volume && volume.recentM < volume.earlierM && race.isResting ? null : volume;
+  }
+
+  private get news(): NewsTakeaway | null {
+    const { runs, bests, coverage } = this.dependencies;
+    const best = coverage.whole.isSoFar ? undefined : bests.newBestsWithin(lastSevenDays(runs.horizon)).at(0);
+    if (best) return { kind: 'best', best, coverage: coverage.whole };
+    return muchLongerRun(this.sources) ?? roundStreak(runs.visible, runs.horizon);
+  }
+
+  private get sources(): PaceSources {
+    const { runs, summaries } = this.dependencies;
+    return {
+      visible: runs.visible,
+      horizon: runs.horizon,
+      kindsOf: summaries.kindsOf,
+      paceOf: (run) => summaries.comparablePaceOf(run),
+    };
+  }
+}

@@ -1,0 +1,139 @@
+import { makeAutoObservable } from 'mobx';
+import { uniqBy } from 'ramda';
+import type { Shoe } from '../../interfaces/entries';
+import type { ShoeDraft, ShoeMove, ShoeWear } from '../../interfaces/habits';
+import type { Saving } from '../../interfaces/problems';
+import type { Day, Run } from '../../interfaces/run';
+import { nextNumber } from '../../modules/basics/maths/nextNumber';
+import { shoeLabel } from '../../modules/format/shoes';
+import { savedShoes, withRetired } from '../../modules/manyRuns/shoes/changeShoe';
+import { draftOf, parseShoe, type ShoeFields } from '../../modules/manyRuns/shoes/shoeForm';
+import { openStints, timelineOf } from '../../modules/manyRuns/shoes/timeline';
+import { movesBetween, wornShoes, type WornShoe } from '../../modules/manyRuns/shoes/wornShoe';
+import type { RunsStore } from '../history/RunsStore';
+import { kept } from '../kept';
+import type { SettingsStore } from '../phone/SettingsStore';
+import type { EntriesStore } from './EntriesStore';
+
+/** A sum of distances can fall a hair short of the limit that it equals. */
+const ROUNDING_M = 1e-3;
+
+interface Dependencies {
+  readonly settings: SettingsStore;
+  readonly runs: RunsStore;
+  readonly entries: EntriesStore;
+}
+
+export class ShoesStore {
+  constructor(private readonly dependencies: Dependencies) {
+    makeAutoObservable<this, 'dependencies' | 'worn'>(this, { dependencies: false, of: false, wear: kept, worn: kept });
+  }
+
+  /** Newest pair first. Locked and hidden runs count too, as wear must not shrink. */
+  get wear(): ShoeWear[] {
+    const { runs, entries } = this.dependencies;
+    const sums = new Map(entries.shoes.map((shoe) => [shoe.id, { shoe, distanceM: shoe.startingM, runCount: 0 }]));
+    for (const run of sums.size > 0 ? runs.everCounted : []) {
+      const sum = sums.get(this.of(run)?.id ?? -1);
+      if (!sum) continue;
+      sum.distanceM += run.distanceM;
+      sum.runCount++;
+    }
+    return [...sums.values()]
+      .map((sum) => ({
+        ...sum,
+        label: shoeLabel(sum.shoe, entries.shoes),
+        isWornOut: sum.distanceM + ROUNDING_M >= (sum.shoe.limitM ?? Infinity),
+      }))
+      .reverse();
+  }
+
+  /** Today's default, and those that are still to start, each with its first day. */
+  get defaults(): readonly { readonly shoe: Shoe; readonly from: Day }[] {
+    return openStints(timelineOf(this.dependencies.entries.shoes), this.today);
+  }
+
+  get retiredIds(): number[] {
+    return this.dependencies.entries.shoes.filter(({ retiredDay }) => retiredDay !== null).map(({ id }) => id);
+  }
+
+  private get worn(): WornShoe {
+    const { runs, entries } = this.dependencies;
+    return wornShoes(entries.shoes, runs);
+  }
+
+  private get today(): Day {
+    return this.dependencies.runs.horizon.today;
+  }
+
+  find(id: number | null | undefined): Shoe | null {
+    return this.dependencies.entries.shoes.find((shoe) => shoe.id === id) ?? null;
+  }
+
+  of(run: Run): Shoe | null {
+    return this.worn(run);
+  }
+
+  wearOf(run: Run): ShoeWear | null {
+    const shoe = this.of(run);
+    return shoe && (this.wear.find((wear) => wear.shoe === shoe) ?? null);
+  }
+
+  draftOf(shoe: Shoe | null): ShoeDraft {
+    const isDefault = shoe ? this.defaults.some((each) => each.shoe.id === shoe.id) : this.defaults.length === 0;
+    return draftOf(shoe, this.dependencies.settings.units, this.today, isDefault);
+  }
+
+  /** What saving this date and switch would move. A null id is a new pair. */
+  movesOfSaving(id: number | null, { startDay, isDefault }: ShoeDraft): ShoeMove[] {
+    const { shoes } = this.dependencies.entries;
+    const fields = { name: '', limitM: null, startingM: 0, ...this.find(id), startDay, isDefault };
+    const changed = savedShoes(id ?? this.freeId(), fields, shoes, this.today);
+    return this.movesTo(uniqBy((shoe) => shoe.id, [...changed, ...shoes]));
+  }
+
+  movesOfDeleting(id: number): ShoeMove[] {
+    return this.movesTo(this.dependencies.entries.shoes.filter((shoe) => shoe.id !== id));
+  }
+
+  parse(draft: ShoeDraft, shoe: Shoe | null): ReturnType<typeof parseShoe> {
+    return parseShoe(draft, shoe, this.dependencies.settings.units);
+  }
+
+  /** A null id adds a pair. */
+  save(id: number | null, fields: ShoeFields): Saving {
+    const { entries } = this.dependencies;
+    return entries.save(() => ({ shoes: savedShoes(id ?? this.freeId(), fields, entries.shoes, this.today) }));
+  }
+
+  setRetired(id: number, isRetired: boolean): Saving {
+    return this.dependencies.entries.save(() => {
+      const shoe = this.find(id);
+      return { shoes: shoe ? [withRetired(shoe, isRetired, this.today)] : [] };
+    });
+  }
+
+  delete(id: number): Saving {
+    return this.dependencies.entries.save(() => ({ deletedShoeId: id }));
+  }
+
+  /** Null takes the run's shoe off. */
+  assign(run: Run, id: number | null): Saving {
+    const { runs, entries } = this.dependencies;
+    return entries.save(() => ({ runEntries: runs.entriesFor('shoe', run, id) }));
+  }
+
+  private movesTo(shoes: readonly Shoe[]): ShoeMove[] {
+    const { runs } = this.dependencies;
+    return movesBetween(this.worn, wornShoes(shoes, runs), runs.everCounted);
+  }
+
+  /** The runs that a deleted pair was chosen for keep its id, so that is not used again. */
+  private freeId(): number {
+    const { entries } = this.dependencies;
+    return nextNumber(
+      entries.shoes.map(({ id }) => id),
+      entries.byRun('shoe').values(),
+    );
+  }
+}

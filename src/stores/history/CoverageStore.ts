@@ -1,0 +1,46 @@
+import { computed, makeObservable } from 'mobx';
+import { equals } from 'ramda';
+import type { Absence, Coverage } from '../../interfaces/coverage';
+import type { DetailKind } from '../../interfaces/details';
+import type { Day } from '../../interfaces/run';
+import { isCut } from '../../modules/manyRuns/volume/totals';
+import { RunsStore } from './RunsStore';
+import { SummaryStore } from './SummaryStore';
+import { SyncStore } from './SyncStore';
+
+/** What the figures rest on: everything, the latest runs, or what is read so far. */
+export class CoverageStore {
+  constructor(
+    private readonly runs: RunsStore,
+    private readonly summaries: SummaryStore,
+    private readonly sync: SyncStore,
+  ) {
+    makeObservable(this, { whole: computed({ equals, keepAlive: true }), ofWorkouts: computed({ equals }) });
+  }
+
+  /** Of a figure from the samples or tracks of all runs. Routes are matched after the last of them is read. */
+  get whole(): Coverage {
+    return { ...this.ofWorkouts, isSoFar: !this.summaries.isComplete || this.summaries.progress !== null };
+  }
+
+  /** Of a figure that needs only the workouts, and so not the pass. */
+  get ofWorkouts(): Coverage {
+    return { latestRuns: this.runs.locked.length > 0 ? this.runs.freeRuns : null, isSoFar: false };
+  }
+
+  /** Of a figure from the runs of that day and later. */
+  since(day: Day): Coverage {
+    const { newestUnread } = this.summaries;
+    return {
+      latestRuns: isCut(day, this.runs.horizon) ? this.ofWorkouts.latestRuns : null,
+      isSoFar: newestUnread !== null && newestUnread.day >= day,
+    };
+  }
+
+  /** Why no visible run has this kind. Locked runs are not read, so nothing is known of them. */
+  absenceOf(kind: DetailKind): Absence {
+    const { isSoFar, latestRuns } = this.whole;
+    if (isSoFar) return 'pending';
+    return latestRuns !== null && !this.sync.hiddenKinds.includes(kind) ? 'notInLatest' : 'none';
+  }
+}

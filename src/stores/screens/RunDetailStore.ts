@@ -1,0 +1,274 @@
+import { makeAutoObservable, observableRef, runInAction } from 'mobx';
+import type { Zone } from '../../interfaces/analysis';
+import type { Cloud } from '../../interfaces/comparison';
+import type { HeartRateCourse, RunAnalysis } from '../../interfaces/curve';
+import type { Outline, Profile, Split, Splits, StoredDetail } from '../../interfaces/details';
+import type { Failure } from '../../interfaces/health';
+import type { Halves, Lap, Milestones, Session } from '../../interfaces/laps';
+import type { Saving } from '../../interfaces/problems';
+import type { NoPaceReason, Run } from '../../interfaces/run';
+import type { FormFigures } from '../../interfaces/summary';
+import { logFailure } from '../../modules/basics/failures/failureOf';
+import { addTo } from '../../modules/basics/maths/addTo';
+import { SingleFlight } from '../../modules/basics/tasks/singleFlight';
+import { METRES_PER_UNIT } from '../../modules/format/units';
+import { climbOf, shownHills, shownLevel } from '../../modules/oneRun/hills/hills';
+import { hasUnmeasuredLaps, lapsOf } from '../../modules/oneRun/laps/laps';
+import { sessionOf } from '../../modules/oneRun/laps/session';
+import { halvesOf, milestonesOf } from '../../modules/oneRun/splits/halves';
+import { profileOf } from '../../modules/oneRun/splits/profile';
+import { splitsOf } from '../../modules/oneRun/splits/splits';
+import { analyse } from '../../modules/oneRun/summary/analyse';
+import { DETAIL_KINDS } from '../../modules/oneRun/summary/kinds';
+import { outlineOf } from '../../modules/oneRun/tracks/outline';
+import { lastMovementMs } from '../../modules/oneRun/workout/movingTime';
+import { hasPace, paceSecPerKm, whyNoPace } from '../../modules/oneRun/workout/pace';
+import { ZonesStore } from '../analysis/ZonesStore';
+import { EntriesStore } from '../entries/EntriesStore';
+import { CoverageStore } from '../history/CoverageStore';
+import type { RunsStore } from '../history/RunsStore';
+import type { SummaryStore } from '../history/SummaryStore';
+import type { SyncStore } from '../history/SyncStore';
+import type { SettingsStore } from '../phone/SettingsStore';
+import { Pipeline } from '../pipeline/Pipeline';
+import { GhostStore, type GhostDependencies } from './GhostStore';
+
+/** Stopping the watch takes a moment, which is no pause. */
+const MIN_STOPPED_SEC = 10;
+
+const TELLING_JUMPS_SHARE = 0.01;
+/** From this many splits on, the columns show them by five. */
+const GROUPED = { from: 15, by: 5 };
+const LONG_RUN_M = 15_000;
+
+interface Dependencies extends GhostDependencies {
+  readonly runs: RunsStore;
+  readonly settings: SettingsStore;
+  readonly zones: ZonesStore;
+  readonly sync: SyncStore;
+  readonly coverage: CoverageStore;
+  readonly entries: EntriesStore;
+  readonly summaries: SummaryStore;
+  readonly pipeline: Pick<Pipeline, 'storedDetail' | 'open'>;
+}
+
+/** One open run. Its samples are in memory only as long as this is. */
+export class RunDetailStore {
+  failure: Failure | null = null;
+  readonly ghost: GhostStore;
+  private loaded: { readonly runId: string; readonly detail: StoredDetail } | null = null;
+  private readonly flight = new SingleFlight(() => this.loadOnce());
+
+  constructor(
+    private readonly runId: string,
+    private readonly dependencies: Dependencies,
+  ) {
+    this.ghost = new GhostStore(this, dependencies);
+    makeAutoObservable<this, 'runId' | 'dependencies' | 'loaded' | 'flight'>(this, {
+      runId: false,
+      dependencies: false,
+      flight: false,
+      ghost: false,
+      loaded: observableRef,
+    });
+  }
+
+  /** Whichever of its duplicates counts. Null once the run is deleted or locked. */
+  get run(): Run | null {
+    return this.dependencies.runs.visibleFor(this.runId);
+  }
+
+  /** From the start to the last movement, where pauses make that longer than the duration. */
+  get elapsedSec(): number | null {
+    const { run } = this;
+    const elapsedSec = run ? (lastMovementMs(run) - run.startMs) / 1000 : 0;
+    return run && elapsedSec >= run.durationSec + MIN_STOPPED_SEC ? elapsedSec : null;
+  }
+
+  get noPaceReason(): NoPaceReason | null {
+    return this.run && whyNoPace(this.run);
+  }
+
+  get avgHr(): number | null {
+    return this.run && this.dependencies.summaries.avgHrOf(this.run);
+  }
+
+  get maxHr(): number | null {
+    return this.analysis?.heartRate.maxHr ?? null;
+  }
+
+  get heartRateCourse(): HeartRateCourse | null {
+    return this.analysis?.heartRate.course ?? null;
+  }
+
+  /** It has readings, but too few to stand for the run. */
+  get hasStrayHeartRate(): boolean {
+    const hasReadings = Boolean(this.analysis?.detail.records.heartRate?.count) && this.noPaceReason !== 'leftRunning';
+    return hasReadings && this.analysis?.heartRate.avgHr === null && this.heartRateCourse === null;
+  }
+
+  /** Null without heart rate, and until their limits are set. */
+  get zones(): Zone[] | null {
+    return this.heartRateCourse && this.dependencies.zones.of(this.heartRateCourse.timeByBpm);
+  }
+
+  /** What jumps have added to the run's distance. */
+  get lostM(): number {
+    return this.analysis?.lostM ?? 0;
+  }
+
+  get form(): FormFigures | null {
+    return (this.run && this.dependencies.summaries.of(this.run)?.form) ?? null;
+  }
+
+  /** The jumps move its pace by enough to be named. */
+  get hasTellingJumps(): boolean {
+    return this.run !== null && this.lostM >= this.run.distanceM * TELLING_JUMPS_SHARE;
+  }
+
+  /** Null where a ghost or another session's reps stand in its place. */
+  get cloud(): Cloud | null {
+    const { duel, gap, isLoading } = this.ghost;
+    if (!this.run || gap || isLoading || duel?.sort === 'session') return null;
+    return this.dependencies.comparisons.cloudOf(this.run);
+  }
+
+  /** Null while too little has been read to give splits, or to say why there are none. */
+  get splits(): Splits | null {
+    const { detail, analysis } = this;
+    if (!detail || !analysis) return null;
+    const isUnread = [detail.records.distance, detail.records.track].some(
+      (record) => (record?.state ?? 'due') === 'due',
+    );
+    if (typeof analysis.curve === 'string' && isUnread) return null;
+    return splitsOf(analysis, METRES_PER_UNIT[this.dependencies.settings.units]);
+  }
+
+  get splitGroups(): readonly Split[] | null {
+    const { analysis } = this;
+    const splits = this.splits?.splits;
+    if (!analysis || !splits) return null;
+    if (splits.filter(({ isFull }) => isFull).length < GROUPED.from) return splits;
+    return splitsOf(analysis, GROUPED.by * METRES_PER_UNIT[this.dependencies.settings.units]).splits ?? null;
+  }
+
+  /** Null unless it is a race or a long run. */
+  get milestones(): Milestones | null {
+    const { run, analysis } = this;
+    const splits = this.splits?.splits;
+    if (!run || !analysis || !splits) return null;
+    const hasThem = run.distanceM >= LONG_RUN_M || this.dependencies.summaries.kindsOf(run).includes('race');
+    return hasThem ? milestonesOf(analysis, splits, this.halves) : null;
+  }
+
+  get profile(): Profile | null {
+    return this.analysis && profileOf(this.analysis, this.session);
+  }
+
+  /** Null on a flat run whose workout has no climb of its own. */
+  get climbM(): number | null {
+    const isHillShown = this.profile?.steps.some(({ altitudeM }) => altitudeM !== null);
+    return this.run && climbOf(this.run, isHillShown ? (this.analysis?.hills ?? null) : null);
+  }
+
+  /** Null unless the run climbs enough for it to say something. */
+  get levelPaceSecPerKm(): number | null {
+    const { run, analysis } = this;
+    const distanceM = analysis && shownLevel(analysis)?.distanceM.at(-1);
+    return run && distanceM && hasPace(run) ? paceSecPerKm({ distanceM, durationSec: run.durationSec }) : null;
+  }
+
+  /** The track has the height of only a part of a run that climbs. */
+  get lacksHeights(): boolean {
+    return this.analysis !== null && shownHills(this.analysis)?.isWhole === false;
+  }
+
+  get hasUnmeasuredLaps(): boolean {
+    return hasUnmeasuredLaps(this.laps);
+  }
+
+  get halves(): Halves | null {
+    return this.analysis && this.splits?.splits ? halvesOf(this.analysis) : null;
+  }
+
+  get laps(): Lap[] {
+    return this.analysis ? lapsOf(this.analysis) : [];
+  }
+
+  get session(): Session | null {
+    return this.isSessionDismissed ? null : this.sessionAsRead;
+  }
+
+  get isSessionDismissed(): boolean {
+    const { run } = this;
+    return Boolean(run && this.sessionAsRead && this.dependencies.runs.entryOf('notIntervals', run));
+  }
+
+  get outline(): Outline | null {
+    return this.analysis && outlineOf(this.analysis.detail.track, this.analysis.run);
+  }
+
+  /** The run's other recordings, with identical ones together. */
+  get copies(): Run[][] {
+    const copies = new Map<string, Run[]>();
+    for (const copy of this.run ? this.dependencies.runs.duplicatesOf(this.run) : []) {
+      addTo(copies, [copy.distanceM, copy.durationSec, copy.avgHr ?? 0].map(Math.round).join(), copy);
+    }
+    return [...copies.values()];
+  }
+
+  get skippedKinds() {
+    return DETAIL_KINDS.filter((kind) => this.detail?.records[kind]?.isSkipped);
+  }
+
+  /** Health shows no distance at all, as if it were not allowed. Treadmills often write only a total. */
+  get mayLackAccess(): boolean {
+    const { hiddenKinds } = this.dependencies.sync;
+    return this.splits?.reason === 'noSamples' && !this.run?.isIndoor && hiddenKinds.includes('distance');
+  }
+
+  private get detail(): StoredDetail | null {
+    return this.loaded && this.loaded.runId === this.run?.id ? this.loaded.detail : null;
+  }
+
+  get analysis(): RunAnalysis | null {
+    return this.run && this.detail && analyse(this.run, this.detail);
+  }
+
+  private get sessionAsRead(): Session | null {
+    return this.analysis && sessionOf(this.analysis, this.laps);
+  }
+
+  dismissSession(isDismissed: boolean): Saving {
+    const { runs, entries } = this.dependencies;
+    const { run } = this;
+    return entries.save(() => ({ runEntries: run ? runs.entriesFor('notIntervals', run, Number(isDismissed)) : [] }));
+  }
+
+  /** Shows what is stored, then reads from Health what is missing or may have changed. Never rejects. */
+  load(): Promise<void> {
+    return this.flight.request();
+  }
+
+  private async loadOnce(): Promise<void> {
+    const { pipeline } = this.dependencies;
+    const { run } = this;
+    if (!run) return;
+    const show = (detail: StoredDetail) => runInAction(() => (this.loaded = { runId: run.id, detail }));
+    let failure: Failure | null = null;
+    try {
+      if (!this.detail) show(await pipeline.storedDetail(run));
+      await this.ghost.load();
+      const opened = await pipeline.open(run);
+      if (opened.detail) show(opened.detail);
+      failure = opened.failure;
+      // Its first summary may have given it a counterpart.
+      await this.ghost.load();
+    } catch (error) {
+      failure = logFailure('reading a run', error);
+    }
+    // A second look that fails takes nothing from a run that is stored whole.
+    const isWhole = DETAIL_KINDS.every((kind) => this.detail?.records[kind]?.state === 'read');
+    runInAction(() => (this.failure = isWhole ? null : failure));
+  }
+}

@@ -1,0 +1,184 @@
+import { autorun, makeAutoObservable } from 'mobx';
+import { memoizeWith } from 'ramda';
+import type { RunListItem, RunListSummary, RunOrder, RunScope } from '../../interfaces/analysis';
+import type { Coverage } from '../../interfaces/coverage';
+import type { Run, RunKind } from '../../interfaces/run';
+import { monthOf, yearOf } from '../../modules/basics/calendar/days';
+import { addTo } from '../../modules/basics/maths/addTo';
+import { formatLongMonth } from '../../modules/format/dates';
+import { kindFilter, kindMark } from '../../modules/format/kinds';
+import { RUN_KINDS } from '../../modules/manyRuns/counting/kinds';
+import { byMonth, sorted } from '../../modules/manyRuns/runList/runList';
+import { folded, wordsOf } from '../../modules/manyRuns/runList/search';
+import { longestOf, runsWithin, totalsOf } from '../../modules/manyRuns/volume/totals';
+import { LabelsStore } from '../entries/LabelsStore';
+import { RoutesStore } from '../entries/RoutesStore';
+import { ShoesStore } from '../entries/ShoesStore';
+import { CoverageStore } from '../history/CoverageStore';
+import { RunsStore } from '../history/RunsStore';
+import { SummaryStore } from '../history/SummaryStore';
+
+interface Dependencies {
+  readonly runs: RunsStore;
+  readonly summaries: SummaryStore;
+  readonly coverage: CoverageStore;
+  readonly shoes: ShoesStore;
+  readonly routes: RoutesStore;
+  readonly labels: LabelsStore;
+}
+
+/** One open list of runs. */
+export class RunListStore {
+  order: RunOrder = 'newest';
+  query = '';
+  private chosenYear: number | null = null;
+  private chosenKind: RunKind | null = null;
+
+  constructor(
+    private readonly dependencies: Dependencies,
+    private readonly scope: RunScope,
+  ) {
+    makeAutoObservable<this, 'dependencies' | 'scope'>(this, { dependencies: false, scope: false });
+  }
+
+  /** Those with a run, newest first. */
+  get years(): number[] {
+    return [...new Set(this.inScope.map(({ day }) => yearOf(day)))].sort((a, b) => b - a);
+  }
+
+  get year(): number | null {
+    return this.years.find((year) => year === this.chosenYear) ?? null;
+  }
+
+  /** Those with a run. */
+  get kinds(): RunKind[] {
+    return RUN_KINDS.filter((kind) => this.byKind.has(kind));
+  }
+
+  get kind(): RunKind | null {
+    return this.kinds.find((kind) => kind === this.chosenKind) ?? null;
+  }
+
+  /** By words or by kind, which only the visible runs are. */
+  get isSearched(): boolean {
+    return this.kind !== null || this.words.length > 0;
+  }
+
+  /** Locked runs are listed by date only, as their place in another order would be analysis. */
+  get items(): RunListItem[] {
+    const { runs, summaries } = this.dependencies;
+    const isVisible = runs.locked.length > 0 ? (run: Run) => runs.isVisible(run) : () => true;
+    return this.order === 'newest'
+      ? byMonth(this.listed, isVisible, (run) => runs.isCounted(run), this.scope.days)
+      : sorted(this.listedVisible, this.order, (run) => summaries.comparablePaceOf(run));
+  }
+
+  /** Null until the list is narrowed, and where it shows no visible run. */
+  get summary(): RunListSummary | null {
+    const longest = this.isSearched || this.year !== null || this.isPeriod ? longestOf(this.listedVisible) : null;
+    return longest && { totals: totalsOf(this.listedVisible), longest, coverage: this.coverage };
+  }
+
+  /** Kinds and routes come from the pass, so a search can find more while that goes on. */
+  get coverage(): Coverage {
+    const { coverage, runs } = this.dependencies;
+    const { latestRuns, isSoFar } = coverage.whole;
+    const hasLocked = latestRuns !== null && this.inYear(this.inScope).some((run) => !runs.isVisible(run));
+    return { latestRuns: hasLocked ? latestRuns : null, isSoFar: isSoFar && this.isSearched };
+  }
+
+  /** It has runs, but none that this order may show. */
+  get isAllLocked(): boolean {
+    return this.items.length === 0 && this.listed.some((run) => !this.dependencies.runs.isVisible(run));
+  }
+
+  private get isPeriod(): boolean {
+    const { days } = this.scope;
+    return days !== undefined && days.from < days.to;
+  }
+
+  private get words(): string[] {
+    return wordsOf(this.query);
+  }
+
+  private get listed(): readonly Run[] {
+    if (!this.isSearched) return this.inYear(this.inScope);
+    const { kind, words } = this;
+    const ofKind = this.inYear((kind && this.byKind.get(kind)) ?? this.visibleInScope);
+    if (words.length === 0) return ofKind;
+    const { texts } = this;
+    return ofKind.filter((run) => words.every((word) => texts.get(run)?.includes(word)));
+  }
+
+  private get listedVisible(): readonly Run[] {
+    return this.onlyVisible(this.listed).filter((run) => this.dependencies.runs.isCounted(run));
+  }
+
+  private get byKind(): ReadonlyMap<RunKind, Run[]> {
+    const byKind = new Map<RunKind, Run[]>();
+    for (const run of this.visibleInScope)
+      for (const kind of this.dependencies.summaries.kindsOf(run)) addTo(byKind, kind, run);
+    return byKind;
+  }
+
+  /** What each run can be found by. */
+  private get texts(): ReadonlyMap<Run, string> {
+    const { labels, routes, shoes, summaries } = this.dependencies;
+    const fold = memoizeWith((text) => text, folded);
+    const monthName = memoizeWith(String, formatLongMonth);
+    const kindWords = memoizeWith(String, (kind: RunKind) => `${kindMark(kind)} ${kindFilter(kind)}`);
+    const textOf = (run: Run) => {
+      const label = labels.of(run);
+      const kinds = summaries.kindsOf(run).map(kindWords);
+      return [label?.name, label?.note, routes.nameOf(run), shoes.of(run)?.name, monthName(monthOf(run.day)), ...kinds]
+        .map((text) => fold(text ?? ''))
+        .join('\n');
+    };
+    return new Map(this.visibleInScope.map((run) => [run, textOf(run)]));
+  }
+
+  private get visibleInScope(): readonly Run[] {
+    return this.onlyVisible(this.inScope);
+  }
+
+  private get inScope(): readonly Run[] {
+    const { runs, shoes } = this.dependencies;
+    const { days, shoeId } = this.scope;
+    const inDays = days ? runsWithin(runs.listed, days) : runs.listed;
+    return shoeId === undefined ? inDays : inDays.filter((run) => runs.isCounted(run) && shoes.of(run)?.id === shoeId);
+  }
+
+  /** A filter that loses its last run is off, and stays off when another such run comes. */
+  follow(): () => void {
+    return autorun(() => {
+      if (this.chosenKind !== null && this.kind === null) this.setKind(null);
+      if (this.chosenYear !== null && this.year === null) this.setYear(null);
+    });
+  }
+
+  setOrder(order: RunOrder): void {
+    this.order = order;
+  }
+
+  setYear(year: number | null): void {
+    this.chosenYear = year;
+  }
+
+  setKind(kind: RunKind | null): void {
+    this.chosenKind = kind;
+  }
+
+  setQuery(query: string): void {
+    this.query = query;
+  }
+
+  private inYear(runs: readonly Run[]): readonly Run[] {
+    const { year } = this;
+    return year === null ? runs : runsWithin(runs, { from: `${year}-01-01`, to: `${year}-12-31` });
+  }
+
+  private onlyVisible(some: readonly Run[]): readonly Run[] {
+    const { runs } = this.dependencies;
+    return runs.locked.length > 0 ? some.filter((run) => runs.isVisible(run)) : some;
+  }
+}
