@@ -42,6 +42,7 @@ function prebuild(changeConfig = (config) => config) {
   return {
     entitlements: { ...plist.parse(readOnlyFile(ios, /\.entitlements$/)) },
     info: { ...plist.parse(readOnlyFile(ios, /\/Info\.plist$/)) },
+    manifest: plist.parse(readOnlyFile(ios, /\/PrivacyInfo\.xcprivacy$/)),
     prompts: Object.fromEntries(
       ['de', 'es', 'ja'].map((code) => [code, readOnlyFile(ios, new RegExp(`${code}.lproj/InfoPlist.strings$`))]),
     ),
@@ -106,6 +107,22 @@ describe('the generated project', () => {
     expect(projectFaults(generated())).toEqual([]);
     expect(Object.values(generated().entitlements)).toEqual([true, true]);
     expect(generated().project).toContain('IPHONEOS_DEPLOYMENT_TARGET = 18.0;');
+  });
+
+  // expo-sqlite calls `fstatfs`, and has no manifest of its own.
+  test('ships a privacy manifest that gives a reason for reading disk space, and no tracking or collection', () => {
+    expect(generated().manifest).toEqual({
+      NSPrivacyAccessedAPITypes: [
+        {
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryDiskSpace',
+          NSPrivacyAccessedAPITypeReasons: ['E174.1'],
+        },
+      ],
+      NSPrivacyCollectedDataTypes: [],
+      NSPrivacyTracking: false,
+      NSPrivacyTrackingDomains: [],
+    });
+    expect(generated().project).toMatch(/isa = PBXResourcesBuildPhase;[^}]*PrivacyInfo\.xcprivacy in Resources/);
   });
 
   test('fails its check when the notifications plugin is left to its defaults', () => {
