@@ -6,8 +6,11 @@ import { settle } from '../support/phone';
 /** Has Expo find these in place of its native modules of the same names. Call it before the library is loaded. */
 export function fakeNativeModules(functionsByName) {
   const modules = mapObjIndexed((functions) => Object.assign(new core.NativeModule(), functions), functionsByName);
-  const presetModule = core.requireNativeModule;
-  jest.requireMock('expo-modules-core').requireNativeModule = (name) => modules[name] ?? presetModule(name);
+  const mocked = jest.requireMock('expo-modules-core');
+  for (const lookUp of ['requireNativeModule', 'requireOptionalNativeModule']) {
+    const presetModule = mocked[lookUp];
+    mocked[lookUp] = (name) => modules[name] ?? presetModule(name);
+  }
   return modules;
 }
 
