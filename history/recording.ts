@@ -1,6 +1,7 @@
-import { groupBy, mapObjIndexed } from 'ramda';
+import { mapObjIndexed } from 'ramda';
 import * as v from 'valibot';
-import type { History, RecordedSample } from './types';
+import { checkTrackPoints } from './limits';
+import type { History, RecordedSample, Skipped } from './types';
 
 /** JSON has no NaN, and writers put null for it. The app must meet such a value, so it is passed on. */
 const measured = v.pipe(
@@ -19,42 +20,57 @@ const name = v.pipe(
   }),
 );
 
-const samples = v.optional(v.array(v.tuple([measured, measured, measured, v.string(), v.nullish(v.string())])), []);
+/** Whatever a workout can do without is counted in `skipped` where it is odd, and left out. */
+function recordingSchema(skipped: Skipped) {
+  const optional = <Value>(schema: v.GenericSchema<unknown, Value>, what: keyof Skipped = 'values') =>
+    v.nullish(
+      v.fallback(v.nullable(schema), () => {
+        skipped[what]++;
+        return null;
+      }),
+    );
+  const listOf = <Item>(item: v.GenericSchema<unknown, Item>, what?: keyof Skipped) =>
+    v.pipe(
+      v.optional(optional(v.array(optional(item)), what), null),
+      v.transform((items) => (items ?? []).filter((each) => each !== null && each !== undefined)),
+    );
+  const samples = listOf(v.tuple([measured, measured, measured, v.string(), v.nullish(v.string())]));
 
-const recording = v.object({
-  workouts: v.array(
-    v.object({
-      uuid: v.string(),
-      activityType: name,
-      start: measured,
-      end: measured,
-      durationSec: measured,
-      distanceM: v.nullish(v.number(), null),
-      source: v.string(),
-      indoor: v.nullish(v.boolean()),
-      elevationGainM: v.nullish(v.number()),
-      timeZone: v.nullish(v.string()),
-      userEntered: v.nullish(v.boolean()),
-      events: v.nullish(v.array(v.object({ type: name, at: measured }))),
-      route: v.nullish(v.array(v.tuple([measured, measured, measured, v.nullish(v.number())])), []),
-      activities: v.nullish(v.array(v.tuple([measured, measured]))),
-      temperatureC: v.nullish(v.number()),
-    }),
-  ),
-  samples: v.optional(
-    v.object({
-      distance: samples,
-      heartRate: samples,
-      steps: samples,
-      strideLength: samples,
-      groundContactTime: samples,
-      power: samples,
-      vo2max: samples,
-      restingHeartRate: samples,
-    }),
-    {},
-  ),
-});
+  return v.object({
+    workouts: v.array(
+      v.object({
+        uuid: v.string(),
+        activityType: name,
+        start: measured,
+        end: measured,
+        durationSec: measured,
+        distanceM: optional(v.number()),
+        source: v.string(),
+        indoor: optional(v.boolean()),
+        elevationGainM: optional(v.number()),
+        timeZone: optional(v.string()),
+        userEntered: optional(v.boolean()),
+        events: listOf(v.object({ type: name, at: measured })),
+        route: listOf(v.tuple([measured, measured, measured, optional(v.number())]), 'tracks'),
+        activities: listOf(v.tuple([measured, measured])),
+        temperatureC: optional(v.number()),
+      }),
+    ),
+    samples: v.optional(
+      v.object({
+        distance: samples,
+        heartRate: samples,
+        steps: samples,
+        strideLength: samples,
+        groundContactTime: samples,
+        power: samples,
+        vo2max: samples,
+        restingHeartRate: samples,
+      }),
+      {},
+    ),
+  });
+}
 
 /** In milliseconds this is March 1973, and in seconds it lies 3,000 years ahead. */
 const LEAST_TIME_MS = 1e11;
@@ -68,13 +84,28 @@ function checkMilliseconds(times: number[], what: string): void {
     );
 }
 
+/** A Map, as a uuid may be `__proto__`. Samples that no workout owns are under null. */
+function groupByOwner(samples: readonly RecordedSample[], uuids: ReadonlySet<string>) {
+  const byOwner = new Map<string | null, RecordedSample[]>();
+  for (const sample of samples) {
+    const [, , , , uuid] = sample;
+    const owner = uuid && uuids.has(uuid) ? uuid : null;
+    const owned = byOwner.get(owner);
+    if (owned) owned.push(sample);
+    else byOwner.set(owner, [sample]);
+  }
+  return byOwner;
+}
+
 /** Throws an error that says what is wrong, and where. */
 export function parseRecording(json: string): History {
-  const result = v.safeParse(recording, JSON.parse(json), { abortEarly: true });
+  const skipped = { values: 0, tracks: 0 };
+  const result = v.safeParse(recordingSchema(skipped), JSON.parse(json), { abortEarly: true });
   if (!result.success) throw new Error(`${v.getDotPath(result.issues[0]) ?? 'top level'}: ${result.issues[0].message}`);
 
   const { workouts } = result.output;
   const { vo2max, restingHeartRate, ...byKind } = result.output.samples;
+  for (const { route } of workouts) checkTrackPoints(route.length);
   checkMilliseconds(
     workouts.map(({ start }) => start),
     'workouts',
@@ -89,16 +120,15 @@ export function parseRecording(json: string): History {
       `${kind} samples`,
     );
   const uuids = new Set(workouts.map(({ uuid }) => uuid));
-  const LOOSE = '';
-  const ownerOf = ([, , , , owner]: RecordedSample) => (owner && uuids.has(owner) ? owner : LOOSE);
-  const byOwner = mapObjIndexed((list: RecordedSample[]) => groupBy(ownerOf, list), byKind);
+  const byOwner = mapObjIndexed((list: RecordedSample[]) => groupByOwner(list, uuids), byKind);
   return {
-    entries: workouts.map(({ route, ...workout }) => ({
-      workout,
-      samples: (kind) => byOwner[kind][workout.uuid] ?? [],
+    entries: workouts.map(({ route, distanceM = null, ...workout }) => ({
+      workout: { ...workout, distanceM },
+      samples: (kind) => byOwner[kind].get(workout.uuid) ?? [],
       route: () => route,
     })),
-    looseSamples: mapObjIndexed((owners) => owners[LOOSE] ?? [], byOwner),
+    looseSamples: mapObjIndexed((owners) => owners.get(null) ?? [], byOwner),
     daily: { vo2max, restingHr: restingHeartRate },
+    skipped,
   };
 }

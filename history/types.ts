@@ -45,10 +45,17 @@ export interface HistoryEntry {
   route(): readonly RecordedPoint[];
 }
 
+/** How much of a file could not be read. */
+export interface Skipped {
+  values: number;
+  tracks: number;
+}
+
 /** The contents of a health store. */
 export interface History {
   readonly entries: readonly HistoryEntry[];
   /** Samples that no workout owns. */
   readonly looseSamples?: Partial<Record<SampleKind, readonly RecordedSample[]>>;
   readonly daily?: Partial<Record<DailyKind, readonly RecordedSample[]>>;
+  readonly skipped?: Readonly<Skipped>;
 }

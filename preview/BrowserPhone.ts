@@ -4,6 +4,8 @@ import { getLocales } from 'expo-localization';
 import { createStores } from '../createStores';
 import { FAVOURITES, generateHistory } from '../history/generatedHistory';
 import { generateRun } from '../history/generatedRun';
+import { lastRunOf } from '../history/lastRun';
+import { describeSkipped } from '../history/skipped';
 import type { History } from '../history/types';
 import { privacyPolicies } from '../privacyPolicies';
 import type { Clock } from '../src/interfaces/ports';
@@ -35,11 +37,12 @@ import { webSqlite } from './webSqlite';
 const MILE_REGIONS = ['US', 'GB', 'LR', 'MM'];
 
 /** expo-localization's web side gives neither the first weekday nor the clock. */
-function browserCalendar() {
+function browserCalendar(otherZone?: string | null) {
   const { hour12, timeZone } = new Intl.DateTimeFormat(navigator.language, { hour: 'numeric' }).resolvedOptions();
   const locale = new Intl.Locale(navigator.language) as { getWeekInfo?: () => { firstDay: number } };
   // Intl counts from Monday as 1, and the library from Sunday.
-  return { firstWeekday: ((locale.getWeekInfo?.().firstDay ?? 1) % 7) + 1, uses24hourClock: !hour12, timeZone };
+  const firstWeekday = ((locale.getWeekInfo?.().firstDay ?? 1) % 7) + 1;
+  return { firstWeekday, uses24hourClock: !hour12, timeZone: otherZone ?? timeZone };
 }
 
 const NOTES = [
@@ -59,18 +62,12 @@ async function historyOf({ history, createdMs, seed }: SavedState): Promise<Hist
   });
 }
 
-function sinceLastRunMs({ entries }: History): number {
-  const nowMs = Date.now();
-  const endsMs = entries
-    .filter(({ workout }) => workout.activityType === 'running' && workout.distanceM !== 0 && workout.end <= nowMs)
-    .map(({ workout }) => workout.end);
-  return endsMs.length > 0 ? nowMs - Math.max(...endsMs) : 0;
-}
-
 /** The phone that the preview plays. SQLite and async-storage are the real libraries' web builds. */
 export class BrowserPhone {
   readonly stores: RootStore;
   readonly notifications: NotificationsStandIn;
+  /** What could not be read of the loaded file. */
+  readonly skipped: string | null;
   private readonly clock: Clock;
   private readonly health: HealthKitStandIn;
   private readonly appStore = new IapStandIn();
@@ -103,7 +100,9 @@ export class BrowserPhone {
     readonly state: SavedState,
     history: History,
   ) {
-    const behindMs = state.isAsOfLastRun ? sinceLastRunMs(history) : 0;
+    this.skipped = describeSkipped(history);
+    const lastRun = state.isAsOfLastRun ? lastRunOf(history, Date.now()) : null;
+    const behindMs = lastRun ? Date.now() - lastRun.end : 0;
     this.clock = { ...systemClock, nowMs: () => Date.now() - behindMs };
     this.health = new HealthKitStandIn(history, this.clock.nowMs);
     this.health.askedTypes = new Set(state.askedTypes as ObjectTypeIdentifier[]);
@@ -134,7 +133,7 @@ export class BrowserPhone {
         ...getLocales()[0],
         measurementSystem: MILE_REGIONS.includes(getLocales()[0].regionCode ?? '') ? 'us' : 'metric',
       },
-      getCalendars: () => [browserCalendar()],
+      getCalendars: () => [browserCalendar(lastRun?.timeZone)],
       languageCodes: getLocales().map(({ languageCode }) => languageCode),
       privacyPolicies,
       clock: this.clock,

@@ -8,6 +8,9 @@ const HISTORY_SIZES = [0, 1, 21, 143, 2000];
 function LoadedFile({ phone }: { phone: BrowserPhone }) {
   return (
     <>
+      <p className="loaded">
+        Loaded {phone.state.history}. {phone.skipped}
+      </p>
       <label>
         <input
           type="checkbox"

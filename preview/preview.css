@@ -88,7 +88,7 @@
   margin: 0;
   padding: 0;
 }
-.preview aside [role='alert'] {
+.preview aside :is([role='alert'], .loaded) {
   font-weight: 600;
   overflow-wrap: anywhere;
 }

@@ -27,7 +27,7 @@ export interface World {
 export interface SavedState extends World {
   /** How many runs to generate, or the name of the loaded file. */
   history: number | string;
-  /** The phone's clock is set back to the end of that file's last run. */
+  /** The phone's clock is set back to the end of that file's last run, and to that run's time zone. */
   isAsOfLastRun: boolean;
   seed: number;
   /** When the generated history ends. */

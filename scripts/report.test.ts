@@ -1,7 +1,8 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
-import { dailyRuns, readings, spans } from '../tests/support/builders';
+import { exportXml } from '../history/export/writeExport';
+import { dailyRuns, northward, readings, run, spans } from '../tests/support/builders';
 import { scratchDirectory } from '../tests/support/cleanUp';
 import { runReport } from '../tests/support/report';
 
@@ -82,9 +83,19 @@ test('reads an activity’s name however it is spelled', () => {
   expect(JSON.parse(stdout).runCount).toBe(21);
 });
 
+test('says in one line what it skipped, apart from the JSON', () => {
+  const xml = [...exportXml({ entries: [run({ temperatureC: 7, route: northward(0, 1500, 3) })] })].join('');
+  const { status, stdout, stderr } = runReport(fileWith('export.xml', xml.replace(' degC', '')));
+  expect([status, JSON.parse(stdout).runCount, stderr]).toEqual([
+    0,
+    1,
+    'Skipped 1 unreadable value and 1 missing or damaged track.\n',
+  ]);
+});
+
 test.each([
   ['cut short', 'a.json', RECORDING.slice(0, 99), [], /Cannot read the recording .*JSON/],
-  ['not gzip', 'a.json.gz', RECORDING, [], /Cannot read the recording .*header/],
+  ['in a damaged gzip', 'a.json.gz', gzipSync(RECORDING).subarray(0, 99), [], /gzip is cut short or damaged/],
   ['of another shape', 'a.json', '{"workouts":[{"uuid":7}]}', [], /workouts\.0\.uuid/],
   ['with a bad maximum', 'a.json', RECORDING, ['--max-hr', '250'], /100–230/],
   ['with bad units', 'a.json', RECORDING, ['--units', 'yd'], /km or mi/],

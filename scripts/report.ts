@@ -2,6 +2,7 @@ import moment from 'moment';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { readHistoryPath } from '../history/readHistoryPath';
+import { describeSkipped } from '../history/skipped';
 import { buildReport } from './buildReport';
 
 const USAGE =
@@ -40,6 +41,8 @@ async function main(): Promise<void> {
     weekStart,
     race: values.race,
   });
+  const skipped = describeSkipped(history);
+  if (skipped) console.error(skipped);
   console.log(JSON.stringify(report, null, 2));
 }
 

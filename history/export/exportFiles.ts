@@ -1,10 +1,9 @@
 import { BlobReader, ZipReader, type FileEntry } from '@zip.js/zip.js';
 import { sortBy, sum } from 'ramda';
+import { MAX_UNPACKED_EXPORT_BYTES, PastLimit } from '../limits';
 import type { ByteSource } from './types';
 import { hasRoot } from './xml';
 
-/** Ten years with a watch come to a few gigabytes. */
-const MAX_UNPACKED_BYTES = 30e9;
 const SLICE_BYTES = 2 ** 18;
 /** An export has two XML files. */
 const MOST_XML_FILES = 10;
@@ -63,8 +62,8 @@ export async function filesOfZip(blob: Blob): Promise<ExportFiles> {
       throw damagedZip(cause);
     });
   const files = entries.filter((entry) => !entry.directory);
-  if (sum(files.map(({ uncompressedSize }) => uncompressedSize)) > MAX_UNPACKED_BYTES)
-    throw new Error(`it unpacks to over ${MAX_UNPACKED_BYTES / 1e9} GB, which is the limit.`);
+  if (sum(files.map(({ uncompressedSize }) => uncompressedSize)) > MAX_UNPACKED_EXPORT_BYTES)
+    throw new PastLimit(`it unpacks to over ${MAX_UNPACKED_EXPORT_BYTES / 1e9} GB`);
   if (files.some(({ encrypted }) => encrypted)) throw new Error('the zip has a password. Choose it as Health made it.');
 
   const byName = new Map(files.map((entry) => [baseName(entry.filename), sourceOfEntry(entry)]));

@@ -103,7 +103,9 @@ test.each([
   ],
   ['with its track in pieces', { pieces: 3 }],
 ])('an export %s gives the report of the history that it was made from', async (_, style) => {
-  const report = await reportOn(await historyOf(await zipOf(style)));
+  const history = await historyOf(await zipOf(style));
+  expect(history.skipped).toEqual({ values: 0, tracks: 0 });
+  const report = await reportOn(history);
   expect(report).toBe(await reportOn(HISTORY));
   expect(JSON.parse(report).runs.at(-1)).toMatchObject({
     kinds: ['intervals'],
@@ -132,7 +134,8 @@ test('a workout keeps its id in a later export, whatever its units, order and cl
 
 test('a route file that is missing or cut short costs only that track', async () => {
   for (const files of [{}, { 'a/workout-routes/route_0_0.gpx': '<gpx><trk><trkpt lat="1"' }]) {
-    const { entries } = await historyOf(await zipWith({ 'a/export.xml': XML, ...files }));
+    const { entries, skipped } = await historyOf(await zipWith({ 'a/export.xml': XML, ...files }));
+    expect(skipped).toEqual({ values: 0, tracks: 1 });
     expect([entries.length, entries[0].route(), entries[0].samples('distance').length]).toEqual([
       4,
       [],
@@ -150,6 +153,58 @@ test('entities are never expanded, and the slips that Health itself makes are pa
   expect((await historyOf(xml)).entries[0].workout).toMatchObject({ source: '&b;', distanceM: 5000 });
 });
 
+const withRoute = (points) => zipWith({ 'export.xml': XML, 'route_0_0.gpx': `<gpx>${points}</gpx>` });
+
+test('an empty or odd height is none, and a point without a time or a place is skipped', async () => {
+  const point = (inside, lat = 47) => `<trkpt lat="${lat}" lon="8"><time>2026-05-04T07:00:00Z</time>${inside}</trkpt>`;
+  const heights = ['<ele/>', '<ele> </ele>', '', '<ele>high</ele>', '<ele>0</ele>', '<ele>12.5</ele>'];
+  const points = [...heights.map((height) => point(height)), point('', ''), '<trkpt lat="47" lon="8"/>'];
+  const { entries, skipped } = await historyOf(await withRoute(points.join('')));
+  expect(entries[0].route().map(([, , , altitudeM]) => altitudeM)).toEqual([null, null, null, null, 0, 12.5]);
+  expect(skipped).toEqual({ values: 3, tracks: 0 });
+});
+
+describe('an odd value costs only itself, and is counted', () => {
+  const DATES = 'startDate="2026-05-04 08:01:00 +0100" endDate="2026-05-04 08:02:00 +0100"';
+  const PLAIN = [...exportXml({ entries: [run({ elapsedSec: 1600, samples })] }, { isOld: true })].join('');
+  const record = (type, rest) => `<Record type="HKQuantityTypeIdentifier${type}" sourceName="Watch" ${rest}/>`;
+  const contentsOf = async (xml) => (await read(xml)).file.export;
+  const expectOneSkipped = async (xml) =>
+    expect(await contentsOf(xml)).toEqual({ ...(await contentsOf(PLAIN)), skipped: { values: 1, tracks: 0 } });
+
+  test.each([
+    '<MetadataEntry key="HKWeatherTemperature" value="45"/>',
+    '<MetadataEntry key="HKElevationAscended" value="much cm"/>',
+    '<MetadataEntry key="HKTimeZone" value="Mars/Olympus"/>',
+    '<MetadataEntry key="HKWasUserEntered" value="perhaps"/>',
+    '<WorkoutEvent type="HKWorkoutEventTypePause" date="soon"/>',
+    '<WorkoutEvent type="HKWorkoutEventTypeLap" date="2026-05-04 08:01:00 +0100" duration="1"/>',
+    '<WorkoutActivity startDate="2026-02-31 08:01:00 +0100"/>',
+    '<WorkoutStatistics type="HKQuantityTypeIdentifierDistanceWalkingRunning" sum="3" unit="furlong"/>',
+  ])('%s', (child) => expectOneSkipped(PLAIN.replace('</Workout>', `${child}</Workout>`)));
+
+  test.each([
+    ['HeartRate', `${DATES} unit="constructor" value="150"`],
+    ['RunningStrideLength', `${DATES} unit="m" value="1,15"`],
+    ['StepCount', 'startDate="4001-01-01 00:00:00 +0000" unit="count" value="1"'],
+    ['VO2Max', `${DATES} unit="mL/min·kg" value=""`],
+  ])('a record of %s with %s', (type, rest) =>
+    expectOneSkipped(PLAIN.replace('<Workout ', `${record(type, rest)}<Workout `)),
+  );
+
+  test('a run’s duration gives way to its dates, and its total to its samples', async () => {
+    const { runs, skipped } = await contentsOf(PLAIN.replace(/(duration|totalDistance)Unit="\w+"/g, ''));
+    expect([runs[0].workout, skipped.values]).toMatchObject([{ durationSec: 1600, distanceM: null }, 2]);
+  });
+
+  test('unless no run would have used it', async () => {
+    const elsewhen = record('HeartRate', `${DATES.replaceAll('05-04', '05-05')} unit="odd" value="1"`);
+    expect(await contentsOf(PLAIN.replace('<Workout ', `${elsewhen}<Workout `))).toEqual(await contentsOf(PLAIN));
+  });
+});
+
+const NESTED = '<a>'.repeat(100_000);
+const withRunOn = (day) => XML.replace(/(<Workout [^>]*startDate=")[\d-]+/, `$1${day}`);
 const flipped = async (blob) =>
   new Uint8Array(await blob.arrayBuffer()).map((byte, index) => (index === 2000 ? ~byte : byte));
 
@@ -157,21 +212,23 @@ test.each([
   ['a zip of something else', () => zipWith({ 'a.xml': '<plist/>', '../b.txt': 'b' }), /zip is no Health export/],
   ['other XML', () => '<ClinicalDocument/>', /no Health export/],
   ['a zip that is cut short', async () => (await zipOf()).slice(0, 9000), /cut short or damaged/],
-  ['a zip with a wrong byte', async () => flipped(await zipOf()), /damaged|Health’s form|no number/],
+  ['a zip with a wrong byte', async () => flipped(await zipOf()), /damaged/],
   ['XML that is cut among its records', () => XML.slice(0, 9000), /cut short/],
   ['XML that is cut among its workouts', () => XML.slice(0, -200), /cut short/],
   ['XML with a wrong tag', () => XML.replace('</Workout>', '</Work>'), /XML is damaged/],
+  ['a run on 31 February', () => withRunOn('2026-02-31'), /“2026-02-31 08:00:00 \+0100”, whose day does not exist/],
+  ['an export in the Buddhist calendar', () => XML.replaceAll('"2026-', '"2569-'), /year is of another calendar/],
+  ['nested tags', () => zipWith({ 'export.xml': XML.replace('<Record', `${NESTED}<Record`) }), /nests over 32/],
+  ['nested tags in a route file', () => withRoute(NESTED), /nests over 32 elements deep, which is the limit/],
   [
-    'an unknown unit of a sample',
-    () => XML.replace('unit="km"', 'unit="furlong"'),
-    /a distance in the unknown unit “furlong”/,
+    'a track whose pieces have too many points together',
+    () => {
+      const piece = `<gpx>${'<trkpt/>'.repeat(250_001)}</gpx>`;
+      const xml = [...exportXml(HISTORY, { pieces: 2 })].join('');
+      return zipWith({ 'export.xml': xml, 'route_0_0.gpx': piece, 'route_0_1.gpx': piece });
+    },
+    /a track has over 500,000 points, which is the limit/,
   ],
-  [
-    'an unknown unit of a workout',
-    () => XML.replace('durationUnit="min"', 'durationUnit="constructor"'),
-    /unknown unit “constructor”/,
-  ],
-  ['a decimal comma', () => XML.replace('value="1.15"', 'value="1,15"'), /“1,15”, which is no number/],
   ['an export without runs', () => XML.replaceAll('TypeRunning"', 'TypeWalking"'), /holds no runs/],
   [
     'a recording in seconds',

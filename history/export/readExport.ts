@@ -1,10 +1,10 @@
 import { splitEvery } from 'ramda';
 import type { History } from '../types';
 import type { ExportFiles } from './exportFiles';
-import { readGpx } from './gpx';
+import { readTrack } from './gpx';
 import { readRecords } from './records';
-import type { ByteSource, ExportedRun, HealthExport, OnProgress, PackedRows } from './types';
-import { readRuns, type FoundRun } from './workouts';
+import type { ByteSource, ExportedRun, HealthExport, OnProgress } from './types';
+import { readRuns } from './workouts';
 
 /** The parts of the time that each step takes, roughly. */
 const SHARES = { workouts: 0.2, records: 0.6, tracks: 0.2 };
@@ -23,31 +23,22 @@ async function* withProgress(
   }
 }
 
-/** A piece that is missing or damaged costs only itself. */
-async function trackOf({ paths }: FoundRun, files: ExportFiles): Promise<PackedRows> {
-  const pieces: PackedRows[] = [];
-  for (const path of paths) {
-    const file = files.routeFile(path);
-    if (file) pieces.push(await readGpx(file.chunks()).catch(() => []));
-  }
-  return ([] as PackedRows).concat(...pieces);
-}
-
 /** Records come before the workouts, so the file is read twice. Then only the records of runs need be kept. */
 export async function readExport(files: ExportFiles, onProgress: OnProgress): Promise<HealthExport> {
-  const found = await readRuns(withProgress(files.data, 0, SHARES.workouts, onProgress));
+  const skipped = { values: 0, tracks: 0 };
+  const found = await readRuns(withProgress(files.data, 0, SHARES.workouts, onProgress), skipped);
   if (found.length === 0) throw new Error('this Health export holds no runs.');
 
   const runs: ExportedRun[] = [];
-  for (const run of found) {
-    runs.push({ workout: run.workout, samples: {}, track: await trackOf(run, files) });
+  for (const { workout, paths } of found) {
+    runs.push({ workout, samples: {}, track: await readTrack([...paths].map(files.routeFile), skipped) });
     await onProgress(SHARES.workouts + (SHARES.tracks * runs.length) / found.length);
   }
   const records = withProgress(files.data, SHARES.workouts + SHARES.tracks, SHARES.records, onProgress);
-  return { runs, ...(await readRecords(records, runs)) };
+  return { runs, ...(await readRecords(records, runs, skipped)), skipped };
 }
 
-export const historyOfExport = ({ runs, looseSamples, daily }: HealthExport): History => ({
+export const historyOfExport = ({ runs, looseSamples, daily, skipped }: HealthExport): History => ({
   entries: runs.map(({ workout, samples, track }) => ({
     workout,
     samples: (kind) =>
@@ -64,4 +55,5 @@ export const historyOfExport = ({ runs, looseSamples, daily }: HealthExport): Hi
   })),
   looseSamples,
   daily,
+  skipped,
 });

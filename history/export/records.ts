@@ -1,30 +1,26 @@
-import { memoizeWith } from 'ramda';
 import type { DailyKind } from '../../src/interfaces/daily';
 import type { SampleKind } from '../../src/interfaces/samples';
 import { IntervalIndex } from '../../stand-ins/IntervalIndex';
+import type { Skipped } from '../types';
+import { parseDate } from './dates';
+import { unlessOdd } from './oddValue';
 import type { ExportedRun, HealthExport } from './types';
-import { factorOf, parseDate, parseQuantity, UNITS, type Units } from './values';
-import { readXml } from './xml';
+import { parseQuantity, UNITS, type Units } from './values';
+import { readXml, type Attributes } from './xml';
 
-type RecordType = { readonly units: Units; readonly what: string } & (
+type RecordType = { readonly units: Units } & (
   { readonly kind: SampleKind; readonly isDaily?: undefined } | { readonly kind: DailyKind; readonly isDaily: true }
 );
 
 const RECORD_TYPES = new Map<string | undefined, RecordType>([
-  ['HKQuantityTypeIdentifierDistanceWalkingRunning', { kind: 'distance', units: UNITS.metres, what: 'a distance' }],
-  ['HKQuantityTypeIdentifierHeartRate', { kind: 'heartRate', units: UNITS.bpm, what: 'a heart rate' }],
-  ['HKQuantityTypeIdentifierStepCount', { kind: 'steps', units: UNITS.count, what: 'steps' }],
-  ['HKQuantityTypeIdentifierRunningStrideLength', { kind: 'strideLength', units: UNITS.metres, what: 'a stride' }],
-  [
-    'HKQuantityTypeIdentifierRunningGroundContactTime',
-    { kind: 'groundContactTime', units: UNITS.milliseconds, what: 'ground contact' },
-  ],
-  ['HKQuantityTypeIdentifierRunningPower', { kind: 'power', units: UNITS.watts, what: 'power' }],
-  ['HKQuantityTypeIdentifierVO2Max', { kind: 'vo2max', isDaily: true, units: UNITS.vo2max, what: 'VO₂max' }],
-  [
-    'HKQuantityTypeIdentifierRestingHeartRate',
-    { kind: 'restingHr', isDaily: true, units: UNITS.bpm, what: 'a resting heart rate' },
-  ],
+  ['HKQuantityTypeIdentifierDistanceWalkingRunning', { kind: 'distance', units: UNITS.metres }],
+  ['HKQuantityTypeIdentifierHeartRate', { kind: 'heartRate', units: UNITS.bpm }],
+  ['HKQuantityTypeIdentifierStepCount', { kind: 'steps', units: UNITS.count }],
+  ['HKQuantityTypeIdentifierRunningStrideLength', { kind: 'strideLength', units: UNITS.metres }],
+  ['HKQuantityTypeIdentifierRunningGroundContactTime', { kind: 'groundContactTime', units: UNITS.milliseconds }],
+  ['HKQuantityTypeIdentifierRunningPower', { kind: 'power', units: UNITS.watts }],
+  ['HKQuantityTypeIdentifierVO2Max', { kind: 'vo2max', isDaily: true, units: UNITS.vo2max }],
+  ['HKQuantityTypeIdentifierRestingHeartRate', { kind: 'restingHr', isDaily: true, units: UNITS.bpm }],
 ]);
 
 /** A workout that ends as it starts reaches as far as its duration. The app also looks at what only touches it. */
@@ -35,34 +31,38 @@ const windowOf = ({ workout: { start, end, durationSec } }: ExportedRun) =>
 export async function readRecords(
   chunks: AsyncIterable<Uint8Array>,
   runs: readonly ExportedRun[],
-): Promise<Omit<HealthExport, 'runs'>> {
+  skipped: Skipped,
+): Promise<Pick<HealthExport, 'looseSamples' | 'daily'>> {
   const byTime = new IntervalIndex(runs, windowOf);
   const looseSamples: HealthExport['looseSamples'] = {};
   const daily: HealthExport['daily'] = {};
   // One copy of each name, as a piece of a chunk's text would keep the whole chunk in memory.
-  const shared = memoizeWith(
-    (name: string) => name,
-    (name: string) => name,
-  );
+  const names = new Map<string, string>();
+  function shared(name: string): string {
+    if (!names.has(name)) names.set(name, name);
+    return names.get(name) ?? name;
+  }
+
+  function add(type: RecordType, attributes: Attributes): void {
+    const { startDate, endDate, sourceName = '' } = attributes;
+    const startMs = parseDate(startDate);
+    const endMs = endDate === startDate ? startMs : parseDate(endDate);
+    const during = type.isDaily ? null : byTime.overlapping(startMs, endMs);
+    if (during?.length === 0) return;
+
+    const value = parseQuantity(attributes.value, attributes.unit, type.units);
+    const owner = during?.find(
+      ({ workout }) => workout.source === sourceName && workout.start <= startMs && endMs <= workout.end,
+    );
+    if (type.isDaily) (daily[type.kind] ??= []).push([startMs, endMs, value, shared(sourceName)]);
+    else if (owner) (owner.samples[type.kind] ??= []).push(startMs, endMs, value);
+    else (looseSamples[type.kind] ??= []).push([startMs, endMs, value, shared(sourceName)]);
+  }
 
   await readXml(chunks, 'HealthData', 'HealthData', {
     open(name, attributes, depth) {
       const type = name === 'Record' && depth === 1 ? RECORD_TYPES.get(attributes.type) : undefined;
-      if (!type) return;
-      const factor = factorOf(attributes.unit, type.units, type.what);
-      const { startDate, endDate, sourceName = '' } = attributes;
-      const startMs = parseDate(startDate);
-      const endMs = endDate === startDate ? startMs : parseDate(endDate);
-      const during = type.isDaily ? null : byTime.overlapping(startMs, endMs);
-      if (during?.length === 0) return;
-
-      const value = parseQuantity(attributes.value, factor, type.what);
-      const owner = during?.find(
-        ({ workout }) => workout.source === sourceName && workout.start <= startMs && endMs <= workout.end,
-      );
-      if (type.isDaily) (daily[type.kind] ??= []).push([startMs, endMs, value, shared(sourceName)]);
-      else if (owner) (owner.samples[type.kind] ??= []).push(startMs, endMs, value);
-      else (looseSamples[type.kind] ??= []).push([startMs, endMs, value, shared(sourceName)]);
+      if (type) unlessOdd(skipped, () => add(type, attributes));
     },
   });
   return { looseSamples, daily };

@@ -1,6 +1,6 @@
 import type { DailyKind } from '../../src/interfaces/daily';
 import type { SampleKind } from '../../src/interfaces/samples';
-import type { RecordedSample, RecordedWorkout } from '../types';
+import type { RecordedSample, RecordedWorkout, Skipped } from '../types';
 
 /** Rows of numbers, one after another in a single list. Ten years of samples would not fit in memory as objects. */
 export type PackedRows = number[];
@@ -18,6 +18,7 @@ export interface HealthExport {
   readonly runs: readonly ExportedRun[];
   readonly looseSamples: Partial<Record<SampleKind, RecordedSample[]>>;
   readonly daily: Partial<Record<DailyKind, RecordedSample[]>>;
+  readonly skipped: Readonly<Skipped>;
 }
 
 /** A file that can be read from its start any number of times. */

@@ -1,16 +1,5 @@
 import { METRES_PER_FOOT, METRES_PER_UNIT } from '../../src/modules/format/units';
-
-const DATE = /^(\d{4})-(\d\d)-(\d\d) (\d\d?):(\d\d):(\d\d)\s(?:([AP])M )?([+-])(\d\d):?(\d\d)$/i;
-
-/** "2024-12-26 14:28:57 +0100". A phone on the 12-hour clock may write "2:28:57 PM". */
-export function parseDate(text = ''): number {
-  const parts = DATE.exec(text);
-  if (!parts) throw new Error(`it holds the date “${text.slice(0, 40)}”, which is not in Health’s form.`);
-  const [, year, month, day, hour, minute, second, half, sign, offsetHours, offsetMinutes] = parts;
-  const hours = half ? (Number(hour) % 12) + (/p/i.test(half) ? 12 : 0) : Number(hour);
-  const offset = (sign === '-' ? -1 : 1) * (Number(offsetHours) * 60 + Number(offsetMinutes));
-  return Date.UTC(Number(year), Number(month) - 1, Number(day), hours, Number(minute) - offset, Number(second));
-}
+import { OddValue, quoted } from './oddValue';
 
 /** For each unit that an export may use, how many of ours it is. */
 export type Units = ReadonlyMap<string, number>;
@@ -27,36 +16,40 @@ export const UNITS = {
   vo2max: unitsOf({ 'mL/min·kg': 1, 'mL/kg·min': 1, 'ml/kg*min': 1, 'ml/(kg*min)': 1 }),
 };
 
-const unknownUnit = (unit: string, what: string) =>
-  new Error(`it gives ${what} in the unknown unit “${unit.slice(0, 40)}”.`);
+const unknownUnit = (unit: string) => new OddValue(`it holds the unknown unit ${quoted(unit)}.`);
 
-function parseNumber(text: string, what: string): number {
-  const value = text.trim() === '' ? NaN : Number(text);
-  if (!Number.isFinite(value)) throw new Error(`it gives ${what} as “${text.slice(0, 40)}”, which is no number.`);
+/** NaN for a blank, which `Number` takes for 0. */
+export const numberOf = (text = ''): number => (text.trim() === '' ? NaN : Number(text));
+
+function parseNumber(text = ''): number {
+  const value = numberOf(text);
+  if (!Number.isFinite(value)) throw new OddValue(`it holds ${quoted(text)}, which is no number.`);
   return value;
 }
 
-export function factorOf(unit = '', units: Units, what: string): number {
+/** To a thousandth of our unit, so that kilometres and miles give the same. */
+export function parseQuantity(text: string | undefined, unit: string | undefined = '', units: Units): number {
   const factor = units.get(unit);
-  if (factor === undefined) throw unknownUnit(unit, what);
-  return factor;
+  if (factor === undefined) throw unknownUnit(unit);
+  return Math.round(parseNumber(text) * factor * 1000) / 1000;
 }
 
-/** To a thousandth of our unit, so that kilometres and miles give the same. */
-export const parseQuantity = (text = '', factor: number, what: string): number =>
-  Math.round(parseNumber(text, what) * factor * 1000) / 1000;
+export function parseFlag(text: string): boolean {
+  if (text !== '0' && text !== '1') throw new OddValue(`it holds ${quoted(text)}, which is neither 0 nor 1.`);
+  return text === '1';
+}
 
 /** "6347 cm". */
 export function parseClimbM(text: string): number {
   const [value, unit] = text.trim().split(/\s+/);
-  return parseQuantity(value, factorOf(unit, UNITS.metres, 'a climb'), 'a climb');
+  return parseQuantity(value, unit, UNITS.metres);
 }
 
 /** "45.271 degF". */
 export function parseTemperatureC(text: string): number {
   const [value, unit = ''] = text.trim().split(/\s+/);
-  const degrees = parseNumber(value, 'a temperature');
+  const degrees = parseNumber(value);
   if (unit === 'degC') return degrees;
   if (unit === 'degF') return (degrees - 32) / 1.8;
-  throw unknownUnit(unit, 'a temperature');
+  throw unknownUnit(unit);
 }

@@ -1,5 +1,7 @@
-import type { RecordedWorkout } from '../types';
-import { factorOf, parseClimbM, parseDate, parseQuantity, parseTemperatureC, UNITS } from './values';
+import type { RecordedWorkout, Skipped } from '../types';
+import { parseDate, parseTimeZone } from './dates';
+import { unlessOdd } from './oddValue';
+import { parseClimbM, parseFlag, parseQuantity, parseTemperatureC, UNITS } from './values';
 import { readXml, type Attributes } from './xml';
 
 const RUNNING = 'HKWorkoutActivityTypeRunning';
@@ -16,31 +18,34 @@ export interface FoundRun {
   readonly paths: ReadonlySet<string>;
 }
 
-const metresOf = (value?: string, unit?: string) =>
-  parseQuantity(value, factorOf(unit, UNITS.metres, 'a distance'), 'a distance');
-const secondsOf = ({ duration, durationUnit }: Attributes) =>
-  parseQuantity(duration, factorOf(durationUnit, UNITS.seconds, 'a duration'), 'a duration');
+const metresOf = (value?: string, unit?: string) => parseQuantity(value, unit, UNITS.metres);
+const secondsOf = ({ duration, durationUnit }: Attributes) => parseQuantity(duration, durationUnit, UNITS.seconds);
 
-function draftOf(attributes: Attributes): Draft {
-  const { totalDistance, totalDistanceUnit, sourceName = '' } = attributes;
+/** Its dates are all that a run cannot do without. */
+function draftOf(attributes: Attributes, skipped: Skipped): Draft {
+  const { duration, totalDistance, totalDistanceUnit, sourceName = '' } = attributes;
   const [start, end] = [parseDate(attributes.startDate), parseDate(attributes.endDate)];
-  return {
+  const draft: Draft = {
     uuid: '',
     activityType: 'running',
     start,
     end,
-    durationSec: attributes.duration === undefined ? (end - start) / 1000 : secondsOf(attributes),
-    distanceM: totalDistance === undefined ? null : metresOf(totalDistance, totalDistanceUnit),
+    durationSec: (end - start) / 1000,
+    distanceM: null,
     source: sourceName,
     events: [],
     activities: [],
   };
+  if (duration !== undefined) unlessOdd(skipped, () => (draft.durationSec = secondsOf(attributes)));
+  if (totalDistance !== undefined)
+    unlessOdd(skipped, () => (draft.distanceM = metresOf(totalDistance, totalDistanceUnit)));
+  return draft;
 }
 
 function addMetadata(draft: Draft, { key, value = '' }: Attributes): void {
-  if (key === 'HKTimeZone') draft.timeZone = value;
-  if (key === 'HKIndoorWorkout') draft.indoor = value === '1';
-  if (key === 'HKWasUserEntered') draft.userEntered = value === '1';
+  if (key === 'HKTimeZone') draft.timeZone = parseTimeZone(value);
+  if (key === 'HKIndoorWorkout') draft.indoor = parseFlag(value);
+  if (key === 'HKWasUserEntered') draft.userEntered = parseFlag(value);
   if (key === 'HKElevationAscended') draft.elevationGainM = parseClimbM(value);
   if (key === 'HKWeatherTemperature') draft.temperatureC = parseTemperatureC(value);
 }
@@ -76,19 +81,20 @@ async function uuidOf({ start, end, source }: Draft, takenCounts: Map<string, nu
 }
 
 /** The running workouts, in the file's order. */
-export async function readRuns(chunks: AsyncIterable<Uint8Array>): Promise<FoundRun[]> {
+export async function readRuns(chunks: AsyncIterable<Uint8Array>, skipped: Skipped): Promise<FoundRun[]> {
   const runs: { workout: Draft; paths: Set<string> }[] = [];
   let current: (typeof runs)[number] | null = null;
   await readXml(chunks, 'HealthData', 'Workout', {
     open(name, attributes, depth) {
       if (depth === 1) {
         const isRun = name === 'Workout' && attributes.workoutActivityType === RUNNING;
-        current = isRun ? { workout: draftOf(attributes), paths: new Set() } : null;
+        current = isRun ? { workout: draftOf(attributes, skipped), paths: new Set() } : null;
         if (current) runs.push(current);
       } else if (current && name === 'FileReference') {
         current.paths.add(attributes.path ?? '');
       } else if (current && depth === 2) {
-        addChild(current.workout, name, attributes);
+        const { workout } = current;
+        unlessOdd(skipped, () => addChild(workout, name, attributes));
       }
     },
   });

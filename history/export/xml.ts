@@ -1,4 +1,5 @@
 import { SaxesParser } from 'saxes';
+import { MAX_XML_DEPTH, PastLimit } from '../limits';
 
 export type Attributes = Readonly<Record<string, string | undefined>>;
 
@@ -39,6 +40,7 @@ function createParser(handlers: XmlHandlers) {
   let depth = 0;
   let sinceElement = 0;
   parser.on('opentag', ({ name, attributes }) => {
+    if (depth >= MAX_XML_DEPTH) throw new PastLimit(`its XML nests over ${MAX_XML_DEPTH} elements deep`);
     sinceElement = 0;
     handlers.open(name, attributes, depth++);
   });

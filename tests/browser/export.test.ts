@@ -1,7 +1,7 @@
 import { createWriteStream, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { Writable } from 'node:stream';
-import { writeExportZip } from '../../history/export/writeExport';
+import { exportXml, writeExportZip } from '../../history/export/writeExport';
 import { button, connect, runRows, tab } from '../../scripts/previewBrowser';
 import { even, northward, run } from '../support/builders';
 import { scratchDirectory } from '../support/cleanUp';
@@ -46,4 +46,21 @@ test('an export is loaded and shows a run’s splits, outlasts a bad file, is se
   await Promise.all([page.waitForEvent('load'), button(page, 'Remove my data from this browser').click()]);
   await button(page, 'Connect health data').waitFor();
   expect(await keptFiles(page)).toBe(0);
+});
+
+test('it says what it skipped, and a run on Sunday evening is in this week from any time zone', async () => {
+  const path = join(scratchDirectory(), 'export.xml');
+  const sundayEvening = { start: '2026-05-03T19:00:00-07:00', timeZone: 'America/Los_Angeles' };
+  const entries = [run({ ...sundayEvening, temperatureC: 7, route: northward(0, 1500, 10 / 3) })];
+  writeFileSync(path, [...exportXml({ entries })].join('').replace(' degC', ''));
+
+  const page = await open({ runs: 0, timezoneId: 'Europe/Berlin' });
+  await loadRecording(page, path);
+  expect(await textOf(page.getByText(/^Loaded /))).toBe(
+    'Loaded export.xml. Skipped 1 unreadable value and 1 missing or damaged track.',
+  );
+  await connect(page);
+  await runRows(page).waitFor();
+  await Promise.all([page.waitForEvent('load'), page.getByLabel('See it as of its last run').click()]);
+  await page.getByLabel(/^This week, 5[.0]*\skm/).waitFor();
 });
