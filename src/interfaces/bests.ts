@@ -1,3 +1,4 @@
+import type { CurveBasis } from './curve';
 import type { Run, TimedDistance } from './run';
 import type { BestDistance } from './summary';
 
@@ -7,6 +8,8 @@ export interface Effort extends TimedDistance {
   readonly run: Run;
   /** Not timed from distance samples all the way. */
   readonly isEstimate: boolean;
+  /** Of the run's curve. Null where only the whole run could be timed. */
+  readonly basis: CurveBasis | null;
   readonly hasPause: boolean;
   readonly isDownhill?: boolean;
   /** The race's own result, as the runner typed it. */

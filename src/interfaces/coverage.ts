@@ -8,9 +8,6 @@ export interface Coverage {
   readonly isSoFar: boolean;
 }
 
-/** The coverage of the runs of a day and later. */
-export type CoverageSince = (day: Day) => Coverage;
-
 /** Why a metric has no value: it may yet be read, it is known to be locked, the locked runs are unread, or nothing is recorded. */
 export type Absence = 'pending' | 'locked' | 'notInLatest' | 'none';
 

@@ -7,7 +7,7 @@ import {
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
-import { Platform } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { IconButton } from '../components/controls/Button';
 import { Inert } from '../components/layout/Inert';
@@ -62,9 +62,12 @@ export function Navigator({ isDark }: { isDark: boolean }) {
       <NoticeKeeper navigation={container} />
       <Stack.Navigator
         screenLayout={screenLayout}
+        screenListeners={{ blur: () => Keyboard.dismiss() }}
         // A browser gives a detached screen no size, and a list's rows that are still mounting then measure as zero.
         detachInactiveScreens={Platform.OS !== 'web'}
         screenOptions={({ navigation }) => ({
+          // After a swipe back that a form prevents, the stack would bring the keyboard back over its question.
+          keyboardHandlingEnabled: false,
           cardStyle: { flex: 1 },
           headerTitleAlign: 'center',
           headerShadowVisible: false,

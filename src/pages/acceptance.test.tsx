@@ -68,7 +68,7 @@ test('6: a 24:10 after a best of 25:00 is announced and listed, and a tap opens 
   expect(screen.queryByText('Notify me')).toBeNull();
   await returnOnScreen(phone, app, () => phone.health.add(daysAgo(0, { durationSec: 1450 })));
   expect(phone.notifications.shown).toMatchObject([{ body: 'New 5 km best: 24:10.' }]);
-  expect(button('5 km, 24:10, Estimated, 4:50/km, 24 Jun 2026')).toBeVisible();
+  expect(button('5 km, 24:10, From the run’s total, 4:50/km, 24 Jun 2026')).toBeVisible();
 
   await reopenApp(phone, app, () => phone.notifications.tap(phone.notifications.shown[0]));
   expect(await screen.findByLabelText('Time: 24:10')).toBeOnTheScreen();

@@ -91,6 +91,7 @@ describe('while runs are locked', () => {
     await press('Overview');
     await press('All runs');
     await press('Fastest', 'radio');
+    await press('Month or kind');
     await press('2025', 'radio');
     shows(/^These runs are locked/);
   });

@@ -56,6 +56,8 @@ test('wrong limits say why and keep what was typed, and a cancelled form changes
   await type('Z3 from', '146');
   await press('Save limits');
   expect(screen.getByLabelText('Z3 from 146 bpm')).toBeOnTheScreen();
+  await press('Clear limits');
+  expect([app.settings.ownLimitsBpm, app.zones.limits.method]).toEqual([null, 'max']);
 });
 
 test('a treadmill best has the outdoor best beside it, and estimates say what their effort was part of', async () => {

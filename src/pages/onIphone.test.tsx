@@ -1,9 +1,19 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
+import { Keyboard } from 'react-native';
 import { dailyRuns, readings, run, spans } from '../../tests/support/builders';
 import { createApp, newPhone } from '../../tests/support/phone';
 import { button, chartNamed, endTransition, meanwhile, openApp, textOf, type } from '../../tests/support/screens';
 import { App } from './App';
+
+// The stack's own handling of the keyboard is a hook, whose switch no native component is handed.
+jest.mock('../../node_modules/@react-navigation/stack/lib/module/utils/useKeyboardManager', () => {
+  const real = jest.requireActual('../../node_modules/@react-navigation/stack/lib/module/utils/useKeyboardManager');
+  return { useKeyboardManager: jest.fn(real.useKeyboardManager) };
+});
+const { useKeyboardManager } = jest.requireMock(
+  '../../node_modules/@react-navigation/stack/lib/module/utils/useKeyboardManager',
+);
 
 // A browser hides each of these, so they are checked on what the iOS components are handed.
 
@@ -90,4 +100,26 @@ test('onboarding and Settings lead to the whole privacy policy', async () => {
     await endTransition(app);
   }
   expect(shown()).toContain(policy);
+});
+
+test('the keyboard goes before "Discard what you typed?", and the stack does not bring it back', async () => {
+  const { press } = await openApp(newPhone(dailyRuns(1)));
+  await press('Habits');
+  await press('Add shoe');
+  await fireEvent.changeText(screen.getByLabelText('Name'), 'Pegasus');
+  const dismiss = jest.spyOn(Keyboard, 'dismiss').mockClear();
+  await press('Back');
+  const [dialog] = hostsWhere(({ type: name }) => name === 'Modal');
+  const [scroll] = dialog.queryAll(({ type: name }) => name === 'RCTScrollView');
+  expect([dismiss.mock.calls.length, scroll.props.keyboardShouldPersistTaps]).toEqual([1, 'handled']);
+  expect(useKeyboardManager).toHaveBeenLastCalledWith(expect.objectContaining({ enabled: false }));
+});
+
+test('the search has the search trait, and its list stays mounted with its keyboard inset', async () => {
+  const { press } = await openApp(newPhone(dailyRuns(3)));
+  await press('All runs');
+  const [search, list] = [screen.getByLabelText('Search runs'), screen.getByTestId('run-list')];
+  expect([search.props.accessibilityRole, search.props.role]).toEqual(['search', undefined]);
+  await fireEvent.changeText(search, 'june');
+  expect([screen.getByTestId('run-list') === list, list.props.automaticallyAdjustKeyboardInsets]).toEqual([true, true]);
 });

@@ -3,7 +3,7 @@ import { rmSync } from 'node:fs';
 import { range } from 'ramda';
 import { daysAgo, legs, run, SESSION } from '../../tests/support/builders';
 import { cachePath, newPhone } from '../../tests/support/phone';
-import { meanwhile, openApp, reopenApp, runRows, shows, texts } from '../../tests/support/screens';
+import { lacks, meanwhile, openApp, reopenApp, runRows, shows, texts } from '../../tests/support/screens';
 
 const mountain = { durationSec: 2700, elevationGainM: 400 };
 
@@ -63,6 +63,7 @@ test('a filter that lost its only race stays off when another is marked', async 
     meanwhile(app, () => app.labels.save(app.runs.visible[index], { name: '', note: '', isRace }));
   await mark(0, true);
   await press('All runs');
+  await press('Month or kind');
   await press('Races', 'radio');
   await mark(0, false);
   await mark(1, true);
@@ -80,4 +81,26 @@ test('a jump is named at the top, and a run like this one opens above it', async
   shows('50:00');
   await press('Back');
   shows('10 s/km slower than similar recent runs');
+});
+
+test('the list goes to any month in two taps, and closing its filters shows all runs again', async () => {
+  const { press } = await openApp(
+    newPhone(['2026-05-04', '2025-11-09', '2025-03-02', '2025-03-01'].map((start) => run({ start }))),
+  );
+  await press('All runs');
+  await press('Month or kind');
+  await press('2025', 'radio');
+  await press('Mar', 'radio');
+  expect(runRows().filter(({ props }) => !/Longest/.test(props.accessibilityLabel))).toHaveLength(2);
+  await press('Month or kind');
+  expect(runRows()).toHaveLength(4);
+});
+
+test('bests that all come from totals say so once, under the latest one’s picture', async () => {
+  const entries = [daysAgo(1, { distanceM: 10_000, durationSec: 3100 }), daysAgo(2), daysAgo(3, { durationSec: 1600 })];
+  const { press } = await openApp(newPhone(entries));
+  await press('Bests & Routes');
+  shows('Latest best: 10 km in 51:40');
+  shows('≈ From the run’s total', '≈51:40');
+  lacks(/^From the run’s total|^Estimated/);
 });

@@ -27,6 +27,7 @@ test('a goal is set and reached, and a named race is found by a word of its note
   await reopenBy(page, 'Purge the cache');
   await button(page, 'All runs').click();
   await page.getByRole('searchbox').fill('CREPES');
+  await button(page, 'Month or kind').click();
   await radio(page, 'Races').click();
   expect(await labelOf(button(page, /^Harbour race/))).toMatch(/12\.00 km.*Race/);
 });

@@ -28,16 +28,17 @@ test('on 2,000 runs, each of a runner’s five questions takes at most three tap
     [button(page, 'All runs'), radio(page, 'Longest'), runRows(page)],
     group(`Distance: ${formatDistance(longestM, 'km')}`),
   );
-  await answers([runRows(page)], page.getByText(/similar recent runs/));
+  await answers([runRows(page)], page.getByText(/similar recent runs|last time/));
   await answers([tab(page, 'Bests & Routes')], group(/^10 km: \d\d:\d\d/));
 
-  // A run of 14 months ago: its year, a scroll to its month, and the run.
+  // A run of 14 months ago: its year, its month, and the run.
   const then = new Date(new Date().setUTCMonth(new Date().getUTCMonth() - 14, 15));
   const [month, year] = [then.toLocaleString('en', { month: 'short', timeZone: 'UTC' }), String(then.getUTCFullYear())];
   await button(page, 'All runs').click();
+  await button(page, 'Month or kind').click();
   await radio(page, year).click();
+  await page.getByRole('radio', { name: new RegExp(`^${month}`) }).click();
   const row = button(page, new RegExp(`^\\w{3} \\d+ ${month}t? ${year},`));
-  while ((await row.count()) === 0) await page.getByTestId('run-list').evaluate((list) => list.scrollBy(0, 600));
   await answers([row], page.getByRole('heading', { name: new RegExp(`\\d+ ${month}\\w* ${year}`) }));
   expect(await page.getByRole('button').count()).toBeLessThan(60);
 }, 300_000);

@@ -111,6 +111,7 @@ export async function tour(page, { hasRuns = true, buys = true }, visit) {
   await tap('Save');
   await see('Overview with a race', 'Weeks', 'radio');
   await see('Run list', 'All runs');
+  if (await has('Month or kind')) await see('Run list, filters', 'Month or kind');
   await see('Run detail', run);
   for (const row of [
     'All splits',

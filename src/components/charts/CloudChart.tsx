@@ -45,13 +45,21 @@ const CloudPlot = memo(function CloudPlot({ cloud, scale }: { cloud: Cloud; scal
         strokeWidth={Math.max(5.5, size)}
         {...ROUND_LINE}
       />
-      <Circle cx={own.x} cy={own.y} r={7.5} fill={colors.accent} stroke={colors.card} strokeWidth={2.5} />
+      <Circle cx={own.x} cy={own.y} r={7.5} fill={colors.text} stroke={colors.card} strokeWidth={2.5} />
     </Axes>
   );
 });
 
+interface Props {
+  cloud: Cloud;
+  /** Of the marked run, where that is not the open one. */
+  ownName?: string;
+  units: Units;
+  onOpen: (run: Run) => void;
+}
+
 /** Distance against pace, with a dot for each run. */
-export function CloudChart({ cloud, units, onOpen }: { cloud: Cloud; units: Units; onOpen: (run: Run) => void }) {
+export function CloudChart({ cloud, ownName, units, onOpen }: Props) {
   const { colors } = useTheme();
   const box = useWidth();
   const scale = useMemo(() => cloudScale(cloud, units, box.width), [cloud, units, box.width]);
@@ -70,19 +78,19 @@ export function CloudChart({ cloud, units, onOpen }: { cloud: Cloud; units: Unit
         onPoint={(spot) => setChosen(scale.nearest(spot))}
       >
         <CloudPlot cloud={cloud} scale={scale} />
-        {chosen && <Marker {...scale.spotOf(chosen)} tone="text" />}
+        {chosen && <Marker {...scale.spotOf(chosen)} tone="accent" />}
       </Canvas>
       {chosen ? (
         <Readout
           title={formatDay(chosen.run.day)}
           note={formatDistance(chosen.run.distanceM, units)}
           value={paceText(chosen.paceSecPerKm, units)}
-          onPress={chosen.run.id === own.run.id ? undefined : () => onOpen(chosen.run)}
+          onPress={chosen.run.id === own.run.id && !ownName ? undefined : () => onOpen(chosen.run)}
         />
       ) : (
         <Legend
           items={[
-            { label: t('This run'), sign: [colors.accent] },
+            { label: ownName ?? t('This run'), sign: [colors.text] },
             recent.length > 0 && { label: t('90 days before'), sign: [colors.distanceShades[2]] },
             fastest.length > 0 && { label: t('Fastest'), sign: [colors.gold] },
           ]}

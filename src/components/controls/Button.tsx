@@ -37,9 +37,9 @@ export function Button({
   );
 }
 
-export const IconButton = ({ icon, ...action }: Action & { icon: IconName }) => (
+export const IconButton = ({ icon, tone, ...action }: Action & { icon: IconName; tone?: Tone }) => (
   <Centred {...action}>
-    <Icon name={icon} />
+    <Icon name={icon} tone={tone} />
   </Centred>
 );
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { TextInputProps } from 'react-native';
+import { Platform, type TextInputProps } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 import type { Problem } from '../../interfaces/problems';
 import { formatProblem } from '../../modules/format/problems';
@@ -29,13 +29,16 @@ export function Field({ label, error, action, ...input }: Props) {
   );
 }
 
+/** On iOS only `accessibilityRole` gives the search trait, and in a browser it would make a landmark. */
+const SEARCH_ROLE: TextInputProps = Platform.OS === 'web' ? { role: 'searchbox' } : { accessibilityRole: 'search' };
+
 /** It narrows a list as the runner types. */
 export function SearchField({ label, ...input }: TextInputProps & { label: string }) {
   const { colors } = useTheme();
   return (
     <Row>
       <Input
-        role="searchbox"
+        {...SEARCH_ROLE}
         aria-label={label}
         placeholderTextColor={colors.secondary}
         maxFontSizeMultiplier={1.4}

@@ -17,7 +17,7 @@ export interface DialogProps {
 export const Dialog = ({ title, message, actions, onCancel }: DialogProps) => (
   <Modal transparent animationType="fade" aria-label={title} onRequestClose={onCancel}>
     <Veil onAccessibilityEscape={onCancel}>
-      <ScrollView style={{ flexGrow: 0, width: '100%', maxWidth: 340 }}>
+      <ScrollView keyboardShouldPersistTaps="handled" style={{ flexGrow: 0, width: '100%', maxWidth: 340 }}>
         <Card title={title}>
           {message !== undefined && <Hint>{message}</Hint>}
           {actions.map((action) => (

@@ -35,6 +35,7 @@ export function Card({ title, line, info, aside, children }: Props) {
             <Corner>
               <IconButton
                 icon="info"
+                tone="secondary"
                 label={t('About {title}', { title })}
                 aria-expanded={showsInfo}
                 onPress={() => setShowsInfo(!showsInfo)}

@@ -8,6 +8,7 @@ import type { Trend } from '../../interfaces/trends';
 import { isWhole, latestOf, soFar } from './coverage';
 import { formatLongMonth } from './dates';
 import { formatClock, formatRoundDistance, inWords, paceMeasure, type Measure } from './measures';
+import { ESTIMATE_SIGN } from './runDetail';
 import { dotted, formatList, sentences, t } from './words';
 
 /** Race distances keep their names in miles too. */
@@ -56,14 +57,44 @@ export function formatRank(rank: number, of: number, coverage: Coverage): string
   );
 }
 
-/** Why an effort may be less exact, or slower, than it looks. */
-export function effortMarks({ run, isEstimate, hasPause, isOfficial, isDownhill }: Performance): string {
+/** What a time is from, unless that is distance samples all the way. */
+function formatSource({ run, isEstimate, isOfficial, basis }: Performance): string | null {
   if (isOfficial) return t('Official');
   if (run.userEntered) return t('Typed in');
+  if (!isEstimate) return null;
+  if (basis === null) return t('From the run’s total');
+  return basis === 'track' ? t('From GPS') : t('Estimated');
+}
+
+const isGuess = ({ run, isEstimate, isOfficial }: Performance) => isEstimate && !isOfficial && !run.userEntered;
+
+/** The source of several estimates in a list, which says it once and gives their times a sign. */
+export function sharedSource(efforts: readonly Performance[]): string | null {
+  const sources = efforts.filter(isGuess).map(formatSource);
+  return sources.find((source, index) => sources.indexOf(source) < index) ?? null;
+}
+
+export function formatSharedSource(efforts: readonly Performance[]): string | null {
+  const source = sharedSource(efforts);
+  return source && `${ESTIMATE_SIGN} ${source}`;
+}
+
+export const effortMeasure = (effort: Performance, saidOnce: string | null): Measure => [
+  {
+    value:
+      (saidOnce !== null && formatSource(effort) === saidOnce ? ESTIMATE_SIGN : '') + formatClock(effort.durationSec),
+  },
+];
+
+/** Why an effort may be less exact, or slower, than it looks. */
+export function effortMarks(effort: Performance, saidOnce: string | null = null): string {
+  const { run, hasPause, isOfficial, isDownhill } = effort;
+  const source = formatSource(effort);
+  if (isOfficial || run.userEntered) return dotted(source);
   return dotted(
     run.isIndoor && t('Treadmill'),
     isDownhill && t('Downhill'),
-    isEstimate && t('Estimated'),
+    source !== saidOnce && source,
     hasPause && t('With stops'),
   );
 }

@@ -3,15 +3,9 @@ import type { Fitness } from '../../interfaces/fitness';
 import type { Day } from '../../interfaces/run';
 import type { Units } from '../../interfaces/settings';
 import type { Verdict } from '../../interfaces/trends';
-import { inWords, paceGapMeasure, paceMeasure, type Measure } from './measures';
+import { inWords, paceMeasure, type Measure } from './measures';
 import { formatDifference, formatThen } from './trends';
 import { sentences, t, type Answer } from './words';
-
-/** "12 s/km faster". */
-export const paceChange = (changeSecPerKm: number, units: Units): Measure =>
-  inWords(paceGapMeasure(changeSecPerKm, units), (gap) =>
-    changeSecPerKm < 0 ? t('{gap} faster', { gap }) : t('{gap} slower', { gap }),
-  );
 
 export function formatWeather(warmerC: number | null): string | null {
   if (warmerC === null) return null;

@@ -67,8 +67,6 @@ function partText({ value, unit }: Measure[number]): string {
 
 export const measureText = (parts: Measure): string => parts.map(partText).join(' ');
 
-export const formatBpm = (bpm: number): string => measureText(bpmMeasure(bpm));
-
 export const paceText = (secPerKm: number | null, units: Units): string => measureText(paceMeasure(secPerKm, units));
 
 export const formatDistance = (distanceM: number, units: Units, decimals = 2): string =>

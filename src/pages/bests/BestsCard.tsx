@@ -7,7 +7,13 @@ import { Fold } from '../../components/layout/Fold';
 import { Rows } from '../../components/layout/Rows';
 import type { BestStanding } from '../../interfaces/bests';
 import type { Run } from '../../interfaces/run';
-import { distanceTitle, formatNoBest, untimedMeasure } from '../../modules/format/bests';
+import {
+  distanceTitle,
+  formatNoBest,
+  formatSharedSource,
+  sharedSource,
+  untimedMeasure,
+} from '../../modules/format/bests';
 import { soFar } from '../../modules/format/coverage';
 import { formatDate } from '../../modules/format/dates';
 import { formatClock, formatRuns } from '../../modules/format/measures';
@@ -30,6 +36,7 @@ const BestRow = observer(function BestRow({
   const {
     settings: { units },
     coverage,
+    bests,
   } = useStores();
   const stack = useStack();
   const openRun = useOpenRun();
@@ -50,7 +57,7 @@ const BestRow = observer(function BestRow({
               onPress={() => openRun(untimed)}
             />
           ) : hasBest ? (
-            <EffortItem effort={best} caption={title} tone="best" hidesChevron />
+            <EffortItem effort={best} saidOnce={sharedSource(bests.held)} caption={title} tone="best" hidesChevron />
           ) : (
             <ListRow title={title} tone="secondary" values={[formatNoBest(best, coverage.whole)]} />
           )}
@@ -58,6 +65,7 @@ const BestRow = observer(function BestRow({
         {hasBest && (
           <IconButton
             icon="list"
+            tone="secondary"
             label={t('Top ten: {title}', { title })}
             onPress={() => stack.navigate('Distance', { distance })}
           />
@@ -108,7 +116,7 @@ const Doubtful = observer(function Doubtful() {
 export const BestsCard = observer(function BestsCard() {
   const { bests, coverage } = useStores();
   return (
-    <Card title={soFar(t('Bests'), coverage.whole)} info={method()}>
+    <Card title={soFar(t('Bests'), coverage.whole)} line={formatSharedSource(bests.held)} info={method()}>
       <Rows>
         {bests.standings.map((standing) => (
           <BestRow key={standing.distance} standing={standing} />

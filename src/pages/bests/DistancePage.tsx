@@ -4,7 +4,7 @@ import { Rows } from '../../components/layout/Rows';
 import { Screen } from '../../components/layout/Screen';
 import { Headline } from '../../components/text/Figure';
 import { Hint } from '../../components/text/messages';
-import { formatNoBest, formatProgress, ordinal } from '../../modules/format/bests';
+import { formatNoBest, formatProgress, formatSharedSource, ordinal, sharedSource } from '../../modules/format/bests';
 import { soFar } from '../../modules/format/coverage';
 import { clockMeasure } from '../../modules/format/measures';
 import { METRICS } from '../../modules/format/metrics';
@@ -30,6 +30,7 @@ export const DistancePage = observer(function DistancePage({ route }: PageProps<
       </Screen>
     );
   }
+  const yearly = bests.yearlyOf(distance);
   const hasMedal = bests.heldBy(top[0].run).includes(distance);
   const note = hasMedal ? formatProgress(progression, top.length, whole) : t('You averaged faster in a longer run.');
   return (
@@ -39,12 +40,13 @@ export const DistancePage = observer(function DistancePage({ route }: PageProps<
         <Headline tone={hasMedal ? 'best' : undefined} measure={clockMeasure(top[0].durationSec)} note={note} />
         <RunTrendChart metric="time" trend={progression} />
       </Card>
-      <Card title={soFar(t('Top ten'), whole)}>
+      <Card title={soFar(t('Top ten'), whole)} line={formatSharedSource(top)}>
         <Rows>
           {top.map((effort, index) => (
             <EffortItem
               key={effort.run.id}
               effort={effort}
+              saidOnce={sharedSource(top)}
               caption={ordinal(index + 1)}
               tone={index === 0 && hasMedal ? 'best' : undefined}
             />
@@ -52,10 +54,15 @@ export const DistancePage = observer(function DistancePage({ route }: PageProps<
         </Rows>
       </Card>
       {whole.latestRuns === null && (
-        <Card title={soFar(t('Best of each year'), whole)}>
+        <Card title={soFar(t('Best of each year'), whole)} line={formatSharedSource(yearly)}>
           <Rows>
-            {bests.yearlyOf(distance).map((effort) => (
-              <EffortItem key={effort.run.id} effort={effort} caption={effort.run.day.slice(0, 4)} />
+            {yearly.map((effort) => (
+              <EffortItem
+                key={effort.run.id}
+                effort={effort}
+                saidOnce={sharedSource(yearly)}
+                caption={effort.run.day.slice(0, 4)}
+              />
             ))}
           </Rows>
         </Card>

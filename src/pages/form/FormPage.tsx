@@ -17,15 +17,18 @@ export const FormPage = observer(function FormPage() {
       <DailyCards />
     </>
   );
+  // A runner whose watch gives Health only totals opens on the one chart that they have.
+  const hasCharts = form.hasDailyValues || RUN_METRICS.some((metric) => form.trends.latestOf(metric));
   return (
     <RunsScreen title={t('Form')} withoutRuns={form.hasDailyValues && daily}>
-      {daily}
+      {!hasCharts && <YearCard />}
+      {hasCharts ? daily : <DailyCards />}
       <PassStatus />
       {RUN_METRICS.map((metric) => (
         <TrendCard key={metric} trends={form.trends} metric={metric} />
       ))}
       <EmptyMetrics absent={form.absent} />
-      <YearCard />
+      {hasCharts && <YearCard />}
     </RunsScreen>
   );
 });

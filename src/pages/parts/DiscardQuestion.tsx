@@ -1,5 +1,6 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { Dialog } from '../../components/feedback/Dialog';
 import { t } from '../../modules/format/words';
 import { useStack } from '../navigation';
@@ -8,7 +9,10 @@ import { useStack } from '../navigation';
 export function DiscardQuestion({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }) {
   const stack = useStack();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasUnsavedChanges, ({ data }) => setLeaving(data.action));
+  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+    Keyboard.dismiss();
+    setLeaving(data.action);
+  });
   if (!leaving) return null;
 
   function discard(action: NavigationAction) {

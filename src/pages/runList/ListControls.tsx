@@ -1,13 +1,16 @@
 import { observer } from 'mobx-react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useTheme } from 'styled-components/native';
+import { IconButton } from '../../components/controls/Button';
 import { Chips } from '../../components/controls/Chips';
 import { SearchField } from '../../components/controls/Field';
 import { Segmented } from '../../components/controls/Segmented';
-import { Column } from '../../components/layout/flex';
+import { Column, Fill, Row } from '../../components/layout/flex';
+import { formatMonthName } from '../../modules/format/dates';
 import { kindFilter } from '../../modules/format/kinds';
 import { t } from '../../modules/format/words';
-import { RunListStore } from '../../stores/screens/RunListStore';
+import type { RunListStore } from '../../stores/screens/RunListStore';
 
 const orders = () => ({ newest: t('Newest'), longest: t('Longest'), fastest: t('Fastest') });
 
@@ -22,20 +25,59 @@ const Search = observer(function Search({ list }: { list: RunListStore }) {
   );
 });
 
-export const ListControls = observer(function ListControls({ list }: { list: RunListStore }) {
-  const { space } = useTheme();
+const Filters = observer(function Filters({ list }: { list: RunListStore }) {
   const years = [
     { value: null, label: t('All years') },
     ...list.years.map((year) => ({ value: year, label: String(year) })),
+  ];
+  const months = [
+    { value: null, label: t('All months') },
+    ...list.months.map((month) => ({ value: month, label: formatMonthName(month) })),
   ];
   const kinds = [
     { value: null, label: t('All kinds') },
     ...list.kinds.map((kind) => ({ value: kind, label: kindFilter(kind) })),
   ];
   return (
+    <>
+      {list.years.length > 1 && (
+        <Chips label={t('Year')} options={years} value={list.year} onChange={(year) => list.setYear(year)} />
+      )}
+      {list.months.length > 1 && (
+        <Chips label={t('Month')} options={months} value={list.month} onChange={(month) => list.setMonth(month)} />
+      )}
+      {list.kinds.length > 0 && (
+        <Chips label={t('Kind')} options={kinds} value={list.kind} onChange={(kind) => list.setKind(kind)} />
+      )}
+    </>
+  );
+});
+
+export const ListControls = observer(function ListControls({ list }: { list: RunListStore }) {
+  const { space } = useTheme();
+  const [showsFilters, setShowsFilters] = useState(false);
+  const hasFilters = list.years.length > 1 || list.months.length > 1 || list.kinds.length > 0;
+  // A filter that is out of sight would look like missing runs.
+  function toggleFilters() {
+    list.clearFilters();
+    setShowsFilters(!showsFilters);
+  }
+  return (
     <View style={{ paddingHorizontal: space.lg }}>
       <Column $gap="sm">
-        <Search list={list} />
+        <Row $gap="xs">
+          <Fill>
+            <Search list={list} />
+          </Fill>
+          {hasFilters && (
+            <IconButton
+              icon={showsFilters ? 'close' : 'calendar'}
+              label={t('Month or kind')}
+              aria-expanded={showsFilters}
+              onPress={toggleFilters}
+            />
+          )}
+        </Row>
         <Segmented
           label={t('Order')}
           options={orders()}
@@ -43,12 +85,7 @@ export const ListControls = observer(function ListControls({ list }: { list: Run
           onChange={(order) => list.setOrder(order)}
         />
       </Column>
-      {list.years.length > 1 && (
-        <Chips label={t('Year')} options={years} value={list.year} onChange={(year) => list.setYear(year)} />
-      )}
-      {list.kinds.length > 0 && (
-        <Chips label={t('Kind')} options={kinds} value={list.kind} onChange={(kind) => list.setKind(kind)} />
-      )}
+      {showsFilters && <Filters list={list} />}
     </View>
   );
 });

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled, useTheme } from 'styled-components/native';
@@ -56,15 +56,17 @@ export const RunListPage = observer(function RunListPage({ route }: PageProps<'R
   useEffect(() => list.follow(), [list]);
   const { space } = useTheme();
   const { bottom } = useSafeAreaInsets();
-  const { items } = list;
+  const { items, order, year, month, kind, query } = list;
+  // Each new choice starts at its top. A list that is built anew would lose its keyboard inset.
+  const rows = useRef<FlatList<RunListItem>>(null);
+  useEffect(() => rows.current?.scrollToOffset({ offset: 0, animated: false }), [order, year, month, kind, query]);
   // Counted from the list's own header.
   const headings = useMemo(() => items.flatMap((item, index) => ('heads' in item ? [index + 1] : [])), [items]);
   return (
     <>
       <ListControls list={list} />
       <FlatList
-        // Each new choice starts at its top.
-        key={`${list.order} ${list.year} ${list.kind} ${list.query}`}
+        ref={rows}
         testID="run-list"
         tabIndex={0}
         data={items}

@@ -5,6 +5,7 @@ import { TextButton } from '../../components/controls/Button';
 import { Segmented } from '../../components/controls/Segmented';
 import { ZoneLimitsForm } from '../../components/controls/ZoneLimitsForm';
 import { Card } from '../../components/layout/Card';
+import { Row } from '../../components/layout/flex';
 import { Hint } from '../../components/text/messages';
 import type { ZoneMethod } from '../../interfaces/settings';
 import { t } from '../../modules/format/words';
@@ -56,7 +57,10 @@ export const ZoneSettingsCard = observer(function ZoneSettingsCard() {
             </>
           )}
           {limits?.method === 'own' ? (
-            <TextButton label={t('Change limits')} onPress={() => setIsTyping(true)} />
+            <Row $spread $wrap>
+              <TextButton label={t('Change limits')} onPress={() => setIsTyping(true)} />
+              <TextButton label={t('Clear limits')} onPress={() => void notices.ifFailed(settings.clearOwnLimits())} />
+            </Row>
           ) : (
             <MaxHr />
           )}

@@ -89,6 +89,16 @@ export class BestsStore {
     return standingsOf({ allEfforts, rankings, visible, locked, leftOut, doubtful, untimed, isSoFar });
   }
 
+  /** Those that have a medal. */
+  get held(): Effort[] {
+    return this.standings.flatMap(({ best, untimed }) => (typeof best === 'string' || untimed ? [] : best));
+  }
+
+  /** Of several from one run, the longest. */
+  get latest(): Effort | null {
+    return [...this.held].sort((a, b) => a.run.startMs - b.run.startMs).at(-1) ?? null;
+  }
+
   get estimatesCoverage(): Coverage {
     const { coverage, runs } = this.dependencies;
     return coverage.since(firstEstimateDay(runs.horizon.today));

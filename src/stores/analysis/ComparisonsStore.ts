@@ -1,3 +1,4 @@
+import { computed, makeObservable } from 'mobx';
 import type { Cloud, Duel, LikeRuns, PeerComparison, RunClaim } from '../../interfaces/comparison';
 import type { Run } from '../../interfaces/run';
 import { cloudOf } from '../../modules/manyRuns/comparing/cloud';
@@ -24,7 +25,16 @@ const isOnPodium = (place: number, of: number) => place <= PODIUM.places && of >
 
 /** How a run stands among the others. It reads no sample. */
 export class ComparisonsStore {
-  constructor(private readonly dependencies: Dependencies) {}
+  constructor(private readonly dependencies: Dependencies) {
+    makeObservable(this, { cloudOfBests: computed });
+  }
+
+  /** With the run of the latest best marked, and no other. */
+  get cloudOfBests(): Cloud | null {
+    const { latest } = this.dependencies.bests;
+    const cloud = latest && this.cloudOf(latest.run);
+    return cloud && { ...cloud, recent: [], others: [...cloud.recent, ...cloud.others] };
+  }
 
   likeRunsOf(run: Run): LikeRuns | null {
     return this.isComparable(run) ? likeRunsOf(run, this.sources) : null;

@@ -59,6 +59,15 @@ describe('the build-up', () => {
     expect([app.race.progress.earlier, answerOf(app).line]).toEqual([null, '54 km a week now.']);
   });
 
+  test('has no doubtful run as its longest', async () => {
+    const { app } = await install([
+      daysAgo(1, { distanceM: 45_000, durationSec: 7900 }),
+      ...weeksTo('2026-06-21', 8, 20),
+    ]);
+    await setRace(app);
+    expect(app.race.progress.longest.distanceM).toBe(10_000);
+  });
+
   test('of a 10 km stands before a marked race only', async () => {
     const earlier = on('2026-03-01', km(10));
     const { app } = await install([earlier]);

@@ -45,11 +45,11 @@ export class RaceStore {
   }
 
   get progress(): RaceProgress | null {
-    const { visible, horizon } = this.dependencies.runs;
+    const { runs } = this.dependencies;
     const { next, earlierRuns } = this;
-    const chosen = next?.earlierRunId && this.dependencies.runs.visibleFor(next.earlierRunId);
+    const chosen = next?.earlierRunId && runs.visibleFor(next.earlierRunId);
     const earlier = earlierRuns.find((run) => run === chosen) ?? earlierRuns.at(0) ?? null;
-    return next && raceProgressOf(next.day, earlier, visible, horizon);
+    return next && raceProgressOf(next.day, earlier, runs);
   }
 
   /** Those whose build-up can stand behind this one, fastest first. */
@@ -88,9 +88,8 @@ export class RaceStore {
 
   /** Null unless the run was a race, a half or a marathon. */
   buildUpTo(run: Run): BuildUp | null {
-    const { visible, horizon } = this.dependencies.runs;
     const isRaced = this.isRace(run) || isHalfOrMarathon(run.distanceM);
-    const buildUp = isRaced ? buildUpOf(run.day, dayNumberOf(run.day), visible, horizon) : null;
+    const buildUp = isRaced ? buildUpOf(run.day, dayNumberOf(run.day), this.dependencies.runs) : null;
     return buildUp?.longest ? buildUp : null;
   }
 

@@ -116,7 +116,7 @@ export class RunsStore implements RunLog {
     return this.all.rivals;
   }
 
-  /** The one list that every total, chart, best and route reads. */
+  /** The counted runs within the free limit, which the totals, bests and routes are made from. */
   get visible(): readonly Run[] {
     return this.isLimited ? this.onlyCounted(this.listed.slice(0, FREE_RUNS)) : this.counted;
   }

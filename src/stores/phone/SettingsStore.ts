@@ -39,6 +39,10 @@ export class SettingsStore implements Settings {
     return error ?? this.save({ ownLimitsBpm: value, zoneMethod: 'own' });
   }
 
+  clearOwnLimits(): Saving {
+    return this.save({ ownLimitsBpm: null, zoneMethod: 'max' });
+  }
+
   async save(change: Partial<Settings>): Saving {
     try {
       this.show(await this.port.update(change));

@@ -2,8 +2,8 @@ import { autorun, makeAutoObservable } from 'mobx';
 import { memoizeWith } from 'ramda';
 import type { RunListItem, RunListSummary, RunOrder, RunScope } from '../../interfaces/analysis';
 import type { Coverage } from '../../interfaces/coverage';
-import type { Run, RunKind } from '../../interfaces/run';
-import { monthOf, yearOf } from '../../modules/basics/calendar/days';
+import type { Month, Run, RunKind } from '../../interfaces/run';
+import { daysOfYear, lastDayOf, monthOf, yearOf } from '../../modules/basics/calendar/days';
 import { addTo } from '../../modules/basics/maths/addTo';
 import { formatLongMonth } from '../../modules/format/dates';
 import { kindFilter, kindMark } from '../../modules/format/kinds';
@@ -32,6 +32,7 @@ export class RunListStore {
   order: RunOrder = 'newest';
   query = '';
   private chosenYear: number | null = null;
+  private chosenMonth: Month | null = null;
   private chosenKind: RunKind | null = null;
 
   constructor(
@@ -48,6 +49,16 @@ export class RunListStore {
 
   get year(): number | null {
     return this.years.find((year) => year === this.chosenYear) ?? null;
+  }
+
+  /** Those with a run, newest first, once the list lies within one year. */
+  get months(): Month[] {
+    const year = this.years.length === 1 ? this.years[0] : this.year;
+    return year === null ? [] : [...new Set(runsWithin(this.inScope, daysOfYear(year)).map(({ day }) => monthOf(day)))];
+  }
+
+  get month(): Month | null {
+    return this.months.find((month) => month === this.chosenMonth) ?? null;
   }
 
   /** Those with a run. */
@@ -75,7 +86,10 @@ export class RunListStore {
 
   /** Null until the list is narrowed, and where it shows no visible run. */
   get summary(): RunListSummary | null {
-    const longest = this.isSearched || this.year !== null || this.isPeriod ? longestOf(this.listedVisible) : null;
+    const longest =
+      this.isSearched || this.year !== null || this.month !== null || this.isPeriod
+        ? longestOf(this.listedVisible)
+        : null;
     return longest && { totals: totalsOf(this.listedVisible), longest, coverage: this.coverage };
   }
 
@@ -83,7 +97,7 @@ export class RunListStore {
   get coverage(): Coverage {
     const { coverage, runs } = this.dependencies;
     const { latestRuns, isSoFar } = coverage.whole;
-    const hasLocked = latestRuns !== null && this.inYear(this.inScope).some((run) => !runs.isVisible(run));
+    const hasLocked = latestRuns !== null && this.inChosenDays(this.inScope).some((run) => !runs.isVisible(run));
     return { latestRuns: hasLocked ? latestRuns : null, isSoFar: isSoFar && this.isSearched };
   }
 
@@ -102,9 +116,9 @@ export class RunListStore {
   }
 
   private get listed(): readonly Run[] {
-    if (!this.isSearched) return this.inYear(this.inScope);
+    if (!this.isSearched) return this.inChosenDays(this.inScope);
     const { kind, words } = this;
-    const ofKind = this.inYear((kind && this.byKind.get(kind)) ?? this.visibleInScope);
+    const ofKind = this.inChosenDays((kind && this.byKind.get(kind)) ?? this.visibleInScope);
     if (words.length === 0) return ofKind;
     const { texts } = this;
     return ofKind.filter((run) => words.every((word) => texts.get(run)?.includes(word)));
@@ -153,6 +167,7 @@ export class RunListStore {
     return autorun(() => {
       if (this.chosenKind !== null && this.kind === null) this.setKind(null);
       if (this.chosenYear !== null && this.year === null) this.setYear(null);
+      if (this.chosenMonth !== null && this.month === null) this.setMonth(null);
     });
   }
 
@@ -164,6 +179,16 @@ export class RunListStore {
     this.chosenYear = year;
   }
 
+  setMonth(month: Month | null): void {
+    this.chosenMonth = month;
+  }
+
+  clearFilters(): void {
+    this.chosenYear = null;
+    this.chosenMonth = null;
+    this.chosenKind = null;
+  }
+
   setKind(kind: RunKind | null): void {
     this.chosenKind = kind;
   }
@@ -172,9 +197,10 @@ export class RunListStore {
     this.query = query;
   }
 
-  private inYear(runs: readonly Run[]): readonly Run[] {
-    const { year } = this;
-    return year === null ? runs : runsWithin(runs, { from: `${year}-01-01`, to: `${year}-12-31` });
+  private inChosenDays(runs: readonly Run[]): readonly Run[] {
+    const { year, month } = this;
+    if (month !== null) return runsWithin(runs, { from: `${month}-01`, to: lastDayOf(month) });
+    return year === null ? runs : runsWithin(runs, daysOfYear(year));
   }
 
   private onlyVisible(some: readonly Run[]): readonly Run[] {

@@ -1,4 +1,4 @@
-import type { Day, Month } from '../../../interfaces/run';
+import type { Day, DayRange, Month } from '../../../interfaces/run';
 
 // Plain arithmetic, as these run for every run of a history, and moment takes fifty times as long.
 
@@ -26,6 +26,8 @@ export function addMonths(month: Month, months: number): Month {
   const index = yearOf(month) * 12 + Number(month.slice(5, 7)) - 1 + months;
   return `${Math.floor(index / 12)}-${twoDigits((index % 12) + 1)}`;
 }
+
+export const daysOfYear = (year: number): DayRange => ({ from: `${year}-01-01`, to: `${year}-12-31` });
 
 export const lastDayOf = (month: Month): Day => addDays(`${addMonths(month, 1)}-01`, -1);
 

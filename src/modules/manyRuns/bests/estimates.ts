@@ -51,7 +51,14 @@ const onTheLevel = ({ from, levelSec }: Candidate): TimedDistance => ({
 /** Its efforts, and without a curve the whole run. A hilly run's count only by their time on the level. */
 function candidatesOf(run: Run, summary: Summary | null): Candidate[] {
   if (!summary) return [];
-  const whole: Performance = { run, distance: null, distanceM: run.distanceM, isEstimate: true, ...wholeRunTime(run) };
+  const whole: Performance = {
+    run,
+    distance: null,
+    distanceM: run.distanceM,
+    isEstimate: true,
+    basis: null,
+    ...wholeRunTime(run),
+  };
   const isOfficial = officialOf(run) !== null;
   const performances = [...effortsOfRun(run, summary), ...(summary.effortBasis === null && !isOfficial ? [whole] : [])];
   return performances

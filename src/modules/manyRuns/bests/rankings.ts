@@ -15,6 +15,7 @@ function effortOf(run: Run, distance: BestDistance, summary?: Summary | null): E
     distanceM: DISTANCES_M[distance],
     durationSec,
     isEstimate: summary.estimatedEfforts.includes(distance),
+    basis: summary.effortBasis,
     hasPause: summary.pausedEfforts.includes(distance),
     isDownhill: summary.downhillEfforts.includes(distance),
     isOfficial: officialOf(run)?.distance === distance,

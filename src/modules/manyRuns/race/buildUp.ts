@@ -8,34 +8,43 @@ import { isCut, LATE_START_DAYS, longestOf, runsWithin, totalsOf, whyNotCompared
 const BUILD_UP_WEEKS = 16;
 const STAGE_WEEKS = 4;
 
+interface History {
+  /** Newest first. */
+  readonly visible: readonly Run[];
+  readonly horizon: Horizon;
+  isDoubtful(run: Run): boolean;
+}
+
 const raceWeekOf = (day: Day, { firstWeekday }: Horizon) => weekStartOf(dayNumberOf(day), firstWeekday);
 
-function weekFrom(start: number, runs: readonly Run[], horizon: Horizon): BuildUpWeek {
+function weekFrom(start: number, { visible, horizon }: History): BuildUpWeek {
   const days = { from: dayOfNumber(start), to: dayOfNumber(start + 6) };
   const isKnown = whyNotCompared(days, horizon, LATE_START_DAYS.week) === null;
-  const { distanceM, runs: count } = totalsOf(runsWithin(runs, days));
+  const { distanceM, runs: count } = totalsOf(runsWithin(visible, days));
   return { ...days, distanceM, runs: count, partial: isCut(days.from, horizon), isKnown };
 }
 
 /** The build-up to a race, as it stood on a day. */
-export function buildUpOf(raceDay: Day, asOf: number, runs: readonly Run[], horizon: Horizon): BuildUp {
+export function buildUpOf(raceDay: Day, asOf: number, history: History): BuildUp {
+  const { visible, horizon } = history;
   const weeksBefore = (start: number, count: number) =>
-    range(-count, 0).map((back) => weekFrom(start + 7 * back, runs, horizon));
+    range(-count, 0).map((back) => weekFrom(start + 7 * back, history));
   const weeks = weeksBefore(raceWeekOf(raceDay, horizon) + 7, BUILD_UP_WEEKS);
   const lately = weeksBefore(weekStartOf(asOf, horizon.firstWeekday), STAGE_WEEKS).filter(({ isKnown }) => isKnown);
   const soFar = { from: weeks[0].from, to: dayOfNumber(Math.min(asOf, dayNumberOf(raceDay) - 1)) };
   return {
     weeks,
     weeklyM: lately.length > 0 ? lately.reduce((totalM, week) => totalM + week.distanceM, 0) / lately.length : null,
-    longest: longestOf(runsWithin(runs, soFar)),
+    longest: longestOf(runsWithin(visible, soFar).filter((run) => !history.isDoubtful(run))),
   };
 }
 
 /** Race week lines up with race week. An earlier stage with a locked or missing week is not compared. */
-function earlierBuildUp(run: Run, shiftDays: number, runs: readonly Run[], horizon: Horizon) {
+function earlierBuildUp(run: Run, shiftDays: number, history: History) {
+  const { horizon } = history;
   const asOf = dayNumberOf(horizon.today) - shiftDays;
-  const { weeks, weeklyM, longest } = buildUpOf(run.day, asOf, runs, horizon);
-  const firstOfStage = weekFrom(weekStartOf(asOf, horizon.firstWeekday) - 7 * STAGE_WEEKS, runs, horizon);
+  const { weeks, weeklyM, longest } = buildUpOf(run.day, asOf, history);
+  const firstOfStage = weekFrom(weekStartOf(asOf, horizon.firstWeekday) - 7 * STAGE_WEEKS, history);
   return {
     run,
     weeks,
@@ -44,17 +53,13 @@ function earlierBuildUp(run: Run, shiftDays: number, runs: readonly Run[], horiz
   };
 }
 
-export function raceProgressOf(
-  raceDay: Day,
-  earlier: Run | null,
-  runs: readonly Run[],
-  horizon: Horizon,
-): RaceProgress {
+export function raceProgressOf(raceDay: Day, earlier: Run | null, history: History): RaceProgress {
+  const { horizon } = history;
   const raceWeek = raceWeekOf(raceDay, horizon);
   return {
-    ...buildUpOf(raceDay, dayNumberOf(horizon.today), runs, horizon),
+    ...buildUpOf(raceDay, dayNumberOf(horizon.today), history),
     weeksToGo: (raceWeek - raceWeekOf(horizon.today, horizon)) / 7,
     daysToGo: dayNumberOf(raceDay) - dayNumberOf(horizon.today),
-    earlier: earlier && earlierBuildUp(earlier, raceWeek - raceWeekOf(earlier.day, horizon), runs, horizon),
+    earlier: earlier && earlierBuildUp(earlier, raceWeek - raceWeekOf(earlier.day, horizon), history),
   };
 }

@@ -1,11 +1,9 @@
 import type { Bar, Horizon } from '../../../interfaces/analysis';
 import type { YearReview } from '../../../interfaces/review';
-import type { DayRange, Run } from '../../../interfaces/run';
-import { addDays, yearOf } from '../../basics/calendar/days';
+import type { Run } from '../../../interfaces/run';
+import { addDays, daysOfYear, yearOf } from '../../basics/calendar/days';
 import { barsOf, periodOf } from '../volume/periods';
 import { isCut, LATE_START_DAYS, longestOf, runsWithin, totalsOf, whyNotCompared } from '../volume/totals';
-
-export const daysOfYear = (year: number): DayRange => ({ from: `${year}-01-01`, to: `${year}-12-31` });
 
 const biggestOf = (bars: readonly Bar[]) =>
   bars.reduce<Bar | null>((found, bar) => (bar.distanceM > (found?.distanceM ?? 0) ? bar : found), null);

@@ -1,6 +1,6 @@
 import type { Horizon, YearLead, YearLine } from '../../../interfaces/analysis';
 import type { Day, Run } from '../../../interfaces/run';
-import { isDay, yearOf } from '../../basics/calendar/days';
+import { daysOfYear, isDay, yearOf } from '../../basics/calendar/days';
 import { isCut, LATE_START_DAYS, whyNotCompared } from './totals';
 
 const DATES = 366;
@@ -55,7 +55,7 @@ export function yearLead(current: YearLine, other: YearLine | null, chosenDate: 
   const hasLeapDay = isLeapYear(current) || (other !== null && isLeapYear(other));
   const date = chosenDate === LEAP_DATE && !hasLeapDay ? LEAP_DATE - 1 : chosenDate;
   const year = Math.min(current.year, other?.year ?? current.year - 1);
-  const whyNot = whyNotCompared({ from: `${year}-01-01`, to: `${year}-12-31` }, horizon, LATE_START_DAYS.year);
+  const whyNot = whyNotCompared(daysOfYear(year), horizon, LATE_START_DAYS.year);
   const isCompared =
     other !== null && whyNot === null && [current, other].every((line) => date < line.cumulativeM.length);
   return {

@@ -32,7 +32,7 @@ export function suggestedMaxHr(newestFirst: readonly Run[], records: SummaryReco
   return medianInPlace(averages) < limitsFrom(second)[4] ? second : null;
 }
 
-/** The median of the last 30 days that were recorded. `values` are oldest first. */
+/** The median of the 30 days that end with the latest reading. `values` are oldest first. */
 export function restingBpmOf(values: readonly DayValue[]): number | null {
   const latest = values.at(-1);
   if (!latest) return null;
