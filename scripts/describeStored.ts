@@ -17,6 +17,8 @@ export async function describeStored(app: RootStore, openedId: string) {
     leftOut: app.bests.leftOut.map(({ id }) => id),
     labels: app.runs.visible.map((each) => app.labels.editOf(each)),
     goalsM: [app.goals.distanceOf('week'), app.goals.distanceOf('year')],
+    nextRace: app.race.next,
+    corrections: app.runs.listed.map((each) => ({ ...each.correction, isCounted: app.runs.isCounted(each) })),
     zoneLimits: app.zones.limits,
     notifications: { notifyBests, notifyWasOffered },
     opened: { id: run?.id, avgHr, splits, form, routeWidthM: outline?.widthM },

@@ -2,6 +2,9 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import config from '../app.json';
 import { generateHistory } from '../history/generatedHistory';
+import type { RunDraft } from '../src/interfaces/corrections';
+import type { Run } from '../src/interfaces/run';
+import { formatClock } from '../src/modules/format/measures';
 import type { RootStore } from '../src/stores/RootStore';
 import { NodePhone } from '../stand-ins/NodePhone';
 import { describeStored } from './describeStored';
@@ -28,6 +31,35 @@ async function makeEntries(app: RootStore): Promise<void> {
   const form = app.editShoe();
   form.change({ name: 'Pegasus', startDay: '2026-06-01', limit: '400', starting: '12.5' });
   await form.submit();
+  const race = app.editRace();
+  race.change({ day: '2026-09-20', distance: '21.1 km', name: 'Küstenlauf', goal: '1:45:00' });
+  await race.submit();
+  await correctRuns(app);
+}
+
+/** A trim, a typed distance without heart rate, an official result, and a run that does not count. */
+async function correctRuns(app: RootStore): Promise<void> {
+  const [trimmed, typed, raced, uncounted] = app.runs.visible
+    .filter((run) => app.summaries.of(run)?.effortBasis)
+    .slice(4);
+  await app.corrections.save(trimmed, { fromMs: 60_000, toMs: 900_000 });
+  const drafts: [Run, Partial<RunDraft>][] = [
+    [typed, { distance: `${(typed.distanceM * 0.00105).toFixed(2)} km`, discardsHeartRate: true }],
+    [
+      raced,
+      {
+        isRace: true,
+        officialDistance: `${(raced.distanceM / 1000).toFixed(1)} km`,
+        officialTime: formatClock(raced.durationSec - 5),
+      },
+    ],
+    [uncounted, { isNotCounted: true }],
+  ];
+  for (const [run, draft] of drafts) {
+    const form = app.editRun(run);
+    form.change(draft);
+    await form.submit();
+  }
 }
 
 async function main(): Promise<void> {

@@ -85,7 +85,7 @@ test.each(versions)('what %s stored opens whole, without help from Health or the
   phone.health.locked = true;
   const shown = read(version, 'shown.json');
   const app = await launch(phone);
-  expect([app.settings.units, app.settings.maxHr, app.unlock.unlocked, app.overview.totals.runs]).toEqual([
+  expect([app.settings.units, app.settings.maxHr, app.unlock.unlocked, app.runs.listed.length]).toEqual([
     'mi',
     188,
     true,
@@ -97,7 +97,7 @@ test.each(versions)('what %s stored opens whole, without help from Health or the
   );
 });
 
-test.each(['0.1.0', '0.2.0'])(
+test.each(['0.1.0', '0.2.0', '0.3.0'])(
   'the upgrade from %s reaches every new figure, unasked and unannounced, and keeps every entry',
   async (version) => {
     const rows = inFile(
@@ -114,7 +114,9 @@ test.each(['0.1.0', '0.2.0'])(
     phone.notifications.permission = 'allowed';
     const entriesOf = (table) =>
       existsSync(entriesPath(phone)) ? inFile(entriesPath(phone), `SELECT * FROM ${table}`) : [];
-    const chosenBefore = entriesOf("run_entries WHERE kind IN ('chosen', 'leftOut', 'assignedRoute')");
+    const chosenBefore = entriesOf(
+      "run_entries WHERE kind IN ('chosen', 'leftOut', 'assignedRoute', 'race', 'label', 'notIntervals')",
+    );
     const [routesBefore, shoesBefore] = ['routes', 'shoes'].map(entriesOf);
 
     const app = createApp(phone);
@@ -131,7 +133,23 @@ test.each(['0.1.0', '0.2.0'])(
       fitness: { bpm: some, runs: some },
       bests: { mile: { length: 10 } },
       estimatesSec: { '5k': some },
+      years: [{ longestRunId: expect.any(String), biggestMonth: expect.any(String) }],
     });
+    const { comparisons, review, race, runs } = app;
+    const form = app.editRace();
+    form.change({ distance: '10 km' });
+    await form.submit();
+    expect([race.progress.weeklyM, race.estimate.durationSec, app.takeaways.all.length > 1]).toEqual([
+      some,
+      some,
+      true,
+    ]);
+    expect([review.allRings.ticks.length, runs.visible.some((each) => comparisons.cloudOf(each))]).toEqual([22, true]);
+    const withGhost = runs.visible.find((each) => comparisons.likeRunsOf(each)?.sort === 'route');
+    expect((await openRun(app, { workout: { uuid: withGhost.id } })).ghost.gap.aheadSec).toHaveLength(101);
+    const { labels = [], goalsM = [null, null] } = read(version, 'shown.json');
+    expect(runs.visible.map((each) => app.labels.editOf(each)).slice(0, labels.length)).toEqual(labels);
+    expect(['week', 'year'].map((unit) => app.goals.distanceOf(unit))).toEqual(goalsM);
     const hillyRun = app.runs.countedFor(hilly.id);
     const { laps } = await openRun(app, { workout: stepped });
     expect([app.summaries.kindsOf(hillyRun), laps.length]).toEqual([['hilly'], 4]);
