@@ -9,6 +9,7 @@ import { isWhole, latestOf, soFar } from './coverage';
 import { formatLongMonth } from './dates';
 import { formatClock, formatRoundDistance, inWords, paceMeasure, type Measure } from './measures';
 import { ESTIMATE_SIGN } from './runDetail';
+import { secPerKmOf } from './units';
 import { dotted, formatList, sentences, t } from './words';
 
 /** Race distances keep their names in miles too. */
@@ -156,9 +157,9 @@ export const formatNoBest = (reason: NoBestReason, coverage: Coverage): string =
   })[reason];
 
 /** "4:36/km, over 10 km". */
-export const untimedMeasure = ({ distanceM, durationSec }: Run, units: Units): Measure =>
-  inWords(paceMeasure((durationSec * 1000) / distanceM, units), (pace) =>
-    t('{pace}, over {distance}', { pace, distance: formatRoundDistance(distanceM, units) }),
+export const untimedMeasure = (run: Run, units: Units): Measure =>
+  inWords(paceMeasure(secPerKmOf(run), units), (pace) =>
+    t('{pace}, over {distance}', { pace, distance: formatRoundDistance(run.distanceM, units) }),
   );
 
 /** How the best has fallen. Null where the first is not known. */

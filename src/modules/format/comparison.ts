@@ -4,7 +4,7 @@ import type { Run } from '../../interfaces/run';
 import type { Units } from '../../interfaces/settings';
 import { yearOf } from '../basics/calendar/days';
 import { distanceName, formatHeldBests, ordinal } from './bests';
-import { soFar } from './coverage';
+import { latestOf, soFar } from './coverage';
 import { formatDate, formatShortDate } from './dates';
 import {
   formatClock,
@@ -16,6 +16,7 @@ import {
   paceGapMeasure,
   paceText,
 } from './measures';
+import { secPerKmOf } from './units';
 import { sentences, t, type Answer } from './words';
 
 /** 12 s, or 2:21. */
@@ -41,9 +42,7 @@ export const formatOtherDay = (other: Run, run: Run): string =>
 
 /** The other run's time, or the pace of its reps. */
 export const formatResult = ({ sort, theirs }: Duel, units: Units): string =>
-  sort === 'session'
-    ? paceText((theirs.durationSec * 1000) / theirs.distanceM, units)
-    : formatClock(theirs.durationSec);
+  sort === 'session' ? paceText(secPerKmOf(theirs), units) : formatClock(theirs.durationSec);
 
 function timeHeadline(aheadSec: number, date: string | null): string {
   const [lead, gap] = [leadOf(aheadSec), formatTimeGap(aheadSec)];
@@ -142,7 +141,7 @@ export function formatPeerLine(peers: PeerComparison, units: Units): string {
 }
 
 export function formatClaim(claim: RunClaim, coverage: Coverage): string {
-  const latest = coverage.latestRuns ?? 0;
+  const latest = latestOf(coverage);
   switch (claim.kind) {
     case 'first':
       return t('Your first run');

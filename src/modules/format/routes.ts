@@ -4,6 +4,7 @@ import type { Run } from '../../interfaces/run';
 import type { Units } from '../../interfaces/settings';
 import { formatRank } from './bests';
 import { formatClock, paceText } from './measures';
+import { secPerKmOf } from './units';
 import { sentences, t } from './words';
 
 export const numberedRoute = (number: number): string => t('Route {number}', { number });
@@ -26,7 +27,7 @@ const SAME_LENGTH_SHARE = 0.02;
 export function formatRouteBest(best: Run, { lengthM }: Route, units: Units): string {
   const isAsLong = lengthM !== null && Math.abs(best.distanceM - lengthM) <= lengthM * SAME_LENGTH_SHARE;
   return t('Best {figure}', {
-    figure: isAsLong ? formatClock(best.durationSec) : paceText((best.durationSec * 1000) / best.distanceM, units),
+    figure: isAsLong ? formatClock(best.durationSec) : paceText(secPerKmOf(best), units),
   });
 }
 

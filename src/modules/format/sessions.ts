@@ -3,7 +3,7 @@ import type { RepFigures, Session, SessionSummary } from '../../interfaces/laps'
 import type { Units } from '../../interfaces/settings';
 import { formatClock, formatPace, formatRoundDistance, measure, measureText, paceText } from './measures';
 import { formatNumber } from './numbers';
-import { METRES_PER_UNIT } from './units';
+import { METRES_PER_UNIT, secPerKmOf } from './units';
 import { t } from './words';
 
 const USUAL_M = [
@@ -112,7 +112,7 @@ export function formatRepSource({ reps, isFound }: Session): string {
 export function repColumns({ reps, isFound }: SessionSummary, units: Units) {
   const showsTimes = nameSort(reps)?.isByDistance && !isFound;
   return reps.map((rep, index) => {
-    const paceSecPerKm = (rep.durationSec * 1000) / rep.distanceM;
+    const paceSecPerKm = secPerKmOf(rep);
     const label = showsTimes ? formatClock(rep.durationSec) : formatPace(paceSecPerKm, units);
     return { name: String(index + 1), label, paceSecPerKm, bpm: rep.medianHr };
   });

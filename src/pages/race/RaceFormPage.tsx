@@ -23,11 +23,6 @@ export const RaceFormPage = observer(function RaceFormPage({ route }: PageProps<
   const { draft, errors } = form;
   const { units } = stores.settings;
   useClosesWhenGone(form.state === 'done', null);
-  const fieldOf = (name: 'distance' | 'name' | 'goal') => ({
-    value: draft[name],
-    error: errors[name],
-    onChangeText: (text: string) => form.change({ [name]: text }),
-  });
   return (
     <Screen bare="bottom">
       <Card>
@@ -36,19 +31,19 @@ export const RaceFormPage = observer(function RaceFormPage({ route }: PageProps<
           <DatePicker label={t('Race day')} day={draft.day} onChange={(day) => form.change({ day })} />
         </Row>
         {errors.day && <Status tone="error">{formatProblem(errors.day)}</Status>}
-        <Field label={t('Distance in {units}', { units })} inputMode="decimal" {...fieldOf('distance')} />
+        <Field label={t('Distance in {units}', { units })} inputMode="decimal" {...form.fieldOf('distance')} />
         <Chips
           label={t('Distance')}
           options={form.usualDistances.map(({ distance, text }) => ({ value: text, label: distanceTitle(distance) }))}
           value={draft.distance}
           onChange={(distance) => form.change({ distance })}
         />
-        <Field label={t('Name')} placeholder={t('Optional')} autoCapitalize="words" {...fieldOf('name')} />
+        <Field label={t('Name')} placeholder={t('Optional')} autoCapitalize="words" {...form.fieldOf('name')} />
         <Field
           label={t('Goal time')}
           placeholder={t('Optional, such as 1:45:00')}
           keyboardType="numbers-and-punctuation"
-          {...fieldOf('goal')}
+          {...form.fieldOf('goal')}
         />
       </Card>
       {form.failure !== null && <Status tone="error">{formatProblem(form.failure)}</Status>}

@@ -17,19 +17,13 @@ import { DiscardQuestion } from '../parts/DiscardQuestion';
 const RunForm = observer(function RunForm({ form }: { form: RunFormStore }) {
   const { units } = useStores().settings;
   const stack = useStack();
-  const { draft, errors, offers } = form;
+  const { draft, offers } = form;
   const figure = (
     name: 'distance' | 'duration' | 'officialDistance' | 'officialTime',
     label: string,
     isTime = false,
   ) => (
-    <Field
-      label={label}
-      keyboardType={isTime ? 'numbers-and-punctuation' : 'decimal-pad'}
-      value={draft[name]}
-      error={errors[name]}
-      onChangeText={(text) => form.change({ [name]: text })}
-    />
+    <Field label={label} keyboardType={isTime ? 'numbers-and-punctuation' : 'decimal-pad'} {...form.fieldOf(name)} />
   );
   // The trim changes the figures that this form shows, so it takes the form's place.
   async function trim() {
@@ -39,21 +33,8 @@ const RunForm = observer(function RunForm({ form }: { form: RunFormStore }) {
   return (
     <Screen bare="bottom">
       <Card>
-        <Field
-          label={t('Name')}
-          placeholder={t('Optional')}
-          value={draft.name}
-          error={errors.name}
-          onChangeText={(name) => form.change({ name })}
-        />
-        <Field
-          label={t('Note')}
-          placeholder={t('Optional')}
-          multiline
-          value={draft.note}
-          error={errors.note}
-          onChangeText={(note) => form.change({ note })}
-        />
+        <Field label={t('Name')} placeholder={t('Optional')} {...form.fieldOf('name')} />
+        <Field label={t('Note')} placeholder={t('Optional')} multiline {...form.fieldOf('note')} />
         <Toggle label={t('This was a race')} isOn={draft.isRace} onChange={(isRace) => form.change({ isRace })} />
         {draft.isRace && figure('officialDistance', t('Official distance in {units}', { units }))}
         {draft.isRace && figure('officialTime', t('Official time'), true)}

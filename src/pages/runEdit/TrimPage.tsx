@@ -23,13 +23,7 @@ const TrimForm = observer(function TrimForm({ trim }: { trim: TrimStore }) {
   const { units } = settings;
   const { profile, outline, seconds, left } = trim;
   const field = (end: TrimEnd, label: string) => (
-    <Field
-      label={label}
-      keyboardType="numbers-and-punctuation"
-      value={trim.draft[end]}
-      error={trim.errors[end]}
-      onChangeText={(text) => trim.change({ [end]: text })}
-    />
+    <Field label={label} keyboardType="numbers-and-punctuation" {...trim.fieldOf(end)} />
   );
   return (
     <Screen bare="bottom">

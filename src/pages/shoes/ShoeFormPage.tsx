@@ -26,15 +26,10 @@ export const ShoeFormPage = observer(function ShoeFormPage({ route }: PageProps<
   useClosesWhenGone(form.state === 'done', null);
   const describe = (moves: readonly ShoeMove[]) =>
     sentences(...moves.map((move) => formatMove(move, shoe?.id ?? null, stores.entries.shoes)));
-  const fieldOf = (name: 'name' | 'limit' | 'starting') => ({
-    value: draft[name],
-    error: errors[name],
-    onChangeText: (text: string) => form.change({ [name]: text }),
-  });
   return (
     <Screen bare="bottom">
       <Card>
-        <Field label={t('Name')} autoCapitalize="words" {...fieldOf('name')} />
+        <Field label={t('Name')} autoCapitalize="words" {...form.fieldOf('name')} />
         <Row $spread $wrap>
           <Text variant="callout">{t('Start date')}</Text>
           <DatePicker label={t('Start date')} day={draft.startDay} onChange={(startDay) => form.change({ startDay })} />
@@ -44,13 +39,13 @@ export const ShoeFormPage = observer(function ShoeFormPage({ route }: PageProps<
           label={t('Limit in {units}', { units })}
           placeholder={t('Optional')}
           inputMode="decimal"
-          {...fieldOf('limit')}
+          {...form.fieldOf('limit')}
         />
         <Field
           label={t('Starting distance in {units}', { units })}
           placeholder={t('Optional')}
           inputMode="decimal"
-          {...fieldOf('starting')}
+          {...form.fieldOf('starting')}
         />
         {!shoe?.retiredDay && (
           <Toggle

@@ -7,15 +7,8 @@ import type { BestDistance } from '../../interfaces/summary';
 import { addDays, dayNumberOf } from '../../modules/basics/calendar/days';
 import { isHalfOrMarathon } from '../../modules/manyRuns/comparing/counterpart';
 import { buildUpOf, raceProgressOf } from '../../modules/manyRuns/race/buildUp';
-import {
-  earlierRaces,
-  estimateFor,
-  isResting,
-  raceResultOf,
-  raceRunOf,
-  RESULT_DAYS,
-} from '../../modules/manyRuns/race/raceRuns';
-import { bestDistanceNear } from '../../modules/oneRun/corrections/official';
+import { earlierRaces, estimateFor, isResting, raceRunOf, RESULT_DAYS } from '../../modules/manyRuns/race/raceRuns';
+import { bestDistanceNear, raceResultOf } from '../../modules/oneRun/corrections/official';
 import type { BestsStore } from '../analysis/BestsStore';
 import type { RunsStore } from '../history/RunsStore';
 import type { SummaryStore } from '../history/SummaryStore';

@@ -29,6 +29,16 @@ export abstract class DraftForm<Draft extends object> {
     return this.state !== 'done' && !equals(this.draft, this.initial);
   }
 
+  /** What a text field needs to show and change one part of the draft. */
+  fieldOf<Name extends keyof Draft>(name: Name) {
+    const onChangeText = (text: Draft[Name]) => {
+      const fields: Partial<Draft> = {};
+      fields[name] = text;
+      this.change(fields);
+    };
+    return { value: this.draft[name], error: this.errors[name], onChangeText };
+  }
+
   change(fields: Partial<Draft>): void {
     this.draft = { ...this.draft, ...fields };
     this.errors = omit(Object.keys(fields) as (keyof Draft)[], this.errors) as Errors<Draft>;

@@ -4,8 +4,8 @@ import type { Performance, RaceEstimates, RaceTime } from '../../../interfaces/b
 import type { Day, Run, TimedDistance } from '../../../interfaces/run';
 import type { Summary } from '../../../interfaces/summary';
 import { addDays, addMonths, monthOf, sameDayIn } from '../../basics/calendar/days';
-import { METRES_PER_UNIT } from '../../format/units';
-import { officialOf } from '../../oneRun/corrections/official';
+import { METRES_PER_UNIT, secPerKmOf } from '../../format/units';
+import { officialOf, raceResultOf } from '../../oneRun/corrections/official';
 import { DISTANCES_M } from '../../oneRun/efforts/distances';
 import { WHOLE_RUN_TOLERANCE, wholeRunTime } from '../../oneRun/efforts/efforts';
 import { fairPaceOf } from '../../oneRun/hills/fairPace';
@@ -80,7 +80,7 @@ const tandaSec = (weeklyM: number, trainingSecPerKm: number) =>
 /** Time over distance of the runs that are not hilly, or without any, by their fair pace. */
 function trainingPaceOf(runs: readonly Run[], summaryOf: EstimateSources['summaryOf']): number | null {
   const flat = totalsOf(runs.filter((run) => !isHilly(run, climbOf(run, summaryOf(run)))));
-  if (flat.runs > 0) return (flat.durationSec * 1000) / flat.distanceM;
+  if (flat.runs > 0) return secPerKmOf(flat);
   const fair = runs.flatMap((run) => fairPaceOf(run, summaryOf(run)) ?? []);
   return fair.length > 0 ? mean(fair) : null;
 }
@@ -95,7 +95,7 @@ function marathonSec(from: TimedDistance, { eligible, visible, summaryOf, horizo
     Math.min(
       ...runsWithin(eligible, { from: day, to: today })
         .filter(({ distanceM }) => distanceM >= MARATHON_M.least && distanceM <= MARATHON_M.most)
-        .map((run) => (officialOf(run) ?? run).durationSec),
+        .map((run) => raceResultOf(run).durationSec),
     );
   const timesSec = [
     vickersSec(from, weeklyM),

@@ -1,5 +1,6 @@
 import type { Cloud, CloudDot } from '../../../interfaces/comparison';
 import type { Run } from '../../../interfaces/run';
+import { secPerKmOf } from '../../format/units';
 import { runsBefore } from './peers';
 
 /** Fewer make no picture. */
@@ -15,7 +16,7 @@ function unbeaten(dots: readonly CloudDot[]): CloudDot[] {
 
 /** One run among the others. Only those that may set a best draw the line of the fastest. */
 export function cloudOf(run: Run, paced: readonly Run[], maySetBest: (run: Run) => boolean): Cloud | null {
-  const dots = paced.map((each) => ({ run: each, paceSecPerKm: (each.durationSec * 1000) / each.distanceM }));
+  const dots = paced.map((each) => ({ run: each, paceSecPerKm: secPerKmOf(each) }));
   const own = dots.find((dot) => dot.run.id === run.id);
   if (!own || dots.length < MIN_DOTS) return null;
   const recent = new Set(runsBefore(run, paced));

@@ -3,6 +3,7 @@ import type { Duel, LikeRuns } from '../../../interfaces/comparison';
 import type { SessionSummary } from '../../../interfaces/laps';
 import type { KindsOf, Run, TimedDistance } from '../../../interfaces/run';
 import type { Summary } from '../../../interfaces/summary';
+import { secPerKmOf } from '../../format/units';
 import { officialOf } from '../../oneRun/corrections/official';
 import { DISTANCES_M } from '../../oneRun/efforts/distances';
 
@@ -21,7 +22,6 @@ export interface LikeSources {
 }
 
 const isNear = (value: number, target: number, share: number) => Math.abs(value - target) <= target * share;
-const secPerKmOf = ({ distanceM, durationSec }: TimedDistance) => (durationSec * 1000) / distanceM;
 
 export const isSameDistance = (distanceM: number, targetM: number): boolean =>
   isNear(distanceM, targetM, SAME_DISTANCE);

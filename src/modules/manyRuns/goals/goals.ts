@@ -4,14 +4,12 @@ import type { GoalUnit } from '../../../interfaces/entries';
 import type { GoalProgress, YearOutlook } from '../../../interfaces/goals';
 import type { Run } from '../../../interfaces/run';
 import { addDays, dayNumberOf } from '../../basics/calendar/days';
-import { periodOf, usualBefore } from '../volume/periods';
+import { periodOf, USUAL_WEEKS, usualBefore } from '../volume/periods';
 import { lastComparedDay, runsWithin, totalsOf } from '../volume/totals';
 import { recentWeeklyM } from '../volume/weeklyMean';
 
 /** Less is shown as nothing, in either unit. */
 const REACHED_WITHIN_M = 9;
-
-const USUAL_WEEKS = 4;
 
 /** What a goal lacks. Zero once it is reached. */
 export const shortOf = (goalM: number, doneM: number): number => (goalM - doneM < REACHED_WITHIN_M ? 0 : goalM - doneM);

@@ -1,4 +1,4 @@
-import { range } from 'ramda';
+import { mean, range } from 'ramda';
 import type { Horizon } from '../../../interfaces/analysis';
 import type { BuildUp, BuildUpWeek, RaceProgress } from '../../../interfaces/race';
 import type { Day, Run } from '../../../interfaces/run';
@@ -34,7 +34,7 @@ export function buildUpOf(raceDay: Day, asOf: number, history: History): BuildUp
   const soFar = { from: weeks[0].from, to: dayOfNumber(Math.min(asOf, dayNumberOf(raceDay) - 1)) };
   return {
     weeks,
-    weeklyM: lately.length > 0 ? lately.reduce((totalM, week) => totalM + week.distanceM, 0) / lately.length : null,
+    weeklyM: lately.length > 0 ? mean(lately.map((week) => week.distanceM)) : null,
     longest: longestOf(runsWithin(visible, soFar).filter((run) => !history.isDoubtful(run))),
   };
 }

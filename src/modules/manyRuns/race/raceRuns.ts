@@ -3,7 +3,7 @@ import type { RaceEstimates } from '../../../interfaces/bests';
 import type { Race, RaceEstimate } from '../../../interfaces/race';
 import type { Day, Run } from '../../../interfaces/run';
 import { addDays } from '../../basics/calendar/days';
-import { officialOf } from '../../oneRun/corrections/official';
+import { raceResultOf } from '../../oneRun/corrections/official';
 import { DISTANCES_M } from '../../oneRun/efforts/distances';
 import { equivalentSec } from '../../oneRun/workout/pace';
 import { isSameDistance } from '../comparing/counterpart';
@@ -17,7 +17,6 @@ export const RESULT_DAYS = 7;
 
 const isHalfOrMore = (distanceM: number) =>
   distanceM >= DISTANCES_M.half || isSameDistance(distanceM, DISTANCES_M.half);
-export const raceResultOf = (run: Run) => officialOf(run) ?? run;
 
 /** The run of that day that is nearest to its distance. */
 export function raceRunOf({ day, distanceM }: Race, runs: readonly Run[]): Run | null {

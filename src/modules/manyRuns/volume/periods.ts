@@ -70,7 +70,7 @@ export function periodOf(runs: readonly Run[], unit: PeriodUnit, horizon: Horizo
 }
 
 /** A week is held against the mean of this many. */
-const USUAL_WEEKS = 4;
+export const USUAL_WEEKS = 4;
 
 /** The mean of the four weeks before a week, else the month or year before. Null where that is not whole. */
 export function usualBefore(runs: readonly Run[], from: Day, unit: PeriodUnit, horizon: Horizon): number | null {

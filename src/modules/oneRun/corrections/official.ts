@@ -18,3 +18,6 @@ export function officialOf({ correction }: Run): (TimedDistance & { readonly dis
     durationSec: correction.officialSec,
   };
 }
+
+/** The official result where there is one, and else the run's own. */
+export const raceResultOf = (run: Run): TimedDistance => officialOf(run) ?? run;

@@ -1,4 +1,5 @@
 import type { NoPaceReason, TimedDistance } from '../../../interfaces/run';
+import { secPerKmOf } from '../../format/units';
 import { MAX_SPEED_M_PER_SEC } from './limits';
 
 const RIEGEL_EXPONENT = 1.06;
@@ -19,8 +20,7 @@ export function whyNoPace(run: TimedDistance): NoPaceReason | null {
 export const hasPace = (run: TimedDistance): boolean => !isTooFast(run) && !isLeftRunning(run);
 
 /** Null for a typing error, and for a workout that was left running. */
-export const paceSecPerKm = (run: TimedDistance): number | null =>
-  hasPace(run) ? (run.durationSec * 1000) / run.distanceM : null;
+export const paceSecPerKm = (run: TimedDistance): number | null => (hasPace(run) ? secPerKmOf(run) : null);
 
 /** Jumps make up over a tenth of the run's distance, so its pace is compared with no other. */
 export const isInflated = ({ distanceM }: TimedDistance, lostM: number): boolean => lostM > distanceM / 10;
