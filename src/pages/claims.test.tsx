@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'ramda';
 import {
   along,
+  dailyRuns,
   DAY,
   daysAgo,
   even,
@@ -295,4 +296,14 @@ test('Back retraces each screen, also when one run was opened twice', async () =
     await press('Back');
     expect(await screen.findByRole('heading', { name: heading })).toBeOnTheScreen();
   }
+});
+
+test('a locked build-up’s longest run is not called the longest of the latest 20, which its race is', async () => {
+  const { press } = await openApp(
+    newPhone(dailyRuns(25, (age) => (age === 0 ? { distanceM: 21_100, durationSec: 6600 } : {}))),
+  );
+  await press(/^Wed 24 Jun/);
+  await press('Build-up');
+  for (const name of ['Longest run, 5.0 km', /^Analysing latest 20/]) expect(button(name)).toBeOnTheScreen();
+  lacks(/Longest of your latest/);
 });

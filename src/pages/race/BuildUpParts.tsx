@@ -34,15 +34,15 @@ export const LongestRow = observer(function LongestRow({
   buildUp: BuildUp;
   earlier?: Run | null;
 }) {
-  const { settings, runs } = useStores();
+  const { settings } = useStores();
   const openRun = useOpenRun();
-  const { longest, weeks } = buildUp;
+  const { longest } = buildUp;
   if (!longest) return null;
   const lengthOf = (run: Run) => formatDistance(run.distanceM, settings.units, 1);
   return (
     <Rows>
       <ListRow
-        title={weeks[0].partial ? t('Longest of your latest {latest}', { latest: runs.freeRuns }) : t('Longest run')}
+        title={t('Longest run')}
         note={earlier ? t('{distance} by this stage last time', { distance: lengthOf(earlier) }) : undefined}
         values={[lengthOf(longest)]}
         onPress={() => openRun(longest)}
