@@ -14,7 +14,7 @@ import { conventions, followPhone, type PhoneLocale } from './src/modules/format
 import { RUNS_DATABASE } from './src/modules/storage/cache/format';
 import {
   createCacheFile,
-  createKeptFile,
+  createBackedUpFile,
   type DatabaseFolder,
   type SqliteLibrary,
 } from './src/modules/storage/database/expoSqliteAdapter';
@@ -51,7 +51,7 @@ export function createStores(libraries: Libraries): RootStore {
   return new RootStore({
     health: createHealthKitAdapter(libraries.healthKit, clock),
     runsSql: createCacheFile(sqlite, RUNS_DATABASE, cacheDirectory),
-    entriesSql: createKeptFile(sqlite, ENTRIES_DATABASE, libraries.databaseFolder, clock),
+    entriesSql: createBackedUpFile(sqlite, ENTRIES_DATABASE, libraries.databaseFolder, clock),
     settings: createSettingsStorage(libraries.storage, unitsOfLocale(libraries.locale)),
     remembered: createRememberedRuns(libraries.storage),
     purchases: new ExpoIapAdapter(libraries.iap, config.expo.extra.unlockProductId),

@@ -48,7 +48,7 @@ export type NoBestReason =
   'pending' | 'leftOut' | 'doubtful' | 'noSamples' | 'noRun' | 'locked' | 'notInLatest' | 'notRun';
 
 /** One distance of the bests. */
-export interface BestStanding {
+export interface BestRow {
   readonly distance: BestDistance;
   readonly best: Effort | NoBestReason;
   /** Beside a best from a treadmill. */

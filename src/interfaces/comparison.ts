@@ -44,7 +44,7 @@ export interface PeerComparison {
   /** Null where either side lacks heart rate. */
   readonly higherBpm: number | null;
   /** Set where the heart rate accounts for the pace. */
-  readonly effort: 'easy' | 'hard' | null;
+  readonly intensity: 'easy' | 'hard' | null;
   readonly isGradeAdjusted: boolean;
 }
 

@@ -3,7 +3,7 @@ import type { HealthPort } from './health';
 import type { NotificationsPort } from './notifications';
 import type { PurchasesPort } from './purchases';
 import type { SettingsPort } from './settings';
-import type { KeptSqlPort, SqlPort } from './sql';
+import type { BackedUpSqlPort, SqlPort } from './sql';
 
 export interface Clock {
   nowMs(): number;
@@ -39,7 +39,7 @@ export interface SystemPort {
 export interface Ports {
   readonly health: HealthPort;
   readonly runsSql: SqlPort;
-  readonly entriesSql: KeptSqlPort;
+  readonly entriesSql: BackedUpSqlPort;
   readonly settings: SettingsPort;
   readonly remembered: RememberedRunsPort;
   readonly purchases: PurchasesPort;

@@ -9,10 +9,10 @@ export interface Shape {
 }
 
 /** A route's number, merged and deleted ones too, with the recordings that can give it its shape. */
-export interface Ground {
+export interface RouteOrigin {
   readonly entry: RouteEntry;
   /** The route that it has become: itself, or the one that it was merged into. */
-  readonly standing: RouteEntry;
+  readonly survivor: RouteEntry;
   /** The best first. */
   readonly givers: readonly Run[];
 }
@@ -24,7 +24,7 @@ export type ShapeState =
   | { readonly state: 'gone' };
 
 export type NoRankReason =
-  'leftOut' | 'doubtful' | 'indoor' | 'noPace' | 'jumps' | 'notRun' | 'otherLength' | 'noGround';
+  'leftOut' | 'doubtful' | 'indoor' | 'noPace' | 'jumps' | 'notRun' | 'otherLength' | 'noLength';
 
 /** Ground that is run again and again, as far as the visible runs show it. */
 export interface Route {

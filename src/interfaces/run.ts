@@ -103,10 +103,10 @@ export type RunKind = 'race' | 'intervals' | 'hilly' | 'treadmill';
 export type KindsOf = (run: Run) => readonly RunKind[];
 
 /** What a comparison of paces leaves out. */
-export type SetAside = RunKind | 'outdoor';
+export type UnlikeKind = RunKind | 'outdoor';
 
 /** The runs whose paces are compared with one another. */
 export interface Likeness {
   readonly isAlike: (run: Run) => boolean;
-  readonly setAside: readonly SetAside[];
+  readonly unlikeKinds: readonly UnlikeKind[];
 }

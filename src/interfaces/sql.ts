@@ -15,7 +15,7 @@ export interface SqlPort {
 }
 
 /** A file that is set aside when it is damaged, and never deleted. */
-export interface KeptSqlPort extends SqlPort {
+export interface BackedUpSqlPort extends SqlPort {
   /** The one that was last set aside. Null without one. */
   openSetAside(): Promise<SqlConnection | null>;
 }

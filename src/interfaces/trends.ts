@@ -1,5 +1,5 @@
 import type { Absence } from './coverage';
-import type { Day, Run, SetAside } from './run';
+import type { Day, Run, UnlikeKind } from './run';
 
 export type TrendRange = '3months' | 'year' | 'all';
 
@@ -35,7 +35,7 @@ export interface Trend {
   readonly points: readonly TrendPoint[];
   /** Those that the line, the axis and the verdict leave out, and what they are. */
   readonly aside: ReadonlySet<TrendPoint>;
-  readonly setAside: readonly SetAside[];
+  readonly unlikeKinds: readonly UnlikeKind[];
   /** The line through the points, in a piece for each stretch without a long gap. */
   readonly lines: readonly (readonly TimeValue[])[];
   readonly median: number;

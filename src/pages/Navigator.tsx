@@ -19,18 +19,18 @@ import { Boundary } from './parts/Boundary';
 import { NoticeKeeper, PassingNotice } from './parts/PassingNotice';
 import { PrivacyPage } from './privacy/PrivacyPage';
 import { BuildUpPage } from './race/BuildUpPage';
-import { RaceFormPage } from './race/RaceFormPage';
+import { EditRacePage } from './race/EditRacePage';
 import { ReviewPage } from './review/ReviewPage';
 import { AssignRoutePage } from './routes/AssignRoutePage';
 import { EditRoutePage } from './routes/EditRoutePage';
 import { MergeRoutePage } from './routes/MergeRoutePage';
 import { RouteDetailPage } from './routes/RouteDetailPage';
 import { RunDetailPage } from './runDetail/RunDetailPage';
-import { RunFormPage } from './runEdit/RunFormPage';
+import { EditRunPage } from './runEdit/EditRunPage';
 import { TrimPage } from './runEdit/TrimPage';
 import { RunListPage } from './runList/RunListPage';
 import { SettingsPage } from './settings/SettingsPage';
-import { ShoeFormPage } from './shoes/ShoeFormPage';
+import { EditShoePage } from './shoes/EditShoePage';
 import { Tabs } from './Tabs';
 import { UnlockPage } from './unlock/UnlockPage';
 
@@ -88,7 +88,7 @@ export function Navigator({ isDark }: { isDark: boolean }) {
           component={RunDetailPage}
           options={{ title: '', headerTitleStyle: type.callout }}
         />
-        <Stack.Screen name="RunForm" component={RunFormPage} options={{ title: t('Edit run') }} />
+        <Stack.Screen name="EditRun" component={EditRunPage} options={{ title: t('Edit run') }} />
         <Stack.Screen name="Trim" component={TrimPage} options={{ title: t('Trim') }} />
         <Stack.Screen
           name="Distance"
@@ -100,11 +100,11 @@ export function Navigator({ isDark }: { isDark: boolean }) {
         <Stack.Screen name="AssignRoute" component={AssignRoutePage} options={{ title: t('Assign to route') }} />
         <Stack.Screen name="MergeRoute" component={MergeRoutePage} options={{ title: t('Merge with') }} />
         <Stack.Screen
-          name="ShoeForm"
-          component={ShoeFormPage}
+          name="EditShoe"
+          component={EditShoePage}
           options={({ route }) => ({ title: route.params ? t('Shoe') : t('New shoe') })}
         />
-        <Stack.Screen name="RaceForm" component={RaceFormPage} options={{ title: t('Next race') }} />
+        <Stack.Screen name="EditRace" component={EditRacePage} options={{ title: t('Next race') }} />
         <Stack.Screen name="BuildUp" component={BuildUpPage} options={{ title: t('Build-up') }} />
         <Stack.Screen name="Review" component={ReviewPage} options={{ title: t('Year in review') }} />
         <Stack.Screen name="Settings" component={SettingsPage} options={{ title: t('Settings') }} />

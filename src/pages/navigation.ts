@@ -20,15 +20,15 @@ export type StackScreens = {
   Tabs: undefined;
   RunList: { title: string; scope: RunScope } | undefined;
   RunDetail: { runId: string };
-  RunForm: { runId: string };
+  EditRun: { runId: string };
   Trim: { runId: string };
   Distance: { distance: BestDistance };
   RouteDetail: { number: number };
   EditRoute: { number: number };
   AssignRoute: { runId: string };
   MergeRoute: { number: number };
-  ShoeForm: { shoeId: number } | undefined;
-  RaceForm: { isNew: true } | undefined;
+  EditShoe: { shoeId: number } | undefined;
+  EditRace: { isNew: true } | undefined;
   BuildUp: { runId: string };
   Review: { year: number };
   Settings: undefined;

@@ -12,6 +12,10 @@ import { FitnessStore } from './analysis/FitnessStore';
 import { ReviewStore } from './analysis/ReviewStore';
 import { TakeawaysStore } from './analysis/TakeawaysStore';
 import { ZonesStore } from './analysis/ZonesStore';
+import { RaceDraftStore } from './drafts/RaceDraftStore';
+import { RunDraftStore } from './drafts/RunDraftStore';
+import { ShoeDraftStore } from './drafts/ShoeDraftStore';
+import { TrimStore } from './drafts/TrimStore';
 import { CorrectionsStore } from './entries/CorrectionsStore';
 import { EntriesStore } from './entries/EntriesStore';
 import { GoalsStore } from './entries/GoalsStore';
@@ -19,10 +23,6 @@ import { LabelsStore } from './entries/LabelsStore';
 import { RaceStore } from './entries/RaceStore';
 import { RoutesStore } from './entries/RoutesStore';
 import { ShoesStore } from './entries/ShoesStore';
-import { RaceFormStore } from './forms/RaceFormStore';
-import { RunFormStore } from './forms/RunFormStore';
-import { ShoeFormStore } from './forms/ShoeFormStore';
-import { TrimStore } from './forms/TrimStore';
 import { CoverageStore } from './history/CoverageStore';
 import { DailyStore } from './history/DailyStore';
 import { RunsStore } from './history/RunsStore';
@@ -34,7 +34,7 @@ import { NotificationsStore } from './phone/NotificationsStore';
 import { SettingsStore } from './phone/SettingsStore';
 import { UnlockStore } from './phone/UnlockStore';
 import { Pipeline } from './pipeline/Pipeline';
-import { FormStore } from './screens/FormStore';
+import { FormTabStore } from './screens/FormTabStore';
 import { HabitsStore } from './screens/HabitsStore';
 import { OverviewStore } from './screens/OverviewStore';
 import { PaceHeartStore } from './screens/PaceHeartStore';
@@ -59,7 +59,7 @@ export class RootStore {
   readonly overview: OverviewStore;
   readonly takeaways: TakeawaysStore;
   readonly paceHeart: PaceHeartStore;
-  readonly form: FormStore;
+  readonly form: FormTabStore;
   readonly bests: BestsStore;
   readonly routes: RoutesStore;
   readonly comparisons: ComparisonsStore;
@@ -127,7 +127,7 @@ export class RootStore {
       zones,
       takeaways: this.takeaways,
     });
-    this.form = new FormStore({ coverage, settings, runs, summaries, daily });
+    this.form = new FormTabStore({ coverage, settings, runs, summaries, daily });
     this.review = new ReviewStore({ runs, summaries, coverage, bests, routes, fitness });
     this.habits = new HabitsStore(runs);
     this.shoes = new ShoesStore({ settings, runs, entries });
@@ -184,20 +184,20 @@ export class RootStore {
     return new RunListStore(this, scope);
   }
 
-  editRun(run: Run): RunFormStore {
-    return new RunFormStore(this, run);
+  editRun(run: Run): RunDraftStore {
+    return new RunDraftStore(this, run);
   }
 
   async trimRun(run: Run): Promise<TrimStore> {
     return new TrimStore(this.corrections, run, await this.pipeline.storedDetail(run));
   }
 
-  editRace(isNew = false): RaceFormStore {
-    return new RaceFormStore(this, isNew ? null : this.race.next);
+  editRace(isNew = false): RaceDraftStore {
+    return new RaceDraftStore(this, isNew ? null : this.race.next);
   }
 
-  editShoe(shoeId?: number): ShoeFormStore {
-    return new ShoeFormStore(this.shoes, this.shoes.find(shoeId));
+  editShoe(shoeId?: number): ShoeDraftStore {
+    return new ShoeDraftStore(this.shoes, this.shoes.find(shoeId));
   }
 
   private refresh(): Promise<void> {

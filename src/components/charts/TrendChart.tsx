@@ -4,7 +4,7 @@ import type { Run } from '../../interfaces/run';
 import type { Units } from '../../interfaces/settings';
 import type { Metric, Trend } from '../../interfaces/trends';
 import { formatDate, formatDay, formatStart } from '../../modules/format/dates';
-import { formatSetAside } from '../../modules/format/kinds';
+import { formatUnlikeKinds } from '../../modules/format/kinds';
 import { formatDistance, formatRuns, measureText } from '../../modules/format/measures';
 import { METRICS } from '../../modules/format/metrics';
 import { dotted, t } from '../../modules/format/words';
@@ -76,8 +76,8 @@ export function TrendChart({ metric, trend, units, uses24Hours, onOpenRun }: Pro
         <TrendPlot trend={trend} scale={scale} tone={tone} />
         <Marker {...scale.place(points[index])} tone={tone} />
       </Canvas>
-      {trend.setAside.length > 0 && (
-        <AsideNote>{t('Grey dots don’t count: {kinds}.', { kinds: formatSetAside(trend.setAside) })}</AsideNote>
+      {trend.unlikeKinds.length > 0 && (
+        <AsideNote>{t('Grey dots don’t count: {kinds}.', { kinds: formatUnlikeKinds(trend.unlikeKinds) })}</AsideNote>
       )}
       <Readout title={when} note={dotted(...notes)} value={textOf(value)} onPress={run && (() => onOpenRun(run))} />
     </Column>

@@ -15,12 +15,12 @@ export function TrimmedOutline({ outline, fromMs, toMs }: { outline: Outline; fr
   const box = useWidth();
   const lines = useMemo(() => placeOutline(outline, box.width, HEIGHT), [outline, box.width]);
   const whole = useMemo(() => lines.map(linePath).join(''), [lines]);
-  const kept = lines.map((line) => linePath(line.filter(({ movingMs }) => movingMs >= fromMs && movingMs <= toMs)));
+  const left = lines.map((line) => linePath(line.filter(({ movingMs }) => movingMs >= fromMs && movingMs <= toMs)));
   return (
     <Canvas summary={t('Outline of what is kept')} box={box} height={HEIGHT}>
       <Svg width={box.width} height={HEIGHT}>
         <Path d={whole} stroke={colors.muted} strokeWidth={2} {...ROUND_LINE} />
-        <Path d={kept.join('')} stroke={colors.pace} strokeWidth={4} {...ROUND_LINE} />
+        <Path d={left.join('')} stroke={colors.pace} strokeWidth={4} {...ROUND_LINE} />
       </Svg>
     </Canvas>
   );

@@ -96,7 +96,7 @@ export function duelVerdict(run: Run, duel: Duel, aheadSec: number | null, units
 }
 
 export function peerVerdict(
-  { gainSecPerKm, higherBpm, effort, isGradeAdjusted }: PeerComparison,
+  { gainSecPerKm, higherBpm, intensity, isGradeAdjusted }: PeerComparison,
   units: Units,
 ): Answer {
   const [speed, gap] = [speedOf(gainSecPerKm, units), formatPaceGap(gainSecPerKm, units)];
@@ -106,12 +106,12 @@ export function peerVerdict(
     { speed, gap },
   );
   const hills = isGradeAdjusted && t('That allows for hills.');
-  if (effort !== null)
+  if (intensity !== null)
     return {
-      headline: effort === 'easy' ? t('An easy run') : t('A hard run'),
+      headline: intensity === 'easy' ? t('An easy run') : t('A hard run'),
       line: sentences(
         t('{effort, select, easy {{pace}, at {bpm} bpm lower.} other {{pace}, at {bpm} bpm higher.}}', {
-          effort,
+          effort: intensity,
           pace,
           bpm,
         }),
@@ -129,12 +129,12 @@ export function peerVerdict(
 
 /** The verdict in one line. */
 export function formatPeerLine(peers: PeerComparison, units: Units): string {
-  const { effort, higherBpm } = peers;
-  if (effort === null) return peerVerdict(peers, units).headline;
+  const { intensity, higherBpm } = peers;
+  if (intensity === null) return peerVerdict(peers, units).headline;
   return t(
     '{effort, select, easy {An easy run, {bpm} bpm below your usual} other {A hard run, {bpm} bpm above your usual}}',
     {
-      effort,
+      effort: intensity,
       bpm: Math.round(Math.abs(higherBpm ?? 0)),
     },
   );

@@ -1,4 +1,4 @@
-import type { RunKind, SetAside } from '../../interfaces/run';
+import type { RunKind, UnlikeKind } from '../../interfaces/run';
 import { formatList, t } from './words';
 
 export const kindMark = (kind: RunKind): string =>
@@ -6,7 +6,7 @@ export const kindMark = (kind: RunKind): string =>
 
 export const kindFilter = (kind: RunKind): string => (kind === 'race' ? t('Races') : kindMark(kind));
 
-export function formatSetAside(setAside: readonly SetAside[]): string {
+export function formatUnlikeKinds(unlikeKinds: readonly UnlikeKind[]): string {
   const names = {
     race: t('races'),
     intervals: t('intervals'),
@@ -14,7 +14,7 @@ export function formatSetAside(setAside: readonly SetAside[]): string {
     treadmill: t('treadmill runs'),
     outdoor: t('outdoor runs'),
   };
-  return formatList(setAside.map((kind) => names[kind]));
+  return formatList(unlikeKinds.map((kind) => names[kind]));
 }
 
 export const formatTemperature = (temperatureC: number, usesFahrenheit: boolean): string =>

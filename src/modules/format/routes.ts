@@ -18,7 +18,7 @@ const formatNoRank = (reason: NoRankReason) =>
     jumps: t('No rank: its distance jumps'),
     notRun: t('No rank: faster than anyone can run'),
     otherLength: t('No rank: a different length'),
-    noGround: t('No rank: the route’s first runs are gone'),
+    noLength: t('No rank: the route’s first runs are gone'),
   })[reason];
 
 /** Beyond this, a best time would not be one over the route's length. */

@@ -5,7 +5,7 @@ import { Card } from '../../components/layout/Card';
 import { Column, Fill, Row } from '../../components/layout/flex';
 import { Fold } from '../../components/layout/Fold';
 import { Rows } from '../../components/layout/Rows';
-import type { BestStanding } from '../../interfaces/bests';
+import type { BestRow } from '../../interfaces/bests';
 import type { Run } from '../../interfaces/run';
 import {
   distanceTitle,
@@ -28,11 +28,7 @@ const method = () =>
     'Your fastest stretch of each distance, anywhere in a run. The clock runs through stops, and GPS jumps don’t count.',
   );
 
-const BestRow = observer(function BestRow({
-  standing: { distance, best, outdoor, untimed },
-}: {
-  standing: BestStanding;
-}) {
+const BestItem = observer(function BestItem({ row: { distance, best, outdoor, untimed } }: { row: BestRow }) {
   const {
     settings: { units },
     coverage,
@@ -118,8 +114,8 @@ export const BestsCard = observer(function BestsCard() {
   return (
     <Card title={soFar(t('Bests'), coverage.whole)} line={formatSharedSource(bests.held)} info={method()}>
       <Rows>
-        {bests.standings.map((standing) => (
-          <BestRow key={standing.distance} standing={standing} />
+        {bests.rows.map((row) => (
+          <BestItem key={row.distance} row={row} />
         ))}
       </Rows>
       <LeftOut />

@@ -22,7 +22,7 @@ export const DistancePage = observer(function DistancePage({ route }: PageProps<
   const top = bests.topOf(distance);
   const progression = bests.progressionOf(distance);
   if (!progression) {
-    const best = bests.standings.find((standing) => standing.distance === distance)?.best;
+    const best = bests.rows.find((row) => row.distance === distance)?.best;
     return (
       <Screen bare="bottom">
         <LimitBanner />

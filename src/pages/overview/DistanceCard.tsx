@@ -39,7 +39,7 @@ export const DistanceCard = observer(function DistanceCard() {
           <TextButton
             variant="callout"
             label={t('Set your next race')}
-            onPress={() => stack.navigate('RaceForm', { isNew: true })}
+            onPress={() => stack.navigate('EditRace', { isNew: true })}
           />
         </CardFoot>
       )}

@@ -13,7 +13,7 @@ import { distanceText } from '../../modules/format/typedDistance';
 import { t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 
-const GoalForm = observer(function GoalForm({ unit, onClose }: { unit: GoalUnit; onClose: () => void }) {
+const GoalFields = observer(function GoalFields({ unit, onClose }: { unit: GoalUnit; onClose: () => void }) {
   const { goals, settings, notices } = useStores();
   const goalM = goals.distanceOf(unit);
 
@@ -51,7 +51,7 @@ export const PeriodGoal = observer(function PeriodGoal({ unit, line }: { unit: G
   const { goals, settings } = useStores();
   const { units } = settings;
   const [isEditing, setIsEditing] = useState(false);
-  if (isEditing) return <GoalForm unit={unit} onClose={() => setIsEditing(false)} />;
+  if (isEditing) return <GoalFields unit={unit} onClose={() => setIsEditing(false)} />;
   const progress = goals.progressOf(unit);
   const outlook = unit === 'year' && !progress?.leftM ? goals.yearOutlook : null;
   const lastWeekShortM = unit === 'week' ? goals.lastWeekShortM : null;

@@ -101,7 +101,7 @@ export const RaceCard = observer(function RaceCard() {
             variant="callout"
             label={formatShortDate(next.day)}
             hint={t('Edit race')}
-            onPress={() => stack.navigate('RaceForm')}
+            onPress={() => stack.navigate('EditRace')}
           />
         </Corner>
       }

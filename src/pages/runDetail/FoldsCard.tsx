@@ -22,7 +22,7 @@ export const FoldsCard = observer(function FoldsCard({ run, detail }: { run: Run
   const stack = useStack();
   const { profile, zones, session, laps, splitGroups, copies } = detail;
   const hasOwnTables = session !== null || (!splitGroups && laps.length > 0);
-  const hasRoutes = routes.grounds.length > 0;
+  const hasRoutes = routes.origins.length > 0;
   return (
     <Card>
       <Rows>

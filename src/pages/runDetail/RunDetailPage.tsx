@@ -33,7 +33,7 @@ export const RunDetailPage = observer(function RunDetailPage({ route, navigation
 
   const title = run ? formatDay(run.day) : '';
   useLayoutEffect(() => {
-    const edit = () => navigation.navigate('RunForm', { runId });
+    const edit = () => navigation.navigate('EditRun', { runId });
     navigation.setOptions({ title, headerRight: () => <HeaderButton label={t('Edit')} onPress={edit} /> });
   }, [navigation, title, runId]);
 

@@ -13,12 +13,12 @@ import { Status } from '../../components/text/messages';
 import { distanceMeasure, formatClock, paceText } from '../../modules/format/measures';
 import { formatProblem } from '../../modules/format/problems';
 import { dotted, t } from '../../modules/format/words';
-import type { TrimEnd, TrimStore } from '../../stores/forms/TrimStore';
+import type { TrimEnd, TrimStore } from '../../stores/drafts/TrimStore';
 import { useStores } from '../../stores/useStores';
 import { useClosesWhenGone, type PageProps } from '../navigation';
 import { DiscardQuestion } from '../parts/DiscardQuestion';
 
-const TrimForm = observer(function TrimForm({ trim }: { trim: TrimStore }) {
+const TrimFields = observer(function TrimFields({ trim }: { trim: TrimStore }) {
   const { settings, runs } = useStores();
   const { units } = settings;
   const { profile, outline, seconds, left } = trim;
@@ -67,7 +67,7 @@ export const TrimPage = observer(function TrimPage({ route }: PageProps<'Trim'>)
     });
   }, [stores, run]);
   useClosesWhenGone(!run || (trim !== 'failed' && trim?.state === 'done'), null);
-  if (trim && trim !== 'failed') return <TrimForm trim={trim} />;
+  if (trim && trim !== 'failed') return <TrimFields trim={trim} />;
   return (
     <Screen bare="bottom">
       {trim ? (

@@ -49,7 +49,7 @@ const ShoeRow = observer(function ShoeRow({ wear }: { wear: ShoeWear }) {
       />
       {limitM !== null && <Meter share={distanceM / limitM} tone={isWornOut ? 'error' : 'distance'} />}
       <Row $spread $wrap>
-        <Touchable label={t('Edit {name}', { name })} onPress={() => stack.navigate('ShoeForm', { shoeId: id })}>
+        <Touchable label={t('Edit {name}', { name })} onPress={() => stack.navigate('EditShoe', { shoeId: id })}>
           <Text variant="callout" tone="accent">
             {t('Edit')}
           </Text>
@@ -93,7 +93,7 @@ export const ShoesCard = observer(function ShoesCard() {
           {() => rowsOf(retired)}
         </Fold>
       )}
-      <Button kind="tinted" label={t('Add shoe')} onPress={() => stack.navigate('ShoeForm')} />
+      <Button kind="tinted" label={t('Add shoe')} onPress={() => stack.navigate('EditShoe')} />
     </Card>
   );
 });

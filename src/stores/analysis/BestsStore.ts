@@ -1,6 +1,6 @@
 import { makeAutoObservable } from 'mobx';
 import type {
-  BestStanding,
+  BestRow,
   Effort,
   NewBest,
   RaceEstimates,
@@ -13,10 +13,10 @@ import type { Saving } from '../../interfaces/problems';
 import type { DayRange, Run } from '../../interfaces/run';
 import type { BestDistance } from '../../interfaces/summary';
 import type { Trend } from '../../interfaces/trends';
+import { bestRowsOf, outpaces, untimedRuns } from '../../modules/manyRuns/bests/bestRows';
 import { ESTIMATE_DAYS, firstEstimateDay, MIN_LONG_RUN_M, raceEstimates } from '../../modules/manyRuns/bests/estimates';
 import { newBestsAmong } from '../../modules/manyRuns/bests/newBests';
 import { effortsOfRun, fastestRuns, progression, rank, yearlyBests } from '../../modules/manyRuns/bests/rankings';
-import { outpaces, standingsOf, untimedRuns } from '../../modules/manyRuns/bests/standings';
 import { pointOfRun, recordTrend } from '../../modules/manyRuns/trends/trend';
 import { longestOf, runsWithin } from '../../modules/manyRuns/volume/totals';
 import { RECENT_WEEKS } from '../../modules/manyRuns/volume/weeklyMean';
@@ -25,7 +25,7 @@ import type { EntriesStore } from '../entries/EntriesStore';
 import { CoverageStore } from '../history/CoverageStore';
 import type { RunsStore } from '../history/RunsStore';
 import type { SummaryStore } from '../history/SummaryStore';
-import { kept } from '../kept';
+import { cached } from '../cached';
 
 const TOP = 10;
 
@@ -43,14 +43,14 @@ export class BestsStore {
 
   constructor(private readonly dependencies: Dependencies) {
     makeAutoObservable<this, 'dependencies' | 'withLeftOut' | 'untimed' | 'leaders'>(this, {
-      untimed: kept,
-      leaders: kept,
+      untimed: cached,
+      leaders: cached,
       distances: false,
       topCount: false,
       estimateRules: false,
       dependencies: false,
-      withLeftOut: kept,
-      rankings: kept,
+      withLeftOut: cached,
+      rankings: cached,
       newBestsWithin: false,
     });
   }
@@ -82,16 +82,16 @@ export class BestsStore {
     return [...this.leftOut, ...this.doubtful];
   }
 
-  get standings(): BestStanding[] {
+  get rows(): BestRow[] {
     const { visible, locked } = this.dependencies.runs;
     const { withLeftOut: allEfforts, rankings, leftOut, doubtful, untimed } = this;
     const { isSoFar } = this.dependencies.coverage.whole;
-    return standingsOf({ allEfforts, rankings, visible, locked, leftOut, doubtful, untimed, isSoFar });
+    return bestRowsOf({ allEfforts, rankings, visible, locked, leftOut, doubtful, untimed, isSoFar });
   }
 
   /** Those that have a medal. */
   get held(): Effort[] {
-    return this.standings.flatMap(({ best, untimed }) => (typeof best === 'string' || untimed ? [] : best));
+    return this.rows.flatMap(({ best, untimed }) => (typeof best === 'string' || untimed ? [] : best));
   }
 
   /** Of several from one run, the longest. */

@@ -10,7 +10,7 @@ import { RANGES, rangeStart } from '../../modules/manyRuns/trends/ranges';
 import { CoverageStore } from '../history/CoverageStore';
 import { RunsStore } from '../history/RunsStore';
 import { SummaryStore } from '../history/SummaryStore';
-import { keep, kept } from '../kept';
+import { cachedValue, cached } from '../cached';
 
 interface Dependencies {
   readonly runs: RunsStore;
@@ -26,11 +26,11 @@ export class FitnessStore {
     makeAutoObservable<this, 'dependencies' | 'byRange' | 'lastYear' | 'allYears'>(this, {
       dependencies: false,
       byRange: false,
-      lastYear: kept,
-      allYears: kept,
-      usualBpm: kept,
+      lastYear: cached,
+      allYears: cached,
+      usualBpm: cached,
     });
-    this.byRange = fromPairs(RANGES.map((range) => [range, keep(() => this.workOut(range))]));
+    this.byRange = fromPairs(RANGES.map((range) => [range, cachedValue(() => this.workOut(range))]));
   }
 
   get usualBpm(): number | null {

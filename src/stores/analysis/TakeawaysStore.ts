@@ -8,7 +8,7 @@ import { RaceStore } from '../entries/RaceStore';
 import { CoverageStore } from '../history/CoverageStore';
 import { RunsStore } from '../history/RunsStore';
 import { SummaryStore } from '../history/SummaryStore';
-import { kept } from '../kept';
+import { cached } from '../cached';
 import { BestsStore } from './BestsStore';
 import { FitnessStore } from './FitnessStore';
 
@@ -24,7 +24,7 @@ interface Dependencies {
 /** At most one on each subject, from the first source that the runner has. */
 export class TakeawaysStore {
   constructor(private readonly dependencies: Dependencies) {
-    makeObservable(this, { speed: kept, all: kept });
+    makeObservable(this, { speed: cached, all: cached });
   }
 
   get all(): Takeaway[] {

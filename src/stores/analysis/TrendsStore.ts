@@ -9,7 +9,7 @@ import { addTo } from '../../modules/basics/maths/addTo';
 import { rangeStart, shortestFilledRange } from '../../modules/manyRuns/trends/ranges';
 import { trendOf } from '../../modules/manyRuns/trends/trend';
 import { RunsStore } from '../history/RunsStore';
-import { keep } from '../kept';
+import { cachedValue } from '../cached';
 import { SettingsStore } from '../phone/SettingsStore';
 
 interface Dependencies {
@@ -38,9 +38,10 @@ export class TrendsStore<Name extends Metric> {
       series: false,
       trends: false,
     });
-    this.series = mapObjIndexed(keep, pointsOf);
+    this.series = mapObjIndexed(cachedValue, pointsOf);
     this.trends = mapObjIndexed(
-      (points, name) => keep(() => trendOf(points.get(), this.range, dependencies.runs.horizon, kindsOf[name as Name])),
+      (points, name) =>
+        cachedValue(() => trendOf(points.get(), this.range, dependencies.runs.horizon, kindsOf[name as Name])),
       this.series,
     );
   }

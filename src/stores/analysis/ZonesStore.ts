@@ -7,7 +7,7 @@ import { zonesOf } from '../../modules/oneRun/heartRate/zones';
 import { DailyStore } from '../history/DailyStore';
 import { RunsStore } from '../history/RunsStore';
 import { SummaryStore } from '../history/SummaryStore';
-import { kept } from '../kept';
+import { cached } from '../cached';
 import { SettingsStore } from '../phone/SettingsStore';
 
 /** A narrower reserve has no room for five zones. */
@@ -25,7 +25,7 @@ export class ZonesStore {
   readonly percents = ZONE_PERCENTS;
 
   constructor(private readonly dependencies: Dependencies) {
-    makeAutoObservable<this, 'dependencies'>(this, { dependencies: false, percents: false, limits: kept });
+    makeAutoObservable<this, 'dependencies'>(this, { dependencies: false, percents: false, limits: cached });
   }
 
   /** Shares of the maximum stand in where the chosen method lacks its figures. Null without a maximum too. */

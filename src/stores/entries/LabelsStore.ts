@@ -4,7 +4,7 @@ import type { Saving } from '../../interfaces/problems';
 import type { Run } from '../../interfaces/run';
 import { nextNumber } from '../../modules/basics/maths/nextNumber';
 import { RunsStore } from '../history/RunsStore';
-import { kept } from '../kept';
+import { cached } from '../cached';
 import { EntriesStore } from './EntriesStore';
 
 /** What the runner has written about their runs. */
@@ -13,7 +13,7 @@ export class LabelsStore {
     private readonly runs: RunsStore,
     private readonly entries: EntriesStore,
   ) {
-    makeObservable<this, 'byId'>(this, { byId: kept });
+    makeObservable<this, 'byId'>(this, { byId: cached });
   }
 
   private get byId(): ReadonlyMap<number, RunLabel> {

@@ -2,14 +2,14 @@ import { makeAutoObservable } from 'mobx';
 import type { Outline } from '../../interfaces/details';
 import type { RouteEntry } from '../../interfaces/entries';
 import type { Saving } from '../../interfaces/problems';
-import type { Ground, NoRankReason, Route } from '../../interfaces/routes';
+import type { RouteOrigin, NoRankReason, Route } from '../../interfaces/routes';
 import type { Run } from '../../interfaces/run';
 import type { Trend } from '../../interfaces/trends';
 import { logFailure } from '../../modules/basics/failures/failureOf';
 import { parseName } from '../../modules/basics/input/names';
 import { addTo } from '../../modules/basics/maths/addTo';
 import { describeRoute, whyNoRank } from '../../modules/manyRuns/routes/describeRoute';
-import { groundsOf, NO_ROUTE, standingRoutes } from '../../modules/manyRuns/routes/grounds';
+import { originsOf, NO_ROUTE, survivingRoutes } from '../../modules/manyRuns/routes/origins';
 import { hasLengthOf } from '../../modules/manyRuns/routes/matching';
 import { holderOf, routeNames } from '../../modules/manyRuns/routes/routeNames';
 import { pointsOfRuns, sparseTrend } from '../../modules/manyRuns/trends/trend';
@@ -21,7 +21,7 @@ import type { Cache } from '../../modules/storage/cache/openCache';
 import type { BestsStore } from '../analysis/BestsStore';
 import type { RunsStore } from '../history/RunsStore';
 import type { SummaryStore } from '../history/SummaryStore';
-import { kept } from '../kept';
+import { cached } from '../cached';
 import type { EntriesStore } from './EntriesStore';
 
 interface Dependencies {
@@ -35,13 +35,13 @@ interface Dependencies {
 /** The routes as they stand, and the runner's changes to them. */
 export class RoutesStore {
   constructor(private readonly dependencies: Dependencies) {
-    makeAutoObservable<this, 'dependencies' | 'standing' | 'names' | 'all'>(this, {
-      names: kept,
-      all: kept,
+    makeAutoObservable<this, 'dependencies' | 'survivors' | 'names' | 'all'>(this, {
+      names: cached,
+      all: cached,
       dependencies: false,
-      standing: kept,
-      grounds: kept,
-      list: kept,
+      survivors: cached,
+      origins: cached,
+      list: cached,
     });
   }
 
@@ -64,42 +64,42 @@ export class RoutesStore {
       if (entry) addTo(members, entry, run);
     }
     const whySetAside = (run: Run) => bests.whySetAside(run);
-    return this.grounds
-      .flatMap((ground) => {
-        const { entry } = ground;
+    return this.origins
+      .flatMap((origin) => {
+        const { entry } = origin;
         const name = this.names.get(entry.number);
         if (name === undefined || (entry.name === null && !members.has(entry))) return [];
-        return [describeRoute(ground, name, members.get(entry) ?? [], summaries, whySetAside)];
+        return [describeRoute(origin, name, members.get(entry) ?? [], summaries, whySetAside)];
       })
       .sort((a, b) => b.runs.length - a.runs.length || (b.runs[0]?.startMs ?? 0) - (a.runs[0]?.startMs ?? 0));
   }
 
   private get names(): ReadonlyMap<number, string> {
     return routeNames(
-      [...this.standing].filter(([number, entry]) => number === entry.number).map(([, entry]) => entry),
+      [...this.survivors].filter(([number, entry]) => number === entry.number).map(([, entry]) => entry),
     );
   }
 
   /** Of every route that there ever was. Locked runs give shapes too. */
-  get grounds(): readonly Ground[] {
+  get origins(): readonly RouteOrigin[] {
     const { runs, entries } = this.dependencies;
-    return entries.routes.length === 0 ? [] : groundsOf(runs.recordings.map(correctedRun), entries);
+    return entries.routes.length === 0 ? [] : originsOf(runs.recordings.map(correctedRun), entries);
   }
 
   /** By number, the route that each has become. Deleted ones are absent. */
-  private get standing(): ReadonlyMap<number, RouteEntry> {
-    const all = standingRoutes(this.dependencies.entries.routes);
+  private get survivors(): ReadonlyMap<number, RouteEntry> {
+    const all = survivingRoutes(this.dependencies.entries.routes);
     return new Map([...all].filter(([, { isDeleted }]) => !isDeleted));
   }
 
   /** Null once it is deleted, or has neither a name nor a visible run. A merged route's number finds the one that took it in. */
   find(number: number): Route | null {
-    const standing = this.standing.get(number);
-    return this.all.find((route) => route.number === standing?.number) ?? null;
+    const survivor = this.survivors.get(number);
+    return this.all.find((route) => route.number === survivor?.number) ?? null;
   }
 
   exists(number: number): boolean {
-    return this.standing.has(number);
+    return this.survivors.has(number);
   }
 
   /** The routes to choose from for a run or a route of this length, those of about that length first. */
@@ -161,8 +161,8 @@ export class RoutesStore {
 
   merge(number: number, intoNumber: number): Saving {
     return this.change((route) => {
-      const [from, into] = [number, intoNumber].map((known) => this.standing.get(known));
-      return into && from && from !== into && this.standing.get(route.number) === from
+      const [from, into] = [number, intoNumber].map((known) => this.survivors.get(known));
+      return into && from && from !== into && this.survivors.get(route.number) === from
         ? { ...route, mergedInto: into.number }
         : null;
     });
@@ -184,7 +184,7 @@ export class RoutesStore {
     const { runs } = this.dependencies;
     const assigned = runs.entryOf('assignedRoute', run);
     const number = assigned === undefined ? runs.entryOf('matchedRoute', run) : assigned;
-    return this.standing.get(number ?? NO_ROUTE) ?? null;
+    return this.survivors.get(number ?? NO_ROUTE) ?? null;
   }
 
   private change(changed: (route: RouteEntry) => RouteEntry | null): Saving {

@@ -7,11 +7,11 @@ import type { Day, Run } from '../../interfaces/run';
 import { nextNumber } from '../../modules/basics/maths/nextNumber';
 import { shoeLabel } from '../../modules/format/shoes';
 import { savedShoes, withRetired } from '../../modules/manyRuns/shoes/changeShoe';
-import { draftOf, parseShoe, type ShoeFields } from '../../modules/manyRuns/shoes/shoeForm';
+import { draftOf, parseShoe, type ShoeFields } from '../../modules/manyRuns/shoes/shoeDraft';
 import { openStints, timelineOf } from '../../modules/manyRuns/shoes/timeline';
 import { movesBetween, wornShoes, type WornShoe } from '../../modules/manyRuns/shoes/wornShoe';
 import type { RunsStore } from '../history/RunsStore';
-import { kept } from '../kept';
+import { cached } from '../cached';
 import type { SettingsStore } from '../phone/SettingsStore';
 import type { EntriesStore } from './EntriesStore';
 
@@ -26,7 +26,12 @@ interface Dependencies {
 
 export class ShoesStore {
   constructor(private readonly dependencies: Dependencies) {
-    makeAutoObservable<this, 'dependencies' | 'worn'>(this, { dependencies: false, of: false, wear: kept, worn: kept });
+    makeAutoObservable<this, 'dependencies' | 'worn'>(this, {
+      dependencies: false,
+      of: false,
+      wear: cached,
+      worn: cached,
+    });
   }
 
   /** Newest pair first. Locked and hidden runs count too, as wear must not shrink. */

@@ -20,7 +20,7 @@ function claimsOf(app, ids) {
     for (const { distance, rank, of } of bests.rankedEffortsOf(run))
       claims[`${distance} ${run.id}`] = formatRank(rank, of, whole);
   }
-  for (const { distance, best } of bests.standings) {
+  for (const { distance, best } of bests.rows) {
     if (best === 'notRun') claims[`best ${distance}`] = formatNoBest(best, whole);
     const progress = best.run && formatProgress(bests.progressionOf(distance), bests.rankings[distance].length, whole);
     if (progress) claims[`progress ${distance}`] = progress;

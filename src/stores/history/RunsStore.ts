@@ -14,7 +14,7 @@ import { asRecorded, correctedRun } from '../../modules/oneRun/corrections/corre
 import { FREE_RUNS } from '../../modules/oneRun/workout/limits';
 import { adjustedPaceSecPerKm, paceSecPerKm } from '../../modules/oneRun/workout/pace';
 import type { EntriesStore } from '../entries/EntriesStore';
-import { kept } from '../kept';
+import { cached } from '../cached';
 import type { CalendarStore } from '../phone/CalendarStore';
 import type { UnlockStore } from '../phone/UnlockStore';
 
@@ -63,19 +63,19 @@ export class RunsStore implements RunLog {
       onlyCounted: false,
       isDoubtful: false,
       isSetAside: false,
-      corrected: kept,
-      everCounted: kept,
-      suspects: kept,
+      corrected: cached,
+      everCounted: cached,
+      suspects: cached,
       doubtfulIds: computed({ equals, keepAlive: true }),
       stored: observableRef,
-      recordings: kept,
-      futureCount: kept,
-      all: kept,
-      visible: kept,
-      locked: kept,
-      byId: kept,
-      visibleIds: kept,
-      horizon: kept,
+      recordings: cached,
+      futureCount: cached,
+      all: cached,
+      visible: cached,
+      locked: cached,
+      byId: cached,
+      visibleIds: cached,
+      horizon: cached,
     });
   }
 

@@ -8,7 +8,7 @@ import { fairPaceOf } from '../../modules/oneRun/hills/fairPace';
 import { climbOf } from '../../modules/oneRun/hills/hills';
 import { isSummarised } from '../../modules/oneRun/summary/summarise';
 import { isInflated, isLeftRunning, paceSecPerKm } from '../../modules/oneRun/workout/pace';
-import { kept } from '../kept';
+import { cached } from '../cached';
 import { RunsStore } from './RunsStore';
 
 const NO_RECORDS: SummaryRecords = new Map();
@@ -28,8 +28,8 @@ export class SummaryStore implements Readings {
       stoppedBy: observableRef,
       failure: computed,
       isComplete: computed,
-      newestUnread: kept,
-      paced: kept,
+      newestUnread: cached,
+      paced: cached,
       show: action,
       showProgress: action,
     });

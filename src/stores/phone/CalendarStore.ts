@@ -2,7 +2,7 @@ import { makeAutoObservable, observableStruct } from 'mobx';
 import type { CalendarStyle, Ports } from '../../interfaces/ports';
 import type { Day } from '../../interfaces/run';
 import { localTimeOnPhone } from '../../modules/basics/calendar/timeZones';
-import { kept } from '../kept';
+import { cached } from '../cached';
 
 const MINUTE_MS = 60_000;
 
@@ -14,7 +14,7 @@ export class CalendarStore {
   constructor(private readonly ports: Pick<Ports, 'clock' | 'system'>) {
     this.nowMs = ports.clock.nowMs();
     this.style = ports.system.calendarStyle();
-    makeAutoObservable<this, 'ports'>(this, { ports: false, style: observableStruct, today: kept });
+    makeAutoObservable<this, 'ports'>(this, { ports: false, style: observableStruct, today: cached });
   }
 
   get today(): Day {

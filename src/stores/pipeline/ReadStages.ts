@@ -158,7 +158,7 @@ export class ReadStages {
     const { runs, routes, summaries } = this.parts;
     const visible = await this.pass.plan(runs.visible);
     if (visible.length > 0) return visible;
-    const supporting = await this.pass.plan(supportingRuns({ runs, grounds: routes.grounds, readings: summaries }));
+    const supporting = await this.pass.plan(supportingRuns({ runs, origins: routes.origins, readings: summaries }));
     return supporting.length > 0 ? supporting : this.pass.plan(runs.recordings, false);
   }
 }

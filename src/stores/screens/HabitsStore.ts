@@ -8,7 +8,7 @@ import { frequencyOf } from '../../modules/manyRuns/habits/frequency';
 import { busiestHour, usualTimes, weekdayHours } from '../../modules/manyRuns/habits/weekdayHours';
 import { barsOf } from '../../modules/manyRuns/volume/periods';
 import type { RunsStore } from '../history/RunsStore';
-import { kept } from '../kept';
+import { cached } from '../cached';
 
 export class HabitsStore {
   private chosenYear: number | null = null;
@@ -16,10 +16,10 @@ export class HabitsStore {
   constructor(private readonly runs: RunsStore) {
     makeAutoObservable<this, 'runs'>(this, {
       runs: false,
-      calendar: kept,
-      usualDayM: kept,
-      weekdayHours: kept,
-      weeks: kept,
+      calendar: cached,
+      usualDayM: cached,
+      weekdayHours: cached,
+      weeks: cached,
     });
   }
 

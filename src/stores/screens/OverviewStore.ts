@@ -6,7 +6,7 @@ import { barsOf, pastPeriodOf, periodOf, slotsOf, usualBefore } from '../../modu
 import { runsWithin, totalsOf } from '../../modules/manyRuns/volume/totals';
 import { isLeftRunning } from '../../modules/oneRun/workout/pace';
 import type { RunsStore } from '../history/RunsStore';
-import { kept } from '../kept';
+import { cached } from '../cached';
 
 /** A shorter history has too few months to make a picture. */
 const FEW_MONTHS_DAYS = 91;
@@ -19,8 +19,8 @@ export class OverviewStore {
     makeAutoObservable<this, 'runs'>(this, {
       runs: false,
       runsOf: false,
-      period: kept,
-      bars: kept,
+      period: cached,
+      bars: cached,
     });
   }
 

@@ -12,7 +12,7 @@ import { ZonesStore } from '../analysis/ZonesStore';
 import { CoverageStore } from '../history/CoverageStore';
 import type { RunsStore } from '../history/RunsStore';
 import type { SummaryStore } from '../history/SummaryStore';
-import { kept } from '../kept';
+import { cached } from '../cached';
 import type { SettingsStore } from '../phone/SettingsStore';
 
 interface Dependencies {
@@ -44,7 +44,7 @@ export class PaceHeartStore {
     makeAutoObservable<this, 'dependencies'>(this, {
       dependencies: false,
       trends: false,
-      zoneTime: kept,
+      zoneTime: cached,
     });
   }
 

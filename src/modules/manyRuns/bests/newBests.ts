@@ -1,7 +1,7 @@
 import type { Effort, NewBest } from '../../../interfaces/bests';
 import type { Run } from '../../../interfaces/run';
 import type { SummaryRecords } from '../../../interfaces/summary';
-import { outpaces } from './standings';
+import { outpaces } from './bestRows';
 
 interface Field {
   readonly runs: readonly Run[];

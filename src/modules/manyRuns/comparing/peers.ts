@@ -8,8 +8,8 @@ import { runsWithin } from '../volume/totals';
 
 const PEER_DAYS = 90;
 const PEER_LENGTH_TOLERANCE = 0.2;
-/** A heart rate that differs by less says nothing of the effort. */
-const MIN_EFFORT_BPM = 8;
+/** A heart rate that differs by less says nothing of the intensity. */
+const MIN_INTENSITY_BPM = 8;
 const MOST_ALIKE = 3;
 
 export interface PeerSources {
@@ -39,8 +39,8 @@ function typicalOf(runs: readonly Run[], valueOf: (run: Run) => number | null): 
 }
 
 /** The heart rate accounts for a pace if it moved the same way, by at least half as large a share. */
-function effortOf(fasterShare: number, higherBpm: number, typicalBpm: number): PeerComparison['effort'] {
-  if (Math.abs(higherBpm) < MIN_EFFORT_BPM || fasterShare * higherBpm < 0) return null;
+function intensityOf(fasterShare: number, higherBpm: number, typicalBpm: number): PeerComparison['intensity'] {
+  if (Math.abs(higherBpm) < MIN_INTENSITY_BPM || fasterShare * higherBpm < 0) return null;
   if (Math.abs(higherBpm / typicalBpm) < Math.abs(fasterShare) / 2) return null;
   return higherBpm < 0 ? 'easy' : 'hard';
 }
@@ -53,9 +53,9 @@ export function compareWithPeers(run: Run, sources: PeerSources): PeerComparison
   if (pace === null || typicalPace === null || kindsOf(run).includes('intervals')) return null;
   const compared = { gainSecPerKm: typicalPace - pace, isGradeAdjusted: sources.isGradeAdjusted(run) };
   const [bpm, typicalBpm] = [avgHrOf(run), typicalOf(peers, avgHrOf)];
-  if (bpm === null || typicalBpm === null) return { ...compared, higherBpm: null, effort: null };
+  if (bpm === null || typicalBpm === null) return { ...compared, higherBpm: null, intensity: null };
   const higherBpm = bpm - typicalBpm;
-  return { ...compared, higherBpm, effort: effortOf(compared.gainSecPerKm / typicalPace, higherBpm, typicalBpm) };
+  return { ...compared, higherBpm, intensity: intensityOf(compared.gainSecPerKm / typicalPace, higherBpm, typicalBpm) };
 }
 
 /** Of its kind and length, those nearest in time. Newest first. */

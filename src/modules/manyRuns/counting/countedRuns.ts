@@ -15,15 +15,15 @@ export const contestedRuns = (newestFirst: readonly StoredRun[]): Run[] => [
 ];
 
 export function countedRuns(newestFirst: readonly StoredRun[], isChosen: (run: Run) => boolean): CountedRuns {
-  const byStanding = (a: Run, b: Run) =>
+  const byPrecedence = (a: Run, b: Run) =>
     Number(isChosen(b)) - Number(isChosen(a)) || Number(isTooFast(a)) - Number(isTooFast(b));
   const winnerFirst = (a: Run, b: Run) =>
-    byStanding(a, b) ||
+    byPrecedence(a, b) ||
     Number(b.hasOwnHr) - Number(a.hasOwnHr) ||
     b.distanceM - a.distanceM ||
     b.durationSec - a.durationSec ||
     (a.id < b.id ? -1 : 1);
-  const outdoes = (a: Run, b: Run) => byStanding(a, b) < 0 || (byStanding(a, b) === 0 && holdsMore(a, b));
+  const outdoes = (a: Run, b: Run) => byPrecedence(a, b) < 0 || (byPrecedence(a, b) === 0 && holdsMore(a, b));
 
   const runs = newestFirst.filter(isFarEnough);
   const rivals = findRivals(runs);
@@ -35,13 +35,13 @@ export function countedRuns(newestFirst: readonly StoredRun[], isChosen: (run: R
     waiting = [];
     for (const run of round) {
       if (losers.has(run)) continue;
-      const standing = (rivals.get(run) ?? []).filter((rival) => !losers.has(rival));
-      if (standing.some((rival) => outdoes(rival, run))) {
+      const remaining = (rivals.get(run) ?? []).filter((rival) => !losers.has(rival));
+      if (remaining.some((rival) => outdoes(rival, run))) {
         waiting.push(run);
         continue;
       }
-      for (const rival of standing) losers.add(rival);
-      if (standing.length > 0) duplicates.set(run.id, standing.sort(winnerFirst));
+      for (const rival of remaining) losers.add(rival);
+      if (remaining.length > 0) duplicates.set(run.id, remaining.sort(winnerFirst));
     }
   }
   return {

@@ -1,6 +1,6 @@
 import { uniq } from 'ramda';
 import type { RunLog } from '../../../interfaces/pipeline';
-import type { KindsOf, Likeness, Run, RunKind, SetAside } from '../../../interfaces/run';
+import type { KindsOf, Likeness, Run, RunKind, UnlikeKind } from '../../../interfaces/run';
 import type { Summary } from '../../../interfaces/summary';
 import { climbOf, isHilly } from '../../oneRun/hills/hills';
 import { MIN_RUNS_PER_WINDOW } from '../../oneRun/workout/limits';
@@ -32,6 +32,6 @@ export function likeWithLike(runs: readonly Run[], kindsOfRun: KindsOf): Likenes
   if ((isIndoors ? indoorCount : plain.length - indoorCount) < MIN_RUNS_PER_WINDOW) return null;
 
   const isAlike = (run: Run) => run.isIndoor === isIndoors && isPlain(run);
-  const whyAside = (run: Run): SetAside => kindsOfRun(run)[0] ?? 'outdoor';
-  return { isAlike, setAside: uniq(runs.filter((run) => !isAlike(run)).map(whyAside)).sort() };
+  const whyAside = (run: Run): UnlikeKind => kindsOfRun(run)[0] ?? 'outdoor';
+  return { isAlike, unlikeKinds: uniq(runs.filter((run) => !isAlike(run)).map(whyAside)).sort() };
 }

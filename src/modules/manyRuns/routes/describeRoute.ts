@@ -1,11 +1,11 @@
 import type { SetAsideReason } from '../../../interfaces/bests';
 import type { Readings } from '../../../interfaces/pipeline';
-import type { Ground, NoRankReason, Route } from '../../../interfaces/routes';
+import type { RouteOrigin, NoRankReason, Route } from '../../../interfaces/routes';
 import type { Run } from '../../../interfaces/run';
 import type { Summary } from '../../../interfaces/summary';
 import { medianInPlace } from '../../basics/maths/median';
 import { hasPace, isInflated } from '../../oneRun/workout/pace';
-import { firstShapeOf } from './grounds';
+import { firstShapeOf } from './origins';
 import { hasLengthOf } from './matching';
 
 /** Why a run's pace says nothing of a route of this length. Null if it has a rank there. */
@@ -20,7 +20,7 @@ export function whyNoRank(
   if (!hasPace(run)) return 'noPace';
   if (isInflated(run, summary?.lostM ?? 0)) return 'jumps';
   if (summary?.beatsWorldBest) return 'notRun';
-  if (lengthM === null) return 'noGround';
+  if (lengthM === null) return 'noLength';
   return hasLengthOf(run, lengthM) ? null : 'otherLength';
 }
 
@@ -29,17 +29,17 @@ const fasterFirst = (a: Run, b: Run) =>
 
 /** `runs` are newest first. One that was assigned by hand gives the route no length. */
 export function describeRoute(
-  ground: Ground,
+  origin: RouteOrigin,
   name: string,
   runs: Run[],
   readings: Readings,
   whySetAside: (run: Run) => SetAsideReason | null,
 ): Route {
-  const shape = firstShapeOf(ground.givers, readings.records);
-  const lengthM = (shape?.run ?? ground.givers.at(0))?.distanceM ?? null;
+  const shape = firstShapeOf(origin.givers, readings.records);
+  const lengthM = (shape?.run ?? origin.givers.at(0))?.distanceM ?? null;
   const ranked = runs
     .filter((run) => !whyNoRank(run, lengthM, readings.records.get(run.id)?.summary ?? null, whySetAside(run)))
     .sort(fasterFirst);
   const medianSec = ranked.length > 0 ? medianInPlace(ranked.map(({ durationSec }) => durationSec)) : null;
-  return { number: ground.entry.number, name, shape, lengthM, runs, ranked, medianSec };
+  return { number: origin.entry.number, name, shape, lengthM, runs, ranked, medianSec };
 }

@@ -3,8 +3,8 @@ import { numberedRoute } from '../../format/routes';
 
 export const nameKey = (name: string) => name.normalize().toLowerCase().replace(/\s+/g, ' ');
 
-export const routeNames = (standing: readonly RouteEntry[]): Map<number, string> =>
-  new Map(standing.map(({ number, name }) => [number, name ?? numberedRoute(number)]));
+export const routeNames = (survivors: readonly RouteEntry[]): Map<number, string> =>
+  new Map(survivors.map(({ number, name }) => [number, name ?? numberedRoute(number)]));
 
 /** The number of the other route that has this name, or that would be given it. */
 export function holderOf(name: string, number: number, names: ReadonlyMap<number, string>): number | null {

@@ -2,7 +2,7 @@ import { max } from 'ramda';
 import type { Shoe, Turn } from '../../../interfaces/entries';
 import type { Day } from '../../../interfaces/run';
 import { nextNumber } from '../../basics/maths/nextNumber';
-import type { ShoeFields } from './shoeForm';
+import type { ShoeFields } from './shoeDraft';
 import { openStints, stintOn, timelineOf } from './timeline';
 
 // Each change can be taken back by the opposite one, and every run then wears what it wore before.

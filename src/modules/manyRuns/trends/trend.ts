@@ -44,7 +44,7 @@ function indexFrom(points: readonly TrendPoint[], day: Day): number {
   return index;
 }
 
-const NOTHING_ASIDE = { aside: new Set<TrendPoint>(), setAside: [] };
+const NOTHING_ASIDE = { aside: new Set<TrendPoint>(), unlikeKinds: [] };
 
 /** Null when the range holds no point. `all` is oldest first. With `kindsOf`, like is compared with like. */
 export function trendOf(
@@ -72,7 +72,7 @@ export function trendOf(
     toMs: range === 'all' ? lastMs : Math.max(lastMs, timeOf(today)),
     points,
     aside: new Set(aside),
-    setAside: likeness?.setAside ?? [],
+    unlikeKinds: likeness?.unlikeKinds ?? [],
     lines: smoothedLines(counted),
     verdict: likeness === null ? null : verdictOf(counted),
     ...spanWithoutOutliers(valuesOf(counted)),

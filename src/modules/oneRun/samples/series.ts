@@ -28,8 +28,8 @@ export function coveredMs({ startMs, endMs }: Series, fromMs: number, toMs: numb
 export function withoutRows(series: Series, rows: readonly number[]): Series {
   if (rows.length === 0) return series;
   const bounds = [-1, ...rows].map((row, at) => [row + 1, rows[at] ?? Infinity]).filter(([from, to]) => from < to);
-  const kept = (column: number[]) => joined(bounds.map(([from, to]) => column.slice(from, to)));
-  return { startMs: kept(series.startMs), endMs: kept(series.endMs), value: kept(series.value) };
+  const rest = (column: number[]) => joined(bounds.map(([from, to]) => column.slice(from, to)));
+  return { startMs: rest(series.startMs), endMs: rest(series.endMs), value: rest(series.value) };
 }
 
 /** As `flat`, which is many times slower than `concat`. In batches, as a call takes only so many arguments. */

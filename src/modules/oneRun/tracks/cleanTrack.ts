@@ -97,6 +97,6 @@ export function cleanTrack(raw: RawTrack, run: RunWindow): Track {
   const parts = stretchesOf(track, run).flatMap((stretch) => reachableParts(track, piecesOf(track, lengthsM, stretch)));
   const keep = (column: number[]) => joined(parts.map(({ first, last }) => column.slice(first, last + 1)));
   const keepsAll = parts.reduce((count, { first, last }) => count + last - first + 1, 0) === track.timeMs.length;
-  const kept = keepsAll ? track : mapColumns(track, keep);
-  return { ...kept, altitudeM: cleanAltitudes(kept) };
+  const reachable = keepsAll ? track : mapColumns(track, keep);
+  return { ...reachable, altitudeM: cleanAltitudes(reachable) };
 }

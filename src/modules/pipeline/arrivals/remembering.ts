@@ -7,7 +7,7 @@ import { identityOf } from '../../manyRuns/counting/duplicates';
 import { OWN_KINDS } from './inheritance';
 
 /** A deleted run's name and note leave the entries after this time, and the phone after as long again. */
-const KEPT_MS = 30 * DAY_MS;
+const REMEMBERED_MS = 30 * DAY_MS;
 
 interface Input {
   readonly runs: RunLog;
@@ -17,10 +17,12 @@ interface Input {
 }
 
 function aged(run: RememberedRun, labelOf: (runId: string) => RunLabel | null, nowMs: number): RememberedRun[] {
-  if (run.expired) return nowMs > run.expired.atMs + KEPT_MS ? [] : [run];
+  if (run.expired) return nowMs > run.expired.atMs + REMEMBERED_MS ? [] : [run];
   if (run.deletedAtMs === null) return [run];
   if (run.deletedAtMs > nowMs) return [{ ...run, deletedAtMs: nowMs }];
-  return nowMs > run.deletedAtMs + KEPT_MS ? [{ ...run, expired: { atMs: nowMs, label: labelOf(run.id) } }] : [run];
+  return nowMs > run.deletedAtMs + REMEMBERED_MS
+    ? [{ ...run, expired: { atMs: nowMs, label: labelOf(run.id) } }]
+    : [run];
 }
 
 /** The runs that have gone, and those with entries of the runner's own, which a purged cache would forget. */

@@ -2,10 +2,10 @@ import { equals, splitEvery } from 'ramda';
 import type { EntriesChange } from '../../../interfaces/entries';
 import type { EntriesLog, Readings, RunLog } from '../../../interfaces/pipeline';
 import type { Clock } from '../../../interfaces/ports';
-import type { Ground, Shape } from '../../../interfaces/routes';
+import type { RouteOrigin, Shape } from '../../../interfaces/routes';
 import type { Run } from '../../../interfaces/run';
 import { nextNumber } from '../../basics/maths/nextNumber';
-import { firstShapeOf, NO_ROUTE, shapeStateOf } from '../../manyRuns/routes/grounds';
+import { firstShapeOf, NO_ROUTE, shapeStateOf } from '../../manyRuns/routes/origins';
 import { Matcher, MIN_ROUTE_M, type RouteShape } from '../../manyRuns/routes/matching';
 import type { Cache } from '../../storage/cache/openCache';
 import { aroseOnOthersGround, giveWay } from './givingWay';
@@ -16,7 +16,7 @@ const RUNS_PER_SLICE = 12;
 export interface MatchingInput {
   readonly runs: RunLog;
   readonly entries: EntriesLog;
-  readonly routes: { readonly grounds: readonly Ground[] };
+  readonly routes: { readonly origins: readonly RouteOrigin[] };
   readonly readings: Readings;
   readonly cache: Cache;
   readonly clock: Clock;
@@ -34,11 +34,11 @@ async function inSlices<Item>(items: readonly Item[], clock: Clock, visit: (item
 /** Null while a shape is pending, as its ground would be taken for a new one. */
 function knownShapes({ routes, readings }: MatchingInput): RouteShape[] | null {
   const shapes: RouteShape[] = [];
-  for (const ground of routes.grounds) {
-    const found = shapeStateOf(ground, readings);
+  for (const origin of routes.origins) {
+    const found = shapeStateOf(origin, readings);
     if (found.state === 'pending') return null;
     if (found.state === 'known')
-      shapes.push({ ...found.shape, number: ground.entry.number, deletedDay: ground.standing.deletedDay });
+      shapes.push({ ...found.shape, number: origin.entry.number, deletedDay: origin.survivor.deletedDay });
   }
   return shapes;
 }

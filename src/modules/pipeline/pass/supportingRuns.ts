@@ -1,11 +1,11 @@
 import type { Readings, RunLog } from '../../../interfaces/pipeline';
-import type { Ground } from '../../../interfaces/routes';
+import type { RouteOrigin } from '../../../interfaces/routes';
 import type { Run } from '../../../interfaces/run';
-import { firstShapeOf, shapeStateOf } from '../../manyRuns/routes/grounds';
+import { firstShapeOf, shapeStateOf } from '../../manyRuns/routes/origins';
 
 interface Input {
   readonly runs: RunLog;
-  readonly grounds: readonly Ground[];
+  readonly origins: readonly RouteOrigin[];
   readonly readings: Readings;
 }
 
@@ -22,9 +22,9 @@ function trackLenders({ runs, readings: { records } }: Input): Run[] {
 
 /** Workouts that are not visible themselves, but that a route rests on, or whose trim a shoe needs. The pass reads them last. */
 export function supportingRuns(input: Input): Run[] {
-  const { grounds, readings } = input;
-  const givers = grounds.flatMap((ground) => {
-    const shape = shapeStateOf(ground, readings);
+  const { origins, readings } = input;
+  const givers = origins.flatMap((origin) => {
+    const shape = shapeStateOf(origin, readings);
     return shape.state === 'pending' ? [shape.next] : [];
   });
   const corrected = input.runs.counted.filter(({ correction }) => correction);

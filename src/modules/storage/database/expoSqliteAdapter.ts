@@ -1,6 +1,6 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 import type { Clock } from '../../../interfaces/ports';
-import type { KeptSqlPort, SqlConnection, SqlPort, SqlValue } from '../../../interfaces/sql';
+import type { BackedUpSqlPort, SqlConnection, SqlPort, SqlValue } from '../../../interfaces/sql';
 import { StorageError } from '../../basics/failures/errors';
 
 export interface SqliteDatabase extends Pick<SQLiteDatabase, 'closeAsync' | 'execAsync' | 'withTransactionAsync'> {
@@ -49,12 +49,12 @@ export interface DatabaseFolder {
 }
 
 /** A file that is never deleted. A damaged `a.db` becomes `a-damaged-TIME.db`. */
-export function createKeptFile(
+export function createBackedUpFile(
   library: SqliteLibrary,
   name: string,
   folder: DatabaseFolder,
   clock: Clock,
-): KeptSqlPort {
+): BackedUpSqlPort {
   const prefix = name.replace(/\.db$/, '-damaged-');
   return {
     open: () => openFile(library, name),

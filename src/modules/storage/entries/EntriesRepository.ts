@@ -1,6 +1,6 @@
 import { mapObjIndexed, sum } from 'ramda';
 import type { Entries, EntriesChange, RunEntry } from '../../../interfaces/entries';
-import type { KeptSqlPort, SqlConnection, SqlValue } from '../../../interfaces/sql';
+import type { BackedUpSqlPort, SqlConnection, SqlValue } from '../../../interfaces/sql';
 import { StorageError } from '../../basics/failures/errors';
 import { logFailure } from '../../basics/failures/failureOf';
 import { Database } from '../database/Database';
@@ -60,7 +60,7 @@ async function isBlank(sql: SqlConnection): Promise<boolean> {
 export class EntriesRepository {
   constructor(
     private readonly database: Database,
-    private readonly port: KeptSqlPort,
+    private readonly port: BackedUpSqlPort,
   ) {}
 
   /** Checks the whole file, so that damage is found before anything more is written to it. */

@@ -3,13 +3,13 @@ import type { RunDraft } from '../../interfaces/corrections';
 import type { Parsed } from '../../interfaces/problems';
 import type { Run } from '../../interfaces/run';
 import { parseName, parseNote } from '../../modules/basics/input/names';
-import { figureTexts, parseFigures } from '../../modules/manyRuns/counting/correctionForm';
+import { figureTexts, parseFigures } from '../../modules/manyRuns/counting/runDraft';
 import type { CorrectionChange, CorrectionsStore } from '../entries/CorrectionsStore';
 import type { LabelsStore } from '../entries/LabelsStore';
 import type { RunsStore } from '../history/RunsStore';
 import type { SummaryStore } from '../history/SummaryStore';
 import type { SettingsStore } from '../phone/SettingsStore';
-import { DraftForm } from './DraftForm';
+import { DraftStore } from './DraftStore';
 
 interface Dependencies {
   readonly labels: LabelsStore;
@@ -20,7 +20,7 @@ interface Dependencies {
 }
 
 /** One open form for a run's name, note, race mark and typed corrections. */
-export class RunFormStore extends DraftForm<RunDraft> {
+export class RunDraftStore extends DraftStore<RunDraft> {
   constructor(
     private readonly dependencies: Dependencies,
     readonly run: Run,

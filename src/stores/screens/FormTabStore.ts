@@ -11,7 +11,7 @@ import { CoverageStore } from '../history/CoverageStore';
 import type { DailyStore } from '../history/DailyStore';
 import type { RunsStore } from '../history/RunsStore';
 import type { SummaryStore } from '../history/SummaryStore';
-import { kept } from '../kept';
+import { cached } from '../cached';
 import { SettingsStore } from '../phone/SettingsStore';
 
 const SAMPLE_KINDS = {
@@ -29,7 +29,7 @@ interface Dependencies {
   readonly daily: DailyStore;
 }
 
-export class FormStore {
+export class FormTabStore {
   readonly trends: TrendsStore<FormMetric>;
   private shownYear: number | null = null;
   private chosenYear: number | null = null;
@@ -53,7 +53,7 @@ export class FormStore {
     makeAutoObservable<this, 'dependencies'>(this, {
       dependencies: false,
       trends: false,
-      years: kept,
+      years: cached,
     });
   }
 

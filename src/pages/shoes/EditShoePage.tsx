@@ -18,7 +18,7 @@ import { useStores } from '../../stores/useStores';
 import { useClosesWhenGone, type PageProps } from '../navigation';
 import { DiscardQuestion } from '../parts/DiscardQuestion';
 
-export const ShoeFormPage = observer(function ShoeFormPage({ route }: PageProps<'ShoeForm'>) {
+export const EditShoePage = observer(function EditShoePage({ route }: PageProps<'EditShoe'>) {
   const stores = useStores();
   const [form] = useState(() => stores.editShoe(route.params?.shoeId));
   const { draft, errors, shoe } = form;

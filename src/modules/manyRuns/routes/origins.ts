@@ -1,7 +1,7 @@
 import { partition } from 'ramda';
 import type { RouteEntry } from '../../../interfaces/entries';
 import type { EntriesLog, Readings } from '../../../interfaces/pipeline';
-import type { Ground, Shape, ShapeState } from '../../../interfaces/routes';
+import type { RouteOrigin, Shape, ShapeState } from '../../../interfaces/routes';
 import type { Run } from '../../../interfaces/run';
 import type { SummaryRecords } from '../../../interfaces/summary';
 import { addTo } from '../../basics/maths/addTo';
@@ -11,7 +11,7 @@ import { isSummarised } from '../../oneRun/summary/summarise';
 export const NO_ROUTE = 0;
 
 /** By number, the route that each has become: itself, or the one that it was merged into. It may be deleted. */
-export function standingRoutes(routes: readonly RouteEntry[]): Map<number, RouteEntry> {
+export function survivingRoutes(routes: readonly RouteEntry[]): Map<number, RouteEntry> {
   const byNumber = new Map(routes.map((route) => [route.number, route]));
   return new Map(routes.map((route) => [route.number, byNumber.get(route.mergedInto ?? route.number) ?? route]));
 }
@@ -21,8 +21,8 @@ export function standingRoutes(routes: readonly RouteEntry[]): Map<number, Route
  * may lie on other ground, and gives none. Runs that were taken off a route give it a shape last, and only while it
  * lives on by a name or another run.
  */
-export function groundsOf(newestFirst: readonly Run[], entries: EntriesLog): Ground[] {
-  const standing = standingRoutes(entries.routes);
+export function originsOf(newestFirst: readonly Run[], entries: EntriesLog): RouteOrigin[] {
+  const survivors = survivingRoutes(entries.routes);
   const [matched, assigned] = [entries.byRun('matchedRoute'), entries.byRun('assignedRoute')];
   const onRoute = new Map<number, Run[]>();
   const takenOff = new Map<number, Run[]>();
@@ -32,20 +32,20 @@ export function groundsOf(newestFirst: readonly Run[], entries: EntriesLog): Gro
     const number = matched.get(run.id) ?? NO_ROUTE;
     const byHand = assigned.get(run.id);
     if (number === NO_ROUTE && byHand === undefined) continue;
-    const route = standing.get(byHand === undefined ? number : (byHand ?? NO_ROUTE));
+    const route = survivors.get(byHand === undefined ? number : (byHand ?? NO_ROUTE));
     inUse.add(route);
-    addTo(route === standing.get(number) ? onRoute : takenOff, number, run);
+    addTo(route === survivors.get(number) ? onRoute : takenOff, number, run);
   }
   return entries.routes.map((entry) => {
-    const route = standing.get(entry.number) ?? entry;
+    const route = survivors.get(entry.number) ?? entry;
     const [first, others] = partition(({ id }) => id === entry.firstRunId, onRoute.get(entry.number) ?? []);
     const former = route.name !== null || inUse.has(route) ? (takenOff.get(entry.number) ?? []) : [];
-    return { entry, standing: route, givers: [...first, ...others, ...former] };
+    return { entry, survivor: route, givers: [...first, ...others, ...former] };
   });
 }
 
 /** The one answer to whether a route has a shape. It waits for the best giver, so that a purge leaves the shape as it was. */
-export function shapeStateOf({ givers }: Ground, { records, failures }: Readings): ShapeState {
+export function shapeStateOf({ givers }: RouteOrigin, { records, failures }: Readings): ShapeState {
   for (const run of givers) {
     const record = records.get(run.id);
     const signature = record?.summary?.signature;

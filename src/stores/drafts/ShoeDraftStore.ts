@@ -3,10 +3,10 @@ import type { Shoe } from '../../interfaces/entries';
 import type { ShoeDraft, ShoeMove } from '../../interfaces/habits';
 import { isDay } from '../../modules/basics/calendar/days';
 import { ShoesStore } from '../entries/ShoesStore';
-import { DraftForm } from './DraftForm';
+import { DraftStore } from './DraftStore';
 
 /** One open Shoe form. */
-export class ShoeFormStore extends DraftForm<ShoeDraft> {
+export class ShoeDraftStore extends DraftStore<ShoeDraft> {
   constructor(
     private readonly shoes: ShoesStore,
     readonly shoe: Shoe | null,

@@ -1,4 +1,4 @@
-import type { BestStanding, NoBestReason, Rankings } from '../../../interfaces/bests';
+import type { BestRow, NoBestReason, Rankings } from '../../../interfaces/bests';
 import type { Run, TimedDistance } from '../../../interfaces/run';
 import type { Summary, SummaryRecords } from '../../../interfaces/summary';
 import { BEST_DISTANCES } from '../../oneRun/efforts/distances';
@@ -35,7 +35,7 @@ export const untimedRuns = (paced: readonly Run[], records: SummaryRecords): Run
   paced.filter(({ id }) => isUntimed(records.get(id)?.summary)).sort((a, b) => secPerM(a) - secPerM(b));
 
 /** Each distance's best, or the true reason why it has none. */
-export function standingsOf({
+export function bestRowsOf({
   allEfforts,
   rankings,
   visible,
@@ -44,7 +44,7 @@ export function standingsOf({
   doubtful,
   untimed,
   isSoFar,
-}: Sources): BestStanding[] {
+}: Sources): BestRow[] {
   return BEST_DISTANCES.map(({ key, distanceM }) => {
     const best = rankings[key].at(0);
     const covers = (run: Run) => run.distanceM >= distanceM;

@@ -17,7 +17,7 @@ import { useStores } from '../../stores/useStores';
 import { useClosesWhenGone, type PageProps } from '../navigation';
 import { DiscardQuestion } from '../parts/DiscardQuestion';
 
-export const RaceFormPage = observer(function RaceFormPage({ route }: PageProps<'RaceForm'>) {
+export const EditRacePage = observer(function EditRacePage({ route }: PageProps<'EditRace'>) {
   const stores = useStores();
   const [form] = useState(() => stores.editRace(route.params?.isNew));
   const { draft, errors } = form;

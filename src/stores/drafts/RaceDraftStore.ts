@@ -5,12 +5,12 @@ import type { Units } from '../../interfaces/settings';
 import { addDays } from '../../modules/basics/calendar/days';
 import { formatClock } from '../../modules/format/measures';
 import { distanceText } from '../../modules/format/typedDistance';
-import { parseRace } from '../../modules/manyRuns/race/raceForm';
+import { parseRace } from '../../modules/manyRuns/race/raceDraft';
 import { DISTANCES_M } from '../../modules/oneRun/efforts/distances';
 import type { RaceStore } from '../entries/RaceStore';
 import type { CalendarStore } from '../phone/CalendarStore';
 import type { SettingsStore } from '../phone/SettingsStore';
-import { DraftForm } from './DraftForm';
+import { DraftStore } from './DraftStore';
 
 /** Where the date picker starts for a new race. */
 const SUGGESTED_DAYS = 84;
@@ -30,7 +30,7 @@ const draftOf = (race: Race | null, today: Day, units: Units): RaceDraft => ({
 });
 
 /** One open form for the next race. */
-export class RaceFormStore extends DraftForm<RaceDraft> {
+export class RaceDraftStore extends DraftStore<RaceDraft> {
   constructor(
     private readonly dependencies: Dependencies,
     readonly saved: Race | null,

@@ -5,7 +5,7 @@ import type { Problem, Saving } from '../../interfaces/problems';
 type Errors<Draft> = Partial<Record<keyof Draft, Problem>>;
 
 /** What is typed into an open form, and how its saving stands. */
-export abstract class DraftForm<Draft extends object> {
+export abstract class DraftStore<Draft extends object> {
   draft: Draft;
   errors: Errors<Draft> = {};
   /** Why the last save or deletion did not go through. */

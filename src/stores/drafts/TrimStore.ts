@@ -12,12 +12,12 @@ import { outlineOf } from '../../modules/oneRun/tracks/outline';
 import { MIN_DISTANCE_M, MIN_DURATION_SEC } from '../../modules/oneRun/workout/limits';
 import { lastMovementMs, movingMsAt } from '../../modules/oneRun/workout/movingTime';
 import type { CorrectionsStore } from '../entries/CorrectionsStore';
-import { DraftForm } from './DraftForm';
+import { DraftStore } from './DraftStore';
 
 export type TrimEnd = 'from' | 'to';
 
 /** One open trim. All that a drag needs is worked out once, so a step costs the same on any run. */
-export class TrimStore extends DraftForm<Record<TrimEnd, string>> {
+export class TrimStore extends DraftStore<Record<TrimEnd, string>> {
   readonly profile: Profile | null;
   readonly outline: Outline | null;
   readonly totalSec: number;

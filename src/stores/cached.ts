@@ -1,7 +1,7 @@
 import { computed, type IComputedValue } from 'mobx';
 
 /** A computed value that stays cached while nothing observes it, so that going back to a screen does not compute it again. */
-export const kept = computed({ keepAlive: true });
+export const cached = computed({ keepAlive: true });
 
 /** The same, outside a class's own fields. */
-export const keep = <T>(compute: () => T): IComputedValue<T> => computed(compute, { keepAlive: true });
+export const cachedValue = <T>(compute: () => T): IComputedValue<T> => computed(compute, { keepAlive: true });

@@ -9,12 +9,12 @@ import { Screen } from '../../components/layout/Screen';
 import { Status } from '../../components/text/messages';
 import { formatProblem } from '../../modules/format/problems';
 import { t } from '../../modules/format/words';
-import { RunFormStore } from '../../stores/forms/RunFormStore';
+import type { RunDraftStore } from '../../stores/drafts/RunDraftStore';
 import { useStores } from '../../stores/useStores';
 import { inPlaceOf, useClosesWhenGone, useStack, type PageProps } from '../navigation';
 import { DiscardQuestion } from '../parts/DiscardQuestion';
 
-const RunForm = observer(function RunForm({ form }: { form: RunFormStore }) {
+const RunFields = observer(function RunFields({ form }: { form: RunDraftStore }) {
   const { units } = useStores().settings;
   const stack = useStack();
   const { draft, offers } = form;
@@ -28,7 +28,7 @@ const RunForm = observer(function RunForm({ form }: { form: RunFormStore }) {
   // The trim changes the figures that this form shows, so it takes the form's place.
   async function trim() {
     if (form.hasUnsavedChanges) await form.submit();
-    if (!form.hasUnsavedChanges) stack.dispatch(inPlaceOf('RunForm', 'Trim', { runId: form.run.id }));
+    if (!form.hasUnsavedChanges) stack.dispatch(inPlaceOf('EditRun', 'Trim', { runId: form.run.id }));
   }
   return (
     <Screen bare="bottom">
@@ -66,12 +66,12 @@ const RunForm = observer(function RunForm({ form }: { form: RunFormStore }) {
 });
 
 /** It stays open if its run is locked or deleted meanwhile, so that nothing typed is lost. */
-export const RunFormPage = observer(function RunFormPage({ route }: PageProps<'RunForm'>) {
+export const EditRunPage = observer(function EditRunPage({ route }: PageProps<'EditRun'>) {
   const stores = useStores();
   const [form] = useState(() => {
     const run = stores.runs.countedFor(route.params.runId);
     return run && stores.editRun(run);
   });
   useClosesWhenGone(!form || form.state === 'done', null);
-  return form && <RunForm form={form} />;
+  return form && <RunFields form={form} />;
 });
