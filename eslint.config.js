@@ -56,7 +56,7 @@ const NO_WRITING_OR_NETWORK = [
 
 /** Where a string is code: a message itself, a screen's name, a type, a line for the log or a style. */
 const CODE = [
-  'CallExpression[callee.name=/^(t|rich|logFailure|inPlaceOf)$/] > *',
+  'CallExpression[callee.name=/^(t|rich|logFailure)$/] > *',
   'CallExpression[callee.property.name=/^(navigate|push|replace|logFailure)$/] > *',
   'JSXAttribute[name.name="name"] > *',
   'BinaryExpression[operator=/=/] > *',

@@ -1,12 +1,12 @@
 import { buildReport } from '../scripts/buildReport';
 import { NOW } from '../tests/support/builders';
-import { install } from '../tests/support/phone';
+import { countedOf, install } from '../tests/support/phone';
 import { generateHistory } from './generatedHistory';
 
 test.each([0, 1, 21, 2000])('a history of %s runs counts as that many, and ends when asked', async (runs) => {
   const { app } = await install(generateHistory({ runs, endMs: NOW }).entries, { inMemory: true });
-  expect(app.runs.counted).toHaveLength(runs);
-  expect(app.runs.counted[0]?.endMs).toBe(runs > 0 ? NOW : undefined);
+  expect(countedOf(app)).toHaveLength(runs);
+  expect(countedOf(app)[0]?.endMs).toBe(runs > 0 ? NOW : undefined);
 });
 
 test('it is seeded, and has heart rate, routes, pauses and form figures', async () => {

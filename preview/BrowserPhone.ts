@@ -159,7 +159,7 @@ export class BrowserPhone {
 
   /** While the app is closed, it learns of the deletion only when it next opens. */
   deleteNewestRun(whileClosed = false): void {
-    const newest = this.stores.runs.counted.at(0);
+    const newest = this.stores.runs.visible.at(0);
     if (!newest) return;
     if (!whileClosed) return this.edit({ deletedUuid: newest.id });
     this.state.edits.push({ deletedUuid: newest.id });
@@ -173,7 +173,7 @@ export class BrowserPhone {
 
   /** For trying the search on a long log. Runs that have a name or note keep it. */
   async writeNotes(): Promise<void> {
-    const { runs, entries, labels } = this.stores;
+    const { recordings, runs, entries, labels } = this.stores;
     await entries.save(() => {
       const firstId = nextNumber(entries.labels.map(({ id }) => id));
       const bare = runs.visible.filter((run, index) => index % 2 === 0 && !labels.of(run));
@@ -183,7 +183,7 @@ export class BrowserPhone {
           name: '',
           note: `${NOTES[index % NOTES.length]} Note ${index + 1}.`,
         })),
-        runEntries: bare.flatMap((run, index) => runs.entriesFor('label', run, firstId + index)),
+        runEntries: bare.flatMap((run, index) => recordings.entriesFor('label', run, firstId + index)),
       };
     });
   }

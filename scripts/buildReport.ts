@@ -10,8 +10,10 @@ import { formatPace } from '../src/modules/format/measures';
 import { formatProblem } from '../src/modules/format/problems';
 import { formatNoSplits } from '../src/modules/format/runDetail';
 import { formatTakeaway } from '../src/modules/format/takeaways';
+import { effortsOfRun } from '../src/modules/manyRuns/bests/rankings';
 import type { RootStore } from '../src/stores/RootStore';
 import { NodePhone } from '../stand-ins/NodePhone';
+import { correctRun, typedMetres, type CorrectionFlag } from './correctRun';
 
 export interface ReportOptions {
   readonly unlocked: boolean;
@@ -22,6 +24,8 @@ export interface ReportOptions {
   /** As `2027-04-25,42195`. */
   readonly race?: string;
   readonly weekStart?: 'mon' | 'sun';
+  /** In the order in which they are made. */
+  readonly corrections?: readonly CorrectionFlag[];
 }
 
 const orNull = <Key extends string>(keys: readonly Key[], valueOf: (key: Key) => number | undefined) =>
@@ -35,11 +39,11 @@ async function describeRun(app: RootStore, { id }: Run) {
   const { run, splits, form, failure } = detail;
   if (failure || !run) throw new Error(`Run ${id} could not be read (${failure}).`);
   const displayed = (secPerKm: number | null) => (secPerKm === null ? null : formatPace(secPerKm, app.settings.units));
-  const efforts = app.bests.effortsOf(run);
+  const efforts = effortsOfRun(run);
   return {
     id,
     day: run.day,
-    source: run.sourceName,
+    source: run.recording.sourceName,
     distanceM: run.distanceM,
     durationSec: run.durationSec,
     pace: displayed(app.runs.paceOf(run)),
@@ -59,11 +63,13 @@ async function describeRun(app: RootStore, { id }: Run) {
       medianHr,
       isEstimate,
     })),
-    kinds: app.summaries.kindsOf(run),
-    isDoubtful: app.runs.isDoubtful(run),
+    kinds: run.kinds,
+    isDoubtful: run.standing === 'doubtful',
+    standing: run.standing,
+    official: run.official && { distanceM: run.official.distanceM, durationSec: run.official.durationSec },
     counterpart: detail.ghost.duel && { runId: detail.ghost.duel.other.id, aheadSec: detail.ghost.aheadSec },
-    climbM: app.summaries.climbOf(run),
-    levelDistanceM: app.summaries.of(run)?.levelDistanceM ?? null,
+    climbM: run.climbM,
+    levelDistanceM: run.summary?.levelDistanceM ?? null,
     laps: detail.laps.map(timedDistanceOf),
     reps: (detail.session?.reps ?? []).map(timedDistanceOf),
     lostM: detail.lostM,
@@ -85,7 +91,8 @@ export function describeTabs(app: RootStore) {
   const { progress } = app.race;
   const verdict = fitness?.trend.verdict;
   return {
-    runCount: runs.counted.length,
+    runCount: runs.countedCount,
+    withoutDistance: runs.unmeasured.map(({ id, day, durationSec }) => ({ id, day, durationSec })),
     totals: overview.totals,
     periods: { week: periodOf('week'), month: periodOf('month'), year: periodOf('year') },
     yearOutlookM: app.goals.yearOutlook?.distanceM ?? null,
@@ -147,7 +154,7 @@ async function setRace(app: RootStore, typed: string): Promise<void> {
   if (!isDay(day) || !(Number(metres) > 0) || more.length > 0)
     throw new Error(`--race "${typed}": use a day and metres, such as 2027-04-25,42195.`);
   const form = app.editRace();
-  form.change({ day, distance: `${(Number(metres) / 1000).toFixed(4)} km` });
+  form.change({ day, distance: typedMetres(Number(metres)) });
   await form.submit();
   const problem = form.errors.day ?? form.errors.distance ?? form.failure;
   if (problem) throw new Error(`--race "${typed}": ${formatProblem(problem)}`);
@@ -156,7 +163,7 @@ async function setRace(app: RootStore, typed: string): Promise<void> {
 /** Uses the app as a runner would, and returns what its screens would show. */
 export async function buildReport(
   history: History,
-  { unlocked, maxHr, units, nowMs, condensed, weekStart, race }: ReportOptions,
+  { unlocked, maxHr, units, nowMs, condensed, weekStart, race, corrections = [] }: ReportOptions,
 ) {
   const phone = new NodePhone(condensed ? condenseAll(history) : history, nowMs);
   phone.calendar.firstWeekday = weekStart === 'sun' ? 1 : 2;
@@ -169,9 +176,10 @@ export async function buildReport(
     if (unlocked) await app.unlock.buy();
     await app.pipeline.connect();
     await app.idle();
-    const failure = app.sync.failure ?? app.summaries.failure ?? app.daily.failure;
+    const failure = app.sync.failure ?? app.coverage.failure ?? app.daily.failure;
     if (failure) throw new Error(`The sync failed (${failure}).`);
 
+    for (const flag of corrections) await correctRun(app, flag);
     if (race !== undefined) await setRace(app, race);
     // First, as opening a run reads in full what a long history left by the minute.
     const runs = [];

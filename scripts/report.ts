@@ -4,12 +4,14 @@ import { parseArgs } from 'node:util';
 import { readHistoryPath } from '../history/readHistoryPath';
 import { describeSkipped } from '../history/skipped';
 import { buildReport } from './buildReport';
+import { CORRECTION_FLAGS, type CorrectionFlag } from './correctRun';
 
 const USAGE =
-  'Usage: npm run -s report -- EXPORT_OR_RECORDING [--unlocked] [--max-hr N] [--units km|mi] [--now ISO] [--condensed] [--week-start mon|sun] [--race DAY,METRES]';
+  'Usage: npm run -s report -- EXPORT_OR_RECORDING [--unlocked] [--max-hr N] [--units km|mi] [--now ISO] [--condensed] [--week-start mon|sun] [--race DAY,METRES] [--trim UUID,START_SEC,END_SEC] [--distance UUID,METRES] [--official UUID,METRES,SECONDS]';
 
 async function main(): Promise<void> {
-  const { values, positionals } = parseArgs({
+  const { values, positionals, tokens } = parseArgs({
+    tokens: true,
     allowPositionals: true,
     options: {
       unlocked: { type: 'boolean', default: false },
@@ -18,6 +20,9 @@ async function main(): Promise<void> {
       now: { type: 'string' },
       condensed: { type: 'boolean', default: false },
       race: { type: 'string' },
+      trim: { type: 'string', multiple: true },
+      distance: { type: 'string', multiple: true },
+      official: { type: 'string', multiple: true },
       'week-start': { type: 'string', default: 'mon' },
     },
   });
@@ -40,6 +45,9 @@ async function main(): Promise<void> {
     condensed: values.condensed,
     weekStart,
     race: values.race,
+    corrections: tokens.filter(
+      (token) => token.kind === 'option' && token.name in CORRECTION_FLAGS,
+    ) as CorrectionFlag[],
   });
   const skipped = describeSkipped(history);
   if (skipped) console.error(skipped);

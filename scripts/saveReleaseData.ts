@@ -15,15 +15,15 @@ const NOW_MS = Date.UTC(2026, 5, 24, 12);
 
 /** One entry of every kind. */
 async function makeEntries(app: RootStore): Promise<void> {
-  const { runs, routes, bests, notifications } = app;
+  const { runs, recordings, corrections, routes, bests, notifications } = app;
   const [first, second] = routes.list;
-  const contested = runs.visible.find((run) => runs.duplicatesOf(run).length > 0) ?? runs.visible[0];
+  const contested = runs.visible.find((run) => recordings.duplicatesOf(run).length > 0) ?? runs.visible[0];
   await routes.rename(first.number, 'River loop');
   await routes.merge(second.number, first.number);
   await routes.assign(first.runs[0], null);
   await routes.assign(contested, first.number);
-  await bests.setLeftOut(bests.topOf('5k')[0].run, true);
-  await runs.choose(runs.duplicatesOf(contested)[0]);
+  await corrections.mark(bests.topOf('5k')[0].run, 'leftOut', true);
+  await recordings.choose(recordings.duplicatesOf(contested)[0]);
   await notifications.setOn(true);
   await app.labels.save(contested, { name: 'Harbour 10 k 🎉', note: 'Rain.\n“100%” worth it.', isRace: true });
   await Promise.all([app.goals.set('week', '25'), app.goals.set('year', '1000')]);
@@ -39,10 +39,8 @@ async function makeEntries(app: RootStore): Promise<void> {
 
 /** A trim, a typed distance without heart rate, an official result, and a run that does not count. */
 async function correctRuns(app: RootStore): Promise<void> {
-  const [trimmed, typed, raced, uncounted] = app.runs.visible
-    .filter((run) => app.summaries.of(run)?.effortBasis)
-    .slice(4);
-  await app.corrections.save(trimmed, { fromMs: 60_000, toMs: 900_000 });
+  const [trimmed, typed, raced, uncounted] = app.runs.visible.filter((run) => run.summary?.effortBasis).slice(4);
+  await app.corrections.save(trimmed.recording, { fromMs: 60_000, toMs: 900_000 });
   const drafts: [Run, Partial<RunDraft>][] = [
     [typed, { distance: `${(typed.distanceM * 0.00105).toFixed(2)} km`, discardsHeartRate: true }],
     [

@@ -1,5 +1,6 @@
 import type { NewBest } from './bests';
 import type { Coverage, NoComparison } from './coverage';
+import type { Recording } from './recording';
 import type { Day, DayRange, Month, Run } from './run';
 import type { TimeByBpm } from './samples';
 import type { TrendRange, Verdict } from './trends';
@@ -145,8 +146,11 @@ export interface RunListHeading {
 /** What a narrowed list adds up to, without its locked runs. */
 export interface RunListSummary {
   readonly totals: Totals;
-  readonly longest: Run;
+  readonly longest: Run | null;
   readonly coverage: Coverage;
 }
 
-export type RunListItem = RunListHeading | { readonly key: string; readonly run: Run; readonly isLocked: boolean };
+export type RunListItem =
+  | RunListHeading
+  | { readonly key: string; readonly unmeasured: Recording }
+  | { readonly key: string; readonly run: Run; readonly isLocked: boolean };

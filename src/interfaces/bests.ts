@@ -57,8 +57,6 @@ export interface BestRow {
   readonly untimed: Run | null;
 }
 
-export type SetAsideReason = 'leftOut' | 'doubtful';
-
 /** An effort that has just become the best, or the best outdoors behind one from a treadmill. */
 export interface NewBest extends Effort {
   readonly isOutdoorsOnly: boolean;

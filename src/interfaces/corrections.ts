@@ -1,30 +1,53 @@
-/** What the runner has put right, as offsets and typed figures. Each is a run entry of the same name, in whole numbers. */
+import type { TimedDistance } from './run';
+import type { BestDistance } from './summary';
+
+/** What the runner has put right on one recording. Each is a run entry of the same name, in whole numbers. */
 export interface Correction {
-  /** The part that is kept, on the moving clock. */
+  /** What a trim leaves, in the run's own time, which leaves out pauses. */
   readonly fromMs?: number;
   readonly toMs?: number;
-  /** Of the run before it is trimmed. */
   readonly distanceMm?: number;
+  /** The trim as it stood when that distance was typed. */
+  readonly distanceFromMs?: number;
+  readonly distanceToMs?: number;
+  readonly durationSec?: number;
   readonly noHeartRate?: 1;
   /** Standing or driving at the end is not cut. */
   readonly keepsEnd?: 1;
-  readonly durationSec?: number;
-  readonly officialMm?: number;
-  readonly officialSec?: number;
 }
 
 export type CorrectionKind = keyof Correction;
 
-/** What is left of a run that was cut or trimmed. The pass works it out from the samples. */
-export interface Kept {
+/** Null takes a correction back. */
+export type CorrectionChange = { readonly [Kind in CorrectionKind]?: Correction[Kind] | null };
+
+/** What the runner has said of a run, whichever of its recordings counts. Each is a run entry, and zero is none. */
+export interface RunMarks {
+  readonly race?: number;
+  readonly officialMm?: number;
+  readonly officialSec?: number;
+  /** Its reps are dismissed. */
+  readonly notIntervals?: number;
+  /** It sets no best. */
+  readonly leftOut?: number;
+  /** It is only listed. */
+  readonly notCounted?: number;
+  /** It is far faster than the others, and the runner has vouched for it. */
+  readonly wasARun?: number;
+}
+
+/** A race's own result, as the runner typed it. */
+export interface OfficialResult extends TimedDistance {
+  /** The best's distance that it is of, if any. */
+  readonly distance: BestDistance | null;
+}
+
+/** What a cut, a trim or a typed figure leaves of a recording. */
+export interface Part extends TimedDistance {
   /** By the clock, from the recording's start. */
   readonly fromMs: number;
   readonly toMs: number;
-  readonly distanceM: number;
-  readonly durationSec: number;
   readonly elevationGainM: number | null;
-  /** The distance before the runner's own trim. */
-  readonly untrimmedM: number;
   /** The duration up to which the run was on foot. Null where nothing was cut without asking. */
   readonly stoppedAfterSec: number | null;
 }

@@ -1,6 +1,8 @@
+import type { Part } from './corrections';
 import type { StoredDetail } from './details';
 import type { Hills } from './hills';
-import type { Interval, Run } from './run';
+import type { Recording } from './recording';
+import type { Interval, RunWindow, TimedDistance } from './run';
 import type { Series, TimeByBpm } from './samples';
 
 /** What a distance curve was built from. */
@@ -59,12 +61,31 @@ export interface RunHeartRate {
   readonly course: HeartRateCourse | null;
 }
 
-/** What every figure of a run is read from. */
-export interface RunAnalysis extends CurveResult {
-  /** As corrected, and with the pauses that only its samples or track show. */
-  readonly run: Run;
+/** A recording, or a part of one, as the analysis sees it. Its pauses are those of the recording's moving clock. */
+export interface RunSpan
+  extends
+    RunWindow,
+    TimedDistance,
+    Pick<Recording, 'elevationGainM' | 'lapCutsMs' | 'markerCutsMs' | 'isIndoor' | 'userEntered'> {}
+
+/** A span with its detail, and the curve of the two. */
+export interface Measured extends CurveResult {
+  readonly run: RunSpan;
+  readonly detail: StoredDetail;
+}
+
+/** A recording as it is corrected. */
+export interface Corrected extends Measured {
+  /** Null for the whole recording, as Health has it. */
+  readonly part: Part | null;
+  /** Without any correction by the runner. */
+  readonly uncorrected: Measured;
+  /** With all but a typed distance. */
+  readonly unscaled: Measured;
+}
+
+/** What every figure of a run is read from. Its detail lacks what is cut or discarded. */
+export interface RunAnalysis extends Corrected {
   readonly heartRate: RunHeartRate;
   readonly hills: Hills | null;
-  /** Without what is cut or discarded. */
-  readonly detail: StoredDetail;
 }

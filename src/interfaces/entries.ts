@@ -1,32 +1,17 @@
-import type { CorrectionKind } from './corrections';
+import type { CorrectionKind, RunMarks } from './corrections';
 import type { RaceEntry } from './race';
-import type { Day, Departure } from './run';
+import type { Departure } from './recording';
+import type { Day } from './run';
 
 /**
  * - `chosen`: 1 on the duplicate that the runner wants counted.
- * - `leftOut`: 1 on a run that sets no best.
- * - `notCounted`: 1 on a run that is only listed.
- * - `wasARun`: 1 on a doubtful run that the runner has vouched for.
- * - `notIntervals`: 1 on a run whose reps the runner has dismissed.
- * - `race`: 1 on a run that the runner calls a race.
  * - `label`: the id of its name and note, which its duplicates share.
  * - `arrival`: the run has been seen, and how far its announcement has got.
  * - `matchedRoute`, `assignedRoute`: a route's number, by matching or by hand. Null by hand is "none".
  * - `shoe`: the id of the pair that the runner chose. Null is "None".
  */
 export type RunEntryKind =
-  | CorrectionKind
-  | 'chosen'
-  | 'leftOut'
-  | 'notCounted'
-  | 'wasARun'
-  | 'notIntervals'
-  | 'race'
-  | 'label'
-  | 'arrival'
-  | 'matchedRoute'
-  | 'assignedRoute'
-  | 'shoe';
+  CorrectionKind | keyof RunMarks | 'chosen' | 'label' | 'arrival' | 'matchedRoute' | 'assignedRoute' | 'shoe';
 
 export interface RunEntry {
   readonly kind: RunEntryKind;

@@ -1,27 +1,34 @@
+import type { Correction } from './corrections';
 import type { Entries, RouteEntry, RunEntry, RunEntryKind, RunLabel } from './entries';
 import type { Failure } from './health';
-import type { CountedRuns, Run } from './run';
+import type { Duplicates, Recording } from './recording';
+import type { Run } from './run';
 import type { SummaryRecords } from './summary';
 
 // What the pipeline hands its steps.
 
-/** The runs as they count, and the runner's entries on them. */
+/** The recordings, which of them count, and the runner's entries on them. */
+export interface RecordingLog extends Omit<Duplicates, 'losers'> {
+  /** The recording that counts for this workout: itself, or the duplicate that beat it. */
+  winnerFor(id: string): Recording | null;
+  /** The winner itself, then its duplicates. */
+  recordingsOf(winner: Identified): readonly Recording[];
+  correctionOf(recording: Identified): Correction;
+  entryOf(kind: RunEntryKind, winner: Identified): RunEntry['value'] | undefined;
+  entriesFor(kind: RunEntryKind, winner: Identified, value: RunEntry['value']): RunEntry[];
+}
+
+/** A run, or a recording. */
+export type Identified = Pick<Recording, 'id'>;
+
+/** Newest first. */
 export interface RunLog {
-  /** Newest first, locked ones too. */
-  readonly counted: readonly Run[];
+  /** Whatever their standing, and locked ones too. */
+  readonly all: readonly Run[];
   readonly visible: readonly Run[];
-  /** The counted runs and their duplicates, newest first. */
-  readonly recordings: readonly Run[];
-  readonly rivals: CountedRuns['rivals'];
-  isVisible(run: Run): boolean;
-  /** Left out of bests by the runner, or too fast to be theirs. */
-  isSetAside(run: Run): boolean;
-  /** The run that counts for this workout: itself, or the duplicate that beat it. */
-  countedFor(id: string): Run | null;
-  /** The run itself, then its duplicates. */
-  recordingsOf(run: Run): readonly Run[];
-  entryOf(kind: RunEntryKind, run: Run): RunEntry['value'] | undefined;
-  entriesFor(kind: RunEntryKind, run: Run, value: RunEntry['value']): RunEntry[];
+  isVisible(run: Identified): boolean;
+  /** The run of this workout, or of the duplicate that beat it. */
+  find(id: string): Run | null;
 }
 
 export interface EntriesLog {

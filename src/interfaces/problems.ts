@@ -10,6 +10,7 @@ export type Problem =
         | 'notifyFailed'
         | 'noName'
         | 'noDate'
+        | 'noDistance'
         | 'notANumber'
         | 'negative'
         | 'zeroLimit'
@@ -24,6 +25,7 @@ export type Problem =
     }
   | { readonly cause: 'pastTheEnd'; readonly endSec: number }
   | { readonly cause: 'farFromRun'; readonly distanceM: number; readonly units: Units }
+  | { readonly cause: 'farFromTime'; readonly durationSec: number }
   | { readonly cause: 'raceDistance'; readonly leastM: number; readonly mostM: number }
   | { readonly cause: 'tooLong'; readonly most: number }
   | { readonly cause: 'tooFar'; readonly most: number; readonly units: Units }
@@ -44,4 +46,4 @@ export type News =
   | Problem
   | { readonly cause: 'purchase'; readonly outcome: PurchaseOutcome }
   | { readonly cause: 'runLocked'; readonly freeRuns: number }
-  | { readonly cause: 'runHidden' | 'runDeleted' | 'routeDeleted' | 'routeEmpty' | 'notifyBlocked' };
+  | { readonly cause: 'runHidden' | 'runDeleted' | 'runUnmeasured' | 'routeDeleted' | 'routeEmpty' | 'notifyBlocked' };

@@ -1,3 +1,4 @@
+import type { Part } from './corrections';
 import type { CurveBasis } from './curve';
 import type { ReadState } from './details';
 import type { SteadyMinutes } from './fitness';
@@ -38,10 +39,19 @@ export interface Signature {
   readonly southM: readonly number[];
   /** About how far the runner had gone when the track began. */
   readonly lateM: number;
+  /** The distance of the run over that track, and never a typed one. */
+  readonly lengthM: number;
+}
+
+/** What of a summary changes the list of runs. It is loaded before the first screen, and outlasts its version. */
+export interface SummaryHead {
+  readonly part: Part | null;
+  /** The workout's own heart rate is a few stray readings, whatever its statistic says. */
+  readonly hasStrayHr: boolean;
 }
 
 /** All that the tabs need of a run's samples. */
-export interface Summary extends RunEfforts {
+export interface Summary extends SummaryHead, RunEfforts {
   readonly avgHr: number | null;
   readonly timeByBpm: TimeByBpm;
   /** The time by bpm is from minutes or longer samples. */
@@ -58,14 +68,19 @@ export interface Summary extends RunEfforts {
   readonly levelDistanceM: number | null;
   /** Null unless it is an interval session. */
   readonly session: SessionSummary | null;
+  /** Of the track before any correction, so that correcting one run moves no other. */
   readonly signature: Signature | null;
+  /** Of the track as corrected. Null where that is the same. */
+  readonly trimmedSignature: Signature | null;
 }
 
 /** A run's summary, and what the pass still has to do for that run. */
 export interface SummaryRecord {
   /** Null when it is of another version, or damaged. */
   readonly summary: Summary | null;
-  /** Of the run's own fields that went into the summary. */
+  /** Null where it changes nothing. */
+  readonly head: SummaryHead | null;
+  /** Of the recording's fields and the corrections that went into the summary. */
   readonly runFingerprint: number;
   /** The least finished state among the run's kinds of detail. */
   readonly state: ReadState;

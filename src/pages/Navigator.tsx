@@ -26,6 +26,7 @@ import { EditRoutePage } from './routes/EditRoutePage';
 import { MergeRoutePage } from './routes/MergeRoutePage';
 import { RouteDetailPage } from './routes/RouteDetailPage';
 import { RunDetailPage } from './runDetail/RunDetailPage';
+import { AddDistancePage } from './runEdit/AddDistancePage';
 import { EditRunPage } from './runEdit/EditRunPage';
 import { TrimPage } from './runEdit/TrimPage';
 import { RunListPage } from './runList/RunListPage';
@@ -90,6 +91,7 @@ export function Navigator({ isDark }: { isDark: boolean }) {
         />
         <Stack.Screen name="EditRun" component={EditRunPage} options={{ title: t('Edit run') }} />
         <Stack.Screen name="Trim" component={TrimPage} options={{ title: t('Trim') }} />
+        <Stack.Screen name="AddDistance" component={AddDistancePage} options={{ title: t('Add its distance') }} />
         <Stack.Screen
           name="Distance"
           component={DistancePage}

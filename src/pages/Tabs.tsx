@@ -47,17 +47,17 @@ const tabLayout = ({ children }: { children: ReactNode }) => <TabLayer>{children
 
 /** Opens the run of a tapped notification, also the one that launched the app. */
 const TapOpener = observer(function TapOpener() {
-  const { notifications, runs, notices, sync } = useStores();
+  const { notifications, recordings, runs, notices, sync } = useStores();
   const stack = useStack();
   const runId = notifications.tappedRunId;
   // After a purge, the run is there only once the sync has ended.
-  const isReady = runId !== null && (runs.countedFor(runId) !== null || sync.finishedCount > 0);
+  const isReady = runId !== null && (runs.find(runId) !== null || sync.finishedCount > 0);
   useEffect(() => {
     if (!isReady) return;
     notifications.clearTap();
-    if (runs.visibleFor(runId)) stack.push('RunDetail', { runId });
-    else notices.show(whyRunIsGone(runs, runId), () => !runs.visibleFor(runId));
-  }, [isReady, runId, notifications, runs, notices, stack]);
+    if (runs.findVisible(runId)) stack.push('RunDetail', { runId });
+    else notices.show(whyRunIsGone({ recordings, runs }, runId), () => !runs.findVisible(runId));
+  }, [isReady, runId, notifications, recordings, runs, notices, stack]);
   return null;
 });
 

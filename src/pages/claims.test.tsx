@@ -135,13 +135,15 @@ describe('a distance without a best gives the true reason', () => {
   });
 
   test('the only marathon is left out', async () => {
-    await bestsOf([daysAgo(1, even(42_200, 14_000))], (app) => app.bests.setLeftOut(app.runs.visible[0], true));
+    await bestsOf([daysAgo(1, even(42_200, 14_000))], (app) =>
+      app.corrections.mark(app.runs.visible[0], 'leftOut', true),
+    );
     expect(screen.getByLabelText('Marathon, Left out of bests')).toBeVisible();
   });
 
   test('a ride with only a total has no average to show', async () => {
     await bestsOf([daysAgo(1, { distanceM: 20_000, durationSec: 2880 })]);
-    expect(screen.getByLabelText('10 km, No run this long can be timed')).toBeVisible();
+    expect(screen.getByLabelText('10 km, Only in a run that looks too fast')).toBeVisible();
     lacks(/, over/);
   });
 });

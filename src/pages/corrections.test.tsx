@@ -17,6 +17,8 @@ test('a run is trimmed by a finger and by VoiceOver, shows what Health recorded,
   await step('decrement');
   expect(screen.getByLabelText('10.00 km, 50:00 · 5:00/km')).toBeOnTheScreen();
   await press('Save');
+  expect(screen.getByLabelText('Distance in km')).toHaveDisplayValue('10');
+  await press('Save');
   await press('Corrected');
   shows('Canal', 'Health recorded 12.00 km in 1:10:00.');
   await press('Put back');
@@ -34,7 +36,7 @@ test('a run that was left running says where it stopped, with a way back', async
 test('Bests leads to a doubtful run, which asks whether it was one', async () => {
   const { press } = await openApp(newPhone(dailyRuns(15, (age) => (age === 3 ? { durationSec: 900 } : {}))));
   await press('Bests & Routes');
-  await press('1 run looks too fast, and is set aside');
+  await press('1 run looks too fast to set a best');
   await press(/^Sun 21 Jun/);
   await press('No, don’t count it');
   shows('Not counted', 'Count it again');

@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation, useRoute, type NavigationState } from '@react-navigation/native';
+import { CommonActions, useNavigation, useRoute } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
 import { useEffect, useEffectEvent } from 'react';
 import type { PeriodUnit, RunScope } from '../interfaces/analysis';
@@ -22,6 +22,7 @@ export type StackScreens = {
   RunDetail: { runId: string };
   EditRun: { runId: string };
   Trim: { runId: string };
+  AddDistance: { runId: string };
   Distance: { distance: BestDistance };
   RouteDetail: { number: number };
   EditRoute: { number: number };
@@ -56,14 +57,6 @@ export function useOpenPeriod(): (days: DayRange, unit: PeriodUnit) => void {
   const openDays = useOpenDays();
   return (days, unit) => openDays(days, formatPeriod(days, unit));
 }
-
-/** Opens a screen, and takes another off the stack if it is still there. */
-export const inPlaceOf =
-  <Name extends keyof StackScreens>(old: keyof StackScreens, name: Name, params: StackScreens[Name]) =>
-  (state: NavigationState) => {
-    const routes = [...state.routes.filter((route) => route.name !== old), { name, params }];
-    return CommonActions.reset({ ...state, routes, index: routes.length - 1 } as NavigationState);
-  };
 
 /** Takes this screen off the stack once what it shows is gone, also from under another, and says why. */
 export function useClosesWhenGone(isGone: boolean, reason: News | null): void {

@@ -58,7 +58,7 @@ describe('a drag on a chart', () => {
 
   test('lets the page go if the chart does', async () => {
     const { app } = await dragging();
-    await meanwhile(app, () => app.runs.show([], true));
+    await meanwhile(app, () => app.recordings.show([], true));
     expect(canScroll()).toBe(true);
   });
 });

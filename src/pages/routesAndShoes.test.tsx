@@ -40,7 +40,7 @@ test('a ride says why it has no best or rank, and can be left out', async () => 
   await press(/^Sat 20 Jun/);
   await press(/^Route,/);
   await press('Fastest efforts');
-  expect(button('Route 1, No rank: faster than anyone can run')).toBeOnTheScreen();
+  expect(button('Route 1, No rank: it may not be a run')).toBeOnTheScreen();
   expect(screen.getByRole('switch', { name: 'Leave out of bests' })).toBeOnTheScreen();
 });
 
@@ -50,7 +50,7 @@ test('25 laps of a track have an oval thumbnail', async () => {
     45 * Math.sin((step * Math.PI) / 8),
   ]);
   const { app } = await openApp(newPhone([daysAgo(4, along(oval))]));
-  const points = thumbnailPoints(app.summaries.of(app.runs.visible[0]).signature);
+  const points = thumbnailPoints(app.runs.visible[0].summary.signature);
   const middles = aperture(2, points).map(([a, b]) => Math.hypot((a.x + b.x) / 2 - 20, (a.y + b.y) / 2 - 20));
   expect(Math.min(...middles)).toBeGreaterThan(7);
 });
@@ -82,7 +82,7 @@ test('a route whose best run is much shorter gives its pace, and its runs show t
     newPhone([daysAgo(4, { ...along(square(1, 1, 1160), { secPerKm: 280 }), samples }), onLoop(3)]),
   );
   await press('Bests & Routes');
-  await press(/Route 1, 5.0 km, 2 runs, Best 4:40\/km$/);
+  await press(/Route 1, 4.8 km, 2 runs, Best 4:40\/km$/);
   expect(labelsOf(runRows()).at(-1)).toMatch(/151 bpm$/);
   await press('Edit');
   await press('Delete route');

@@ -333,7 +333,7 @@ describe('run detail', () => {
     await press(/^Recording/);
     await press('Form and figures');
     await press('Fastest efforts');
-    expect(screen.getByLabelText('Mon 4 May 2026, 7:00, 5.00 km, 25:00, 5:00/km')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Mon 4 May 2026, 7:00, 5.00 km, 150 bpm, 25:00, 5:00/km')).toBeOnTheScreen();
     await press('Count that one instead');
     for (const label of ['Distance: 5.00 km', 'Cadence: 180 spm'])
       expect(screen.getByLabelText(label)).toBeOnTheScreen();

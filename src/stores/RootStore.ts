@@ -1,5 +1,6 @@
 import type { RunScope } from '../interfaces/analysis';
 import type { Ports, SystemPort } from '../interfaces/ports';
+import type { Recording } from '../interfaces/recording';
 import type { Run } from '../interfaces/run';
 import { logFailure } from '../modules/basics/failures/failureOf';
 import { openCache } from '../modules/storage/cache/openCache';
@@ -12,6 +13,7 @@ import { FitnessStore } from './analysis/FitnessStore';
 import { ReviewStore } from './analysis/ReviewStore';
 import { TakeawaysStore } from './analysis/TakeawaysStore';
 import { ZonesStore } from './analysis/ZonesStore';
+import { DistanceDraftStore } from './drafts/DistanceDraftStore';
 import { RaceDraftStore } from './drafts/RaceDraftStore';
 import { RunDraftStore } from './drafts/RunDraftStore';
 import { ShoeDraftStore } from './drafts/ShoeDraftStore';
@@ -25,6 +27,7 @@ import { RoutesStore } from './entries/RoutesStore';
 import { ShoesStore } from './entries/ShoesStore';
 import { CoverageStore } from './history/CoverageStore';
 import { DailyStore } from './history/DailyStore';
+import { RecordingsStore } from './history/RecordingsStore';
 import { RunsStore } from './history/RunsStore';
 import { SummaryStore } from './history/SummaryStore';
 import { SyncStore } from './history/SyncStore';
@@ -49,6 +52,7 @@ export class RootStore {
   readonly settings: SettingsStore;
   readonly unlock: UnlockStore;
   readonly entries: EntriesStore;
+  readonly recordings: RecordingsStore;
   readonly runs: RunsStore;
   readonly sync: SyncStore;
   readonly summaries: SummaryStore;
@@ -94,49 +98,46 @@ export class RootStore {
       entriesDatabase,
       new EntriesRepository(entriesDatabase, ports.entriesSql),
     ));
-    const runs = (this.runs = new RunsStore({
-      unlock,
-      calendar,
-      entries,
-      avgHrOf: (run) => this.summaries.avgHrOf(run),
-    }));
-    const sync = (this.sync = new SyncStore(runs));
-    const summaries = (this.summaries = new SummaryStore(runs));
+    const summaries = (this.summaries = new SummaryStore());
+    const recordings = (this.recordings = new RecordingsStore({ calendar, entries, summaries }));
+    const runs = (this.runs = new RunsStore({ unlock, calendar, recordings, summaries }));
+    const sync = (this.sync = new SyncStore(recordings));
     const coverage = (this.coverage = new CoverageStore(runs, summaries, sync));
     const daily = (this.daily = new DailyStore(runs));
-    const bests = (this.bests = new BestsStore({ runs, summaries, entries, coverage }));
-    const routes = (this.routes = new RoutesStore({ runs, summaries, entries, bests, cache }));
-    this.comparisons = new ComparisonsStore({ runs, summaries, bests, routes });
+    const bests = (this.bests = new BestsStore({ runs, coverage }));
+    const routes = (this.routes = new RoutesStore({ recordings, runs, summaries, entries, cache }));
+    this.comparisons = new ComparisonsStore({ runs, bests, routes });
     const notifications = (this.notifications = new NotificationsStore({
       port: ports.notifications,
       settings,
       coverage,
     }));
-    const zones = (this.zones = new ZonesStore({ settings, runs, summaries, daily }));
-    const fitness = (this.fitness = new FitnessStore({ runs, summaries, coverage }));
-    const labels = (this.labels = new LabelsStore(runs, entries));
-    const race = (this.race = new RaceStore({ runs, summaries, bests, entries, labels }));
+    const zones = (this.zones = new ZonesStore({ settings, runs, daily }));
+    const fitness = (this.fitness = new FitnessStore({ runs, coverage }));
+    const labels = (this.labels = new LabelsStore(recordings, entries));
+    const race = (this.race = new RaceStore({ runs, bests, entries, labels }));
     this.overview = new OverviewStore(runs);
-    this.takeaways = new TakeawaysStore({ runs, summaries, coverage, fitness, bests, race });
+    this.takeaways = new TakeawaysStore({ runs, coverage, fitness, bests, race });
     this.paceHeart = new PaceHeartStore({
       coverage,
       settings,
       runs,
-      summaries,
       fitness,
       zones,
       takeaways: this.takeaways,
     });
-    this.form = new FormTabStore({ coverage, settings, runs, summaries, daily });
-    this.review = new ReviewStore({ runs, summaries, coverage, bests, routes, fitness });
+    this.form = new FormTabStore({ coverage, settings, runs, daily });
+    this.review = new ReviewStore({ runs, coverage, bests, routes, fitness });
     this.habits = new HabitsStore(runs);
-    this.shoes = new ShoesStore({ settings, runs, entries });
+    this.shoes = new ShoesStore({ settings, recordings, runs, entries });
     this.goals = new GoalsStore({ settings, runs, entries });
     this.pipeline = new Pipeline({
       ports,
       cache,
       calendar,
       entries,
+      unlock,
+      recordings,
       runs,
       sync,
       summaries,
@@ -145,7 +146,7 @@ export class RootStore {
       race,
       notifications,
     });
-    this.corrections = new CorrectionsStore(runs, entries, this.pipeline);
+    this.corrections = new CorrectionsStore({ recordings, entries, pipeline: this.pipeline });
   }
 
   get stage(): SyncStore['stage'] {
@@ -186,6 +187,10 @@ export class RootStore {
 
   editRun(run: Run): RunDraftStore {
     return new RunDraftStore(this, run);
+  }
+
+  addDistance(recording: Recording): DistanceDraftStore {
+    return new DistanceDraftStore(this, recording);
   }
 
   async trimRun(run: Run): Promise<TrimStore> {

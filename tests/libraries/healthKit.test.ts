@@ -43,7 +43,7 @@ const fadingRun = (fields) =>
 
 test('a run is read with its samples, pause, track, laps and weather, and each native object is let go', async () => {
   const { app, detail } = await open();
-  expect(detail.run).toMatchObject({
+  expect(detail.run.recording).toMatchObject({
     sourceName: 'Apple Watch',
     startMinute: 16 * 60,
     temperatureC: 7.4,
@@ -54,7 +54,7 @@ test('a run is read with its samples, pause, track, laps and weather, and each n
     150,
     [1500, 3500],
   ]);
-  expect(app.summaries.of(detail.run).climbM).toBeCloseTo(120, 0);
+  expect(detail.run.summary.climbM).toBeCloseTo(120, 0);
   expect([health.live.size, health.requests.map(Object.keys)]).toEqual([0, [['toRead']]]);
 });
 
@@ -85,7 +85,7 @@ describe('a refused kind of data', () => {
     const { phone, app, detail } = await open();
     expect([splitTimes(detail), detail.avgHr, detail.outline]).toEqual([[300, 300, 300, 300, 300], null, null]);
     expect(app.sync.hiddenKinds).toEqual(expect.arrayContaining(['heartRate', 'track']));
-    expect([app.sync.failure, app.summaries.failure]).toEqual([null, null]);
+    expect([app.sync.failure, app.coverage.failure]).toEqual([null, null]);
     health.denied.clear();
     await returnToApp(phone, app);
     const allowed = await openRun(app);
@@ -136,7 +136,7 @@ describe('long samples', () => {
   test('that were saved as such give no splits, as their minutes are only shared out', async () => {
     fadingRun({ samples: LONG });
     const { app, detail } = await open();
-    expect([detail.run.distanceM, splitTimes(detail), app.summaries.failure]).toEqual([5000, undefined, null]);
+    expect([detail.run.distanceM, splitTimes(detail), app.coverage.failure]).toEqual([5000, undefined, null]);
   });
 });
 

@@ -17,6 +17,7 @@ import {
   addRuns,
   addShoe,
   cachePath,
+  countedOf,
   createApp,
   entriesPath,
   inFile,
@@ -85,7 +86,7 @@ test.each(versions)('what %s stored opens whole, without help from Health or the
   phone.health.locked = true;
   const shown = read(version, 'shown.json');
   const app = await launch(phone);
-  expect([app.settings.units, app.settings.maxHr, app.unlock.unlocked, app.runs.listed.length]).toEqual([
+  expect([app.settings.units, app.settings.maxHr, app.unlock.unlocked, app.runs.listedCount]).toEqual([
     'mi',
     188,
     true,
@@ -150,10 +151,10 @@ test.each(['0.1.0', '0.2.0', '0.3.0'])(
     const { labels = [], goalsM = [null, null] } = read(version, 'shown.json');
     expect(runs.visible.map((each) => app.labels.editOf(each)).slice(0, labels.length)).toEqual(labels);
     expect(['week', 'year'].map((unit) => app.goals.distanceOf(unit))).toEqual(goalsM);
-    const hillyRun = app.runs.countedFor(hilly.id);
+    const hillyRun = app.runs.find(hilly.id);
     const { laps } = await openRun(app, { workout: stepped });
-    expect([app.summaries.kindsOf(hillyRun), laps.length]).toEqual([['hilly'], 4]);
-    expect([hillyRun.temperatureC, app.summaries.of(hillyRun).levelDistanceM > hillyRun.distanceM]).toEqual([9, true]);
+    expect([hillyRun.kinds, laps.length]).toEqual([['hilly'], 4]);
+    expect([hillyRun.recording.temperatureC, hillyRun.summary.levelDistanceM > hillyRun.distanceM]).toEqual([9, true]);
 
     expect(without(entriesOf('run_entries'), chosenBefore)).toEqual([]);
     expect([entriesOf('routes').slice(0, routesBefore.length), entriesOf('shoes')]).toMatchObject([
@@ -184,7 +185,7 @@ describe('the upgrade from 0.1.0', () => {
       [],
       false,
     ]);
-    expect([app.settings.units, app.settings.maxHr, app.unlock.unlocked, app.summaries.isComplete]).toEqual([
+    expect([app.settings.units, app.settings.maxHr, app.unlock.unlocked, app.coverage.isComplete]).toEqual([
       'mi',
       188,
       true,
@@ -198,7 +199,7 @@ describe('the upgrade from 0.1.0', () => {
       app.form.trends.of('power').points.length,
       app.form.trends.of('cadence').points.length,
     ]).toEqual([true, 21, 21]);
-    expect(app.runs.visible.filter(({ elevationGainM }) => elevationGainM > 0)).toHaveLength(22);
+    expect(app.runs.visible.filter(({ recording }) => recording.elevationGainM > 0)).toHaveLength(22);
     expect(
       inFile(
         cachePath(phone),
@@ -235,7 +236,7 @@ describe('the upgrade from 0.1.0', () => {
       true,
       [],
     ]);
-    expect(app.summaries.of(app.runs.countedFor(id)).avgHr).toBeGreaterThan(140);
+    expect(app.runs.find(id).summary.avgHr).toBeGreaterThan(140);
   });
 
   test('keeps syncing with the two daily types never asked for, then denied, then allowed', async () => {
@@ -245,7 +246,7 @@ describe('the upgrade from 0.1.0', () => {
       await addRuns(phone, app, run({ start: NOW + hours * HOUR, distanceM: 5000 + hours * 9 }));
       return [
         app.stage,
-        app.runs.counted.length,
+        app.runs.countedCount,
         app.daily.needsPrompt,
         app.daily.failure,
         app.daily.valuesOf('vo2max').length,
@@ -297,9 +298,9 @@ describe('the entries of 0.3.0', () => {
        INSERT OR REPLACE INTO run_entries SELECT 'defaultShoe', run_id, 2 FROM run_entries WHERE kind = 'arrival' ORDER BY run_id DESC LIMIT 2`,
       isPurged,
     );
-    const worn = app.runs.counted.map((each) => app.shoes.of(each)?.id);
+    const worn = countedOf(app).map((each) => app.shoes.of(each)?.id);
     expect([worn, new Set(worn)]).toEqual([
-      app.runs.counted.map(({ id }) => shoeIds.get(id)),
+      countedOf(app).map(({ id }) => shoeIds.get(id)),
       new Set([1, 2, undefined]),
     ]);
   });
@@ -330,8 +331,8 @@ test('the upgrade from 0.2.0 reads tracks and workouts again, and keeps fine sam
   const pauseSec = (row.end_ms - row.start_ms) / 1000 - row.duration_sec;
   phone.health.add(condense(generateRun({ ...plan, pauseSec, serial: parseInt(row.id.slice(-12), 16) })));
   const app = await launch(phone);
-  const upgraded = app.runs.countedFor(opened.id);
-  expect([upgraded.temperatureC, app.summaries.of(upgraded)]).toMatchObject([
+  const upgraded = app.runs.find(opened.id);
+  expect([upgraded.recording.temperatureC, upgraded.summary]).toMatchObject([
     9,
     { effortBasis: 'samples', climbM: expect.any(Number) },
   ]);

@@ -4,7 +4,7 @@ test('the crowd has few doubtful runs, and no marathon among them', async () => 
   const doubtful = [];
   for (const name of CROWD) {
     const { app } = await openOn(name);
-    doubtful.push(...app.bests.doubtful);
+    doubtful.push(...app.bests.withStanding('doubtful'));
     if (name === 'crowd/13') expect(app.bests.rankings['10k'][0].durationSec).toBeGreaterThan(40 * 60);
     if (name === 'crowd/16') expect(app.bests.rankings.full[0].durationSec).toBeLessThan(2.95 * 3600);
   }
@@ -23,6 +23,6 @@ test.each(CROWD)('each year’s review of %s agrees with the tabs', async (name)
     expect(totals.distanceM).toBeCloseTo(app.form.years.find((line) => line.year === year).distanceM);
     expect(biggestMonth.distanceM).toBe(most(app.overview.barsOf('month').filter((bar) => bar.from.startsWith(year))));
     if (biggestWeek) expect(app.overview.barsOf('week')).toContainEqual(biggestWeek);
-    expect(longest?.distanceM ?? -Infinity).toBe(most(own.filter((run) => !app.runs.isDoubtful(run))));
+    expect(longest?.distanceM ?? -Infinity).toBe(most(own.filter((run) => run.standing === 'sound')));
   }
 });

@@ -177,7 +177,7 @@ test('6B9AF834 is not the fastest run of watch-nrc-history', async () => {
   const list = app.listRuns();
   list.setOrder('fastest');
   const { items } = list;
-  const marked = items.filter(({ run }) => app.summaries.isInflated(run));
+  const marked = items.filter(({ run }) => run.isInflated);
   expect([marked.map(({ run }) => run.id.slice(0, 8)), items.indexOf(marked[0]) > 300]).toEqual([['6B9AF834'], true]);
 });
 

@@ -31,7 +31,7 @@ export async function openOn(name, { unlocked = true } = {}) {
     phone.nowMs = nowMs;
     runInAction(() => {
       app.calendar.update();
-      app.runs.show(
+      app.recordings.show(
         stored.filter(({ startMs }) => startMs <= nowMs),
         false,
       );

@@ -71,7 +71,10 @@ export async function openOnly(entry, options = {}) {
   return { phone, app, detail: await openRun(app, entry) };
 }
 
-export const countedIds = (app) => app.runs.counted.map(({ id }) => id);
+/** Locked ones too. */
+export const countedOf = ({ runs }) => [...runs.visible, ...runs.locked];
+
+export const countedIds = (app) => countedOf(app).map(({ id }) => id);
 
 export const splitTimes = (detail) => detail.splits.splits?.map(({ durationSec }) => Math.round(durationSec * 10) / 10);
 
@@ -128,11 +131,11 @@ export async function resync(app) {
 }
 
 /** The counted run of a workout. */
-export const runOf = (app, entry) => app.runs.countedFor(idOf(entry));
+export const runOf = (app, entry) => app.runs.find(idOf(entry));
 
 export const zoneTimes = (app) => app.paceHeart.zones.map(({ timeSec }) => timeSec);
 
-export const summariesOf = (app) => app.runs.visible.map((run) => [run.id, app.summaries.of(run)]);
+export const summariesOf = (app) => app.runs.visible.map((run) => [run.id, run.summary]);
 
 /** Saves a shoe through its form, and gives it. */
 export async function addShoe(app, fields = {}) {

@@ -61,13 +61,14 @@ export function formatRank(rank: number, of: number, coverage: Coverage): string
 /** What a time is from, unless that is distance samples all the way. */
 function formatSource({ run, isEstimate, isOfficial, basis }: Performance): string | null {
   if (isOfficial) return t('Official');
-  if (run.userEntered) return t('Typed in');
+  if (run.recording.userEntered) return t('Typed in');
   if (!isEstimate) return null;
   if (basis === null) return t('From the run’s total');
   return basis === 'track' ? t('From GPS') : t('Estimated');
 }
 
-const isGuess = ({ run, isEstimate, isOfficial }: Performance) => isEstimate && !isOfficial && !run.userEntered;
+const isGuess = ({ run, isEstimate, isOfficial }: Performance) =>
+  isEstimate && !isOfficial && !run.recording.userEntered;
 
 /** The source of several estimates in a list, which says it once and gives their times a sign. */
 export function sharedSource(efforts: readonly Performance[]): string | null {
@@ -91,7 +92,7 @@ export const effortMeasure = (effort: Performance, saidOnce: string | null): Mea
 export function effortMarks(effort: Performance, saidOnce: string | null = null): string {
   const { run, hasPause, isOfficial, isDownhill } = effort;
   const source = formatSource(effort);
-  if (isOfficial || run.userEntered) return dotted(source);
+  if (isOfficial || run.recording.userEntered) return dotted(source);
   return dotted(
     run.isIndoor && t('Treadmill'),
     isDownhill && t('Downhill'),
@@ -147,7 +148,7 @@ export function formatHeldBests(held: readonly BestDistance[], coverage: Coverag
 export const formatNoBest = (reason: NoBestReason, coverage: Coverage): string =>
   ({
     pending: t('None so far'),
-    doubtful: t('Only in a run that is set aside'),
+    doubtful: t('Only in a run that looks too fast'),
     leftOut: t('Left out of bests'),
     noSamples: t('No distance samples to time'),
     noRun: t('No run this long can be timed'),

@@ -16,6 +16,7 @@ import {
   paceGapMeasure,
   paceText,
 } from './measures';
+import { officialMark } from './standing';
 import { secPerKmOf } from './units';
 import { sentences, t, type Answer } from './words';
 
@@ -41,8 +42,10 @@ export const formatOtherDay = (other: Run, run: Run): string =>
   yearOf(other.day) === yearOf(run.day) ? formatShortDate(other.day) : formatDate(other.day);
 
 /** The other run's time, or the pace of its reps. */
-export const formatResult = ({ sort, theirs }: Duel, units: Units): string =>
-  sort === 'session' ? paceText(secPerKmOf(theirs), units) : formatClock(theirs.durationSec);
+export function formatResult({ sort, theirs, other }: Duel, units: Units): string {
+  if (sort === 'session') return paceText(secPerKmOf(theirs), units);
+  return officialMark(other) ?? formatClock(theirs.durationSec);
+}
 
 function timeHeadline(aheadSec: number, date: string | null): string {
   const [lead, gap] = [leadOf(aheadSec), formatTimeGap(aheadSec)];

@@ -14,6 +14,8 @@ export function formatProblem(problem: Problem): string {
       return t('Enter a name.');
     case 'noDate':
       return t('Choose a date.');
+    case 'noDistance':
+      return t('Enter a distance.');
     case 'notANumber':
       return t('Enter a number, such as 650 or {example}.', { example: formatNumber(650.5, 1) });
     case 'negative':
@@ -47,6 +49,8 @@ export function formatProblem(problem: Problem): string {
       return t('That is far from the run’s {distance}.', {
         distance: formatDistance(problem.distanceM, problem.units),
       });
+    case 'farFromTime':
+      return t('That is far from the run’s time of {time}.', { time: formatClock(problem.durationSec) });
     case 'tooLong':
       return t('Use at most {most, number} characters.', { most: problem.most });
     case 'tooFar':
@@ -88,6 +92,8 @@ export function formatNews(news: News): string {
       return t('Health no longer shows that run.');
     case 'runDeleted':
       return t('That run is no longer in Health.');
+    case 'runUnmeasured':
+      return t('That run has no distance now, so it is in no total.');
     case 'routeDeleted':
       return t('The route was deleted.');
     case 'routeEmpty':

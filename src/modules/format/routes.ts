@@ -13,10 +13,11 @@ const formatNoRank = (reason: NoRankReason) =>
   ({
     doubtful: t('No rank: it may not be a run'),
     leftOut: t('No rank: left out of bests'),
+    notCounted: t('Not counted'),
     indoor: t('No rank: run indoors'),
     noPace: t('No rank: it has no pace'),
     jumps: t('No rank: its distance jumps'),
-    notRun: t('No rank: faster than anyone can run'),
+
     otherLength: t('No rank: a different length'),
     noLength: t('No rank: the route’s first runs are gone'),
   })[reason];

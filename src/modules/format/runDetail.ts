@@ -28,6 +28,9 @@ export const formatNoPace = (reason: NoPaceReason): string =>
 /** Before the pace of a split that is an estimate, among measured ones. */
 export const ESTIMATE_SIGN = '≈';
 
+export const formatWithoutJumps = (lostM: number, units: Units): string =>
+  t('Without {distance} that jumps added.', { distance: formatDistance(lostM, units) });
+
 /** What the splits rest on, where that is not all measured. */
 export const splitsNotes = (splits: readonly Split[], basis: CurveBasis, lostM: number, units: Units): string =>
   sentences(
@@ -36,7 +39,7 @@ export const splitsNotes = (splits: readonly Split[], basis: CurveBasis, lostM: 
     basis === 'samples' &&
       splits.some(({ isEstimate }) => isEstimate) &&
       t('≈ is an estimate, across a gap or jump in the recording.'),
-    lostM > 0 && t('Without {distance} that jumps added.', { distance: formatDistance(lostM, units) }),
+    lostM > 0 && formatWithoutJumps(lostM, units),
   );
 
 export const formatJumps = ({ distanceM, durationSec }: Run, lostM: number, units: Units): string =>
@@ -68,7 +71,7 @@ export const formatEstimatedZones = (estimatedRuns: number, runs: number): strin
       });
 
 export function formatCopies(copies: readonly Run[]): string {
-  const names = uniq(copies.map(({ sourceName }) => sourceName));
+  const names = uniq(copies.map(({ recording }) => recording.sourceName));
   const sources = formatList(names);
   return copies.length > names.length
     ? t('Also recorded by {sources} ({count} copies)', { sources, count: copies.length })

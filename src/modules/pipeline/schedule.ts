@@ -1,6 +1,7 @@
 import { clamp } from 'ramda';
 import type { Clock } from '../../interfaces/ports';
-import type { Interval, StoredRun } from '../../interfaces/run';
+import type { Recording } from '../../interfaces/recording';
+import type { Interval } from '../../interfaces/run';
 import { DAY_MS } from '../basics/calendar/days';
 import type { Cache } from '../storage/cache/openCache';
 
@@ -27,7 +28,7 @@ export const isYoung = ({ startMs, endMs }: Interval, { nowMs }: ReadTimes): boo
   nowMs < Math.min(endMs, startMs + 2 * YOUNG_MS) + YOUNG_MS;
 
 /** A run that lacks samples is read an hour after it arrived, then each time that the wait has doubled, for a week. */
-export function isWaitOver(run: StoredRun, readAtMs: number, { nowMs, firstSyncMs }: ReadTimes): boolean {
+export function isWaitOver(run: Recording, readAtMs: number, { nowMs, firstSyncMs }: ReadTimes): boolean {
   const wasClockAhead = readAtMs > nowMs;
   if (wasClockAhead) return true;
   const arrivedAtMs = run.arrivedAtMs ?? firstSyncMs;
@@ -36,5 +37,5 @@ export function isWaitOver(run: StoredRun, readAtMs: number, { nowMs, firstSyncM
 }
 
 /** The time to store after a read. It moves only when a wait is over, so that a sync with nothing new writes nothing. */
-export const readTimeAfter = (run: StoredRun, readAtMs: number | null, times: ReadTimes): number =>
+export const readTimeAfter = (run: Recording, readAtMs: number | null, times: ReadTimes): number =>
   readAtMs === null || isWaitOver(run, readAtMs, times) ? times.nowMs : readAtMs;

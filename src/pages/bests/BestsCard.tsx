@@ -74,18 +74,19 @@ const BestItem = observer(function BestItem({ row: { distance, best, outdoor, un
 });
 
 const LeftOut = observer(function LeftOut() {
-  const { bests, notices } = useStores();
-  if (bests.leftOut.length === 0) return null;
+  const { bests, corrections, notices } = useStores();
+  const leftOut = bests.withStanding('leftOut');
+  if (leftOut.length === 0) return null;
   return (
-    <Fold label={t('{runs} left out of bests', { runs: formatRuns(bests.leftOut.length) })}>
+    <Fold label={t('{runs} left out of bests', { runs: formatRuns(leftOut.length) })}>
       {() =>
-        bests.leftOut.map((run) => (
+        leftOut.map((run) => (
           <Column key={run.id}>
             <RunItem run={run} />
             <Button
               kind="tinted"
               label={t('Count it again')}
-              onPress={() => void notices.ifFailed(bests.setLeftOut(run, false))}
+              onPress={() => void notices.ifFailed(corrections.mark(run, 'leftOut', false))}
             />
           </Column>
         ))
@@ -95,14 +96,13 @@ const LeftOut = observer(function LeftOut() {
 });
 
 const Doubtful = observer(function Doubtful() {
-  const { doubtful } = useStores().bests;
+  const doubtful = useStores().bests.withStanding('doubtful');
   if (doubtful.length === 0) return null;
   return (
     <Fold
-      label={t(
-        '{count, plural, one {# run looks too fast, and is set aside} other {# runs look too fast, and are set aside}}',
-        { count: doubtful.length },
-      )}
+      label={t('{count, plural, one {# run looks too fast to set a best} other {# runs look too fast to set a best}}', {
+        count: doubtful.length,
+      })}
     >
       {() => doubtful.map((run) => <RunItem key={run.id} run={run} />)}
     </Fold>

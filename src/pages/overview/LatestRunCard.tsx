@@ -10,6 +10,7 @@ import { t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 import { useStack } from '../navigation';
 import { RunItem } from '../parts/RunItem';
+import { UnmeasuredItem } from '../parts/UnmeasuredItem';
 import { WornOutBadge } from '../parts/WornOutBadge';
 
 /** What the run's own page says of it. */
@@ -29,11 +30,13 @@ const Verdict = observer(function Verdict({ run }: { run: Run }) {
 });
 
 export const LatestRunCard = observer(function LatestRunCard() {
-  const [run] = useStores().runs.visible;
+  const { runs } = useStores();
+  const [[run], [unmeasured]] = [runs.visible, runs.unmeasured];
   const stack = useStack();
   return (
     <Card>
       <Rows>
+        {unmeasured?.startMs > (run?.startMs ?? 0) && <UnmeasuredItem recording={unmeasured} />}
         {run && <RunItem run={run} />}
         <Row $gap="md" $wrap>
           <WideFill>{run && <Verdict run={run} />}</WideFill>

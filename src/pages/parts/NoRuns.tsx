@@ -2,6 +2,7 @@ import { observer } from 'mobx-react';
 import { Button } from '../../components/controls/Button';
 import { Card } from '../../components/layout/Card';
 import { Fold } from '../../components/layout/Fold';
+import { GrowingRows } from '../../components/layout/GrowingRows';
 import { Hero } from '../../components/text/Hero';
 import { Caption, Hint } from '../../components/text/messages';
 import { Text } from '../../components/text/Text';
@@ -9,6 +10,7 @@ import { healthSettingsPath } from '../../modules/format/messages';
 import { t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 import { SyncFailureNotice, SyncProgress } from './SyncStatus';
+import { UnmeasuredItem } from './UnmeasuredItem';
 
 /** The system's own page for the app may lack the Health switches, so the way there is spelled out. */
 export function HealthSettingsLink() {
@@ -34,12 +36,17 @@ export const WhyMissing = () => (
 );
 
 const NoDistances = observer(function NoDistances() {
-  const { sync } = useStores();
+  const { sync, runs } = useStores();
   return (
     <>
       <Hero icon="bars" title={t('No run has a distance')}>
         {t('Health shows running workouts, but none with a distance, so there is nothing to count.')}
       </Hero>
+      <Card>
+        <GrowingRows items={runs.unmeasured} first={5} more={20}>
+          {(recording) => <UnmeasuredItem key={recording.id} recording={recording} />}
+        </GrowingRows>
+      </Card>
       {sync.hiddenKinds.includes('distance') && (
         <Card title={t('Is Walking + Running Distance allowed?')}>
           <HealthSettingsLink />
@@ -51,13 +58,14 @@ const NoDistances = observer(function NoDistances() {
 
 /** Health does not tell denied access from an empty store, so one state speaks of both. */
 export const NoRuns = observer(function NoRuns() {
-  const { sync, runs } = useStores();
+  const { sync, runs, recordings } = useStores();
   if (sync.failure) return <SyncFailureNotice />;
-  if ((sync.finishedCount === 0 && !runs.isHidden) || (sync.isSyncing && sync.runsRead > 0)) return <SyncProgress />;
-  if (runs.lackDistance) return <NoDistances />;
+  if ((sync.finishedCount === 0 && !recordings.isHidden) || (sync.isSyncing && sync.runsRead > 0))
+    return <SyncProgress />;
+  if (runs.unmeasured.length > 0) return <NoDistances />;
   const noRuns = t('No runs in the health store yet. Runs from your watch or other apps appear here once saved.');
   const noAccess = t('No runs readable. Allow access in the system Settings under Health.');
-  if (runs.isHidden && runs.stored.length > 0) {
+  if (recordings.isHidden && recordings.stored.length > 0) {
     return (
       <>
         <Hero icon="lock" title={t('Health shows no runs')}>

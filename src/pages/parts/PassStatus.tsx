@@ -10,8 +10,9 @@ import { useStores } from '../../stores/useStores';
 
 /** How far the pass has got, or why it has stopped. */
 export const PassStatus = observer(function PassStatus() {
-  const { summaries, sync, pipeline } = useStores();
-  const { progress, failure } = summaries;
+  const { summaries, coverage, sync, pipeline } = useStores();
+  const { progress } = summaries;
+  const { failure } = coverage;
   if (progress) {
     const label = t('Analysed so far: {done, number} of {runs}', {
       done: progress.done,

@@ -7,6 +7,7 @@ import { formatStart } from '../../modules/format/dates';
 import { kindMark } from '../../modules/format/kinds';
 import { bpmMeasure, distanceMeasure, formatClock, measureText, paceMeasure } from '../../modules/format/measures';
 import { sessionHeadline } from '../../modules/format/sessions';
+import { officialMark, standingMark } from '../../modules/format/standing';
 import { dotted, t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 import { useStack } from '../navigation';
@@ -20,7 +21,7 @@ interface Props {
 
 /** A run as a row, wherever runs are listed. */
 export const RunItem = observer(function RunItem({ run, isLocked = false, placeOnRoute }: Props) {
-  const { runs, settings, calendar, summaries, bests, routes, shoes, labels, coverage } = useStores();
+  const { runs, settings, calendar, bests, routes, shoes, labels, coverage } = useStores();
   const stack = useStack();
   const { units } = settings;
   const pace = runs.paceOf(run);
@@ -42,12 +43,13 @@ export const RunItem = observer(function RunItem({ run, isLocked = false, placeO
     );
   }
   const open = () => stack.navigate('RunDetail', { runId: run.id });
-  if (!runs.isCounted(run))
-    return <ListRow {...row} leading={<Thumbnail />} tone="secondary" note={t('Not counted')} onPress={open} />;
-  const avgHr = placeOnRoute === undefined ? null : summaries.avgHrOf(run);
+  const standing = standingMark(run.standing) ?? undefined;
+  if (run.standing === 'notCounted')
+    return <ListRow {...row} leading={<Thumbnail />} tone="secondary" note={standing} onPress={open} />;
+  const avgHr = placeOnRoute === undefined ? null : run.avgHr;
   const held = bests.heldBy(run);
-  const kinds = summaries.kindsOf(run);
-  const session = kinds.includes('intervals') ? summaries.of(run)?.session : null;
+  const { kinds, summary } = run;
+  const session = kinds.includes('intervals') ? summary?.session : null;
   // A session's whole pace mostly tells how it recovered.
   const reps = session?.reps.length ? sessionHeadline(session, units) : null;
   const values = reps ? [row.values[0], reps.title] : row.values;
@@ -55,12 +57,14 @@ export const RunItem = observer(function RunItem({ run, isLocked = false, placeO
     <ListRow
       {...row}
       values={avgHr === null ? values : [...values, measureText(bpmMeasure(avgHr))]}
-      leading={placeOnRoute === undefined && <Thumbnail signature={summaries.of(run)?.signature} />}
+      leading={placeOnRoute === undefined && <Thumbnail signature={summary?.trimmedSignature ?? summary?.signature} />}
       badge={held.length > 0 && { icon: 'medal', tone: 'best', text: formatHeldBests(held, coverage.whole) }}
       note={dotted(
         ...kinds.map((kind) => kindMark(kind)),
-        summaries.isInflated(run) && t('Distance jumps'),
-        runs.isDoubtful(run) && t('Was this a run?'),
+        officialMark(run),
+        run.isInflated && t('Distance jumps'),
+        // On a route's screen, its place says that.
+        placeOnRoute === undefined && standing,
         placeOnRoute ?? routes.nameOf(run),
         shoes.wearOf(run)?.label,
       )}

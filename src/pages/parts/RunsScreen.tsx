@@ -26,7 +26,7 @@ export const LimitBanner = observer(function LimitBanner() {
   const { latestRuns } = coverage.ofWorkouts;
   return (
     latestRuns !== null && (
-      <UnlockBanner analysed={latestRuns} total={runs.listed.length} onPress={() => stack.navigate('Unlock')} />
+      <UnlockBanner analysed={latestRuns} total={runs.listedCount} onPress={() => stack.navigate('Unlock')} />
     )
   );
 });
@@ -44,7 +44,7 @@ export const RunsScreen = observer(function RunsScreen({
   return (
     <Screen bare="top" title={title} action={action} scrollRef={scrollRef} onRefresh={() => pipeline.retry()}>
       <EntriesNotice />
-      {runs.listed.length === 0 ? (
+      {runs.listedCount === 0 ? (
         <>
           {withoutRuns}
           <NoRuns />

@@ -1,7 +1,8 @@
 import type { News } from '../../interfaces/problems';
-import type { RunsStore } from '../../stores/history/RunsStore';
+import type { RootStore } from '../../stores/RootStore';
 
-export function whyRunIsGone(runs: RunsStore, runId: string): News {
-  if (runs.isHidden) return { cause: 'runHidden' };
-  return runs.countedFor(runId) ? { cause: 'runLocked', freeRuns: runs.freeRuns } : { cause: 'runDeleted' };
+export function whyRunIsGone({ recordings, runs }: Pick<RootStore, 'recordings' | 'runs'>, runId: string): News {
+  if (recordings.isHidden) return { cause: 'runHidden' };
+  if (runs.find(runId)) return { cause: 'runLocked', freeRuns: runs.freeRuns };
+  return { cause: recordings.winnerFor(runId) ? 'runUnmeasured' : 'runDeleted' };
 }

@@ -10,7 +10,7 @@ import { BuildUpBricks, LongestRow } from './BuildUpParts';
 /** The weeks before an earlier race. */
 export const BuildUpPage = observer(function BuildUpPage({ route }: PageProps<'BuildUp'>) {
   const { runs, race, settings } = useStores();
-  const run = runs.visibleFor(route.params.runId);
+  const run = runs.findVisible(route.params.runId);
   const buildUp = run && race.buildUpTo(run);
   useClosesWhenGone(!buildUp, null);
   if (!buildUp) return null;

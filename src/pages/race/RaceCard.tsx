@@ -12,6 +12,7 @@ import { formatDate, formatShortDate } from '../../modules/format/dates';
 import { formatMarathonRange } from '../../modules/format/estimates';
 import { clockMeasure, formatClock, paceText, timeMeasure } from '../../modules/format/measures';
 import { countdownAnswer, raceName, resultAnswer } from '../../modules/format/race';
+import { officialMark } from '../../modules/format/standing';
 import { dotted, t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 import { useStack } from '../navigation';
@@ -21,7 +22,7 @@ import { BuildUpBricks, LongestRow } from './BuildUpParts';
 const EarlierChoice = observer(function EarlierChoice({ next, earlier }: { next: Race; earlier: Run }) {
   const { race, notices } = useStores();
   const [isChoosing, setIsChoosing] = useState(false);
-  const nameOf = (run: Run) => dotted(formatDate(run.day), formatClock(race.timeOf(run)));
+  const nameOf = (run: Run) => dotted(formatDate(run.day), officialMark(run) ?? formatClock(run.durationSec));
   return (
     <>
       <CardFoot>

@@ -14,7 +14,7 @@ export const AssignRoutePage = observer(function AssignRoutePage({
   navigation,
 }: PageProps<'AssignRoute'>) {
   const { runs, routes, coverage, notices } = useStores();
-  const run = runs.visibleFor(params.runId);
+  const run = runs.findVisible(params.runId);
   // The run's own screen, beneath this one, says why.
   useClosesWhenGone(!run, null);
   // Kept from the start, so that the rows hold still while the screen closes.

@@ -12,8 +12,8 @@ import { TrackOutline } from '../../components/runs/TrackOutline';
 import { FigureGrid, Headline } from '../../components/text/Figure';
 import { Text } from '../../components/text/Text';
 import type { Outline } from '../../interfaces/details';
+import type { Recording } from '../../interfaces/recording';
 import type { Route } from '../../interfaces/routes';
-import type { Run } from '../../interfaces/run';
 import type { Units } from '../../interfaces/settings';
 import { soFar } from '../../modules/format/coverage';
 import { formatDate } from '../../modules/format/dates';
@@ -35,10 +35,10 @@ import { LimitBanner } from '../parts/RunsScreen';
 import { RunTrendChart } from '../parts/Trends';
 import { RouteRunsCard } from './RouteRunsCard';
 
-function RouteOutline({ run, units }: { run: Run; units: Units }) {
+function RouteOutline({ recording, units }: { recording: Recording; units: Units }) {
   const { routes } = useStores();
   const [outline, setOutline] = useState<Outline | null>(null);
-  useEffect(() => void routes.outlineOf(run).then(setOutline), [routes, run]);
+  useEffect(() => void routes.outlineOf(recording).then(setOutline), [routes, recording]);
   return outline ? <TrackOutline outline={outline} units={units} /> : <View style={{ height: OUTLINE_HEIGHT }} />;
 }
 
@@ -86,7 +86,7 @@ const RouteFigures = observer(function RouteFigures({ route }: { route: Route })
           />
         </Rows>
       )}
-      {shape && <RouteOutline run={shape.run} units={units} />}
+      {shape && <RouteOutline recording={shape.recording} units={units} />}
     </Card>
   );
 });

@@ -31,8 +31,8 @@ const Ghost = observer(function Ghost({ ghost, gap, otherName }: { ghost: GhostS
 });
 
 const RepsBeside = observer(function RepsBeside({ run, other }: { run: Run; other: Run }) {
-  const { summaries, settings } = useStores();
-  const [own, theirs] = [run, other].map((each) => summaries.of(each)?.session);
+  const { settings } = useStores();
+  const [own, theirs] = [run, other].map(({ summary }) => summary?.session);
   if (!own || !theirs) return null;
   return (
     <PaceColumns

@@ -7,10 +7,12 @@ import { Rows } from '../../components/layout/Rows';
 import { Hint } from '../../components/text/messages';
 import { Text } from '../../components/text/Text';
 import type { Saving } from '../../interfaces/problems';
-import type { Run } from '../../interfaces/run';
-import { formatClock, formatDistance } from '../../modules/format/measures';
+import type { Doubt, Run } from '../../interfaces/run';
+import { formatClock } from '../../modules/format/measures';
+import { formatAsRecorded, formatDoubt, standingMark } from '../../modules/format/standing';
 import { t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
+import { useStack } from '../navigation';
 
 const Line = ({ text, label, onPress }: { text: string; label: string; onPress: () => void }) => (
   <Row $spread $wrap>
@@ -19,62 +21,87 @@ const Line = ({ text, label, onPress }: { text: string; label: string; onPress: 
   </Row>
 );
 
-/** Asks about a doubtful run, and says what was cut or corrected. A sound run has no such card. */
-export const CorrectionCard = observer(function CorrectionCard({ run }: { run: Run }) {
-  const { runs, corrections, notices, settings } = useStores();
-  const save = (change: () => Saving) => () => void notices.ifFailed(change());
-  if (!runs.isCounted(run))
-    return (
-      <Card>
-        <Line
-          text={t('Not counted')}
-          label={t('Count it again')}
-          onPress={save(() => corrections.setCounted(run, true))}
-        />
-      </Card>
-    );
-  if (runs.isDoubtful(run))
-    return (
-      <Card title={t('Was this a run?')}>
-        <Hint>{t('It is far faster than your other runs, so it sets no best for now.')}</Hint>
-        <Button kind="tinted" label={t('Yes, I ran it')} onPress={save(() => corrections.vouchFor(run))} />
+const Question = observer(function Question({ run, doubt }: { run: Run; doubt: Doubt }) {
+  const { corrections, notices } = useStores();
+  const stack = useStack();
+  const answer = (kind: 'wasARun' | 'notCounted') => () => void notices.ifFailed(corrections.mark(run, kind, true));
+  return (
+    <Card title={t('Was this a run?')}>
+      <Hint>{formatDoubt(doubt)}</Hint>
+      {doubt === 'impossible' ? (
         <Button
           kind="tinted"
-          label={t('No, don’t count it')}
-          onPress={save(() => corrections.setCounted(run, false))}
+          label={t('Yes, put it right')}
+          onPress={() => stack.navigate('EditRun', { runId: run.id })}
         />
-      </Card>
-    );
-  const { recorded } = run;
-  if (!recorded) return null;
-  const stoppedAfterSec = run.kept?.stoppedAfterSec;
-  const asRecorded = t('Health recorded {distance} in {time}.', {
-    distance: formatDistance(recorded.distanceM, settings.units),
-    time: formatClock(recorded.durationSec),
-  });
-  return (
-    <Card>
-      <Rows>
-        {corrections.isCorrected(run) && (
-          <Fold label={t('Corrected')}>
-            {() => <Line text={asRecorded} label={t('Put back')} onPress={save(() => corrections.putBack(run))} />}
-          </Fold>
-        )}
-        {stoppedAfterSec ? (
-          <Line
-            text={t('Stopped after {time}', { time: formatClock(stoppedAfterSec) })}
-            label={t('Keep all {time}', { time: formatClock(recorded.durationSec) })}
-            onPress={save(() => corrections.setKeepsEnd(run, true))}
-          />
-        ) : null}
-        {run.correction?.keepsEnd && (
-          <Line
-            text={t('Includes the time after you stopped')}
-            label={t('Cut it')}
-            onPress={save(() => corrections.setKeepsEnd(run, false))}
-          />
-        )}
-      </Rows>
+      ) : (
+        <Button kind="tinted" label={t('Yes, I ran it')} onPress={answer('wasARun')} />
+      )}
+      <Button kind="tinted" label={t('No, don’t count it')} onPress={answer('notCounted')} />
     </Card>
+  );
+});
+
+/** The run's standing, and what was cut or corrected, each with the way back. A plain run has none of it. */
+export const CorrectionCard = observer(function CorrectionCard({ run }: { run: Run }) {
+  const { corrections, notices, settings } = useStores();
+  const save = (change: () => Saving) => () => void notices.ifFailed(change());
+  const { standing, doubt, recording, correction } = run;
+  const stoppedAfterSec = run.summary?.part?.stoppedAfterSec;
+  const mayChangeCut = corrections.mayChangeCut(run);
+  const lines = [
+    (standing === 'notCounted' || standing === 'leftOut') && (
+      <Line
+        key="standing"
+        text={standingMark(standing) ?? ''}
+        label={t('Count it again')}
+        onPress={save(() => corrections.mark(run, standing, false))}
+      />
+    ),
+    doubt === 'unusual' && corrections.hasMark(run, 'wasARun') && (
+      <Line
+        key="vouched"
+        text={t('You said that you ran it')}
+        label={t('Take that back')}
+        onPress={save(() => corrections.mark(run, 'wasARun', false))}
+      />
+    ),
+    corrections.isCorrected(run) && (
+      <Fold key="corrected" label={t('Corrected')}>
+        {() => (
+          <Line
+            text={formatAsRecorded(recording, settings.units)}
+            label={t('Put back')}
+            onPress={save(() => corrections.putBack(run))}
+          />
+        )}
+      </Fold>
+    ),
+    mayChangeCut && stoppedAfterSec && (
+      <Line
+        key="cut"
+        text={t('Stopped after {time}', { time: formatClock(stoppedAfterSec) })}
+        label={t('Keep all {time}', { time: formatClock(recording.durationSec) })}
+        onPress={save(() => corrections.setKeepsEnd(run, true))}
+      />
+    ),
+    mayChangeCut && correction.keepsEnd && (
+      <Line
+        key="uncut"
+        text={t('Includes the time after you stopped')}
+        label={t('Cut it')}
+        onPress={save(() => corrections.setKeepsEnd(run, false))}
+      />
+    ),
+  ].filter(Boolean);
+  return (
+    <>
+      {standing === 'doubtful' && doubt && <Question run={run} doubt={doubt} />}
+      {lines.length > 0 && (
+        <Card>
+          <Rows>{lines}</Rows>
+        </Card>
+      )}
+    </>
   );
 });

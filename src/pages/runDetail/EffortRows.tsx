@@ -2,7 +2,6 @@ import { observer } from 'mobx-react';
 import { ListRow } from '../../components/controls/ListRow';
 import { Toggle } from '../../components/controls/Toggle';
 import { Rows } from '../../components/layout/Rows';
-import { Hint } from '../../components/text/messages';
 import type { Run } from '../../interfaces/run';
 import { distanceTitle, effortMarks, formatRank } from '../../modules/format/bests';
 import { clockMeasure } from '../../modules/format/measures';
@@ -11,31 +10,28 @@ import { useStores } from '../../stores/useStores';
 import { useStack } from '../navigation';
 
 export const EffortRows = observer(function EffortRows({ run }: { run: Run }) {
-  const { bests, summaries, coverage, notices } = useStores();
+  const { bests, corrections, coverage, notices } = useStores();
   const stack = useStack();
   const efforts = bests.rankedEffortsOf(run);
-  const isLeftOut = bests.isLeftOut(run);
+
   return (
-    <>
-      {summaries.of(run)?.beatsWorldBest && <Hint>{t('This is faster than anyone has run, so it sets no best.')}</Hint>}
-      <Rows>
-        {efforts.map((effort) => (
-          <ListRow
-            key={effort.distance}
-            caption={distanceTitle(effort.distance)}
-            title={clockMeasure(effort.durationSec)}
-            tone={bests.heldBy(run).includes(effort.distance) ? 'best' : undefined}
-            note={effortMarks(effort)}
-            values={effort.rank <= bests.topCount ? [formatRank(effort.rank, effort.of, coverage.whole)] : []}
-            onPress={() => stack.navigate('Distance', { distance: effort.distance })}
-          />
-        ))}
-        <Toggle
-          label={t('Leave out of bests')}
-          isOn={isLeftOut}
-          onChange={(isOn) => void notices.ifFailed(bests.setLeftOut(run, isOn))}
+    <Rows>
+      {efforts.map((effort) => (
+        <ListRow
+          key={effort.distance}
+          caption={distanceTitle(effort.distance)}
+          title={clockMeasure(effort.durationSec)}
+          tone={bests.heldBy(run).includes(effort.distance) ? 'best' : undefined}
+          note={effortMarks(effort)}
+          values={effort.rank <= bests.topCount ? [formatRank(effort.rank, effort.of, coverage.whole)] : []}
+          onPress={() => stack.navigate('Distance', { distance: effort.distance })}
         />
-      </Rows>
-    </>
+      ))}
+      <Toggle
+        label={t('Leave out of bests')}
+        isOn={corrections.hasMark(run, 'leftOut')}
+        onChange={(isOn) => void notices.ifFailed(corrections.mark(run, 'leftOut', isOn))}
+      />
+    </Rows>
   );
 });

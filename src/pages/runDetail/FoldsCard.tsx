@@ -18,7 +18,7 @@ import { ShoePicker } from './ShoePicker';
 
 /** The rest of the run, a row for each subject that it has. */
 export const FoldsCard = observer(function FoldsCard({ run, detail }: { run: Run; detail: RunDetailStore }) {
-  const { shoes, bests, routes, race } = useStores();
+  const { shoes, routes, race } = useStores();
   const stack = useStack();
   const { profile, zones, session, laps, splitGroups, copies } = detail;
   const hasOwnTables = session !== null || (!splitGroups && laps.length > 0);
@@ -39,9 +39,7 @@ export const FoldsCard = observer(function FoldsCard({ run, detail }: { run: Run
           </Fold>
         )}
         <Fold label={t('Form and figures')}>{() => <MoreFigures run={run} detail={detail} />}</Fold>
-        <Fold label={t('Fastest efforts')} value={bests.isLeftOut(run) ? t('Left out') : undefined}>
-          {() => <EffortRows run={run} />}
-        </Fold>
+        <Fold label={t('Fastest efforts')}>{() => <EffortRows run={run} />}</Fold>
         {hasRoutes && <RouteFold run={run} />}
         {shoes.wear.length > 0 && (
           <Fold label={t('Shoe')} value={shoes.wearOf(run)?.label ?? t('None')}>
@@ -50,7 +48,9 @@ export const FoldsCard = observer(function FoldsCard({ run, detail }: { run: Run
         )}
         <Fold
           label={t('Recording')}
-          value={copies.length > 0 ? t('{app} and others', { app: run.sourceName }) : run.sourceName}
+          value={
+            copies.length > 0 ? t('{app} and others', { app: run.recording.sourceName }) : run.recording.sourceName
+          }
         >
           {() => <RecordingRows run={run} copies={copies} />}
         </Fold>

@@ -13,12 +13,12 @@ import { useStores } from '../../stores/useStores';
 
 /** No rule can tell which recording is right, so the runner can. */
 export const RecordingRows = observer(function RecordingRows({ run, copies }: { run: Run; copies: readonly Run[][] }) {
-  const { runs, settings, calendar, notices } = useStores();
+  const { runs, recordings, settings, calendar, notices } = useStores();
   const { units } = settings;
-  const app = run.sourceName;
+  const app = run.recording.sourceName;
   return (
     <>
-      <Hint>{run.userEntered ? t('Typed into {app}', { app }) : t('Recorded by {app}', { app })}</Hint>
+      <Hint>{run.recording.userEntered ? t('Typed into {app}', { app }) : t('Recorded by {app}', { app })}</Hint>
       {copies.map(([duplicate, ...alike]) => (
         <Column key={duplicate.id}>
           <Text variant="headline">{formatCopies([duplicate, ...alike])}</Text>
@@ -31,7 +31,7 @@ export const RecordingRows = observer(function RecordingRows({ run, copies }: { 
           <Button
             kind="tinted"
             label={t('Count that one instead')}
-            onPress={() => void notices.ifFailed(runs.choose(duplicate))}
+            onPress={() => void notices.ifFailed(recordings.choose(duplicate))}
           />
         </Column>
       ))}

@@ -28,7 +28,7 @@ export const RunDetailPage = observer(function RunDetailPage({ route, navigation
 
   // Again after each sync and each read by the pass, as samples and tracks can arrive late.
   const { finishedCount } = stores.sync;
-  const [summary, rivalSummary] = [run, detail.ghost.rival].map((each) => each && stores.summaries.of(each));
+  const [summary, rivalSummary] = [run, detail.ghost.rival].map((each) => each?.summary);
   useEffect(() => void detail.load(), [detail, finishedCount, run?.id, summary, rivalSummary]);
 
   const title = run ? formatDay(run.day) : '';
@@ -37,7 +37,7 @@ export const RunDetailPage = observer(function RunDetailPage({ route, navigation
     navigation.setOptions({ title, headerRight: () => <HeaderButton label={t('Edit')} onPress={edit} /> });
   }, [navigation, title, runId]);
 
-  useClosesWhenGone(!run, run ? null : whyRunIsGone(stores.runs, runId));
+  useClosesWhenGone(!run, run ? null : whyRunIsGone(stores, runId));
   if (!run) return null;
   return (
     <Screen bare="bottom">

@@ -14,16 +14,16 @@ import { useStores } from '../../stores/useStores';
 
 /** Where the reps come from, and the way to dismiss them or get them back. */
 const SessionChoice = observer(function SessionChoice({ detail }: { detail: RunDetailStore }) {
-  const { notices } = useStores();
-  const { session, isSessionDismissed } = detail;
-  if (!session && !isSessionDismissed) return null;
+  const { corrections, notices } = useStores();
+  const { run, session, isSessionDismissed } = detail;
+  if (!run || (!session && !isSessionDismissed)) return null;
   return (
     <Row $spread $wrap>
       {session && <Hint>{formatRepSource(session)}</Hint>}
       <TextButton
         variant="callout"
         label={session ? t('Not intervals') : t('Show as intervals again')}
-        onPress={() => void notices.ifFailed(detail.dismissSession(session !== null))}
+        onPress={() => void notices.ifFailed(corrections.mark(run, 'notIntervals', session !== null))}
       />
     </Row>
   );

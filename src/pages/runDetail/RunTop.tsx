@@ -12,7 +12,15 @@ import type { Run } from '../../interfaces/run';
 import { formatClaim } from '../../modules/format/comparison';
 import { formatTimeOfDay } from '../../modules/format/dates';
 import { formatTemperature, kindMark } from '../../modules/format/kinds';
-import { bpmMeasure, clockMeasure, distanceMeasure, lengthMeasure, paceMeasure } from '../../modules/format/measures';
+import {
+  bpmMeasure,
+  clockMeasure,
+  distanceMeasure,
+  formatClock,
+  formatDistance,
+  lengthMeasure,
+  paceMeasure,
+} from '../../modules/format/measures';
 import { formatJumps, formatNoPace } from '../../modules/format/runDetail';
 import { dotted, t } from '../../modules/format/words';
 import type { RunDetailStore } from '../../stores/screens/RunDetailStore';
@@ -42,23 +50,28 @@ const Claim = observer(function Claim({ run }: { run: Run }) {
 });
 
 const Picture = observer(function Picture({ run, detail }: { run: Run; detail: RunDetailStore }) {
-  const { summaries } = useStores();
   if (detail.session?.reps.length) return <SessionBars session={detail.session} />;
   if (detail.outline) return <RunOutline detail={detail} />;
   // Keeps its room, so that the figures do not jump when the track is loaded.
-  return !detail.analysis && summaries.of(run)?.signature ? <View style={{ height: OUTLINE_HEIGHT }} /> : null;
+  return !detail.analysis && run.summary?.signature ? <View style={{ height: OUTLINE_HEIGHT }} /> : null;
 });
 
 /** The run at a glance: its picture, the best that can be said of it, and its figures. */
 export const RunTop = observer(function RunTop({ run, detail }: { run: Run; detail: RunDetailStore }) {
-  const { runs, settings, labels, summaries, system, calendar } = useStores();
+  const { runs, settings, labels, system, calendar } = useStores();
   const { units } = settings;
   const { name, note } = labels.editOf(run);
   const { avgHr, climbM, noPaceReason, lostM } = detail;
+  const {
+    official,
+    recording: { temperatureC },
+  } = run;
+  const result = official ?? run;
   const facts = dotted(
     formatTimeOfDay(run.startMinute, calendar.style.uses24Hours),
-    ...summaries.kindsOf(run).map((kind) => kindMark(kind)),
-    run.temperatureC !== null && formatTemperature(run.temperatureC, system.usesFahrenheit),
+    ...run.kinds.map(kindMark),
+    official && t('Official'),
+    temperatureC !== null && formatTemperature(temperatureC, system.usesFahrenheit),
   );
   return (
     <Column $gap="sm">
@@ -70,16 +83,24 @@ export const RunTop = observer(function RunTop({ run, detail }: { run: Run; deta
       <Picture run={run} detail={detail} />
       <Column>
         <Claim run={run} />
-        <MainFigure label={t('Distance')} measure={distanceMeasure(run.distanceM, units)} aside={facts} />
+        <MainFigure label={t('Distance')} measure={distanceMeasure(result.distanceM, units)} aside={facts} />
       </Column>
       <FigureRow
         figures={[
-          { label: t('Time'), measure: clockMeasure(run.durationSec) },
-          { label: t('Pace'), measure: paceMeasure(runs.paceOf(run), units) },
+          { label: official ? t('Official time') : t('Time'), measure: clockMeasure(result.durationSec) },
+          { label: t('Pace'), measure: paceMeasure(runs.paceOf(result), units) },
           avgHr !== null && { label: t('Heart rate'), measure: bpmMeasure(avgHr) },
           climbM !== null && { label: t('Climb'), measure: lengthMeasure(climbM, units, 0) },
         ]}
       />
+      {official && (
+        <Hint>
+          {t('Your totals keep the run’s own {distance} in {time}.', {
+            distance: formatDistance(run.distanceM, units),
+            time: formatClock(run.durationSec),
+          })}
+        </Hint>
+      )}
       {noPaceReason && <Hint>{formatNoPace(noPaceReason)}</Hint>}
       {!noPaceReason && detail.hasTellingJumps && <Hint>{formatJumps(run, lostM, units)}</Hint>}
       {note !== '' && <Text selectable>{note}</Text>}

@@ -11,7 +11,7 @@ import { formatProblem } from '../../modules/format/problems';
 import { t } from '../../modules/format/words';
 import type { RunDraftStore } from '../../stores/drafts/RunDraftStore';
 import { useStores } from '../../stores/useStores';
-import { inPlaceOf, useClosesWhenGone, useStack, type PageProps } from '../navigation';
+import { useClosesWhenGone, useStack, type PageProps } from '../navigation';
 import { DiscardQuestion } from '../parts/DiscardQuestion';
 
 const RunFields = observer(function RunFields({ form }: { form: RunDraftStore }) {
@@ -25,11 +25,7 @@ const RunFields = observer(function RunFields({ form }: { form: RunDraftStore })
   ) => (
     <Field label={label} keyboardType={isTime ? 'numbers-and-punctuation' : 'decimal-pad'} {...form.fieldOf(name)} />
   );
-  // The trim changes the figures that this form shows, so it takes the form's place.
-  async function trim() {
-    if (form.hasUnsavedChanges) await form.submit();
-    if (!form.hasUnsavedChanges) stack.dispatch(inPlaceOf('EditRun', 'Trim', { runId: form.run.id }));
-  }
+
   return (
     <Screen bare="bottom">
       <Card>
@@ -40,7 +36,13 @@ const RunFields = observer(function RunFields({ form }: { form: RunDraftStore })
         {draft.isRace && figure('officialTime', t('Official time'), true)}
       </Card>
       <Card title={t('Put it right')} info={t('Health is never changed, and you can always put the run back.')}>
-        {offers.trim && <Button kind="tinted" label={t('Trim the start or end')} onPress={() => void trim()} />}
+        {offers.trim && (
+          <Button
+            kind="tinted"
+            label={t('Trim the start or end')}
+            onPress={() => stack.navigate('Trim', { runId: form.run.id })}
+          />
+        )}
         {figure('distance', t('Distance in {units}', { units }))}
         {offers.duration && figure('duration', t('Duration'), true)}
         <Rows>
@@ -69,7 +71,7 @@ const RunFields = observer(function RunFields({ form }: { form: RunDraftStore })
 export const EditRunPage = observer(function EditRunPage({ route }: PageProps<'EditRun'>) {
   const stores = useStores();
   const [form] = useState(() => {
-    const run = stores.runs.countedFor(route.params.runId);
+    const run = stores.runs.find(route.params.runId);
     return run && stores.editRun(run);
   });
   useClosesWhenGone(!form || form.state === 'done', null);

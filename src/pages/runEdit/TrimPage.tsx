@@ -9,9 +9,10 @@ import { Screen } from '../../components/layout/Screen';
 import { TrimChart } from '../../components/runs/TrimChart';
 import { TrimmedOutline } from '../../components/runs/TrimmedOutline';
 import { Headline } from '../../components/text/Figure';
-import { Status } from '../../components/text/messages';
+import { Hint, Status } from '../../components/text/messages';
 import { distanceMeasure, formatClock, paceText } from '../../modules/format/measures';
 import { formatProblem } from '../../modules/format/problems';
+import { formatWithoutJumps } from '../../modules/format/runDetail';
 import { dotted, t } from '../../modules/format/words';
 import type { TrimEnd, TrimStore } from '../../stores/drafts/TrimStore';
 import { useStores } from '../../stores/useStores';
@@ -21,7 +22,7 @@ import { DiscardQuestion } from '../parts/DiscardQuestion';
 const TrimFields = observer(function TrimFields({ trim }: { trim: TrimStore }) {
   const { settings, runs } = useStores();
   const { units } = settings;
-  const { profile, outline, seconds, left } = trim;
+  const { profile, outline, seconds, left, lostM } = trim;
   const field = (end: TrimEnd, label: string) => (
     <Field label={label} keyboardType="numbers-and-punctuation" {...trim.fieldOf(end)} />
   );
@@ -33,7 +34,10 @@ const TrimFields = observer(function TrimFields({ trim }: { trim: TrimStore }) {
           measure={distanceMeasure(left.distanceM, units)}
           note={dotted(formatClock(left.durationSec), left.distanceM > 0 && paceText(runs.paceOf(left), units))}
         />
-        {outline && <TrimmedOutline outline={outline} fromMs={seconds.from * 1000} toMs={seconds.to * 1000} />}
+        {lostM > 0 && <Hint>{formatWithoutJumps(lostM, units)}</Hint>}
+        {outline && (
+          <TrimmedOutline outline={outline} fromMs={trim.movingMsAt(seconds.from)} toMs={trim.movingMsAt(seconds.to)} />
+        )}
         {profile && (
           <TrimChart
             profile={profile}
@@ -57,7 +61,7 @@ const TrimFields = observer(function TrimFields({ trim }: { trim: TrimStore }) {
 
 export const TrimPage = observer(function TrimPage({ route }: PageProps<'Trim'>) {
   const stores = useStores();
-  const [run] = useState(() => stores.runs.countedFor(route.params.runId));
+  const [run] = useState(() => stores.runs.find(route.params.runId));
   const [trim, setTrim] = useState<TrimStore | 'failed' | null>(null);
   useEffect(() => {
     if (!run) return;

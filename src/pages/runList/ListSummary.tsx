@@ -23,7 +23,7 @@ export const ListSummary = observer(function ListSummary({ summary }: { summary:
         measure={distanceMeasure(totals.distanceM, units, 1)}
         note={formatListTotals(summary)}
       />
-      {totals.runs > 1 && (
+      {totals.runs > 1 && longest && (
         <Readout
           title={t('Longest of these')}
           note={formatDay(longest.day)}

@@ -16,6 +16,7 @@ import { NoRuns } from '../parts/NoRuns';
 import { RunItem } from '../parts/RunItem';
 import { LimitBanner } from '../parts/RunsScreen';
 import { SyncFailureNotice } from '../parts/SyncStatus';
+import { UnmeasuredItem } from '../parts/UnmeasuredItem';
 import { ListControls } from './ListControls';
 import { ListSummary } from './ListSummary';
 import { MonthHeading } from './MonthHeading';
@@ -26,7 +27,7 @@ const Empty = observer(function Empty({ list }: { list: RunListStore }) {
   const reason = list.isAllLocked
     ? t('These runs are locked, so they are listed only under Newest.')
     : t('No runs to show here.');
-  return <Column $gap="md">{runs.listed.length === 0 ? <NoRuns /> : <Hint>{reason}</Hint>}</Column>;
+  return <Column $gap="md">{runs.listedCount === 0 ? <NoRuns /> : <Hint>{reason}</Hint>}</Column>;
 });
 
 const Header = observer(function Header({ list }: { list: RunListStore }) {
@@ -34,21 +35,25 @@ const Header = observer(function Header({ list }: { list: RunListStore }) {
   const { space } = useTheme();
   return (
     <Column $gap="sm" style={{ paddingTop: space.sm }}>
-      {runs.listed.length > 0 && <SyncFailureNotice />}
+      {runs.listedCount > 0 && <SyncFailureNotice />}
       {(list.order !== 'newest' || list.isSearched) && <LimitBanner />}
       {list.summary && <ListSummary summary={list.summary} />}
     </Column>
   );
 });
 
-const renderItem = ({ item }: { item: RunListItem }) =>
-  'run' in item ? (
-    <RowGround $isLocked={item.isLocked}>
-      <RunItem run={item.run} isLocked={item.isLocked} />
+function renderItem({ item }: { item: RunListItem }) {
+  if ('heads' in item) return <MonthHeading heading={item} />;
+  return (
+    <RowGround $isLocked={'run' in item && item.isLocked}>
+      {'run' in item ? (
+        <RunItem run={item.run} isLocked={item.isLocked} />
+      ) : (
+        <UnmeasuredItem recording={item.unmeasured} />
+      )}
     </RowGround>
-  ) : (
-    <MonthHeading heading={item} />
   );
+}
 
 export const RunListPage = observer(function RunListPage({ route }: PageProps<'RunList'>) {
   const stores = useStores();

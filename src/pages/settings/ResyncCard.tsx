@@ -17,8 +17,8 @@ export const ResyncCard = observer(function ResyncCard() {
   }
   function result(): string {
     if (sync.failure) return sentences(t('The sync failed.'), formatFailure(sync.failure));
-    if (runs.listed.length > 0) return t('Up to date: {runs}.', { runs: formatRuns(runs.listed.length) });
-    return runs.lackDistance
+    if (runs.listedCount > 0) return t('Up to date: {runs}.', { runs: formatRuns(runs.listedCount) });
+    return runs.unmeasured.length > 0
       ? t('No run in Health has a distance.')
       : t('No runs readable. Allow access in the system Settings under Health.');
   }

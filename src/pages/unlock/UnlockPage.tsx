@@ -42,7 +42,7 @@ const LEAST_RINGS = 200;
 const OwnRings = observer(function OwnRings() {
   const { review, overview, runs, settings } = useStores();
   const mostSize = Math.max(LEAST_RINGS, useWindowDimensions().height - ROOM_AROUND_RINGS);
-  if (runs.counted.length === 0) return <RingsPicture rings={WELCOME_RINGS} size={LEAST_RINGS} />;
+  if (runs.countedCount === 0) return <RingsPicture rings={WELCOME_RINGS} size={LEAST_RINGS} />;
   const figure = runs.locked.length === 0 ? distanceMeasure(overview.totals.distanceM, settings.units, 0) : null;
   return <RingsChart rings={review.allRings} figure={figure} units={settings.units} mostSize={mostSize} />;
 });
@@ -80,7 +80,7 @@ const Unlocked = observer(function Unlocked() {
   const { runs } = useStores();
   const stack = useStack();
   useAnnouncement(formatPurchase('success'));
-  const count = runs.counted.length;
+  const count = runs.countedCount;
   const line =
     count > 1
       ? t('{count, number} runs since {month}. Thank you.', { count, month: formatLongMonth(runs.horizon.startDay) })

@@ -6,6 +6,7 @@ import { differences } from '../../modules/basics/maths/differences';
 import { effortMarks } from '../../modules/format/bests';
 import { formatMarathonRange } from '../../modules/format/estimates';
 import { formatClock } from '../../modules/format/measures';
+import { effortsOfRun } from '../../modules/manyRuns/bests/rankings';
 
 const idsOf = (efforts) => efforts.map(({ run }) => run.id);
 
@@ -34,14 +35,14 @@ test('a run that is left out has no effort, until that is undone, and neither re
   const { phone, app } = await install([fast, slow]);
   const statements = [];
   phone.sqlite.beforeStatement = (sql) => statements.push(sql);
-  await app.bests.setLeftOut(runOf(app, fast), true);
-  expect([idsOf(app.bests.topOf('1k')), app.bests.effortsOf(runOf(app, fast)), app.bests.leftOut]).toEqual([
+  await app.corrections.mark(runOf(app, fast), 'leftOut', true);
+  expect([idsOf(app.bests.topOf('1k')), effortsOfRun(runOf(app, fast)), app.bests.withStanding('leftOut')]).toEqual([
     [idOf(slow)],
     [],
     [runOf(app, fast)],
   ]);
-  await app.bests.setLeftOut(runOf(app, fast), false);
-  expect([idsOf(app.bests.topOf('1k')), app.bests.leftOut]).toEqual([[fast, slow].map(idOf), []]);
+  await app.corrections.mark(runOf(app, fast), 'leftOut', false);
+  expect([idsOf(app.bests.topOf('1k')), app.bests.withStanding('leftOut')]).toEqual([[fast, slow].map(idOf), []]);
   expect(statements.join()).not.toContain('details');
 });
 
@@ -111,7 +112,7 @@ describe('race estimates', () => {
       durationSec: 1801,
       isEstimate: true,
     });
-    for (const entry of entries) await app.bests.setLeftOut(runOf(app, entry), true);
+    for (const entry of entries) await app.corrections.mark(runOf(app, entry), 'leftOut', true);
     expect(app.bests.estimates).toBeNull();
   });
 
@@ -153,7 +154,9 @@ test('property: a best never improves when a run is deleted or left out', () => 
           expect(app.runs.visible.filter((each) => app.bests.heldBy(each).includes(distance))).toEqual(
             best ? [best.run] : [],
           );
-        await (plans[index].isDeleted ? deleteRuns(phone, app, entry) : app.bests.setLeftOut(runOf(app, entry), true));
+        await (plans[index].isDeleted
+          ? deleteRuns(phone, app, entry)
+          : app.corrections.mark(runOf(app, entry), 'leftOut', true));
         bestsSec().forEach((sec, distance) => expect(sec).toBeGreaterThanOrEqual(before[distance]));
       }
       expect(bestsSec()).toEqual(Array(6).fill(Infinity));

@@ -2,13 +2,14 @@ import { computed, makeObservable } from 'mobx';
 import type { Cloud, Duel, LikeRuns, PeerComparison, RunClaim } from '../../interfaces/comparison';
 import type { Run } from '../../interfaces/run';
 import { cloudOf } from '../../modules/manyRuns/comparing/cloud';
-import { duelOf, likeRunsOf, type LikeSources } from '../../modules/manyRuns/comparing/counterpart';
-import { compareWithPeers, mostAlike, type PeerSources } from '../../modules/manyRuns/comparing/peers';
+import { duelOf, likeRunsOf } from '../../modules/manyRuns/comparing/counterpart';
+import { compareWithPeers, mostAlike } from '../../modules/manyRuns/comparing/peers';
+import { mayEnter } from '../../modules/manyRuns/counting/standing';
 import { longestOf } from '../../modules/manyRuns/volume/totals';
-import { showsHills } from '../../modules/oneRun/hills/hills';
+import { comparablePaceOf } from '../../modules/oneRun/workout/pace';
+import { cached } from '../cached';
 import type { RoutesStore } from '../entries/RoutesStore';
 import type { RunsStore } from '../history/RunsStore';
-import type { SummaryStore } from '../history/SummaryStore';
 import type { BestsStore } from './BestsStore';
 
 /** A second or third place is a claim only in a field of this size. */
@@ -16,17 +17,19 @@ const PODIUM = { places: 3, field: 6 };
 
 interface Dependencies {
   readonly runs: RunsStore;
-  readonly summaries: SummaryStore;
+
   readonly bests: BestsStore;
   readonly routes: RoutesStore;
 }
+
+const isComparable = (run: Run) => mayEnter(run, 'trends') && comparablePaceOf(run) !== null;
 
 const isOnPodium = (place: number, of: number) => place <= PODIUM.places && of >= PODIUM.field;
 
 /** How a run stands among the others. It reads no sample. */
 export class ComparisonsStore {
   constructor(private readonly dependencies: Dependencies) {
-    makeObservable(this, { cloudOfBests: computed });
+    makeObservable<this, 'paced'>(this, { cloudOfBests: computed, paced: cached });
   }
 
   /** With the run of the latest best marked, and no other. */
@@ -36,58 +39,45 @@ export class ComparisonsStore {
     return cloud && { ...cloud, recent: [], others: [...cloud.recent, ...cloud.others] };
   }
 
+  /** The runs whose pace can be compared with another's, newest first. */
+  private get paced(): readonly Run[] {
+    return this.dependencies.runs.inTrends.filter(isComparable);
+  }
+
   likeRunsOf(run: Run): LikeRuns | null {
-    return this.isComparable(run) ? likeRunsOf(run, this.sources) : null;
+    const rankedWith = (each: Run) => this.dependencies.routes.of(each)?.ranked ?? [];
+    return isComparable(run) ? likeRunsOf(run, { paced: this.paced, rankedWith }) : null;
   }
 
   duelOf(run: Run, like: LikeRuns, other = like.counterpart): Duel {
-    return duelOf(run, other, like, this.sources);
+    return duelOf(run, other, like);
   }
 
   peersOf(run: Run): PeerComparison | null {
-    return this.isComparable(run) ? compareWithPeers(run, this.sources) : null;
+    return isComparable(run) ? compareWithPeers(run, this.paced) : null;
   }
 
   mostAlike(run: Run): Run[] {
-    return mostAlike(run, this.sources);
+    return mostAlike(run, this.paced);
   }
 
   cloudOf(run: Run): Cloud | null {
-    const { runs, summaries } = this.dependencies;
-    return cloudOf(run, summaries.paced, (other) => !runs.isSetAside(other) && !summaries.of(other)?.beatsWorldBest);
+    return cloudOf(run, this.paced);
   }
 
   claimOf(run: Run): RunClaim | null {
     const { runs, bests, routes } = this.dependencies;
-    if (runs.isSetAside(run)) return null;
-    const isFirst = runs.counted.at(-1) === run;
+    if (!mayEnter(run, 'records')) return null;
+    const isFirst = runs.locked.length === 0 && runs.visible.at(-1) === run;
     const distances = bests.heldBy(run);
-    if (distances.length > 0 && runs.counted.length > 1) return { kind: 'bests', distances };
+    if (distances.length > 0 && runs.countedCount > 1) return { kind: 'bests', distances };
     if (isFirst) return { kind: 'first' };
     const route = routes.of(run);
     const place = route ? route.ranked.indexOf(run) + 1 : 0;
     if (route && place === 1 && route.ranked.length > 1) return { kind: 'route', route, place };
-    if (longestOf(runs.visible.filter((other) => !runs.isDoubtful(other))) === run) return { kind: 'longest' };
+    if (longestOf(runs.inRecords) === run) return { kind: 'longest' };
     const effort = bests.rankedEffortsOf(run).findLast(({ rank, of }) => rank > 1 && isOnPodium(rank, of));
     if (effort) return { kind: 'effort', effort };
     return route && place > 0 && isOnPodium(place, route.ranked.length) ? { kind: 'route', route, place } : null;
-  }
-
-  private isComparable(run: Run): boolean {
-    const { runs, summaries } = this.dependencies;
-    return runs.isCounted(run) && summaries.comparablePaceOf(run) !== null && !summaries.of(run)?.beatsWorldBest;
-  }
-
-  private get sources(): LikeSources & PeerSources {
-    const { summaries, routes } = this.dependencies;
-    return {
-      paced: summaries.paced,
-      kindsOf: summaries.kindsOf,
-      summaryOf: (run) => summaries.of(run),
-      rankedWith: (run) => routes.of(run)?.ranked ?? [],
-      fairPaceOf: (run) => summaries.fairPaceOf(run),
-      avgHrOf: (run) => summaries.avgHrOf(run),
-      isGradeAdjusted: (run) => showsHills(run, summaries.climbOf(run)) && Boolean(summaries.of(run)?.levelDistanceM),
-    };
   }
 }

@@ -9,12 +9,11 @@ import { fitnessRunsSince, usualBpmOf, type FitnessRun } from '../../modules/man
 import { RANGES, rangeStart } from '../../modules/manyRuns/trends/ranges';
 import { CoverageStore } from '../history/CoverageStore';
 import { RunsStore } from '../history/RunsStore';
-import { SummaryStore } from '../history/SummaryStore';
 import { cachedValue, cached } from '../cached';
 
 interface Dependencies {
   readonly runs: RunsStore;
-  readonly summaries: SummaryStore;
+
   readonly coverage: CoverageStore;
 }
 
@@ -81,10 +80,7 @@ export class FitnessStore {
   }
 
   private since(day: Day): FitnessRun[] {
-    const { runs, summaries } = this.dependencies;
-    const { records, kindsOf } = summaries;
-    return fitnessRunsSince(day, { counted: runs.counted, visibleCount: runs.visible.length, records, kindsOf }).filter(
-      ({ run }) => !runs.isDoubtful(run),
-    );
+    const { runs } = this.dependencies;
+    return fitnessRunsSince(day, runs.all, (run) => runs.isVisible(run));
   }
 }

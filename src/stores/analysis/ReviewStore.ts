@@ -5,13 +5,13 @@ import type { Rings, YearReview } from '../../interfaces/review';
 import type { Route } from '../../interfaces/routes';
 import type { Run } from '../../interfaces/run';
 import { daysOfYear, yearOf } from '../../modules/basics/calendar/days';
+import { isRace } from '../../modules/manyRuns/counting/kinds';
 import { ringsOf } from '../../modules/manyRuns/review/rings';
 import { reviewOf } from '../../modules/manyRuns/review/yearReview';
 import { runsWithin } from '../../modules/manyRuns/volume/totals';
 import type { RoutesStore } from '../entries/RoutesStore';
 import type { CoverageStore } from '../history/CoverageStore';
 import type { RunsStore } from '../history/RunsStore';
-import type { SummaryStore } from '../history/SummaryStore';
 import type { BestsStore } from './BestsStore';
 import type { FitnessStore } from './FitnessStore';
 
@@ -20,7 +20,7 @@ const MIN_ROUTE_RUNS = 3;
 
 interface Dependencies {
   readonly runs: RunsStore;
-  readonly summaries: SummaryStore;
+
   readonly coverage: CoverageStore;
   readonly bests: BestsStore;
   readonly routes: RoutesStore;
@@ -34,30 +34,30 @@ export class ReviewStore {
   }
 
   get allRings(): Rings {
-    const { visible, locked } = this.dependencies.runs;
-    return this.ringsAmong(visible, locked);
+    return ringsOf(this.dependencies.runs);
   }
 
   /** Those with a run, locked ones too. Newest first. */
   get years(): number[] {
-    return [...new Set(this.dependencies.runs.counted.map(({ day }) => yearOf(day)))].sort((a, b) => b - a);
+    const { visible, locked } = this.dependencies.runs;
+    return [...new Set([...visible, ...locked].map(({ day }) => yearOf(day)))].sort((a, b) => b - a);
   }
 
   /** Last year, in January. */
   get offeredYear(): number | null {
-    const { counted, horizon } = this.dependencies.runs;
+    const { horizon } = this.dependencies.runs;
     const year = yearOf(horizon.today) - 1;
-    return horizon.today.slice(5, 7) === '01' && runsWithin(counted, daysOfYear(year)).length > 0 ? year : null;
+    return horizon.today.slice(5, 7) === '01' && this.years.includes(year) ? year : null;
   }
 
   ringOf(year: number): Rings {
     const { visible, locked } = this.dependencies.runs;
-    return this.ringsAmong(runsWithin(visible, daysOfYear(year)), runsWithin(locked, daysOfYear(year)));
+    return ringsOf({ visible: runsWithin(visible, daysOfYear(year)), locked: runsWithin(locked, daysOfYear(year)) });
   }
 
   of(year: number): YearReview {
     const { runs } = this.dependencies;
-    return reviewOf(year, runs.visible, (run) => runs.isDoubtful(run), runs.horizon);
+    return reviewOf(year, runs.visible, runs.horizon);
   }
 
   /** None while runs are locked, as those may be faster. */
@@ -69,7 +69,7 @@ export class ReviewStore {
 
   racesOf(year: number): Run[] {
     const { runs } = this.dependencies;
-    return runsWithin(runs.visible, daysOfYear(year)).filter((run) => runs.entryOf('race', run));
+    return runsWithin(runs.visible, daysOfYear(year)).filter(isRace);
   }
 
   favouriteRouteOf(year: number): { readonly route: Route; readonly runs: number } | null {
@@ -82,15 +82,5 @@ export class ReviewStore {
   fitnessOf(year: number): Fitness | null {
     const { fitness, coverage } = this.dependencies;
     return coverage.whole.isSoFar ? null : fitness.within(daysOfYear(year));
-  }
-
-  private ringsAmong(visible: readonly Run[], locked: readonly Run[]): Rings {
-    const { runs, summaries } = this.dependencies;
-    return ringsOf({
-      visible,
-      locked,
-      paceOf: (run) => summaries.comparablePaceOf(run),
-      isDoubtful: (run) => runs.isDoubtful(run),
-    });
   }
 }

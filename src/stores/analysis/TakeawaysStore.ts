@@ -1,20 +1,20 @@
 import { makeObservable } from 'mobx';
 import type { NewsTakeaway, SpeedTakeaway, Takeaway, VolumeTakeaway } from '../../interfaces/analysis';
 import { lastSevenDays, muchLongerRun, roundStreak } from '../../modules/manyRuns/takeaways/news';
-import { monthPace, overallPace, type PaceSources } from '../../modules/manyRuns/takeaways/speed';
+import { ifUndoubted } from '../../modules/manyRuns/takeaways/sources';
+import { monthPace, overallPace } from '../../modules/manyRuns/takeaways/speed';
 import { volumeTakeaway } from '../../modules/manyRuns/takeaways/volume';
 import { rangeStart } from '../../modules/manyRuns/trends/ranges';
 import { RaceStore } from '../entries/RaceStore';
 import { CoverageStore } from '../history/CoverageStore';
 import { RunsStore } from '../history/RunsStore';
-import { SummaryStore } from '../history/SummaryStore';
 import { cached } from '../cached';
 import { BestsStore } from './BestsStore';
 import { FitnessStore } from './FitnessStore';
 
 interface Dependencies {
   readonly runs: RunsStore;
-  readonly summaries: SummaryStore;
+
   readonly coverage: CoverageStore;
   readonly fitness: FitnessStore;
   readonly bests: BestsStore;
@@ -35,14 +35,17 @@ export class TakeawaysStore {
   get speed(): SpeedTakeaway | null {
     const { runs, fitness, coverage } = this.dependencies;
     if (coverage.since(rangeStart('year', runs.horizon.today)).isSoFar) return null;
+    const { inTrends, horizon } = runs;
     return (
-      fitness.takeaway ?? monthPace(this.sources) ?? (coverage.since('').isSoFar ? null : overallPace(this.sources))
+      fitness.takeaway ??
+      monthPace(inTrends, horizon) ??
+      (coverage.since('').isSoFar ? null : overallPace(inTrends, horizon))
     );
   }
 
   private get volume(): VolumeTakeaway | null {
     const { runs, race } = this.dependencies;
-    const volume = volumeTakeaway(runs.visible, runs.horizon);
+    const volume = volumeTakeaway(runs);
     return volume && volume.recentM < volume.earlierM && race.isResting ? null : volume;
   }
 
@@ -50,16 +53,6 @@ export class TakeawaysStore {
     const { runs, bests, coverage } = this.dependencies;
     const best = coverage.whole.isSoFar ? undefined : bests.newBestsWithin(lastSevenDays(runs.horizon)).at(0);
     if (best) return { kind: 'best', best, coverage: coverage.whole };
-    return muchLongerRun(this.sources) ?? roundStreak(runs.visible, runs.horizon);
-  }
-
-  private get sources(): PaceSources {
-    const { runs, summaries } = this.dependencies;
-    return {
-      visible: runs.visible,
-      horizon: runs.horizon,
-      kindsOf: summaries.kindsOf,
-      paceOf: (run) => summaries.comparablePaceOf(run),
-    };
+    return muchLongerRun(runs.inTrends, runs.horizon) ?? ifUndoubted(runs, roundStreak);
   }
 }

@@ -2,7 +2,7 @@ import { makeAutoObservable, type IComputedValue } from 'mobx';
 import { mapObjIndexed } from 'ramda';
 import type { Absence } from '../../interfaces/coverage';
 import type { Saving } from '../../interfaces/problems';
-import type { Day, KindsOf } from '../../interfaces/run';
+import type { Day } from '../../interfaces/run';
 import type { RangeSetting } from '../../interfaces/settings';
 import type { AbsentMetrics, Metric, Trend, TrendPoint, TrendRange } from '../../interfaces/trends';
 import { addTo } from '../../modules/basics/maths/addTo';
@@ -30,8 +30,7 @@ export class TrendsStore<Name extends Metric> {
   constructor(
     private readonly dependencies: Dependencies,
     pointsOf: Record<Name, () => readonly TrendPoint[]>,
-    /** For the metrics that compare like with like. */
-    kindsOf: Partial<Record<Name, KindsOf>> = {},
+    comparesLikeWithLike = false,
   ) {
     makeAutoObservable<this, 'dependencies' | 'series' | 'trends'>(this, {
       dependencies: false,
@@ -40,8 +39,7 @@ export class TrendsStore<Name extends Metric> {
     });
     this.series = mapObjIndexed(cachedValue, pointsOf);
     this.trends = mapObjIndexed(
-      (points, name) =>
-        cachedValue(() => trendOf(points.get(), this.range, dependencies.runs.horizon, kindsOf[name as Name])),
+      (points) => cachedValue(() => trendOf(points.get(), this.range, dependencies.runs.horizon, comparesLikeWithLike)),
       this.series,
     );
   }

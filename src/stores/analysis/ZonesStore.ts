@@ -6,7 +6,6 @@ import { limitsFrom, ZONE_PERCENTS } from '../../modules/oneRun/heartRate/zoneLi
 import { zonesOf } from '../../modules/oneRun/heartRate/zones';
 import { DailyStore } from '../history/DailyStore';
 import { RunsStore } from '../history/RunsStore';
-import { SummaryStore } from '../history/SummaryStore';
 import { cached } from '../cached';
 import { SettingsStore } from '../phone/SettingsStore';
 
@@ -16,7 +15,7 @@ const MIN_RESERVE_BPM = 20;
 interface Dependencies {
   readonly settings: SettingsStore;
   readonly runs: RunsStore;
-  readonly summaries: SummaryStore;
+
   readonly daily: DailyStore;
 }
 
@@ -45,8 +44,7 @@ export class ZonesStore {
 
   /** Never applied unasked. */
   get suggestedMaxHr(): number | null {
-    const { runs, summaries } = this.dependencies;
-    return suggestedMaxHr(runs.visible, summaries.records);
+    return suggestedMaxHr(this.dependencies.runs.inTrends);
   }
 
   of(timeByBpm: TimeByBpm): Zone[] | null {

@@ -6,16 +6,17 @@ type Errors<Draft> = Partial<Record<keyof Draft, Problem>>;
 
 /** What is typed into an open form, and how its saving stands. */
 export abstract class DraftStore<Draft extends object> {
-  draft: Draft;
+  private changes: Partial<Draft> = {};
   errors: Errors<Draft> = {};
   /** Why the last save or deletion did not go through. */
   failure: Problem | null = null;
   state: 'editing' | 'saving' | 'done' = 'editing';
 
-  protected constructor(private readonly initial: Draft) {
-    this.draft = initial;
-    makeObservable<this, 'finish'>(this, {
-      draft: observableRef,
+  /** What the runner has not changed follows `shown`. */
+  protected constructor(private readonly shown: () => Draft) {
+    makeObservable<this, 'changes' | 'finish'>(this, {
+      changes: observableRef,
+      draft: computed,
       errors: observableRef,
       failure: observableRef,
       state: observableRef,
@@ -25,8 +26,12 @@ export abstract class DraftStore<Draft extends object> {
     });
   }
 
+  get draft(): Draft {
+    return { ...this.shown(), ...this.changes };
+  }
+
   get hasUnsavedChanges(): boolean {
-    return this.state !== 'done' && !equals(this.draft, this.initial);
+    return this.state !== 'done' && !equals(this.draft, this.shown());
   }
 
   /** What a text field needs to show and change one part of the draft. */
@@ -40,7 +45,7 @@ export abstract class DraftStore<Draft extends object> {
   }
 
   change(fields: Partial<Draft>): void {
-    this.draft = { ...this.draft, ...fields };
+    this.changes = { ...this.changes, ...fields };
     this.errors = omit(Object.keys(fields) as (keyof Draft)[], this.errors) as Errors<Draft>;
   }
 

@@ -1,4 +1,5 @@
 import { action, makeObservable } from 'mobx';
+import { always } from 'ramda';
 import type { Race, RaceDraft } from '../../interfaces/race';
 import type { Day } from '../../interfaces/run';
 import type { Units } from '../../interfaces/settings';
@@ -35,7 +36,7 @@ export class RaceDraftStore extends DraftStore<RaceDraft> {
     private readonly dependencies: Dependencies,
     readonly saved: Race | null,
   ) {
-    super(draftOf(saved, dependencies.calendar.today, dependencies.settings.units));
+    super(always(draftOf(saved, dependencies.calendar.today, dependencies.settings.units)));
     makeObservable(this, { submit: action });
   }
 

@@ -1,13 +1,13 @@
 import { action, makeObservable } from 'mobx';
 import type { RunDraft } from '../../interfaces/corrections';
+import type { EntriesChange } from '../../interfaces/entries';
 import type { Parsed } from '../../interfaces/problems';
 import type { Run } from '../../interfaces/run';
 import { parseName, parseNote } from '../../modules/basics/input/names';
-import { figureTexts, parseFigures } from '../../modules/manyRuns/counting/runDraft';
-import type { CorrectionChange, CorrectionsStore } from '../entries/CorrectionsStore';
+import { figureTexts, parseFigures, parseOfficial } from '../../modules/manyRuns/counting/runDraft';
+import type { CorrectionsStore } from '../entries/CorrectionsStore';
 import type { LabelsStore } from '../entries/LabelsStore';
 import type { RunsStore } from '../history/RunsStore';
-import type { SummaryStore } from '../history/SummaryStore';
 import type { SettingsStore } from '../phone/SettingsStore';
 import { DraftStore } from './DraftStore';
 
@@ -15,64 +15,59 @@ interface Dependencies {
   readonly labels: LabelsStore;
   readonly corrections: CorrectionsStore;
   readonly runs: RunsStore;
-  readonly summaries: SummaryStore;
   readonly settings: SettingsStore;
 }
 
-/** One open form for a run's name, note, race mark and typed corrections. */
+/** A trim, or a duplicate that takes its place, may change the run while its draft is open. */
+const latestOf = (opened: Run, { runs }: Dependencies) => runs.find(opened.id) ?? opened;
+
+const draftOf = (run: Run, { labels, settings }: Dependencies): RunDraft => ({
+  ...labels.editOf(run),
+  ...figureTexts(run, settings.units),
+  discardsHeartRate: Boolean(run.correction.noHeartRate),
+  isNotCounted: run.standing === 'notCounted',
+});
+
+/** The draft of a run's name, note, race mark and typed corrections. */
 export class RunDraftStore extends DraftStore<RunDraft> {
   constructor(
     private readonly dependencies: Dependencies,
-    readonly run: Run,
+    private readonly opened: Run,
   ) {
-    const { labels, runs, settings } = dependencies;
-    const discardsHeartRate = Boolean(run.correction?.noHeartRate);
-    super({
-      ...labels.editOf(run),
-      ...figureTexts(run, settings.units),
-      discardsHeartRate,
-      isNotCounted: !runs.isCounted(run),
-    });
+    super(() => draftOf(latestOf(opened, dependencies), dependencies));
     makeObservable(this, { submit: action });
+  }
+
+  get run(): Run {
+    return latestOf(this.opened, this.dependencies);
   }
 
   /** Only those that fit the run. */
   get offers(): { readonly trim: boolean; readonly duration: boolean; readonly heartRate: boolean } {
-    const { run } = this;
-    const { summaries } = this.dependencies;
-    const summary = summaries.of(run);
+    const { summary, correction, avgHr } = this.run;
     return {
       trim: Boolean(summary?.effortBasis),
-      duration: summary?.effortBasis === null || Boolean(run.correction?.durationSec),
-      heartRate: Boolean(run.correction?.noHeartRate || summaries.avgHrOf(run) || summary?.timeByBpm.bpm.length),
+      duration: summary?.effortBasis === null || Boolean(correction.durationSec),
+      heartRate: Boolean(correction.noHeartRate || avgHr || summary?.timeByBpm.bpm.length),
     };
   }
 
   async submit(): Promise<void> {
     const { draft, run } = this;
-    const { labels, corrections, runs, settings } = this.dependencies;
+    const { labels, corrections, settings } = this.dependencies;
     const name: Parsed<string> = draft.name.trim() === '' ? { value: '' } : parseName(draft.name);
     const note = parseNote(draft.note);
-    const figures = parseFigures(draft, run, settings.units);
-    this.errors = { name: name.error, note: note.error, ...figures.errors };
-    if (name.error !== undefined || note.error !== undefined || Object.values(figures.errors).some(Boolean)) return;
-    const change = { ...figures.change, noHeartRate: draft.discardsHeartRate ? 1 : null } as CorrectionChange;
-    await this.finish(() =>
-      corrections.save(run, change, (counted) => {
-        const { runEntries = [], ...label } = labels.changeFor(counted, {
-          name: name.value,
-          note: note.value,
-          isRace: draft.isRace,
-        });
-        const isSame = draft.isNotCounted === !runs.isCounted(counted);
-        return {
-          ...label,
-          runEntries: [
-            ...runEntries,
-            ...(isSame ? [] : runs.entriesFor('notCounted', counted, Number(draft.isNotCounted))),
-          ],
-        };
-      }),
-    );
+    const { figures, change, errors } = parseFigures(draft, run, settings.units);
+    const official = parseOfficial(draft, run, figures, settings.units);
+    this.errors = { name: name.error, note: note.error, ...errors, ...official.errors };
+    if (name.error !== undefined || note.error !== undefined || Object.values(this.errors).some(Boolean)) return;
+
+    const more = (): EntriesChange => {
+      const label = labels.changeFor(run, { name: name.value, note: note.value, isRace: draft.isRace });
+      const marks = corrections.rowsFor(run, { ...official.marks, notCounted: Number(draft.isNotCounted) });
+      return { ...label, runEntries: [...(label.runEntries ?? []), ...marks] };
+    };
+    const noHeartRate = draft.discardsHeartRate ? 1 : null;
+    await this.finish(() => corrections.save(run.recording, { ...change, noHeartRate }, more));
   }
 }

@@ -1,4 +1,5 @@
 import { action, computed, makeObservable } from 'mobx';
+import { always } from 'ramda';
 import type { Shoe } from '../../interfaces/entries';
 import type { ShoeDraft, ShoeMove } from '../../interfaces/habits';
 import { isDay } from '../../modules/basics/calendar/days';
@@ -11,7 +12,7 @@ export class ShoeDraftStore extends DraftStore<ShoeDraft> {
     private readonly shoes: ShoesStore,
     readonly shoe: Shoe | null,
   ) {
-    super(shoes.draftOf(shoe));
+    super(always(shoes.draftOf(shoe)));
     makeObservable(this, { moves: computed, submit: action });
   }
 

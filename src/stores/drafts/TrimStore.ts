@@ -1,16 +1,16 @@
 import { action, computed, makeObservable } from 'mobx';
 import { clamp, omit, range } from 'ramda';
+import type { RunAnalysis } from '../../interfaces/curve';
 import type { Outline, Profile, StoredDetail } from '../../interfaces/details';
 import type { Run, TimedDistance } from '../../interfaces/run';
 import { parseClock } from '../../modules/basics/input/numbers';
 import { formatClock } from '../../modules/format/measures';
-import { asRecorded } from '../../modules/oneRun/corrections/correctedRun';
+import { onClockOf } from '../../modules/oneRun/corrections/applyCorrections';
 import { distancesAtM } from '../../modules/oneRun/curve/readCurve';
 import { profileInTime } from '../../modules/oneRun/splits/profile';
 import { analyse } from '../../modules/oneRun/summary/analyse';
 import { outlineOf } from '../../modules/oneRun/tracks/outline';
-import { MIN_DISTANCE_M, MIN_DURATION_SEC } from '../../modules/oneRun/workout/limits';
-import { lastMovementMs, movingMsAt } from '../../modules/oneRun/workout/movingTime';
+import { isLongEnough } from '../../modules/oneRun/workout/pace';
 import type { CorrectionsStore } from '../entries/CorrectionsStore';
 import { DraftStore } from './DraftStore';
 
@@ -21,6 +21,7 @@ export class TrimStore extends DraftStore<Record<TrimEnd, string>> {
   readonly profile: Profile | null;
   readonly outline: Outline | null;
   readonly totalSec: number;
+  private readonly whole: RunAnalysis;
   private readonly metresBySecond: readonly number[];
 
   constructor(
@@ -28,15 +29,15 @@ export class TrimStore extends DraftStore<Record<TrimEnd, string>> {
     private readonly run: Run,
     detail: StoredDetail,
   ) {
-    const { correction = {} } = run;
-    const whole = analyse({ ...asRecorded(run), correction: omit(['fromMs', 'toMs'], correction) }, detail);
-    const totalSec = Math.round(movingMsAt(whole.run, lastMovementMs(whole.run)) / 1000);
-    const { fromMs = 0, toMs = Infinity } = correction;
-    super({ from: formatClock(fromMs / 1000), to: formatClock(Math.min(totalSec, toMs / 1000)) });
+    const whole = analyse(run.recording, omit(['fromMs', 'toMs'], run.correction), detail);
+    const totalSec = Math.round(whole.run.durationSec);
+    const { fromMs = 0, toMs = Infinity } = run.correction;
+    super(() => ({ from: formatClock(fromMs / 1000), to: formatClock(Math.min(totalSec, toMs / 1000)) }));
+    this.whole = whole;
     this.totalSec = totalSec;
     this.profile = profileInTime(whole);
     this.outline = outlineOf(whole.detail.track, whole.run);
-    const timesMs = range(0, totalSec + 1).map((second) => second * 1000);
+    const timesMs = range(0, totalSec + 1).map((second) => this.movingMsAt(second));
     this.metresBySecond = typeof whole.curve === 'string' ? [] : distancesAtM(whole.curve, timesMs);
     makeObservable(this, { seconds: computed, left: computed, submit: action });
   }
@@ -49,7 +50,26 @@ export class TrimStore extends DraftStore<Record<TrimEnd, string>> {
 
   get left(): TimedDistance {
     const { from, to } = this.seconds;
-    return { distanceM: this.metresBySecond[to] - this.metresBySecond[from] || 0, durationSec: to - from };
+    if (!this.isTrimmed) return this.whole.run;
+    const endSec = to < this.totalSec ? to : this.whole.run.durationSec;
+    return {
+      distanceM: this.metresBySecond[to] - this.metresBySecond[from] || 0,
+      durationSec: Math.max(0, endSec - from),
+    };
+  }
+
+  /** What jumps have added goes with any trim. */
+  get lostM(): number {
+    return this.isTrimmed ? this.whole.lostM : 0;
+  }
+
+  private get isTrimmed(): boolean {
+    return this.seconds.from > 0 || this.seconds.to < this.totalSec;
+  }
+
+  /** A handle's place on the moving clock. */
+  movingMsAt(atSec: number): number {
+    return onClockOf(this.whole.run, 0, atSec < this.totalSec ? atSec * 1000 : Infinity).endMs;
   }
 
   move(end: TrimEnd, atSec: number): void {
@@ -63,12 +83,12 @@ export class TrimStore extends DraftStore<Record<TrimEnd, string>> {
       const { value, error } = parseClock(this.draft[end]);
       return error ?? (value > this.totalSec ? ({ cause: 'pastTheEnd', endSec: this.totalSec } as const) : undefined);
     };
-    const isEnough = this.left.distanceM >= MIN_DISTANCE_M && this.left.durationSec >= MIN_DURATION_SEC;
+    const isEnough = isLongEnough(this.left);
     const from = whyNot('from');
     this.errors = { from, to: whyNot('to') ?? (isEnough || from ? undefined : { cause: 'tooLittleLeft' }) };
     if (this.errors.from || this.errors.to) return;
     const { seconds } = this;
     const toMs = seconds.to < this.totalSec ? seconds.to * 1000 : null;
-    await this.finish(() => this.corrections.save(this.run, { fromMs: seconds.from * 1000, toMs }));
+    await this.finish(() => this.corrections.save(this.run.recording, { fromMs: seconds.from * 1000, toMs }));
   }
 }

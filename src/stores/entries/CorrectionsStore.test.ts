@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { rmSync } from 'node:fs';
-import { range } from 'ramda';
+import { omit, range } from 'ramda';
 import { describeTabs } from '../../../scripts/buildReport';
 import {
   along,
@@ -32,7 +32,7 @@ import {
 import { formatProblem } from '../../modules/format/problems';
 
 const figuresOf = ({ distanceM, durationSec }) => [Math.round(distanceM), Math.round(durationSec)];
-const only = (app) => app.runs.listed[0];
+const only = (app) => app.runs.all[0];
 
 async function edit(app, fields, target = only(app)) {
   const form = app.editRun(target);
@@ -174,7 +174,7 @@ test.each([
   [{ distance: '0.1' }, 'distance', 'at least 200 m'],
   [{ distance: '50' }, 'distance', 'Nobody runs'],
   [{ isRace: true, officialDistance: '10', officialTime: '50:00' }, 'officialDistance', 'far from the run’s 5.00'],
-  [{ isRace: true, officialDistance: '5', officialTime: '12:00' }, 'officialTime', 'Nobody runs'],
+  [{ isRace: true, officialDistance: '5', officialTime: '12:00' }, 'officialTime', 'far from the run’s time of 25:00'],
   [{ isRace: true, officialDistance: '5' }, 'officialTime', 'both'],
 ])('%j gets its reason, and what was typed is kept', async (fields, field, reason) => {
   const { app } = await install([run()]);
@@ -182,7 +182,7 @@ test.each([
   expect([formatProblem(form.errors[field]), form.draft, only(app).correction]).toEqual([
     expect.stringContaining(reason),
     expect.objectContaining(fields),
-    undefined,
+    {},
   ]);
 });
 
@@ -202,7 +202,7 @@ test('a trim belongs to its recording, and an official result to the run', async
   const { app } = await install([own, copy]);
   await trim(app, { to: '50:00' });
   await edit(app, { isRace: true, officialDistance: '10', officialTime: '49:50' });
-  await app.runs.choose(app.runs.duplicatesOf(only(app))[0]);
+  await app.recordings.choose(app.recordings.duplicatesOf(only(app))[0]);
   await settle(app);
   expect([only(app).id, only(app).distanceM, app.bests.rankings['10k'][0].durationSec]).toEqual([
     idOf(copy),
@@ -265,18 +265,18 @@ describe('a doubtful run', () => {
     ['among too few runs', beating(150, 1120), 9, false],
   ])('%s', async (_, fields, count, isDoubtful) => {
     const { app } = await install([daysAgo(0, fields), ...usual(count)]);
-    expect([app.runs.isDoubtful(only(app)), app.bests.heldBy(only(app)).length === 0]).toEqual([
+    expect([only(app).standing === 'doubtful', app.bests.heldBy(only(app)).length === 0]).toEqual([
       isDoubtful,
       isDoubtful,
     ]);
   });
 
   test.each([
-    ['a run', (app) => app.corrections.vouchFor(only(app))],
+    ['a run', (app) => app.corrections.mark(only(app), 'wasARun', true)],
     ['a race', (app) => edit(app, { isRace: true })],
   ])('stays in totals and out of estimates, until the runner says that it was %s', async (_, say) => {
     const { app } = await install([daysAgo(0, beating(150, 1120)), ...usual(12)]);
-    expect([app.overview.totals.runs, app.bests.estimates.from.run === only(app), app.summaries.paced.length]).toEqual([
+    expect([app.overview.totals.runs, app.bests.estimates.from.run === only(app), app.runs.inTrends.length]).toEqual([
       13,
       false,
       12,
@@ -301,7 +301,7 @@ test('property: a trimmed run has the figures of one that was recorded so, and p
     JSON.parse(
       JSON.stringify(value, (key, item) => (/id$/i.test(key) ? 0 : typeof item === 'number' ? +item.toFixed(2) : item)),
     );
-  const shown = (app, detail) => [describeTabs(app), app.summaries.of(detail.run), detail.splits, detail.halves];
+  const shown = (app, detail) => [describeTabs(app), omit(['part'], detail.run.summary), detail.splits, detail.halves];
   return fc.assert(
     fc.asyncProperty(
       fc.array(leg, { minLength: 12, maxLength: 30 }),

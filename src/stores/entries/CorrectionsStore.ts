@@ -1,72 +1,70 @@
-import type { Correction, CorrectionKind } from '../../interfaces/corrections';
+import type { CorrectionChange, RunMarks } from '../../interfaces/corrections';
 import type { EntriesChange, RunEntry } from '../../interfaces/entries';
 import type { Saving } from '../../interfaces/problems';
+import type { Recording } from '../../interfaces/recording';
 import type { Run } from '../../interfaces/run';
-import { CORRECTION_KINDS, OF_A_RECORDING } from '../../modules/oneRun/corrections/correctedRun';
-import type { RunsStore } from '../history/RunsStore';
+import { CORRECTION_KINDS, MARK_KINDS } from '../../modules/oneRun/corrections/kinds';
+import type { RecordingsStore } from '../history/RecordingsStore';
 import type { Pipeline } from '../pipeline/Pipeline';
 import type { EntriesStore } from './EntriesStore';
 
-/** Null takes a correction back. */
-export type CorrectionChange = { readonly [Kind in CorrectionKind]?: Correction[Kind] | null };
+interface Dependencies {
+  readonly recordings: RecordingsStore;
+  readonly entries: EntriesStore;
+  readonly pipeline: Pick<Pipeline, 'summariseAgain'>;
+}
 
-/** These change the ground that a run covers. */
-const RESHAPING: readonly CorrectionKind[] = ['fromMs', 'toMs', 'distanceMm', 'keepsEnd'];
+/** Keeping a run's end leaves it as recorded, and is no correction to show. */
+const OWN_CORRECTIONS = CORRECTION_KINDS.filter((kind) => kind !== 'keepsEnd');
 
-/** The runner's ways to put a run right. */
+/** The runner's ways to put a run right, and to say what it was. */
 export class CorrectionsStore {
-  constructor(
-    private readonly runs: RunsStore,
-    private readonly entries: EntriesStore,
-    private readonly pipeline: Pick<Pipeline, 'open'>,
-  ) {}
+  constructor(private readonly dependencies: Dependencies) {}
 
-  /** Keeping a run's end leaves it as recorded, and is no correction to show. */
-  isCorrected({ correction = {} }: Run): boolean {
-    return Object.keys(correction).some((kind) => kind !== 'keepsEnd');
+  isCorrected({ correction }: Run): boolean {
+    return OWN_CORRECTIONS.some((kind) => kind in correction);
+  }
+
+  /** A typed distance, or a trimmed end, was meant for the run as it was then cut. */
+  mayChangeCut({ correction }: Run): boolean {
+    return !correction.distanceMm && !correction.toMs;
   }
 
   /** Resolves once the run's figures have followed. `more` is saved with it. */
-  async save(run: Run, change: CorrectionChange, more: (counted: Run) => EntriesChange = () => ({})): Saving {
-    const { runs, entries } = this;
-    const kinds = CORRECTION_KINDS.filter(
-      (kind) => kind in change && (change[kind] || null) !== (run.correction?.[kind] ?? null),
-    );
+  async save(recording: Recording, change: CorrectionChange, more = (): EntriesChange => ({})): Saving {
+    const { recordings, entries, pipeline } = this.dependencies;
     const failure = await entries.save(() => {
-      // A duplicate may have taken its place while the runner typed.
-      const counted = runs.countedFor(run.id) ?? run;
-      const rows = kinds.flatMap((kind): RunEntry[] => {
-        const value = change[kind] || null;
-        return OF_A_RECORDING.includes(kind) ? [{ kind, runId: run.id, value }] : runs.entriesFor(kind, counted, value);
-      });
-      const rematching = kinds.some((kind) => RESHAPING.includes(kind)) ? this.rematching(counted) : [];
-      const others = more(counted);
-      return { ...others, runEntries: [...rows, ...rematching, ...(others.runEntries ?? [])] };
+      const before = recordings.correctionOf(recording);
+      const rows = CORRECTION_KINDS.filter(
+        (kind) => kind in change && (change[kind] || undefined) !== before[kind],
+      ).map((kind) => ({ kind, runId: recording.id, value: change[kind] || null }));
+      const others = more();
+      return { ...others, runEntries: [...rows, ...(others.runEntries ?? [])] };
     });
-    if (!failure && kinds.length > 0) await this.pipeline.open(run);
+    if (!failure) await pipeline.summariseAgain(recording);
     return failure;
   }
 
-  putBack(run: Run): Saving {
-    const kinds = CORRECTION_KINDS.filter((kind) => kind !== 'keepsEnd');
-    return this.save(run, Object.fromEntries(kinds.map((kind) => [kind, null])));
+  putBack({ recording }: Run): Saving {
+    return this.save(recording, Object.fromEntries(OWN_CORRECTIONS.map((kind) => [kind, null])));
   }
 
-  setKeepsEnd(run: Run, keepsEnd: boolean): Saving {
-    return this.save(run, { keepsEnd: keepsEnd ? 1 : null });
+  setKeepsEnd({ recording }: Run, keepsEnd: boolean): Saving {
+    return this.save(recording, { keepsEnd: keepsEnd ? 1 : null });
   }
 
-  setCounted(run: Run, isCounted: boolean): Saving {
-    return this.entries.save(() => ({ runEntries: this.runs.entriesFor('notCounted', run, Number(!isCounted)) }));
+  mark(run: Run, kind: 'leftOut' | 'notCounted' | 'wasARun' | 'notIntervals', isOn: boolean): Saving {
+    return this.dependencies.entries.save(() => ({ runEntries: this.rowsFor(run, { [kind]: Number(isOn) }) }));
   }
 
-  vouchFor(run: Run): Saving {
-    return this.entries.save(() => ({ runEntries: this.runs.entriesFor('wasARun', run, 1) }));
+  hasMark(run: Run, kind: keyof RunMarks): boolean {
+    return Boolean(this.dependencies.recordings.entryOf(kind, run));
   }
 
-  /** Frees the run to be matched again, unless its route was founded on it. */
-  private rematching(run: Run): RunEntry[] {
-    const isFounder = this.entries.routes.some(({ firstRunId }) => firstRunId === run.id);
-    return isFounder || !this.runs.entryOf('matchedRoute', run) ? [] : this.runs.entriesFor('matchedRoute', run, null);
+  /** For the marks that differ from the run's. */
+  rowsFor(run: Run, marks: RunMarks): RunEntry[] {
+    const { recordings } = this.dependencies;
+    const changed = MARK_KINDS.filter((kind) => kind in marks && marks[kind] !== (recordings.entryOf(kind, run) ?? 0));
+    return changed.flatMap((kind) => recordings.entriesFor(kind, run, marks[kind] ?? 0));
   }
 }

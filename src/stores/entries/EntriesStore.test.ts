@@ -50,11 +50,11 @@ async function installWithEntries() {
   await app.routes.merge(2, 1);
   await app.routes.assign(runOf(app, again), null);
   await app.routes.assign(runOf(app, treadmill), 1);
-  await app.bests.setLeftOut(runOf(app, onLoop), true);
+  await app.corrections.mark(runOf(app, onLoop), 'leftOut', true);
   await app.shoes.assign(runOf(app, treadmill), (await addShoe(app, { limit: '650' })).id);
   await app.labels.save(runOf(app, treadmill), LABEL);
   await app.goals.set('week', '40');
-  await app.runs.choose(app.runs.duplicatesOf(runOf(app, treadmill))[0]);
+  await app.recordings.choose(app.recordings.duplicatesOf(runOf(app, treadmill))[0]);
   await settle(app);
   const expected = {
     routes: [['River loop', [onLoop, west, westAgain, watch].map(idOf)]],
@@ -68,7 +68,7 @@ async function installWithEntries() {
 
 const shownBy = (app) => ({
   routes: app.routes.list.map(({ name, runs }) => [name, runs.map(({ id }) => id)]),
-  leftOut: app.bests.leftOut.map(({ id }) => id),
+  leftOut: app.bests.withStanding('leftOut').map(({ id }) => id),
   shoes: app.shoes.wear.map(({ shoe, distanceM }) => [shoe.name, distanceM]),
   labels: app.runs.visible.filter((each) => app.labels.of(each)).map((each) => [each.id, app.labels.editOf(each)]),
   goalM: app.goals.distanceOf('week'),
@@ -116,11 +116,11 @@ test.each([
 test('an entry holds for a duplicate that comes later and wins, also once the first is deleted', async () => {
   const first = run();
   const { phone, app } = await install([first]);
-  await app.bests.setLeftOut(runOf(app, first), true);
+  await app.corrections.mark(runOf(app, first), 'leftOut', true);
   const later = run({ distanceM: 5020, source: 'Phone' });
   await addRuns(phone, app, later);
   await deleteRuns(phone, app, first);
-  expect(app.bests.leftOut.map(({ id }) => id)).toEqual([idOf(later)]);
+  expect(app.bests.withStanding('leftOut').map(({ id }) => id)).toEqual([idOf(later)]);
 });
 
 test('a name, note and race mark follow a workout that is saved again, and a later edit reaches every recording', async () => {
@@ -192,7 +192,7 @@ describe('a damaged file', () => {
     const { phone } = installed;
     const damaged = await damageFile(installed);
     const app = await relaunch(phone, await launch(phone));
-    expect([app.entries.loss.wasSetAside, app.runs.counted.length, app.routes.list.length]).toEqual([true, 25, 2]);
+    expect([app.entries.loss.wasSetAside, app.runs.countedCount, app.routes.list.length]).toEqual([true, 25, 2]);
     expect(readFileSync(join(phone.sqlite.defaultDirectory, `entries-damaged-${NOW}.db`)).equals(damaged)).toBe(true);
     await app.entries.acknowledgeLoss();
     expect((await relaunch(phone, app)).entries.loss).toBeNull();
@@ -293,7 +293,7 @@ test.each([
   jest.spyOn(formats, 'entriesFormat').mockReturnValue({ ...format, migrations: [...format.migrations, ...steps] });
   const before = readFileSync(entriesPath(phone));
   const app = await launch(phone);
-  expect([app.entries.isUnreadable, app.entries.loss, app.runs.counted.length]).toEqual([true, null, 25]);
+  expect([app.entries.isUnreadable, app.entries.loss, app.runs.countedCount]).toEqual([true, null, 25]);
   expect(readdirSync(phone.sqlite.defaultDirectory)).toEqual(['entries.db']);
   expect(readFileSync(entriesPath(phone)).equals(before)).toBe(true);
 });
@@ -320,7 +320,7 @@ test('a save that fails says so, and is never shown as done', async () => {
   const results = [
     await app.routes.delete(1),
     await app.shoes.delete(1),
-    await app.bests.setLeftOut(app.runs.visible[0], false),
+    await app.corrections.mark(app.runs.visible[0], 'leftOut', false),
   ];
   expect([results, shownBy(app)]).toEqual([Array(3).fill({ cause: 'notSaved' }), expected]);
   phone.sqlite.beforeStatement = null;

@@ -6,18 +6,19 @@ import type { Run } from '../../interfaces/run';
 import type { BestDistance } from '../../interfaces/summary';
 import { addDays, dayNumberOf } from '../../modules/basics/calendar/days';
 import { isHalfOrMarathon } from '../../modules/manyRuns/comparing/counterpart';
+import { isRace } from '../../modules/manyRuns/counting/kinds';
+import { onlyFor } from '../../modules/manyRuns/counting/standing';
 import { buildUpOf, raceProgressOf } from '../../modules/manyRuns/race/buildUp';
 import { earlierRaces, estimateFor, isResting, raceRunOf, RESULT_DAYS } from '../../modules/manyRuns/race/raceRuns';
 import { bestDistanceNear, raceResultOf } from '../../modules/oneRun/corrections/official';
 import type { BestsStore } from '../analysis/BestsStore';
 import type { RunsStore } from '../history/RunsStore';
-import type { SummaryStore } from '../history/SummaryStore';
 import type { EntriesStore } from './EntriesStore';
 import type { LabelsStore } from './LabelsStore';
 
 interface Dependencies {
   readonly runs: RunsStore;
-  readonly summaries: SummaryStore;
+
   readonly bests: BestsStore;
   readonly entries: EntriesStore;
   readonly labels: LabelsStore;
@@ -28,7 +29,7 @@ const changeTo = (race: Race | null): EntriesChange => ({ races: [{ id: 1, race 
 /** The next race, and the road to it. */
 export class RaceStore {
   constructor(private readonly dependencies: Dependencies) {
-    makeAutoObservable<this, 'dependencies' | 'isRace'>(this, { dependencies: false, isRace: false });
+    makeAutoObservable<this, 'dependencies'>(this, { dependencies: false });
   }
 
   /** Until a week after its day. */
@@ -40,14 +41,14 @@ export class RaceStore {
   get progress(): RaceProgress | null {
     const { runs } = this.dependencies;
     const { next, earlierRuns } = this;
-    const chosen = next?.earlierRunId && runs.visibleFor(next.earlierRunId);
+    const chosen = next?.earlierRunId && runs.findVisible(next.earlierRunId);
     const earlier = earlierRuns.find((run) => run === chosen) ?? earlierRuns.at(0) ?? null;
     return next && raceProgressOf(next.day, earlier, runs);
   }
 
   /** Those whose build-up can stand behind this one, fastest first. */
   get earlierRuns(): Run[] {
-    return this.next ? earlierRaces(this.next, this.dependencies.summaries.paced, this.isRace) : [];
+    return this.next ? earlierRaces(this.next, this.dependencies.runs.inRecords) : [];
   }
 
   get estimate(): RaceEstimate | null {
@@ -66,8 +67,8 @@ export class RaceStore {
   }
 
   get isResting(): boolean {
-    const { counted, horizon } = this.dependencies.runs;
-    return isResting(horizon.today, this.next, counted, this.isRace);
+    const { all, horizon } = this.dependencies.runs;
+    return isResting(horizon.today, this.next, onlyFor('totals', all));
   }
 
   private get saved(): Race | null {
@@ -81,7 +82,7 @@ export class RaceStore {
 
   /** Null unless the run was a race, a half or a marathon. */
   buildUpTo(run: Run): BuildUp | null {
-    const isRaced = this.isRace(run) || isHalfOrMarathon(run.distanceM);
+    const isRaced = isRace(run) || isHalfOrMarathon(run.distanceM);
     const buildUp = isRaced ? buildUpOf(run.day, dayNumberOf(run.day), this.dependencies.runs) : null;
     return buildUp?.longest ? buildUp : null;
   }
@@ -94,7 +95,7 @@ export class RaceStore {
   /** Gives the run of the day its name and mark. It changes nothing before that run has come, or a second time. */
   marking(race = this.saved): EntriesChange {
     const { runs, labels } = this.dependencies;
-    const run = race && !race.isMarked && raceRunOf(race, runs.counted);
+    const run = race && !race.isMarked && raceRunOf(race, [...runs.visible, ...runs.locked]);
     if (!run) return {};
     const { name, note } = labels.editOf(run);
     return {
@@ -102,6 +103,4 @@ export class RaceStore {
       ...labels.changeFor(run, { name: name || race.name, note, isRace: true }),
     };
   }
-
-  private readonly isRace = (run: Run) => Boolean(this.dependencies.runs.entryOf('race', run));
 }

@@ -87,7 +87,7 @@ test('a 2 km run assigned by hand to a 5 km loop is not its best', async () => {
 test('a run that is left out of bests has no rank on its route', async () => {
   const [fast, slow] = [daysAgo(4, along(square(), { secPerKm: 280 })), daysAgo(5, EAST)];
   const { app } = await install([fast, slow]);
-  await app.bests.setLeftOut(runOf(app, fast), true);
+  await app.corrections.mark(runOf(app, fast), 'leftOut', true);
   expect(app.routes.list).toMatchObject([{ runs: { length: 2 }, ranked: [{ id: idOf(slow) }] }]);
 });
 
@@ -151,7 +151,7 @@ test('runs rank by pace: 5.4 km in 26:00 beats 5 km in 25:00', async () => {
 });
 
 test.each([
-  ['a ride at 25 km/h', along(square(), { secPerKm: 144 }), 'notRun'],
+  ['a ride at 25 km/h', along(square(), { secPerKm: 144 }), 'doubtful'],
   ['a treadmill run', { indoor: true, durationSec: 1400 }, 'indoor'],
   ['a 2 km run', { distanceM: 2000, durationSec: 500 }, 'otherLength'],
 ])('%s on a 5 km loop has no rank, and says why', async (_, fields, reason) => {

@@ -2,6 +2,7 @@ import { makeAutoObservable } from 'mobx';
 import type { Outline } from '../../interfaces/details';
 import type { RouteEntry } from '../../interfaces/entries';
 import type { Saving } from '../../interfaces/problems';
+import type { Recording } from '../../interfaces/recording';
 import type { RouteOrigin, NoRankReason, Route } from '../../interfaces/routes';
 import type { Run } from '../../interfaces/run';
 import type { Trend } from '../../interfaces/trends';
@@ -9,39 +10,43 @@ import { logFailure } from '../../modules/basics/failures/failureOf';
 import { parseName } from '../../modules/basics/input/names';
 import { addTo } from '../../modules/basics/maths/addTo';
 import { describeRoute, whyNoRank } from '../../modules/manyRuns/routes/describeRoute';
-import { originsOf, NO_ROUTE, survivingRoutes } from '../../modules/manyRuns/routes/origins';
-import { hasLengthOf } from '../../modules/manyRuns/routes/matching';
+import { NO_ROUTE, originsOf, routeShapesOf, survivingRoutes } from '../../modules/manyRuns/routes/origins';
+import { hasLengthOf, routeOfTrimmed, type RouteShape } from '../../modules/manyRuns/routes/matching';
 import { holderOf, routeNames } from '../../modules/manyRuns/routes/routeNames';
 import { pointsOfRuns, sparseTrend } from '../../modules/manyRuns/trends/trend';
-import { correctedRun } from '../../modules/oneRun/corrections/correctedRun';
+import { applyCorrections } from '../../modules/oneRun/corrections/applyCorrections';
+import { NO_CORRECTION } from '../../modules/oneRun/corrections/kinds';
 import { outlineOf } from '../../modules/oneRun/tracks/outline';
 import { paceSecPerKm } from '../../modules/oneRun/workout/pace';
 import { loadDetail } from '../../modules/pipeline/pass/storedDetail';
 import type { Cache } from '../../modules/storage/cache/openCache';
-import type { BestsStore } from '../analysis/BestsStore';
+import type { RecordingsStore } from '../history/RecordingsStore';
 import type { RunsStore } from '../history/RunsStore';
 import type { SummaryStore } from '../history/SummaryStore';
 import { cached } from '../cached';
 import type { EntriesStore } from './EntriesStore';
 
 interface Dependencies {
+  readonly recordings: RecordingsStore;
   readonly runs: RunsStore;
   readonly summaries: SummaryStore;
   readonly entries: EntriesStore;
-  readonly bests: BestsStore;
+
   readonly cache: Cache;
 }
 
 /** The routes as they stand, and the runner's changes to them. */
 export class RoutesStore {
   constructor(private readonly dependencies: Dependencies) {
-    makeAutoObservable<this, 'dependencies' | 'survivors' | 'names' | 'all'>(this, {
+    makeAutoObservable<this, 'dependencies' | 'survivors' | 'names' | 'all' | 'shapes' | 'entryOf'>(this, {
       names: cached,
       all: cached,
       dependencies: false,
       survivors: cached,
       origins: cached,
       list: cached,
+      shapes: cached,
+      entryOf: false,
     });
   }
 
@@ -57,19 +62,19 @@ export class RoutesStore {
 
   /** Also those without a visible run that the runner has named. */
   private get all(): Route[] {
-    const { runs, bests, summaries } = this.dependencies;
+    const { runs, summaries } = this.dependencies;
     const members = new Map<RouteEntry, Run[]>();
     for (const run of runs.visible) {
       const entry = this.entryOf(run);
       if (entry) addTo(members, entry, run);
     }
-    const whySetAside = (run: Run) => bests.whySetAside(run);
+
     return this.origins
       .flatMap((origin) => {
         const { entry } = origin;
         const name = this.names.get(entry.number);
         if (name === undefined || (entry.name === null && !members.has(entry))) return [];
-        return [describeRoute(origin, name, members.get(entry) ?? [], summaries, whySetAside)];
+        return [describeRoute(origin, name, members.get(entry) ?? [], summaries.records)];
       })
       .sort((a, b) => b.runs.length - a.runs.length || (b.runs[0]?.startMs ?? 0) - (a.runs[0]?.startMs ?? 0));
   }
@@ -82,8 +87,12 @@ export class RoutesStore {
 
   /** Of every route that there ever was. Locked runs give shapes too. */
   get origins(): readonly RouteOrigin[] {
-    const { runs, entries } = this.dependencies;
-    return entries.routes.length === 0 ? [] : originsOf(runs.recordings.map(correctedRun), entries);
+    const { recordings, entries } = this.dependencies;
+    return entries.routes.length === 0 ? [] : originsOf(recordings.recordings, entries);
+  }
+
+  private get shapes(): readonly RouteShape[] {
+    return routeShapesOf(this.origins, this.dependencies.summaries).shapes;
   }
 
   /** By number, the route that each has become. Deleted ones are absent. */
@@ -112,8 +121,7 @@ export class RoutesStore {
 
   /** The run's rank on a route, from 1, or why it has none. */
   placeOf(run: Run, { lengthM, ranked }: Route): number | NoRankReason {
-    const { summaries, bests } = this.dependencies;
-    return whyNoRank(run, lengthM, summaries.of(run), bests.whySetAside(run)) ?? ranked.indexOf(run) + 1;
+    return whyNoRank(run, lengthM) ?? ranked.indexOf(run) + 1;
   }
 
   /** How many of a route's ranked runs would have no rank on the one that takes it in. */
@@ -131,10 +139,15 @@ export class RoutesStore {
     return entry && (this.names.get(entry.number) ?? null);
   }
 
-  /** From the stored track alone. Never rejects. */
-  async outlineOf(run: Run): Promise<Outline | null> {
+  /** From what is stored, without what was cut at its end. Never rejects. */
+  async outlineOf(recording: Recording): Promise<Outline | null> {
     try {
-      return outlineOf((await loadDetail(this.dependencies.cache, run, 'track')).track, run);
+      const { run, detail } = applyCorrections(
+        recording,
+        NO_CORRECTION,
+        await loadDetail(this.dependencies.cache, recording),
+      );
+      return outlineOf(detail.track, run);
     } catch (error) {
       logFailure('loading a track', error);
       return null;
@@ -176,15 +189,20 @@ export class RoutesStore {
 
   /** Null removes the run from its route. */
   assign(run: Run, number: number | null): Saving {
-    const { runs, entries } = this.dependencies;
-    return entries.save(() => ({ runEntries: runs.entriesFor('assignedRoute', run, number) }));
+    const { recordings, entries } = this.dependencies;
+    return entries.save(() => ({ runEntries: recordings.entriesFor('assignedRoute', run, number) }));
   }
 
   private entryOf(run: Run): RouteEntry | null {
-    const { runs } = this.dependencies;
-    const assigned = runs.entryOf('assignedRoute', run);
-    const number = assigned === undefined ? runs.entryOf('matchedRoute', run) : assigned;
+    const assigned = this.dependencies.recordings.entryOf('assignedRoute', run);
+    const number = assigned === undefined ? this.matchedNumberOf(run) : assigned;
     return this.survivors.get(number ?? NO_ROUTE) ?? null;
+  }
+
+  private matchedNumberOf(run: Run): number | null {
+    const matched = this.dependencies.recordings.entryOf('matchedRoute', run) ?? null;
+    const signature = run.summary?.trimmedSignature;
+    return signature ? routeOfTrimmed({ recording: run.recording, signature }, matched, this.shapes) : matched;
   }
 
   private change(changed: (route: RouteEntry) => RouteEntry | null): Saving {

@@ -5,6 +5,7 @@ import { cleanUp } from '../../../tests/support/cleanUp';
 import {
   addRuns,
   addShoe,
+  countedOf,
   install,
   purgeCache,
   queryCount,
@@ -142,7 +143,7 @@ describe('the timeline', () => {
     return fc.assert(
       fc.asyncProperty(fc.array(step, { minLength: 4, maxLength: 14 }), async (steps) => {
         const { phone, app } = await withOld();
-        const worn = () => app.runs.counted.map((each) => app.shoes.of(each)?.id ?? null);
+        const worn = () => countedOf(app).map((each) => app.shoes.of(each)?.id ?? null);
         /** Resolves to the function that takes the edit back, if it can be. */
         async function perform({ name, pick, days, isOn }) {
           const shoe = app.entries.shoes[pick % app.entries.shoes.length];
@@ -159,8 +160,8 @@ describe('the timeline', () => {
           }
           if (name === 'assign') {
             const before = worn()[pick];
-            await app.shoes.assign(app.runs.counted[pick], shoe.id);
-            return () => app.shoes.assign(app.runs.counted[pick], before);
+            await app.shoes.assign(countedOf(app)[pick], shoe.id);
+            return () => app.shoes.assign(countedOf(app)[pick], before);
           }
           const before = app.shoes.draftOf(shoe);
           await edit(app, shoe, { isDefault: isOn, startDay: days === null ? shoe.startDay : startDay });

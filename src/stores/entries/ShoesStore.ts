@@ -6,10 +6,12 @@ import type { Saving } from '../../interfaces/problems';
 import type { Day, Run } from '../../interfaces/run';
 import { nextNumber } from '../../modules/basics/maths/nextNumber';
 import { shoeLabel } from '../../modules/format/shoes';
+import { onlyFor } from '../../modules/manyRuns/counting/standing';
 import { savedShoes, withRetired } from '../../modules/manyRuns/shoes/changeShoe';
 import { draftOf, parseShoe, type ShoeFields } from '../../modules/manyRuns/shoes/shoeDraft';
 import { openStints, timelineOf } from '../../modules/manyRuns/shoes/timeline';
 import { movesBetween, wornShoes, type WornShoe } from '../../modules/manyRuns/shoes/wornShoe';
+import type { RecordingsStore } from '../history/RecordingsStore';
 import type { RunsStore } from '../history/RunsStore';
 import { cached } from '../cached';
 import type { SettingsStore } from '../phone/SettingsStore';
@@ -20,6 +22,7 @@ const ROUNDING_M = 1e-3;
 
 interface Dependencies {
   readonly settings: SettingsStore;
+  readonly recordings: RecordingsStore;
   readonly runs: RunsStore;
   readonly entries: EntriesStore;
 }
@@ -38,7 +41,7 @@ export class ShoesStore {
   get wear(): ShoeWear[] {
     const { runs, entries } = this.dependencies;
     const sums = new Map(entries.shoes.map((shoe) => [shoe.id, { shoe, distanceM: shoe.startingM, runCount: 0 }]));
-    for (const run of sums.size > 0 ? runs.everCounted : []) {
+    for (const run of sums.size > 0 ? onlyFor('totals', runs.all) : []) {
       const sum = sums.get(this.of(run)?.id ?? -1);
       if (!sum) continue;
       sum.distanceM += run.distanceM;
@@ -63,8 +66,8 @@ export class ShoesStore {
   }
 
   private get worn(): WornShoe {
-    const { runs, entries } = this.dependencies;
-    return wornShoes(entries.shoes, runs);
+    const { recordings, entries } = this.dependencies;
+    return wornShoes(entries.shoes, recordings);
   }
 
   private get today(): Day {
@@ -124,13 +127,13 @@ export class ShoesStore {
 
   /** Null takes the run's shoe off. */
   assign(run: Run, id: number | null): Saving {
-    const { runs, entries } = this.dependencies;
-    return entries.save(() => ({ runEntries: runs.entriesFor('shoe', run, id) }));
+    const { recordings, entries } = this.dependencies;
+    return entries.save(() => ({ runEntries: recordings.entriesFor('shoe', run, id) }));
   }
 
   private movesTo(shoes: readonly Shoe[]): ShoeMove[] {
-    const { runs } = this.dependencies;
-    return movesBetween(this.worn, wornShoes(shoes, runs), runs.everCounted);
+    const { recordings, runs } = this.dependencies;
+    return movesBetween(this.worn, wornShoes(shoes, recordings), onlyFor('totals', runs.all));
   }
 
   /** The runs that a deleted pair was chosen for keep its id, so that is not used again. */

@@ -14,7 +14,7 @@ function claimsOf(app, ids) {
   const { bests, habits, overview, form, runs } = app;
   const { whole, ofWorkouts } = app.coverage;
   const claims = {};
-  for (const run of ids.map((id) => runs.visibleFor(id))) {
+  for (const run of ids.map((id) => runs.findVisible(id))) {
     const held = bests.heldBy(run);
     if (held.length > 0) claims[`medal ${run.id}`] = formatHeldBests(held, whole);
     for (const { distance, rank, of } of bests.rankedEffortsOf(run))

@@ -50,7 +50,7 @@ test('a locked run cannot be opened, and its samples are not read', async () => 
   const entries = dailyRuns(21, () => withHr(150));
   const { phone, app } = await install(entries);
   expect((await openRun(app, entries[20])).run).toBeNull();
-  expect([phone.health.queries.route, app.summaries.of(runOf(app, entries[20]))]).toEqual([20, null]);
+  expect([phone.health.queries.route, runOf(app, entries[20]).summary]).toEqual([20, null]);
 });
 
 test('buying recomputes totals, charts and zones without a restart', async () => {

@@ -1,134 +1,89 @@
-import { computed, makeAutoObservable, observableRef } from 'mobx';
-import { equals } from 'ramda';
+import { makeObservable } from 'mobx';
 import type { Horizon } from '../../interfaces/analysis';
-import type { RunEntry, RunEntryKind } from '../../interfaces/entries';
-import type { RunLog } from '../../interfaces/pipeline';
-import type { Saving } from '../../interfaces/problems';
-import type { CountedRuns, Day, Run, StoredRun } from '../../interfaces/run';
-import { DAY_MS } from '../../modules/basics/calendar/days';
-import { countedRuns } from '../../modules/manyRuns/counting/countedRuns';
-import { isDoubtful, suspectsAmong, type Suspect } from '../../modules/manyRuns/counting/doubtful';
-import { sharesEntriesWith } from '../../modules/manyRuns/counting/duplicates';
-import { withCorrections } from '../../modules/manyRuns/counting/withCorrections';
-import { asRecorded, correctedRun } from '../../modules/oneRun/corrections/correctedRun';
+import type { Identified, RunLog } from '../../interfaces/pipeline';
+import type { Recording } from '../../interfaces/recording';
+import type { Day, Run } from '../../interfaces/run';
+import { RunMaker, type RunSources } from '../../modules/manyRuns/counting/RunMaker';
+import { onlyFor } from '../../modules/manyRuns/counting/standing';
 import { FREE_RUNS } from '../../modules/oneRun/workout/limits';
 import { adjustedPaceSecPerKm, paceSecPerKm } from '../../modules/oneRun/workout/pace';
-import type { EntriesStore } from '../entries/EntriesStore';
 import { cached } from '../cached';
 import type { CalendarStore } from '../phone/CalendarStore';
 import type { UnlockStore } from '../phone/UnlockStore';
+import type { RecordingsStore } from './RecordingsStore';
+import type { SummaryStore } from './SummaryStore';
 
-const NONE: readonly Run[] = [];
+const NONE: readonly never[] = [];
 
 interface Dependencies {
   readonly unlock: Pick<UnlockStore, 'unlocked'>;
   readonly calendar: CalendarStore;
-  readonly entries: EntriesStore;
-  readonly avgHrOf: (run: Run) => number | null;
+  readonly recordings: RecordingsStore;
+  readonly summaries: SummaryStore;
 }
 
+/** The one list of runs, and its visible part by what each may enter. All are newest first. */
 export class RunsStore implements RunLog {
   readonly freeRuns = FREE_RUNS;
   readonly paceOf = paceSecPerKm;
   readonly adjustedPaceOf = adjustedPaceSecPerKm;
-  stored: readonly StoredRun[] = [];
-  /** Health shows no workout, as when access is withdrawn. The rows stay. */
-  isHidden = false;
+  private readonly maker = new RunMaker();
 
   constructor(private readonly dependencies: Dependencies) {
-    makeAutoObservable<
-      this,
-      | 'dependencies'
-      | 'all'
-      | 'onlyCounted'
-      | 'corrected'
-      | 'suspects'
-      | 'doubtfulIds'
-      | 'futureCount'
-      | 'byId'
-      | 'visibleIds'
-    >(this, {
-      freeRuns: false,
-      paceOf: false,
-      adjustedPaceOf: false,
-      dependencies: false,
-      // These are called for every run of a history, and an action's wrapping costs more than they do.
-      duplicatesOf: false,
-      recordingsOf: false,
-      entryOf: false,
-      entriesFor: false,
-      countedFor: false,
-      isVisible: false,
-      isCounted: false,
-      onlyCounted: false,
-      isDoubtful: false,
-      isSetAside: false,
-      corrected: cached,
-      everCounted: cached,
-      suspects: cached,
-      doubtfulIds: computed({ equals, keepAlive: true }),
-      stored: observableRef,
-      recordings: cached,
-      futureCount: cached,
+    makeObservable<this, 'byId' | 'isLimited' | 'freeIds'>(this, {
       all: cached,
       visible: cached,
+      inTrends: cached,
+      inRecords: cached,
       locked: cached,
-      byId: cached,
-      visibleIds: cached,
+      unmeasured: cached,
       horizon: cached,
+      isLimited: cached,
+      byId: cached,
+      freeIds: cached,
     });
   }
 
-  /** Duplicates are found among the workouts as recorded. */
-  private get all(): CountedRuns {
-    const { entries } = this.dependencies;
-    const chosen = entries.byRun('chosen');
-    return countedRuns(withCorrections(this.stored.slice(this.futureCount), entries), ({ id }) =>
-      Boolean(chosen.get(id)),
-    );
+  /** Whatever their standing, before the free limit, and also while Health hides them. */
+  get all(): readonly Run[] {
+    return this.maker.all(this.dependencies.recordings.winners, this.sources);
   }
 
-  private get corrected(): readonly Run[] {
-    return this.all.runs.map(correctedRun);
-  }
-
-  /** Newest first, before the free limit, with those that the runner does not count. */
-  get listed(): readonly Run[] {
-    return this.isHidden ? NONE : this.corrected;
-  }
-
-  /** Also while Health hides them. */
-  get everCounted(): readonly Run[] {
-    return this.onlyCounted(this.corrected);
-  }
-
-  /** Newest first, before the free limit. */
-  get counted(): readonly Run[] {
-    return this.isHidden ? NONE : this.everCounted;
-  }
-
-  /** The counted runs and their duplicates, newest first. */
-  get recordings(): readonly Run[] {
-    return this.isHidden ? NONE : this.all.recordings;
-  }
-
-  get rivals(): CountedRuns['rivals'] {
-    return this.all.rivals;
-  }
-
-  /** The counted runs within the free limit, which the totals, bests and routes are made from. */
+  /** Those that enter totals. One that is not counted keeps its place within the free limit. */
   get visible(): readonly Run[] {
-    return this.isLimited ? this.onlyCounted(this.listed.slice(0, FREE_RUNS)) : this.counted;
+    if (this.dependencies.recordings.isHidden) return NONE;
+    return onlyFor('totals', this.isLimited ? this.all.slice(0, FREE_RUNS) : this.all);
   }
 
-  /** Newest first. */
+  get inTrends(): readonly Run[] {
+    return onlyFor('trends', this.visible);
+  }
+
+  get inRecords(): readonly Run[] {
+    return onlyFor('records', this.visible);
+  }
+
+  /** Those that unlocking adds to the totals. */
   get locked(): readonly Run[] {
-    return this.isLimited ? this.counted.slice(this.visible.length) : NONE;
+    return this.isLimited ? onlyFor('totals', this.all.slice(FREE_RUNS)) : NONE;
   }
 
-  /** Health shows runs, but none that has a distance. */
-  get lackDistance(): boolean {
-    return !this.isHidden && this.listed.length === 0 && this.stored.some(({ distanceM }) => distanceM === null);
+  /** The workouts that are no run until the runner types a distance. */
+  get unmeasured(): readonly Recording[] {
+    const { winners, corrections, isHidden } = this.dependencies.recordings;
+    return isHidden
+      ? NONE
+      : winners.filter(({ id, distanceM }) => distanceM === null && !corrections.get(id)?.distanceMm);
+  }
+
+  /** How many the run list has. */
+  get listedCount(): number {
+    return this.dependencies.recordings.isHidden ? 0 : this.all.length;
+  }
+
+  /** How many count, before the free limit. */
+  get countedCount(): number {
+    return this.visible.length + this.locked.length;
   }
 
   /** Time zones can put the first day, or the last locked one, on another run than the order suggests. */
@@ -146,108 +101,42 @@ export class RunsStore implements RunLog {
     };
   }
 
-  private get isLimited(): boolean {
-    return !this.dependencies.unlock.unlocked && this.listed.length > FREE_RUNS;
+  private get sources(): RunSources {
+    const { recordings, summaries } = this.dependencies;
+    return { records: summaries.records, corrections: recordings.corrections, marks: recordings.marks };
   }
 
-  /** A run that starts over a day from now is left out until then. */
-  private get futureCount(): number {
-    const index = this.stored.findIndex(({ startMs }) => startMs <= this.dependencies.calendar.nowMs + DAY_MS);
-    return index < 0 ? this.stored.length : index;
+  private get isLimited(): boolean {
+    return !this.dependencies.unlock.unlocked && this.listedCount > FREE_RUNS;
   }
 
   private get byId(): ReadonlyMap<string, Run> {
     const byId = new Map<string, Run>();
-    const { duplicates } = this.all;
-    for (const run of this.corrected) {
-      byId.set(run.id, run);
-      duplicates.get(run.id)?.forEach(({ id }) => byId.set(id, run));
-    }
+    for (const run of this.all) byId.set(run.id, run);
     return byId;
   }
 
-  private get visibleIds(): ReadonlySet<string> {
-    return new Set(this.listed.slice(0, FREE_RUNS).map(({ id }) => id));
+  private get freeIds(): ReadonlySet<string> {
+    return new Set(this.all.slice(0, FREE_RUNS).map(({ id }) => id));
   }
 
-  private get suspects(): Suspect[] {
-    return suspectsAmong(this.counted);
+  find(id: string): Run | null {
+    const winner = this.dependencies.recordings.winnerFor(id);
+    return winner && (this.byId.get(winner.id) ?? null);
   }
 
-  private get doubtfulIds(): ReadonlySet<string> {
-    const isVouchedFor = ({ run }: Suspect) => this.entryOf('wasARun', run) || this.entryOf('race', run);
-    const doubtful = this.suspects.filter((each) => !isVouchedFor(each) && isDoubtful(each, this.dependencies.avgHrOf));
-    return new Set(doubtful.map(({ run }) => run.id));
-  }
-
-  isCounted(run: Run): boolean {
-    return !this.entryOf('notCounted', run);
-  }
-
-  isDoubtful(run: Run): boolean {
-    return this.doubtfulIds.has(run.id);
-  }
-
-  isSetAside(run: Run): boolean {
-    return this.isDoubtful(run) || !this.isCounted(run) || Boolean(this.entryOf('leftOut', run));
-  }
-
-  duplicatesOf(run: Run): readonly Run[] {
-    return this.all.duplicates.get(run.id) ?? NONE;
-  }
-
-  recordingsOf(run: Run): readonly Run[] {
-    const duplicates = this.all.duplicates.get(run.id);
-    return duplicates ? [run, ...duplicates] : [run];
-  }
-
-  /** An entry made on a run holds for whichever of its duplicates counts. */
-  entryOf(kind: RunEntryKind, run: Run): RunEntry['value'] | undefined {
-    const values = this.dependencies.entries.byRun(kind);
-    const own = values.get(run.id);
-    if (own !== undefined || values.size === 0) return own;
-    const holder = this.duplicatesOf(run).find(
-      (other) => values.has(other.id) && sharesEntriesWith(other, asRecorded(run), this.rivals),
-    );
-    return holder && values.get(holder.id);
-  }
-
-  /** The rows that make an entry on a run and its duplicates. */
-  entriesFor(kind: RunEntryKind, run: Run, value: RunEntry['value']): RunEntry[] {
-    const takers = this.recordingsOf(run).filter(
-      (other) => other === run || sharesEntriesWith(asRecorded(run), other, this.rivals),
-    );
-    return takers.map(({ id }) => ({ kind, runId: id, value }));
-  }
-
-  /** Has a duplicate count in place of the run that beat it. */
-  choose(duplicate: Run): Saving {
-    return this.dependencies.entries.save(() => {
-      const ids = this.recordingsOf(this.countedFor(duplicate.id) ?? duplicate).map(({ id }) => id);
-      return { runEntries: ids.map((runId) => ({ kind: 'chosen', runId, value: Number(runId === duplicate.id) })) };
-    });
-  }
-
-  countedFor(id: string): Run | null {
-    return this.byId.get(id) ?? null;
-  }
-
-  isVisible(run: Run): boolean {
-    return this.isLimited ? this.visibleIds.has(run.id) : !this.isHidden && this.byId.get(run.id)?.id === run.id;
-  }
-
-  /** Null once the run is deleted or locked. */
-  visibleFor(id: string): Run | null {
-    const run = this.countedFor(id);
+  /** Null also once the run is locked or hidden. */
+  findVisible(id: string): Run | null {
+    const run = this.find(id);
     return run && this.isVisible(run) ? run : null;
   }
 
-  show(stored: readonly StoredRun[], isHidden: boolean): void {
-    this.stored = stored;
-    this.isHidden = isHidden;
+  isVisible({ id }: Identified): boolean {
+    return this.isLimited ? this.freeIds.has(id) : !this.dependencies.recordings.isHidden && this.byId.has(id);
   }
 
-  private onlyCounted(runs: readonly Run[]): readonly Run[] {
-    return this.dependencies.entries.byRun('notCounted').size === 0 ? runs : runs.filter((run) => this.isCounted(run));
+  /** The run's duplicates, each as it would count. */
+  copiesOf(run: Run): Run[] {
+    return this.dependencies.recordings.duplicatesOf(run).flatMap((copy) => this.maker.one(copy, this.sources) ?? []);
   }
 }

@@ -1,6 +1,6 @@
 import { makeAutoObservable, observableStruct } from 'mobx';
 import type { Failure } from '../../interfaces/health';
-import { RunsStore } from './RunsStore';
+import type { RecordingsStore } from './RecordingsStore';
 
 /** How the sync stands. */
 export class SyncStore {
@@ -17,15 +17,17 @@ export class SyncStore {
   /** Health has nothing of these kinds, or access to them was not given. */
   hiddenKinds: readonly string[] = [];
 
-  constructor(private readonly runs: RunsStore) {
-    makeAutoObservable<this, 'runs'>(this, { runs: false, hiddenKinds: observableStruct });
+  constructor(private readonly recordings: RecordingsStore) {
+    makeAutoObservable<this, 'recordings'>(this, { recordings: false, hiddenKinds: observableStruct });
   }
 
   /** Stored runs go on screen without waiting for Health. */
   get stage(): 'launching' | 'onboarding' | 'ready' {
     if (!this.hasLaunched) return 'launching';
     if (this.access === 'promptDue' || this.isConnecting) return 'onboarding';
-    return this.access === 'unknown' && this.failure === null && this.runs.stored.length === 0 ? 'launching' : 'ready';
+    return this.access === 'unknown' && this.failure === null && this.recordings.stored.length === 0
+      ? 'launching'
+      : 'ready';
   }
 
   show(change: Partial<Omit<SyncStore, 'stage' | 'show' | 'finish'>>): void {

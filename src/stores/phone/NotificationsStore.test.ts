@@ -92,7 +92,7 @@ describe('a new best is announced', () => {
   test('though a run that is left out was faster', async () => {
     const ride = fiveKm(8, 900);
     const { phone, app } = await installNotifying([fiveKm(9, 1500), ride]);
-    await app.bests.setLeftOut(runOf(app, ride), true);
+    await app.corrections.mark(runOf(app, ride), 'leftOut', true);
     await addRuns(phone, app, fiveKm(0, 1450));
     expect(notified(phone)).toEqual(['New 5 km best: 24:10.']);
   });
@@ -121,7 +121,7 @@ describe('a new best is announced', () => {
       tracksRead,
     ]);
     await returnToApp(phone, app);
-    expect([notified(phone).length, app.summaries.of(app.runs.visible[0]).signature]).toEqual([1, expect.anything()]);
+    expect([notified(phone).length, app.runs.visible[0].summary.signature]).toEqual([1, expect.anything()]);
   });
 
   test('only in the foreground, if nothing but its track can time it', async () => {
@@ -202,14 +202,15 @@ describe('nothing is announced', () => {
     phone.health.beforeQuery = () => void (phone.health.locked = phone.health.queries.changes === 2);
     const app = await launch(phone);
     await returnToApp(phone, app);
-    expect([app.runs.counted.length, notified(phone)]).toEqual([PAGE_SIZE + 5, []]);
+    expect([app.runs.countedCount, notified(phone)]).toEqual([PAGE_SIZE + 5, []]);
   });
 
   test.each([
     ['a deletion', ({ phone, app, best }) => deleteRuns(phone, app, best)],
     [
       'a run left out',
-      ({ phone, app, best }) => app.bests.setLeftOut(runOf(app, best), true).then(() => returnToApp(phone, app)),
+      ({ phone, app, best }) =>
+        app.corrections.mark(runOf(app, best), 'leftOut', true).then(() => returnToApp(phone, app)),
     ],
     ['"Resync all"', ({ phone, app, best }) => (phone.health.delete(idOf(best)), resync(app))],
     ['a purged cache', ({ phone, app, best }) => (phone.health.delete(idOf(best)), purgeCache(phone, app))],

@@ -16,36 +16,37 @@ export class EntryStages {
   constructor(private readonly parts: PipelineParts) {}
 
   noteArrivals(): Promise<void> {
-    const { ports, cache, runs, entries, race } = this.parts;
+    const { ports, cache, recordings, entries, race } = this.parts;
     return this.attempt('noting arrivals', async (save) => {
       await entries.load();
       if (entries.isUnreadable) return;
       const nowMs = ports.clock.nowMs();
       const departures = await cache.runs.departures();
-      const remembered = runsToRemember(await ports.remembered.load(), { runs, entries, departures, nowMs });
+      const remembered = runsToRemember(await ports.remembered.load(), { log: recordings, entries, departures, nowMs });
       await ports.remembered.save(remembered);
       if (departures.length > 0) await cache.runs.clearDepartures();
-      if (await save(() => arrivalEntries(runs, entries, remembered, nowMs)))
+      if (await save(() => arrivalEntries(recordings, entries, remembered, nowMs)))
         await save(() => erasedLabels(remembered, entries));
       await save(() => race.marking());
     });
   }
 
   match(): Promise<void> {
-    const { ports, cache, runs, entries, routes, summaries } = this.parts;
+    const { ports, cache, recordings, runs, entries, routes, summaries } = this.parts;
     return this.attempt('matching runs to routes', async (save) => {
-      if (runs.listed.length === 0 || entries.isUnreadable) return;
-      await matchRoutes({ runs, entries, routes, readings: summaries, cache, clock: ports.clock, save });
+      if (runs.listedCount === 0 || entries.isUnreadable) return;
+      await matchRoutes({ recordings, runs, entries, routes, readings: summaries, cache, clock: ports.clock, save });
     });
   }
 
   /** Resolves to whether there was a new best. */
   async announce(): Promise<boolean> {
-    const { ports, cache, runs, entries, summaries, notifications } = this.parts;
+    const { ports, cache, recordings, runs, entries, summaries, notifications } = this.parts;
     let bests: readonly NewBest[] = [];
     await this.attempt('looking for new bests', async (save) => {
       const [remembered, syncState] = [await ports.remembered.load(), await cache.runs.state()];
       const verdict = judgeArrivals({
+        recordings,
         runs,
         entries,
         readings: summaries,

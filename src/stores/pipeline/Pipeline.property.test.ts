@@ -70,7 +70,7 @@ async function backUp(old) {
   await addShoe(app, { name: 'Default', startDay: '2020-01-01' });
   const racer = await addShoe(app, { name: 'Racer' });
   for (const run of app.runs.visible) await app.shoes.assign(run, racer.id);
-  await app.bests.setLeftOut(runOf(app, old[0].entry), true);
+  await app.corrections.mark(runOf(app, old[0].entry), 'leftOut', true);
   await returnToApp(phone, app);
   const names = app.routes.list.map(({ name }) => name);
   await app.stop();
@@ -158,7 +158,7 @@ test('property: on a new phone, in any order of arrival, no ground has two route
           ...old.map(() => 'Racer'),
           ...fresh.map(() => 'Default'),
         ]);
-        expect(app.bests.leftOut.map(({ id }) => id)).toEqual([idOf(old[0].entry)]);
+        expect(app.bests.withStanding('leftOut').map(({ id }) => id)).toEqual([idOf(old[0].entry)]);
 
         const announced = phone.notifications.shown.map(({ data }) => runById.get(data.runId));
         expect(new Set(announced).size).toBe(announced.length);

@@ -1,5 +1,7 @@
 import { compareShallow, reaction } from 'mobx';
 import type { StoredDetail } from '../../interfaces/details';
+import type { Identified } from '../../interfaces/pipeline';
+import type { Recording } from '../../interfaces/recording';
 import type { Run } from '../../interfaces/run';
 import { logFailure } from '../../modules/basics/failures/failureOf';
 import { SingleFlight } from '../../modules/basics/tasks/singleFlight';
@@ -45,8 +47,14 @@ export class Pipeline {
 
   /** Follows what the later steps read, such as the visible runs after an unlock. Returns the function that ends all work. */
   follow(): () => void {
-    const { runs, summaries, entries } = this.parts;
-    const inputs = () => [runs.visible, summaries.records, ...OWN_KINDS.map((kind) => entries.byRun(kind))];
+    const { unlock, recordings, summaries, entries } = this.parts;
+    const inputs = () => [
+      unlock.unlocked,
+      recordings.winners,
+      recordings.isHidden,
+      summaries.records,
+      ...OWN_KINDS.map((kind) => entries.byRun(kind)),
+    ];
     const dispose = reaction(inputs, () => this.goOn(), { equals: compareShallow });
     void this.dailyFlight.request();
     return () => {
@@ -109,8 +117,13 @@ export class Pipeline {
   }
 
   /** Without asking Health. */
-  storedDetail(run: Run): Promise<StoredDetail> {
+  storedDetail(run: Identified): Promise<StoredDetail> {
     return loadDetail(this.parts.cache, run);
+  }
+
+  /** Without asking Health, or waiting for the flight. */
+  summariseAgain(recording: Recording): Promise<void> {
+    return this.reads.summariseAgain(recording);
   }
 
   /** The run cuts in between two runs of the pass. */
@@ -145,13 +158,13 @@ export class Pipeline {
     if (!this.isWaiting()) await this.entryStages.match();
     if (hasRead || this.isWaiting()) return this.goOn();
 
-    summaries.showProgress(0);
+    summaries.show({ progress: null });
     if (this.mayAnnounce && (await this.entryStages.announce())) this.mayAnnounce = false;
     await cache.database.emptyLog();
   }
 
   private async runSync(): Promise<void> {
-    const { ports, sync, runs } = this.parts;
+    const { ports, sync, recordings } = this.parts;
     // The stored summaries show whether or not Health answers.
     await this.reads.showStored();
     const served = this.syncs.splice(0);
@@ -162,7 +175,7 @@ export class Pipeline {
     // After a rebuild the database is empty until the waiting sync has filled it.
     if (failure !== 'storage' || !isAnotherWaiting) await this.reads.showStored();
     this.hasChanges = true;
-    this.mayAnnounce = !reachesFurtherBack(runs);
+    this.mayAnnounce = !reachesFurtherBack(recordings);
     sync.finish(failure, isAnotherWaiting);
     for (const { resolve } of served) {
       if (isAnotherWaiting) this.syncs.push({ isResync: false, resolve });

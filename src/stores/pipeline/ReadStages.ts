@@ -2,15 +2,17 @@ import { runInAction } from 'mobx';
 import { clamp } from 'ramda';
 import type { StoredDetail } from '../../interfaces/details';
 import type { Failure } from '../../interfaces/health';
+import type { Recording } from '../../interfaces/recording';
 import type { Run } from '../../interfaces/run';
 import { logFailure } from '../../modules/basics/failures/failureOf';
-import { asRecorded } from '../../modules/oneRun/corrections/correctedRun';
 import { isSummarised } from '../../modules/oneRun/summary/summarise';
 import { FailedReads } from '../../modules/pipeline/FailedReads';
-import { isStale, Pass } from '../../modules/pipeline/pass/Pass';
+import { Pass } from '../../modules/pipeline/pass/Pass';
 import type { Job } from '../../modules/pipeline/pass/readRun';
 import { loadDetail, toDetail } from '../../modules/pipeline/pass/storedDetail';
+import { Summariser } from '../../modules/pipeline/pass/Summariser';
 import { supportingRuns } from '../../modules/pipeline/pass/supportingRuns';
+import { readTimesOf } from '../../modules/pipeline/schedule';
 import type { Sources } from '../../modules/pipeline/sources';
 import { DailySync } from '../../modules/pipeline/sync/DailySync';
 import { settle } from '../../modules/pipeline/sync/settle';
@@ -38,7 +40,8 @@ export class ReadStages {
   private pass: Pass;
 
   constructor(private readonly parts: PipelineParts) {
-    this.sources = { ...parts.ports, cache: parts.cache, failedReads: new FailedReads() };
+    const { ports, cache, recordings } = parts;
+    this.sources = { ...ports, cache, failedReads: new FailedReads(), summariser: new Summariser(cache, recordings) };
     this.syncStep = new Sync(this.sources);
     this.dailyStep = new DailySync(this.sources, parts.daily);
     this.pass = new Pass(this.sources, false);
@@ -50,15 +53,21 @@ export class ReadStages {
 
   /** The summaries take a while, and the first screen does not wait for them. A failure shows again in the sync. */
   async showStored({ withSummaries = true } = {}): Promise<void> {
-    const { cache, calendar, runs, sync, summaries } = this.parts;
+    const { cache, calendar, recordings, sync, summaries } = this.parts;
     try {
-      const records = withSummaries ? await cache.summaries.snapshot() : summaries.records;
+      const records = await (withSummaries ? cache.summaries.snapshot() : cache.summaries.heads());
       const [stored, { isHidden, hiddenKinds }] = await Promise.all([cache.runs.all(), cache.runs.state()]);
       runInAction(() => {
         calendar.update();
-        runs.show(stored, isHidden);
+        recordings.show(stored, isHidden);
         sync.show({ hiddenKinds: hiddenKinds ?? [] });
-        summaries.show({ records, failures: this.sources.failedReads.byRun }, this.pass.stoppedBy);
+        const { failedReads } = this.sources;
+        summaries.show({
+          records,
+          isLoaded: withSummaries,
+          failures: failedReads.byRun,
+          stoppedBy: this.pass.stoppedBy,
+        });
       });
     } catch (error) {
       logFailure('loading the stored runs', error);
@@ -98,24 +107,36 @@ export class ReadStages {
     }
   }
 
-  /** Reads all of the run once per launch, and later only what it lacks. */
-  async readOpened(run: Run): Promise<OpenedRun> {
-    const { cache, runs } = this.parts;
-    const isFirst = !this.openedIds.has(run.id);
+  /** Has a correction follow at once, also while a sync or the pass waits for Health. If it fails, the pass makes it up. */
+  async summariseAgain(recording: Recording): Promise<void> {
+    const { cache, clock, summariser } = this.sources;
     try {
-      const record = cache.summaries.recordOf(run.id);
-      const isRead = !isFirst && record?.state === 'read';
-      if (isRead && !isStale(record, asRecorded(runs.countedFor(run.id) ?? run)))
-        return { detail: await loadDetail(cache, run), failure: null };
-      this.sources.failedReads.forget(run.id);
-      if (!run.hasTotal) await settle([run], this.sources).then(() => this.showStored());
-      const current = runs.countedFor(run.id);
-      if (current?.id !== run.id) return { detail: null, failure: null };
+      await cache.summaries.load();
+      await summariser.summariseAgain(recording, await readTimesOf(cache, clock));
+      this.parts.summaries.show({ records: await cache.summaries.snapshot(), isLoaded: true });
+    } catch (error) {
+      logFailure('summarising a corrected run', error);
+    }
+  }
+
+  /** Reads all of the run once per launch, and later only what it lacks. */
+  async readOpened({ recording }: Run): Promise<OpenedRun> {
+    const { cache, recordings } = this.parts;
+    const { id } = recording;
+    try {
+      const isRead = this.openedIds.has(id) && cache.summaries.recordOf(id)?.state === 'read';
+      if (isRead && !this.sources.summariser.isStale(recordings.winnerFor(id) ?? recording))
+        return { detail: await loadDetail(cache, recording), failure: null };
+
+      this.sources.failedReads.forget(id);
+      if (!recording.hasTotal) await settle([recording], this.sources).then(() => this.showStored());
+      const current = recordings.winnerFor(id);
+      if (current?.id !== id) return { detail: null, failure: null };
       const [{ parts, failure }] = await this.pass.readBatch(
-        [{ run: asRecorded(current), scope: isRead ? 'stored' : 'opened' }],
+        [{ recording: current, scope: isRead ? 'stored' : 'opened' }],
         () => false,
       );
-      if (failure === null) this.openedIds.add(run.id);
+      if (failure === null) this.openedIds.add(id);
       return { detail: toDetail(parts), failure };
     } catch (error) {
       return { detail: null, failure: logFailure('reading a run', error) };
@@ -137,11 +158,13 @@ export class ReadStages {
         this.pass.doneCount,
       );
       const stretch = jobs.slice(0, size);
-      const isUnread = ({ run }: Job) => runs.isVisible(run) && !isSummarised(summaries.records.get(run.id));
+      const isUnread = ({ recording }: Job) =>
+        runs.isVisible(recording) && !isSummarised(summaries.records.get(recording.id));
       let unreadCount = jobs.filter(isUnread).length;
       do {
         // A second look at summarised runs is taken quietly.
-        if (unreadCount > 0) summaries.showProgress(unreadCount);
+        const total = runs.visible.length;
+        if (unreadCount > 0) summaries.show({ progress: { done: Math.max(0, total - unreadCount), total } });
         const done = await this.pass.readBatch(stretch, isWaiting);
         unreadCount -= stretch.splice(0, done.length).filter(isUnread).length;
       } while (stretch.length > 0 && !isWaiting() && !this.pass.stoppedBy);
@@ -155,10 +178,13 @@ export class ReadStages {
 
   /** The visible runs, then those that they rest on, then the locked summaries of another version. */
   private async nextJobs(): Promise<Job[]> {
-    const { runs, routes, summaries } = this.parts;
-    const visible = await this.pass.plan(runs.visible);
+    const { recordings, runs, routes, summaries } = this.parts;
+    if (recordings.isHidden) return [];
+    const visible = await this.pass.plan(runs.visible.map(({ recording }) => recording));
     if (visible.length > 0) return visible;
-    const supporting = await this.pass.plan(supportingRuns({ runs, origins: routes.origins, readings: summaries }));
-    return supporting.length > 0 ? supporting : this.pass.plan(runs.recordings, false);
+    const supporting = await this.pass.plan(
+      supportingRuns({ recordings, runs, origins: routes.origins, readings: summaries }),
+    );
+    return supporting.length > 0 ? supporting : this.pass.plan(recordings.recordings, false);
   }
 }

@@ -4,11 +4,13 @@ import { EntriesStore } from '../entries/EntriesStore';
 import { RaceStore } from '../entries/RaceStore';
 import { RoutesStore } from '../entries/RoutesStore';
 import { DailyStore } from '../history/DailyStore';
+import type { RecordingsStore } from '../history/RecordingsStore';
 import { RunsStore } from '../history/RunsStore';
 import { SummaryStore } from '../history/SummaryStore';
 import { SyncStore } from '../history/SyncStore';
 import { CalendarStore } from '../phone/CalendarStore';
 import { NotificationsStore } from '../phone/NotificationsStore';
+import type { UnlockStore } from '../phone/UnlockStore';
 
 /** What the pipeline works with. */
 export interface PipelineParts {
@@ -16,6 +18,8 @@ export interface PipelineParts {
   readonly cache: Cache;
   readonly calendar: CalendarStore;
   readonly entries: EntriesStore;
+  readonly unlock: UnlockStore;
+  readonly recordings: RecordingsStore;
   readonly runs: RunsStore;
   readonly sync: SyncStore;
   readonly summaries: SummaryStore;

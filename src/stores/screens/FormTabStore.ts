@@ -10,7 +10,6 @@ import { TrendsStore } from '../analysis/TrendsStore';
 import { CoverageStore } from '../history/CoverageStore';
 import type { DailyStore } from '../history/DailyStore';
 import type { RunsStore } from '../history/RunsStore';
-import type { SummaryStore } from '../history/SummaryStore';
 import { cached } from '../cached';
 import { SettingsStore } from '../phone/SettingsStore';
 
@@ -25,7 +24,7 @@ interface Dependencies {
   readonly coverage: CoverageStore;
   readonly settings: SettingsStore;
   readonly runs: RunsStore;
-  readonly summaries: SummaryStore;
+
   readonly daily: DailyStore;
 }
 
@@ -36,9 +35,9 @@ export class FormTabStore {
   private chosenDate: number | null = null;
 
   constructor(private readonly dependencies: Dependencies) {
-    const { runs, settings, summaries, daily } = dependencies;
+    const { runs, settings, daily } = dependencies;
     const ofRuns = (figure: keyof FormFigures) => () =>
-      pointsOfRuns(runs.visible, (run) => summaries.of(run)?.form[figure] ?? null);
+      pointsOfRuns(runs.inTrends, ({ summary }) => summary?.form[figure] ?? null);
     this.trends = new TrendsStore(
       { runs, settings, setting: 'formRange' },
       {

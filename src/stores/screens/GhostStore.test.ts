@@ -72,7 +72,7 @@ describe('a counterpart', () => {
   test('a mountain run of 21 km is not held against a half', async () => {
     const entries = [900, 0].map((elevationGainM, age) => daysAgo(5 + age, { ...even(21_100, 7000), elevationGainM }));
     const { app } = await install(entries, OPTIONS);
-    expect(app.summaries.kindsOf(app.runs.visible[0])).toEqual(['hilly']);
+    expect(app.runs.visible[0].kinds).toEqual(['hilly']);
     expect(app.comparisons.likeRunsOf(app.runs.visible[0])).toBeNull();
   });
 
@@ -90,7 +90,7 @@ describe('a counterpart', () => {
     ]);
     const entries = [session(5, ...repeated(5, [600, 150], [200, 90])), session(12, ...ladder)];
     const { app } = await install(entries, OPTIONS);
-    expect(app.runs.visible.map((run) => app.summaries.of(run).session.reps.length)).toEqual([5, 5]);
+    expect(app.runs.visible.map((run) => run.summary.session.reps.length)).toEqual([5, 5]);
     expect(app.comparisons.likeRunsOf(app.runs.visible[0])).toBeNull();
   });
 

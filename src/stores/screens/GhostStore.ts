@@ -9,12 +9,11 @@ import { gapBetween, ghostAtMs, type Racer } from '../../modules/manyRuns/compar
 import { analyse } from '../../modules/oneRun/summary/analyse';
 import { movingTimeMs } from '../../modules/oneRun/workout/movingTime';
 import type { ComparisonsStore } from '../analysis/ComparisonsStore';
-import type { SummaryStore } from '../history/SummaryStore';
 import type { Pipeline } from '../pipeline/Pipeline';
 
 export interface GhostDependencies {
   readonly comparisons: ComparisonsStore;
-  readonly summaries: SummaryStore;
+
   readonly system: Pick<SystemPort, 'tick'>;
   readonly pipeline: Pick<Pipeline, 'storedDetail'>;
 }
@@ -76,13 +75,13 @@ export class GhostStore {
   /** The run whose samples the ghost needs. */
   get rival(): Run | null {
     const { duel, own } = this;
-    const hasCurve = (run: Run) => Boolean(this.dependencies.summaries.of(run)?.effortBasis);
+    const hasCurve = (run: Run) => Boolean(run.summary?.effortBasis);
     return own.run && duel && duel.sort !== 'session' && hasCurve(own.run) && hasCurve(duel.other) ? duel.other : null;
   }
 
   private get otherAnalysis(): RunAnalysis | null {
     const { rival, loaded } = this;
-    return rival && loaded?.runId === rival.id ? analyse(rival, loaded.detail) : null;
+    return rival && loaded?.runId === rival.id ? analyse(rival.recording, rival.correction, loaded.detail) : null;
   }
 
   choose(runId: string): void {
@@ -98,7 +97,7 @@ export class GhostStore {
   async load(): Promise<void> {
     const { rival, loaded } = this;
     if (!rival) return;
-    const summary = this.dependencies.summaries.of(rival);
+    const { summary } = rival;
     if (loaded?.runId === rival.id && loaded.summary === summary) return;
     const detail = await this.dependencies.pipeline.storedDetail(rival);
     runInAction(() => (this.loaded = { runId: rival.id, summary, detail }));

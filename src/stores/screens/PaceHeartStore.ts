@@ -4,14 +4,13 @@ import type { AbsentMetrics, PaceReason, PaceView } from '../../interfaces/trend
 import { pointsOfRuns } from '../../modules/manyRuns/trends/trend';
 import { directionOf } from '../../modules/manyRuns/trends/verdict';
 import { sumTimeByBpm } from '../../modules/oneRun/heartRate/heartRate';
-import { adjustedPaceSecPerKm, paceSecPerKm } from '../../modules/oneRun/workout/pace';
+import { adjustedPaceSecPerKm, comparablePaceOf } from '../../modules/oneRun/workout/pace';
 import { FitnessStore } from '../analysis/FitnessStore';
 import { TakeawaysStore } from '../analysis/TakeawaysStore';
 import { TrendsStore } from '../analysis/TrendsStore';
 import { ZonesStore } from '../analysis/ZonesStore';
 import { CoverageStore } from '../history/CoverageStore';
 import type { RunsStore } from '../history/RunsStore';
-import type { SummaryStore } from '../history/SummaryStore';
 import { cached } from '../cached';
 import type { SettingsStore } from '../phone/SettingsStore';
 
@@ -19,7 +18,7 @@ interface Dependencies {
   readonly coverage: CoverageStore;
   readonly settings: SettingsStore;
   readonly runs: RunsStore;
-  readonly summaries: SummaryStore;
+
   readonly fitness: FitnessStore;
   readonly zones: ZonesStore;
   readonly takeaways: TakeawaysStore;
@@ -31,15 +30,15 @@ export class PaceHeartStore {
   readonly trends: TrendsStore<'pace' | 'adjustedPace' | 'heartRate'>;
 
   constructor(private readonly dependencies: Dependencies) {
-    const { runs, settings, summaries, fitness, takeaways } = dependencies;
+    const { runs, settings, fitness, takeaways } = dependencies;
     this.trends = new TrendsStore(
       { runs, settings, setting: 'paceHeartRange', leastRange: () => takeaways.speed?.range ?? fitness.tellingRange },
       {
-        pace: () => pointsOfRuns(summaries.paced, paceSecPerKm),
-        adjustedPace: () => pointsOfRuns(summaries.paced, adjustedPaceSecPerKm),
-        heartRate: () => pointsOfRuns(runs.visible, (run) => (runs.isDoubtful(run) ? null : summaries.avgHrOf(run))),
+        pace: () => pointsOfRuns(runs.inTrends, comparablePaceOf),
+        adjustedPace: () => pointsOfRuns(runs.inTrends, (run) => comparablePaceOf(run) && adjustedPaceSecPerKm(run)),
+        heartRate: () => pointsOfRuns(runs.inTrends, ({ avgHr }) => avgHr),
       },
-      { pace: summaries.kindsOf, adjustedPace: summaries.kindsOf, heartRate: summaries.kindsOf },
+      true,
     );
     makeAutoObservable<this, 'dependencies'>(this, {
       dependencies: false,
@@ -70,12 +69,10 @@ export class PaceHeartStore {
   }
 
   get zoneTime(): ZoneTime {
-    const { runs, summaries } = this.dependencies;
+    const { runs } = this.dependencies;
     const { firstDay } = this.trends;
-    const inRange = runs.visible.filter(({ day }) => day >= firstDay);
-    const covered = inRange
-      .flatMap((run) => summaries.of(run) ?? [])
-      .filter(({ timeByBpm }) => timeByBpm.bpm.length > 0);
+    const inRange = runs.inTrends.filter(({ day }) => day >= firstDay);
+    const covered = inRange.flatMap((run) => run.summary ?? []).filter(({ timeByBpm }) => timeByBpm.bpm.length > 0);
     return {
       timeByBpm: sumTimeByBpm(covered.map(({ timeByBpm }) => timeByBpm)),
       coveredRuns: covered.length,

@@ -5,13 +5,13 @@ import type { HeartRateCourse, RunAnalysis } from '../../interfaces/curve';
 import type { Outline, Profile, Split, Splits, StoredDetail } from '../../interfaces/details';
 import type { Failure } from '../../interfaces/health';
 import type { Halves, Lap, Milestones, Session } from '../../interfaces/laps';
-import type { Saving } from '../../interfaces/problems';
 import type { NoPaceReason, Run } from '../../interfaces/run';
 import type { FormFigures } from '../../interfaces/summary';
 import { logFailure } from '../../modules/basics/failures/failureOf';
 import { addTo } from '../../modules/basics/maths/addTo';
 import { SingleFlight } from '../../modules/basics/tasks/singleFlight';
 import { METRES_PER_UNIT } from '../../modules/format/units';
+import { isRace } from '../../modules/manyRuns/counting/kinds';
 import { climbOf, shownHills, shownLevel } from '../../modules/oneRun/hills/hills';
 import { hasUnmeasuredLaps, lapsOf } from '../../modules/oneRun/laps/laps';
 import { sessionOf } from '../../modules/oneRun/laps/session';
@@ -24,10 +24,9 @@ import { outlineOf } from '../../modules/oneRun/tracks/outline';
 import { lastMovementMs } from '../../modules/oneRun/workout/movingTime';
 import { hasPace, paceSecPerKm, whyNoPace } from '../../modules/oneRun/workout/pace';
 import { ZonesStore } from '../analysis/ZonesStore';
-import { EntriesStore } from '../entries/EntriesStore';
+import type { CorrectionsStore } from '../entries/CorrectionsStore';
 import { CoverageStore } from '../history/CoverageStore';
 import type { RunsStore } from '../history/RunsStore';
-import type { SummaryStore } from '../history/SummaryStore';
 import type { SyncStore } from '../history/SyncStore';
 import type { SettingsStore } from '../phone/SettingsStore';
 import { Pipeline } from '../pipeline/Pipeline';
@@ -47,8 +46,7 @@ interface Dependencies extends GhostDependencies {
   readonly zones: ZonesStore;
   readonly sync: SyncStore;
   readonly coverage: CoverageStore;
-  readonly entries: EntriesStore;
-  readonly summaries: SummaryStore;
+  readonly corrections: CorrectionsStore;
   readonly pipeline: Pick<Pipeline, 'storedDetail' | 'open'>;
 }
 
@@ -75,12 +73,12 @@ export class RunDetailStore {
 
   /** Whichever of its duplicates counts. Null once the run is deleted or locked. */
   get run(): Run | null {
-    return this.dependencies.runs.visibleFor(this.runId);
+    return this.dependencies.runs.findVisible(this.runId);
   }
 
   /** From the start to the last movement, where pauses make that longer than the duration. */
   get elapsedSec(): number | null {
-    const { run } = this;
+    const run = this.analysis?.run ?? this.run;
     const elapsedSec = run ? (lastMovementMs(run) - run.startMs) / 1000 : 0;
     return run && elapsedSec >= run.durationSec + MIN_STOPPED_SEC ? elapsedSec : null;
   }
@@ -90,7 +88,7 @@ export class RunDetailStore {
   }
 
   get avgHr(): number | null {
-    return this.run && this.dependencies.summaries.avgHrOf(this.run);
+    return this.run?.avgHr ?? null;
   }
 
   get maxHr(): number | null {
@@ -118,7 +116,7 @@ export class RunDetailStore {
   }
 
   get form(): FormFigures | null {
-    return (this.run && this.dependencies.summaries.of(this.run)?.form) ?? null;
+    return this.run?.summary?.form ?? null;
   }
 
   /** The jumps move its pace by enough to be named. */
@@ -157,7 +155,7 @@ export class RunDetailStore {
     const { run, analysis } = this;
     const splits = this.splits?.splits;
     if (!run || !analysis || !splits) return null;
-    const hasThem = run.distanceM >= LONG_RUN_M || this.dependencies.summaries.kindsOf(run).includes('race');
+    const hasThem = run.distanceM >= LONG_RUN_M || isRace(run);
     return hasThem ? milestonesOf(analysis, splits, this.halves) : null;
   }
 
@@ -168,7 +166,8 @@ export class RunDetailStore {
   /** Null on a flat run whose workout has no climb of its own. */
   get climbM(): number | null {
     const isHillShown = this.profile?.steps.some(({ altitudeM }) => altitudeM !== null);
-    return this.run && climbOf(this.run, isHillShown ? (this.analysis?.hills ?? null) : null);
+    const { run, analysis } = this;
+    return analysis && !isHillShown ? climbOf(analysis.run, null) : (run?.climbM ?? null);
   }
 
   /** Null unless the run climbs enough for it to say something. */
@@ -201,7 +200,7 @@ export class RunDetailStore {
 
   get isSessionDismissed(): boolean {
     const { run } = this;
-    return Boolean(run && this.sessionAsRead && this.dependencies.runs.entryOf('notIntervals', run));
+    return Boolean(run && this.sessionAsRead && this.dependencies.corrections.hasMark(run, 'notIntervals'));
   }
 
   get outline(): Outline | null {
@@ -211,7 +210,7 @@ export class RunDetailStore {
   /** The run's other recordings, with identical ones together. */
   get copies(): Run[][] {
     const copies = new Map<string, Run[]>();
-    for (const copy of this.run ? this.dependencies.runs.duplicatesOf(this.run) : []) {
+    for (const copy of this.run ? this.dependencies.runs.copiesOf(this.run) : []) {
       addTo(copies, [copy.distanceM, copy.durationSec, copy.avgHr ?? 0].map(Math.round).join(), copy);
     }
     return [...copies.values()];
@@ -232,17 +231,11 @@ export class RunDetailStore {
   }
 
   get analysis(): RunAnalysis | null {
-    return this.run && this.detail && analyse(this.run, this.detail);
+    return this.run && this.detail && analyse(this.run.recording, this.run.correction, this.detail);
   }
 
   private get sessionAsRead(): Session | null {
     return this.analysis && sessionOf(this.analysis, this.laps);
-  }
-
-  dismissSession(isDismissed: boolean): Saving {
-    const { runs, entries } = this.dependencies;
-    const { run } = this;
-    return entries.save(() => ({ runEntries: run ? runs.entriesFor('notIntervals', run, Number(isDismissed)) : [] }));
   }
 
   /** Shows what is stored, then reads from Health what is missing or may have changed. Never rejects. */

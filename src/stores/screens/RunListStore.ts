@@ -2,12 +2,14 @@ import { autorun, makeAutoObservable } from 'mobx';
 import { memoizeWith } from 'ramda';
 import type { RunListItem, RunListSummary, RunOrder, RunScope } from '../../interfaces/analysis';
 import type { Coverage } from '../../interfaces/coverage';
+import type { Recording } from '../../interfaces/recording';
 import type { Month, Run, RunKind } from '../../interfaces/run';
 import { daysOfYear, lastDayOf, monthOf, yearOf } from '../../modules/basics/calendar/days';
 import { addTo } from '../../modules/basics/maths/addTo';
 import { formatLongMonth } from '../../modules/format/dates';
 import { kindFilter, kindMark } from '../../modules/format/kinds';
 import { RUN_KINDS } from '../../modules/manyRuns/counting/kinds';
+import { onlyFor } from '../../modules/manyRuns/counting/standing';
 import { byMonth, sorted } from '../../modules/manyRuns/runList/runList';
 import { folded, wordsOf } from '../../modules/manyRuns/runList/search';
 import { longestOf, runsWithin, totalsOf } from '../../modules/manyRuns/volume/totals';
@@ -16,11 +18,10 @@ import { RoutesStore } from '../entries/RoutesStore';
 import { ShoesStore } from '../entries/ShoesStore';
 import { CoverageStore } from '../history/CoverageStore';
 import { RunsStore } from '../history/RunsStore';
-import { SummaryStore } from '../history/SummaryStore';
 
 interface Dependencies {
   readonly runs: RunsStore;
-  readonly summaries: SummaryStore;
+
   readonly coverage: CoverageStore;
   readonly shoes: ShoesStore;
   readonly routes: RoutesStore;
@@ -77,20 +78,20 @@ export class RunListStore {
 
   /** Locked runs are listed by date only, as their place in another order would be analysis. */
   get items(): RunListItem[] {
-    const { runs, summaries } = this.dependencies;
+    if (this.order !== 'newest') return sorted(this.listedVisible, this.order);
+    const { runs } = this.dependencies;
     const isVisible = runs.locked.length > 0 ? (run: Run) => runs.isVisible(run) : () => true;
-    return this.order === 'newest'
-      ? byMonth(this.listed, isVisible, (run) => runs.isCounted(run), this.scope.days)
-      : sorted(this.listedVisible, this.order, (run) => summaries.comparablePaceOf(run));
+    const { listed, unmeasured } = this;
+    const rows = unmeasured.length === 0 ? listed : [...listed, ...unmeasured].sort((a, b) => b.startMs - a.startMs);
+    return byMonth(rows, isVisible, this.scope.days);
   }
 
   /** Null until the list is narrowed, and where it shows no visible run. */
   get summary(): RunListSummary | null {
-    const longest =
-      this.isSearched || this.year !== null || this.month !== null || this.isPeriod
-        ? longestOf(this.listedVisible)
-        : null;
-    return longest && { totals: totalsOf(this.listedVisible), longest, coverage: this.coverage };
+    const { listedVisible: runs } = this;
+    const isNarrowed = this.isSearched || this.year !== null || this.month !== null || this.isPeriod;
+    if (!isNarrowed || runs.length === 0) return null;
+    return { totals: totalsOf(runs), longest: longestOf(onlyFor('records', runs)), coverage: this.coverage };
   }
 
   /** Kinds and routes come from the pass, so a search can find more while that goes on. */
@@ -125,25 +126,32 @@ export class RunListStore {
   }
 
   private get listedVisible(): readonly Run[] {
-    return this.onlyVisible(this.listed).filter((run) => this.dependencies.runs.isCounted(run));
+    return onlyFor('totals', this.onlyVisible(this.listed));
+  }
+
+  /** They have nothing to be searched by, and no shoe. */
+  private get unmeasured(): readonly Recording[] {
+    const { unmeasured } = this.dependencies.runs;
+    const { days, shoeId } = this.scope;
+    if (this.isSearched || shoeId !== undefined) return [];
+    return this.inChosenDays(days ? runsWithin(unmeasured, days) : unmeasured);
   }
 
   private get byKind(): ReadonlyMap<RunKind, Run[]> {
     const byKind = new Map<RunKind, Run[]>();
-    for (const run of this.visibleInScope)
-      for (const kind of this.dependencies.summaries.kindsOf(run)) addTo(byKind, kind, run);
+    for (const run of this.visibleInScope) for (const kind of run.kinds) addTo(byKind, kind, run);
     return byKind;
   }
 
   /** What each run can be found by. */
   private get texts(): ReadonlyMap<Run, string> {
-    const { labels, routes, shoes, summaries } = this.dependencies;
+    const { labels, routes, shoes } = this.dependencies;
     const fold = memoizeWith((text) => text, folded);
     const monthName = memoizeWith(String, formatLongMonth);
     const kindWords = memoizeWith(String, (kind: RunKind) => `${kindMark(kind)} ${kindFilter(kind)}`);
     const textOf = (run: Run) => {
       const label = labels.of(run);
-      const kinds = summaries.kindsOf(run).map(kindWords);
+      const kinds = run.kinds.map(kindWords);
       return [label?.name, label?.note, routes.nameOf(run), shoes.of(run)?.name, monthName(monthOf(run.day)), ...kinds]
         .map((text) => fold(text ?? ''))
         .join('\n');
@@ -158,8 +166,9 @@ export class RunListStore {
   private get inScope(): readonly Run[] {
     const { runs, shoes } = this.dependencies;
     const { days, shoeId } = this.scope;
-    const inDays = days ? runsWithin(runs.listed, days) : runs.listed;
-    return shoeId === undefined ? inDays : inDays.filter((run) => runs.isCounted(run) && shoes.of(run)?.id === shoeId);
+    const all = runs.listedCount === 0 ? [] : runs.all;
+    const inDays = days ? runsWithin(all, days) : all;
+    return shoeId === undefined ? inDays : onlyFor('totals', inDays).filter((run) => shoes.of(run)?.id === shoeId);
   }
 
   /** A filter that loses its last run is off, and stays off when another such run comes. */
@@ -197,7 +206,7 @@ export class RunListStore {
     this.query = query;
   }
 
-  private inChosenDays(runs: readonly Run[]): readonly Run[] {
+  private inChosenDays<Each extends Run | Recording>(runs: readonly Each[]): readonly Each[] {
     const { year, month } = this;
     if (month !== null) return runsWithin(runs, { from: `${month}-01`, to: lastDayOf(month) });
     return year === null ? runs : runsWithin(runs, daysOfYear(year));

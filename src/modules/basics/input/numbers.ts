@@ -38,3 +38,13 @@ export function parseClock(typed: string): Parsed<number> {
   const parts = text.split(':').map(Number);
   return { value: parts.length === 1 ? parts[0] * 60 : parts.reduce((total, part) => total * 60 + part) };
 }
+
+/** Runners call a marathon of three and a half hours "3:30". That is read as hours if only then it `fits`. Null if empty. */
+export function parseRunTime(typed: string, fits: (durationSec: number) => boolean): Parsed<number | null> {
+  if (typed.trim() === '') return { value: null };
+  const time = parseClock(typed);
+  const mayBeHours = /^[1-9]\d?(\s*[:.,]\s*\d\d)?$/.test(withPlainDigits(typed));
+  return time.error === undefined && mayBeHours && !fits(time.value) && fits(time.value * 60)
+    ? { value: time.value * 60 }
+    : time;
+}

@@ -40,7 +40,7 @@ test('a prompt that fails stays on onboarding, and says so', async () => {
 
 test('the source’s name is the app’s, and stays text', async () => {
   const source = 'Jo\'s "watch"\'); DROP TABLE runs; --';
-  expect((await openOnly(run({ source }))).detail.run.sourceName).toBe(source);
+  expect((await openOnly(run({ source }))).detail.run.recording.sourceName).toBe(source);
 });
 
 test('every workout is let go, also after a failed read', async () => {
@@ -50,7 +50,7 @@ test('every workout is let go, also after a failed read', async () => {
   phone.health.beforeQuery = (query) => (query === 'statistic' ? Promise.reject(new Error('broken')) : undefined);
   await app.pipeline.resyncAll();
   await app.idle();
-  expect([app.summaries.failure, phone.health.liveProxies.size]).toEqual(['health', 0]);
+  expect([app.coverage.failure, phone.health.liveProxies.size]).toEqual(['health', 0]);
 });
 
 test('a uuid that does not parse finds no other workout', async () => {

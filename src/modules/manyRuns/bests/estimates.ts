@@ -2,14 +2,12 @@ import { mean, sortBy } from 'ramda';
 import type { Horizon } from '../../../interfaces/analysis';
 import type { Performance, RaceEstimates, RaceTime } from '../../../interfaces/bests';
 import type { Day, Run, TimedDistance } from '../../../interfaces/run';
-import type { Summary } from '../../../interfaces/summary';
 import { addDays, addMonths, monthOf, sameDayIn } from '../../basics/calendar/days';
 import { METRES_PER_UNIT, secPerKmOf } from '../../format/units';
-import { officialOf, raceResultOf } from '../../oneRun/corrections/official';
+import { raceResultOf } from '../../oneRun/corrections/official';
 import { DISTANCES_M } from '../../oneRun/efforts/distances';
 import { WHOLE_RUN_TOLERANCE, wholeRunTime } from '../../oneRun/efforts/efforts';
 import { fairPaceOf } from '../../oneRun/hills/fairPace';
-import { climbOf, isHilly } from '../../oneRun/hills/hills';
 import { equivalentSec } from '../../oneRun/workout/pace';
 import { runsWithin, totalsOf } from '../volume/totals';
 import { recentWeeks } from '../volume/weeklyMean';
@@ -34,7 +32,7 @@ export interface EstimateSources {
   readonly eligible: readonly Run[];
   /** Newest first. */
   readonly visible: readonly Run[];
-  readonly summaryOf: (run: Run) => Summary | null;
+
   readonly horizon: Horizon;
 }
 
@@ -49,7 +47,8 @@ const onTheLevel = ({ from, levelSec }: Candidate): TimedDistance => ({
 });
 
 /** Its efforts, and without a curve the whole run. A hilly run's count only by their time on the level. */
-function candidatesOf(run: Run, summary: Summary | null): Candidate[] {
+function candidatesOf(run: Run): Candidate[] {
+  const { summary, official } = run;
   if (!summary) return [];
   const whole: Performance = {
     run,
@@ -59,11 +58,11 @@ function candidatesOf(run: Run, summary: Summary | null): Candidate[] {
     basis: null,
     ...wholeRunTime(run),
   };
-  const isOfficial = officialOf(run) !== null;
-  const performances = [...effortsOfRun(run, summary), ...(summary.effortBasis === null && !isOfficial ? [whole] : [])];
+
+  const performances = [...effortsOfRun(run), ...(summary.effortBasis === null && !official ? [whole] : [])];
   return performances
     .map((from) => ({ from, levelSec: (from.distance && summary.levelEffortsSec[from.distance]) ?? null }))
-    .filter(({ levelSec }) => levelSec !== null || !isHilly(run, climbOf(run, summary)));
+    .filter(({ levelSec }) => levelSec !== null || !run.kinds.includes('hilly'));
 }
 
 /** Model 1 of Vickers and Vertosick (2016). */
@@ -78,19 +77,19 @@ const tandaSec = (weeklyM: number, trainingSecPerKm: number) =>
   ((17.1 + 140 * Math.exp((-0.0053 * weeklyM) / 1000) + 0.55 * trainingSecPerKm) * DISTANCES_M.full) / 1000;
 
 /** Time over distance of the runs that are not hilly, or without any, by their fair pace. */
-function trainingPaceOf(runs: readonly Run[], summaryOf: EstimateSources['summaryOf']): number | null {
-  const flat = totalsOf(runs.filter((run) => !isHilly(run, climbOf(run, summaryOf(run)))));
+function trainingPaceOf(runs: readonly Run[]): number | null {
+  const flat = totalsOf(runs.filter((run) => !run.kinds.includes('hilly')));
   if (flat.runs > 0) return secPerKmOf(flat);
-  const fair = runs.flatMap((run) => fairPaceOf(run, summaryOf(run)) ?? []);
+  const fair = runs.flatMap((run) => fairPaceOf(run) ?? []);
   return fair.length > 0 ? mean(fair) : null;
 }
 
-function marathonSec(from: TimedDistance, { eligible, visible, summaryOf, horizon }: EstimateSources): number {
+function marathonSec(from: TimedDistance, { eligible, visible, horizon }: EstimateSources): number {
   const { today } = horizon;
   // A history without a whole week has only its last days to go by.
   const weeks = recentWeeks(horizon) ?? { from: addDays(today, -6), to: today, weeks: 1 };
   const weeklyM = totalsOf(runsWithin(visible, weeks)).distanceM / weeks.weeks;
-  const trainingPace = trainingPaceOf(runsWithin(eligible, weeks), summaryOf);
+  const trainingPace = trainingPaceOf(runsWithin(eligible, weeks));
   const fastestSince = (day: Day) =>
     Math.min(
       ...runsWithin(eligible, { from: day, to: today })
@@ -111,9 +110,7 @@ function marathonSec(from: TimedDistance, { eligible, visible, summaryOf, horizo
 export function raceEstimates(sources: EstimateSources): RaceEstimates | null {
   const { today } = sources.horizon;
   const recent = runsWithin(sources.eligible, { from: firstEstimateDay(today), to: addDays(today, 1) });
-  const all = recent
-    .flatMap((run) => candidatesOf(run, sources.summaryOf(run)))
-    .filter(({ from }) => from.distanceM >= DISTANCES_M['5k']);
+  const all = recent.flatMap(candidatesOf).filter(({ from }) => from.distanceM >= DISTANCES_M['5k']);
   const outdoors = all.filter(({ from }) => !from.run.isIndoor);
   const best = sortBy(
     (each) => equivalentSec(onTheLevel(each), DISTANCES_M['10k']),

@@ -1,35 +1,24 @@
 import type { Effort, NewBest } from '../../../interfaces/bests';
 import type { Run } from '../../../interfaces/run';
-import type { SummaryRecords } from '../../../interfaces/summary';
 import { outpaces } from './bestRows';
-
-interface Field {
-  readonly runs: readonly Run[];
-  readonly records: SummaryRecords;
-  readonly isSetAside: (run: Run) => boolean;
-}
+import { effortSecOf, effortsOfRun } from './rankings';
 
 /** Faster than every other run's effort or longer average, with an earlier effort to beat. Stops at the first that says no. */
-function beatsAll(effort: Effort, { runs, records, isSetAside }: Field, withIndoors: boolean): boolean {
+function beatsAll(effort: Effort, field: readonly Run[], withIndoors: boolean): boolean {
   let hasEarlier = false;
-  for (const other of runs) {
+  for (const other of field) {
     if (other.id === effort.run.id || (other.isIndoor && !withIndoors)) continue;
-    const summary = records.get(other.id)?.summary;
-    const otherSec = summary?.effortsSec[effort.distance];
-    const isAsFast =
-      otherSec === undefined
-        ? outpaces(other, summary, effort)
-        : Math.round(otherSec) <= Math.round(effort.durationSec);
-    const isFirstEarlier: boolean = !hasEarlier && otherSec !== undefined && other.startMs < effort.run.startMs;
-    if ((!isAsFast && !isFirstEarlier) || isSetAside(other)) continue;
-    if (isAsFast) return false;
-    hasEarlier = true;
+    const otherSec = effortSecOf(other, effort.distance);
+    if (otherSec === undefined ? outpaces(other, effort) : Math.round(otherSec) <= Math.round(effort.durationSec))
+      return false;
+    hasEarlier ||= otherSec !== undefined && other.startMs < effort.run.startMs;
   }
   return hasEarlier;
 }
 
-export const newBestsAmong = (efforts: readonly Effort[], field: Field): NewBest[] =>
-  efforts.flatMap((effort) => {
+/** The bests that a run has set. The `field` holds only runs that may enter records. */
+export const newBestsOf = (run: Run, field: readonly Run[]): NewBest[] =>
+  effortsOfRun(run).flatMap((effort) => {
     if (beatsAll(effort, field, true)) return { ...effort, isOutdoorsOnly: false };
-    return !effort.run.isIndoor && beatsAll(effort, field, false) ? { ...effort, isOutdoorsOnly: true } : [];
+    return !run.isIndoor && beatsAll(effort, field, false) ? { ...effort, isOutdoorsOnly: true } : [];
   });

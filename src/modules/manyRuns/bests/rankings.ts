@@ -1,50 +1,55 @@
 import { fromPairs } from 'ramda';
 import type { Effort, Rankings } from '../../../interfaces/bests';
 import type { Run } from '../../../interfaces/run';
-import type { BestDistance, Summary, SummaryRecords } from '../../../interfaces/summary';
+import type { BestDistance } from '../../../interfaces/summary';
 import { yearOf } from '../../basics/calendar/days';
-import { officialOf } from '../../oneRun/corrections/official';
 import { BEST_DISTANCES, DISTANCES_M } from '../../oneRun/efforts/distances';
+import { mayEnter } from '../counting/standing';
 
-function effortOf(run: Run, distance: BestDistance, summary?: Summary | null): Effort | null {
-  const durationSec = summary?.effortsSec[distance];
-  if (!summary || durationSec === undefined) return null;
+/** A race's official time stands above the run's own, also if it is slower. */
+export const effortSecOf = ({ official, summary }: Run, distance: BestDistance): number | undefined =>
+  official?.distance === distance ? official.durationSec : summary?.effortsSec[distance];
+
+export function effortOf(run: Run, distance: BestDistance): Effort | null {
+  const durationSec = effortSecOf(run, distance);
+  if (durationSec === undefined) return null;
+  const { summary } = run;
+  const isOfficial = run.official?.distance === distance;
   return {
     run,
     distance,
     distanceM: DISTANCES_M[distance],
     durationSec,
-    isEstimate: summary.estimatedEfforts.includes(distance),
-    basis: summary.effortBasis,
-    hasPause: summary.pausedEfforts.includes(distance),
-    isDownhill: summary.downhillEfforts.includes(distance),
-    isOfficial: officialOf(run)?.distance === distance,
+    isEstimate: !isOfficial && Boolean(summary?.estimatedEfforts.includes(distance)),
+    basis: summary?.effortBasis ?? null,
+    hasPause: !isOfficial && Boolean(summary?.pausedEfforts.includes(distance)),
+    isDownhill: summary?.downhillEfforts.includes(distance),
+    isOfficial,
   };
 }
 
-export const effortsOfRun = (run: Run, summary: Summary | null): Effort[] =>
-  BEST_DISTANCES.flatMap(({ key }) => effortOf(run, key, summary) ?? []);
+/** A run that may enter no record has none. */
+export const effortsOfRun = (run: Run): Effort[] =>
+  mayEnter(run, 'records') ? BEST_DISTANCES.flatMap(({ key }) => effortOf(run, key) ?? []) : [];
 
 /** More than a history has runs. */
 const PLACES = 2 ** 22;
 
 /** The one order of bests: by whole seconds as shown, and the earlier run wins a tie. */
-export function fastestRuns(distance: BestDistance, newestFirst: readonly Run[], records: SummaryRecords): Run[] {
+export function fastestRuns(distance: BestDistance, newestFirst: readonly Run[]): Run[] {
   // Time and age are sorted as one number, which on Hermes takes a third of the time.
   const keys: number[] = [];
   const last = newestFirst.length - 1;
   for (let index = 0; index <= last; index++) {
-    const timeSec = records.get(newestFirst[index].id)?.summary?.effortsSec[distance];
+    const timeSec = effortSecOf(newestFirst[index], distance);
     if (timeSec !== undefined) keys.push(Math.round(timeSec) * PLACES + last - index);
   }
   return Array.from(Float64Array.from(keys).sort(), (key) => newestFirst[last - (key % PLACES)]);
 }
 
-export function rank(newestFirst: readonly Run[], records: SummaryRecords): Rankings {
+export function rank(newestFirst: readonly Run[]): Rankings {
   const rankingOf = (distance: BestDistance) =>
-    fastestRuns(distance, newestFirst, records).flatMap(
-      (run) => effortOf(run, distance, records.get(run.id)?.summary) ?? [],
-    );
+    fastestRuns(distance, newestFirst).flatMap((run) => effortOf(run, distance) ?? []);
   return fromPairs(BEST_DISTANCES.map(({ key }) => [key, rankingOf(key)]));
 }
 

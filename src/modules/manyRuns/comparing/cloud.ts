@@ -1,6 +1,7 @@
 import type { Cloud, CloudDot } from '../../../interfaces/comparison';
 import type { Run } from '../../../interfaces/run';
 import { secPerKmOf } from '../../format/units';
+import { mayEnter } from '../counting/standing';
 import { runsBefore } from './peers';
 
 /** Fewer make no picture. */
@@ -15,7 +16,7 @@ function unbeaten(dots: readonly CloudDot[]): CloudDot[] {
 }
 
 /** One run among the others. Only those that may set a best draw the line of the fastest. */
-export function cloudOf(run: Run, paced: readonly Run[], maySetBest: (run: Run) => boolean): Cloud | null {
+export function cloudOf(run: Run, paced: readonly Run[]): Cloud | null {
   const dots = paced.map((each) => ({ run: each, paceSecPerKm: secPerKmOf(each) }));
   const own = dots.find((dot) => dot.run.id === run.id);
   if (!own || dots.length < MIN_DOTS) return null;
@@ -24,6 +25,6 @@ export function cloudOf(run: Run, paced: readonly Run[], maySetBest: (run: Run) 
     own,
     recent: dots.filter((dot) => recent.has(dot.run)),
     others: dots.filter((dot) => dot !== own && !recent.has(dot.run)),
-    fastest: unbeaten(dots.filter((dot) => maySetBest(dot.run))),
+    fastest: unbeaten(dots.filter((dot) => mayEnter(dot.run, 'records'))),
   };
 }

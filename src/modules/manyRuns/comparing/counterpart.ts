@@ -1,11 +1,10 @@
 import { mean } from 'ramda';
 import type { Duel, LikeRuns } from '../../../interfaces/comparison';
 import type { SessionSummary } from '../../../interfaces/laps';
-import type { KindsOf, Run, TimedDistance } from '../../../interfaces/run';
-import type { Summary } from '../../../interfaces/summary';
+import type { Run, TimedDistance } from '../../../interfaces/run';
 import { secPerKmOf } from '../../format/units';
-import { officialOf } from '../../oneRun/corrections/official';
 import { DISTANCES_M } from '../../oneRun/efforts/distances';
+import { isRace } from '../counting/kinds';
 
 const SAME_DISTANCE = 0.03;
 const SAME_REPS = 0.05;
@@ -15,8 +14,7 @@ const MIXED_REPS = 1.5;
 export interface LikeSources {
   /** The runs whose pace can be compared, newest first. */
   readonly paced: readonly Run[];
-  readonly kindsOf: KindsOf;
-  readonly summaryOf: (run: Run) => Summary | null;
+
   /** The runs that have a rank on this run's route. */
   readonly rankedWith: (run: Run) => readonly Run[];
 }
@@ -31,8 +29,8 @@ export const areAsLong = (a: TimedDistance, b: TimedDistance): boolean =>
   isSameDistance(Math.min(a.distanceM, b.distanceM), Math.max(a.distanceM, b.distanceM));
 
 /** The official result, or else the run without what jumps added. */
-export const resultOf = (run: Run, summary: Summary | null): TimedDistance =>
-  officialOf(run) ?? { distanceM: run.distanceM - (summary?.lostM ?? 0), durationSec: run.durationSec };
+const resultOf = (run: Run): TimedDistance =>
+  run.official ?? { distanceM: run.distanceM - (run.summary?.lostM ?? 0), durationSec: run.durationSec };
 
 const meanRepOf = ({ reps }: SessionSummary): TimedDistance => ({
   distanceM: mean(reps.map((rep) => rep.distanceM)),
@@ -51,55 +49,52 @@ function haveLikeReps(own: SessionSummary, other: SessionSummary): boolean {
   return isNear(b.distanceM, a.distanceM, SAME_REPS) || isNear(b.durationSec, a.durationSec, SAME_REPS);
 }
 
-function countedSessionOf(run: Run, { summaryOf, kindsOf }: LikeSources): SessionSummary | null {
-  const session = summaryOf(run)?.session;
-  return session && session.reps.length > 0 && kindsOf(run).includes('intervals') ? session : null;
+function countedSessionOf({ summary, kinds }: Run): SessionSummary | null {
+  return summary?.session?.reps.length && kinds.includes('intervals') ? summary.session : null;
 }
 
-function sideOf(run: Run, sort: LikeRuns['sort'], sources: LikeSources): TimedDistance {
-  const session = sort === 'session' && countedSessionOf(run, sources);
-  return session ? meanRepOf(session) : resultOf(run, sources.summaryOf(run));
+function sideOf(run: Run, sort: LikeRuns['sort']): TimedDistance {
+  const session = sort === 'session' && countedSessionOf(run);
+  return session ? meanRepOf(session) : resultOf(run);
 }
 
 function runsOfSort(run: Run, sort: LikeRuns['sort'], sources: LikeSources): readonly Run[] {
-  const { paced, kindsOf } = sources;
+  const { paced } = sources;
   if (sort === 'route') {
     const ranked = sources.rankedWith(run);
     return ranked.includes(run) ? [...ranked].sort((a, b) => b.startMs - a.startMs) : [];
   }
   if (sort === 'session') {
-    const own = countedSessionOf(run, sources);
+    const own = countedSessionOf(run);
     if (!own) return [];
     return paced.filter((other) => {
-      const session = countedSessionOf(other, sources);
+      const session = countedSessionOf(other);
       return session !== null && haveLikeReps(own, session);
     });
   }
-  const { distanceM } = sideOf(run, sort, sources);
+  const { distanceM } = sideOf(run, sort);
   // A day in the mountains that happens to be 21 km long is no half marathon.
-  const isTimed = (each: Run) => kindsOf(each).includes('race') || !kindsOf(each).includes('hilly');
-  if (!isTimed(run) || (!kindsOf(run).includes('race') && !isHalfOrMarathon(distanceM))) return [];
-  return paced.filter((other) => isSameDistance(sideOf(other, sort, sources).distanceM, distanceM) && isTimed(other));
+  const isTimed = (each: Run) => isRace(each) || !each.kinds.includes('hilly');
+  if (!isTimed(run) || (!isRace(run) && !isHalfOrMarathon(distanceM))) return [];
+  return paced.filter((other) => isSameDistance(sideOf(other, sort).distanceM, distanceM) && isTimed(other));
 }
 
 /** Of the first sort that has an earlier run. Null where none has. */
 export function likeRunsOf(run: Run, sources: LikeSources): LikeRuns | null {
   for (const sort of ['distance', 'session', 'route'] as const) {
-    const runs = runsOfSort(run, sort, sources).filter(
-      (other) => other.id !== run.id && !sources.summaryOf(other)?.beatsWorldBest,
-    );
+    const runs = runsOfSort(run, sort, sources).filter((other) => other.id !== run.id);
     const earlier = runs.filter((other) => other.startMs < run.startMs);
     if (earlier.length === 0) continue;
-    const race = sort === 'distance' ? earlier.find((other) => sources.kindsOf(other).includes('race')) : undefined;
-    const paceOf = (other: Run) => secPerKmOf(sideOf(other, sort, sources));
+    const race = sort === 'distance' ? earlier.find(isRace) : undefined;
+    const paceOf = (other: Run) => secPerKmOf(sideOf(other, sort));
     const fastest = runs.reduce((found, other) => (paceOf(other) <= paceOf(found) ? other : found));
     return { sort, runs, counterpart: race ?? earlier[0], last: earlier[0], fastest };
   }
   return null;
 }
 
-export function duelOf(run: Run, other: Run, { sort, last }: LikeRuns, sources: LikeSources): Duel {
-  const [own, theirs] = [run, other].map((each) => sideOf(each, sort, sources));
+export function duelOf(run: Run, other: Run, { sort, last }: LikeRuns): Duel {
+  const [own, theirs] = [run, other].map((each) => sideOf(each, sort));
   const gainSecPerKm = secPerKmOf(theirs) - secPerKmOf(own);
   const isAsLong = areAsLong(own, theirs);
   const overM = sort === 'session' ? own.distanceM : Math.min(own.distanceM, theirs.distanceM);

@@ -1,6 +1,8 @@
-import type { Run } from '../../../interfaces/run';
+import type { Doubt, Run, TimedDistance } from '../../../interfaces/run';
+import type { Summary } from '../../../interfaces/summary';
 import { medianInPlace } from '../../basics/maths/median';
-import { equivalentSec, hasPace } from '../../oneRun/workout/pace';
+import { beatsWorldBest } from '../../oneRun/efforts/efforts';
+import { equivalentSec, hasPace, isTooFast } from '../../oneRun/workout/pace';
 
 const MIN_DISTANCE_M = 1000;
 const NEIGHBOURS = { most: 60, least: 10 };
@@ -11,7 +13,7 @@ const TOO_FAST = 1.5;
 const TOO_EASY = { speed: 1.2, perBeat: 1.7, leastSec: 600 };
 
 /** A run that is well faster than those around it. Its heart rate may clear it. */
-export interface Suspect {
+interface Suspect {
   readonly run: Run;
   readonly speedRatio: number;
   readonly neighbours: readonly Run[];
@@ -43,7 +45,7 @@ function percentile(values: number[], share: number): number {
   return low + (high - low) * (place % 1);
 }
 
-export function suspectsAmong(newestFirst: readonly Run[]): Suspect[] {
+function suspectsAmong(newestFirst: readonly Run[]): Suspect[] {
   const runs = newestFirst.filter((run) => run.distanceM >= MIN_DISTANCE_M && hasPace(run));
   if (runs.length <= NEIGHBOURS.least) return [];
   const speeds = runs.map((run) => 1 / equivalentSec(run, MIN_DISTANCE_M));
@@ -63,13 +65,23 @@ export function suspectsAmong(newestFirst: readonly Run[]): Suspect[] {
   return suspects;
 }
 
-/** Too fast to be the runner's own, as rides and broken recordings are. */
-export function isDoubtful({ run, speedRatio, neighbours }: Suspect, avgHrOf: (run: Run) => number | null): boolean {
+function isUnusual({ run, speedRatio, neighbours }: Suspect): boolean {
   if (speedRatio > TOO_FAST) return true;
-  function perBeatOf(each: Run) {
-    const avgHr = avgHrOf(each);
-    return avgHr ? [each.distanceM / (avgHr * each.durationSec)] : [];
-  }
+  const perBeatOf = ({ avgHr, distanceM, durationSec }: Run) => (avgHr ? [distanceM / (avgHr * durationSec)] : []);
   const [[own], usual] = [perBeatOf(run), neighbours.flatMap(perBeatOf)];
   return run.durationSec >= TOO_EASY.leastSec && usual.length > 0 && own > medianInPlace(usual) * TOO_EASY.perBeat;
+}
+
+/** Those that are too fast to be the runner's own, as rides and broken recordings are. */
+export const unusuallyFast = (newestFirst: readonly Run[]): Set<Run> =>
+  new Set(
+    suspectsAmong(newestFirst)
+      .filter(isUnusual)
+      .map(({ run }) => run),
+  );
+
+/** Until a run is summarised, its average stands for its efforts. */
+export function doubtOf(figures: TimedDistance, summary: Summary | null, isUnusualForRunner: boolean): Doubt | null {
+  if (isTooFast(figures) || (summary ? summary.beatsWorldBest : beatsWorldBest(figures))) return 'impossible';
+  return isUnusualForRunner ? 'unusual' : null;
 }

@@ -1,4 +1,5 @@
-import type { CountedRuns, Interval, RunIdentity, StoredRun } from '../../../interfaces/run';
+import type { Recording, Rivals, RunIdentity } from '../../../interfaces/recording';
+import type { Interval, TimedDistance } from '../../../interfaces/run';
 import { addTo } from '../../basics/maths/addTo';
 import { movingIntervals, overlapMs } from '../../oneRun/workout/movingTime';
 import { isLeftRunning } from '../../oneRun/workout/pace';
@@ -13,8 +14,18 @@ const runningIntervals = (run: RunIdentity) => movingIntervals(run, run.duration
 const lengthMs = (intervals: readonly Interval[]) =>
   intervals.reduce((sum, part) => sum + part.endMs - part.startMs, 0);
 
+/** To be compared, a recording without a distance has gone nowhere. */
+export const figuresOf = ({ distanceM, durationSec }: RunIdentity): TimedDistance => ({
+  distanceM: distanceM ?? 0,
+  durationSec,
+});
+
+/** To 1 m and 1 s. */
+export const haveSameFigures = (a: RunIdentity, b: RunIdentity): boolean =>
+  Math.abs(a.durationSec - b.durationSec) <= 1 && Math.abs(figuresOf(a).distanceM - figuresOf(b).distanceM) <= 1;
+
 function overlapsMostly(earlier: RunIdentity, later: RunIdentity): boolean {
-  if (later.startMs >= earlier.endMs || isLeftRunning(earlier) || isLeftRunning(later)) return false;
+  if (later.startMs >= earlier.endMs || [earlier, later].map(figuresOf).some(isLeftRunning)) return false;
   const [ours, theirs] = [earlier, later].map(runningIntervals);
   let sharedMs = 0;
   for (let a = 0, b = 0; a < ours.length && b < theirs.length;) {
@@ -27,9 +38,8 @@ function overlapsMostly(earlier: RunIdentity, later: RunIdentity): boolean {
 
 /** The same run, which another app has put in the wrong time zone. */
 function isShiftedCopy(earlier: RunIdentity, later: RunIdentity): boolean {
-  if (earlier.sourceId === later.sourceId) return false;
-  if (Math.abs(earlier.distanceM - later.distanceM) > 1) return false;
-  if (Math.abs(earlier.durationSec - later.durationSec) > 1) return false;
+  if (earlier.sourceId === later.sourceId || earlier.distanceM === null || !haveSameFigures(earlier, later))
+    return false;
   const shiftMs = later.startMs - earlier.startMs;
   const zoneMs = Math.round(shiftMs / ZONE_STEP_MS) * ZONE_STEP_MS;
   return zoneMs <= MAX_ZONE_SHIFT_MS && Math.abs(shiftMs - zoneMs) <= SHIFT_TOLERANCE_MS;
@@ -62,12 +72,9 @@ export function findRivals<Each extends RunIdentity>(newestFirst: readonly Each[
 }
 
 /** A long recording that spans a warm-up and a race is the duplicate of both, and must not carry entries between them. */
-export const sharesEntriesWith = (giver: RunIdentity, taker: RunIdentity, rivals: CountedRuns['rivals']): boolean =>
+export const sharesEntriesWith = (giver: RunIdentity, taker: RunIdentity, rivals: Rivals): boolean =>
   (rivals.get(giver) ?? []).every((rival) => rival.id === taker.id || areSameRun(rival, taker));
 
-/** Null for a workout without a distance, which is the duplicate of none. */
-export function identityOf(run: StoredRun | undefined): RunIdentity | null {
-  if (!run || run.distanceM === null) return null;
-  const { id, startMs, endMs, pauses, durationSec, distanceM, sourceId } = run;
+export function identityOf({ id, startMs, endMs, pauses, durationSec, distanceM, sourceId }: Recording): RunIdentity {
   return { id, startMs, endMs, pauses, durationSec, distanceM, sourceId };
 }

@@ -1,13 +1,13 @@
 import { sum } from 'ramda';
 import type { SteadyMinutes } from '../../../interfaces/fitness';
-import type { Day, KindsOf, Run } from '../../../interfaces/run';
-import type { SummaryRecords } from '../../../interfaces/summary';
+import type { Day, Run } from '../../../interfaces/run';
 import { medianInPlace } from '../../basics/maths/median';
 import { MIN_RUNNING_M_PER_SEC } from '../../oneRun/heartRate/steadyMinutes';
 import { VALID } from '../../oneRun/samples/limits';
 import { medianOfCounts } from '../../oneRun/splits/medians';
 import { lastMovementMs } from '../../oneRun/workout/movingTime';
-import { hasPace, isInflated, isLeftRunning } from '../../oneRun/workout/pace';
+import { comparablePaceOf, isLeftRunning } from '../../oneRun/workout/pace';
+import { mayEnter, onlyFor } from '../counting/standing';
 import { rangeStart } from '../trends/ranges';
 
 /** A run that starts sooner after another starts with a raised pulse. */
@@ -23,24 +23,16 @@ export type FitnessRun = { readonly run: Run } & (
   { readonly steady: SteadyMinutes } | { readonly steady: null; readonly avgHr: number }
 );
 
-export interface FitnessSources {
-  /** Newest first. The locked runs follow the visible ones. */
-  readonly counted: readonly Run[];
-  readonly visibleCount: number;
-  readonly records: SummaryRecords;
-  readonly kindsOf: KindsOf;
-}
-
-/** Those of that day and later, newest first. */
-export function fitnessRunsSince(from: Day, { counted, visibleCount, records, kindsOf }: FitnessSources): FitnessRun[] {
+/** Those of that day and later, newest first. `all` has the locked runs too, which follow the visible ones. */
+export function fitnessRunsSince(from: Day, all: readonly Run[], isVisible: (run: Run) => boolean): FitnessRun[] {
   const found: FitnessRun[] = [];
-  for (let index = 0; index < visibleCount && counted[index].day >= from; index++) {
+  const counted = onlyFor('totals', all);
+  for (let index = 0; index < counted.length && counted[index].day >= from && isVisible(counted[index]); index++) {
     const run = counted[index];
-    const summary = records.get(run.id)?.summary;
-    if (!summary || summary.beatsWorldBest || !hasPace(run) || isInflated(run, summary.lostM)) continue;
+    const { summary, kinds } = run;
+    if (!summary || !mayEnter(run, 'trends') || comparablePaceOf(run) === null) continue;
     const before = counted.at(index + 1);
     if (before && !isLeftRunning(before) && run.startMs - lastMovementMs(before) <= MIN_REST_MS) continue;
-    const kinds = kindsOf(run);
     if (kinds.includes('intervals') || (kinds.includes('hilly') && summary.levelDistanceM === null)) continue;
     const { steady, avgHr } = summary;
     if (steady) found.push({ run, steady });

@@ -11,8 +11,8 @@ const STAGE_WEEKS = 4;
 interface History {
   /** Newest first. */
   readonly visible: readonly Run[];
+  readonly inRecords: readonly Run[];
   readonly horizon: Horizon;
-  isDoubtful(run: Run): boolean;
 }
 
 const raceWeekOf = (day: Day, { firstWeekday }: Horizon) => weekStartOf(dayNumberOf(day), firstWeekday);
@@ -26,7 +26,7 @@ function weekFrom(start: number, { visible, horizon }: History): BuildUpWeek {
 
 /** The build-up to a race, as it stood on a day. */
 export function buildUpOf(raceDay: Day, asOf: number, history: History): BuildUp {
-  const { visible, horizon } = history;
+  const { inRecords, horizon } = history;
   const weeksBefore = (start: number, count: number) =>
     range(-count, 0).map((back) => weekFrom(start + 7 * back, history));
   const weeks = weeksBefore(raceWeekOf(raceDay, horizon) + 7, BUILD_UP_WEEKS);
@@ -35,7 +35,7 @@ export function buildUpOf(raceDay: Day, asOf: number, history: History): BuildUp
   return {
     weeks,
     weeklyM: lately.length > 0 ? mean(lately.map((week) => week.distanceM)) : null,
-    longest: longestOf(runsWithin(visible, soFar).filter((run) => !history.isDoubtful(run))),
+    longest: longestOf(runsWithin(inRecords, soFar)),
   };
 }
 

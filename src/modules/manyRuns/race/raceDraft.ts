@@ -4,7 +4,7 @@ import type { Day } from '../../../interfaces/run';
 import type { Units } from '../../../interfaces/settings';
 import { addMonths, isDay, monthOf, sameDayIn } from '../../basics/calendar/days';
 import { parseName } from '../../basics/input/names';
-import { parseClock } from '../../basics/input/numbers';
+import { parseRunTime } from '../../basics/input/numbers';
 import { parseDistanceM } from '../../format/typedDistance';
 import { bestDistanceNear } from '../../oneRun/corrections/official';
 import { beatsWorldBest } from '../../oneRun/efforts/efforts';
@@ -30,16 +30,10 @@ function parseRaceDistance(typed: string, saved: Race | null, units: Units): Par
 }
 
 function parseGoal(typed: string, distanceM: number): Parsed<number | null> {
-  if (typed.trim() === '') return { value: null };
-  const { value, error } = parseClock(typed);
-  if (error !== undefined) return { error };
   const isPossible = (durationSec: number) =>
     !isTooFast({ distanceM, durationSec }) && !beatsWorldBest({ distanceM, durationSec });
-  if (isPossible(value)) return { value };
-  // Runners call a marathon of three and a half hours "3:30".
-  const asHoursSec = value * 60;
-  const isHours = asHoursSec >= 3600 && isPossible(asHoursSec) && asHoursSec <= distanceM * SLOWEST_SEC_PER_M;
-  return isHours ? { value: asHoursSec } : { error: { cause: 'beatsWorldBest' } };
+  const goal = parseRunTime(typed, (sec) => isPossible(sec) && sec <= distanceM * SLOWEST_SEC_PER_M);
+  return typeof goal.value === 'number' && !isPossible(goal.value) ? { error: { cause: 'beatsWorldBest' } } : goal;
 }
 
 export function parseRace(draft: RaceDraft, saved: Race | null, today: Day, units: Units) {

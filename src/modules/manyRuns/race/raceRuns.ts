@@ -5,8 +5,9 @@ import type { Day, Run } from '../../../interfaces/run';
 import { addDays } from '../../basics/calendar/days';
 import { raceResultOf } from '../../oneRun/corrections/official';
 import { DISTANCES_M } from '../../oneRun/efforts/distances';
-import { equivalentSec } from '../../oneRun/workout/pace';
+import { comparablePaceOf, equivalentSec } from '../../oneRun/workout/pace';
 import { isSameDistance } from '../comparing/counterpart';
+import { isRace } from '../counting/kinds';
 import { runsWithin } from '../volume/totals';
 
 const RACE_DAY_TOLERANCE = 0.05;
@@ -26,14 +27,17 @@ export function raceRunOf({ day, distanceM }: Race, runs: readonly Run[]): Run |
 }
 
 /** Fastest first. From the half on, any run of that distance serves. */
-export function earlierRaces({ day, distanceM }: Race, runs: readonly Run[], isRace: (run: Run) => boolean): Run[] {
+export function earlierRaces({ day, distanceM }: Race, runs: readonly Run[]): Run[] {
   const serves = (run: Run) =>
-    run.day < day && isSameDistance(raceResultOf(run).distanceM, distanceM) && (isHalfOrMore(distanceM) || isRace(run));
+    run.day < day &&
+    comparablePaceOf(run) !== null &&
+    isSameDistance(raceResultOf(run).distanceM, distanceM) &&
+    (isHalfOrMore(distanceM) || isRace(run));
   return sortBy((run) => raceResultOf(run).durationSec, runs.filter(serves));
 }
 
 /** Less running is the plan just before a race, and just after a long one. */
-export function isResting(today: Day, race: Race | null, runs: readonly Run[], isRace: (run: Run) => boolean): boolean {
+export function isResting(today: Day, race: Race | null, runs: readonly Run[]): boolean {
   if (race && race.day >= today && race.day <= addDays(today, TAPER_DAYS)) return true;
   const lately = runsWithin(runs, { from: addDays(today, -RECOVERY_DAYS), to: today });
   return lately.some((run) => isRace(run) && isHalfOrMore(run.distanceM));

@@ -2,6 +2,7 @@ import type { Bar, Horizon } from '../../../interfaces/analysis';
 import type { YearReview } from '../../../interfaces/review';
 import type { Run } from '../../../interfaces/run';
 import { addDays, daysOfYear, yearOf } from '../../basics/calendar/days';
+import { onlyFor } from '../counting/standing';
 import { barsOf, periodOf } from '../volume/periods';
 import { isCut, LATE_START_DAYS, longestOf, runsWithin, totalsOf, whyNotCompared } from '../volume/totals';
 
@@ -21,7 +22,7 @@ function yearBefore(year: number, runs: readonly Run[], horizon: Horizon): Pick<
 export function reviewOf(
   year: number,
   runs: readonly Run[],
-  isDoubtful: (run: Run) => boolean,
+
   horizon: Horizon,
 ): YearReview {
   const days = daysOfYear(year);
@@ -38,6 +39,6 @@ export function reviewOf(
     isOver: days.to < horizon.today,
     biggestMonth: biggestOf(barsOf(own, 'month', { ...horizon, firstDay: days.from })),
     biggestWeek: biggestOf(weeks.filter(({ from }) => yearOf(addDays(from, 3)) === year)),
-    longest: longestOf(own.filter((run) => !isDoubtful(run))),
+    longest: longestOf(onlyFor('records', own)),
   };
 }

@@ -1,45 +1,38 @@
-import type { SetAsideReason } from '../../../interfaces/bests';
-import type { Readings } from '../../../interfaces/pipeline';
-import type { RouteOrigin, NoRankReason, Route } from '../../../interfaces/routes';
+import type { NoRankReason, Route, RouteOrigin } from '../../../interfaces/routes';
 import type { Run } from '../../../interfaces/run';
-import type { Summary } from '../../../interfaces/summary';
+import type { SummaryRecords } from '../../../interfaces/summary';
 import { medianInPlace } from '../../basics/maths/median';
-import { hasPace, isInflated } from '../../oneRun/workout/pace';
-import { firstShapeOf } from './origins';
+import { secPerKmOf } from '../../format/units';
+import { hasPace } from '../../oneRun/workout/pace';
+import { mayEnter } from '../counting/standing';
 import { hasLengthOf } from './matching';
+import { firstShapeOf } from './origins';
 
 /** Why a run's pace says nothing of a route of this length. Null if it has a rank there. */
-export function whyNoRank(
-  run: Run,
-  lengthM: number | null,
-  summary: Summary | null,
-  setAside: SetAsideReason | null,
-): NoRankReason | null {
-  if (setAside) return setAside;
+export function whyNoRank(run: Run, lengthM: number | null): NoRankReason | null {
+  if (!mayEnter(run, 'records')) return run.standing as NoRankReason;
   if (run.isIndoor) return 'indoor';
   if (!hasPace(run)) return 'noPace';
-  if (isInflated(run, summary?.lostM ?? 0)) return 'jumps';
-  if (summary?.beatsWorldBest) return 'notRun';
+  if (run.isInflated) return 'jumps';
   if (lengthM === null) return 'noLength';
   return hasLengthOf(run, lengthM) ? null : 'otherLength';
 }
 
-const fasterFirst = (a: Run, b: Run) =>
-  a.durationSec / a.distanceM - b.durationSec / b.distanceM || a.startMs - b.startMs;
+const fasterFirst = (a: Run, b: Run) => secPerKmOf(a) - secPerKmOf(b) || a.startMs - b.startMs;
+
+/** As recorded, so that correcting one run takes no other's rank. */
+function lengthOf({ givers }: RouteOrigin, records: SummaryRecords): number | null {
+  const lengthsM = givers.flatMap(
+    ({ id, distanceM }) => records.get(id)?.summary?.signature?.lengthM ?? distanceM ?? [],
+  );
+  return lengthsM.length > 0 ? medianInPlace(lengthsM) : null;
+}
 
 /** `runs` are newest first. One that was assigned by hand gives the route no length. */
-export function describeRoute(
-  origin: RouteOrigin,
-  name: string,
-  runs: Run[],
-  readings: Readings,
-  whySetAside: (run: Run) => SetAsideReason | null,
-): Route {
-  const shape = firstShapeOf(origin.givers, readings.records);
-  const lengthM = (shape?.run ?? origin.givers.at(0))?.distanceM ?? null;
-  const ranked = runs
-    .filter((run) => !whyNoRank(run, lengthM, readings.records.get(run.id)?.summary ?? null, whySetAside(run)))
-    .sort(fasterFirst);
+export function describeRoute(origin: RouteOrigin, name: string, runs: Run[], records: SummaryRecords): Route {
+  const shape = firstShapeOf(origin.givers, records);
+  const lengthM = lengthOf(origin, records);
+  const ranked = runs.filter((run) => !whyNoRank(run, lengthM)).sort(fasterFirst);
   const medianSec = ranked.length > 0 ? medianInPlace(ranked.map(({ durationSec }) => durationSec)) : null;
   return { number: origin.entry.number, name, shape, lengthM, runs, ranked, medianSec };
 }

@@ -91,7 +91,7 @@ test('property: the quick search finds what testing every point against every se
       signature.eastM.push(Math.round(signature.eastM.at(-1) + x * cos - y * sin));
       signature.southM.push(Math.round(signature.southM.at(-1) + x * sin + y * cos));
     }
-    return { run: { distanceM: 5000 + turn * 15 }, signature };
+    return { signature: { ...signature, lengthM: 5000 + turn * 15 } };
   }
   let matches = 0;
   fc.assert(

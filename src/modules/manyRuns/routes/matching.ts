@@ -1,3 +1,4 @@
+import type { Recording } from '../../../interfaces/recording';
 import type { Shape } from '../../../interfaces/routes';
 import type { Day, Run } from '../../../interfaces/run';
 import type { Signature } from '../../../interfaces/summary';
@@ -28,17 +29,18 @@ export type ClosestFinder = <Candidate extends Shape>(
 ) => Candidate | null;
 
 /** The closest candidate with a fitting start, about the same length, and a line that stays near both ways. */
-export const closestMatch: ClosestFinder = ({ run, signature }, candidates) => {
+export const closestMatch: ClosestFinder = ({ signature }, candidates) => {
+  const { lengthM } = signature;
   const line = lineOf(signature);
   const eastScale = metresPerDegreeEast(signature.latitude);
   let closest = null;
   let limitM = MAX_MEAN_DISTANCE_M;
   // A wider test first, in place, as most candidates are of another length and a call costs more than it does.
-  const [shortestM, longestM] = [run.distanceM * (0.99 - LENGTH_TOLERANCE), run.distanceM / (0.99 - LENGTH_TOLERANCE)];
+  const [shortestM, longestM] = [lengthM * (0.99 - LENGTH_TOLERANCE), lengthM / (0.99 - LENGTH_TOLERANCE)];
   for (let index = 0, count = candidates.length; index < count; index++) {
     const candidate = candidates[index];
-    const routeM = candidate.run.distanceM;
-    if (routeM < shortestM || routeM > longestM || !areAsLong(run.distanceM, routeM)) continue;
+    const routeM = candidate.signature.lengthM;
+    if (routeM < shortestM || routeM > longestM || !areAsLong(lengthM, routeM)) continue;
     const x = degreesEast(candidate.signature.longitude, signature.longitude) * eastScale;
     const y = (candidate.signature.latitude - signature.latitude) * METRES_PER_DEGREE;
     const gapM = Math.sqrt(x * x + y * y);
@@ -58,13 +60,26 @@ export interface RouteShape extends Shape {
   readonly deletedDay: Day | null;
 }
 
+const openTo = ({ recording }: Shape, routes: readonly RouteShape[]) =>
+  routes.filter(({ deletedDay }) => deletedDay === null || recording.day <= deletedDay);
+
+/**
+ * The route of what a trim has left. It is worked out and never stored, so putting the run back returns it to the
+ * route that it `matched` as recorded. That one comes first, if it still fits.
+ */
+export function routeOfTrimmed(shape: Shape, matched: number | null, routes: readonly RouteShape[]): number | null {
+  const own = routes.find(({ number }) => number === matched);
+  if (matched !== null && (!own || closestMatch(shape, [own]))) return matched;
+  return closestMatch(shape, openTo(shape, routes))?.number ?? null;
+}
+
 /**
  * Each run joins the closest route, else founds one with the closest run in the `pool` of those that have matched
  * nothing, else joins that pool. The run from the pool gives a new route its shape: it has been compared with the rest
  * of the pool already.
  */
 export class Matcher {
-  readonly joined: { readonly run: Run; readonly number: number }[] = [];
+  readonly joined: { readonly recording: Recording; readonly number: number }[] = [];
   readonly newRoutes: RouteShape[] = [];
 
   constructor(
@@ -75,10 +90,8 @@ export class Matcher {
   ) {}
 
   place(shape: Shape): void {
-    const { day } = shape.run;
-    const open = this.routes.filter(({ deletedDay }) => deletedDay === null || day <= deletedDay);
-    const route = this.findClosest(shape, open) ?? this.found(shape);
-    if (route) this.joined.push({ run: shape.run, number: route.number });
+    const route = this.findClosest(shape, openTo(shape, this.routes)) ?? this.found(shape);
+    if (route) this.joined.push({ recording: shape.recording, number: route.number });
     else this.pool.push(shape);
   }
 
@@ -89,7 +102,7 @@ export class Matcher {
     this.pool.splice(this.pool.indexOf(partner), 1);
     this.routes.push(route);
     this.newRoutes.push(route);
-    this.joined.push({ run: partner.run, number: route.number });
+    this.joined.push({ recording: partner.recording, number: route.number });
     return route;
   }
 }

@@ -1,16 +1,16 @@
 import type { Shoe } from '../../../interfaces/entries';
 import type { ShoeMove } from '../../../interfaces/habits';
-import type { RunLog } from '../../../interfaces/pipeline';
+import type { RecordingLog } from '../../../interfaces/pipeline';
 import type { Run } from '../../../interfaces/run';
 import { defaultOn, timelineOf } from './timeline';
 
 export type WornShoe = (run: Run) => Shoe | null;
 
 /** The runner's choice, "None" too, stands above the default of the run's day. */
-export function wornShoes(shoes: readonly Shoe[], runs: Pick<RunLog, 'entryOf'>): WornShoe {
+export function wornShoes(shoes: readonly Shoe[], recordings: Pick<RecordingLog, 'entryOf'>): WornShoe {
   const timeline = timelineOf(shoes);
   return (run) => {
-    const chosenId = runs.entryOf('shoe', run);
+    const chosenId = recordings.entryOf('shoe', run);
     return chosenId === undefined ? defaultOn(run.day, timeline) : (shoes.find(({ id }) => id === chosenId) ?? null);
   };
 }

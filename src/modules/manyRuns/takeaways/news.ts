@@ -3,8 +3,10 @@ import type { Horizon, NewsTakeaway } from '../../../interfaces/analysis';
 import type { DayRange, Run } from '../../../interfaces/run';
 import { addDays, dayNumberOf, dayOfNumber, weekStartOf } from '../../basics/calendar/days';
 import { MIN_RUNS_PER_WINDOW } from '../../oneRun/workout/limits';
+import { comparablePaceOf } from '../../oneRun/workout/pace';
+import { isRace } from '../counting/kinds';
+import { mayEnter } from '../counting/standing';
 import { isCut, longestOf, runsWithin } from '../volume/totals';
-import type { PaceSources } from './speed';
 
 const EARLIER_DAYS = 30;
 const MIN_RATIO = 1.1;
@@ -12,13 +14,13 @@ const MIN_RATIO = 1.1;
 export const lastSevenDays = ({ today }: Horizon): DayRange => ({ from: addDays(today, -6), to: today });
 
 /** The longest run of the last 7 days, races aside, that is much longer than any of the 30 days before it. */
-export function muchLongerRun({ visible, paceOf, kindsOf, horizon }: PaceSources): NewsTakeaway | null {
-  const recent = runsWithin(visible, lastSevenDays(horizon)).filter(
-    (run) => paceOf(run) !== null && !kindsOf(run).includes('race'),
+export function muchLongerRun(runs: readonly Run[], horizon: Horizon): NewsTakeaway | null {
+  const recent = runsWithin(runs, lastSevenDays(horizon)).filter(
+    (run) => mayEnter(run, 'records') && comparablePaceOf(run) !== null && !isRace(run),
   );
   for (const run of sortBy(({ distanceM }) => -distanceM, recent)) {
     const from = addDays(run.day, -EARLIER_DAYS);
-    const earlier = runsWithin(visible, { from, to: run.day }).filter(({ startMs }) => startMs < run.startMs);
+    const earlier = runsWithin(runs, { from, to: run.day }).filter(({ startMs }) => startMs < run.startMs);
     const earlierM = longestOf(earlier)?.distanceM ?? 0;
     const isComparable = earlier.length >= MIN_RUNS_PER_WINDOW && !isCut(from, horizon);
     if (isComparable && run.distanceM > earlierM * MIN_RATIO)

@@ -3,6 +3,7 @@ import type { Run } from '../../../interfaces/run';
 import { addDays } from '../../basics/calendar/days';
 import { MIN_RUNS_PER_WINDOW } from '../../oneRun/workout/limits';
 import { lastComparedDay, runsWithin, totalsOf, whyNotCompared } from '../volume/totals';
+import { ifUndoubted, type TakeawaySources } from './sources';
 
 const MOST_LATEST_RUNS = 5;
 
@@ -23,5 +24,7 @@ function latestLengths(runs: readonly Run[]): VolumeTakeaway | null {
   return count < MIN_RUNS_PER_WINDOW ? null : { kind: 'lengths', count, recentM, earlierM };
 }
 
-export const volumeTakeaway = (newestFirst: readonly Run[], horizon: Horizon): VolumeTakeaway | null =>
-  lastWeeks(4, newestFirst, horizon) ?? lastWeeks(2, newestFirst, horizon) ?? latestLengths(newestFirst);
+export const volumeTakeaway = (sources: TakeawaySources): VolumeTakeaway | null =>
+  ifUndoubted(sources, (runs, horizon) => lastWeeks(4, runs, horizon)) ??
+  ifUndoubted(sources, (runs, horizon) => lastWeeks(2, runs, horizon)) ??
+  latestLengths(sources.inTrends);

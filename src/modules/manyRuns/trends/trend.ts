@@ -1,7 +1,7 @@
 import { partition } from 'ramda';
 import type { Horizon } from '../../../interfaces/analysis';
 import type { DayValue } from '../../../interfaces/daily';
-import type { Day, KindsOf, Run } from '../../../interfaces/run';
+import type { Day, Run } from '../../../interfaces/run';
 import type { Trend, TrendPoint, TrendRange } from '../../../interfaces/trends';
 import { DAY_MS, dayNumberOf } from '../../basics/calendar/days';
 import { medianInPlace } from '../../basics/maths/median';
@@ -46,24 +46,19 @@ function indexFrom(points: readonly TrendPoint[], day: Day): number {
 
 const NOTHING_ASIDE = { aside: new Set<TrendPoint>(), unlikeKinds: [] };
 
-/** Null when the range holds no point. `all` is oldest first. With `kindsOf`, like is compared with like. */
+/** Null when the range holds no point. `all` is oldest first.  */
 export function trendOf(
   all: readonly TrendPoint[],
   range: TrendRange,
   horizon: Horizon,
-  kindsOf?: KindsOf,
+  comparesLikeWithLike = false,
 ): Trend | null {
   const { today } = horizon;
   const from = rangeStart(range, today);
   const first = indexFrom(all, from);
   const points = all.slice(first);
   if (points.length === 0) return null;
-  const likeness =
-    kindsOf &&
-    likeWithLike(
-      points.map(({ run }) => run as Run),
-      kindsOf,
-    );
+  const likeness = comparesLikeWithLike ? likeWithLike(points.map(({ run }) => run as Run)) : undefined;
   const [counted, aside] = likeness ? partition(({ run }) => likeness.isAlike(run as Run), points) : [points, []];
   const lastMs = points[points.length - 1].timeMs;
   return {

@@ -21,7 +21,7 @@ export const valuesOf = (points: Points): number[] => points.map(({ value }) => 
 
 /** Null unless most of the points are outdoor runs that have one. */
 function typicalTemperatureC(points: Points): number | null {
-  const known = points.flatMap(({ run }) => (run?.isIndoor ? null : run?.temperatureC) ?? []);
+  const known = points.flatMap(({ run }) => (run?.isIndoor ? null : run?.recording.temperatureC) ?? []);
   return known.length * 2 >= points.length ? medianInPlace(known) : null;
 }
 

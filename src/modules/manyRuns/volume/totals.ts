@@ -1,6 +1,7 @@
 import type { Horizon, PeriodUnit, Totals } from '../../../interfaces/analysis';
 import type { NoComparison } from '../../../interfaces/coverage';
-import type { Day, DayRange, Run } from '../../../interfaces/run';
+import type { Recording } from '../../../interfaces/recording';
+import type { Day, DayRange, Interval, Run } from '../../../interfaces/run';
 import { addDays, DAY_MS, dayNumberOf } from '../../basics/calendar/days';
 import { isLeftRunning } from '../../oneRun/workout/pace';
 
@@ -18,7 +19,7 @@ export function totalsOf(runs: readonly Run[]): Totals {
 const ZONE_REACH_MS = DAY_MS;
 
 /** The place of the first run that started before that time. */
-function placeBefore(newestFirst: readonly Run[], atMs: number): number {
+function placeBefore(newestFirst: readonly Interval[], atMs: number): number {
   let [low, high] = [0, newestFirst.length];
   while (low < high) {
     const middle = (low + high) >> 1;
@@ -28,7 +29,7 @@ function placeBefore(newestFirst: readonly Run[], atMs: number): number {
   return low;
 }
 
-export function runsWithin(newestFirst: readonly Run[], { from, to }: DayRange): Run[] {
+export function runsWithin<Each extends Run | Recording>(newestFirst: readonly Each[], { from, to }: DayRange): Each[] {
   const first = placeBefore(newestFirst, (dayNumberOf(to) + 1) * DAY_MS + ZONE_REACH_MS);
   const end = placeBefore(newestFirst, dayNumberOf(from) * DAY_MS - ZONE_REACH_MS);
   return newestFirst.slice(first, end).filter(({ day }) => day >= from && day <= to);

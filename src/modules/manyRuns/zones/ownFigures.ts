@@ -1,6 +1,5 @@
 import type { DayValue } from '../../../interfaces/daily';
 import type { Day, Run } from '../../../interfaces/run';
-import type { SummaryRecords } from '../../../interfaces/summary';
 import { addDays } from '../../basics/calendar/days';
 import { medianInPlace } from '../../basics/maths/median';
 import { heldBpm } from '../../oneRun/heartRate/heartRate';
@@ -13,13 +12,13 @@ const MIN_RUNS = 10;
 const RESTING_DAYS = 30;
 
 /** The second highest heart rate that runs held in the year up to the latest, as the highest may be a strap's fault. */
-export function suggestedMaxHr(newestFirst: readonly Run[], records: SummaryRecords): number | null {
+export function suggestedMaxHr(newestFirst: readonly Run[]): number | null {
   const heldBpms: number[] = [];
   const averages: number[] = [];
   let from: Day | null = null;
-  for (const { id, day } of newestFirst) {
+  for (const { day, summary } of newestFirst) {
     if (from !== null && day < from) break;
-    const { timeByBpm, avgHr } = records.get(id)?.summary ?? {};
+    const { timeByBpm, avgHr } = summary ?? {};
     const bpm = timeByBpm ? heldBpm(timeByBpm, HELD_MS) : null;
     if (bpm === null) continue;
     from ??= rangeStart('year', day);

@@ -1,121 +1,112 @@
-import { omit } from 'ramda';
-import type { Kept } from '../../../interfaces/corrections';
-import type { Curve, CurveResult } from '../../../interfaces/curve';
+import { omit, sum } from 'ramda';
+import type { Correction } from '../../../interfaces/corrections';
+import type { Corrected, Curve, Measured, RunSpan } from '../../../interfaces/curve';
 import type { StoredDetail } from '../../../interfaces/details';
-import type { Interval, Run } from '../../../interfaces/run';
-import type { Series, Track } from '../../../interfaces/samples';
-import { firstAtLeast } from '../../basics/maths/firstAtLeast';
-import { chooseCurve } from '../curve/chooseCurve';
+import type { Recording } from '../../../interfaces/recording';
+import type { Interval, RunWindow } from '../../../interfaces/run';
+import { chooseCurve, typedCurve } from '../curve/chooseCurve';
 import { distancesAtM } from '../curve/readCurve';
+import { trackSteps } from '../curve/steps';
 import { withUnmarkedPauses } from '../curve/unmarkedPauses';
-import { climbedShares, hillsOf } from '../hills/hills';
 import { emptySeries } from '../samples/series';
-import { MIN_DISTANCE_M, MIN_DURATION_SEC } from '../workout/limits';
-import { clockMsAt, movingTimeMs } from '../workout/movingTime';
-import { asRecorded, withDuration, withOnly } from './correctedRun';
+import { clockRateOf, movingTimeMs } from '../workout/movingTime';
+import { isLongEnough } from '../workout/pace';
 import { lastOnFoot } from './lastOnFoot';
-
-/** A run with its detail, and the curve of the two. */
-export interface Measured extends CurveResult {
-  readonly run: Run;
-  readonly detail: StoredDetail;
-}
-
-function measure(asStored: Run, detail: StoredDetail): Measured {
-  const run = withUnmarkedPauses(asStored, detail);
-  return { run, detail, ...chooseCurve(run, detail) };
-}
+import { curveWithin, detailWithin, spanWithin } from './parts';
 
 const curveOf = ({ curve }: Measured): Curve | null => (typeof curve === 'string' ? null : curve);
 
-function detailWithin(detail: StoredDetail, { startMs, endMs }: Interval): StoredDetail {
-  function seriesWithin(series: Series): Series {
-    const isInside = (_: number, row: number) =>
-      series.startMs[row] < endMs && (series.endMs[row] > startMs || series.startMs[row] === startMs);
-    return {
-      startMs: series.startMs.filter(isInside),
-      endMs: series.endMs.filter(isInside),
-      value: series.value.filter(isInside),
-    };
-  }
-  const first = firstAtLeast(detail.track.timeMs, startMs, 0);
-  const cut = (column: number[]) => column.slice(first, firstAtLeast(detail.track.timeMs, endMs + 1, first));
-  const { timeMs, latitude, longitude, altitudeM } = detail.track;
-  const track: Track = {
-    timeMs: cut(timeMs),
-    latitude: cut(latitude),
-    longitude: cut(longitude),
-    altitudeM: cut(altitudeM),
-  };
-  const { heartRate } = detail.records;
-  return {
-    // Health's average is of the whole recording.
-    records: heartRate?.count ? { ...detail.records, heartRate: { ...heartRate, average: null } } : detail.records,
-    distance: seriesWithin(detail.distance),
-    heartRate: seriesWithin(detail.heartRate),
-    steps: seriesWithin(detail.steps),
-    track,
-  };
-}
+const measured = (run: RunSpan, detail: StoredDetail): Measured => ({ run, detail, ...chooseCurve(run, detail) });
 
-/** The part between two times of the moving clock, which covers `distanceM`. */
-function partOf({ run, detail, curve }: Measured, { startMs, endMs }: Interval, distanceM: number): Measured {
-  const hills = run.elevationGainM === null ? null : hillsOf(detail.track, run, curve);
-  const [fromPart, toPart] = hills?.climbM ? climbedShares(hills, [startMs, endMs]) : [0, 1];
-  const part = withOnly(run, {
-    fromMs: clockMsAt(run, startMs + 1) - 1 - run.startMs,
-    toMs: clockMsAt(run, endMs) - run.startMs,
-    distanceM,
-    // A duration that is shorter than the moving time has left some standing out already.
-    durationSec: Math.min(run.durationSec, (endMs - startMs) / 1000),
-    elevationGainM: run.elevationGainM && run.elevationGainM * (toPart - fromPart),
-  });
-  return measure(part, detailWithin(detail, part));
+/** Sets the recording's one moving clock. Without a distance of its own, it has its track's, or else the typed one. */
+function wholeOf(recording: Recording, detail: StoredDetail, { distanceMm = 0 }: Correction): Measured {
+  const distanceM = recording.distanceM ?? (sum(trackSteps(detail.track, recording).value) || distanceMm / 1000);
+  return measured(withUnmarkedPauses({ ...recording, distanceM }, detail), detail);
 }
 
 function withoutStandingOrDriving(whole: Measured): Measured {
   const stop = lastOnFoot(whole.run, curveOf(whole), whole.detail);
-  const cut = stop && partOf(whole, { startMs: 0, endMs: stop.atMs }, stop.distanceM);
-  return cut && curveOf(cut) ? cut : whole;
+  if (!stop) return whole;
+  const run = spanWithin(whole, { startMs: 0, endMs: stop.atMs }, stop.distanceM);
+  const cut = measured(run, detailWithin(whole.detail, run));
+  return curveOf(cut) ? cut : whole;
 }
 
-function trimmed(whole: Measured, fromMs = 0, toMs = Infinity): Measured {
-  const curve = curveOf(whole);
-  const part = { startMs: fromMs, endMs: Math.min(toMs, movingTimeMs(whole.run)) };
-  if (!curve || (fromMs === 0 && toMs === Infinity) || part.endMs - fromMs < MIN_DURATION_SEC * 1000) return whole;
-  const [fromM, toM] = distancesAtM(curve, [part.startMs, part.endMs]);
-  return toM - fromM < MIN_DISTANCE_M ? whole : partOf(whole, part, toM - fromM);
+function withTypedDuration({ run: whole, detail }: Measured, durationSec: number): Measured {
+  const run = { ...whole, durationSec, endMs: whole.startMs + durationSec * 1000, pauses: [] };
+  return measured(run, detailWithin(detail, run));
 }
 
-/** A curve is scaled by any amount. Samples that did not fit the recorded distance may fit this one. */
-function scaled(measured: Measured, distanceM: number): Measured {
-  const [run, curve] = [{ ...measured.run, distanceM }, curveOf(measured)];
-  return curve ? { ...measured, run, curve: { ...curve, distanceM }, lostM: 0 } : measure(run, measured.detail);
+/** Two times of the run's duration, on its moving clock. */
+export function onClockOf(run: RunWindow, fromMs = 0, toMs = Infinity): Interval {
+  const [startMs, endMs] = [fromMs, toMs].map((ms) => Math.min(ms / clockRateOf(run), movingTimeMs(run)));
+  return { startMs, endMs };
 }
 
-/** The one stage that applies corrections to a run's samples, ahead of all analysis. The run's `kept` is worked out anew. */
-export function applyCorrections(run: Run, stored: StoredDetail): Measured {
-  const recorded = asRecorded(run);
-  const { fromMs, toMs, distanceMm, durationSec, noHeartRate, keepsEnd } = recorded.correction ?? {};
-  const detail = noHeartRate
-    ? { ...stored, heartRate: emptySeries(), records: omit(['heartRate'], stored.records) }
-    : stored;
-  const timed = durationSec ? withDuration(recorded, durationSec) : recorded;
-  const whole = measure(timed, durationSec ? detailWithin(detail, timed) : detail);
-  const onFoot = keepsEnd ? whole : withoutStandingOrDriving(whole);
-  const part = trimmed(onFoot, fromMs, toMs);
+/** Without a curve, a stretch has its share by time. */
+export function distanceWithin({ run, curve }: Measured, { startMs, endMs }: Interval): number {
+  if (typeof curve === 'string') return (run.distanceM * (endMs - startMs)) / movingTimeMs(run);
+  const [fromM, toM] = distancesAtM(curve, [startMs, endMs]);
+  return toM - fromM;
+}
 
-  const untrimmedM = distanceMm ? distanceMm / 1000 : onFoot.run.distanceM;
-  const share = part === onFoot ? 1 : part.run.distanceM / (curveOf(onFoot)?.distanceM ?? NaN);
-  const result = distanceMm ? scaled(part, untrimmedM * share) : part;
-  const kept: Kept = {
-    fromMs: part.run.startMs - recorded.startMs,
-    toMs: part.run.endMs - recorded.startMs,
-    distanceM: result.run.distanceM,
-    durationSec: part.run.durationSec,
-    elevationGainM: part.run.elevationGainM,
-    untrimmedM,
-    stoppedAfterSec: onFoot === whole ? null : onFoot.run.durationSec,
+/** The whole run, scaled so that the stretch for which the distance was typed has that distance. */
+function withTypedDistance(whole: Measured, typedM: number, stretch: Interval): Measured {
+  const totalFor = (each: Measured) => {
+    const share = distanceWithin(each, stretch) / distanceWithin(each, onClockOf(each.run));
+    return typedM / (share || 1);
   };
-  return { ...result, run: { ...result.run, kept: part === whole ? null : kept } };
+  // The holes are filled for a first estimate of the total, and what that misses is scaled.
+  const estimate = { ...whole.run, distanceM: totalFor(whole) };
+  const filled = { ...whole, run: estimate, ...typedCurve(estimate, whole.detail, curveOf(whole)?.basis) };
+  const [distanceM, curve] = [totalFor(filled), curveOf(filled)];
+  return { ...filled, run: { ...estimate, distanceM }, curve: curve ? { ...curve, distanceM } : filled.curve };
+}
+
+/** Cut from the curve of the whole, so that it has just what the trim's screen showed. Jumps stay behind. */
+function trimmed(whole: Measured, { fromMs, toMs }: Correction): Measured {
+  if (!fromMs && !toMs) return whole;
+  const stretch = onClockOf(whole.run, fromMs, toMs);
+  const run = spanWithin(whole, stretch, distanceWithin(whole, stretch));
+  if (!isLongEnough(run)) return whole;
+  const curve = curveOf(whole);
+  return {
+    run,
+    detail: detailWithin(whole.detail, run),
+    curve: curve ? curveWithin(curve, stretch) : whole.curve,
+    lostM: 0,
+  };
+}
+
+const withoutHeartRate = (detail: StoredDetail): StoredDetail => ({
+  ...detail,
+  heartRate: emptySeries(),
+  records: omit(['heartRate'], detail.records),
+});
+
+/** The one stage that applies corrections, ahead of all analysis. */
+export function applyCorrections(recording: Recording, correction: Correction, stored: StoredDetail): Corrected {
+  const { distanceMm, distanceFromMs, distanceToMs, durationSec, noHeartRate, keepsEnd } = correction;
+  const whole = wholeOf(recording, stored, correction);
+  const uncorrected = withoutStandingOrDriving(whole);
+  let untrimmed = keepsEnd ? whole : uncorrected;
+  const stoppedAfterSec = untrimmed === whole ? null : untrimmed.run.durationSec;
+  if (durationSec) untrimmed = withTypedDuration(untrimmed, durationSec);
+
+  // A curve may be lost, as on a new phone. Only a typed distance can then tell what the trim leaves.
+  const unscaled = curveOf(untrimmed) ? trimmed(untrimmed, correction) : untrimmed;
+  const typedFor = onClockOf(untrimmed.run, distanceFromMs, distanceToMs);
+  const result = distanceMm ? trimmed(withTypedDistance(untrimmed, distanceMm / 1000, typedFor), correction) : unscaled;
+
+  const { startMs, endMs, distanceM, elevationGainM } = result.run;
+  const part = {
+    fromMs: startMs - recording.startMs,
+    toMs: endMs - recording.startMs,
+    distanceM,
+    durationSec: result.run.durationSec,
+    elevationGainM,
+    stoppedAfterSec,
+  };
+  const detail = noHeartRate ? withoutHeartRate(result.detail) : result.detail;
+  return { ...result, detail, part: result === whole ? null : part, uncorrected, unscaled };
 }

@@ -1,7 +1,6 @@
 import { range } from 'ramda';
-import type { Curve } from '../../../interfaces/curve';
+import type { Curve, RunSpan } from '../../../interfaces/curve';
 import type { StoredDetail } from '../../../interfaces/details';
-import type { Run } from '../../../interfaces/run';
 import { differences } from '../../basics/maths/differences';
 import { distancesAtM } from '../curve/readCurve';
 import { trackSteps } from '../curve/steps';
@@ -64,7 +63,7 @@ function stopNear(cells: number, curve: Curve, endMs: number, isDrive: boolean):
 }
 
 /** The curve has tamed a drive as a jump, so it is looked for in the steps as they were recorded. */
-function beforeDriving(run: Run, { distance, track }: StoredDetail, endMs: number): Stop | null {
+function beforeDriving(run: RunSpan, { distance, track }: StoredDetail, endMs: number): Stop | null {
   const recorded = distance.value.length > 1 ? distance : trackSteps(track, run);
   const { steps, lengthM, isFine } = survey(onMovingClock(recorded, 'distance', run), endMs, 'samples');
   if (lengthM === 0 || (!isFine && steps.value.length < endMs / CELL_MS / 2)) return null;
@@ -94,7 +93,7 @@ function beforeStanding(curve: Curve, endMs: number): Stop | null {
 }
 
 /** The run's last movement on foot, where 5 minutes or more of standing or driving follow. */
-export function lastOnFoot(run: Run, curve: Curve | null, detail: StoredDetail): Stop | null {
+export function lastOnFoot(run: RunSpan, curve: Curve | null, detail: StoredDetail): Stop | null {
   const endMs = movingMsAt(run, lastMovementMs(run));
   const mayHoldDrive = !curve || curve.guesses.length > 0;
   return (mayHoldDrive ? beforeDriving(run, detail, endMs) : null) ?? (curve && beforeStanding(curve, endMs));

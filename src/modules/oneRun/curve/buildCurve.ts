@@ -1,6 +1,6 @@
 import { clamp, sum } from 'ramda';
-import type { CurveBasis, CurveResult } from '../../../interfaces/curve';
-import type { Interval, Run } from '../../../interfaces/run';
+import type { CurveBasis, CurveResult, RunSpan } from '../../../interfaces/curve';
+import type { Interval } from '../../../interfaces/run';
 import type { Series } from '../../../interfaces/samples';
 import { emptySeries } from '../samples/series';
 import { movingTimeMs, runningTimeMs } from '../workout/movingTime';
@@ -22,12 +22,12 @@ const MIN_LOST_M = 10;
 /** Up to this many samples that are too fast are totals, each stamped with one instant. More are a recording that jumps. */
 const MOST_TOTALS = 10;
 
-const speedOf = (distanceM: number, run: Run) => distanceM / (run.durationSec * 1000);
+const speedOf = (distanceM: number, run: RunSpan) => distanceM / (run.durationSec * 1000);
 
 const roomIn = ({ steps, holes }: Survey, speed: number) => sum(holes.map((hole) => roomOf(hole, steps, speed)));
 
 /** Some devices leave a jump out of their total, and some do not. The length that fits better tells which. */
-function lostFromTotal({ surveyed, lostM }: Tamed, run: Run): number {
+function lostFromTotal({ surveyed, lostM }: Tamed, run: RunSpan): number {
   if (lostM < MIN_LOST_M || lostM >= run.distanceM) return 0;
   function misfitM(distanceM: number) {
     const lackM = distanceM - surveyed.lengthM;
@@ -39,7 +39,7 @@ function lostFromTotal({ surveyed, lostM }: Tamed, run: Run): number {
 }
 
 /** Distance that the curve lacks goes into its holes: first as the track shows it, then at up to the average speed. */
-function fillHoles(measured: Survey, run: Run, basis: CurveBasis, distanceM: number, patch: TrackPatch) {
+function fillHoles(measured: Survey, run: RunSpan, basis: CurveBasis, distanceM: number, patch: TrackPatch) {
   const patchShare = clamp(0, 1, (distanceM - measured.lengthM) / patch.lengthM || 0);
   const surveyed =
     patch === NO_PATCH ? measured : survey(withPatch(measured.steps, patch, patchShare), movingTimeMs(run), basis);
@@ -64,12 +64,13 @@ interface Witnesses {
 
 const NO_WITNESSES: Witnesses = { trackOf: emptySeries, kindOf: () => 'unknown' };
 
-/** Steps of distance as a curve. */
+/** Steps of distance as a curve. A distance that `isTyped` is the truth, so they are scaled to it by any amount. */
 export function buildCurve(
   moving: Series,
-  run: Run,
+  run: RunSpan,
   basis: CurveBasis,
   { trackOf, kindOf } = NO_WITNESSES,
+  isTyped = false,
 ): CurveResult {
   const movingMs = movingTimeMs(run);
   const asGiven = survey(moving, movingMs, basis);
@@ -81,16 +82,16 @@ export function buildCurve(
   const { surveyed, jumps } = tamed;
   if (!surveyed.isFine || surveyed.lengthM === 0) return { curve: 'tooCoarse', lostM: 0 };
 
-  const lostM = lostFromTotal(tamed, run);
+  const lostM = isTyped ? 0 : lostFromTotal(tamed, run);
   const distanceM = run.distanceM - lostM;
   // A treadmill's total is calibrated, so what its samples lack need not lie in a hole.
   const kinds = run.isIndoor ? surveyed.holes.map(kindOf) : null;
-  const measured = kinds
-    ? { ...surveyed, holes: surveyed.holes.filter((_, index) => kinds[index] === 'ran') }
-    : surveyed;
+  const wasRun = (kind: HoleKind) => kind === 'ran' || (kind === 'unknown' && isTyped);
+  const measured = kinds ? { ...surveyed, holes: surveyed.holes.filter((_, index) => wasRun(kinds[index])) } : surveyed;
   const patch = basis !== 'track' && measured.holes.length > 0 ? patchFrom(trackOf(), measured.holes) : NO_PATCH;
   const { steps, lengthM, guesses, guessedMs } = fillHoles(measured, run, basis, distanceM, patch);
-  if (Math.abs(lengthM - distanceM) > distanceM * MAX_SCALING[basis]) return { curve: 'distanceMismatch', lostM };
+  if (!isTyped && Math.abs(lengthM - distanceM) > distanceM * MAX_SCALING[basis])
+    return { curve: 'distanceMismatch', lostM };
   if (guessedMs > runningTimeMs(run) * MAX_GUESSED_SHARE) return { curve: 'tooManyHoles', lostM };
   const isInDoubt = Boolean(kinds?.includes('unknown')) && distanceM - lengthM > distanceM * STANDSTILL_LACK.ofRun;
   return {

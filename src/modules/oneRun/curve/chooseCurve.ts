@@ -1,7 +1,7 @@
 import { once } from 'ramda';
-import type { CurveResult } from '../../../interfaces/curve';
+import type { CurveBasis, CurveResult, RunSpan } from '../../../interfaces/curve';
 import type { StoredDetail } from '../../../interfaces/details';
-import type { Run } from '../../../interfaces/run';
+import type { Interval } from '../../../interfaces/run';
 import type { Track } from '../../../interfaces/samples';
 import { onMovingClock } from '../samples/movingClock';
 import { emptySeries } from '../samples/series';
@@ -12,24 +12,29 @@ import { tameJumps } from './jumps';
 import { trackSteps } from './steps';
 import { survey } from './survey';
 
-const movingSteps = (track: Track, run: Run) => onMovingClock(trackSteps(track, run), 'distance', run);
+const movingSteps = (track: Track, run: RunSpan) => onMovingClock(trackSteps(track, run), 'distance', run);
 
-/** The run's one curve: from the distance samples, else from the track. */
-export function chooseCurve(run: Run, detail: StoredDetail): CurveResult {
-  const { distance, track, records } = detail;
+function curveFromSamples(run: RunSpan, detail: StoredDetail, isTyped = false): CurveResult {
   const judge = once(() => holeJudge(run, detail));
-  const movingTrack = once(() => movingSteps(track, run));
   function tamedTrack() {
     const movingMs = movingTimeMs(run);
-    return tameJumps(survey(movingTrack(), movingMs, 'track'), movingMs, 'track')?.surveyed.steps ?? emptySeries();
+    const surveyed = survey(movingSteps(detail.track, run), movingMs, 'track');
+    return tameJumps(surveyed, movingMs, 'track')?.surveyed.steps ?? emptySeries();
   }
-  const basis = records.distance?.isByMinute ? 'minutes' : 'samples';
-  const bySamples = buildCurve(onMovingClock(distance, 'distance', run), run, basis, {
-    trackOf: tamedTrack,
-    kindOf: (hole) => judge()(hole),
-  });
+  const basis = detail.records.distance?.isByMinute ? 'minutes' : 'samples';
+  const witnesses = { trackOf: tamedTrack, kindOf: (hole: Interval) => judge()(hole) };
+  return buildCurve(onMovingClock(detail.distance, 'distance', run), run, basis, witnesses, isTyped);
+}
+
+export const curveFromTrack = (run: RunSpan, { track }: StoredDetail, isTyped = false): CurveResult =>
+  buildCurve(movingSteps(track, run), run, 'track', undefined, isTyped);
+
+/** The run's one curve: from the distance samples, else from the track. */
+export function chooseCurve(run: RunSpan, detail: StoredDetail, isTyped = false): CurveResult {
+  const { records } = detail;
+  const bySamples = curveFromSamples(run, detail, isTyped);
   if (typeof bySamples.curve !== 'string') return bySamples;
-  const byTrack = buildCurve(movingTrack(), run, 'track');
+  const byTrack = curveFromTrack(run, detail, isTyped);
   if (typeof byTrack.curve !== 'string') return byTrack;
   if (run.userEntered) return { curve: 'typedIn', lostM: 0 };
   const hasOnlyTrack = bySamples.curve === 'noSamples' || bySamples.curve === 'tooCoarse';
@@ -39,6 +44,6 @@ export function chooseCurve(run: Run, detail: StoredDetail): CurveResult {
   return records.distance?.isSkipped || records.track?.isSkipped ? { curve: 'skipped', lostM: 0 } : byTrack;
 }
 
-/** For what minutes are too long to measure. */
-export const trackCurveOf = (run: Run, track: Track): CurveResult['curve'] =>
-  buildCurve(movingSteps(track, run), run, 'track').curve;
+/** For a typed distance. Samples that were passed over for the track do not come back by being scaled. */
+export const typedCurve = (run: RunSpan, detail: StoredDetail, basis?: CurveBasis): CurveResult =>
+  (basis === 'track' ? curveFromTrack : chooseCurve)(run, detail, true);

@@ -65,7 +65,7 @@ const inThirds = ([fromSec, toSec, metres]) =>
 
 async function figuresOf({ distance, ...fields }) {
   const { app, detail } = await openOnly(run({ ...fields, samples: { distance } }));
-  return { splits: detail.splits.splits, ...app.summaries.of(detail.run) };
+  return { splits: detail.splits.splits, ...detail.run.summary };
 }
 
 test('property: jumps, holes, bursts and unmarked pauses leave every figure true, or marked', () =>

@@ -13,7 +13,7 @@ async function figuresOf(fields) {
   return {
     splits: splits?.map(({ durationSec }) => formatClock(durationSec)) ?? reason,
     estimates: splits?.flatMap(({ isEstimate }, index) => (isEstimate ? index + 1 : [])),
-    fastestKm: formatClock(app.summaries.of(detail.run).effortsSec['1k']),
+    fastestKm: formatClock(detail.run.summary.effortsSec['1k']),
     lostM: detail.lostM,
   };
 }
@@ -141,7 +141,7 @@ describe('a run whose jumps make up over a tenth of it', () => {
     list.setOrder('fastest');
     expect(app.overview.totals.distanceM).toBe(45_000 + leapM);
     expect({
-      isMarked: app.summaries.isInflated(runOf(app, entry)),
+      isMarked: runOf(app, entry).isInflated,
       isFirst: list.items[0].run.id === idOf(entry),
       isCharted: app.paceHeart.trends.of('pace').points.length === 9,
       isCompared: app.comparisons.peersOf(runOf(app, entry)) !== null,

@@ -1,6 +1,7 @@
 import { mean, sum } from 'ramda';
+import type { RunSpan } from '../../../interfaces/curve';
 import type { StoredDetail } from '../../../interfaces/details';
-import type { Interval, Run } from '../../../interfaces/run';
+import type { Interval } from '../../../interfaces/run';
 import type { Series } from '../../../interfaces/samples';
 import { firstAtLeast } from '../../basics/maths/firstAtLeast';
 import { onMovingClock } from '../samples/movingClock';
@@ -20,7 +21,7 @@ function valuesIn({ startMs, endMs, value }: Series, stretch: Interval): number[
 }
 
 /** Tells whether the runner went on through a hole in a treadmill's distance, by the steps or else the heart rate. */
-export function holeJudge(run: Run, detail: StoredDetail): (hole: Interval) => HoleKind {
+export function holeJudge(run: RunSpan, detail: StoredDetail): (hole: Interval) => HoleKind {
   const steps = onMovingClock(detail.steps, 'steps', run);
   const heartRate = onMovingClock(detail.heartRate, 'heartRate', run);
   return ({ startMs, endMs }) => {

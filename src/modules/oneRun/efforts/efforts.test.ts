@@ -3,11 +3,12 @@ import { range } from 'ramda';
 import { even, run, spans } from '../../../../tests/support/builders';
 import { openOnly } from '../../../../tests/support/phone';
 import { formatClock } from '../../format/measures';
+import { effortsOfRun } from '../../manyRuns/bests/rankings';
 
 async function effortsIn(fields) {
   const { app, detail } = await openOnly(run(fields));
   return Object.fromEntries(
-    app.bests.effortsOf(detail.run).map(({ distance, durationSec }) => [distance, formatClock(durationSec)]),
+    effortsOfRun(detail.run).map(({ distance, durationSec }) => [distance, formatClock(durationSec)]),
   );
 }
 
@@ -133,7 +134,7 @@ test('property: an effort equals a brute-force search', () => {
       const distanceM = reached.length - 1;
       fc.pre(distanceM >= 1000);
       const { app, detail } = await openOnly(run({ ...fields, distanceM, elapsedSec: atSec }));
-      const { effortsSec } = app.summaries.of(detail.run);
+      const { effortsSec } = detail.run.summary;
       for (const [key, lengthM] of [
         ['1k', 1000],
         ['5k', 5000],

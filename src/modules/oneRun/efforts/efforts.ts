@@ -1,11 +1,10 @@
 import { sum } from 'ramda';
-import type { Curve, RunAnalysis } from '../../../interfaces/curve';
+import type { Curve, RunAnalysis, RunSpan } from '../../../interfaces/curve';
 import type { Hills } from '../../../interfaces/hills';
-import type { Interval, Run, TimedDistance } from '../../../interfaces/run';
+import type { Interval, RunWindow, TimedDistance } from '../../../interfaces/run';
 import type { BestDistance, EffortsSec, RunEfforts } from '../../../interfaces/summary';
 import { differences } from '../../basics/maths/differences';
 import { valuesAt } from '../../basics/maths/valuesAt';
-import { officialOf } from '../corrections/official';
 import { distancesAtM, isEstimated } from '../curve/readCurve';
 import { gradeCost } from '../hills/gradeCost';
 import { climbOf, showsHills } from '../hills/hills';
@@ -34,7 +33,7 @@ const EASIEST_GRADE = -0.1;
 const WAIT_WITHIN_M = 50;
 
 /** The run with the same moving time, but without such waits. */
-function withoutWaits(run: Run, curve: Curve): Run {
+function withoutWaits(run: RunSpan, curve: Curve): RunSpan {
   if (run.pauses.length === 0) return run;
   const placesM = distancesAtM(
     curve,
@@ -51,7 +50,7 @@ function withoutWaits(run: Run, curve: Curve): Run {
   };
 }
 
-function curveTimer(withWaits: Run, curve: Curve): Timer {
+function curveTimer(withWaits: RunSpan, curve: Curve): Timer {
   const run = withoutWaits(withWaits, curve);
   const clockCurve = onWallClock(curve.steps, run);
   const totalM = clockCurve.distanceM[clockCurve.distanceM.length - 1];
@@ -71,7 +70,7 @@ function curveTimer(withWaits: Run, curve: Curve): Timer {
 }
 
 /** By the clock, from the start to the last movement. */
-export function wholeRunTime(run: Run): { durationSec: number; hasPause: boolean } {
+export function wholeRunTime(run: RunWindow): { durationSec: number; hasPause: boolean } {
   const elapsedMs = lastMovementMs(run) - run.startMs;
   return {
     durationSec: Math.max(run.durationSec, elapsedMs / 1000),
@@ -79,7 +78,7 @@ export function wholeRunTime(run: Run): { durationSec: number; hasPause: boolean
   };
 }
 
-function wholeRunTimer(run: Run): Timer {
+function wholeRunTimer(run: RunSpan): Timer {
   const { durationSec, hasPause } = wholeRunTime(run);
   return (targetM) =>
     Math.abs(run.distanceM - targetM) <= targetM * WHOLE_RUN_TOLERANCE
@@ -113,7 +112,8 @@ function slopeOf({ startMs, endMs }: Interval, hills: Hills | null): { levelM: n
   return { levelM, dropM: -riseM };
 }
 
-function timedEfforts({ run, curve, lostM, hills }: Timed): RunEfforts {
+/** The run's fastest time, by the clock, over each distance that it covers. */
+export function effortsOf({ run, curve, lostM, hills }: Timed): RunEfforts {
   const hasCurve = typeof curve !== 'string';
   if (isTooFast(run) || (!hasCurve && (isLeftRunning(run) || isInflated(run, lostM)))) return NO_EFFORTS;
   if (!hasCurve && beatsWorldBest(run)) return NOT_RUN;
@@ -141,17 +141,4 @@ function timedEfforts({ run, curve, lostM, hills }: Timed): RunEfforts {
       levelEffortsSec[key] = Math.round((effort.timeSec * distanceM) / Math.min(slope.levelM, mostM));
   }
   return { effortsSec, estimatedEfforts, pausedEfforts, levelEffortsSec, downhillEfforts, beatsWorldBest: false };
-}
-
-/** The run's fastest time, by the clock, over each distance that it covers. A race's official time stands above it. */
-export function effortsOf(timed: Timed): RunEfforts {
-  const [efforts, official] = [timedEfforts(timed), officialOf(timed.run)];
-  if (!official?.distance) return efforts;
-  const others = (distances: readonly BestDistance[]) => distances.filter((distance) => distance !== official.distance);
-  return {
-    ...efforts,
-    effortsSec: { ...efforts.effortsSec, [official.distance]: official.durationSec },
-    estimatedEfforts: others(efforts.estimatedEfforts),
-    pausedEfforts: others(efforts.pausedEfforts),
-  };
 }

@@ -1,13 +1,14 @@
 import type { Run } from '../../../interfaces/run';
-import type { Summary } from '../../../interfaces/summary';
-import { hasPace } from '../workout/pace';
-import { climbOf, isHilly, showsHills } from './hills';
+import { comparablePaceOf } from '../workout/pace';
+import { showsHills } from './hills';
+
+const levelDistanceOf = (run: Run) => (showsHills(run, run.climbM) ? (run.summary?.levelDistanceM ?? null) : null);
+
+export const isGradeAdjusted = (run: Run): boolean => levelDistanceOf(run) !== null;
 
 /** Grade-adjusted where that is shown, and without the distance that jumps added. A hilly run without altitude has none. */
-export function fairPaceOf(run: Run, summary: Summary | null): number | null {
-  if (!hasPace(run)) return null;
-  const climbM = climbOf(run, summary);
-  const levelM = showsHills(run, climbM) ? (summary?.levelDistanceM ?? null) : null;
-  if (levelM === null && isHilly(run, climbM)) return null;
-  return (run.durationSec * 1000) / (levelM ?? run.distanceM - (summary?.lostM ?? 0));
+export function fairPaceOf(run: Run): number | null {
+  const levelM = levelDistanceOf(run);
+  if (comparablePaceOf(run) === null || (levelM === null && run.kinds.includes('hilly'))) return null;
+  return (run.durationSec * 1000) / (levelM ?? run.distanceM - (run.summary?.lostM ?? 0));
 }

@@ -13,7 +13,7 @@ async function over(parts, altitudeAt, { change = (route) => route, ...fields } 
   const { app, detail } = await openOnly(
     run({ ...legs(...parts).fields, route: change(trackOver(parts, altitudeAt)), ...fields }),
   );
-  return { app, detail, ...app.summaries.of(detail.run) };
+  return { app, detail, ...detail.run.summary };
 }
 
 const changing = (at, change) => (route) => route.map((point, index) => (at.includes(index) ? change(point) : point));
@@ -60,7 +60,7 @@ test.each([
 test('the workout’s own climb stands, and a split has its share of it', async () => {
   const { app, detail } = await over(FLAT_5K, (atM) => 400 + Math.min(atM, 1500) / 20, { elevationGainM: 150 });
   expect(detail.splits.splits.map(({ climbM }) => Math.round(climbM))).toEqual([100, 50, 0, 0, 0]);
-  expect([detail.climbM, app.summaries.kindsOf(detail.run)]).toEqual([150, ['hilly']]);
+  expect([detail.climbM, detail.run.kinds]).toEqual([150, ['hilly']]);
 });
 
 test('a lift during a pause is no climb', async () => {

@@ -1,7 +1,7 @@
 import { clamp, range, sum } from 'ramda';
-import type { Curve, CurveResult, RunAnalysis } from '../../../interfaces/curve';
+import type { Curve, CurveResult, RunAnalysis, RunSpan } from '../../../interfaces/curve';
 import type { Hills } from '../../../interfaces/hills';
-import type { Interval, Run } from '../../../interfaces/run';
+import type { Interval, TimedDistance } from '../../../interfaces/run';
 import type { Track } from '../../../interfaces/samples';
 import { risesOf } from '../../basics/maths/risesOf';
 import { valuesAt } from '../../basics/maths/valuesAt';
@@ -32,7 +32,7 @@ const GRADE_STEP_M = 50;
 const MIN_SHOWN_M_PER_KM = 10;
 const MIN_HILLY_M_PER_KM = 20;
 
-function heightsOf(track: Track, run: Run): Pick<Hills, 'timeMs' | 'altitudeM' | 'heightM'> {
+function heightsOf(track: Track, run: RunSpan): Pick<Hills, 'timeMs' | 'altitudeM' | 'heightM'> {
   const stretches = stretchesOf(track, run);
   const cut = (column: number[]) => joined(stretches.map(({ first, last }) => column.slice(first, last + 1)));
   const [timeMs, altitudeM] = [cut(track.timeMs), cut(track.altitudeM)];
@@ -54,7 +54,7 @@ function heightsOf(track: Track, run: Run): Pick<Hills, 'timeMs' | 'altitudeM' |
   return { timeMs, altitudeM, heightM };
 }
 
-function levelOf(heights: Pick<Hills, 'timeMs' | 'heightM'>, curve: Curve, run: Run): Hills['level'] {
+function levelOf(heights: Pick<Hills, 'timeMs' | 'heightM'>, curve: Curve, run: RunSpan): Hills['level'] {
   const marks = Math.max(0, Math.round(curve.distanceM / GRADE_STEP_M) - 1);
   const timeMs = [0, ...markTimesMs(curve, GRADE_STEP_M, marks), movingTimeMs(run)];
   const heightsM = valuesAt(heights.timeMs, heights.heightM, timeMs);
@@ -89,7 +89,7 @@ export const isHeightKnown = ({ gaps }: Pick<Hills, 'gaps'>, stretch: Interval):
   sum(gaps.map((gap) => overlapMs(gap, stretch))) <= (stretch.endMs - stretch.startMs) * MAX_UNKNOWN_SHARE;
 
 /** Null without altitude. Indoors, GPS heights are only noise. */
-export function hillsOf(track: Track, run: Run, curve: CurveResult['curve']): Hills | null {
+export function hillsOf(track: Track, run: RunSpan, curve: CurveResult['curve']): Hills | null {
   if (track.altitudeM.length === 0 || run.isIndoor) return null;
   const heights = heightsOf(track, run);
   const { timeMs, heightM } = heights;
@@ -126,16 +126,22 @@ export function climbedShares({ timeMs, heightM, climbs, climbM }: Hills, timesM
 }
 
 /** The workout's own total if the run can have climbed it, else what its track shows. */
-export function climbOf(run: Run, ofTrack: { readonly climbM: number | null } | null): number | null {
+export function climbOf(
+  run: TimedDistance & Pick<RunSpan, 'elevationGainM'>,
+  ofTrack: { readonly climbM: number | null } | null,
+): number | null {
   const mostM = Math.min(run.distanceM * MOST_CLIMB.perM, run.durationSec * MOST_CLIMB.perSec);
   return run.elevationGainM !== null && run.elevationGainM <= mostM ? run.elevationGainM : (ofTrack?.climbM ?? null);
 }
 
-const climbsPerKm = (run: Run, climbM: number | null, leastM: number) => (climbM ?? 0) * 1000 >= run.distanceM * leastM;
+const climbsPerKm = (run: TimedDistance, climbM: number | null, leastM: number) =>
+  (climbM ?? 0) * 1000 >= run.distanceM * leastM;
 
-export const isHilly = (run: Run, climbM: number | null): boolean => climbsPerKm(run, climbM, MIN_HILLY_M_PER_KM);
+export const isHilly = (run: TimedDistance, climbM: number | null): boolean =>
+  climbsPerKm(run, climbM, MIN_HILLY_M_PER_KM);
 
-export const showsHills = (run: Run, climbM: number | null): boolean => climbsPerKm(run, climbM, MIN_SHOWN_M_PER_KM);
+export const showsHills = (run: TimedDistance, climbM: number | null): boolean =>
+  climbsPerKm(run, climbM, MIN_SHOWN_M_PER_KM);
 
 /** The run's hills, if it climbs enough for them to be shown. */
 export const shownHills = ({ run, hills }: RunAnalysis): Hills | null =>

@@ -1,4 +1,4 @@
-import type { Run } from '../../../interfaces/run';
+import type { RunSpan } from '../../../interfaces/curve';
 import { differences } from '../../basics/maths/differences';
 import { medianInPlace } from '../../basics/maths/median';
 import { lastMovementMs, movingMsAt } from '../workout/movingTime';
@@ -13,7 +13,7 @@ export type Cells = readonly number[];
 const MOST_PAUSE_MS = 300_000;
 
 /** The moving time of each cell. A pause has cells too, as a stand has, since it may be a recovery. */
-export function cellTimesOf(run: Run): number[] {
+export function cellTimesOf(run: RunSpan): number[] {
   const timesMs = [0];
   const endMs = movingMsAt(run, lastMovementMs(run));
   const runUntil = (untilMs: number) => {

@@ -1,5 +1,5 @@
 import type { Workout } from '../../../interfaces/health';
-import type { StoredRun } from '../../../interfaces/run';
+import type { Recording } from '../../../interfaces/recording';
 
 /** A shorter lap is a button pressed twice, or the way to the stop button. */
 export const MIN_LAP_MS = 5000;
@@ -14,7 +14,7 @@ function cutsAt(instantsMs: readonly number[], { startMs, endMs }: Workout): num
 }
 
 /** Laps are the workout's activities if it has several, else its lap events. */
-export function cutsOf(workout: Workout): Pick<StoredRun, 'lapCutsMs' | 'markerCutsMs'> {
+export function cutsOf(workout: Workout): Pick<Recording, 'lapCutsMs' | 'markerCutsMs'> {
   const { activities, lapBoundsMs, markersMs } = workout;
   const boundsMs = activities.length > 1 ? activities.flatMap(({ startMs, endMs }) => [startMs, endMs]) : lapBoundsMs;
   return { lapCutsMs: cutsAt(boundsMs, workout), markerCutsMs: cutsAt(markersMs, workout) };

@@ -1,10 +1,9 @@
 import { aperture, once } from 'ramda';
-import type { CurveResult, RunAnalysis } from '../../../interfaces/curve';
+import type { CurveResult, RunAnalysis, RunSpan } from '../../../interfaces/curve';
 import type { Lap } from '../../../interfaces/laps';
-import type { Run } from '../../../interfaces/run';
 import { differences } from '../../basics/maths/differences';
 import { METRES_PER_UNIT } from '../../format/units';
-import { trackCurveOf } from '../curve/chooseCurve';
+import { curveFromTrack } from '../curve/chooseCurve';
 import { distancesAtM, isEstimated } from '../curve/readCurve';
 import { coveredBpms } from '../splits/medians';
 import { movingMsAt, movingTimeMs } from '../workout/movingTime';
@@ -19,7 +18,7 @@ const MIN_LAP_BY_MINUTE_MS = 180_000;
 const AUTOMATIC_TOLERANCE = 0.025;
 
 /** The start of the run, each cut, and its end, on the moving clock. */
-function boundsOf(run: Run, cutsMs: readonly number[]): number[] {
+function boundsOf(run: RunSpan, cutsMs: readonly number[]): number[] {
   const endMs = movingTimeMs(run);
   const boundsMs = [0];
   for (const cutMs of cutsMs) {
@@ -58,7 +57,7 @@ function lapsAt(cutsMs: readonly number[], analysis: RunAnalysis): Lap[] {
   const { run, curve, detail } = analysis;
   const boundsMs = boundsOf(run, cutsMs);
   if (boundsMs.length < 3) return [];
-  const onTrack = once(() => lengthsOn(trackCurveOf(run, detail.track), boundsMs));
+  const onTrack = once(() => lengthsOn(curveFromTrack(run, detail).curve, boundsMs));
   const isByMinute = typeof curve !== 'string' && curve.basis === 'minutes';
   const laps = lapsBetween(analysis, boundsMs).map((lap, index) =>
     isByMinute && spanMsOf(lap) < MIN_LAP_BY_MINUTE_MS ? { ...lap, distanceM: onTrack()?.[index] ?? null } : lap,

@@ -139,8 +139,8 @@ test.each([
 
 test('any session can be dismissed', async () => {
   const { app, detail } = await openOnly(entryOf(between(repeated(4, [800, 180])), asActivities));
-  await detail.dismissSession(true);
-  expect([detail.session, app.summaries.kindsOf(detail.run)]).toEqual([null, []]);
+  await app.corrections.mark(detail.run, 'notIntervals', true);
+  expect([detail.session, detail.run.kinds]).toEqual([null, []]);
 });
 
 describe('an estimate is marked, and not named more exactly than it is known', () => {

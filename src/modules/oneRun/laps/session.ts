@@ -1,7 +1,7 @@
 import { aperture, mean, sum } from 'ramda';
-import type { Curve, RunAnalysis } from '../../../interfaces/curve';
+import type { Curve, RunAnalysis, RunSpan } from '../../../interfaces/curve';
 import type { Lap, Rep, Session, SessionSummary } from '../../../interfaces/laps';
-import type { Interval, Run } from '../../../interfaces/run';
+import type { Interval } from '../../../interfaces/run';
 import { differences } from '../../basics/maths/differences';
 import { medianInPlace } from '../../basics/maths/median';
 import { valuesAt } from '../../basics/maths/valuesAt';
@@ -40,7 +40,7 @@ const gapsBetween = (reps: readonly Interval[]): Interval[] =>
   aperture(2, reps).map(([rep, next]) => ({ startMs: rep.endMs, endMs: next.startMs }));
 
 /** By the clock, as the runner may pause the watch between reps. */
-function recoveriesMsOf(reps: readonly Interval[], run: Run): number[] {
+function recoveriesMsOf(reps: readonly Interval[], run: RunSpan): number[] {
   const { withinMs } = RECOVERY_PAUSE;
   const gaps = gapsBetween(reps);
   const pausedMs = pausedMsIn(
@@ -83,7 +83,7 @@ function stepsOf(laps: readonly Rep[], analysis: RunAnalysis): Step[] {
 }
 
 /** Reps were meant if they are faster than a warm-up and cool-down, or repeat themselves and their recoveries. */
-function areMeant(reps: readonly Step[], steps: readonly Step[], run: Run): boolean {
+function areMeant(reps: readonly Step[], steps: readonly Step[], run: RunSpan): boolean {
   const recoveriesMs = recoveriesMsOf(reps, run);
   if (mean(recoveriesMs) < mean(reps.map(spanMsOf)) * MIN_RECOVERY_SHARE) return false;
   const [warmUp, coolDown] = [

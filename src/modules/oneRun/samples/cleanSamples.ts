@@ -1,4 +1,6 @@
-import type { Interval, StoredRun } from '../../../interfaces/run';
+import { sortBy } from 'ramda';
+import type { Recording } from '../../../interfaces/recording';
+import type { Interval, RunWindow } from '../../../interfaces/run';
 import type { SampleKind, Series, SourceSeries } from '../../../interfaces/samples';
 import { lastMovementMs, runningTimeMs } from '../workout/movingTime';
 import { isAmount, MAX_GAP_MS, MAX_OWN_SPAN_IN_RUNS, VALID } from './limits';
@@ -10,7 +12,7 @@ import { append, coveredMs, emptySeries } from './series';
 type Origin = 'own' | 'window';
 
 /** The time in which samples that a workout does not own can belong to it. */
-export const windowOf = (run: StoredRun): Interval => ({ startMs: run.startMs, endMs: lastMovementMs(run) });
+export const windowOf = (run: RunWindow): Interval => ({ startMs: run.startMs, endMs: lastMovementMs(run) });
 
 /** Sorted, without faulty samples and exact repeats. A clean series is not copied. */
 function tidy(series: Series, kind: SampleKind, maxSpanMs: number): Series {
@@ -46,20 +48,26 @@ function tidy(series: Series, kind: SampleKind, maxSpanMs: number): Series {
 }
 
 /** The share of the run's moving time that clean samples cover, each up to the next if that follows soon enough. */
-export function coverageOf(series: Series, kind: SampleKind, run: StoredRun): number {
+export function coverageOf(series: Series, kind: SampleKind, run: RunWindow): number {
   const moving = onMovingClock(series, kind, run);
   const capMs = isAmount(kind) ? MAX_GAP_MS : gapCapMs(moving);
   return coveredMs(moving, 0, runningTimeMs(run), capMs) / runningTimeMs(run);
 }
 
+/** Sources whose coverage is this near to the best cover as much. */
+const SAME_COVERAGE = 0.05;
+
+/** A source that writes this many times as often is the finer. */
+const FINER = 1.5;
+
 /**
- * The one source that stands for a run: the one that covers most of it, then the run's own, then the lower bundle id.
- * Sources are never added up. Null when none has a sound sample.
+ * The one source that stands for a run: the one that covers most of it, then the finer, then the run's own, then the
+ * lower bundle id. Sources are never added up. Null when none has a sound sample.
  */
 export function bestSource(
   kind: SampleKind,
   sources: readonly SourceSeries[],
-  run: StoredRun,
+  run: Recording,
   origin: Origin,
 ): SourceSeries | null {
   const window = origin === 'own' ? run : windowOf(run);
@@ -70,21 +78,17 @@ export function bestSource(
     .filter(({ series }) => series.value.length > 0);
   if (candidates.length <= 1) return candidates[0] ?? null;
 
-  const [best] = candidates
-    .map((source) => ({ ...source, coverage: coverageOf(source.series, kind, run) }))
-    .sort(
-      (a, b) =>
-        b.coverage - a.coverage ||
-        Number(b.sourceId === run.sourceId) - Number(a.sourceId === run.sourceId) ||
-        (a.sourceId < b.sourceId ? -1 : 1),
-    );
-  return best;
+  const coverages = candidates.map(({ series }) => coverageOf(series, kind, run));
+  const fullest = candidates.filter((_, index) => coverages[index] >= Math.max(...coverages) - SAME_COVERAGE);
+  const mostSamples = Math.max(...fullest.map(({ series }) => series.value.length));
+  const finest = fullest.filter(({ series }) => series.value.length * FINER > mostSamples);
+  return finest.find(({ sourceId }) => sourceId === run.sourceId) ?? sortBy(({ sourceId }) => sourceId, finest)[0];
 }
 
 /** The samples of the best source. */
 export const cleanSamples = (
   kind: SampleKind,
   sources: readonly SourceSeries[],
-  run: StoredRun,
+  run: Recording,
   origin: Origin,
 ): Series => bestSource(kind, sources, run, origin)?.series ?? emptySeries();

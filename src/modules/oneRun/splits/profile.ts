@@ -8,7 +8,7 @@ import { valuesAt } from '../../basics/maths/valuesAt';
 import { distancesAtM, markTimesMs } from '../curve/readCurve';
 import { shownHills } from '../hills/hills';
 import { gapCapMs } from '../samples/readings';
-import { lastMovementMs, movingMsAt, movingTimeMs, overlapMs } from '../workout/movingTime';
+import { clockRateOf, lastMovementMs, movingMsAt, movingTimeMs, overlapMs } from '../workout/movingTime';
 import { isLeftRunning, paceSecPerKm } from '../workout/pace';
 import { medianBpms } from './medians';
 
@@ -114,6 +114,9 @@ export function profileOf(analysis: RunAnalysis, session: Session | null): Profi
   return alongDistance(analysis, curve) ?? alongTime(analysis, null, []);
 }
 
-/** A run with a curve along its time, as a trim needs it. */
-export const profileInTime = (analysis: RunAnalysis): Profile | null =>
-  typeof analysis.curve === 'string' ? null : alongTime(analysis, analysis.curve, []);
+/** A run with a curve along its duration, as a trim needs it. */
+export function profileInTime(analysis: RunAnalysis): Profile | null {
+  const profile = typeof analysis.curve === 'string' ? null : alongTime(analysis, analysis.curve, []);
+  const rate = clockRateOf(analysis.run);
+  return profile && { ...profile, steps: profile.steps.map((step) => ({ ...step, endMs: step.endMs * rate })) };
+}

@@ -57,7 +57,7 @@ test.each([
     ...ends.map(() => [4856, moving.at(-1)[1] + 9e-5, 8]),
   ];
   const { app } = await openOnly(run({ distanceM: 21_100, durationSec: 4772, elapsedSec: 4856, route }));
-  expect(Math.abs(app.summaries.of(app.runs.visible[0]).effortsSec.half - 4772)).toBeLessThan(1);
+  expect(Math.abs(app.runs.visible[0].summary.effortsSec.half - 4772)).toBeLessThan(1);
 });
 
 test.each([
@@ -68,7 +68,7 @@ test.each([
   ]),
 ])('%s is not hilly', async (_, fields) => {
   const { app, detail } = await openOnly(run(fields));
-  expect([app.summaries.kindsOf(detail.run), detail.climbM]).toEqual([[], null]);
+  expect([detail.run.kinds, detail.climbM]).toEqual([[], null]);
 });
 
 test('the two last readings of a dying strap give that kilometre no heart rate', async () => {

@@ -25,6 +25,7 @@ const OUTPUT_BY_VERSION = {
   4: 'bc9101076611c00f',
   5: 'eb2f03880fa62a39',
   6: '3ad47fb2b24f6f25',
+  7: '7cb77597e6fb1476',
 };
 
 const wave = (base, size) => (atSec) => base + size * ((atSec % 400) / 400);

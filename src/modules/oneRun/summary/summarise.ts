@@ -1,19 +1,30 @@
-import type { RunAnalysis } from '../../../interfaces/curve';
-import type { Summary, SummaryRecord } from '../../../interfaces/summary';
+import type { Correction } from '../../../interfaces/corrections';
+import type { StoredDetail } from '../../../interfaces/details';
+import type { Recording } from '../../../interfaces/recording';
+import type { Summary, SummaryHead, SummaryRecord } from '../../../interfaces/summary';
 import { effortsOf } from '../efforts/efforts';
+import { hasHeartRate } from '../heartRate/heartRate';
 import { steadyMinutesOf } from '../heartRate/steadyMinutes';
 import { lapsOf } from '../laps/laps';
 import { sessionOf, summariseSession } from '../laps/session';
 import { signatureOf } from '../tracks/signature';
+import { analyse } from './analyse';
 import { formFiguresOf } from './form';
 
 /** Raise it whenever `summarise` gives another answer. Older summaries are then made again from the stored detail. */
-export const SUMMARY_VERSION = 6;
+export const SUMMARY_VERSION = 7;
 
-export function summarise(analysis: RunAnalysis): Summary {
-  const { run, detail, heartRate, curve, lostM, hills } = analysis;
+/** A statistic can come from a few stray readings, which only all the samples show. */
+const hasOnlyStrays = ({ records, heartRate }: StoredDetail, recording: Recording) =>
+  Boolean(records.heartRate?.isOwn) && !hasHeartRate(heartRate, recording);
+
+export function summarise(recording: Recording, correction: Correction, stored: StoredDetail): Summary {
+  const analysis = analyse(recording, correction, stored);
+  const { run, detail, heartRate, curve, lostM, hills, part, uncorrected, unscaled } = analysis;
   const session = sessionOf(analysis, lapsOf(analysis));
   return {
+    part,
+    hasStrayHr: heartRate.avgHr === null && hasOnlyStrays(stored, recording),
     avgHr: heartRate.avgHr,
     timeByBpm: heartRate.course?.timeByBpm ?? { bpm: [], timeMs: [] },
     isHrEstimate: heartRate.course?.isEstimate ?? false,
@@ -25,9 +36,13 @@ export function summarise(analysis: RunAnalysis): Summary {
     climbM: hills?.climbM ?? null,
     levelDistanceM: hills?.level?.distanceM.at(-1) ?? null,
     session: session && summariseSession(session),
-    signature: signatureOf(detail.track, run),
+    signature: signatureOf(uncorrected),
+    trimmedSignature: unscaled === uncorrected ? null : signatureOf(unscaled),
   };
 }
+
+export const headOf = ({ part, hasStrayHr }: SummaryHead): SummaryHead | null =>
+  part || hasStrayHr ? { part, hasStrayHr } : null;
 
 /** Every kind has been read, and the summary is of this version. */
 export const isSummarised = (record: SummaryRecord | undefined): boolean =>

@@ -1,5 +1,4 @@
-import type { Run } from '../../../interfaces/run';
-import type { Track } from '../../../interfaces/samples';
+import type { Measured } from '../../../interfaces/curve';
 import type { Signature } from '../../../interfaces/summary';
 import { movingMsAt } from '../workout/movingTime';
 import { degreesEast, METRES_PER_DEGREE, metresPerDegreeEast, stepLengthsM, stretchesOf } from './geometry';
@@ -13,7 +12,7 @@ const MIN_LENGTH_M = 100;
 const MAX_LATE_SHARE = 0.15;
 
 /** Null when the track goes nowhere. Ground that was covered during a pause is left out. */
-export function signatureOf(track: Track, run: Run): Signature | null {
+export function signatureOf({ run, detail: { track } }: Measured): Signature | null {
   const { latitude, longitude } = track;
   const stretches = stretchesOf(track, run);
   if (stretches.length === 0) return null;
@@ -39,5 +38,5 @@ export function signatureOf(track: Track, run: Run): Signature | null {
   }
   const lateShare = Math.min(movingMsAt(run, track.timeMs[start]) / (run.durationSec * 1000), MAX_LATE_SHARE);
   const lateM = Math.round(lateShare * run.distanceM);
-  return { latitude: latitude[start], longitude: longitude[start], eastM, southM, lateM };
+  return { latitude: latitude[start], longitude: longitude[start], eastM, southM, lateM, lengthM: run.distanceM };
 }

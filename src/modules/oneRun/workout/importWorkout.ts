@@ -1,5 +1,6 @@
 import type { Workout } from '../../../interfaces/health';
-import type { LocalTime, StoredRun } from '../../../interfaces/run';
+import type { Recording } from '../../../interfaces/recording';
+import type { LocalTime } from '../../../interfaces/run';
 import { localTimeInZone, localTimeOnPhone } from '../../basics/calendar/timeZones';
 import { cutsOf } from '../laps/lapCuts';
 import { MAX_DISTANCE_M, MAX_DURATION_SEC, MIN_DISTANCE_M, MIN_DURATION_SEC } from './limits';
@@ -31,7 +32,7 @@ const reachMs = ({ startMs, endMs, durationSec }: Workout) =>
 /** Without a zone of its own, a run keeps the time that the phone's zone gave it at first. */
 function localStart(
   { startMs, timeZone }: Workout,
-  stored: StoredRun | undefined,
+  stored: Recording | undefined,
   phoneZone: string | null,
 ): LocalTime {
   const inZone = timeZone ? localTimeInZone(startMs, timeZone) : null;
@@ -43,9 +44,9 @@ function localStart(
 /** Null for a workout that can never count. What Health no longer shows of a `stored` run is kept. */
 export function importWorkout(
   workout: Workout,
-  stored: StoredRun | undefined,
-  { phoneZone, arrivedAtMs }: { phoneZone: string | null; arrivedAtMs: StoredRun['arrivedAtMs'] },
-): StoredRun | null {
+  stored: Recording | undefined,
+  { phoneZone, arrivedAtMs }: { phoneZone: string | null; arrivedAtMs: Recording['arrivedAtMs'] },
+): Recording | null {
   if (!canCount(workout)) return null;
   const totalM = workout.distanceM || null;
   const { id, startMs, durationSec, avgHr, elevationGainM, isIndoor, sourceId, sourceName, userEntered } = workout;
@@ -73,7 +74,7 @@ export function importWorkout(
     sourceId,
     sourceName,
     userEntered,
-    kept: stored?.kept ?? null,
+
     arrivedAtMs: stored ? stored.arrivedAtMs : arrivedAtMs,
   };
 }

@@ -49,6 +49,15 @@ export const movingTimeMs = (run: Window): number => movingMsAt(run, run.endMs);
 /** How long the runner ran at most, whichever of the workout's end and duration is wrong. */
 export const runningTimeMs = (run: RunWindow): number => Math.min(movingTimeMs(run), run.durationSec * 1000);
 
+/** What a millisecond of the moving clock is of the run's duration. It is 1 where the pauses explain all of the time. */
+export const clockRateOf = (run: RunWindow): number => (run.durationSec * 1000) / movingTimeMs(run);
+
+/** The pauses that lie between two instants. */
+export const pausesWithin = ({ pauses }: Window, { startMs, endMs }: Interval): Interval[] =>
+  pauses
+    .map((pause) => ({ startMs: Math.max(pause.startMs, startMs), endMs: Math.min(pause.endMs, endMs) }))
+    .filter((pause) => pause.endMs > pause.startMs);
+
 /** The stretches between pauses, up to the workout's end or until `mostMs` of them is used up. */
 export function movingIntervals({ startMs, endMs, pauses }: Window, mostMs = Infinity): Interval[] {
   const intervals: Interval[] = [];

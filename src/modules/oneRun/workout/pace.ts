@@ -1,9 +1,13 @@
-import type { NoPaceReason, TimedDistance } from '../../../interfaces/run';
+import type { NoPaceReason, Run, TimedDistance } from '../../../interfaces/run';
 import { secPerKmOf } from '../../format/units';
-import { MAX_SPEED_M_PER_SEC } from './limits';
+import { MAX_SPEED_M_PER_SEC, MIN_DISTANCE_M, MIN_DURATION_SEC } from './limits';
 
 const RIEGEL_EXPONENT = 1.06;
 const REFERENCE_KM = 10;
+
+/** A sum of steps may fall a hair short of the limit that it equals. */
+export const isLongEnough = ({ distanceM, durationSec }: TimedDistance): boolean =>
+  distanceM + 1e-6 >= MIN_DISTANCE_M && durationSec + 1e-6 >= MIN_DURATION_SEC;
 
 export const isTooFast = ({ distanceM, durationSec }: TimedDistance): boolean =>
   distanceM > MAX_SPEED_M_PER_SEC * durationSec;
@@ -24,6 +28,9 @@ export const paceSecPerKm = (run: TimedDistance): number | null => (hasPace(run)
 
 /** Jumps make up over a tenth of the run's distance, so its pace is compared with no other. */
 export const isInflated = ({ distanceM }: TimedDistance, lostM: number): boolean => lostM > distanceM / 10;
+
+/** The pace to chart, compare, rank or sort by. */
+export const comparablePaceOf = (run: Run): number | null => (run.isInflated ? null : paceSecPerKm(run));
 
 /** The time over another distance that Riegel's formula rates as the same performance. */
 export const equivalentSec = ({ distanceM, durationSec }: TimedDistance, otherM: number): number =>

@@ -1,11 +1,12 @@
 import type { NewBest } from '../../../interfaces/bests';
 import type { RememberedRun, RunEntry } from '../../../interfaces/entries';
-import type { EntriesLog, Readings, RunLog } from '../../../interfaces/pipeline';
+import type { EntriesLog, Readings, RecordingLog, RunLog } from '../../../interfaces/pipeline';
 import type { Run } from '../../../interfaces/run';
 import type { SummaryRecord } from '../../../interfaces/summary';
 import { DAY_MS } from '../../basics/calendar/days';
-import { newBestsAmong } from '../../manyRuns/bests/newBests';
-import { effortsOfRun } from '../../manyRuns/bests/rankings';
+import { newBestsOf } from '../../manyRuns/bests/newBests';
+import { mayEnter, onlyFor } from '../../manyRuns/counting/standing';
+import { NO_CORRECTION } from '../../oneRun/corrections/kinds';
 import { isSummarised } from '../../oneRun/summary/summarise';
 import type { SyncState } from '../../storage/cache/syncState';
 import { ARRIVAL, arrivalRows, isNews } from '../arrivals/arrivalStates';
@@ -14,6 +15,7 @@ import { ARRIVAL, arrivalRows, isNews } from '../arrivals/arrivalStates';
 const LONGEST_HOLD_MS = 3 * DAY_MS;
 
 export interface Judging {
+  readonly recordings: RecordingLog;
   readonly runs: RunLog;
   readonly entries: EntriesLog;
   readonly readings: Readings;
@@ -39,36 +41,35 @@ function isTimed({ id }: Run, { records, failures }: Readings): boolean {
 const mayGainCurve = (record: SummaryRecord | undefined) => !hasCurve(record) && record?.lackingAtMs !== null;
 
 /** On a new phone, the entries name runs that have not arrived yet, or whose samples have not. */
-function awaitsHistory({ runs, entries, readings, remembered, syncState, nowMs }: Judging): boolean {
+function awaitsHistory({ recordings, runs, entries, readings, remembered, syncState, nowMs }: Judging): boolean {
   if (!syncState.isRestored || nowMs >= syncState.firstSyncMs + LONGEST_HOLD_MS) return false;
   if (runs.visible.some(({ id }) => mayGainCurve(readings.records.get(id)))) return true;
   const deletedIds = new Set(remembered.filter(({ deletedAtMs }) => deletedAtMs !== null).map(({ id }) => id));
-  return [...entries.byRun('arrival').keys()].some((id) => !runs.countedFor(id) && !deletedIds.has(id));
+  return [...entries.byRun('arrival').keys()].some((id) => !recordings.winnerFor(id) && !deletedIds.has(id));
 }
 
 function awaitingRuns({ runs, entries }: Judging): Run[] {
   const found = new Set<Run>();
   entries.byRun('arrival').forEach((state, runId) => {
-    const run = state === ARRIVAL.done ? null : runs.countedFor(runId);
+    const run = state === ARRIVAL.done ? null : runs.find(runId);
     if (run) found.add(run);
   });
   return [...found];
 }
 
-function judge(run: Run, { runs, entries, readings: { records }, nowMs }: Judging) {
-  const states = runs.recordingsOf(run).map(({ id }) => entries.byRun('arrival').get(id));
+function judge(run: Run, { recordings, runs, entries, readings: { records }, nowMs }: Judging) {
+  const states = recordings.recordingsOf(run).map(({ id }) => entries.byRun('arrival').get(id));
   const record = records.get(run.id);
-  const mayHoldBest = isNews(run, nowMs) && runs.isVisible(run) && !run.correction && !runs.isSetAside(run);
+  const isCorrected = run.correction !== NO_CORRECTION || run.official !== null;
+  const mayHoldBest = isNews(run.recording, nowMs) && runs.isVisible(run) && !isCorrected && mayEnter(run, 'records');
   if (!record || !mayHoldBest || states.includes(ARRIVAL.done)) return { bests: [], state: ARRIVAL.done };
-
-  const efforts = hasCurve(record) || states.includes(ARRIVAL.new) ? effortsOfRun(run, record.summary) : [];
-  const bests = newBestsAmong(efforts, { runs: runs.counted, records, isSetAside: (other) => runs.isSetAside(other) });
+  const bests = hasCurve(record) || states.includes(ARRIVAL.new) ? newBestsOf(run, onlyFor('records', runs.all)) : [];
   return { bests, state: bests.length === 0 && !hasCurve(record) ? ARRIVAL.lacksCurve : ARRIVAL.done };
 }
 
 /** The last step: it finds the new bests among the runs that have arrived. It waits while the true bests are unknown. */
 export function judgeArrivals(judging: Judging): Judgement {
-  const { runs, readings } = judging;
+  const { recordings, runs, readings } = judging;
   const awaiting = awaitingRuns(judging);
   const isReady = awaiting.length > 0 && runs.visible.every((run) => isTimed(run, readings));
   if (!isReady || awaitsHistory(judging)) return { bests: [], runEntries: [] };
@@ -76,6 +77,6 @@ export function judgeArrivals(judging: Judging): Judgement {
   const verdicts = awaiting.map((run) => ({ run, ...judge(run, judging) }));
   return {
     bests: verdicts.flatMap(({ bests }) => bests).sort((a, b) => b.distanceM - a.distanceM),
-    runEntries: verdicts.flatMap(({ run, state }) => arrivalRows(runs.recordingsOf(run), state)),
+    runEntries: verdicts.flatMap(({ run, state }) => arrivalRows(recordings.recordingsOf(run), state)),
   };
 }

@@ -1,5 +1,5 @@
 import type { RunEntry } from '../../../interfaces/entries';
-import type { Run } from '../../../interfaces/run';
+import type { Recording } from '../../../interfaces/recording';
 import { DAY_MS } from '../../basics/calendar/days';
 import { lastMovementMs } from '../../oneRun/workout/movingTime';
 
@@ -9,8 +9,8 @@ export const ARRIVAL = { done: 0, new: 1, lacksCurve: 2 } as const;
 const RECENT_MS = 7 * DAY_MS;
 
 /** Only a run that arrived after the first full sync, and ended in the last 7 days, is ever announced. */
-export const isNews = (run: Run, nowMs: number): boolean =>
+export const isNews = (run: Recording, nowMs: number): boolean =>
   run.arrivedAtMs !== null && nowMs - lastMovementMs(run) <= RECENT_MS;
 
-export const arrivalRows = (recordings: readonly Run[], value: number): RunEntry[] =>
+export const arrivalRows = (recordings: readonly Recording[], value: number): RunEntry[] =>
   recordings.map(({ id }) => ({ kind: 'arrival', runId: id, value }));

@@ -21,7 +21,6 @@ import {
   install,
   launch,
   notified,
-  openRun,
   purgeCache,
   relaunch,
   restoredFrom,
@@ -39,11 +38,11 @@ describe('a workout that is deleted and saved again', () => {
     await app.notifications.setOn(true);
     await addShoe(app, { name: 'Default', startDay: '2020-01-01' });
     await app.shoes.assign(runOf(app, entry), (await addShoe(app, { name: 'Racer' })).id);
-    await app.bests.setLeftOut(runOf(app, entry), true);
+    await app.corrections.mark(runOf(app, entry), 'leftOut', true);
     await app.routes.assign(runOf(app, entry), null);
     return { phone, app, entry };
   }
-  const entriesOn = (app, run) => [app.shoes.of(run)?.name, app.bests.isLeftOut(run), app.routes.nameOf(run)];
+  const entriesOn = (app, run) => [app.shoes.of(run)?.name, run.standing === 'leftOut', app.routes.nameOf(run)];
 
   test('between two syncs keeps its entries, and a left-out one is not announced', async () => {
     const { phone, app, entry } = await installWithEntries();
@@ -93,13 +92,11 @@ describe('a workout that is deleted and saved again', () => {
   test('keeps "Not intervals"', async () => {
     const entry = run(legs(...SESSION).fields);
     const { phone, app } = await install([entry]);
-    await (await openRun(app, entry)).dismissSession(true);
+    await app.corrections.mark(runOf(app, entry), 'notIntervals', true);
     const again = savedAgain(entry);
     phone.health.delete(idOf(entry));
     await addRuns(phone, app, again);
-    expect([app.summaries.of(runOf(app, again)).session.reps.length, app.summaries.kindsOf(runOf(app, again))]).toEqual(
-      [6, []],
-    );
+    expect([runOf(app, again).summary.session.reps.length, runOf(app, again).kinds]).toEqual([6, []]);
   });
 
   test.each([
@@ -134,7 +131,7 @@ describe('a workout that is deleted and saved again', () => {
     const [second, third] = [savedAgain(entry), savedAgain(entry)];
     phone.health.delete(idOf(entry));
     await addRuns(phone, app, second);
-    await app.bests.setLeftOut(runOf(app, second), false);
+    await app.corrections.mark(runOf(app, second), 'leftOut', false);
     phone.health.delete(idOf(second));
     await addRuns(phone, app, third);
     expect(entriesOn(app, runOf(app, third))).toEqual(['Racer', false, null]);
@@ -153,7 +150,7 @@ describe('a workout that is deleted and saved again', () => {
   test('stays the duplicate that the runner chose', async () => {
     const watch = run();
     const { phone, app } = await install([run({ distanceM: 8050, durationSec: 2400, source: 'Treadmill' }), watch]);
-    await app.runs.choose(app.runs.duplicatesOf(app.runs.visible[0])[0]);
+    await app.recordings.choose(app.recordings.duplicatesOf(app.runs.visible[0])[0]);
     const again = savedAgain(watch);
     phone.health.delete(idOf(watch));
     await addRuns(phone, app, again);

@@ -1,33 +1,29 @@
 import { sortBy } from 'ramda';
+import type { CorrectionKind } from '../../../interfaces/corrections';
 import type { RememberedRun, RunEntry, RunEntryKind, RunLabel } from '../../../interfaces/entries';
-import type { EntriesLog, RunLog } from '../../../interfaces/pipeline';
-import type { CountedRuns, RunIdentity } from '../../../interfaces/run';
-import { findRivals, sharesEntriesWith } from '../../manyRuns/counting/duplicates';
-import { CORRECTION_KINDS, OF_A_RECORDING } from '../../oneRun/corrections/correctedRun';
+import type { EntriesLog, RecordingLog } from '../../../interfaces/pipeline';
+import type { Rivals, RunIdentity } from '../../../interfaces/recording';
+import { findRivals, haveSameFigures, sharesEntriesWith } from '../../manyRuns/counting/duplicates';
+import { CORRECTION_KINDS, MARK_KINDS } from '../../oneRun/corrections/kinds';
 
 /** What the runner has chosen or typed, and cannot be worked out again. */
 export const OWN_KINDS: readonly RunEntryKind[] = [
   ...CORRECTION_KINDS,
+  ...MARK_KINDS,
   'chosen',
-  'notCounted',
-  'wasARun',
-  'leftOut',
-  'notIntervals',
-  'race',
   'label',
   'assignedRoute',
   'shoe',
 ];
 
-/** They pass only to the same recording, when it is saved again. */
-const OF_ONE_RECORDING: readonly RunEntryKind[] = ['chosen', ...OF_A_RECORDING];
+const isCorrection = (kind: RunEntryKind) => CORRECTION_KINDS.includes(kind as CorrectionKind);
 
 const KINDS: readonly RunEntryKind[] = [...OWN_KINDS, 'arrival', 'matchedRoute'];
 
 /** The workouts that have gone stand beside those that are there, as their duplicates. */
-function rivalsWith(gone: readonly RememberedRun[], runs: RunLog): CountedRuns['rivals'] {
-  if (gone.length === 0) return runs.rivals;
-  const all = [...runs.recordings, ...gone.flatMap(({ identity }) => identity ?? [])];
+function rivalsWith(gone: readonly RememberedRun[], log: RecordingLog): Rivals {
+  if (gone.length === 0) return log.rivals;
+  const all = [...log.recordings, ...gone.flatMap(({ identity }) => identity ?? [])];
   return findRivals(all.sort((a, b) => b.startMs - a.startMs));
 }
 
@@ -35,8 +31,8 @@ function rivalsWith(gone: readonly RememberedRun[], runs: RunLog): CountedRuns['
  * Each recording gets a copy of the entries that it lacks and that a duplicate has, so that they outlast the duplicate.
  * A workout that is saved again is the duplicate of the one that has `gone`, the latest of which comes first.
  */
-export function inheritedEntries(gone: readonly RememberedRun[], runs: RunLog, entries: EntriesLog) {
-  const rivals = rivalsWith(gone, runs);
+export function inheritedEntries(gone: readonly RememberedRun[], log: RecordingLog, entries: EntriesLog) {
+  const rivals = rivalsWith(gone, log);
   const goneById = new Map(gone.map((run, place) => [run.id, { ...run, place }]));
   const placeOf = ({ id }: RunIdentity) => goneById.get(id)?.place ?? -1;
   const runEntries: RunEntry[] = [];
@@ -44,7 +40,10 @@ export function inheritedEntries(gone: readonly RememberedRun[], runs: RunLog, e
 
   function gives(giver: RunIdentity, kind: RunEntryKind, taker: RunIdentity): boolean {
     if (!entries.byRun(kind).has(giver.id)) return false;
-    if (OF_ONE_RECORDING.includes(kind)) return goneById.has(giver.id) && giver.sourceId === taker.sourceId;
+    const isSavedAgain = goneById.has(giver.id) && giver.sourceId === taker.sourceId;
+    if (kind === 'chosen') return isSavedAgain;
+    // One that its own app has cropped meanwhile must not be trimmed twice.
+    if (isCorrection(kind)) return isSavedAgain && haveSameFigures(giver, taker);
     return kind === 'arrival' || sharesEntriesWith(giver, taker, rivals);
   }
 

@@ -1,7 +1,7 @@
 import { once } from 'ramda';
 import type { EntriesChange, RememberedRun, RunLabel } from '../../../interfaces/entries';
-import type { EntriesLog, RunLog } from '../../../interfaces/pipeline';
-import type { Departure } from '../../../interfaces/run';
+import type { EntriesLog, RecordingLog } from '../../../interfaces/pipeline';
+import type { Departure } from '../../../interfaces/recording';
 import { DAY_MS } from '../../basics/calendar/days';
 import { identityOf } from '../../manyRuns/counting/duplicates';
 import { OWN_KINDS } from './inheritance';
@@ -10,7 +10,7 @@ import { OWN_KINDS } from './inheritance';
 const REMEMBERED_MS = 30 * DAY_MS;
 
 interface Input {
-  readonly runs: RunLog;
+  readonly log: RecordingLog;
   readonly entries: EntriesLog;
   readonly departures: readonly Departure[];
   readonly nowMs: number;
@@ -26,13 +26,13 @@ function aged(run: RememberedRun, labelOf: (runId: string) => RunLabel | null, n
 }
 
 /** The runs that have gone, and those with entries of the runner's own, which a purged cache would forget. */
-export function runsToRemember(before: readonly RememberedRun[], { runs, entries, departures, nowMs }: Input) {
+export function runsToRemember(before: readonly RememberedRun[], { log, entries, departures, nowMs }: Input) {
   const known = new Map(before.map((run) => [run.id, run]));
   const departed = departures
     .filter(({ id }) => entries.byRun('arrival').has(id) && !known.get(id)?.deletedAtMs)
     .map((run) => ({ ...run, identity: run.identity ?? known.get(run.id)?.identity ?? null, expired: null }));
   const own = OWN_KINDS.map((kind) => entries.byRun(kind)).filter(({ size }) => size > 0);
-  const touched = runs.recordings
+  const touched = log.recordings
     .filter(({ id }) => !known.has(id) && own.some((values) => values.has(id)))
     .map((run) => ({ id: run.id, identity: identityOf(run), deletedAtMs: null, expired: null }));
   const departedIds = new Set(departed.map(({ id }) => id));

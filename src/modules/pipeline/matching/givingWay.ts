@@ -1,5 +1,5 @@
 import type { RouteEntry, RunEntry } from '../../../interfaces/entries';
-import type { EntriesLog, RunLog } from '../../../interfaces/pipeline';
+import type { EntriesLog, RecordingLog } from '../../../interfaces/pipeline';
 import type { Day } from '../../../interfaces/run';
 import { closestMatch, type RouteShape } from '../../manyRuns/routes/matching';
 
@@ -10,8 +10,8 @@ function matchedIds(number: number, entries: EntriesLog): string[] {
 }
 
 /** Whether two of the route's runs may be from after that day. One that is not on this phone may. */
-function couldBeFoundedAfter(day: Day, { number }: RouteShape, runs: RunLog, entries: EntriesLog): boolean {
-  const itsRuns = new Set(matchedIds(number, entries).map((id) => runs.countedFor(id) ?? id));
+function couldBeFoundedAfter(day: Day, { number }: RouteShape, log: RecordingLog, entries: EntriesLog): boolean {
+  const itsRuns = new Set(matchedIds(number, entries).map((id) => log.winnerFor(id) ?? id));
   return [...itsRuns].filter((run) => typeof run === 'string' || run.day > day).length >= 2;
 }
 
@@ -19,13 +19,13 @@ function couldBeFoundedAfter(day: Day, { number }: RouteShape, runs: RunLog, ent
 export const aroseOnOthersGround = (
   route: RouteShape,
   older: readonly RouteShape[],
-  runs: RunLog,
+  log: RecordingLog,
   entries: EntriesLog,
 ): boolean =>
   older.some(
     (other) =>
       closestMatch(route, [other]) !== null &&
-      (other.deletedDay === null || !couldBeFoundedAfter(other.deletedDay, route, runs, entries)),
+      (other.deletedDay === null || !couldBeFoundedAfter(other.deletedDay, route, log, entries)),
   );
 
 function isTouched(route: RouteEntry, entries: EntriesLog): boolean {

@@ -95,7 +95,7 @@ test.each([
 
 test('the track of a copy that lost puts its run on a route', async () => {
   const { app } = await install([...on(EAST, 4, 5), ...on({ distanceM: 5020, source: 'Phone' }, 4)]);
-  expect([app.runs.visible[0].sourceName, routesOf(app)]).toEqual(['Phone', ['Route 1: 2']]);
+  expect([app.runs.visible[0].recording.sourceName, routesOf(app)]).toEqual(['Phone', ['Route 1: 2']]);
 });
 
 test('while a route’s runs stay unreadable after a purge, two runs on new ground form a route', async () => {
@@ -155,7 +155,7 @@ describe('a deleted route stays gone', () => {
 });
 
 describe('a route’s shape', () => {
-  const shapeIdOf = (app) => app.routes.find(1).shape?.run.id ?? null;
+  const shapeIdOf = (app) => app.routes.find(1).shape?.recording.id ?? null;
 
   test('comes from its first run, then from the oldest that was matched, and never from one assigned by hand', async () => {
     const [first, middle, oldest] = on(EAST, 4, 5, 6);

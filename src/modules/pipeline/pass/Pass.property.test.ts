@@ -74,7 +74,7 @@ test('property: however the pass is interrupted, it ends with the summaries of o
         ).app,
       );
 
-      expect([app.summaries.failure, app.summaries.isComplete, app.runs.visible.length]).toEqual([
+      expect([app.coverage.failure, app.coverage.isComplete, app.runs.visible.length]).toEqual([
         null,
         true,
         fine.length,

@@ -53,7 +53,7 @@ const TRACK = northward(0, 1500, 10 / 3);
 const FINE_SPLITS = [375, 375, 250, 250, 250];
 
 const oldRuns = (count, fields = { samples: FINE, route: TRACK }) => dailyRuns(count + 5, () => fields).slice(5);
-const summarisedCount = (app) => app.runs.visible.filter((run) => app.summaries.of(run)?.effortBasis).length;
+const summarisedCount = (app) => app.runs.visible.filter((run) => run.summary?.effortBasis).length;
 
 async function installWithZones(entries, options) {
   const installed = await install(entries, options);
@@ -76,10 +76,10 @@ describe('the pass', () => {
     );
     await app.start();
     await app.pipeline.connect();
-    expect([app.stage, app.overview.totals.runs, app.summaries.isComplete]).toEqual(['ready', 4, false]);
+    expect([app.stage, app.overview.totals.runs, app.coverage.isComplete]).toEqual(['ready', 4, false]);
     slowTracks.open();
     await settle(app);
-    expect([readIds, app.summaries.isComplete]).toEqual([entries.map(idOf), true]);
+    expect([readIds, app.coverage.isComplete]).toEqual([entries.map(idOf), true]);
     expect(progress).toEqual([null, '0/4', '1/4', '2/4', null]);
   });
 
@@ -88,7 +88,7 @@ describe('the pass', () => {
     const phone = newPhone(oldRuns(6));
     phone.health.beforeQuery = () => void (phone.health.locked = phone.health.queries.samples >= 8);
     const first = await launch(phone);
-    expect([first.summaries.failure, first.summaries.progress, first.summaries.isComplete]).toEqual([
+    expect([first.coverage.failure, first.summaries.progress, first.coverage.isComplete]).toEqual([
       'locked',
       null,
       false,
@@ -97,7 +97,7 @@ describe('the pass', () => {
     Object.assign(phone.health, { locked: false, beforeQuery: null });
     const app = await relaunch(phone, first);
     // Three kinds of each run, and the one query that failed.
-    expect([app.summaries.failure, summarisedCount(app), phone.health.queries.samples]).toEqual([null, 6, 6 * 3 + 1]);
+    expect([app.coverage.failure, summarisedCount(app), phone.health.queries.samples]).toEqual([null, 6, 6 * 3 + 1]);
   });
 
   test('shows its results at the next launch, whether or not Health answers', async () => {
@@ -118,14 +118,15 @@ describe('the pass', () => {
     phone.health.beforeQuery = (query, uuid) =>
       query === 'samples' && uuid === idOf(entries[0]) ? answer(phone) : undefined;
     const app = await launch(phone);
-    expect([app.summaries.failure, entries.map((entry) => app.summaries.of(runOf(app, entry))?.avgHr ?? null)]).toEqual(
-      [failure, [null, 150, 150]],
-    );
+    expect([app.coverage.failure, entries.map((entry) => runOf(app, entry).summary?.avgHr ?? null)]).toEqual([
+      failure,
+      [null, 150, 150],
+    ]);
     phone.health.beforeQuery = null;
     await returnToApp(phone, app);
-    expect([app.summaries.failure, app.summaries.isComplete]).toEqual([failure, true]);
+    expect([app.coverage.failure, app.coverage.isComplete]).toEqual([failure, true]);
     const next = await relaunch(phone, app);
-    expect([next.summaries.failure, summarisedCount(next)]).toEqual([null, 3]);
+    expect([next.coverage.failure, summarisedCount(next)]).toEqual([null, 3]);
   });
 
   test('stops on a full disk, and each foreground tries only one run', async () => {
@@ -136,7 +137,7 @@ describe('the pass', () => {
     };
     const app = await launch(phone);
     await returnToApp(phone, app);
-    expect([app.summaries.failure, phone.health.queries.route]).toEqual(['storage', 2]);
+    expect([app.coverage.failure, phone.health.queries.route]).toEqual(['storage', 2]);
   });
 
   test('asks nothing more about runs that lack heart rate, a track, or everything, once those can no longer arrive', async () => {
@@ -186,10 +187,7 @@ describe('the pass', () => {
     phone.health.beforeQuery = null;
     await cause(app, entries[0]);
     await settle(app);
-    expect([app.summaries.failure, app.summaries.of(runOf(app, entries[0])).signature]).toEqual([
-      null,
-      expect.anything(),
-    ]);
+    expect([app.coverage.failure, runOf(app, entries[0]).summary.signature]).toEqual([null, expect.anything()]);
   });
 
   test('blames no run for launches in which Health does not answer at all', async () => {
@@ -230,7 +228,7 @@ describe('the pass', () => {
     const app = await launch(phone);
     expect([phone.health.queries.route, summarisedCount(app)]).toEqual([6, 9]);
     await returnToApp(phone, app);
-    expect([phone.health.queries.route, app.summaries.isComplete]).toEqual([9, true]);
+    expect([phone.health.queries.route, app.coverage.isComplete]).toEqual([9, true]);
   });
 });
 
@@ -292,7 +290,7 @@ describe('a run is read again', () => {
     phone.health.add({ ...entry, workout: { ...entry.workout, events: lapEnds } });
     const reads = phone.health.queries.samples;
     await returnToApp(phone, app);
-    expect([app.summaries.of(runOf(app, entry)).session.reps.length, phone.health.queries.samples]).toEqual([6, reads]);
+    expect([runOf(app, entry).summary.session.reps.length, phone.health.queries.samples]).toEqual([6, reads]);
   });
 
   test('if the first sync found it without a track, and then only for that', async () => {
@@ -302,10 +300,7 @@ describe('a run is read again', () => {
     phone.health.replace(entry);
     phone.letTimePass(HOUR);
     await returnToApp(phone, app);
-    expect([app.summaries.of(runOf(app, entry)).signature, phone.health.queries.samples]).toEqual([
-      expect.anything(),
-      reads,
-    ]);
+    expect([runOf(app, entry).summary.signature, phone.health.queries.samples]).toEqual([expect.anything(), reads]);
   });
 
   test('when it is opened only once per launch', async () => {
@@ -412,9 +407,9 @@ test('a track whose read ended the app twice is skipped, until "Resync all"', as
   const app = await launch(phone);
   const detail = await openRun(app, fatal);
   expect([phone.health.queries.route, detail.skippedKinds, splitTimes(detail)]).toEqual([6, ['track'], FINE_SPLITS]);
-  expect(app.summaries.of(runOf(app, sound)).signature).not.toBeNull();
+  expect(runOf(app, sound).summary.signature).not.toBeNull();
   await resync(app);
-  expect(app.summaries.of(runOf(app, fatal)).signature).not.toBeNull();
+  expect(runOf(app, fatal).summary.signature).not.toBeNull();
 });
 
 describe('size', () => {
@@ -446,9 +441,8 @@ describe('size', () => {
     const fields = lasting(72_000);
     const entries = oldRuns(10, fields);
     const { phone, app } = await install(entries);
-    const basesIn = (stores) =>
-      entries.map((entry) => stores.summaries.of(runOf(stores, entry)).effortBasis[0]).join('');
-    expect([basesIn(app), app.summaries.isComplete]).toEqual(['sssssssmmm', true]);
+    const basesIn = (stores) => entries.map((entry) => runOf(stores, entry).summary.effortBasis[0]).join('');
+    expect([basesIn(app), app.coverage.isComplete]).toEqual(['sssssssmmm', true]);
     await returnToApp(phone, app);
     await openRun(app, entries[8]);
     expect(basesIn(app)).toBe('sssssssmsm');

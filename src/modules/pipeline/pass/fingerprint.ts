@@ -1,25 +1,19 @@
-import type { Run } from '../../../interfaces/run';
+import type { Correction } from '../../../interfaces/corrections';
+import type { Recording } from '../../../interfaces/recording';
+import { NO_CORRECTION } from '../../oneRun/corrections/kinds';
 import { movingTimeMs } from '../../oneRun/workout/movingTime';
 import { checksumOf } from '../../storage/cache/checksum';
 
-/** The pass asks for every run's whenever it plans. */
-const known = new WeakMap<Run, number>();
+/** The pass asks for every recording's whenever it plans. */
+const known = new WeakMap<Recording, number>();
 
-/** A checksum of the run's own fields and corrections that go into its summary. It changes when late samples lengthen the run. */
-export function fingerprintOf(run: Run): number {
-  let fingerprint = known.get(run);
-  if (fingerprint === undefined) {
-    const { distanceM, durationSec, elevationGainM, lapCutsMs, markerCutsMs } = run;
-    fingerprint = checksumOf([
-      distanceM,
-      durationSec,
-      movingTimeMs(run),
-      elevationGainM,
-      ...lapCutsMs,
-      ...markerCutsMs,
-      JSON.stringify(run.correction ?? null),
-    ]);
-    known.set(run, fingerprint);
+/** A checksum of the recording's fields and corrections that go into its summary. It changes when late samples lengthen the run. */
+export function fingerprintOf(recording: Recording, correction: Correction): number {
+  const { distanceM, durationSec, elevationGainM, lapCutsMs, markerCutsMs } = recording;
+  let own = known.get(recording);
+  if (own === undefined) {
+    own = checksumOf([distanceM, durationSec, movingTimeMs(recording), elevationGainM, ...lapCutsMs, ...markerCutsMs]);
+    known.set(recording, own);
   }
-  return fingerprint;
+  return correction === NO_CORRECTION ? own : checksumOf([own, JSON.stringify(correction)]);
 }

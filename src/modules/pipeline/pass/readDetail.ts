@@ -1,6 +1,6 @@
 import type { DetailRecord } from '../../../interfaces/details';
 import type { WorkoutReader } from '../../../interfaces/health';
-import type { Run } from '../../../interfaces/run';
+import type { Recording } from '../../../interfaces/recording';
 import type { RawTrack, SampleKind } from '../../../interfaces/samples';
 import { isAmount, MAX_SAMPLES, VALID } from '../../oneRun/samples/limits';
 import { onMovingClock } from '../../oneRun/samples/movingClock';
@@ -22,11 +22,11 @@ export const NOTHING: DetailRecord = {
 };
 
 /** `raw` is null for a track that was given up. */
-export function trackPart(raw: RawTrack | null, run: Run): DetailPart {
+export function trackPart(raw: RawTrack | null, recording: Recording): DetailPart {
   if (!raw || raw.timeMs.length > MAX_SAMPLES) {
     return { kind: 'track', record: { ...NOTHING, isSkipped: true }, content: null };
   }
-  const track = cleanTrack(raw, run);
+  const track = cleanTrack(raw, recording);
   const count = track.timeMs.length;
   return {
     kind: 'track',
@@ -36,25 +36,25 @@ export function trackPart(raw: RawTrack | null, run: Run): DetailPart {
 }
 
 /** With readings in half of a run's minutes, they weigh over a fifth of it. */
-async function fillsHalfTheMinutes(reader: WorkoutReader, kind: SampleKind, run: Run): Promise<boolean> {
+async function fillsHalfTheMinutes(reader: WorkoutReader, kind: SampleKind, recording: Recording): Promise<boolean> {
   const sources = await reader.ownMinutes(kind);
-  return sources.length === 1 && sources[0].series.value.length * 60_000 >= runningTimeMs(run) / 2;
+  return sources.length === 1 && sources[0].series.value.length * 60_000 >= runningTimeMs(recording) / 2;
 }
 
 /** One kind of sample as Health has it now, cleaned. */
 export async function readSamplePart(
   reader: WorkoutReader,
   kind: SampleKind,
-  run: Run,
+  recording: Recording,
   byMinute: boolean,
 ): Promise<DetailPart> {
   const statistic = isAmount(kind) ? null : await reader.average(kind);
   // Of a form figure only the average is kept, so a statistic that stands for the run saves reading the samples.
-  if (statistic !== null && !hasContent(kind) && (await fillsHalfTheMinutes(reader, kind, run))) {
+  if (statistic !== null && !hasContent(kind) && (await fillsHalfTheMinutes(reader, kind, recording))) {
     return { kind, record: { ...NOTHING, average: statistic }, content: null };
   }
 
-  const { series, isOwn, isByMinute, isStatisticOff, isCut } = await readSeries(reader, kind, run, byMinute);
+  const { series, isOwn, isByMinute, isStatisticOff, isCut } = await readSeries(reader, kind, recording, byMinute);
   const count = series.value.length;
   const record = {
     state: isCut && byMinute ? 'provisional' : 'read',
@@ -67,6 +67,6 @@ export async function readSamplePart(
     const content = count > 0 ? seriesCodec.rounded(series) : null;
     return { kind, record: { ...record, average: isStatisticOff ? null : statistic }, content };
   }
-  const weighed = weighReadings(onMovingClock(series, kind, run), run, VALID[kind].max);
+  const weighed = weighReadings(onMovingClock(series, kind, recording), recording, VALID[kind].max);
   return { kind, record: { ...record, average: weighed?.mean ?? null }, content: null };
 }

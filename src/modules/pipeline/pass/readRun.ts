@@ -1,6 +1,6 @@
 import type { DetailKind } from '../../../interfaces/details';
 import type { Failure, WorkoutReader } from '../../../interfaces/health';
-import type { Run } from '../../../interfaces/run';
+import type { Recording } from '../../../interfaces/recording';
 import { readEach } from '../../basics/failures/readEach';
 import type { DetailPart } from '../../storage/cache/detailRows';
 import type { Sources } from '../sources';
@@ -15,13 +15,13 @@ const SAMPLE_BUDGET = 1_000_000;
 export const hasSampleBudget = ({ health }: Sources): boolean => health.samplesRead < SAMPLE_BUDGET;
 
 export interface Job {
-  readonly run: Run;
+  readonly recording: Recording;
   readonly scope: ReadScope;
 }
 
 /** A run's detail after a read, which is not saved yet. */
 export interface Reading {
-  readonly run: Run;
+  readonly recording: Recording;
   readonly parts: Parts;
   readonly changed: readonly DetailPart[];
   /** Health was asked for all that the run lacked. */
@@ -30,9 +30,9 @@ export interface Reading {
 }
 
 /** Reads one run's samples and track from Health. What was read before a failure is kept. */
-export async function readRun({ run, scope }: Job, isTrackGuarded: boolean, sources: Sources): Promise<Reading> {
+export async function readRun({ recording, scope }: Job, isTrackGuarded: boolean, sources: Sources): Promise<Reading> {
   const { health, system, cache, failedReads } = sources;
-  const stored = await loadParts(cache, run);
+  const stored = await loadParts(cache, recording);
   const parts = new Map(stored);
   const takeIn = (fresh: DetailPart) => parts.set(fresh.kind, mergeDetail(fresh, stored.get(fresh.kind)));
   const byMinute = scope !== 'opened' && !hasSampleBudget(sources);
@@ -43,20 +43,28 @@ export async function readRun({ run, scope }: Job, isTrackGuarded: boolean, sour
 
   async function readKind(reader: WorkoutReader, kind: DetailKind): Promise<void> {
     if (!mayRead(kind)) return;
-    if (kind !== 'track') takeIn(await readSamplePart(reader, kind, run, byMinute));
-    else takeIn(trackPart(cache.trackGuard.isGivenUp(run.id) ? null : await reader.track(), run));
+    if (kind !== 'track') takeIn(await readSamplePart(reader, kind, recording, byMinute));
+    else takeIn(trackPart(cache.trackGuard.isGivenUp(recording.id) ? null : await reader.track(), recording));
     unread.delete(kind);
   }
 
   async function readAll(): Promise<void> {
-    const found = await health.withWorkout(run.id, (reader) => readEach(wanted, (kind) => readKind(reader, kind)));
+    const found = await health.withWorkout(recording.id, (reader) =>
+      readEach(wanted, (kind) => readKind(reader, kind)),
+    );
     if (found !== null) return;
     // A workout that Health no longer shows must not keep every figure at "so far".
     for (const kind of wanted) takeIn({ kind, record: { ...NOTHING, state: 'provisional' }, content: null });
     unread.clear();
   }
 
-  const failure = wanted.some(mayRead) ? await failedReads.attempt(run.id, readAll) : null;
+  const failure = wanted.some(mayRead) ? await failedReads.attempt(recording.id, readAll) : null;
   const changed = [...parts.values()].filter((part) => !isSamePart(part, stored.get(part.kind)));
-  return { run, parts, changed, failure, isWhole: unread.size === 0 && scope !== 'stored' && scope !== 'unfinished' };
+  return {
+    recording,
+    parts,
+    changed,
+    failure,
+    isWhole: unread.size === 0 && scope !== 'stored' && scope !== 'unfinished',
+  };
 }

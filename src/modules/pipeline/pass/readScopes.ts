@@ -1,5 +1,5 @@
 import type { DetailKind, DetailRecord } from '../../../interfaces/details';
-import type { Run } from '../../../interfaces/run';
+import type { Recording } from '../../../interfaces/recording';
 import { DETAIL_KINDS } from '../../oneRun/summary/kinds';
 import { NOTHING } from './readDetail';
 import type { Parts } from './storedDetail';
@@ -25,7 +25,7 @@ export function kindsToRead(scope: ReadScope, parts: Parts, byMinute: boolean): 
 }
 
 /** Whether the run is without something that a recorded run mostly has, and that may still be on its way. */
-export function lacksDetail(run: Run, parts: Parts): boolean {
-  const usual: DetailKind[] = run.isIndoor ? ['distance', 'heartRate'] : ['distance', 'heartRate', 'track'];
-  return !run.userEntered && usual.some((kind) => isEmpty(parts.get(kind)?.record ?? NOTHING));
+export function lacksDetail(recording: Recording, parts: Parts): boolean {
+  const usual: DetailKind[] = recording.isIndoor ? ['distance', 'heartRate'] : ['distance', 'heartRate', 'track'];
+  return !recording.userEntered && usual.some((kind) => isEmpty(parts.get(kind)?.record ?? NOTHING));
 }

@@ -1,7 +1,8 @@
 import { sum } from 'ramda';
 import type { WorkoutReader } from '../../../interfaces/health';
-import type { Run } from '../../../interfaces/run';
+import type { Recording } from '../../../interfaces/recording';
 import type { SampleKind, Series, SourceSeries } from '../../../interfaces/samples';
+import { figuresOf } from '../../manyRuns/counting/duplicates';
 import { bestSource, cleanSamples, coverageOf, windowOf } from '../../oneRun/samples/cleanSamples';
 import { LONG_SAMPLE_MS, MAX_SAMPLES } from '../../oneRun/samples/limits';
 import { isCoarse, seesInside, trimMinutes } from '../../oneRun/samples/minutes';
@@ -39,21 +40,31 @@ const NOTHING_READ: FreshSeries = {
 const minutesOf = async (reader: WorkoutReader, kind: SampleKind, sourceId: string) =>
   (await reader.ownMinutes(kind)).find((source) => source.sourceId === sourceId)?.series ?? emptySeries();
 
-const cleanMinutes = (kind: SampleKind, minutes: Series, run: Run, lastSampleEndMs?: number) =>
-  cleanSamples(kind, [{ sourceId: run.sourceId, series: trimMinutes(minutes, run, lastSampleEndMs) }], run, 'own');
+const cleanMinutes = (kind: SampleKind, minutes: Series, recording: Recording, lastSampleEndMs?: number) =>
+  cleanSamples(
+    kind,
+    [{ sourceId: recording.sourceId, series: trimMinutes(minutes, recording, lastSampleEndMs) }],
+    recording,
+    'own',
+  );
 
 /** Health condenses old workouts into a few long samples, but its statistics still see inside them. */
-async function uncondensed(reader: WorkoutReader, kind: SampleKind, run: Run, { sourceId, series }: SourceSeries) {
+async function uncondensed(
+  reader: WorkoutReader,
+  kind: SampleKind,
+  recording: Recording,
+  { sourceId, series }: SourceSeries,
+) {
   if ((kind !== 'distance' && kind !== 'heartRate') || !isCoarse(series)) return null;
   const minutes = await minutesOf(reader, kind, sourceId);
   const lastEndMs = series.endMs.reduce((last, endMs) => Math.max(last, endMs));
-  return seesInside(minutes, series) ? cleanMinutes(kind, minutes, run, lastEndMs) : null;
+  return seesInside(minutes, series) ? cleanMinutes(kind, minutes, recording, lastEndMs) : null;
 }
 
 async function readOwn(
   reader: WorkoutReader,
   kind: SampleKind,
-  run: Run,
+  recording: Recording,
   most: number,
   byMinute: boolean,
 ): Promise<FreshSeries> {
@@ -63,12 +74,12 @@ async function readOwn(
   if (countOf(sources) > most) {
     // The first few samples cannot tell which of several sources is the best.
     if (!byMinute || sources.length > 1) return { ...NOTHING_READ, isCut: true };
-    const series = cleanMinutes(kind, await minutesOf(reader, kind, sources[0].sourceId), run);
+    const series = cleanMinutes(kind, await minutesOf(reader, kind, sources[0].sourceId), recording);
     return { ...own, series, isByMinute: true, isCut: true };
   }
-  const best = bestSource(kind, sources, run, 'own');
+  const best = bestSource(kind, sources, recording, 'own');
   if (!best) return NOTHING_READ;
-  const minutes = await uncondensed(reader, kind, run, best);
+  const minutes = await uncondensed(reader, kind, recording, best);
   return { ...own, series: minutes ?? best.series, isByMinute: minutes !== null };
 }
 
@@ -79,19 +90,19 @@ async function readOwn(
 export async function readSeries(
   reader: WorkoutReader,
   kind: SampleKind,
-  run: Run,
+  recording: Recording,
   byMinute: boolean,
 ): Promise<FreshSeries> {
-  const most = byMinute ? Math.ceil(runningTimeMs(run) / LONG_SAMPLE_MS) + 1 : MAX_SAMPLES;
-  const own = await readOwn(reader, kind, run, most, byMinute);
-  if (own.isCut || run.userEntered || (own.isOwn && isLeftRunning(run))) return own;
-  const ownCoverage = coverageOf(own.series, kind, run);
+  const most = byMinute ? Math.ceil(runningTimeMs(recording) / LONG_SAMPLE_MS) + 1 : MAX_SAMPLES;
+  const own = await readOwn(reader, kind, recording, most, byMinute);
+  if (own.isCut || recording.userEntered || (own.isOwn && isLeftRunning(figuresOf(recording)))) return own;
+  const ownCoverage = coverageOf(own.series, kind, recording);
   if (ownCoverage >= MIN_OWN_COVERAGE) return own;
 
-  const sources = await reader.samplesInWindow(kind, windowOf(run), most + 1);
+  const sources = await reader.samplesInWindow(kind, windowOf(recording), most + 1);
   if (countOf(sources) > most) return { ...own, isCut: byMinute || !own.isOwn };
-  const series = cleanSamples(kind, sources, run, 'window');
+  const series = cleanSamples(kind, sources, recording, 'window');
   const lacksDistance = kind === 'distance' && sum(series.value) < sum(own.series.value) * MIN_BORROWED_DISTANCE;
-  if (own.isOwn && (lacksDistance || coverageOf(series, kind, run) <= ownCoverage)) return own;
+  if (own.isOwn && (lacksDistance || coverageOf(series, kind, recording) <= ownCoverage)) return own;
   return { ...NOTHING_READ, series, isStatisticOff: series.value.length > 0 };
 }

@@ -1,5 +1,5 @@
 import type { DetailKind, StoredDetail } from '../../../interfaces/details';
-import type { Run } from '../../../interfaces/run';
+import type { Identified } from '../../../interfaces/pipeline';
 import type { Series, Track } from '../../../interfaces/samples';
 import { emptySeries } from '../../oneRun/samples/series';
 import { emptyTrack } from '../../oneRun/tracks/cleanTrack';
@@ -19,9 +19,9 @@ export function toDetail(parts: Parts): StoredDetail {
   };
 }
 
-export const loadParts = async ({ summaries }: Cache, { id }: Run, kind?: DetailKind): Promise<Parts> =>
+export const loadParts = async ({ summaries }: Cache, { id }: Identified, kind?: DetailKind): Promise<Parts> =>
   new Map((await summaries.parts(id, kind)).map((part) => [part.kind, part]));
 
 /** Without asking Health. */
-export const loadDetail = async (cache: Cache, run: Run, kind?: DetailKind): Promise<StoredDetail> =>
-  toDetail(await loadParts(cache, run, kind));
+export const loadDetail = async (cache: Cache, recording: Identified, kind?: DetailKind): Promise<StoredDetail> =>
+  toDetail(await loadParts(cache, recording, kind));

@@ -3,7 +3,7 @@ import { omit } from 'ramda';
 import { idOf, readings, run, spans, START } from '../../../../tests/support/builders';
 import { cleanUp } from '../../../../tests/support/cleanUp';
 import { LOCKED, mayLog } from '../../../../tests/support/log';
-import { install, relaunch, returnToApp, settle } from '../../../../tests/support/phone';
+import { countedOf, install, relaunch, returnToApp, settle } from '../../../../tests/support/phone';
 
 const workout = fc.record({
   slot: fc.nat(12),
@@ -24,7 +24,7 @@ const step = fc.oneof(
 );
 
 /** Whether a run has heart rate is asked only while it has a duplicate. The rest is when it came, and is read again. */
-const comparable = (runs) => runs.map(omit(['hasOwnHr', 'arrivedAtMs', 'nextOwnHrReadMs', 'nextDistanceReadMs']));
+const comparable = (runs) => runs.map(({ recording }) => omit(['hasOwnHr', 'arrivedAtMs'], recording));
 
 const toEntry = ({ slot, hasHr, ...fields }) =>
   run({
@@ -73,8 +73,8 @@ test('property: after any mishaps, one good sync leaves the runs of a fresh inst
         await actions.restart();
         const fresh = await install(entries, { inMemory: true, hasStatistics });
         expect(app.sync.failure).toBeNull();
-        expect(comparable(app.runs.counted)).toEqual(comparable(fresh.app.runs.counted));
-        expect(app.runs.stored.map(({ id }) => id)).toEqual(fresh.app.runs.stored.map(({ id }) => id));
+        expect(comparable(countedOf(app))).toEqual(comparable(countedOf(fresh.app)));
+        expect(app.recordings.stored.map(({ id }) => id)).toEqual(fresh.app.recordings.stored.map(({ id }) => id));
         await cleanUp();
       },
     ),

@@ -17,6 +17,7 @@ import {
   addRuns,
   cachePath,
   countedIds,
+  countedOf,
   createApp,
   failReads,
   gate,
@@ -51,13 +52,13 @@ describe('a sync runs', () => {
     const { phone, app: firstLaunch } = await install(older);
     phone.health.add(first);
     const app = await relaunch(phone, firstLaunch);
-    expect(app.runs.counted).toHaveLength(6);
+    expect(countedOf(app)).toHaveLength(6);
     phone.health.add(second);
     await returnToApp(phone, app);
-    expect(app.runs.counted).toHaveLength(7);
+    expect(countedOf(app)).toHaveLength(7);
     phone.health.add(third);
     await app.pipeline.sync();
-    expect([app.runs.counted.length, app.sync.runsRead]).toEqual([8, 1]);
+    expect([app.runs.countedCount, app.sync.runsRead]).toEqual([8, 1]);
   });
 
   test('when Health reports a new workout in the background', async () => {
@@ -65,7 +66,7 @@ describe('a sync runs', () => {
     phone.appState.change('background');
     phone.health.add(run({ start: NOW + 1000 }));
     await settle(app);
-    expect(app.runs.counted).toHaveLength(1);
+    expect(countedOf(app)).toHaveLength(1);
   });
 
   test('one at a time, and misses nothing that arrives meanwhile', async () => {
@@ -81,7 +82,7 @@ describe('a sync runs', () => {
     expect(phone.health.queries.changes - before).toBe(1);
     slowHealth.open();
     await Promise.all(syncs);
-    expect([app.runs.counted.length, app.sync.isSyncing]).toEqual([1, false]);
+    expect([app.runs.countedCount, app.sync.isSyncing]).toEqual([1, false]);
   });
 });
 
@@ -119,13 +120,13 @@ test('a launch with nothing new shows the runs before Health answers, and writes
   const app = createApp(phone);
   const started = app.start();
   await nextTick();
-  const shown = app.runs.counted;
-  expect([app.stage, shown.length]).toEqual(['ready', 4]);
+  const shown = app.recordings.stored;
+  expect([app.stage, app.runs.countedCount]).toEqual(['ready', 4]);
   slowHealth.open();
   await started;
   await settle(app);
   expect(writes).toEqual([]);
-  expect(app.runs.counted).toBe(shown);
+  expect(app.recordings.stored).toBe(shown);
 });
 
 describe('the anchor', () => {
@@ -153,7 +154,7 @@ describe('the anchor', () => {
     expect([app.stage, app.sync.failure, storedAnchor(phone)]).toEqual(['ready', null, null]);
     phone.health.denied.clear();
     await returnToApp(phone, app);
-    expect(app.runs.counted).toHaveLength(3);
+    expect(countedOf(app)).toHaveLength(3);
   });
 
   test('is dropped when Health cannot decode it', async () => {
@@ -177,10 +178,10 @@ describe('a failed read', () => {
     phone.health.add(added);
     phone.health.locked = true;
     await app.pipeline.resyncAll();
-    expect([app.sync.failure, app.runs.counted.length]).toEqual(['locked', 2]);
+    expect([app.sync.failure, app.runs.countedCount]).toEqual(['locked', 2]);
     phone.health.locked = false;
     await returnToApp(phone, app);
-    expect([app.sync.failure, app.runs.counted.length]).toEqual([null, 3]);
+    expect([app.sync.failure, app.runs.countedCount]).toEqual([null, 3]);
   });
 
   test('just after unlocking is retried once by itself', async () => {
@@ -191,7 +192,7 @@ describe('a failed read', () => {
     phone.health.locked = false;
     phone.letTimePass(2000);
     await settle(app);
-    expect([app.sync.failure, app.runs.counted.length]).toEqual([null, 1]);
+    expect([app.sync.failure, app.runs.countedCount]).toEqual([null, 1]);
   });
 
   test('of the listing deletes nothing, and the listing is tried again', async () => {
@@ -206,10 +207,10 @@ describe('a failed read', () => {
         options.limit === 0 ? Promise.reject(new Error('broken')) : queryWorkoutSamples(options),
       );
     const app = await relaunch(phone, first);
-    expect([app.sync.failure, app.runs.counted.length]).toEqual(['health', 3]);
+    expect([app.sync.failure, app.runs.countedCount]).toEqual(['health', 3]);
     listing.mockRestore();
     await returnToApp(phone, app);
-    expect(app.runs.counted).toHaveLength(2);
+    expect(countedOf(app)).toHaveLength(2);
   });
 });
 
@@ -228,7 +229,7 @@ describe('a deletion', () => {
     const { phone, app } = await install(entries);
     deleteWithoutRecord(phone, entries[0]);
     await app.pipeline.resyncAll();
-    expect(app.runs.counted).toHaveLength(3);
+    expect(countedOf(app)).toHaveLength(3);
     deleteWithoutRecord(phone, entries[1]);
     expect(countedIds(await relaunch(phone, app))).toEqual(entries.slice(2).map(idOf));
   });
@@ -236,7 +237,7 @@ describe('a deletion', () => {
   test('is not inferred for runs before the listing’s reach', async () => {
     const { phone, app } = await install(dailyRuns(10));
     phone.health.readableFromMs = NOW - 3 * DAY;
-    expect((await relaunch(phone, app)).runs.counted).toHaveLength(10);
+    expect((await relaunch(phone, app)).runs.all).toHaveLength(10);
   });
 });
 
@@ -247,19 +248,19 @@ test('withdrawn access shows no runs and keeps the rows; runs made meanwhile com
   phone.health.add(added);
   await returnToApp(phone, app);
   await app.pipeline.resyncAll();
-  expect([app.runs.counted, app.sync.failure, storedCount(phone)]).toEqual([[], null, 2]);
+  expect([countedOf(app), app.sync.failure, storedCount(phone)]).toEqual([[], null, 2]);
   phone.health.denied.clear();
   await returnToApp(phone, app);
-  expect(app.runs.counted).toHaveLength(3);
+  expect(countedOf(app)).toHaveLength(3);
 });
 
 test('older workouts that are allowed later are found, though the anchor has passed them', async () => {
   const phone = newPhone(dailyRuns(10).reverse());
   phone.health.readableFromMs = NOW - 3 * DAY;
   const app = await launch(phone);
-  expect(app.runs.counted).toHaveLength(3);
+  expect(countedOf(app)).toHaveLength(3);
   phone.health.readableFromMs = -Infinity;
-  expect((await relaunch(phone, app)).runs.counted).toHaveLength(10);
+  expect((await relaunch(phone, app)).runs.all).toHaveLength(10);
 });
 
 describe('samples that arrive after their workout', () => {
@@ -302,7 +303,7 @@ test('withdrawn access shows no runs from the first frame of later launches', as
   await first.stop();
   const app = createApp(phone);
   const counts = new Set();
-  autorun(() => counts.add(app.runs.counted.length));
+  autorun(() => counts.add(app.runs.countedCount));
   await app.start();
   expect([app.stage, [...counts]]).toEqual(['ready', [0]]);
 });
@@ -321,10 +322,10 @@ test('a query that has not answered in 30 s has failed, and the next foreground 
   phone.health.beforeQuery = null;
   phone.letTimePass(1);
   await syncing;
-  expect([app.sync.failure, app.runs.counted.length]).toEqual(['timeout', 1]);
+  expect([app.sync.failure, app.runs.countedCount]).toEqual(['timeout', 1]);
   lateAnswer.open();
   await returnToApp(phone, app);
-  expect([app.sync.failure, app.runs.counted.length, phone.health.liveProxies.size]).toEqual([null, 2, 0]);
+  expect([app.sync.failure, app.runs.countedCount, phone.health.liveProxies.size]).toEqual([null, 2, 0]);
 });
 
 test('a workout whose statistic throws holds up no run, and its cause is logged', async () => {
@@ -334,7 +335,7 @@ test('a workout whose statistic throws holds up no run, and its cause is logged'
   phone.health.beforeQuery = (query, uuid) =>
     query === 'statistic' && uuid === idOf(entries[1]) ? Promise.reject(new Error('Code=3 odd')) : undefined;
   const app = await launch(phone);
-  expect([app.sync.failure, app.runs.counted.length, app.summaries.failure]).toEqual([null, 3, 'health']);
+  expect([app.sync.failure, app.runs.countedCount, app.coverage.failure]).toEqual([null, 3, 'health']);
   expect(logged()).toContain('Code=3 odd');
 });
 
@@ -355,7 +356,7 @@ test('thousands of walks are never held at once', async () => {
     (proxy) => (most = Math.max(most, Set.prototype.add.call(phone.health.liveProxies, proxy).size)),
   );
   const app = await relaunch(phone, await launch(phone));
-  expect([app.runs.counted.length, most]).toEqual([1, PAGE_SIZE]);
+  expect([app.runs.countedCount, most]).toEqual([1, PAGE_SIZE]);
 });
 
 test('a 4-day-old run without a total gets its distance by the one schedule, and when it is opened', async () => {
@@ -400,7 +401,7 @@ test('"Resync all" renews every stored field', async () => {
   };
   phone.health.replace({ ...entry, workout });
   await resync(app);
-  expect(app.runs.counted).toMatchObject([
+  expect(app.recordings.stored).toMatchObject([
     { distanceM: 5100, durationSec: 1400, isIndoor: true, elevationGainM: 31, startMinute: 16 * 60 },
   ]);
 });
@@ -422,7 +423,7 @@ test('a workout without a total that fails to read is told of in each launch, an
     const app = await launch(phone);
     const reads = phone.health.queries.samples;
     await returnToApp(phone, app);
-    expect([app.sync.failure, app.runs.counted.length, phone.health.queries.samples]).toEqual(['health', 1, reads]);
+    expect([app.sync.failure, app.runs.countedCount, phone.health.queries.samples]).toEqual(['health', 1, reads]);
     await app.stop();
   }
   phone.health.beforeQuery = null;

@@ -1,13 +1,13 @@
 import { once } from 'ramda';
 import type { Workout } from '../../../interfaces/health';
-import type { StoredRun } from '../../../interfaces/run';
+import type { Recording } from '../../../interfaces/recording';
 import { importWorkout } from '../../oneRun/workout/importWorkout';
 import type { Sources } from '../sources';
 import { readPages } from './readPages';
 
 export const PAGE_SIZE = 500;
 
-type Importer = (workouts: readonly Workout[]) => StoredRun[];
+type Importer = (workouts: readonly Workout[]) => Recording[];
 
 /** Makes the stored runs match Health's workouts. */
 export class WorkoutSync {
@@ -43,7 +43,7 @@ export class WorkoutSync {
     return true;
   }
 
-  private importer(stored: readonly StoredRun[], arrivedAtMs: number | null): Importer {
+  private importer(stored: readonly Recording[], arrivedAtMs: number | null): Importer {
     const context = { phoneZone: this.sources.system.calendarStyle().timeZone, arrivedAtMs };
     const byId = once(() => new Map(stored.map((run) => [run.id, run])));
     return (workouts) => workouts.flatMap((workout) => importWorkout(workout, byId().get(workout.id), context) ?? []);

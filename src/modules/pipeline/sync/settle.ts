@@ -1,9 +1,9 @@
 import { equals, sum } from 'ramda';
 import type { Failure, WorkoutReader } from '../../../interfaces/health';
-import type { StoredRun } from '../../../interfaces/run';
+import type { Recording } from '../../../interfaces/recording';
 import type { SourceSeries } from '../../../interfaces/samples';
 import { Attempts } from '../../basics/failures/readEach';
-import { contestedRuns } from '../../manyRuns/counting/countedRuns';
+import { contestedRecordings } from '../../manyRuns/counting/winners';
 import { hasHeartRate } from '../../oneRun/heartRate/heartRate';
 import { cleanSamples, windowOf } from '../../oneRun/samples/cleanSamples';
 import { onMovingClock } from '../../oneRun/samples/movingClock';
@@ -18,7 +18,7 @@ const ALL = 0;
 /** With a reading this often, a first short read covers enough of the run to settle it. */
 const USUAL_READING_SEC = 5;
 
-async function sampledDistanceM(run: StoredRun, reader: WorkoutReader): Promise<number> {
+async function sampledDistanceM(run: Recording, reader: WorkoutReader): Promise<number> {
   const ownM = sum(cleanSamples('distance', await reader.ownSamples('distance', ALL), run, 'own').value);
   if (ownM > 0) return ownM;
   const inWindow = await reader.samplesInWindow('distance', windowOf(run), ALL);
@@ -27,7 +27,7 @@ async function sampledDistanceM(run: StoredRun, reader: WorkoutReader): Promise<
 }
 
 /** More than strays. */
-async function readHasOwnHr(run: StoredRun, reader: WorkoutReader): Promise<boolean> {
+async function readHasOwnHr(run: Recording, reader: WorkoutReader): Promise<boolean> {
   const isEnough = (sources: SourceSeries[]) => hasHeartRate(cleanSamples('heartRate', sources, run, 'own'), run);
   const limit = Math.ceil(run.durationSec / USUAL_READING_SEC / 4);
   const first = await reader.ownSamples('heartRate', limit);
@@ -37,7 +37,7 @@ async function readHasOwnHr(run: StoredRun, reader: WorkoutReader): Promise<bool
   return isEnough(first) || (count === limit && isEnough(await reader.ownSamples('heartRate', ALL)));
 }
 
-async function settled(run: StoredRun, reader: WorkoutReader, times: ReadTimes): Promise<StoredRun> {
+async function settled(run: Recording, reader: WorkoutReader, times: ReadTimes): Promise<Recording> {
   const sampledM = run.hasTotal ? 0 : await sampledDistanceM(run, reader);
   return {
     ...run,
@@ -48,11 +48,11 @@ async function settled(run: StoredRun, reader: WorkoutReader, times: ReadTimes):
 }
 
 /** Resolves to why one of the runs is not settled, also if it failed in an earlier sync. */
-export async function settle(runs: readonly StoredRun[], sources: Sources): Promise<Failure | null> {
+export async function settle(runs: readonly Recording[], sources: Sources): Promise<Failure | null> {
   const { health, clock, cache, failedReads } = sources;
   const times = await readTimesOf(cache, clock);
   const attempts = new Attempts();
-  const changed: StoredRun[] = [];
+  const changed: Recording[] = [];
   for (const run of runs) {
     if (attempts.stoppedBy || failedReads.byRun.has(run.id)) continue;
     const read = async (reader: WorkoutReader) => {
@@ -69,12 +69,12 @@ export async function settle(runs: readonly StoredRun[], sources: Sources): Prom
 export async function settleDue(sources: Sources): Promise<Failure | null> {
   const { cache, clock } = sources;
   const times = await readTimesOf(cache, clock);
-  const isDue = (run: StoredRun) => {
+  const isDue = (run: Recording) => {
     if (run.settledAtMs === null || isYoung(run, times)) return true;
     return (run.distanceM === null || !run.hasOwnHr) && isWaitOver(run, run.settledAtMs, times);
   };
   const withoutTotal = (await cache.runs.all()).filter((run) => !run.hasTotal);
   const failure = await settle(withoutTotal.filter(isDue), sources);
-  const duplicates = contestedRuns(await cache.runs.all()).filter((run) => run.hasTotal && run.avgHr === null);
+  const duplicates = contestedRecordings(await cache.runs.all()).filter((run) => run.hasTotal && run.avgHr === null);
   return (await settle(duplicates.filter(isDue), sources)) ?? failure;
 }

@@ -1,5 +1,6 @@
 import type { Clock } from '../../../interfaces/ports';
-import type { Day, Departure, StoredRun } from '../../../interfaces/run';
+import type { Departure, Recording } from '../../../interfaces/recording';
+import type { Day } from '../../../interfaces/run';
 import type { SqlConnection } from '../../../interfaces/sql';
 import { logFailure } from '../../basics/failures/failureOf';
 import { identityOf } from '../../manyRuns/counting/duplicates';
@@ -10,7 +11,7 @@ import { readRunRows, toRun, toRunRow } from './runRows';
 import { readSyncState, writeSyncState, type SyncState } from './syncState';
 
 interface RunChanges {
-  readonly runs?: readonly StoredRun[];
+  readonly runs?: readonly Recording[];
   /** By Health's own record. */
   readonly deletedIds?: readonly string[];
   /** Absent from a full listing. */
@@ -18,14 +19,14 @@ interface RunChanges {
   readonly state?: Partial<SyncState>;
 }
 
-const newestFirst = (a: StoredRun, b: StoredRun) => b.startMs - a.startMs || (a.id < b.id ? -1 : 1);
+const newestFirst = (a: Recording, b: Recording) => b.startMs - a.startMs || (a.id < b.id ? -1 : 1);
 
 /** The stored runs. They are read once, and then kept in step in memory. */
 export class RunRepository {
   /** Rows that the load left out. They stay, with their detail, until their workouts are read again. */
   damagedIds: readonly string[] = [];
-  private byId: Map<string, StoredRun> | null = null;
-  private sorted: readonly StoredRun[] | null = null;
+  private byId: Map<string, Recording> | null = null;
+  private sorted: readonly Recording[] | null = null;
   private readonly deletionListeners: ((ids: readonly string[]) => void)[] = [];
 
   constructor(
@@ -40,7 +41,7 @@ export class RunRepository {
   }
 
   /** Newest first. The very same array until a run changes, so that nothing recomputes without cause. */
-  all(): Promise<readonly StoredRun[]> {
+  all(): Promise<readonly Recording[]> {
     return this.database.use(async (sql) => {
       const byId = await this.load(sql);
       return (this.sorted ??= [...byId.values()].sort(newestFirst));
@@ -72,7 +73,7 @@ export class RunRepository {
       await this.database.use((sql) => this.write(sql, changes));
   }
 
-  private async load(sql: SqlConnection): Promise<Map<string, StoredRun>> {
+  private async load(sql: SqlConnection): Promise<Map<string, Recording>> {
     if (this.byId) return this.byId;
     const rows = await readRunRows(sql);
     const runs = rows.map(toRun);
@@ -84,11 +85,10 @@ export class RunRepository {
   private async write(sql: SqlConnection, changes: RunChanges): Promise<void> {
     const { runs = [], deletedIds = [], missingIds = [], state = {} } = changes;
     const byId = await this.load(sql);
-    const departureOf = (id: string, deletedAtMs: number | null) => ({
-      id,
-      identity: identityOf(byId.get(id)),
-      deletedAtMs,
-    });
+    function departureOf(id: string, deletedAtMs: number | null): Departure {
+      const recording = byId.get(id);
+      return { id, identity: recording ? identityOf(recording) : null, deletedAtMs };
+    }
     const goneIds = [...deletedIds, ...missingIds];
     await sql.transaction(async () => {
       await upsert(sql, 'runs', runs.map(toRunRow), 'id');

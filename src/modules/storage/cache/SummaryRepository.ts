@@ -2,7 +2,7 @@ import { equals } from 'ramda';
 import type { DetailKind } from '../../../interfaces/details';
 import type { Summary, SummaryRecord, SummaryRecords } from '../../../interfaces/summary';
 import { logFailure } from '../../basics/failures/failureOf';
-import { SUMMARY_VERSION } from '../../oneRun/summary/summarise';
+import { headOf, SUMMARY_VERSION } from '../../oneRun/summary/summarise';
 import type { Database } from '../database/Database';
 import { isAmong, upsert } from '../database/statements';
 import { checksumOf } from './checksum';
@@ -21,6 +21,7 @@ function toSummaryRow(runId: string, record: SummaryRecord, isUnmatched: boolean
     state: record.state,
     lacking_at_ms: record.lackingAtMs,
     is_unmatched: Number(isUnmatched),
+    has_head: Number(record.head !== null),
     content,
     checksum: checksumOf([content]),
   };
@@ -56,10 +57,12 @@ function inGroups(changes: readonly SummaryChange[]) {
 
 function toRecord(row: SummaryRow): SummaryRecord {
   const isCurrent = row.version === SUMMARY_VERSION;
-  const isSound = isCurrent && row.checksum === checksumOf([row.content]);
-  if (isCurrent && !isSound) logFailure('loading summaries', 'A damaged row');
+  const isWanted = isCurrent || row.has_head === 1;
+  const content = isWanted && row.checksum === checksumOf([row.content]) ? (JSON.parse(row.content) as Summary) : null;
+  if (isWanted && !content) logFailure('loading summaries', 'A damaged row');
   return {
-    summary: isSound ? (JSON.parse(row.content) as Summary) : null,
+    summary: isCurrent ? content : null,
+    head: content && headOf(content),
     runFingerprint: row.run_fingerprint,
     state: toState(row.state),
     lackingAtMs: row.lacking_at_ms,
@@ -86,6 +89,12 @@ export class SummaryRepository {
   async snapshot(): Promise<SummaryRecords> {
     await this.load();
     return (this.copy ??= new Map(this.records));
+  }
+
+  /** The few records that change the list of runs. The first screen waits for no other. */
+  async heads(): Promise<SummaryRecords> {
+    const rows = await this.database.use((sql) => sql.all<SummaryRow>('SELECT * FROM summaries WHERE has_head'));
+    return new Map(rows.map((row) => [row.run_id, toRecord(row)]));
   }
 
   recordOf(runId: string): SummaryRecord | undefined {
@@ -140,7 +149,7 @@ export class SummaryRepository {
     for (const runId of runIds) this.unmatchedIds[isUnmatched ? 'add' : 'delete'](runId);
   }
 
-  private async load(): Promise<void> {
+  async load(): Promise<void> {
     for (let afterRow = 0; !this.isLoaded;) {
       const rows = await this.database.use((sql) =>
         sql.all<SummaryRow & { row: number }>(

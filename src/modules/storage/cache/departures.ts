@@ -1,4 +1,4 @@
-import type { Departure } from '../../../interfaces/run';
+import type { Departure } from '../../../interfaces/recording';
 import type { SqlConnection } from '../../../interfaces/sql';
 import { upsert } from '../database/statements';
 import { checksumOf } from './checksum';

@@ -1,5 +1,6 @@
 import type { DatabaseFormat } from '../database/Database';
 import { toFormat6 } from './format6';
+import { toFormat7 } from './format7';
 
 export const RUNS_DATABASE = 'runs.db';
 
@@ -107,6 +108,6 @@ const FORMAT_5 = `
 /** The copy of Health. A power cut may cost it its last writes, which the next sync makes again. */
 export const RUNS_FORMAT: DatabaseFormat = {
   pragmas: 'PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL',
-  migrations: [FORMAT_1, FORMAT_2, FORMAT_3, FORMAT_4, FORMAT_5, toFormat6],
+  migrations: [FORMAT_1, FORMAT_2, FORMAT_3, FORMAT_4, FORMAT_5, toFormat6, toFormat7],
   isCache: true,
 };

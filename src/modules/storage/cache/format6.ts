@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import type { RunIdentity, StoredRun } from '../../../interfaces/run';
+import type { Recording, RunIdentity } from '../../../interfaces/recording';
 import type { Track } from '../../../interfaces/samples';
 import type { SqlConnection } from '../../../interfaces/sql';
 import { DAY_MS, dayNumberOf, isDay } from '../../basics/calendar/days';
@@ -54,7 +54,7 @@ const checksumOfFormat5 = (row: RunRow) =>
     ...(row.temperature_c === null && row.lap_cuts === null ? [] : [row.temperature_c, row.lap_cuts]),
   ]);
 
-async function upgradeRuns(sql: SqlConnection): Promise<Map<string, StoredRun | null>> {
+async function upgradeRuns(sql: SqlConnection): Promise<Map<string, Recording | null>> {
   const rows = (await sql.all<RunRow>('SELECT * FROM runs'))
     .filter((row) => (row.checksum === null ? looksSound(row) : row.checksum === checksumOfFormat5(row)))
     .map((row) => ({
@@ -68,7 +68,7 @@ async function upgradeRuns(sql: SqlConnection): Promise<Map<string, StoredRun | 
 }
 
 /** Format 1 kept what today's cleaning drops. An average that such readings went into goes with them. */
-function cleanAgain(part: DetailPart, run: StoredRun): DetailPart {
+function cleanAgain(part: DetailPart, run: Recording): DetailPart {
   const { kind, record, content } = part;
   if (!content) return part;
   if (kind === 'track' || !('value' in content)) {
@@ -89,7 +89,7 @@ function cleanAgain(part: DetailPart, run: StoredRun): DetailPart {
   return { kind, record: { ...record, count, average }, content: count > 0 ? series : null };
 }
 
-async function upgradeDetails(sql: SqlConnection, runs: ReadonlyMap<string, StoredRun | null>): Promise<void> {
+async function upgradeDetails(sql: SqlConnection, runs: ReadonlyMap<string, Recording | null>): Promise<void> {
   const unchecked = await sql.all<{ id: string }>('SELECT DISTINCT run_id AS id FROM details WHERE checksum IS NULL');
   for (const { id } of unchecked) {
     const run = runs.get(id);

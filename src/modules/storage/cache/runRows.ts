@@ -1,11 +1,11 @@
-import type { Kept } from '../../../interfaces/corrections';
-import type { Interval, StoredRun } from '../../../interfaces/run';
+import type { Recording } from '../../../interfaces/recording';
+import type { Interval } from '../../../interfaces/run';
 import type { SqlConnection } from '../../../interfaces/sql';
 import { checksumOf } from './checksum';
 
 const cutsText = (cutsMs: readonly number[]) => (cutsMs.length > 0 ? JSON.stringify(cutsMs) : null);
 
-const columnsOf = (run: StoredRun) => ({
+const columnsOf = (run: Recording) => ({
   id: run.id,
   start_ms: run.startMs,
   end_ms: run.endMs,
@@ -22,7 +22,7 @@ const columnsOf = (run: StoredRun) => ({
   temperature_c: run.temperatureC,
   lap_cuts: cutsText(run.lapCutsMs),
   marker_cuts: cutsText(run.markerCutsMs),
-  kept: run.kept && JSON.stringify(run.kept),
+
   is_indoor: Number(run.isIndoor),
   source_id: run.sourceId,
   source_name: run.sourceName,
@@ -49,10 +49,9 @@ export const checksumOfRow = (row: Columns) =>
     row.temperature_c,
     row.lap_cuts,
     row.marker_cuts,
-    row.kept,
   ]);
 
-export function toRunRow(run: StoredRun): RunRow {
+export function toRunRow(run: Recording): RunRow {
   const columns = columnsOf(run);
   return { ...columns, checksum: checksumOfRow(columns) };
 }
@@ -74,7 +73,7 @@ const COLUMNS: readonly (keyof RunRow)[] = [
   'temperature_c',
   'lap_cuts',
   'marker_cuts',
-  'kept',
+
   'is_indoor',
   'source_id',
   'source_name',
@@ -98,7 +97,7 @@ const NO_CUTS: readonly number[] = [];
 const cutsIn = (text: string | null) => (text === null ? NO_CUTS : (JSON.parse(text) as number[]));
 
 /** Null for a damaged row. */
-export function toRun(row: RunRow): StoredRun | null {
+export function toRun(row: RunRow): Recording | null {
   if (row.checksum !== checksumOfRow(row)) return null;
   return {
     id: row.id,
@@ -117,7 +116,7 @@ export function toRun(row: RunRow): StoredRun | null {
     temperatureC: row.temperature_c,
     lapCutsMs: cutsIn(row.lap_cuts),
     markerCutsMs: cutsIn(row.marker_cuts),
-    kept: row.kept === null ? null : (JSON.parse(row.kept) as Kept),
+
     isIndoor: row.is_indoor === 1,
     sourceId: row.source_id,
     sourceName: row.source_name,

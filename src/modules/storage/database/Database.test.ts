@@ -52,7 +52,7 @@ test.each([
   damage(file);
   const app = await launch(phone);
   await settle(app);
-  expect([app.sync.failure, app.summaries.failure, app.settings.units]).toEqual([null, null, 'mi']);
+  expect([app.sync.failure, app.coverage.failure, app.settings.units]).toEqual([null, null, 'mi']);
   expect(shownBy(app)).toEqual(shown);
 });
 

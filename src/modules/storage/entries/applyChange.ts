@@ -1,16 +1,12 @@
 import { fromPairs, groupBy, sortBy, uniqBy } from 'ramda';
 import type { Entries, EntriesChange } from '../../../interfaces/entries';
-import { CORRECTION_KINDS } from '../../oneRun/corrections/correctedRun';
+import { CORRECTION_KINDS, MARK_KINDS } from '../../oneRun/corrections/kinds';
 
 export const NO_ENTRIES: Entries = {
   byRun: {
-    ...fromPairs(CORRECTION_KINDS.map((kind) => [kind, new Map()])),
+    ...fromPairs([...CORRECTION_KINDS, ...MARK_KINDS].map((kind) => [kind, new Map()])),
     chosen: new Map(),
-    notCounted: new Map(),
-    wasARun: new Map(),
-    leftOut: new Map(),
-    notIntervals: new Map(),
-    race: new Map(),
+
     label: new Map(),
     arrival: new Map(),
     matchedRoute: new Map(),

@@ -71,6 +71,11 @@ const FORMAT_7 = `
     is_marked INTEGER
   ) STRICT`;
 
+// A trimmed run used to be matched by what its trim left. It is matched again, as it was recorded.
+const FORMAT_8 = `
+  DELETE FROM run_entries WHERE kind = 'matchedRoute'
+    AND run_id IN (SELECT run_id FROM run_entries WHERE kind IN ('fromMs', 'toMs', 'keepsEnd', 'distanceMm') AND value)`;
+
 /** Those of the latest format. */
 export const COLUMNS = {
   run_entries: ['kind', 'run_id', 'value'],
@@ -85,6 +90,15 @@ export const COLUMNS = {
 /** Without a write-ahead log, so that each save is in the one file, and on disk, when it is reported done. Erased text is overwritten. */
 export const entriesFormat = (loadRunDays: LoadRunDays): DatabaseFormat => ({
   pragmas: 'PRAGMA journal_mode = DELETE; PRAGMA synchronous = FULL; PRAGMA secure_delete = ON',
-  migrations: [FORMAT_1, FORMAT_2, FORMAT_3, FORMAT_4, toFormat5, (sql) => toFormat6(sql, loadRunDays), FORMAT_7],
+  migrations: [
+    FORMAT_1,
+    FORMAT_2,
+    FORMAT_3,
+    FORMAT_4,
+    toFormat5,
+    (sql) => toFormat6(sql, loadRunDays),
+    FORMAT_7,
+    FORMAT_8,
+  ],
   isCache: false,
 });

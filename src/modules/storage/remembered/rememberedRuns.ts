@@ -11,7 +11,7 @@ const identity = v.object({
   id: v.string(),
   pauses: v.array(v.object(interval)),
   durationSec: v.number(),
-  distanceM: v.number(),
+  distanceM: v.nullable(v.number()),
   sourceId: v.string(),
 });
 

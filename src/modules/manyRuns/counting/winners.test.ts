@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { DAY, HOUR, idOf, NOW, readings, run, spans, START } from '../../../../tests/support/builders';
-import { countedIds, install, openOnly, returnToApp, splitTimes } from '../../../../tests/support/phone';
+import { countedIds, countedOf, install, openOnly, returnToApp, splitTimes } from '../../../../tests/support/phone';
 
 const withHr = { heartRate: readings(0, 900, 60, (atSec) => 149 + (atSec % 7)) };
 const counted = async (entries, options) => countedIds((await install(entries, { inMemory: true, ...options })).app);
@@ -49,7 +49,7 @@ describe('which workouts count', () => {
       loose: { distance: spans(-300, 1800, 30, 100, source) },
     });
     expect(app.overview.totals.distanceM).toBe(distanceM);
-    expect(app.runs.lackDistance).toBe(distanceM === 0);
+    expect(app.runs.unmeasured.length > 0).toBe(distanceM === 0);
   });
 
   test.each(['own', 'loose'])(
@@ -207,7 +207,7 @@ describe('runs that overlap', () => {
     ];
     const { app } = await install([treadmill, watch]);
     for (const chosen of [watch, treadmill]) {
-      await app.runs.choose(app.runs.duplicatesOf(app.runs.counted[0])[0]);
+      await app.recordings.choose(app.recordings.duplicatesOf(countedOf(app)[0])[0]);
       expect(countedIds(app)).toEqual([idOf(chosen)]);
     }
   });
