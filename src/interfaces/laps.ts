@@ -1,4 +1,4 @@
-import type { Interval } from './run';
+import type { Interval, TimedDistance } from './run';
 
 /** A lap or a rep. Its start and end are on the moving clock. */
 export interface Lap extends Interval {
@@ -43,4 +43,27 @@ export type RepFigures = Omit<Rep, keyof Interval>;
 /** A session without where its reps lie in the run. */
 export interface SessionSummary extends Omit<Session, 'reps'> {
   readonly reps: readonly RepFigures[];
+}
+
+/** Rounded to what a runner would call it. */
+export type RepLength =
+  | { readonly unit: 'm' | 'km' | 'mi'; readonly distanceM: number }
+  | { readonly unit: 'sec'; readonly durationSec: number };
+
+export interface RepSort {
+  readonly count: number;
+  readonly length: RepLength;
+  readonly isExact: boolean;
+}
+
+/** A session as it is named. It is worked out when shown, and never stored. */
+export interface DescribedSession {
+  readonly reps: readonly RepFigures[];
+  /** One or two. None where the reps differ more. */
+  readonly sorts: readonly RepSort[];
+  readonly total: TimedDistance;
+  /** Reps of one distance show their times, and others their paces. */
+  readonly showsTimes: boolean;
+  /** Rounded as a rep's time is. */
+  readonly recoverySec: number | null;
 }

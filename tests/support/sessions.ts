@@ -1,5 +1,6 @@
 import { aperture } from 'ramda';
 import { sessionHeadline } from '../../src/modules/format/sessions';
+import { describeSession } from '../../src/modules/oneRun/laps/describeSession';
 import { legs, run, START } from './builders';
 import { openOnly } from './phone';
 
@@ -19,5 +20,8 @@ export function entryOf(parts, mark, more = {}) {
 
 export const open = async (...args) => (await openOnly(entryOf(...args))).detail;
 export const headlineOf = ({ session }) =>
-  session && Object.values(sessionHeadline(session, 'km')).filter(Boolean).join(', ');
+  session &&
+  Object.values(sessionHeadline(describeSession(session), 'km'))
+    .filter(Boolean)
+    .join(', ');
 export const repeated = (count, ...parts) => Array(count).fill(parts).flat();

@@ -21,7 +21,7 @@ interface Props {
 
 /** A run as a row, wherever runs are listed. */
 export const RunItem = observer(function RunItem({ run, isLocked = false, placeOnRoute }: Props) {
-  const { runs, settings, calendar, bests, routes, shoes, labels, coverage } = useStores();
+  const { runs, settings, calendar, bests, comparisons, routes, shoes, labels, coverage } = useStores();
   const stack = useStack();
   const { units } = settings;
   const pace = runs.paceOf(run);
@@ -51,7 +51,7 @@ export const RunItem = observer(function RunItem({ run, isLocked = false, placeO
   const { kinds, summary } = run;
   const session = kinds.includes('intervals') ? summary?.session : null;
   // A session's whole pace mostly tells how it recovered.
-  const reps = session?.reps.length ? sessionHeadline(session, units) : null;
+  const reps = session?.reps.length ? sessionHeadline(comparisons.describeSession(session), units) : null;
   const values = reps ? [row.values[0], reps.title] : row.values;
   return (
     <ListRow

@@ -31,8 +31,10 @@ const Ghost = observer(function Ghost({ ghost, gap, otherName }: { ghost: GhostS
 });
 
 const RepsBeside = observer(function RepsBeside({ run, other }: { run: Run; other: Run }) {
-  const { settings } = useStores();
-  const [own, theirs] = [run, other].map(({ summary }) => summary?.session);
+  const { comparisons, settings } = useStores();
+  const [own, theirs] = [run, other].map(
+    ({ summary }) => summary?.session && comparisons.describeSession(summary.session),
+  );
   if (!own || !theirs) return null;
   return (
     <PaceColumns

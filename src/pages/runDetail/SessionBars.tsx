@@ -8,12 +8,14 @@ import { t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 
 export const SessionBars = observer(function SessionBars({ session }: { session: Session }) {
-  const { units } = useStores().settings;
-  const { title, note } = sessionHeadline(session, units);
+  const { comparisons, settings } = useStores();
+  const { units } = settings;
+  const described = comparisons.describeSession(session);
+  const { title, note } = sessionHeadline(described, units);
   return (
     <Column $gap="sm">
       <Headline variant="title" tone="pace" measure={[{ value: title }]} note={note} />
-      <PaceColumns summary={t('The reps. Taller is faster.')} columns={repColumns(session, units)} barHeight={90} />
+      <PaceColumns summary={t('The reps. Taller is faster.')} columns={repColumns(described, units)} barHeight={90} />
     </Column>
   );
 });

@@ -1,11 +1,13 @@
 import { computed, makeObservable } from 'mobx';
 import type { Cloud, Duel, LikeRuns, PeerComparison, RunClaim } from '../../interfaces/comparison';
+import type { DescribedSession, SessionSummary } from '../../interfaces/laps';
 import type { Run } from '../../interfaces/run';
 import { cloudOf } from '../../modules/manyRuns/comparing/cloud';
 import { duelOf, likeRunsOf } from '../../modules/manyRuns/comparing/counterpart';
 import { compareWithPeers, mostAlike } from '../../modules/manyRuns/comparing/peers';
 import { mayEnter } from '../../modules/manyRuns/counting/standing';
 import { longestOf } from '../../modules/manyRuns/volume/totals';
+import { describeSession } from '../../modules/oneRun/laps/describeSession';
 import { comparablePaceOf } from '../../modules/oneRun/workout/pace';
 import { cached } from '../cached';
 import type { RoutesStore } from '../entries/RoutesStore';
@@ -63,6 +65,10 @@ export class ComparisonsStore {
 
   cloudOf(run: Run): Cloud | null {
     return cloudOf(run, this.paced);
+  }
+
+  describeSession(session: SessionSummary): DescribedSession {
+    return describeSession(session);
   }
 
   claimOf(run: Run): RunClaim | null {
