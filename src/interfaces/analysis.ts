@@ -58,7 +58,7 @@ export interface PastPeriod {
   readonly unit: PeriodUnit;
   readonly totals: PeriodTotals;
   readonly partial: boolean;
-  /** The mean of the four weeks before a week, else the month or year before. Null where that is not whole. */
+  /** The mean of the four weeks before a week, else the month or year before. Null where it is not compared. */
   readonly usualM: number | null;
 }
 
@@ -95,6 +95,7 @@ export interface VolumeTakeaway {
   readonly count: number;
   readonly recentM: number;
   readonly earlierM: number;
+  readonly change: 'up' | 'down' | 'steady';
 }
 
 export type NewsTakeaway =

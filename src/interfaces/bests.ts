@@ -22,6 +22,8 @@ export type Rankings = Readonly<Record<BestDistance, readonly Effort[]>>;
 export interface RankedEffort extends Effort {
   readonly rank: number;
   readonly of: number;
+  /** High enough for the rank to be told. */
+  readonly isTop: boolean;
 }
 
 /** An effort, or the whole of a run without a curve. */

@@ -50,6 +50,8 @@ export interface HeartRateCourse {
   readonly timeByBpm: TimeByBpm;
   /** Of the run's moving time. */
   readonly coveredShare: number;
+  /** It misses too little to mention. */
+  readonly isWhole: boolean;
   /** From minutes or longer samples. */
   readonly isEstimate: boolean;
 }

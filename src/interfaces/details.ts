@@ -36,6 +36,8 @@ export interface StoredDetail extends DetailContents {
 
 export interface Split extends TimedDistance {
   readonly isFull: boolean;
+  /** Long enough to stand beside the others in a chart. */
+  readonly hasColumn: boolean;
   readonly paceSecPerKm: number | null;
   readonly medianHr: number | null;
   /** From a track or minutes, or across a guessed hole or a jump. */

@@ -8,8 +8,9 @@ export interface GoalProgress {
   readonly leftM: number | null;
   /** Where the period ends if the rest of it goes as usual. Null with too little to go by. */
   readonly outlookM: number | null;
-  /** After today. */
-  readonly daysLeft: number;
+  readonly isOnCourse: boolean;
+  /** What each week to come must bring. Only a year has it, while a whole week is left. */
+  readonly weeklyNeedM: number | null;
 }
 
 /** Where the year ends, if its other weeks are like the last ones. */

@@ -41,12 +41,16 @@ export interface Stage {
 export interface BuildUp extends Stage {
   /** The 16 that end with race week. */
   readonly weeks: readonly BuildUpWeek[];
+  /** The weeks before race week, as far as they are known. Null without one. */
+  readonly training: { readonly weeks: number; readonly meanM: number; readonly biggestM: number } | null;
 }
 
 export interface RaceProgress extends BuildUp {
   /** 0 in race week. */
   readonly weeksToGo: number;
   readonly daysToGo: number;
+  /** Near enough to count in days. */
+  readonly isNear: boolean;
   /** At the same stage. */
   readonly earlier: (BuildUp & { readonly run: Run }) | null;
 }

@@ -38,4 +38,6 @@ export interface Route {
   /** By pace, fastest first. */
   readonly ranked: readonly Run[];
   readonly medianSec: number | null;
+  /** Its fastest run is near enough to its length for that time to stand for the route. */
+  readonly isBestAsLong: boolean;
 }

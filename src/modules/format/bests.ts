@@ -123,8 +123,7 @@ export function formatNewBest(best: NewBest, { latestRuns: latest }: Coverage): 
       );
 }
 
-export function formatNewBests([longest, ...rest]: readonly NewBest[], coverage: Coverage): string {
-  const others = rest.filter(({ isOutdoorsOnly }) => longest.isOutdoorsOnly || !isOutdoorsOnly);
+export function formatNewBests([longest, ...others]: readonly NewBest[], coverage: Coverage): string {
   const [own, elsewhere] = partition(({ run }) => run.id === longest.run.id, others);
   const runs = new Set(elsewhere.map(({ run }) => run.id)).size;
   return sentences(

@@ -9,14 +9,15 @@ const formatLeft = (leftM: number, units: Units) =>
   inUnits(leftM, units) < 0.1 ? formatDistance(leftM, units) : formatRoundDistance(leftM, units);
 
 /** Whether the goal will be met, and what that takes. */
-export function formatGoalProgress({ unit, goalM, leftM, outlookM, daysLeft }: GoalProgress, units: Units): string {
+export function formatGoalProgress(progress: GoalProgress, units: Units): string {
+  const { unit, goalM, leftM, outlookM, isOnCourse, weeklyNeedM } = progress;
   const goal = formatRoundDistance(goalM, units);
   if (leftM === null) return t('Goal: {goal}. Locked runs aren’t counted.', { goal });
   if (leftM === 0) return t('Goal of {goal} reached', { goal });
   const left = formatLeft(leftM, units);
   const needs =
-    unit === 'year' && daysLeft >= 7
-      ? t('It takes {distance} a week.', { distance: formatLeft((leftM * 7) / daysLeft, units) })
+    weeklyNeedM !== null
+      ? t('It takes {distance} a week.', { distance: formatLeft(weeklyNeedM, units) })
       : t('{left} to go.', { left });
   if (outlookM === null)
     return unit === 'week'
@@ -25,7 +26,7 @@ export function formatGoalProgress({ unit, goalM, leftM, outlookM, daysLeft }: G
   // Rounded down, so that it never reads as the goal itself.
   const outlook = measureText(measure(Math.floor(inUnits(outlookM, units)), units));
   return sentences(
-    outlookM >= goalM
+    isOnCourse
       ? t('On course for your goal of {goal}.', { goal })
       : t('Heading for {outlook}, short of {goal}.', { outlook, goal }),
     needs,

@@ -42,9 +42,9 @@ export function formatPeriodChange({ unit, current, partial, whyNot, earlier }: 
 }
 
 /** How a whole period stands against those before it. */
-export function formatPastChange({ unit, totals, partial, usualM }: PastPeriod, isResting = false): string {
+export function formatPastChange({ unit, totals, partial, usualM }: PastPeriod): string {
   if (partial) return t('Without its locked runs.');
-  if (!usualM || (isResting && unit === 'week' && totals.distanceM < usualM)) return formatEffort(totals);
+  if (!usualM) return formatEffort(totals);
   const percent = percentApart(totals.distanceM, usualM);
   if (percent === 0)
     return t(

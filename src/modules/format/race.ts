@@ -9,9 +9,6 @@ import { formatDate, formatMonthName, formatShortDate } from './dates';
 import { formatClock, formatDistance, formatRoundDistance } from './measures';
 import { sentences, t, type Answer } from './words';
 
-/** From here on, a countdown is in days. */
-const NEAR_DAYS = 14;
-
 export const raceName = ({ name, distanceM }: Race, distance: BestDistance | null, units: Units): string =>
   name || (distance ? distanceTitle(distance) : formatRoundDistance(distanceM, units));
 
@@ -33,10 +30,9 @@ export function countdownAnswer(race: Race, name: string, progress: RaceProgress
   const { daysToGo: days, weeksToGo: weeks } = progress;
   if (days < 0)
     return { headline: name, line: t('No run of this distance on {date}.', { date: formatShortDate(race.day) }) };
-  const headline =
-    days < NEAR_DAYS
-      ? t('{days, plural, =0 {{name} today} =1 {{name} tomorrow} other {{name} in # days}}', { days, name })
-      : t('{name} in {weeks, plural, one {# week} other {# weeks}}', { name, weeks });
+  const headline = progress.isNear
+    ? t('{days, plural, =0 {{name} today} =1 {{name} tomorrow} other {{name} in # days}}', { days, name })
+    : t('{name} in {weeks, plural, one {# week} other {# weeks}}', { name, weeks });
   const starts =
     weeks >= progress.weeks.length && t('The build-up starts on {date}.', { date: formatDate(progress.weeks[0].from) });
   return { headline, line: sentences(formatStage(progress, race.day, units), starts) };
@@ -57,16 +53,13 @@ export function resultAnswer({ goalSec }: Race, name: string, resultSec: number)
   return { headline, line };
 }
 
-/** Of the weeks before race week, as far as they are known. */
-export function buildUpAnswer({ weeks }: BuildUp, units: Units): Answer {
-  const known = weeks.slice(0, -1).filter(({ isKnown }) => isKnown);
-  if (known.length === 0) return { headline: t('Race week'), line: '' };
-  const totalM = known.reduce((sumM, week) => sumM + week.distanceM, 0);
+export function buildUpAnswer({ training }: BuildUp, units: Units): Answer {
+  if (!training) return { headline: t('Race week'), line: '' };
   return {
-    headline: t('{distance} a week', { distance: formatDistance(totalM / known.length, units, 0) }),
+    headline: t('{distance} a week', { distance: formatDistance(training.meanM, units, 0) }),
     line: t('Over the {weeks, plural, one {week} other {# weeks}} before race week. The biggest had {distance}.', {
-      weeks: known.length,
-      distance: formatDistance(Math.max(...known.map((week) => week.distanceM)), units, 0),
+      weeks: training.weeks,
+      distance: formatDistance(training.biggestM, units, 0),
     }),
   };
 }

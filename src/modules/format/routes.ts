@@ -22,13 +22,9 @@ const formatNoRank = (reason: NoRankReason) =>
     noLength: t('No rank: the route’s first runs are gone'),
   })[reason];
 
-/** Beyond this, a best time would not be one over the route's length. */
-const SAME_LENGTH_SHARE = 0.02;
-
-export function formatRouteBest(best: Run, { lengthM }: Route, units: Units): string {
-  const isAsLong = lengthM !== null && Math.abs(best.distanceM - lengthM) <= lengthM * SAME_LENGTH_SHARE;
+export function formatRouteBest(best: Run, { isBestAsLong }: Route, units: Units): string {
   return t('Best {figure}', {
-    figure: isAsLong ? formatClock(best.durationSec) : paceText(secPerKmOf(best), units),
+    figure: isBestAsLong ? formatClock(best.durationSec) : paceText(secPerKmOf(best), units),
   });
 }
 
@@ -40,10 +36,7 @@ export const formatMergeEffect = (into: Route, ranksLost: number): string =>
     t('This can’t be undone.'),
   );
 
-/** A rank beyond this says nothing. */
-const TOP = 10;
-
-export const formatPlace = (place: number | NoRankReason, { ranked }: Route, coverage: Coverage): string => {
+export const formatPlace = (place: number | NoRankReason | null, { ranked }: Route, coverage: Coverage): string => {
   if (typeof place === 'string') return formatNoRank(place);
-  return place > TOP ? '' : formatRank(place, ranked.length, coverage);
+  return place === null ? '' : formatRank(place, ranked.length, coverage);
 };

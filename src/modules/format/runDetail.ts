@@ -48,15 +48,13 @@ export const formatJumps = ({ distanceM, durationSec }: Run, lostM: number, unit
     pace: paceText((durationSec * 1000) / (distanceM - lostM), units),
   });
 
-const FULL_COVERAGE = 0.9;
-
 /** Null for heart rate that covers the run. */
 export function formatHeartRateCoverage(
-  { coveredShare }: HeartRateCourse,
+  { coveredShare, isWhole }: HeartRateCourse,
   run: Run,
   hasAverage: boolean,
 ): string | null {
-  if (coveredShare >= FULL_COVERAGE) return null;
+  if (isWhole) return null;
   const [covered, whole] = [coveredShare, 1].map((share) => measureText(timeMeasure(run.durationSec * share)));
   return hasAverage
     ? t('Heart rate covers {covered} of {whole}.', { covered, whole })

@@ -7,16 +7,13 @@ import { ESTIMATE_SIGN } from './runDetail';
 import { inUnits } from './units';
 import { dotted, sentences, t, type Answer } from './words';
 
-/** A shorter rest would be the tallest or the lowest column by chance. */
-const MIN_COLUMN_M = 300;
-
 /** Each is named by the distance at its end. */
 export function splitColumns(splits: readonly Split[], units: Units) {
   const isAllEstimated = splits.every(({ isEstimate }) => isEstimate);
   let reachedM = 0;
-  return splits.flatMap(({ distanceM, paceSecPerKm, medianHr, isFull, isEstimate }) => {
+  return splits.flatMap(({ distanceM, paceSecPerKm, medianHr, isFull, hasColumn, isEstimate }) => {
     reachedM += distanceM;
-    if (paceSecPerKm === null || distanceM < MIN_COLUMN_M) return [];
+    if (paceSecPerKm === null || !hasColumn) return [];
     return {
       name: formatShortNumber(inUnits(reachedM, units), 1),
       label: (isEstimate && !isAllEstimated ? ESTIMATE_SIGN : '') + formatPace(paceSecPerKm, units),

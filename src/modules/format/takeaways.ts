@@ -9,12 +9,8 @@ import { percentApart } from './periods';
 import { formatDifference, formatThen } from './trends';
 import { formatList, sentences, t, type Answer } from './words';
 
-/** A change in volume of under this is none. */
-const STEADY_PERCENT = 2;
-
-function volumeAnswer({ kind, count, recentM, earlierM }: VolumeTakeaway, units: Units): Answer {
+function volumeAnswer({ kind, count, recentM, earlierM, change }: VolumeTakeaway, units: Units): Answer {
   const percent = percentApart(recentM, earlierM);
-  const change = percent < STEADY_PERCENT ? 'steady' : recentM > earlierM ? 'up' : 'down';
   if (kind === 'weeks')
     return {
       headline: t('{count, plural, =2 {{distance} in two weeks.} other {{distance} in four weeks.}}', {

@@ -1,17 +1,14 @@
-import { aperture, sortBy, sum } from 'ramda';
+import { sum } from 'ramda';
 import type { Zone, ZoneLimits } from '../../interfaces/analysis';
 import { formatShare, inWords, type Measure } from './measures';
 import { formatList, t } from './words';
 
 export const zoneName = ({ zone }: Zone): string => (zone === 0 ? t('Below Z1') : `Z${zone}`);
 
-/** The two neighbouring zones that hold the most time: "68% in zones 1 and 2". */
-export function zonesHeadline([below, ...zones]: readonly Zone[]): Measure {
-  const pairs = aperture(2, zones).map((pair) => pair.filter(({ share }) => share >= 0.005));
-  const shareOf = (some: readonly Zone[]) => sum(some.map(({ share }) => share));
-  const [most] = sortBy((some) => -shareOf(some), [...pairs, [below]]);
-  const [first, second] = most.map(({ zone }) => zone);
-  return inWords([{ value: formatShare(shareOf(most)) }], (share) => {
+/** "68% in zones 1 and 2". */
+export function zonesHeadline(fullest: readonly Zone[]): Measure {
+  const [first, second] = fullest.map(({ zone }) => zone);
+  return inWords([{ value: formatShare(sum(fullest.map(({ share }) => share))) }], (share) => {
     if (first === 0) return t('{share} below zone 1', { share });
     return second
       ? t('{share} in zones {first} and {second}', { share, first, second })

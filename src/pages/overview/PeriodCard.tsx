@@ -69,7 +69,9 @@ export const PeriodCard = observer(function PeriodCard() {
   const { overview, race, settings } = useStores();
   const stack = useStack();
   const { periodUnit: unit, period, pastPeriod } = overview;
-  const line = pastPeriod ? formatPastChange(pastPeriod, race.isResting) : formatPeriodChange(period, settings.units);
+  const line = pastPeriod
+    ? formatPastChange(race.allowingForRest(pastPeriod))
+    : formatPeriodChange(period, settings.units);
   return (
     <Card>
       <Segmented

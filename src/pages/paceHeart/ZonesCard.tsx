@@ -13,14 +13,15 @@ import { MaxHr } from '../parts/MaxHr';
 import { SoFar } from '../parts/PassStatus';
 
 const Zones = observer(function Zones({ zones }: { zones: readonly Zone[] }) {
-  const { paceHeart, coverage } = useStores();
+  const stores = useStores();
+  const { paceHeart, coverage } = stores;
   const { zoneTime, trends } = paceHeart;
   const { coveredRuns, estimatedRuns } = zoneTime;
   const sources = formatZoneSources(zoneTime, coverage.since(trends.firstDay));
   if (coveredRuns === 0) return <Hint>{sources}</Hint>;
   return (
     <>
-      <Headline tone="heartRate" measure={zonesHeadline(zones)} note={sources} />
+      <Headline tone="heartRate" measure={zonesHeadline(stores.zones.fullestOf(zones))} note={sources} />
       <ZoneBar zones={zones} />
       {estimatedRuns > 0 && <Caption>{formatEstimatedZones(estimatedRuns, coveredRuns)}</Caption>}
     </>

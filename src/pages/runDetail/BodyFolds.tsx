@@ -44,13 +44,16 @@ export const AlongTheWay = observer(function AlongTheWay({
   );
 });
 
-export const RunZones = ({ zones, isEstimate }: { zones: readonly Zone[]; isEstimate: boolean }) => (
-  <>
-    <Headline variant="title" tone="heartRate" measure={zonesHeadline(zones)} />
-    <ZoneBar zones={zones} />
-    {isEstimate && <Hint>{formatEstimatedZones(1, 1)}</Hint>}
-  </>
-);
+export function RunZones({ zones, isEstimate }: { zones: readonly Zone[]; isEstimate: boolean }) {
+  const fullest = useStores().zones.fullestOf(zones);
+  return (
+    <>
+      <Headline variant="title" tone="heartRate" measure={zonesHeadline(fullest)} />
+      <ZoneBar zones={zones} />
+      {isEstimate && <Hint>{formatEstimatedZones(1, 1)}</Hint>}
+    </>
+  );
+}
 
 export const MoreFigures = observer(function MoreFigures({ run, detail }: { run: Run; detail: RunDetailStore }) {
   const { runs, settings } = useStores();

@@ -23,7 +23,7 @@ export const EffortRows = observer(function EffortRows({ run }: { run: Run }) {
           title={clockMeasure(effort.durationSec)}
           tone={bests.heldBy(run).includes(effort.distance) ? 'best' : undefined}
           note={effortMarks(effort)}
-          values={effort.rank <= bests.topCount ? [formatRank(effort.rank, effort.of, coverage.whole)] : []}
+          values={effort.isTop ? [formatRank(effort.rank, effort.of, coverage.whole)] : []}
           onPress={() => stack.navigate('Distance', { distance: effort.distance })}
         />
       ))}

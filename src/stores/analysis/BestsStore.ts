@@ -13,6 +13,8 @@ import {
   fastestRuns,
   progression,
   rank,
+  TOP_PLACES,
+  withRank,
   yearlyBests,
 } from '../../modules/manyRuns/bests/rankings';
 import { onlyFor } from '../../modules/manyRuns/counting/standing';
@@ -25,8 +27,6 @@ import { CoverageStore } from '../history/CoverageStore';
 import type { RunsStore } from '../history/RunsStore';
 import { cached } from '../cached';
 
-const TOP = 10;
-
 interface Dependencies {
   readonly runs: RunsStore;
 
@@ -35,7 +35,6 @@ interface Dependencies {
 
 export class BestsStore {
   readonly distances = BEST_DISTANCES.map(({ key }) => key);
-  readonly topCount = TOP;
   readonly estimateRules = { days: ESTIMATE_DAYS, longRunM: MIN_LONG_RUN_M, weeks: RECENT_WEEKS };
 
   constructor(private readonly dependencies: Dependencies) {
@@ -43,7 +42,6 @@ export class BestsStore {
       untimed: cached,
       leaders: cached,
       distances: false,
-      topCount: false,
       estimateRules: false,
       dependencies: false,
 
@@ -128,7 +126,7 @@ export class BestsStore {
   }
 
   topOf(distance: BestDistance): readonly Effort[] {
-    return this.rankings[distance].slice(0, TOP);
+    return this.rankings[distance].slice(0, TOP_PLACES);
   }
 
   yearlyOf(distance: BestDistance): Effort[] {
@@ -142,10 +140,7 @@ export class BestsStore {
   }
 
   rankedEffortsOf(run: Run): RankedEffort[] {
-    return effortsOfRun(run).map((effort) => {
-      const ranking = this.rankings[effort.distance];
-      return { ...effort, rank: ranking.findIndex((other) => other.run.id === run.id) + 1, of: ranking.length };
-    });
+    return effortsOfRun(run).map((effort) => withRank(effort, this.rankings[effort.distance]));
   }
 
   /** The distances over which the run holds the best. */

@@ -3,7 +3,7 @@ import type { Zone, ZoneLimits } from '../../interfaces/analysis';
 import type { TimeByBpm } from '../../interfaces/samples';
 import { restingBpmOf, suggestedMaxHr } from '../../modules/manyRuns/zones/ownFigures';
 import { limitsFrom, ZONE_PERCENTS } from '../../modules/oneRun/heartRate/zoneLimits';
-import { zonesOf } from '../../modules/oneRun/heartRate/zones';
+import { fullestZones, zonesOf } from '../../modules/oneRun/heartRate/zones';
 import { DailyStore } from '../history/DailyStore';
 import { RunsStore } from '../history/RunsStore';
 import { cached } from '../cached';
@@ -49,5 +49,9 @@ export class ZonesStore {
 
   of(timeByBpm: TimeByBpm): Zone[] | null {
     return this.limits && zonesOf(timeByBpm, this.limits.limitsBpm);
+  }
+
+  fullestOf(zones: readonly Zone[]): Zone[] {
+    return fullestZones(zones);
   }
 }

@@ -1,4 +1,5 @@
 import { makeAutoObservable } from 'mobx';
+import type { PastPeriod } from '../../interfaces/analysis';
 import type { EntriesChange } from '../../interfaces/entries';
 import type { Saving } from '../../interfaces/problems';
 import type { BuildUp, Race, RaceEstimate, RaceProgress } from '../../interfaces/race';
@@ -10,6 +11,7 @@ import { isRace } from '../../modules/manyRuns/counting/kinds';
 import { onlyFor } from '../../modules/manyRuns/counting/standing';
 import { buildUpOf, raceProgressOf } from '../../modules/manyRuns/race/buildUp';
 import { earlierRaces, estimateFor, isResting, raceRunOf, RESULT_DAYS } from '../../modules/manyRuns/race/raceRuns';
+import { allowingForRest } from '../../modules/manyRuns/volume/periods';
 import { bestDistanceNear, raceResultOf } from '../../modules/oneRun/corrections/official';
 import type { BestsStore } from '../analysis/BestsStore';
 import type { RunsStore } from '../history/RunsStore';
@@ -73,6 +75,10 @@ export class RaceStore {
 
   private get saved(): Race | null {
     return this.dependencies.entries.races.at(0)?.race ?? null;
+  }
+
+  allowingForRest(past: PastPeriod): PastPeriod {
+    return allowingForRest(past, this.isResting);
   }
 
   /** The official time, where the runner has typed it. */

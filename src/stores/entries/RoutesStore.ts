@@ -9,7 +9,7 @@ import type { Trend } from '../../interfaces/trends';
 import { logFailure } from '../../modules/basics/failures/failureOf';
 import { parseName } from '../../modules/basics/input/names';
 import { addTo } from '../../modules/basics/maths/addTo';
-import { describeRoute, whyNoRank } from '../../modules/manyRuns/routes/describeRoute';
+import { describeRoute, placeOnRoute } from '../../modules/manyRuns/routes/describeRoute';
 import { NO_ROUTE, originsOf, routeShapesOf, survivingRoutes } from '../../modules/manyRuns/routes/origins';
 import { hasLengthOf, routeOfTrimmed, type RouteShape } from '../../modules/manyRuns/routes/matching';
 import { holderOf, routeNames } from '../../modules/manyRuns/routes/routeNames';
@@ -119,9 +119,8 @@ export class RoutesStore {
     return others.sort((a, b) => fits(b) - fits(a));
   }
 
-  /** The run's rank on a route, from 1, or why it has none. */
-  placeOf(run: Run, { lengthM, ranked }: Route): number | NoRankReason {
-    return whyNoRank(run, lengthM) ?? ranked.indexOf(run) + 1;
+  placeOf(run: Run, route: Route): number | NoRankReason | null {
+    return placeOnRoute(run, route);
   }
 
   /** How many of a route's ranked runs would have no rank on the one that takes it in. */

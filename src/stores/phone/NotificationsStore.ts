@@ -4,6 +4,7 @@ import type { NotificationPermission, NotificationsPort } from '../../interfaces
 import type { Saving } from '../../interfaces/problems';
 import { logFailure } from '../../modules/basics/failures/failureOf';
 import { formatNewBests } from '../../modules/format/bests';
+import { worthTelling } from '../../modules/manyRuns/bests/newBests';
 import { CoverageStore } from '../history/CoverageStore';
 import type { SettingsStore } from './SettingsStore';
 
@@ -73,7 +74,7 @@ export class NotificationsStore {
     await this.checkPermission();
     if (this.permission !== 'granted') return;
     await port
-      .show(formatNewBests(longestFirst, coverage.ofWorkouts), longestFirst[0].run.id)
+      .show(formatNewBests(worthTelling(longestFirst), coverage.ofWorkouts), longestFirst[0].run.id)
       .catch((error: unknown) => logFailure('showing a notification', error));
   }
 }

@@ -22,3 +22,7 @@ export const newBestsOf = (run: Run, field: readonly Run[]): NewBest[] =>
     if (beatsAll(effort, field, true)) return { ...effort, isOutdoorsOnly: false };
     return !run.isIndoor && beatsAll(effort, field, false) ? { ...effort, isOutdoorsOnly: true } : [];
   });
+
+/** Beside an outright best, one that holds only outdoors is not mentioned. */
+export const worthTelling = (longestFirst: readonly NewBest[]): NewBest[] =>
+  longestFirst.filter(({ isOutdoorsOnly }) => longestFirst[0].isOutdoorsOnly || !isOutdoorsOnly);

@@ -1,10 +1,13 @@
 import { fromPairs } from 'ramda';
-import type { Effort, Rankings } from '../../../interfaces/bests';
+import type { Effort, RankedEffort, Rankings } from '../../../interfaces/bests';
 import type { Run } from '../../../interfaces/run';
 import type { BestDistance } from '../../../interfaces/summary';
 import { yearOf } from '../../basics/calendar/days';
 import { BEST_DISTANCES, DISTANCES_M } from '../../oneRun/efforts/distances';
 import { mayEnter } from '../counting/standing';
+
+/** A rank beyond this says nothing. */
+export const TOP_PLACES = 10;
 
 /** A race's official time stands above the run's own, also if it is slower. */
 export const effortSecOf = ({ official, summary }: Run, distance: BestDistance): number | undefined =>
@@ -66,4 +69,9 @@ export function progression(ranking: readonly Effort[]): Effort[] {
   for (const effort of ranking)
     if (bests.length === 0 || effort.run.startMs < bests[0].run.startMs) bests.unshift(effort);
   return bests;
+}
+
+export function withRank(effort: Effort, ranking: readonly Effort[]): RankedEffort {
+  const place = ranking.findIndex((other) => other.run.id === effort.run.id) + 1;
+  return { ...effort, rank: place, of: ranking.length, isTop: place <= TOP_PLACES };
 }

@@ -5,9 +5,10 @@ import type { Run, TimedDistance } from '../../../interfaces/run';
 import type { Units } from '../../../interfaces/settings';
 import { parseRunTime } from '../../basics/input/numbers';
 import { formatClock } from '../../format/measures';
-import { distanceText, parseDistanceM } from '../../format/typedDistance';
+import { distanceText } from '../../format/typedDistance';
 import { beatsWorldBest, wholeRunTime } from '../../oneRun/efforts/efforts';
 import { hasPace, isLeftRunning, isLongEnough } from '../../oneRun/workout/pace';
+import { parseDistanceM } from '../input/parseDistance';
 
 type Field = 'distance' | 'duration' | 'officialDistance' | 'officialTime';
 type Errors = Partial<Record<Field, Problem>>;

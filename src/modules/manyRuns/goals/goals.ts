@@ -29,14 +29,18 @@ export function progressOf(unit: GoalUnit, goalM: number, runs: readonly Run[], 
   const period = periodOf(runs, unit, horizon);
   const doneM = period.current.distanceM;
   const leftM = shortOf(goalM, doneM);
+  const isHidden = period.partial && leftM > 0;
+  const outlookM =
+    unit === 'week' ? weekOutlookM(runs, period, horizon) : (yearOutlookOf(runs, period, horizon)?.distanceM ?? null);
+  const daysLeft = dayNumberOf(period.current.to) - dayNumberOf(horizon.today);
   return {
     unit,
     goalM,
     doneM,
-    leftM: period.partial && leftM > 0 ? null : leftM,
-    outlookM:
-      unit === 'week' ? weekOutlookM(runs, period, horizon) : (yearOutlookOf(runs, period, horizon)?.distanceM ?? null),
-    daysLeft: dayNumberOf(period.current.to) - dayNumberOf(horizon.today),
+    leftM: isHidden ? null : leftM,
+    outlookM,
+    isOnCourse: outlookM !== null && outlookM >= goalM,
+    weeklyNeedM: unit === 'year' && daysLeft >= 7 && !isHidden ? (leftM * 7) / daysLeft : null,
   };
 }
 

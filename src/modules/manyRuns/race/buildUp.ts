@@ -8,6 +8,9 @@ import { isCut, LATE_START_DAYS, longestOf, runsWithin, totalsOf, whyNotCompared
 const BUILD_UP_WEEKS = 16;
 const STAGE_WEEKS = 4;
 
+/** From here on, a countdown is in days. */
+const NEAR_DAYS = 14;
+
 interface History {
   /** Newest first. */
   readonly visible: readonly Run[];
@@ -24,6 +27,12 @@ function weekFrom(start: number, { visible, horizon }: History): BuildUpWeek {
   return { ...days, distanceM, runs: count, partial: isCut(days.from, horizon), isKnown };
 }
 
+function trainingOf(weeks: readonly BuildUpWeek[]): BuildUp['training'] {
+  const known = weeks.slice(0, -1).filter(({ isKnown }) => isKnown);
+  const distancesM = known.map((week) => week.distanceM);
+  return known.length > 0 ? { weeks: known.length, meanM: mean(distancesM), biggestM: Math.max(...distancesM) } : null;
+}
+
 /** The build-up to a race, as it stood on a day. */
 export function buildUpOf(raceDay: Day, asOf: number, history: History): BuildUp {
   const { inRecords, horizon } = history;
@@ -34,6 +43,7 @@ export function buildUpOf(raceDay: Day, asOf: number, history: History): BuildUp
   const soFar = { from: weeks[0].from, to: dayOfNumber(Math.min(asOf, dayNumberOf(raceDay) - 1)) };
   return {
     weeks,
+    training: trainingOf(weeks),
     weeklyM: lately.length > 0 ? mean(lately.map((week) => week.distanceM)) : null,
     longest: longestOf(runsWithin(inRecords, soFar)),
   };
@@ -43,11 +53,12 @@ export function buildUpOf(raceDay: Day, asOf: number, history: History): BuildUp
 function earlierBuildUp(run: Run, shiftDays: number, history: History) {
   const { horizon } = history;
   const asOf = dayNumberOf(horizon.today) - shiftDays;
-  const { weeks, weeklyM, longest } = buildUpOf(run.day, asOf, history);
+  const { weeks, training, weeklyM, longest } = buildUpOf(run.day, asOf, history);
   const firstOfStage = weekFrom(weekStartOf(asOf, horizon.firstWeekday) - 7 * STAGE_WEEKS, history);
   return {
     run,
     weeks,
+    training,
     weeklyM: firstOfStage.isKnown && weeklyM ? weeklyM : null,
     longest: weeks[0].isKnown ? longest : null,
   };
@@ -56,10 +67,12 @@ function earlierBuildUp(run: Run, shiftDays: number, history: History) {
 export function raceProgressOf(raceDay: Day, earlier: Run | null, history: History): RaceProgress {
   const { horizon } = history;
   const raceWeek = raceWeekOf(raceDay, horizon);
+  const daysToGo = dayNumberOf(raceDay) - dayNumberOf(horizon.today);
   return {
     ...buildUpOf(raceDay, dayNumberOf(horizon.today), history),
     weeksToGo: (raceWeek - raceWeekOf(horizon.today, horizon)) / 7,
-    daysToGo: dayNumberOf(raceDay) - dayNumberOf(horizon.today),
+    daysToGo,
+    isNear: daysToGo < NEAR_DAYS,
     earlier: earlier && earlierBuildUp(earlier, raceWeek - raceWeekOf(earlier.day, horizon), history),
   };
 }

@@ -5,10 +5,10 @@ import type { Units } from '../../../interfaces/settings';
 import { addMonths, isDay, monthOf, sameDayIn } from '../../basics/calendar/days';
 import { parseName } from '../../basics/input/names';
 import { parseRunTime } from '../../basics/input/numbers';
-import { parseDistanceM } from '../../format/typedDistance';
 import { bestDistanceNear } from '../../oneRun/corrections/official';
 import { beatsWorldBest } from '../../oneRun/efforts/efforts';
 import { isTooFast } from '../../oneRun/workout/pace';
+import { parseDistanceM } from '../input/parseDistance';
 
 const DISTANCE_M = { leastM: 1000, mostM: 1_000_000 };
 const MOST_MONTHS = 24;

@@ -4,9 +4,13 @@ import type { SummaryRecords } from '../../../interfaces/summary';
 import { medianInPlace } from '../../basics/maths/median';
 import { secPerKmOf } from '../../format/units';
 import { hasPace } from '../../oneRun/workout/pace';
+import { TOP_PLACES } from '../bests/rankings';
 import { mayEnter } from '../counting/standing';
 import { hasLengthOf } from './matching';
 import { firstShapeOf } from './origins';
+
+/** Beyond this, a best time would not be one over the route's length. */
+const SAME_LENGTH_SHARE = 0.02;
 
 /** Why a run's pace says nothing of a route of this length. Null if it has a rank there. */
 export function whyNoRank(run: Run, lengthM: number | null): NoRankReason | null {
@@ -34,5 +38,14 @@ export function describeRoute(origin: RouteOrigin, name: string, runs: Run[], re
   const lengthM = lengthOf(origin, records);
   const ranked = runs.filter((run) => !whyNoRank(run, lengthM)).sort(fasterFirst);
   const medianSec = ranked.length > 0 ? medianInPlace(ranked.map(({ durationSec }) => durationSec)) : null;
-  return { number: origin.entry.number, name, shape, lengthM, runs, ranked, medianSec };
+  const best = ranked.at(0);
+  const isBestAsLong =
+    best !== undefined && lengthM !== null && Math.abs(best.distanceM - lengthM) <= lengthM * SAME_LENGTH_SHARE;
+  return { number: origin.entry.number, name, shape, lengthM, runs, ranked, medianSec, isBestAsLong };
+}
+
+/** The run's rank on a route, from 1, or why it has none. Null beyond the top places. */
+export function placeOnRoute(run: Run, { lengthM, ranked }: Route): number | NoRankReason | null {
+  const place = ranked.indexOf(run) + 1;
+  return whyNoRank(run, lengthM) ?? (place <= TOP_PLACES ? place : null);
 }

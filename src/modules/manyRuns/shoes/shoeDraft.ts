@@ -4,7 +4,8 @@ import type { Day } from '../../../interfaces/run';
 import type { Units } from '../../../interfaces/settings';
 import { isDay } from '../../basics/calendar/days';
 import { parseName } from '../../basics/input/names';
-import { distanceText, parseDistanceM } from '../../format/typedDistance';
+import { distanceText } from '../../format/typedDistance';
+import { parseDistanceM } from '../input/parseDistance';
 
 export const draftOf = (shoe: Shoe | null, units: Units, today: Day, isDefault: boolean): ShoeDraft => ({
   name: shoe?.name ?? '',

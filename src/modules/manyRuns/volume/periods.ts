@@ -91,6 +91,12 @@ export function pastPeriodOf(runs: readonly Run[], { unit, current }: Period, ho
   return { unit, totals, partial: isCut(days.from, horizon), usualM: usualBefore(runs, days.from, unit, horizon) };
 }
 
+/** A lighter week is the plan while the runner rests, so it is not held against the usual. */
+export function allowingForRest(past: PastPeriod, isResting: boolean): PastPeriod {
+  const isLighterWeek = past.unit === 'week' && past.usualM !== null && past.totals.distanceM < past.usualM;
+  return isResting && isLighterWeek ? { ...past, usualM: null } : past;
+}
+
 function slotRanges({ from, to }: DayRange, unit: PeriodUnit): DayRange[] {
   if (unit === 'year')
     return range(0, 12).map((month) => periodAround(`${addMonths(monthOf(from), month)}-01`, 'month', 0));

@@ -12,6 +12,9 @@ import { runningTimeMs } from '../workout/movingTime';
 /** Readings that cover less of a run give no average or maximum. */
 const MIN_SHARE_FOR_AVERAGE = 0.5;
 
+/** Readings that cover this much of a run count as covering all of it. */
+const FULL_COVERAGE = 0.9;
+
 /** With more of its time in minutes or longer samples, a run's zones are estimates, and its peak is hidden. */
 const MAX_AVERAGED_SHARE = 0.1;
 
@@ -58,7 +61,8 @@ function courseOf(
   const weighed = moving === all ? weighedAll : weigh(moving, run);
   if (!weighed) return null;
   const isEstimate = isByMinute || weighed.averagedShare > MAX_AVERAGED_SHARE;
-  return { moving, timeByBpm: toTimeByBpm(weighed.timesMs), coveredShare: weighed.coveredShare, isEstimate };
+  const { timesMs, coveredShare } = weighed;
+  return { moving, timeByBpm: toTimeByBpm(timesMs), coveredShare, isWhole: coveredShare >= FULL_COVERAGE, isEstimate };
 }
 
 export function heartRateOf(run: RunWindow, { heartRate: samples, records }: StoredDetail): RunHeartRate {

@@ -1,6 +1,9 @@
-import { sum } from 'ramda';
+import { aperture, sortBy, sum } from 'ramda';
 import type { Zone } from '../../../interfaces/analysis';
 import type { TimeByBpm } from '../../../interfaces/samples';
+
+/** Less would be shown as 0%. */
+const MIN_NAMED_SHARE = 0.005;
 
 /** Below Z1, then Z1 to Z5. A zone includes its lower bound, and Z5 has no upper one. */
 export function zonesOf({ bpm, timeMs }: TimeByBpm, limitsBpm: readonly number[]): Zone[] {
@@ -18,4 +21,11 @@ export function zonesOf({ bpm, timeMs }: TimeByBpm, limitsBpm: readonly number[]
     timeSec: timesMs[zone] / 1000,
     share: totalMs > 0 ? timesMs[zone] / totalMs : 0,
   }));
+}
+
+/** The two neighbouring zones that hold the most time, or the time below Z1 if that is more. */
+export function fullestZones([below, ...zones]: readonly Zone[]): Zone[] {
+  const pairs = aperture(2, zones).map((pair) => pair.filter(({ share }) => share >= MIN_NAMED_SHARE));
+  const [most] = sortBy((some) => -sum(some.map(({ share }) => share)), [...pairs, [below]]);
+  return most;
 }

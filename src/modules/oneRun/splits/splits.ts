@@ -17,6 +17,9 @@ const FULL_SHARE = 0.995;
 /** Over a shorter way, pace is only the noise of stopping the watch. */
 const MIN_PACE_DISTANCE_M = 50;
 
+/** A shorter rest would be the tallest or the lowest column by chance. */
+const MIN_COLUMN_M = 300;
+
 /** Each split's share of the climb, and its level distance. Null where the run is too flat to show them. */
 function hillsBySplit(analysis: RunAnalysis, endsMs: readonly number[]) {
   const hills = shownHills(analysis);
@@ -59,6 +62,7 @@ export function splitsOf(analysis: RunAnalysis, splitM: number): Splits {
       distanceM,
       durationSec,
       isFull: distanceM >= splitM * FULL_SHARE,
+      hasColumn: distanceM >= MIN_COLUMN_M,
       paceSecPerKm: paceOver(distanceM),
       climbM: hills && hills.climbsM[index],
       levelPaceSecPerKm: hills?.levelM ? paceOver(hills.levelM[index]) : null,
