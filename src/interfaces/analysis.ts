@@ -23,6 +23,11 @@ export interface Totals {
   readonly durationSec: number;
 }
 
+export interface AverageRun {
+  readonly distanceM: number;
+  readonly durationSec: number | null;
+}
+
 export type PeriodUnit = 'week' | 'month' | 'year';
 
 /** One week, month or year. */

@@ -1,5 +1,6 @@
 import type { Bar, Totals } from './analysis';
 import type { NoComparison } from './coverage';
+import type { Route } from './routes';
 import type { DayRange, Run } from './run';
 
 export interface RingTick {
@@ -34,4 +35,10 @@ export interface YearReview extends DayRange {
   readonly biggestMonth: Bar | null;
   readonly biggestWeek: Bar | null;
   readonly longest: Run | null;
+}
+
+export interface FavouriteRoute {
+  readonly route: Route;
+  /** In that year. */
+  readonly runs: number;
 }

@@ -2,20 +2,17 @@ import { computed, makeObservable } from 'mobx';
 import type { Cloud, Duel, LikeRuns, PeerComparison, RunClaim } from '../../interfaces/comparison';
 import type { DescribedSession, SessionSummary } from '../../interfaces/laps';
 import type { Run } from '../../interfaces/run';
+import { claimOf } from '../../modules/manyRuns/comparing/claim';
 import { cloudOf } from '../../modules/manyRuns/comparing/cloud';
 import { duelOf, likeRunsOf } from '../../modules/manyRuns/comparing/counterpart';
 import { compareWithPeers, mostAlike } from '../../modules/manyRuns/comparing/peers';
 import { mayEnter } from '../../modules/manyRuns/counting/standing';
-import { longestOf } from '../../modules/manyRuns/volume/totals';
 import { describeSession } from '../../modules/oneRun/laps/describeSession';
 import { comparablePaceOf } from '../../modules/oneRun/workout/pace';
 import { cached } from '../cached';
 import type { RoutesStore } from '../entries/RoutesStore';
 import type { RunsStore } from '../history/RunsStore';
 import type { BestsStore } from './BestsStore';
-
-/** A second or third place is a claim only in a field of this size. */
-const PODIUM = { places: 3, field: 6 };
 
 interface Dependencies {
   readonly runs: RunsStore;
@@ -25,8 +22,6 @@ interface Dependencies {
 }
 
 const isComparable = (run: Run) => mayEnter(run, 'trends') && comparablePaceOf(run) !== null;
-
-const isOnPodium = (place: number, of: number) => place <= PODIUM.places && of >= PODIUM.field;
 
 /** How a run stands among the others. It reads no sample. */
 export class ComparisonsStore {
@@ -72,18 +67,6 @@ export class ComparisonsStore {
   }
 
   claimOf(run: Run): RunClaim | null {
-    const { runs, bests, routes } = this.dependencies;
-    if (!mayEnter(run, 'records')) return null;
-    const isFirst = runs.locked.length === 0 && runs.visible.at(-1) === run;
-    const distances = bests.heldBy(run);
-    if (distances.length > 0 && runs.countedCount > 1) return { kind: 'bests', distances };
-    if (isFirst) return { kind: 'first' };
-    const route = routes.of(run);
-    const place = route ? route.ranked.indexOf(run) + 1 : 0;
-    if (route && place === 1 && route.ranked.length > 1) return { kind: 'route', route, place };
-    if (longestOf(runs.inRecords) === run) return { kind: 'longest' };
-    const effort = bests.rankedEffortsOf(run).findLast(({ rank, of }) => rank > 1 && isOnPodium(rank, of));
-    if (effort) return { kind: 'effort', effort };
-    return route && place > 0 && isOnPodium(place, route.ranked.length) ? { kind: 'route', route, place } : null;
+    return claimOf(run, this.dependencies);
   }
 }

@@ -1,22 +1,18 @@
 import { makeAutoObservable } from 'mobx';
 import type { Effort } from '../../interfaces/bests';
 import type { Fitness } from '../../interfaces/fitness';
-import type { Rings, YearReview } from '../../interfaces/review';
-import type { Route } from '../../interfaces/routes';
+import type { FavouriteRoute, Rings, YearReview } from '../../interfaces/review';
 import type { Run } from '../../interfaces/run';
 import { daysOfYear, yearOf } from '../../modules/basics/calendar/days';
 import { isRace } from '../../modules/manyRuns/counting/kinds';
 import { ringsOf } from '../../modules/manyRuns/review/rings';
-import { reviewOf } from '../../modules/manyRuns/review/yearReview';
+import { favouriteRouteOf, reviewOf } from '../../modules/manyRuns/review/yearReview';
 import { runsWithin } from '../../modules/manyRuns/volume/totals';
 import type { RoutesStore } from '../entries/RoutesStore';
 import type { CoverageStore } from '../history/CoverageStore';
 import type { RunsStore } from '../history/RunsStore';
 import type { BestsStore } from './BestsStore';
 import type { FitnessStore } from './FitnessStore';
-
-/** Fewer make no favourite. */
-const MIN_ROUTE_RUNS = 3;
 
 interface Dependencies {
   readonly runs: RunsStore;
@@ -72,11 +68,9 @@ export class ReviewStore {
     return runsWithin(runs.visible, daysOfYear(year)).filter(isRace);
   }
 
-  favouriteRouteOf(year: number): { readonly route: Route; readonly runs: number } | null {
+  favouriteRouteOf(year: number): FavouriteRoute | null {
     const { routes, coverage } = this.dependencies;
-    const counted = routes.list.map((route) => ({ route, runs: runsWithin(route.runs, daysOfYear(year)).length }));
-    const [most] = counted.sort((a, b) => b.runs - a.runs);
-    return most?.runs >= MIN_ROUTE_RUNS && !coverage.whole.isSoFar ? most : null;
+    return coverage.whole.isSoFar ? null : favouriteRouteOf(year, routes.list);
   }
 
   fitnessOf(year: number): Fitness | null {

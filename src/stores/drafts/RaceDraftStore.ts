@@ -1,21 +1,13 @@
 import { action, makeObservable } from 'mobx';
 import { always } from 'ramda';
 import type { Race, RaceDraft } from '../../interfaces/race';
-import type { Day } from '../../interfaces/run';
-import type { Units } from '../../interfaces/settings';
-import { addDays } from '../../modules/basics/calendar/days';
-import { formatClock } from '../../modules/format/measures';
 import { distanceText } from '../../modules/format/typedDistance';
-import { parseRace } from '../../modules/manyRuns/race/raceDraft';
+import { parseRace, raceDraftOf, USUAL_DISTANCES } from '../../modules/manyRuns/race/raceDraft';
 import { DISTANCES_M } from '../../modules/oneRun/efforts/distances';
 import type { RaceStore } from '../entries/RaceStore';
 import type { CalendarStore } from '../phone/CalendarStore';
 import type { SettingsStore } from '../phone/SettingsStore';
 import { DraftStore } from './DraftStore';
-
-/** Where the date picker starts for a new race. */
-const SUGGESTED_DAYS = 84;
-const USUAL_DISTANCES = ['5k', '10k', 'half', 'full'] as const;
 
 interface Dependencies {
   readonly race: RaceStore;
@@ -23,20 +15,13 @@ interface Dependencies {
   readonly settings: SettingsStore;
 }
 
-const draftOf = (race: Race | null, today: Day, units: Units): RaceDraft => ({
-  day: race?.day ?? addDays(today, SUGGESTED_DAYS),
-  distance: distanceText(race?.distanceM ?? null, units),
-  name: race?.name ?? '',
-  goal: race?.goalSec ? formatClock(race.goalSec) : '',
-});
-
 /** One open form for the next race. */
 export class RaceDraftStore extends DraftStore<RaceDraft> {
   constructor(
     private readonly dependencies: Dependencies,
     readonly saved: Race | null,
   ) {
-    super(always(draftOf(saved, dependencies.calendar.today, dependencies.settings.units)));
+    super(always(raceDraftOf(saved, dependencies.calendar.today, dependencies.settings.units)));
     makeObservable(this, { submit: action });
   }
 

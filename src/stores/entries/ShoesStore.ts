@@ -5,20 +5,16 @@ import type { ShoeDraft, ShoeMove, ShoeWear } from '../../interfaces/habits';
 import type { Saving } from '../../interfaces/problems';
 import type { Day, Run } from '../../interfaces/run';
 import { nextNumber } from '../../modules/basics/maths/nextNumber';
-import { shoeLabel } from '../../modules/format/shoes';
 import { onlyFor } from '../../modules/manyRuns/counting/standing';
 import { savedShoes, withRetired } from '../../modules/manyRuns/shoes/changeShoe';
 import { draftOf, parseShoe, type ShoeFields } from '../../modules/manyRuns/shoes/shoeDraft';
 import { openStints, timelineOf } from '../../modules/manyRuns/shoes/timeline';
-import { movesBetween, wornShoes, type WornShoe } from '../../modules/manyRuns/shoes/wornShoe';
+import { movesBetween, wearOfShoes, wornShoes, type WornShoe } from '../../modules/manyRuns/shoes/wornShoe';
 import type { RecordingsStore } from '../history/RecordingsStore';
 import type { RunsStore } from '../history/RunsStore';
 import { cached } from '../cached';
 import type { SettingsStore } from '../phone/SettingsStore';
 import type { EntriesStore } from './EntriesStore';
-
-/** A sum of distances can fall a hair short of the limit that it equals. */
-const ROUNDING_M = 1e-3;
 
 interface Dependencies {
   readonly settings: SettingsStore;
@@ -37,23 +33,11 @@ export class ShoesStore {
     });
   }
 
-  /** Newest pair first. Locked and hidden runs count too, as wear must not shrink. */
+  /** Locked and hidden runs count too, as wear must not shrink. */
   get wear(): ShoeWear[] {
     const { runs, entries } = this.dependencies;
-    const sums = new Map(entries.shoes.map((shoe) => [shoe.id, { shoe, distanceM: shoe.startingM, runCount: 0 }]));
-    for (const run of sums.size > 0 ? onlyFor('totals', runs.all) : []) {
-      const sum = sums.get(this.of(run)?.id ?? -1);
-      if (!sum) continue;
-      sum.distanceM += run.distanceM;
-      sum.runCount++;
-    }
-    return [...sums.values()]
-      .map((sum) => ({
-        ...sum,
-        label: shoeLabel(sum.shoe, entries.shoes),
-        isWornOut: sum.distanceM + ROUNDING_M >= (sum.shoe.limitM ?? Infinity),
-      }))
-      .reverse();
+    if (entries.shoes.length === 0) return [];
+    return wearOfShoes(entries.shoes, this.worn, onlyFor('totals', runs.all));
   }
 
   /** Today's default, and those that are still to start, each with its first day. */

@@ -1,15 +1,17 @@
 import { makeAutoObservable } from 'mobx';
-import type { Bar, PastPeriod, Period, PeriodUnit, Slot, Totals } from '../../interfaces/analysis';
+import type { AverageRun, Bar, PastPeriod, Period, PeriodUnit, Slot, Totals } from '../../interfaces/analysis';
 import type { DayRange, Run } from '../../interfaces/run';
-import { addDays } from '../../modules/basics/calendar/days';
-import { barsOf, pastPeriodOf, periodOf, slotsOf, usualBefore } from '../../modules/manyRuns/volume/periods';
-import { runsWithin, totalsOf } from '../../modules/manyRuns/volume/totals';
-import { isLeftRunning } from '../../modules/oneRun/workout/pace';
+import {
+  barsOf,
+  fittingBarUnit,
+  pastPeriodOf,
+  periodOf,
+  slotsOf,
+  usualBefore,
+} from '../../modules/manyRuns/volume/periods';
+import { averageOf, runsWithin, totalsOf } from '../../modules/manyRuns/volume/totals';
 import type { RunsStore } from '../history/RunsStore';
 import { cached } from '../cached';
-
-/** A shorter history has too few months to make a picture. */
-const FEW_MONTHS_DAYS = 91;
 
 export class OverviewStore {
   periodUnit: PeriodUnit = 'week';
@@ -44,9 +46,7 @@ export class OverviewStore {
   }
 
   get barUnit(): PeriodUnit {
-    const { visible, horizon } = this.runs;
-    const isShort = visible.length > 0 && visible[0].day < addDays(horizon.firstDay, FEW_MONTHS_DAYS);
-    return this.chosenBarUnit ?? (isShort ? 'week' : 'month');
+    return this.chosenBarUnit ?? fittingBarUnit(this.runs.visible, this.runs.horizon);
   }
 
   /** On to the current period. */
@@ -59,13 +59,8 @@ export class OverviewStore {
     return totalsOf(this.runs.visible);
   }
 
-  /** A workout that was left running has no duration to average. */
-  get average(): { readonly distanceM: number; readonly durationSec: number | null } | null {
-    const { runs, distanceM, durationSec } = this.totals;
-    const timedRuns = runs - this.runs.visible.filter(isLeftRunning).length;
-    return runs > 0
-      ? { distanceM: distanceM / runs, durationSec: timedRuns > 0 ? durationSec / timedRuns : null }
-      : null;
+  get average(): AverageRun | null {
+    return averageOf(this.runs.visible);
   }
 
   readonly runsOf = (days: DayRange): Run[] => runsWithin(this.runs.visible, days);

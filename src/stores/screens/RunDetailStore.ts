@@ -11,18 +11,18 @@ import { logFailure } from '../../modules/basics/failures/failureOf';
 import { addTo } from '../../modules/basics/maths/addTo';
 import { SingleFlight } from '../../modules/basics/tasks/singleFlight';
 import { METRES_PER_UNIT } from '../../modules/format/units';
-import { isRace } from '../../modules/manyRuns/counting/kinds';
+import { hasMilestones } from '../../modules/manyRuns/race/raceRuns';
 import { climbOf, shownHills, shownLevel } from '../../modules/oneRun/hills/hills';
 import { hasUnmeasuredLaps, lapsOf } from '../../modules/oneRun/laps/laps';
 import { sessionOf } from '../../modules/oneRun/laps/session';
 import { halvesOf, milestonesOf } from '../../modules/oneRun/splits/halves';
 import { profileOf } from '../../modules/oneRun/splits/profile';
-import { splitsOf } from '../../modules/oneRun/splits/splits';
+import { splitGroupsOf, splitsOf } from '../../modules/oneRun/splits/splits';
 import { analyse } from '../../modules/oneRun/summary/analyse';
 import { DETAIL_KINDS } from '../../modules/oneRun/summary/kinds';
 import { outlineOf } from '../../modules/oneRun/tracks/outline';
-import { lastMovementMs } from '../../modules/oneRun/workout/movingTime';
-import { hasPace, paceSecPerKm, whyNoPace } from '../../modules/oneRun/workout/pace';
+import { elapsedSecOf } from '../../modules/oneRun/workout/movingTime';
+import { hasPace, hasTellingJumps, paceSecPerKm, whyNoPace } from '../../modules/oneRun/workout/pace';
 import { ZonesStore } from '../analysis/ZonesStore';
 import type { CorrectionsStore } from '../entries/CorrectionsStore';
 import { CoverageStore } from '../history/CoverageStore';
@@ -31,14 +31,6 @@ import type { SyncStore } from '../history/SyncStore';
 import type { SettingsStore } from '../phone/SettingsStore';
 import { Pipeline } from '../pipeline/Pipeline';
 import { GhostStore, type GhostDependencies } from './GhostStore';
-
-/** Stopping the watch takes a moment, which is no pause. */
-const MIN_STOPPED_SEC = 10;
-
-const TELLING_JUMPS_SHARE = 0.01;
-/** From this many splits on, the columns show them by five. */
-const GROUPED = { from: 15, by: 5 };
-const LONG_RUN_M = 15_000;
 
 interface Dependencies extends GhostDependencies {
   readonly runs: RunsStore;
@@ -76,11 +68,9 @@ export class RunDetailStore {
     return this.dependencies.runs.findVisible(this.runId);
   }
 
-  /** From the start to the last movement, where pauses make that longer than the duration. */
   get elapsedSec(): number | null {
     const run = this.analysis?.run ?? this.run;
-    const elapsedSec = run ? (lastMovementMs(run) - run.startMs) / 1000 : 0;
-    return run && elapsedSec >= run.durationSec + MIN_STOPPED_SEC ? elapsedSec : null;
+    return run && elapsedSecOf(run);
   }
 
   get noPaceReason(): NoPaceReason | null {
@@ -119,9 +109,8 @@ export class RunDetailStore {
     return this.run?.summary?.form ?? null;
   }
 
-  /** The jumps move its pace by enough to be named. */
   get hasTellingJumps(): boolean {
-    return this.run !== null && this.lostM >= this.run.distanceM * TELLING_JUMPS_SHARE;
+    return this.run !== null && hasTellingJumps(this.run, this.lostM);
   }
 
   /** Null where a ghost or another session's reps stand in its place. */
@@ -146,8 +135,7 @@ export class RunDetailStore {
     const { analysis } = this;
     const splits = this.splits?.splits;
     if (!analysis || !splits) return null;
-    if (splits.filter(({ isFull }) => isFull).length < GROUPED.from) return splits;
-    return splitsOf(analysis, GROUPED.by * METRES_PER_UNIT[this.dependencies.settings.units]).splits ?? null;
+    return splitGroupsOf(analysis, splits, METRES_PER_UNIT[this.dependencies.settings.units]);
   }
 
   /** Null unless it is a race or a long run. */
@@ -155,8 +143,7 @@ export class RunDetailStore {
     const { run, analysis } = this;
     const splits = this.splits?.splits;
     if (!run || !analysis || !splits) return null;
-    const hasThem = run.distanceM >= LONG_RUN_M || isRace(run);
-    return hasThem ? milestonesOf(analysis, splits, this.halves) : null;
+    return hasMilestones(run) ? milestonesOf(analysis, splits, this.halves) : null;
   }
 
   get profile(): Profile | null {

@@ -2,9 +2,11 @@ import type { Parsed, Problem } from '../../../interfaces/problems';
 import type { Race, RaceDraft } from '../../../interfaces/race';
 import type { Day } from '../../../interfaces/run';
 import type { Units } from '../../../interfaces/settings';
-import { addMonths, isDay, monthOf, sameDayIn } from '../../basics/calendar/days';
+import { addDays, addMonths, isDay, monthOf, sameDayIn } from '../../basics/calendar/days';
 import { parseName } from '../../basics/input/names';
 import { parseRunTime } from '../../basics/input/numbers';
+import { formatClock } from '../../format/measures';
+import { distanceText } from '../../format/typedDistance';
 import { bestDistanceNear } from '../../oneRun/corrections/official';
 import { beatsWorldBest } from '../../oneRun/efforts/efforts';
 import { isTooFast } from '../../oneRun/workout/pace';
@@ -14,6 +16,16 @@ const DISTANCE_M = { leastM: 1000, mostM: 1_000_000 };
 const MOST_MONTHS = 24;
 /** Slower than this, "3:30" was not meant as hours and minutes. */
 const SLOWEST_SEC_PER_M = 0.9;
+/** Where the date picker starts for a new race. */
+const SUGGESTED_DAYS = 84;
+export const USUAL_DISTANCES = ['5k', '10k', 'half', 'full'] as const;
+
+export const raceDraftOf = (race: Race | null, today: Day, units: Units): RaceDraft => ({
+  day: race?.day ?? addDays(today, SUGGESTED_DAYS),
+  distance: distanceText(race?.distanceM ?? null, units),
+  name: race?.name ?? '',
+  goal: race?.goalSec ? formatClock(race.goalSec) : '',
+});
 
 function whyNotDay(day: Day, saved: Race | null, today: Day): Problem | undefined {
   if (!isDay(day)) return { cause: 'noDate' };

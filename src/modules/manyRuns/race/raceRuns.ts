@@ -13,11 +13,15 @@ import { runsWithin } from '../volume/totals';
 const RACE_DAY_TOLERANCE = 0.05;
 const TAPER_DAYS = 21;
 const RECOVERY_DAYS = 14;
+const LONG_RUN_M = 15_000;
 /** How long the result stays on Overview. */
 export const RESULT_DAYS = 7;
 
 const isHalfOrMore = (distanceM: number) =>
   distanceM >= DISTANCES_M.half || isSameDistance(distanceM, DISTANCES_M.half);
+
+/** A long run is paced as a race is. */
+export const hasMilestones = (run: Run): boolean => run.distanceM >= LONG_RUN_M || isRace(run);
 
 /** The run of that day that is nearest to its distance. */
 export function raceRunOf({ day, distanceM }: Race, runs: readonly Run[]): Run | null {

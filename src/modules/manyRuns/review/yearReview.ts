@@ -1,10 +1,14 @@
 import type { Bar, Horizon } from '../../../interfaces/analysis';
-import type { YearReview } from '../../../interfaces/review';
+import type { FavouriteRoute, YearReview } from '../../../interfaces/review';
+import type { Route } from '../../../interfaces/routes';
 import type { Run } from '../../../interfaces/run';
 import { addDays, daysOfYear, yearOf } from '../../basics/calendar/days';
 import { onlyFor } from '../counting/standing';
 import { barsOf, periodOf } from '../volume/periods';
 import { isCut, LATE_START_DAYS, longestOf, runsWithin, totalsOf, whyNotCompared } from '../volume/totals';
+
+/** Fewer make no favourite. */
+const MIN_ROUTE_RUNS = 3;
 
 const biggestOf = (bars: readonly Bar[]) =>
   bars.reduce<Bar | null>((found, bar) => (bar.distanceM > (found?.distanceM ?? 0) ? bar : found), null);
@@ -41,4 +45,10 @@ export function reviewOf(
     biggestWeek: biggestOf(weeks.filter(({ from }) => yearOf(addDays(from, 3)) === year)),
     longest: longestOf(onlyFor('records', own)),
   };
+}
+
+export function favouriteRouteOf(year: number, routes: readonly Route[]): FavouriteRoute | null {
+  const counted = routes.map((route) => ({ route, runs: runsWithin(route.runs, daysOfYear(year)).length }));
+  const [most] = counted.sort((a, b) => b.runs - a.runs);
+  return most?.runs >= MIN_ROUTE_RUNS ? most : null;
 }

@@ -1,8 +1,12 @@
 import type { Shoe } from '../../../interfaces/entries';
-import type { ShoeMove } from '../../../interfaces/habits';
+import type { ShoeMove, ShoeWear } from '../../../interfaces/habits';
 import type { RecordingLog } from '../../../interfaces/pipeline';
 import type { Run } from '../../../interfaces/run';
+import { shoeLabel } from '../../format/shoes';
 import { defaultOn, timelineOf } from './timeline';
+
+/** A sum of distances can fall a hair short of the limit that it equals. */
+const ROUNDING_M = 1e-3;
 
 export type WornShoe = (run: Run) => Shoe | null;
 
@@ -13,6 +17,24 @@ export function wornShoes(shoes: readonly Shoe[], recordings: Pick<RecordingLog,
     const chosenId = recordings.entryOf('shoe', run);
     return chosenId === undefined ? defaultOn(run.day, timeline) : (shoes.find(({ id }) => id === chosenId) ?? null);
   };
+}
+
+/** Newest pair first. */
+export function wearOfShoes(shoes: readonly Shoe[], worn: WornShoe, runs: readonly Run[]): ShoeWear[] {
+  const sums = new Map(shoes.map((shoe) => [shoe.id, { shoe, distanceM: shoe.startingM, runCount: 0 }]));
+  for (const run of runs) {
+    const sum = sums.get(worn(run)?.id ?? -1);
+    if (!sum) continue;
+    sum.distanceM += run.distanceM;
+    sum.runCount++;
+  }
+  return [...sums.values()]
+    .map((sum) => ({
+      ...sum,
+      label: shoeLabel(sum.shoe, shoes),
+      isWornOut: sum.distanceM + ROUNDING_M >= (sum.shoe.limitM ?? Infinity),
+    }))
+    .reverse();
 }
 
 /** The largest move first. */

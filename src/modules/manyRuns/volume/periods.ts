@@ -44,6 +44,14 @@ export function barsOf(newestFirst: readonly Run[], unit: PeriodUnit, horizon: H
   return bars;
 }
 
+/** A shorter history has too few months to make a picture. */
+const FEW_MONTHS_DAYS = 91;
+
+export function fittingBarUnit(newestFirst: readonly Run[], { firstDay }: Horizon): PeriodUnit {
+  const isShort = newestFirst.length > 0 && newestFirst[0].day < addDays(firstDay, FEW_MONTHS_DAYS);
+  return isShort ? 'week' : 'month';
+}
+
 const totalsWithin = (runs: readonly Run[], days: DayRange): PeriodTotals => ({
   ...totalsOf(runsWithin(runs, days)),
   ...days,

@@ -1,4 +1,4 @@
-import type { Horizon, PeriodUnit, Totals } from '../../../interfaces/analysis';
+import type { AverageRun, Horizon, PeriodUnit, Totals } from '../../../interfaces/analysis';
 import type { NoComparison } from '../../../interfaces/coverage';
 import type { Recording } from '../../../interfaces/recording';
 import type { Day, DayRange, Interval, Run } from '../../../interfaces/run';
@@ -13,6 +13,14 @@ export function totalsOf(runs: readonly Run[]): Totals {
     if (!isLeftRunning(runs[index])) durationSec += runs[index].durationSec;
   }
   return { runs: runs.length, distanceM, durationSec };
+}
+
+/** A workout that was left running has no duration to average. */
+export function averageOf(runs: readonly Run[]): AverageRun | null {
+  if (runs.length === 0) return null;
+  const { distanceM, durationSec } = totalsOf(runs);
+  const timedRuns = runs.length - runs.filter(isLeftRunning).length;
+  return { distanceM: distanceM / runs.length, durationSec: timedRuns > 0 ? durationSec / timedRuns : null };
 }
 
 /** A run's local day lies within this of its start in UTC. */

@@ -20,6 +20,9 @@ const MIN_PACE_DISTANCE_M = 50;
 /** A shorter rest would be the tallest or the lowest column by chance. */
 const MIN_COLUMN_M = 300;
 
+/** From this many splits on, the columns show them by five. */
+const GROUPED = { from: 15, by: 5 };
+
 /** Each split's share of the climb, and its level distance. Null where the run is too flat to show them. */
 function hillsBySplit(analysis: RunAnalysis, endsMs: readonly number[]) {
   const hills = shownHills(analysis);
@@ -71,4 +74,13 @@ export function splitsOf(analysis: RunAnalysis, splitM: number): Splits {
     };
   });
   return { splits, basis: curve.basis };
+}
+
+export function splitGroupsOf(
+  analysis: RunAnalysis,
+  splits: readonly Split[],
+  splitM: number,
+): readonly Split[] | null {
+  if (splits.filter(({ isFull }) => isFull).length < GROUPED.from) return splits;
+  return splitsOf(analysis, GROUPED.by * splitM).splits ?? null;
 }

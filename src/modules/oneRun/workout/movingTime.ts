@@ -7,6 +7,9 @@ type Window = Omit<RunWindow, 'durationSec'>;
 /** Moving for this many times its duration, a workout was left open or saved with a wrong end. */
 const MAX_MOVING_IN_DURATIONS = 2;
 
+/** Stopping the watch takes a moment, which is no pause. */
+const MIN_STOPPED_SEC = 10;
+
 const tallies = new WeakMap<Window['pauses'], { startsMs: number[]; pausedMs: number[] }>();
 
 /** Where each pause starts, and the time in pauses before it. */
@@ -76,6 +79,12 @@ export function lastMovementMs(run: RunWindow): number {
   const endIsWrong = movingTimeMs(run) > durationMs * MAX_MOVING_IN_DURATIONS;
   const intervals = movingIntervals(run, endIsWrong ? durationMs : Infinity);
   return intervals.length > 0 ? intervals[intervals.length - 1].endMs : run.endMs;
+}
+
+/** From the start to the last movement, where pauses make that longer than the duration. */
+export function elapsedSecOf(run: RunWindow): number | null {
+  const elapsedSec = (lastMovementMs(run) - run.startMs) / 1000;
+  return elapsedSec >= run.durationSec + MIN_STOPPED_SEC ? elapsedSec : null;
 }
 
 /** How far a run's moving time and its duration may differ, and still tell of the same run. */

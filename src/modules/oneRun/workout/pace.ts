@@ -39,3 +39,9 @@ export const equivalentSec = ({ distanceM, durationSec }: TimedDistance, otherM:
 /** The pace of an equivalent 10 km. */
 export const adjustedPaceSecPerKm = (run: TimedDistance): number | null =>
   hasPace(run) ? equivalentSec(run, REFERENCE_KM * 1000) / REFERENCE_KM : null;
+
+const TELLING_JUMPS_SHARE = 0.01;
+
+/** The jumps move its pace by enough to be named. */
+export const hasTellingJumps = ({ distanceM }: TimedDistance, lostM: number): boolean =>
+  lostM >= distanceM * TELLING_JUMPS_SHARE;
