@@ -82,7 +82,7 @@ const NATIVE = 'react-native|expo|@react-na|styled-components|@kingstinct/react-
 module.exports = defineConfig([
   globalIgnores(['dist', 'ios', '.expo']),
   expo,
-  { files: ['*.js', 'scripts/**', 'bench/**', 'tests/**'], languageOptions: { globals: globals.node } },
+  { files: ['*.js', 'scripts/**', 'bench/**', 'sweep/**', 'tests/**'], languageOptions: { globals: globals.node } },
   { files: TESTS, languageOptions: { globals: globals.jest } },
   {
     files: ['**/*.{ts,tsx}'],

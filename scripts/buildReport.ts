@@ -33,7 +33,7 @@ const orNull = <Key extends string>(keys: readonly Key[], valueOf: (key: Key) =>
 
 const timedDistanceOf = ({ distanceM, durationSec }: Lap) => ({ distanceM, durationSec });
 
-async function describeRun(app: RootStore, { id }: Run) {
+export async function describeRun(app: RootStore, { id }: Run) {
   const detail = app.openRun(id);
   await detail.load();
   const { run, splits, form, failure } = detail;

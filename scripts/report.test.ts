@@ -2,7 +2,7 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { exportXml } from '../history/export/writeExport';
-import { dailyRuns, northward, readings, run, spans } from '../tests/support/builders';
+import { dailyRuns, idOf, northward, readings, run, spans } from '../tests/support/builders';
 import { scratchDirectory } from '../tests/support/cleanUp';
 import { runReport } from '../tests/support/report';
 
@@ -15,6 +15,8 @@ const RECORDING = JSON.stringify({
   workouts: [...entries.map(({ workout }) => workout), { ...entries[0].workout, uuid: 'faulty', durationSec: null }],
   samples: { distance: samplesOf('distance'), heartRate: samplesOf('heartRate') },
 });
+
+const FIRST = idOf(entries[0]);
 
 function fileWith(name, contents) {
   const path = join(scratchDirectory(), name);
@@ -83,6 +85,25 @@ test('reads an activity’s name however it is spelled', () => {
   expect(JSON.parse(stdout).runCount).toBe(21);
 });
 
+test('corrects runs in the order given', () => {
+  const flags = [
+    ['--trim', '0,300'],
+    ['--distance', ' 4400 '],
+    ['--official', '4500,1210'],
+    ['--trim', '300,0'],
+  ];
+  const { stdout } = runReport(
+    fileWith('a.json', RECORDING),
+    ...flags.flatMap(([flag, value]) => [flag, `${FIRST},${value}`]),
+  );
+  expect(JSON.parse(stdout).runs[0]).toMatchObject({
+    distanceM: expect.closeTo(3300),
+    durationSec: 900,
+    kinds: ['race'],
+    official: { distanceM: 4500, durationSec: 1210 },
+  });
+});
+
 test('says in one line what it skipped, apart from the JSON', () => {
   const xml = [...exportXml({ entries: [run({ temperatureC: 7, route: northward(0, 1500, 3) })] })].join('');
   const { status, stdout, stderr } = runReport(fileWith('export.xml', xml.replace(' degC', '')));
@@ -100,6 +121,12 @@ test.each([
   ['with a bad maximum', 'a.json', RECORDING, ['--max-hr', '250'], /100–230/],
   ['with bad units', 'a.json', RECORDING, ['--units', 'yd'], /km or mi/],
   ['with a bad week', 'a.json', RECORDING, ['--week-start', 'sat'], /mon or sun/],
+  ['with an unknown uuid', 'a.json', RECORDING, ['--trim', 'FFFFFFFF,0,60'], /^--trim .*no run has that uuid/],
+  ['with a locked run', 'a.json', RECORDING, ['--distance', `${idOf(entries[20])},5200`], /locked/],
+  ['with a trim of all', 'a.json', RECORDING, ['--trim', `${FIRST},800,800`], /at least 200 m/],
+  ['with a negative trim', 'a.json', RECORDING, ['--trim', `${FIRST},-5,0`], /use UUID,START_SEC,END_SEC/],
+  ['with an impossible distance', 'a.json', RECORDING, ['--distance', `${FIRST},50000`], /Nobody runs/],
+  ['with a far official time', 'a.json', RECORDING, ['--official', `${FIRST},5000,25`], /far from the run’s time/],
   ['with a bad date', 'a.json', RECORDING, ['--now', '01/02/2026'], /ISO/],
 ])('a recording %s gets one line and a non-zero exit', (_, name, contents, flags, message) => {
   const { status, stdout, stderr } = runReport(fileWith(name, contents), ...flags);

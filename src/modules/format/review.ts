@@ -11,7 +11,7 @@ export function formatYearChange(
 ): string | null {
   if (partial) return totals.runs === 0 ? t('Unlock all runs to see this year.') : t('Without its locked runs.');
   if (whyNot?.reason === 'locked') return t('Unlock to compare with {year}.', { year: year - 1 });
-  if (!earlierM) return null;
+  if (earlierM === null) return null;
   const lead = roundedLead(totals.distanceM, earlierM, units);
   const [side, gap] = [lead === 0 ? 'same' : lead > 0 ? 'more' : 'less', measureText(measure(Math.abs(lead), units))];
   return isOver

@@ -16,6 +16,7 @@ import {
   square,
   START,
 } from '../../../tests/support/builders';
+import { edit, figuresOf, only, trim } from '../../../tests/support/corrections';
 import {
   addRuns,
   addShoe,
@@ -30,25 +31,6 @@ import {
   splitTimes,
 } from '../../../tests/support/phone';
 import { formatProblem } from '../../modules/format/problems';
-
-const figuresOf = ({ distanceM, durationSec }) => [Math.round(distanceM), Math.round(durationSec)];
-const only = (app) => app.runs.all[0];
-
-async function edit(app, fields, target = only(app)) {
-  const form = app.editRun(target);
-  form.change(fields);
-  await form.submit();
-  await settle(app);
-  return form;
-}
-
-async function trim(app, fields, target = only(app)) {
-  const form = await app.trimRun(target);
-  form.change(fields);
-  await form.submit();
-  await settle(app);
-  return form;
-}
 
 const withWalk = () => legs([10_000, 3000], [2000, 1200]).fields;
 

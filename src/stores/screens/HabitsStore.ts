@@ -32,7 +32,7 @@ export class HabitsStore {
   get calendar(): CalendarYear {
     const { visible, horizon } = this.runs;
     const year = clamp(this.years.first, this.years.last, this.chosenYear ?? yearOf(visible[0]?.day ?? horizon.today));
-    return calendarYear(visible, year, horizon);
+    return calendarYear(this.runs, year);
   }
 
   get usualDayM(): number {

@@ -2,7 +2,7 @@ import { clamp, groupBy } from 'ramda';
 import type { Horizon } from '../../../interfaces/analysis';
 import type { CalendarDay, CalendarYear } from '../../../interfaces/habits';
 import type { Day, Run } from '../../../interfaces/run';
-import { dayNumberOf, dayOfNumber, lastDayOf, monthOf, weekStartOf } from '../../basics/calendar/days';
+import { dayNumberOf, dayOfNumber, daysOfYear, lastDayOf, monthOf, weekStartOf } from '../../basics/calendar/days';
 import { medianInPlace } from '../../basics/maths/median';
 import { isCut, runsWithin, totalsOf } from '../volume/totals';
 
@@ -19,7 +19,15 @@ function stateOf(day: Day, horizon: Horizon): CalendarDay['state'] {
   return isCut(day, horizon) ? 'locked' : 'rest';
 }
 
-export function calendarYear(runs: readonly Run[], year: number, horizon: Horizon): CalendarYear {
+interface History {
+  readonly visible: readonly Run[];
+  readonly locked: readonly Run[];
+  readonly horizon: Horizon;
+}
+
+export function calendarYear({ visible: runs, locked, horizon: limited }: History, year: number): CalendarYear {
+  // Unlocking shows nothing more of a year that has no locked run.
+  const horizon = runsWithin(locked, daysOfYear(year)).length > 0 ? limited : { ...limited, lastLockedDay: null };
   // Far to the east, a run can be dated tomorrow.
   const lastDay = runs.length > 0 && runs[0].day > horizon.today ? runs[0].day : horizon.today;
   const withinYear = (day: Day) => clamp(`${year}-01-01`, `${year}-12-31`, day);

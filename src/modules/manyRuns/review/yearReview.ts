@@ -1,8 +1,9 @@
-import type { Bar, Horizon } from '../../../interfaces/analysis';
+import { clamp } from 'ramda';
+import type { Bar, Horizon, PeriodUnit } from '../../../interfaces/analysis';
 import type { FavouriteRoute, YearReview } from '../../../interfaces/review';
 import type { Route } from '../../../interfaces/routes';
-import type { Run } from '../../../interfaces/run';
-import { addDays, daysOfYear, yearOf } from '../../basics/calendar/days';
+import type { Day, Run } from '../../../interfaces/run';
+import { daysOfYear, yearOf } from '../../basics/calendar/days';
 import { onlyFor } from '../counting/standing';
 import { barsOf, periodOf } from '../volume/periods';
 import { isCut, LATE_START_DAYS, longestOf, runsWithin, totalsOf, whyNotCompared } from '../volume/totals';
@@ -31,9 +32,9 @@ export function reviewOf(
 ): YearReview {
   const days = daysOfYear(year);
   const own = runsWithin(runs, days);
-  // A week at the turn of the year counts whole, for the year that has most of its days.
-  const around = { from: addDays(days.from, -7), to: addDays(days.to, 7) };
-  const weeks = barsOf(runsWithin(runs, around), 'week', { ...horizon, firstDay: around.from });
+  const biggest = (unit: PeriodUnit) => biggestOf(barsOf(own, unit, { ...horizon, firstDay: days.from }));
+  const week = biggest('week');
+  const withinYear = (day: Day) => clamp(days.from, days.to, day);
   return {
     ...days,
     ...yearBefore(year, runs, horizon),
@@ -41,8 +42,8 @@ export function reviewOf(
     totals: totalsOf(own),
     partial: isCut(days.from, horizon),
     isOver: days.to < horizon.today,
-    biggestMonth: biggestOf(barsOf(own, 'month', { ...horizon, firstDay: days.from })),
-    biggestWeek: biggestOf(weeks.filter(({ from }) => yearOf(addDays(from, 3)) === year)),
+    biggestMonth: biggest('month'),
+    biggestWeek: week && { ...week, from: withinYear(week.from), to: withinYear(week.to) },
     longest: longestOf(onlyFor('records', own)),
   };
 }

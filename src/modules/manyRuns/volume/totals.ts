@@ -56,10 +56,11 @@ export const LATE_START_DAYS: Record<PeriodUnit, number> = { week: 1, month: 0, 
 
 /** Why the distance of these days is not compared with that of later ones. Null if it is. */
 export function whyNotCompared({ from, to }: DayRange, horizon: Horizon, lateDays = 0): NoComparison | null {
-  if (isCut(from, horizon)) return { reason: 'locked' };
   const { startDay } = horizon;
   const isLate = startDay > addDays(from, lateDays) || (startDay > to && startDay > from);
-  return isLate ? { reason: 'lateStart', startDay } : null;
+  // First, as unlocking would not help.
+  if (isLate) return { reason: 'lateStart', startDay };
+  return isCut(from, horizon) ? { reason: 'locked' } : null;
 }
 
 export const longestOf = (runs: readonly Run[]): Run | null =>

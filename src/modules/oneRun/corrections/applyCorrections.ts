@@ -44,18 +44,19 @@ export function onClockOf(run: RunWindow, fromMs = 0, toMs = Infinity): Interval
 }
 
 /** Without a curve, a stretch has its share by time. */
-export function distanceWithin({ run, curve }: Measured, { startMs, endMs }: Interval): number {
+function distanceWithin({ run, curve }: Measured, { startMs, endMs }: Interval): number {
   if (typeof curve === 'string') return (run.distanceM * (endMs - startMs)) / movingTimeMs(run);
   const [fromM, toM] = distancesAtM(curve, [startMs, endMs]);
   return toM - fromM;
 }
 
 /** The whole run, scaled so that the stretch for which the distance was typed has that distance. */
-function withTypedDistance(whole: Measured, typedM: number, stretch: Interval): Measured {
-  const totalFor = (each: Measured) => {
-    const share = distanceWithin(each, stretch) / distanceWithin(each, onClockOf(each.run));
-    return typedM / (share || 1);
-  };
+function withTypedDistance(whole: Measured, { distanceMm = 0, distanceFromMs, distanceToMs }: Correction): Measured {
+  function totalFor(each: Measured): number {
+    if (!distanceFromMs && !distanceToMs) return distanceMm / 1000;
+    const stretchM = distanceWithin(each, onClockOf(each.run, distanceFromMs, distanceToMs));
+    return distanceMm / 1000 / (stretchM / (curveOf(each) ?? each.run).distanceM || 1);
+  }
   // The holes are filled for a first estimate of the total, and what that misses is scaled.
   const estimate = { ...whole.run, distanceM: totalFor(whole) };
   const filled = { ...whole, run: estimate, ...typedCurve(estimate, whole.detail, curveOf(whole)?.basis) };
@@ -86,7 +87,7 @@ const withoutHeartRate = (detail: StoredDetail): StoredDetail => ({
 
 /** The one stage that applies corrections, ahead of all analysis. */
 export function applyCorrections(recording: Recording, correction: Correction, stored: StoredDetail): Corrected {
-  const { distanceMm, distanceFromMs, distanceToMs, durationSec, noHeartRate, keepsEnd } = correction;
+  const { distanceMm, durationSec, noHeartRate, keepsEnd } = correction;
   const whole = wholeOf(recording, stored, correction);
   const uncorrected = withoutStandingOrDriving(whole);
   let untrimmed = keepsEnd ? whole : uncorrected;
@@ -95,8 +96,8 @@ export function applyCorrections(recording: Recording, correction: Correction, s
 
   // A curve may be lost, as on a new phone. Only a typed distance can then tell what the trim leaves.
   const unscaled = curveOf(untrimmed) ? trimmed(untrimmed, correction) : untrimmed;
-  const typedFor = onClockOf(untrimmed.run, distanceFromMs, distanceToMs);
-  const result = distanceMm ? trimmed(withTypedDistance(untrimmed, distanceMm / 1000, typedFor), correction) : unscaled;
+
+  const result = distanceMm ? trimmed(withTypedDistance(untrimmed, correction), correction) : unscaled;
 
   const { startMs, endMs, distanceM, elevationGainM } = result.run;
   const part = {

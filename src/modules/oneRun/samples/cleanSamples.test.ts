@@ -207,3 +207,15 @@ describe('a condensed workout', () => {
     expect(detail.splits).toEqual({ reason: 'tooCoarse' });
   });
 });
+
+test.each(['own', 'loose'])(
+  'the watch’s fine samples over 98 %% beat the phone’s 10-minute ones over all of it (%s)',
+  async (whose) => {
+    const distance = [...spans(0, 2940, 3, 10, 'Watch'), ...spans(0, 3000, 600, 2000, 'Phone')];
+    const fields = { distanceM: 10_000, durationSec: 3000, source: 'Phone' };
+    const { detail } = await (whose === 'own'
+      ? openOnly(run({ ...fields, samples: { distance } }))
+      : openOnly(run(fields), { loose: { distance } }));
+    expect(splitTimes(detail)).toEqual(Array(10).fill(300));
+  },
+);
