@@ -11,7 +11,7 @@ import type { EntriesStore } from './EntriesStore';
 interface Dependencies {
   readonly recordings: RecordingsStore;
   readonly entries: EntriesStore;
-  readonly pipeline: Pick<Pipeline, 'summariseAgain'>;
+  readonly pipeline: Pick<Pipeline, 'correct'>;
 }
 
 /** Keeping a run's end leaves it as recorded, and is no correction to show. */
@@ -31,18 +31,17 @@ export class CorrectionsStore {
   }
 
   /** Resolves once the run's figures have followed. `more` is saved with it. */
-  async save(recording: Recording, change: CorrectionChange, more = (): EntriesChange => ({})): Saving {
+  save(recording: Recording, change: CorrectionChange, more = (): EntriesChange => ({})): Saving {
     const { recordings, entries, pipeline } = this.dependencies;
-    const failure = await entries.save(() => {
+    const plan = () => {
       const before = recordings.correctionOf(recording);
       const rows = CORRECTION_KINDS.filter(
         (kind) => kind in change && (change[kind] || undefined) !== before[kind],
       ).map((kind) => ({ kind, runId: recording.id, value: change[kind] || null }));
       const others = more();
       return { ...others, runEntries: [...rows, ...(others.runEntries ?? [])] };
-    });
-    if (!failure) await pipeline.summariseAgain(recording);
-    return failure;
+    };
+    return pipeline.correct(recording, () => entries.save(plan));
   }
 
   putBack({ recording }: Run): Saving {

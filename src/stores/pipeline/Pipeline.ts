@@ -1,6 +1,7 @@
 import { compareShallow, reaction } from 'mobx';
 import type { StoredDetail } from '../../interfaces/details';
 import type { Identified } from '../../interfaces/pipeline';
+import type { Saving } from '../../interfaces/problems';
 import type { Recording } from '../../interfaces/recording';
 import type { Run } from '../../interfaces/run';
 import { logFailure } from '../../modules/basics/failures/failureOf';
@@ -28,6 +29,7 @@ export class Pipeline {
   private readonly syncs: { readonly isResync: boolean; readonly resolve: () => void }[] = [];
   private readonly openings: { readonly run: Run; readonly resolve: (opened: OpenedRun) => void }[] = [];
   private hasChanges = false;
+  private correctingCount = 0;
   /** Each sync may bring one notification. */
   private mayAnnounce = false;
   private isStopped = false;
@@ -121,9 +123,14 @@ export class Pipeline {
     return loadDetail(this.parts.cache, run);
   }
 
-  /** Without asking Health, or waiting for the flight. */
-  summariseAgain(recording: Recording): Promise<void> {
-    return this.reads.summariseAgain(recording);
+  /** Has the summary follow without asking Health. The steps go on afterwards, and never see half of the change. */
+  async correct(recording: Recording, save: () => Saving): Saving {
+    this.correctingCount++;
+    const failure = await save();
+    if (!failure) await this.reads.summariseAgain(recording);
+    this.correctingCount--;
+    this.goOn();
+    return failure;
   }
 
   /** The run cuts in between two runs of the pass. */
@@ -139,7 +146,7 @@ export class Pipeline {
 
   private goOn(): void {
     this.hasChanges = true;
-    void this.flight.request();
+    if (this.correctingCount === 0) void this.flight.request();
   }
 
   private readonly isWaiting = () => this.isStopped || this.syncs.length + this.openings.length > 0;

@@ -3,6 +3,7 @@ import type { Summary } from '../../../interfaces/summary';
 import { medianInPlace } from '../../basics/maths/median';
 import { beatsWorldBest } from '../../oneRun/efforts/efforts';
 import { equivalentSec, hasPace, isTooFast } from '../../oneRun/workout/pace';
+import { figuresOf } from './duplicates';
 
 const MIN_DISTANCE_M = 1000;
 const NEIGHBOURS = { most: 60, least: 10 };
@@ -45,16 +46,28 @@ function percentile(values: number[], share: number): number {
   return low + (high - low) * (place % 1);
 }
 
+const speedOf = (figures: TimedDistance) => 1 / equivalentSec(figures, MIN_DISTANCE_M);
+
+const knownSpeeds = new WeakMap<Run, { readonly own: number; readonly recorded: number }>();
+
+/** Adjusted for length. Each correction asks for all of them again. */
+function speedsOf(run: Run) {
+  let speeds = knownSpeeds.get(run);
+  if (!speeds) knownSpeeds.set(run, (speeds = { own: speedOf(run), recorded: speedOf(figuresOf(run.recording)) }));
+  return speeds;
+}
+
 function suspectsAmong(newestFirst: readonly Run[]): Suspect[] {
   const runs = newestFirst.filter((run) => run.distanceM >= MIN_DISTANCE_M && hasPace(run));
   if (runs.length <= NEIGHBOURS.least) return [];
-  const speeds = runs.map((run) => 1 / equivalentSec(run, MIN_DISTANCE_M));
+  // As recorded, so that correcting one run casts no doubt on another.
+  const speeds = runs.map((run) => speedsOf(run).recorded);
   const suspects: Suspect[] = [];
   runs.forEach((run, place) => {
-    const places = slowerNeighbours(place, runs, speeds, speeds[place] / TOO_EASY.speed);
+    const places = slowerNeighbours(place, runs, speeds, speedsOf(run).own / TOO_EASY.speed);
     if (!places) return;
     const speedRatio =
-      speeds[place] /
+      speedsOf(run).own /
       percentile(
         places.map((other) => speeds[other]),
         FAST_PERCENTILE,

@@ -1,5 +1,5 @@
 import { autorun } from 'mobx';
-import { sum, without } from 'ramda';
+import { dropRepeats, sum, without } from 'ramda';
 import {
   along,
   daysAgo,
