@@ -81,7 +81,9 @@ describe('while runs are locked', () => {
   test('a metric, last year, and a year of the list or calendar say that they are locked', async () => {
     const old = daysAgo(400, { samples: { power: readings(0, 1500, 5, 250) } });
     const daily = { vo2max: [[NOW - 400 * DAY, NOW - 400 * DAY, 50, 'Watch']] };
-    const { press } = await openApp(newPhone([...range(0, 20).map((days) => daysAgo(days)), old], { daily }));
+    const { press } = await openApp(
+      newPhone([...range(0, 20).map((days) => daysAgo(days)), old, daysAgo(545)], { daily }),
+    );
     await press('Form');
     expect(screen.getByLabelText('VO₂max, Only from before your latest 20 runs. Unlock to see it.')).toBeVisible();
     expect(screen.getByLabelText(/Power, None in your latest 20 runs$/)).toBeVisible();

@@ -36,6 +36,8 @@ test('a trim changes the week, a best and the shoe, outlasts a restart, and is p
   expect(await page.getByLabel('End at').inputValue()).toMatch(/^3\d:\d\d$/);
   await page.getByLabel('End at').fill('42:30');
   await button(page, 'Save').click();
+  await button(page, 'Trim the start or end').waitFor();
+  await goBack(page);
   await button(page, 'Corrected').waitFor();
   await goBack(page);
   await sees('8', /^10 km, Not run yet/);

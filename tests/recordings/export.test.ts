@@ -7,7 +7,8 @@ jest.setTimeout(300_000);
 function reportWithoutIds(file) {
   const { stdout, stderr } = runReport(pathOf(file), '--unlocked', '--max-hr', '190', '--now', '2017-11-01T12:00:00Z');
   expect(stderr).toBe('');
-  const ids = JSON.parse(stdout).runs.map(({ id }) => id);
+  const { runs, withoutDistance } = JSON.parse(stdout);
+  const ids = [...runs, ...withoutDistance].map(({ id }) => id);
   return JSON.parse(stdout, (_, value) => (ids.includes(value) ? ids.indexOf(value) : value));
 }
 

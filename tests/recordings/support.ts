@@ -26,7 +26,7 @@ export async function openOn(name, { unlocked = true } = {}) {
   await app.pipeline.connect();
   await app.idle();
   await app.stop();
-  const { stored } = app.runs;
+  const { stored } = app.recordings;
   function moveTo(nowMs) {
     phone.nowMs = nowMs;
     runInAction(() => {

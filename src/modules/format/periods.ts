@@ -88,10 +88,10 @@ export function yearHeadline(
     const byDateM = distanceByDate(current, Math.min(date, current.cumulativeM.length - 1));
     const figure = byDateM === null ? [{ value: t('Locked') }] : distanceMeasure(byDateM, units, 0);
     if (!whyNot) return { measure: figure, note: t('{date} is still to come.', { date: formatDateIndex(date) }) };
+    if (whyNot.reason === 'locked') return { measure: figure, note: t('Unlock to compare with {year}.', { year }) };
     return {
       measure: figure,
-      note:
-        whyNot.reason === 'locked' ? t('Unlock to compare with {year}.', { year }) : formatLateStart(whyNot.startDay),
+      note: current.partial ? t('Without its locked runs.') : formatLateStart(whyNot.startDay),
     };
   }
   const lead = roundedLead(...distancesM, units);

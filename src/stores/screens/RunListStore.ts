@@ -1,4 +1,4 @@
-import { autorun, makeAutoObservable } from 'mobx';
+import { autorun, makeAutoObservable, runInAction } from 'mobx';
 import { memoizeWith } from 'ramda';
 import type { RunListItem, RunListSummary, RunOrder, RunScope } from '../../interfaces/analysis';
 import type { Coverage } from '../../interfaces/coverage';
@@ -174,9 +174,9 @@ export class RunListStore {
   /** A filter that loses its last run is off, and stays off when another such run comes. */
   follow(): () => void {
     return autorun(() => {
-      if (this.chosenKind !== null && this.kind === null) this.setKind(null);
-      if (this.chosenYear !== null && this.year === null) this.setYear(null);
-      if (this.chosenMonth !== null && this.month === null) this.setMonth(null);
+      if (this.chosenKind !== null && this.kind === null) runInAction(() => this.setKind(null));
+      if (this.chosenYear !== null && this.year === null) runInAction(() => this.setYear(null));
+      if (this.chosenMonth !== null && this.month === null) runInAction(() => this.setMonth(null));
     });
   }
 
