@@ -23,6 +23,7 @@ export type Problem =
         | 'farDay'
         | 'beatsWorldBest';
     }
+  | { readonly cause: 'endsBeforeStart' }
   | { readonly cause: 'pastTheEnd'; readonly endSec: number }
   | { readonly cause: 'farFromRun'; readonly distanceM: number; readonly units: Units }
   | { readonly cause: 'farFromTime'; readonly durationSec: number }

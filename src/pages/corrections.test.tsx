@@ -76,7 +76,7 @@ test('each answer about a run is shown on its page and in the list, and can be t
   await press('Leave out of bests', 'switch');
   await press('Back');
   await press(/^Wed 24 Jun.*Left out of bests/);
-  await press('Count it again');
+  await press('Include it again');
   await press('Take that back');
   shows('Was this a run?');
 });

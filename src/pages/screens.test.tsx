@@ -343,7 +343,7 @@ describe('run detail', () => {
     await press('Bests & Routes');
     expect(screen.getByLabelText('5 km, Left out of bests')).toBeVisible();
     await press('1 run left out of bests');
-    await press('Count it again');
+    await press('Include it again');
     await press('Top ten: 5 km');
     expect(button(/^1st, 25:00/)).toBeOnTheScreen();
   });

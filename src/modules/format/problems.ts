@@ -17,7 +17,7 @@ export function formatProblem(problem: Problem): string {
     case 'noDistance':
       return t('Enter a distance.');
     case 'notANumber':
-      return t('Enter a number, such as 650 or {example}.', { example: formatNumber(650.5, 1) });
+      return t('Enter a number, such as 12 or {example}.', { example: formatNumber(12.5, 1) });
     case 'negative':
       return t('A distance can’t be negative.');
     case 'zeroLimit':
@@ -43,6 +43,8 @@ export function formatProblem(problem: Problem): string {
         least: formatRoundDistance(problem.leastM, 'km'),
         most: formatRoundDistance(problem.mostM, 'km'),
       });
+    case 'endsBeforeStart':
+      return t('The end must come after the start.');
     case 'pastTheEnd':
       return t('The run ends at {time}.', { time: formatClock(problem.endSec) });
     case 'farFromRun':

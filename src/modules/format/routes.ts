@@ -3,6 +3,7 @@ import type { NoRankReason, Route } from '../../interfaces/routes';
 import type { Run } from '../../interfaces/run';
 import type { Units } from '../../interfaces/settings';
 import { formatRank } from './bests';
+import { soFar } from './coverage';
 import { formatClock, paceText } from './measures';
 import { secPerKmOf } from './units';
 import { sentences, t } from './words';
@@ -38,5 +39,6 @@ export const formatMergeEffect = (into: Route, ranksLost: number): string =>
 
 export const formatPlace = (place: number | NoRankReason | null, { ranked }: Route, coverage: Coverage): string => {
   if (typeof place === 'string') return formatNoRank(place);
+  if (place === 1 && ranked.length === 1) return soFar(t('The only one with a rank'), coverage);
   return place === null ? '' : formatRank(place, ranked.length, coverage);
 };

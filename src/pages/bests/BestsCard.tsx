@@ -85,7 +85,7 @@ const LeftOut = observer(function LeftOut() {
             <RunItem run={run} />
             <Button
               kind="tinted"
-              label={t('Count it again')}
+              label={t('Include it again')}
               onPress={() => void notices.ifFailed(corrections.mark(run, 'leftOut', false))}
             />
           </Column>

@@ -54,7 +54,7 @@ export const CorrectionCard = observer(function CorrectionCard({ run }: { run: R
       <Line
         key="standing"
         text={standingMark(standing) ?? ''}
-        label={t('Count it again')}
+        label={standing === 'leftOut' ? t('Include it again') : t('Count it again')}
         onPress={save(() => corrections.mark(run, standing, false))}
       />
     ),

@@ -2,9 +2,11 @@ import { action, computed, makeObservable } from 'mobx';
 import { clamp, omit, range } from 'ramda';
 import type { RunAnalysis } from '../../interfaces/curve';
 import type { Outline, Profile, StoredDetail } from '../../interfaces/details';
+import type { Parsed } from '../../interfaces/problems';
 import type { Run, TimedDistance } from '../../interfaces/run';
 import { parseClock } from '../../modules/basics/input/numbers';
 import { formatClock } from '../../modules/format/measures';
+import { parseTrimEnd, trimEndText } from '../../modules/manyRuns/counting/runDraft';
 import { onClockOf } from '../../modules/oneRun/corrections/applyCorrections';
 import { distancesAtM } from '../../modules/oneRun/curve/readCurve';
 import { profileInTime } from '../../modules/oneRun/splits/profile';
@@ -32,7 +34,7 @@ export class TrimStore extends DraftStore<Record<TrimEnd, string>> {
     const whole = analyse(run.recording, omit(['fromMs', 'toMs'], run.correction), detail);
     const totalSec = Math.round(whole.run.durationSec);
     const { fromMs = 0, toMs = Infinity } = run.correction;
-    super(() => ({ from: formatClock(fromMs / 1000), to: formatClock(Math.min(totalSec, toMs / 1000)) }));
+    super(() => ({ from: formatClock(fromMs / 1000), to: trimEndText(Math.min(totalSec, toMs / 1000), totalSec) }));
     this.whole = whole;
     this.totalSec = totalSec;
     this.profile = profileInTime(whole);
@@ -44,8 +46,8 @@ export class TrimStore extends DraftStore<Record<TrimEnd, string>> {
 
   /** Where the handles stand. One whose text cannot be read stands at its end. */
   get seconds(): Record<TrimEnd, number> {
-    const from = clamp(0, this.totalSec, parseClock(this.draft.from).value ?? 0);
-    return { from, to: clamp(from, this.totalSec, parseClock(this.draft.to).value ?? this.totalSec) };
+    const from = clamp(0, this.totalSec, this.parsed.from.value ?? 0);
+    return { from, to: clamp(from, this.totalSec, this.parsed.to.value ?? this.totalSec) };
   }
 
   get left(): TimedDistance {
@@ -63,6 +65,10 @@ export class TrimStore extends DraftStore<Record<TrimEnd, string>> {
     return this.isTrimmed ? this.whole.lostM : 0;
   }
 
+  private get parsed(): Record<TrimEnd, Parsed<number | null>> {
+    return { from: parseClock(this.draft.from), to: parseTrimEnd(this.draft.to, this.totalSec) };
+  }
+
   private get isTrimmed(): boolean {
     return this.seconds.from > 0 || this.seconds.to < this.totalSec;
   }
@@ -75,19 +81,23 @@ export class TrimStore extends DraftStore<Record<TrimEnd, string>> {
   move(end: TrimEnd, atSec: number): void {
     const { from, to } = this.seconds;
     const [least, most] = end === 'from' ? [0, to] : [from, this.totalSec];
-    this.change({ [end]: formatClock(clamp(least, most, Math.round(atSec))) });
+    const sec = clamp(least, most, Math.round(atSec));
+    this.change(end === 'from' ? { from: formatClock(sec) } : { to: trimEndText(sec, this.totalSec) });
   }
 
   async submit(): Promise<void> {
     const whyNot = (end: TrimEnd) => {
-      const { value, error } = parseClock(this.draft[end]);
-      return error ?? (value > this.totalSec ? ({ cause: 'pastTheEnd', endSec: this.totalSec } as const) : undefined);
+      const { value, error } = this.parsed[end];
+      return (
+        error ?? ((value ?? 0) > this.totalSec ? ({ cause: 'pastTheEnd', endSec: this.totalSec } as const) : undefined)
+      );
     };
-    const isEnough = isLongEnough(this.left);
-    const from = whyNot('from');
-    this.errors = { from, to: whyNot('to') ?? (isEnough || from ? undefined : { cause: 'tooLittleLeft' }) };
-    if (this.errors.from || this.errors.to) return;
     const { seconds } = this;
+    const isEnough = isLongEnough(this.left);
+    const cause = (this.parsed.to.value ?? Infinity) < seconds.from ? 'endsBeforeStart' : 'tooLittleLeft';
+    const from = whyNot('from');
+    this.errors = { from, to: whyNot('to') ?? (isEnough || from ? undefined : { cause }) };
+    if (this.errors.from || this.errors.to) return;
     const toMs = seconds.to < this.totalSec ? seconds.to * 1000 : null;
     await this.finish(() => this.corrections.save(this.run.recording, { fromMs: seconds.from * 1000, toMs }));
   }

@@ -302,3 +302,26 @@ test('property: a trimmed run has the figures of one that was recorded so, and p
     { numRuns: 25 },
   );
 });
+
+test('a trim’s end of "1:25" is hours on a run of 1:28:00, unless it was dragged there', async () => {
+  const { app } = await install([run(even(16_000, 5280))]);
+  const draft = await app.trimRun(only(app));
+  draft.move('to', 85);
+  expect(draft.left.durationSec).toBe(85);
+  draft.change({ from: '30:00', to: '20:00' });
+  await draft.submit();
+  expect(formatProblem(draft.errors.to)).toBe('The end must come after the start.');
+  draft.change({ from: '0:00', to: '1:25' });
+  await draft.submit();
+  expect(only(app).durationSec).toBe(5100);
+});
+
+test('an official "5k" is what a longer run without a curve has to show at 5 km', async () => {
+  const { app } = await install([daysAgo(2, even(5000, 1400)), daysAgo(9, { distanceM: 5400, durationSec: 1450 })]);
+  const row = () => app.bests.rows.find(({ distance }) => distance === '5k');
+  expect(row().untimed.distanceM).toBe(5400);
+  const draft = app.editRun(row().untimed);
+  draft.change({ isRace: true, officialDistance: '5k', officialTime: '24:10' });
+  await draft.submit();
+  expect([row().untimed, row().best.durationSec]).toEqual([null, 1400]);
+});

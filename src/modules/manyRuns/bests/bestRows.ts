@@ -1,6 +1,7 @@
 import type { BestRow, NoBestReason, Rankings } from '../../../interfaces/bests';
 import type { Run, TimedDistance } from '../../../interfaces/run';
 import { secPerKmOf } from '../../format/units';
+import { raceResultOf } from '../../oneRun/corrections/official';
 import { BEST_DISTANCES } from '../../oneRun/efforts/distances';
 import { WHOLE_RUN_TOLERANCE } from '../../oneRun/efforts/efforts';
 import { comparablePaceOf } from '../../oneRun/workout/pace';
@@ -18,7 +19,8 @@ interface Sources {
 /** It has only its average to show. */
 const isUntimed = (run: Run) => run.summary?.effortBasis === null && comparablePaceOf(run) !== null;
 
-const isLongerThan = (run: Run, distanceM: number) => run.distanceM > distanceM * (1 + WHOLE_RUN_TOLERANCE);
+const isLongerThan = (run: Run, distanceM: number) =>
+  raceResultOf(run).distanceM > distanceM * (1 + WHOLE_RUN_TOLERANCE);
 
 /** A longer run without a curve averaged faster than this, so the runner has been faster than it. */
 export const outpaces = (run: Run, best: TimedDistance): boolean =>

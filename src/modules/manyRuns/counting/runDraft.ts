@@ -103,3 +103,16 @@ export function parseMissingDistance(typed: string, { durationSec }: Recording, 
   const problem = isLongEnough(figures) && isLeftRunning(figures) ? undefined : whyNoRun(figures);
   return problem ? { error: problem } : { value: distanceM };
 }
+
+/** Nobody keeps less of a run that lasted for hours. */
+const LEAST_LIKELY_END_SEC = 300;
+
+/** "1:25" on a run of an hour and a half is hours. */
+export const parseTrimEnd = (typed: string, totalSec: number): Parsed<number | null> =>
+  parseRunTime(typed, (sec) => sec >= LEAST_LIKELY_END_SEC && sec <= totalSec);
+
+/** With its hours, where it would else be read as such. */
+export function trimEndText(atSec: number, totalSec: number): string {
+  const text = formatClock(atSec);
+  return (parseTrimEnd(text, totalSec).value ?? 0) > Math.ceil(atSec) ? `0:0${text}` : text;
+}

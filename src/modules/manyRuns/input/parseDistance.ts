@@ -11,7 +11,7 @@ const MAX_DISTANCE = 50_000;
 /** So "42.195" is no whole number. */
 const MAX_RUN_DISTANCE = 999;
 
-const TYPED_UNIT = /(?:(km|kil[oó]met(?:re|er|ro)s?|キロ)|(mi|miles?|meilen?|millas?|マイル))\.?$/i;
+const TYPED_UNIT = /(?:(km?|kil[oó]met(?:re|er|ro)s?|キロ)|(mi|miles?|meilen?|millas?|マイル))\.?$/i;
 
 /** In the unit that is typed with it, else in `units`. A field that was left alone keeps its stored metres. */
 export function parseDistanceM(
