@@ -42,7 +42,7 @@ const fadingRun = (fields) =>
   });
 
 test('a run is read with its samples, pause, track, laps and weather, and each native object is let go', async () => {
-  const { app, detail } = await open();
+  const { detail } = await open();
   expect(detail.run.recording).toMatchObject({
     sourceName: 'Apple Watch',
     startMinute: 16 * 60,

@@ -39,7 +39,7 @@ describe('steady minutes', () => {
     ['a climb of 4 %', ofLegs(uphill, { route: trackOver(uphill, (atM) => 100 + atM * 0.04) }), 0],
     ['a climb of 2 %', ofLegs(uphill, { route: trackOver(uphill, (atM) => 100 + atM * 0.02) }), 25],
   ])('%s', async (_, fields, minutes) => {
-    const { app, detail } = await openOnly(run(fields));
+    const { detail } = await openOnly(run(fields));
     expect(sum(detail.run.summary.steady.minutes)).toBe(minutes);
   });
 });

@@ -45,14 +45,14 @@ export function spanWithin({ run, detail, curve }: Measured, moving: Interval, d
   const inside = (cutsMs: readonly number[]) =>
     cutsMs.map((ms) => run.startMs + ms - window.startMs).filter((ms) => ms > 0 && ms < window.endMs - window.startMs);
   const hills = run.elevationGainM === null ? null : hillsOf(detail.track, run, curve);
-  const [fromShare, toShare] = hills?.climbM ? climbedShares(hills, [moving.startMs, moving.endMs]) : [0, 1];
+  const [startShare, endShare] = hills?.climbM ? climbedShares(hills, [moving.startMs, moving.endMs]) : [0, 1];
   return {
     ...run,
     ...window,
     pauses: pausesWithin(run, window),
     distanceM,
     durationSec: ((moving.endMs - moving.startMs) * clockRateOf(run)) / 1000,
-    elevationGainM: run.elevationGainM && run.elevationGainM * (toShare - fromShare),
+    elevationGainM: run.elevationGainM && run.elevationGainM * (endShare - startShare),
     lapCutsMs: inside(run.lapCutsMs),
     markerCutsMs: inside(run.markerCutsMs),
   };

@@ -64,7 +64,7 @@ const inThirds = ([fromSec, toSec, metres]) =>
   ]);
 
 async function figuresOf({ distance, ...fields }) {
-  const { app, detail } = await openOnly(run({ ...fields, samples: { distance } }));
+  const { detail } = await openOnly(run({ ...fields, samples: { distance } }));
   return { splits: detail.splits.splits, ...detail.run.summary };
 }
 

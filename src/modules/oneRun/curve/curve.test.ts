@@ -8,7 +8,7 @@ const fives = (count) => Array(count).fill('5:00');
 
 /** Splits as the runner reads them, with a sign before an estimate, and the fastest kilometre. */
 async function figuresOf(fields) {
-  const { app, detail } = await openOnly(run(fields));
+  const { detail } = await openOnly(run(fields));
   const { splits, reason } = detail.splits;
   return {
     splits: splits?.map(({ durationSec }) => formatClock(durationSec)) ?? reason,

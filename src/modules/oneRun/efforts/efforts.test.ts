@@ -6,7 +6,7 @@ import { formatClock } from '../../format/measures';
 import { effortsOfRun } from '../../manyRuns/bests/rankings';
 
 async function effortsIn(fields) {
-  const { app, detail } = await openOnly(run(fields));
+  const { detail } = await openOnly(run(fields));
   return Object.fromEntries(
     effortsOfRun(detail.run).map(({ distance, durationSec }) => [distance, formatClock(durationSec)]),
   );
@@ -133,7 +133,7 @@ test('property: an effort equals a brute-force search', () => {
       }
       const distanceM = reached.length - 1;
       fc.pre(distanceM >= 1000);
-      const { app, detail } = await openOnly(run({ ...fields, distanceM, elapsedSec: atSec }));
+      const { detail } = await openOnly(run({ ...fields, distanceM, elapsedSec: atSec }));
       const { effortsSec } = detail.run.summary;
       for (const [key, lengthM] of [
         ['1k', 1000],

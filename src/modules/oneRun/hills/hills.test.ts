@@ -58,7 +58,7 @@ test.each([
 });
 
 test('the workout’s own climb stands, and a split has its share of it', async () => {
-  const { app, detail } = await over(FLAT_5K, (atM) => 400 + Math.min(atM, 1500) / 20, { elevationGainM: 150 });
+  const { detail } = await over(FLAT_5K, (atM) => 400 + Math.min(atM, 1500) / 20, { elevationGainM: 150 });
   expect(detail.splits.splits.map(({ climbM }) => Math.round(climbM))).toEqual([100, 50, 0, 0, 0]);
   expect([detail.climbM, detail.run.kinds]).toEqual([150, ['hilly']]);
 });

@@ -67,7 +67,7 @@ test.each([
     { ...legs([8000, 2400]).fields, route: trackOver([[8000, 2400]], (atM) => 400 + 3 * Math.sin(atM / waveM)) },
   ]),
 ])('%s is not hilly', async (_, fields) => {
-  const { app, detail } = await openOnly(run(fields));
+  const { detail } = await openOnly(run(fields));
   expect([detail.run.kinds, detail.climbM]).toEqual([[], null]);
 });
 
