@@ -68,6 +68,7 @@ export async function describeRun(app: RootStore, { id }: Run) {
     standing: run.standing,
     official: run.official && { distanceM: run.official.distanceM, durationSec: run.official.durationSec },
     counterpart: detail.ghost.duel && { runId: detail.ghost.duel.other.id, aheadSec: detail.ghost.aheadSec },
+    fadeFromM: detail.milestones?.fadeStartM ?? null,
     climbM: run.climbM,
     levelDistanceM: run.summary?.levelDistanceM ?? null,
     laps: detail.laps.map(timedDistanceOf),

@@ -42,14 +42,23 @@ export interface OfficialResult extends TimedDistance {
   readonly distance: BestDistance | null;
 }
 
+/** What followed a run while the watch went on. A drive is a ride too. */
+export type Ending = 'ride' | 'stand';
+
+/** What was cut from a run's end. */
+export interface Cut {
+  readonly ending: Ending;
+  readonly durationSec: number;
+}
+
 /** What a cut, a trim or a typed figure leaves of a recording. */
 export interface Part extends TimedDistance {
   /** By the clock, from the recording's start. */
   readonly fromMs: number;
   readonly toMs: number;
   readonly elevationGainM: number | null;
-  /** The duration up to which the run was on foot. Null where nothing was cut without asking. */
-  readonly stoppedAfterSec: number | null;
+  /** Null where nothing was cut without asking. */
+  readonly cut: Cut | null;
 }
 
 /** What is typed and switched in a run's form. */

@@ -1,7 +1,8 @@
+import type { Cut } from '../../interfaces/corrections';
 import type { Recording } from '../../interfaces/recording';
 import type { Doubt, Run, Standing } from '../../interfaces/run';
 import type { Units } from '../../interfaces/settings';
-import { formatClock, formatDistance } from './measures';
+import { formatClock, formatDistance, measureText, timeMeasure } from './measures';
 import { t } from './words';
 
 /** What a run's row says of its standing. */
@@ -14,6 +15,13 @@ export const formatDoubt = (doubt: Doubt): string =>
   doubt === 'impossible'
     ? t('It is faster than anyone has run, so it counts only in your totals.')
     : t('It is far faster than your other runs, so for now it counts only in your totals.');
+
+export function formatCut({ ending, durationSec }: Cut): string {
+  const time = measureText(timeMeasure(durationSec));
+  return ending === 'ride'
+    ? t('Cut from the end: {time} with a ride or a drive.', { time })
+    : t('Cut from the end: {time} after you had stopped.', { time });
+}
 
 export const formatAsRecorded = ({ distanceM, durationSec }: Recording, units: Units): string =>
   distanceM === null

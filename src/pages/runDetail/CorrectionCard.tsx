@@ -9,7 +9,7 @@ import { Text } from '../../components/text/Text';
 import type { Saving } from '../../interfaces/problems';
 import type { Doubt, Run } from '../../interfaces/run';
 import { formatClock } from '../../modules/format/measures';
-import { formatAsRecorded, formatDoubt, standingMark } from '../../modules/format/standing';
+import { formatAsRecorded, formatCut, formatDoubt, standingMark } from '../../modules/format/standing';
 import { t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 import { useStack } from '../navigation';
@@ -47,7 +47,7 @@ export const CorrectionCard = observer(function CorrectionCard({ run }: { run: R
   const { corrections, notices, settings } = useStores();
   const save = (change: () => Saving) => () => void notices.ifFailed(change());
   const { standing, doubt, recording, correction } = run;
-  const stoppedAfterSec = run.summary?.part?.stoppedAfterSec;
+  const cut = run.summary?.part?.cut;
   const mayChangeCut = corrections.mayChangeCut(run);
   const lines = [
     (standing === 'notCounted' || standing === 'leftOut') && (
@@ -77,10 +77,10 @@ export const CorrectionCard = observer(function CorrectionCard({ run }: { run: R
         )}
       </Fold>
     ),
-    mayChangeCut && stoppedAfterSec && (
+    mayChangeCut && cut && (
       <Line
         key="cut"
-        text={t('Stopped after {time}', { time: formatClock(stoppedAfterSec) })}
+        text={formatCut(cut)}
         label={t('Keep all {time}', { time: formatClock(recording.durationSec) })}
         onPress={save(() => corrections.setKeepsEnd(run, true))}
       />

@@ -141,9 +141,7 @@ export class RunDetailStore {
   /** Null unless it is a race or a long run. */
   get milestones(): Milestones | null {
     const { run, analysis } = this;
-    const splits = this.splits?.splits;
-    if (!run || !analysis || !splits) return null;
-    return hasMilestones(run) ? milestonesOf(analysis, splits, this.halves) : null;
+    return run && analysis && hasMilestones(run) ? milestonesOf(analysis, this.halves) : null;
   }
 
   get profile(): Profile | null {

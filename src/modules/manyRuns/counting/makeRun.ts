@@ -30,7 +30,7 @@ function typedPartOf(recording: Recording, { distanceMm, durationSec }: Correcti
     distanceM: distanceMm ? distanceMm / 1000 : (recording.distanceM ?? 0),
     durationSec: durationSec ?? recording.durationSec,
     elevationGainM: recording.elevationGainM,
-    stoppedAfterSec: null,
+    cut: null,
   };
 }
 

@@ -1,5 +1,5 @@
 import { omit, sum } from 'ramda';
-import type { Correction } from '../../../interfaces/corrections';
+import type { Correction, Cut } from '../../../interfaces/corrections';
 import type { Corrected, Curve, Measured, RunSpan } from '../../../interfaces/curve';
 import type { StoredDetail } from '../../../interfaces/details';
 import type { Recording } from '../../../interfaces/recording';
@@ -8,10 +8,10 @@ import { chooseCurve, typedCurve } from '../curve/chooseCurve';
 import { distancesAtM } from '../curve/readCurve';
 import { trackSteps } from '../curve/steps';
 import { withUnmarkedPauses } from '../curve/unmarkedPauses';
+import { endOfRun } from '../ending/endOfRun';
 import { emptySeries } from '../samples/series';
 import { clockRateOf, movingTimeMs } from '../workout/movingTime';
 import { isLongEnough } from '../workout/pace';
-import { lastOnFoot } from './lastOnFoot';
 import { curveWithin, detailWithin, spanWithin } from './parts';
 
 const curveOf = ({ curve }: Measured): Curve | null => (typeof curve === 'string' ? null : curve);
@@ -24,12 +24,14 @@ function wholeOf(recording: Recording, detail: StoredDetail, { distanceMm = 0 }:
   return measured(withUnmarkedPauses({ ...recording, distanceM }, detail), detail);
 }
 
-function withoutStandingOrDriving(whole: Measured): Measured {
-  const stop = lastOnFoot(whole.run, curveOf(whole), whole.detail);
-  if (!stop) return whole;
+function withoutEnding(whole: Measured): { uncorrected: Measured; cut: Cut | null } {
+  const uncut = { uncorrected: whole, cut: null };
+  const stop = endOfRun(whole);
+  if (!stop) return uncut;
   const run = spanWithin(whole, { startMs: 0, endMs: stop.atMs }, stop.distanceM);
-  const cut = measured(run, detailWithin(whole.detail, run));
-  return curveOf(cut) ? cut : whole;
+  const uncorrected = measured(run, detailWithin(whole.detail, run));
+  const cut = { ending: stop.ending, durationSec: whole.run.durationSec - run.durationSec };
+  return curveOf(uncorrected) ? { uncorrected, cut } : uncut;
 }
 
 function withTypedDuration({ run: whole, detail }: Measured, durationSec: number): Measured {
@@ -89,9 +91,9 @@ const withoutHeartRate = (detail: StoredDetail): StoredDetail => ({
 export function applyCorrections(recording: Recording, correction: Correction, stored: StoredDetail): Corrected {
   const { distanceMm, durationSec, noHeartRate, keepsEnd } = correction;
   const whole = wholeOf(recording, stored, correction);
-  const uncorrected = withoutStandingOrDriving(whole);
+  const { uncorrected, cut } = withoutEnding(whole);
   let untrimmed = keepsEnd ? whole : uncorrected;
-  const stoppedAfterSec = untrimmed === whole ? null : untrimmed.run.durationSec;
+
   if (durationSec) untrimmed = withTypedDuration(untrimmed, durationSec);
 
   // A curve may be lost, as on a new phone. Only a typed distance can then tell what the trim leaves.
@@ -106,7 +108,7 @@ export function applyCorrections(recording: Recording, correction: Correction, s
     distanceM,
     durationSec: result.run.durationSec,
     elevationGainM,
-    stoppedAfterSec,
+    cut: keepsEnd ? null : cut,
   };
   const detail = noHeartRate ? withoutHeartRate(result.detail) : result.detail;
   return { ...result, detail, part: result === whole ? null : part, uncorrected, unscaled };

@@ -1,5 +1,6 @@
 import type { Curve } from '../../../interfaces/curve';
 import type { Interval } from '../../../interfaces/run';
+import { amountsAt } from '../samples/series';
 import { overlapMs } from '../workout/movingTime';
 
 /** Rounding in a long sum must not push a mark past the standstill that follows it. */
@@ -21,20 +22,8 @@ export function markTimesMs({ steps, lengthM, distanceM }: Curve, markM: number,
 }
 
 /** The distance that the curve has covered by each of these ascending moving times. */
-export function distancesAtM({ steps, lengthM, distanceM }: Curve, timesMs: readonly number[]): number[] {
-  const { startMs, endMs, value } = steps;
-  const scale = distanceM / lengthM;
-  const distancesM = timesMs.concat();
-  for (let place = 0, index = 0, reachedM = 0; place < timesMs.length; place++) {
-    const atMs = timesMs[place];
-    // Past the last step the end is undefined, which ends the loop too.
-    while (endMs[index] <= atMs) reachedM += value[index++];
-    const begunM =
-      startMs[index] < atMs ? (value[index] * (atMs - startMs[index])) / (endMs[index] - startMs[index]) : 0;
-    distancesM[place] = (reachedM + begunM) * scale;
-  }
-  return distancesM;
-}
+export const distancesAtM = ({ steps, lengthM, distanceM }: Curve, timesMs: readonly number[]): number[] =>
+  amountsAt(steps, timesMs, distanceM / lengthM);
 
 /** A hole or jump that only touches a stretch, to the rounding of its marks, is no part of it. */
 const TOUCH_MS = 1;

@@ -24,6 +24,20 @@ export function coveredMs({ startMs, endMs }: Series, fromMs: number, toMs: numb
   return totalMs;
 }
 
+/** What samples that do not overlap add up to by each of these ascending times. */
+export function amountsAt({ startMs, endMs, value }: Series, timesMs: readonly number[], scale = 1): number[] {
+  const amounts = timesMs.concat();
+  for (let place = 0, index = 0, reached = 0; place < timesMs.length; place++) {
+    const atMs = timesMs[place];
+    // Past the last sample the end is undefined, which ends the loop too.
+    while (endMs[index] <= atMs) reached += value[index++];
+    const begun =
+      startMs[index] < atMs ? (value[index] * (atMs - startMs[index])) / (endMs[index] - startMs[index]) : 0;
+    amounts[place] = (reached + begun) * scale;
+  }
+  return amounts;
+}
+
 /** `rows` are ascending. The series itself when there are none. */
 export function withoutRows(series: Series, rows: readonly number[]): Series {
   if (rows.length === 0) return series;

@@ -1,5 +1,4 @@
 import type { RunAnalysis } from '../../../interfaces/curve';
-import type { Split } from '../../../interfaces/details';
 import type { Halves, Milestones } from '../../../interfaces/laps';
 import { differences } from '../../basics/maths/differences';
 import { valuesAt } from '../../basics/maths/valuesAt';
@@ -8,6 +7,7 @@ import { climbOf, isHilly, shownLevel } from '../hills/hills';
 import { movingTimeMs } from '../workout/movingTime';
 import { fadeStartM } from './fade';
 import { medianBpms } from './medians';
+import { splitsOf } from './splits';
 
 const MIN_DURATION_SEC = 20 * 60;
 const EVEN_SHARE = 0.01;
@@ -39,12 +39,10 @@ export function halvesOf(analysis: RunAnalysis): Halves | null {
 }
 
 /** A fade is named only where the second half was slower, so that the two never disagree. */
-export function milestonesOf(
-  { run, curve }: RunAnalysis,
-  splits: readonly Split[],
-  halves: Halves | null,
-): Milestones | null {
-  if (typeof curve === 'string') return null;
+export function milestonesOf(analysis: RunAnalysis, halves: Halves | null): Milestones | null {
+  const { run, curve } = analysis;
+  const { splits } = splitsOf(analysis, 1000);
+  if (typeof curve === 'string' || !splits) return null;
   const [halfwayMs] = markTimesMs(curve, curve.distanceM / 2, 1);
   const hasSlowed = halves !== null && !halves.isEven && halves.slowerSecPerKm > 0;
   return {

@@ -12,7 +12,7 @@ import { analyse } from './analyse';
 import { formFiguresOf } from './form';
 
 /** Raise it whenever `summarise` gives another answer. Older summaries are then made again from the stored detail. */
-export const SUMMARY_VERSION = 7;
+export const SUMMARY_VERSION = 8;
 
 /** A statistic can come from a few stray readings, which only all the samples show. */
 const hasOnlyStrays = ({ records, heartRate }: StoredDetail, recording: Recording) =>
