@@ -28,7 +28,7 @@ function recordedSpeedOf(run: Run): number {
   let speed = recordedSpeeds.get(run);
   if (speed === undefined) {
     const figures = figuresOf(run.recording);
-    const isPlain = figures.distanceM > 0 && hasPace(figures) && !run.kinds.includes('hilly');
+    const isPlain = figures.distanceM >= SUSPECT.leastM && hasPace(figures) && !run.kinds.includes('hilly');
     recordedSpeeds.set(run, (speed = isPlain ? adjustedSpeedOf(figures) : 0));
   }
   return speed;

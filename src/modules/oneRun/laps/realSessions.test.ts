@@ -34,6 +34,44 @@ test.each([
     /^7 reps/,
   ],
   ['reps that are each faster', between([at(1600, 270), at(1200, 250), at(800, 225), at(400, 195)]), /^4 reps/],
+  [
+    '20 s, of which two are no faster than a jog',
+    between(
+      [66, 65, 56, 66, 58, 65].map((metres) => [metres, 20]),
+      [160, 60],
+    ),
+    /^6 × 20 s/,
+  ],
+  ['a first rep of a set that is jogged', between([[250, 90], ...repeated(4, [400, 90])], [200, 75]), /^5 × 90 s/],
+  [
+    'minutes on and off, with a tired one',
+    between(
+      [250, 255, 190, 250, 248].map((m) => [m, 60]),
+      [170, 60],
+    ),
+    /^5 × (1 min|60 s)/,
+  ],
+  [
+    '400 m on and off, with a tired one',
+    between(
+      [90, 92, 91, 93, 118].map((sec) => [400, sec]),
+      [400, 150],
+    ),
+    /^5 × 400 m/,
+  ],
+  ['a brisk closing kilometre', [warmUp, ...repeated(5, [400, 88], jog), [1000, 235]], /^5 × 400 m/],
+  [
+    'one that follows the last rep at once',
+    [warmUp, ...repeated(4, [400, 88], jog), [400, 88], [1000, 235]],
+    /^5 × 400 m/,
+  ],
+  ['a cool-down of just the reps’ length', [warmUp, ...repeated(4, [1000, 246], walk), [1000, 371]], /^4 × 1 km/],
+  ['no warm-up and no cool-down', [...repeated(3, [1000, 246], jog), [1000, 250]], /^4 × 1 km/],
+  [
+    'a warm-up in laps of the track',
+    [...repeated(5, [400, 140]), ...repeated(4, [400, 88], [400, 160]), coolDown],
+    /^4 × 400 m/,
+  ],
   ['two sorts', between([...repeated(2, at(2000, 255)), ...repeated(8, at(400, 205))]), /^2 × 2 km, 8 × 400 m/],
 ])('from the watch’s steps: %s', async (_, parts, headline) => {
   expect(headlineOf(await open(parts, asActivities))).toMatch(headline);
@@ -108,6 +146,13 @@ describe('automatic laps leave the markers and the curve to speak', () => {
 
 const kms = (...paces) => paces.map((secPerKm) => [1000, secPerKm]);
 test.each([
+  [
+    'a set of which few are fast',
+    between(
+      [80, 56, 55, 78, 56, 54, 79, 55].map((metres) => [metres, 20]),
+      [160, 60],
+    ),
+  ],
   ['8 km easy, then 4 strides of 20 s', [[8000, 2700], ...repeated(4, [95, 20], [110, 60])]],
   [
     'a race of 48 km with km laps, walks and a few presses',

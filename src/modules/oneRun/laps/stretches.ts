@@ -29,7 +29,11 @@ export const isWithin = (value: number, other: number, tolerance: number, slack 
 /** Laps are saved to the second, and a runner covers a few metres in it. */
 const SLACK = { ms: 1500, metres: 6 };
 
-/** As long as the other, in time or in distance. */
-export const isAlike = (stretch: CoveredStretch, other: CoveredStretch, tolerance: number): boolean =>
-  isWithin(spanMsOf(stretch), spanMsOf(other), tolerance, SLACK.ms) ||
+export const isAlikeInTime = (stretch: Interval, other: Interval, tolerance: number): boolean =>
+  isWithin(spanMsOf(stretch), spanMsOf(other), tolerance, SLACK.ms);
+
+export const isAlikeInDistance = (stretch: CoveredStretch, other: CoveredStretch, tolerance: number): boolean =>
   isWithin(stretch.distanceM, other.distanceM, tolerance, SLACK.metres);
+
+export const isAlike = (stretch: CoveredStretch, other: CoveredStretch, tolerance: number): boolean =>
+  isAlikeInTime(stretch, other, tolerance) || isAlikeInDistance(stretch, other, tolerance);
