@@ -8,6 +8,7 @@ import type { Day } from '../src/interfaces/run';
 import { addDays, isDay } from '../src/modules/basics/calendar/days';
 import { checkAgreement, checkRunAgreement } from './checks/agreement';
 import { checkCorrections } from './checks/corrections';
+import { checkEndings } from './checks/endings';
 import { promisesOf } from './checks/promises';
 import { checkNumbers, checkSentences, checkWholes } from './checks/sanity';
 import { checkMarks, checkStanding } from './checks/standing';
@@ -18,8 +19,8 @@ import { SentenceShapes } from './SentenceShapes';
 // Takes each recording, as of seeded days, free and unlocked, through the real stores, and asserts what must hold for anybody.
 
 const SIZES = {
-  quick: { days: 1, opened: 4, corrected: 2, correctedWithSamples: 6 },
-  full: { days: 6, opened: 12, corrected: 2, correctedWithSamples: 12 },
+  quick: { days: 1, opened: 4, corrected: 2, correctedWithSamples: 6, tailed: 6 },
+  full: { days: 6, opened: 12, corrected: 2, correctedWithSamples: 12, tailed: 18 },
 };
 
 type Size = (typeof SIZES)[keyof typeof SIZES];
@@ -50,7 +51,7 @@ async function checkScreens({ app, name, day, pick }: Scene, size: Size, shapes:
 }
 
 /** Resolves to what does not hold. */
-async function sweepScene(scene: Scene, size: Size, shapes: SentenceShapes): Promise<Set<string>> {
+async function sweepScene(scene: Scene, history: History, size: Size, shapes: SentenceShapes): Promise<Set<string>> {
   const { app } = scene;
   const faults = new Set<string>();
   const fail = (what: string) => void faults.add(`${app.unlock.unlocked ? 'Unlocked' : 'Free'}: ${what}`);
@@ -62,6 +63,7 @@ async function sweepScene(scene: Scene, size: Size, shapes: SentenceShapes): Pro
   await app.idle();
   for (const [what, isKept] of promised) if (!isKept()) fail(`${what} was promised, and is not there`);
   await checkScreens(scene, size, shapes, fail);
+  await checkEndings(scene, history, size.tailed, fail);
   await checkMarks(scene, fail);
   const hasSamples = app.runs.visible.some(({ summary }) => summary?.effortBasis);
   await checkCorrections(scene, hasSamples ? size.correctedWithSamples : size.corrected, fail);
@@ -90,9 +92,9 @@ async function main(): Promise<void> {
   for (const name of names) {
     const history = await readHistoryPath(join(RECORDINGS, `${name}.json.gz`));
     for (const day of values.day ? [values.day] : daysToSweep(name, history, size.days, values.seed)) {
-      const faults = await sweepScene(await openScene(name, history, day), size, shapes).catch((error: Error) => [
-        String(error.stack),
-      ]);
+      const faults = await sweepScene(await openScene(name, history, day), history, size, shapes).catch(
+        (error: Error) => [String(error.stack)],
+      );
       const again = `npm run sweep -- ${values.quick ? '--quick ' : ''}--only ${name} --day ${day}`;
       if ([...faults].length === 0) passed++;
       else failures.push([`FAILED: ${again}`, ...faults].join('\n  '));

@@ -36,7 +36,7 @@ describe('fit-intervals', () => {
   const repsOf = ({ id }) => deviceOf('fit-intervals')[id].reps;
   const isIntervals = ({ kinds }) => kinds.includes('intervals');
 
-  test('with laps, at least 36 of 38 counts are right', async () => {
+  test('with laps, at least 37 of 38 counts are right', async () => {
     const device = deviceOf('fit-intervals');
     const entries = historyOf('fit-intervals').entries.filter(({ workout }) => device[workout.uuid].reps);
     const activitiesOf = ({ uuid }) =>
@@ -49,7 +49,7 @@ describe('fit-intervals', () => {
     expect(runs).toHaveLength(38);
     expect(
       measured('right with laps', runs.filter((run) => run.reps.length === repsOf(run).count).length),
-    ).toBeGreaterThanOrEqual(36);
+    ).toBeGreaterThanOrEqual(37);
   });
 
   test('without laps, at least 20 of 27 are found, 14 have a count, and 85 % of those are right', () => {

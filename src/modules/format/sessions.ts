@@ -43,8 +43,8 @@ export function sessionHeadline(session: DescribedSession, units: Units): { titl
 }
 
 export function formatRepSource({ reps, isFound }: Session): string {
-  if (isFound) return t('Found from your pace.');
-  return reps.some(({ isEstimate }) => isEstimate) ? t('≈ is an estimate.') : t('From your laps.');
+  if (reps.length === 0) return t('Your pace looks like intervals.');
+  return isFound ? t('Found from your pace.') : t('From your laps.');
 }
 
 export function repColumns({ reps, showsTimes }: DescribedSession, units: Units) {

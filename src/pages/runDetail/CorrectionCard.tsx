@@ -14,10 +14,10 @@ import { t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 import { useStack } from '../navigation';
 
-const Line = ({ text, label, onPress }: { text: string; label: string; onPress: () => void }) => (
+const Line = ({ text, label, onPress }: { text: string; label: string; onPress?: () => void }) => (
   <Row $spread $wrap>
     <Text variant="callout">{text}</Text>
-    <TextButton variant="callout" label={label} onPress={onPress} />
+    {onPress && <TextButton variant="callout" label={label} onPress={onPress} />}
   </Row>
 );
 
@@ -66,6 +66,14 @@ export const CorrectionCard = observer(function CorrectionCard({ run }: { run: R
         onPress={save(() => corrections.mark(run, 'wasARun', false))}
       />
     ),
+    run.summary?.session && corrections.hasMark(run, 'notIntervals') && (
+      <Line
+        key="session"
+        text={t('Shown as a plain run')}
+        label={t('Show as intervals again')}
+        onPress={save(() => corrections.mark(run, 'notIntervals', false))}
+      />
+    ),
     corrections.isCorrected(run) && (
       <Fold key="corrected" label={t('Corrected')}>
         {() => (
@@ -77,12 +85,12 @@ export const CorrectionCard = observer(function CorrectionCard({ run }: { run: R
         )}
       </Fold>
     ),
-    mayChangeCut && cut && (
+    cut && (
       <Line
         key="cut"
         text={formatCut(cut)}
         label={t('Keep all {time}', { time: formatClock(recording.durationSec) })}
-        onPress={save(() => corrections.setKeepsEnd(run, true))}
+        onPress={mayChangeCut ? save(() => corrections.setKeepsEnd(run, true)) : undefined}
       />
     ),
     mayChangeCut && correction.keepsEnd && (

@@ -1,33 +1,13 @@
 import { observer } from 'mobx-react';
 import { useState } from 'react';
-import { TextButton } from '../../components/controls/Button';
 import { Segmented } from '../../components/controls/Segmented';
-import { Row } from '../../components/layout/flex';
 import { LapsTable } from '../../components/runs/LapsTable';
 import { SplitsTable } from '../../components/runs/SplitsTable';
 import { Hint } from '../../components/text/messages';
 import { splitsNotes } from '../../modules/format/runDetail';
-import { formatRepSource } from '../../modules/format/sessions';
 import { t } from '../../modules/format/words';
 import { RunDetailStore } from '../../stores/screens/RunDetailStore';
 import { useStores } from '../../stores/useStores';
-
-/** Where the reps come from, and the way to dismiss them or get them back. */
-const SessionChoice = observer(function SessionChoice({ detail }: { detail: RunDetailStore }) {
-  const { corrections, notices } = useStores();
-  const { run, session, isSessionDismissed } = detail;
-  if (!run || (!session && !isSessionDismissed)) return null;
-  return (
-    <Row $spread $wrap>
-      {session && <Hint>{formatRepSource(session)}</Hint>}
-      <TextButton
-        variant="callout"
-        label={session ? t('Not intervals') : t('Show as intervals again')}
-        onPress={() => void notices.ifFailed(corrections.mark(run, 'notIntervals', session !== null))}
-      />
-    </Row>
-  );
-});
 
 /** The run's reps, splits and laps, as far as it has them, one at a time. */
 export const RunTables = observer(function RunTables({ detail }: { detail: RunDetailStore }) {
@@ -60,7 +40,7 @@ export const RunTables = observer(function RunTables({ detail }: { detail: RunDe
       {shown === 'laps' && hasUnmeasuredLaps && (
         <Hint>{t('Health kept too little to measure laps this short, or to tell reps.')}</Hint>
       )}
-      <SessionChoice detail={detail} />
+      {shown === 'reps' && reps.some(({ isEstimate }) => isEstimate) && <Hint>{t('≈ is an estimate.')}</Hint>}
     </>
   );
 });

@@ -28,6 +28,7 @@ import { useStores } from '../../stores/useStores';
 import { useStack } from '../navigation';
 import { RunOutline } from './RunOutline';
 import { SessionBars } from './SessionBars';
+import { SessionSource } from './SessionSource';
 
 const Claim = observer(function Claim({ run }: { run: Run }) {
   const { comparisons, coverage } = useStores();
@@ -81,6 +82,7 @@ export const RunTop = observer(function RunTop({ run, detail }: { run: Run; deta
         </Text>
       )}
       <Picture run={run} detail={detail} />
+      {detail.session && <SessionSource run={run} session={detail.session} />}
       <Column>
         <Claim run={run} />
         <MainFigure label={t('Distance')} measure={distanceMeasure(result.distanceM, units)} aside={facts} />

@@ -180,12 +180,8 @@ export class RunDetailStore {
   }
 
   get session(): Session | null {
-    return this.isSessionDismissed ? null : this.sessionAsRead;
-  }
-
-  get isSessionDismissed(): boolean {
     const { run } = this;
-    return Boolean(run && this.sessionAsRead && this.dependencies.corrections.hasMark(run, 'notIntervals'));
+    return run && this.dependencies.corrections.hasMark(run, 'notIntervals') ? null : this.sessionAsRead;
   }
 
   get outline(): Outline | null {

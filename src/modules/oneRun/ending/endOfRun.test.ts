@@ -4,7 +4,7 @@ import { condense } from '../../../../history/condense';
 import { northward, readings, run, spans } from '../../../../tests/support/builders';
 import { figuresOf, only } from '../../../../tests/support/corrections';
 import { install, openOnly, splitTimes } from '../../../../tests/support/phone';
-import { CUT_TAILS, drive, rest, times, walk, withTail } from '../../../../tests/support/tails';
+import { CUT_TAILS, drive, rest, times, walk, withTail } from '../../../../history/tails';
 import { formatCut } from '../../format/standing';
 
 const WITNESSES = {

@@ -6,7 +6,7 @@ import { lastMovementMs, movingMsAt } from '../workout/movingTime';
 import { isLongEnough } from '../workout/pace';
 import { courseOf, hasOnlySpeed, leastRideSpeedOf, type Course } from './activities';
 import { firstBreakOf, LEAST_STAND_CELLS, type Break } from './firstBreak';
-import { CELL_MS, DRIVING_SPEED, LEAST_RIDE_MS, LEAST_STAND_MS, STILL_SPEED } from './limits';
+import { CELL_MS, DRIVING_SPEED, LEAST_RIDE_MS, LEAST_RUNNING_SPEED, LEAST_STAND_MS, STILL_SPEED } from './limits';
 import { motionsOf, timesOf, wayOf, type Motion, type Way } from './way';
 import { witnessesOf } from './witnesses';
 
@@ -60,6 +60,11 @@ function lastCellOnFoot({ cell: from, ending, isRunning }: Break, course: Course
     switch (activities[cell]) {
       case 'straining':
         return !isRecovery(cell, course);
+      case 'running':
+        // GPS drifts now and then while the heart recovers.
+        return cells[cell].speed >= LEAST_RUNNING_SPEED || activities[cell - 1] !== 'straining'
+          ? isRunning[cell]
+          : !isRecovery(cell, course);
       case 'unknown':
         return ending === 'stand' || way.isLacking;
       case 'riding':

@@ -1,4 +1,3 @@
-import { range } from 'ramda';
 import type { Curve, Measured } from '../../../interfaces/curve';
 import type { Series } from '../../../interfaces/samples';
 import { trackSteps } from '../curve/steps';
@@ -37,8 +36,11 @@ export function wayOf({ run, detail, curve }: Measured, endMs: number): Way | nu
   return { steps, lengthM, scale: scale ?? 1, isLacking: run.distanceM > lengthM * (1 + LACKING_SHARE) };
 }
 
-export const timesOf = (count: number, stepMs: number, fromMs = 0): number[] =>
-  range(0, count + 1).map((step) => fromMs + step * stepMs);
+export function timesOf(count: number, stepMs: number, fromMs = 0): number[] {
+  const timesMs = [];
+  for (let step = 0; step <= count; step++) timesMs.push(fromMs + step * stepMs);
+  return timesMs;
+}
 
 export interface Motion {
   /** In m/s. */

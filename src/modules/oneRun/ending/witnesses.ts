@@ -1,13 +1,11 @@
-import { once } from 'ramda';
 import type { Measured } from '../../../interfaces/curve';
 import type { Series } from '../../../interfaces/samples';
 import { differences } from '../../basics/maths/differences';
 import { firstAtLeast } from '../../basics/maths/firstAtLeast';
 import { distancesAtM } from '../curve/readCurve';
 import { LONG_SAMPLE_MS, SLOW_SOURCE } from '../samples/limits';
-import { onMovingClock } from '../samples/movingClock';
 import { amountsAt, emptySeries } from '../samples/series';
-import { movingMsAt } from '../workout/movingTime';
+import { clockTimesMs } from '../workout/movingTime';
 import { CELL_MS, STILL_SPEED } from './limits';
 import { timesOf, type Motion, type Way } from './way';
 
@@ -41,21 +39,25 @@ const unlessSingle = (series: Series) => (series.value.length > 1 ? series : emp
 
 export function witnessesOf({ run, detail, curve }: Measured, way: Way, motions: readonly Motion[]): Witnesses {
   const boundsMs = timesOf(motions.length, CELL_MS);
-  const stepSamples = onMovingClock(unlessSingle(detail.steps), 'steps', run);
-  const steps = differences(amountsAt(stepSamples, boundsMs));
-  const bpmAt = readerOf(onMovingClock(unlessSingle(detail.heartRate), 'heartRate', run));
+  // The samples stay on the wall clock, as moving them would cost more than all the rest.
+  const onClockMs = clockTimesMs(run, boundsMs);
+  const middlesMs = clockTimesMs(run, timesOf(motions.length, CELL_MS, CELL_MS / 2));
+  const stepSamples = unlessSingle(detail.steps);
+  const steps = differences(amountsAt(stepSamples, onClockMs));
+  const bpmAt = readerOf(unlessSingle(detail.heartRate));
   const guessedM = typeof curve !== 'string' && way.isLacking ? differences(distancesAtM(curve, boundsMs)) : null;
-  const trackTimesMs = once(() => detail.track.timeMs.map((timeMs) => movingMsAt(run, timeMs)));
 
   function isBlank(cell: number, bpm: number | null): boolean {
     const [fromMs, toMs] = [boundsMs[cell], boundsMs[cell + 1]];
     if (way.steps.startMs[firstAtLeast(way.steps.endMs, fromMs + 1, 0)] < toMs) return false;
     if (way.isLacking && (guessedM?.[cell] ?? Infinity) > (STILL_SPEED.alone * CELL_MS) / 1000) return true;
-    return bpm === null && steps[cell] === 0 && !(trackTimesMs()[firstAtLeast(trackTimesMs(), fromMs, 0)] < toMs);
+    const { timeMs } = detail.track;
+    const hasPoint = timeMs[firstAtLeast(timeMs, onClockMs[cell], 0)] < onClockMs[cell + 1];
+    return bpm === null && steps[cell] === 0 && !hasPoint;
   }
 
   const cells = motions.map(({ speed, drivenMs }, cell) => {
-    const bpm = bpmAt((cell + 0.5) * CELL_MS);
+    const bpm = bpmAt(middlesMs[cell]);
     return { speed, drivenMs, steps: steps[cell], bpm, isBlank: speed === 0 && isBlank(cell, bpm) };
   });
   const { startMs, endMs } = stepSamples;

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { condense } from '../../../../history/condense';
 import { generateHistory } from '../../../../history/generatedHistory';
+import { CUT_TAILS, withTail } from '../../../../history/tails';
 import {
   along,
   DAY,
@@ -26,6 +27,7 @@ const OUTPUT_BY_VERSION = {
   5: 'eb2f03880fa62a39',
   6: '3ad47fb2b24f6f25',
   7: '7cb77597e6fb1476',
+  8: '6038d69c58235352',
 };
 
 const wave = (base, size) => (atSec) => base + size * ((atSec % 400) / 400);
@@ -60,7 +62,10 @@ test('the summary’s output does not change without its version', async () => {
     { ...legs(...SESSION).fields, route: trackOver(SESSION, (atM) => 400 + 9 * Math.sin(atM / 700)) },
   ];
   const entries = fields.map((each, age) => daysAgo(age + 5, each));
-  const { app } = await install([...entries, condense(daysAgo(20, fields[0]))], { hasStatistics: false });
+  const { app } = await install(
+    [...entries, condense(daysAgo(20, fields[0])), withTail(daysAgo(21, fields[0]), CUT_TAILS['a drive in traffic'])],
+    { hasStatistics: false },
+  );
   // The last digits of a sum or a cosine may differ between machines.
   const output = JSON.stringify(
     summariesOf(app).map(([, summary]) => summary),

@@ -31,13 +31,17 @@ export function movingMsAt({ startMs, endMs, pauses }: Window, timeMs: number): 
   return untilMs - startMs - pausedMs[begun] + Math.max(0, pauses[begun - 1].endMs - untilMs);
 }
 
-/** The instant at which the moving clock first shows that time. */
-export function clockMsAt({ startMs, pauses }: Window, movingMs: number): number {
-  return pauses.reduce(
-    (atMs, pause) => (pause.startMs < atMs ? atMs + pause.endMs - pause.startMs : atMs),
-    startMs + movingMs,
-  );
+/** The instants at which the moving clock first shows these ascending times. */
+export function clockTimesMs({ startMs, pauses }: Window, movingTimesMs: readonly number[]): number[] {
+  let [next, offsetMs] = [0, startMs];
+  return movingTimesMs.map((movingMs) => {
+    for (; next < pauses.length && pauses[next].startMs < movingMs + offsetMs; next++)
+      offsetMs += pauses[next].endMs - pauses[next].startMs;
+    return movingMs + offsetMs;
+  });
 }
+
+export const clockMsAt = (run: Window, movingMs: number): number => clockTimesMs(run, [movingMs])[0];
 
 /** The time in the pauses that fall in each of these ascending stretches of the moving clock, ends included. */
 export function pausedMsIn(run: Window, stretches: readonly Interval[]): number[] {
