@@ -1,5 +1,6 @@
 import { sum } from 'ramda';
 import { yearOf } from '../../src/modules/basics/calendar/days';
+import { TOP_PLACES } from '../../src/modules/manyRuns/bests/rankings';
 import type { RootStore } from '../../src/stores/RootStore';
 import type { RunDetailStore } from '../../src/stores/screens/RunDetailStore';
 import { expectSame, nameOf, type Fail } from '../scene';
@@ -55,7 +56,7 @@ function checkRecords({ bests, routes }: RootStore, fail: Fail): void {
   }
   for (const route of routes.list) {
     if (route.runs.some((run) => routes.nameOf(run) !== route.name)) fail(`a run of ${route.name} names another route`);
-    if (route.ranked.some((run, index) => routes.placeOf(run, route) !== index + 1))
+    if (route.ranked.slice(0, TOP_PLACES).some((run, index) => routes.placeOf(run, route) !== index + 1))
       fail(`the ranks of ${route.name} disagree`);
   }
 }

@@ -46,11 +46,11 @@ export function pacingAnswer(halves: Halves | null, milestones: Milestones | nul
     headline: halves ? halvesHeadline(halves, units) : t('Splits'),
     line: sentences(
       halves?.isGradeAdjusted && t('That allows for hills.'),
+      bpm > 0 && (higherBpm > 0 ? t('Heart rate rose {bpm} bpm.', { bpm }) : t('Heart rate fell {bpm} bpm.', { bpm })),
       milestones && t('Halfway in {time}.', { time: formatClock(milestones.halfwaySec) }),
       milestones?.fadeStartM
         ? t('The fade began at {distance}.', { distance: formatRoundDistance(milestones.fadeStartM, units) })
         : null,
-      bpm > 0 && (higherBpm > 0 ? t('Heart rate rose {bpm} bpm.', { bpm }) : t('Heart rate fell {bpm} bpm.', { bpm })),
     ),
   };
 }

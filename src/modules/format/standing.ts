@@ -19,7 +19,7 @@ export const formatDoubt = (doubt: Doubt): string =>
 export function formatCut({ ending, durationSec }: Cut): string {
   const time = measureText(timeMeasure(durationSec));
   return ending === 'ride'
-    ? t('Cut from the end: {time} with a ride or a drive.', { time })
+    ? t('Cut from the end: a ride or a drive, {time} in all.', { time })
     : t('Cut from the end: {time} after you had stopped.', { time });
 }
 

@@ -1,3 +1,4 @@
+import { styled } from 'styled-components/native';
 import { observer } from 'mobx-react-lite';
 import { Button, TextButton } from '../../components/controls/Button';
 import { Card } from '../../components/layout/Card';
@@ -14,9 +15,14 @@ import { t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 import { useStack } from '../navigation';
 
+const LineText = styled(Text)`
+  padding-top: ${({ theme }) => theme.space.sm}px;
+  padding-bottom: ${({ theme }) => theme.space.sm}px;
+`;
+
 const Line = ({ text, label, onPress }: { text: string; label: string; onPress?: () => void }) => (
   <Row $spread $wrap>
-    <Text variant="callout">{text}</Text>
+    <LineText variant="callout">{text}</LineText>
     {onPress && <TextButton variant="callout" label={label} onPress={onPress} />}
   </Row>
 );

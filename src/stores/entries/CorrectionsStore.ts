@@ -25,9 +25,9 @@ export class CorrectionsStore {
     return OWN_CORRECTIONS.some((kind) => kind in correction);
   }
 
-  /** A typed distance, or a trimmed end, was meant for the run as it was then cut. */
+  /** A typed distance, or a trim, was meant for the run as it was then cut. */
   mayChangeCut({ correction }: Run): boolean {
-    return !correction.distanceMm && !correction.toMs;
+    return !correction.distanceMm && !correction.fromMs && !correction.toMs;
   }
 
   /** Resolves once the run's figures have followed. `more` is saved with it. */

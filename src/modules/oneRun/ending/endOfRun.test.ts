@@ -29,6 +29,10 @@ const KEPT_TAILS = {
   'a walk of 15 minutes': [walk(900)],
   '4 minutes at rest': [rest(240)],
   'strides with rests between': times(6, running(20, { speed: 6, bpm: 160, spm: 200 }), { ...rest(70), bpm: 120 }),
+  'a stand, and strides with stands between': [
+    rest(330),
+    ...times(6, running(20, { speed: 5, bpm: 125, spm: 190 }), rest(80)),
+  ],
   'a sprint': [running(40, { speed: 7.2, bpm: 175, spm: 210 })],
   'a fast last 2 km': [running(420, { speed: 4.8 })],
   '10 minutes in which the distance stops': [running(600, { speed: 0 })],
@@ -109,7 +113,7 @@ test('the run says what was cut', async () => {
   const said = async (legs) => formatCut(await cutOf(withTail(tenKm(), legs))).replaceAll('\u00a0', ' ');
   expect([await said([rest(900)]), await said([rest(600), drive(600)])]).toEqual([
     'Cut from the end: 15 min after you had stopped.',
-    'Cut from the end: 20 min with a ride or a drive.',
+    'Cut from the end: a ride or a drive, 20 min in all.',
   ]);
 });
 

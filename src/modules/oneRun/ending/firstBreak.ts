@@ -8,6 +8,9 @@ export const LEAST_STAND_CELLS = LEAST_STAND_MS / CELL_MS - 1;
 /** So many half-minutes in a row are no stray reading. A car in traffic can look like a runner for longer. */
 const IN_A_ROW = { sure: 2, againstOthers: 8 };
 
+/** A stride may fall into two half-minutes. */
+const STRIDES = { least: 3, leastSpeed: 1.5 };
+
 /** Where a ride or a stand begins, and whether there is a ride from there on. */
 export interface Break {
   readonly cell: number;
@@ -31,6 +34,17 @@ export function firstBreakOf({ cells, activities, hasSteps }: Course): Break | n
   let found = null as Break | null;
   let ride = { from: 0, ms: 0 };
   let stand = { from: 0, cells: 0 };
+  let strides = 0;
+
+  /** Too short for any witness to be sure of, but not when it comes again and again. */
+  function isStride(cell: number): boolean {
+    const { speed, drivenMs, steps } = cells[cell];
+    const isBurst =
+      speed >= STRIDES.leastSpeed &&
+      cells[cell - 1].speed < STRIDES.leastSpeed &&
+      (cells[cell + 2]?.speed ?? 0) < STRIDES.leastSpeed;
+    return isBurst && drivenMs === 0 && (steps > 0 || !hasSteps);
+  }
 
   function showsRunning(cell: number): boolean {
     const activity = activities[cell];
@@ -45,7 +59,8 @@ export function firstBreakOf({ cells, activities, hasSteps }: Course): Break | n
 
   for (let cell = 0; cell < cells.length; cell++) {
     const activity = activities[cell];
-    isRunning.push(showsRunning(cell));
+    strides = found?.ending === 'stand' ? strides + Number(isStride(cell)) : 0;
+    isRunning.push(showsRunning(cell) || strides >= STRIDES.least);
     if (isRunning[cell]) found = null;
     if (isRunning[cell] || walked[cell] >= IN_A_ROW.sure) ride = { from: cell + 1, ms: 0 };
     if (activity === 'riding') {

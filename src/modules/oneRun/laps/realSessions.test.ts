@@ -59,6 +59,16 @@ test.each([
     ),
     /^5 × 400 m/,
   ],
+  [
+    'a slow first rep, after a warm-up as long as the cool-down',
+    [[2000, 660], [800, 264], walk, ...repeated(5, [800, 200], walk), [2000, 680]],
+    /^6 × 800 m/,
+  ],
+  [
+    'a pyramid with a tired top',
+    between([at(400, 240), at(800, 245), at(1200, 315), at(800, 250), at(400, 240)], walk),
+    /^5 reps/,
+  ],
   ['a brisk closing kilometre', [warmUp, ...repeated(5, [400, 88], jog), [1000, 235]], /^5 × 400 m/],
   [
     'one that follows the last rep at once',

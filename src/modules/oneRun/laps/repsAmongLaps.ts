@@ -106,7 +106,14 @@ function bySets(fast: readonly Step[], steps: readonly Step[]): Step[] {
     const own = steps.slice(firstAtLeast(startsMs, startMs, 0), firstAtLeast(startsMs, endMs, 0));
     return own.length === 1 ? !inSets.has(own[0]) : !own.some((step) => reps.has(step));
   }
-  return [...reps, ...fast.filter(isOutsideSets)].sort((a, b) => a.startMs - b.startMs);
+  // In a ladder only the recoveries repeat, and they tell a tired rep.
+  const isTired = (step: Step, index: number) =>
+    !isFast(step) &&
+    !inSets.has(step) &&
+    step.startMs > fast[0]?.startMs &&
+    step.endMs < fast[fast.length - 1].endMs &&
+    [steps[index - 1], steps[index + 1]].every((other) => inSets.has(other) && isFasterThan(step, other));
+  return [...reps, ...fast.filter(isOutsideSets), ...steps.filter(isTired)].sort((a, b) => a.startMs - b.startMs);
 }
 
 /** `laps` follow one another without a gap. Empty where most of them begin at an automatic cut, as in a race. */

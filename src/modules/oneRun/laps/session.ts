@@ -71,13 +71,15 @@ function stepsOf(laps: readonly Rep[], analysis: RunAnalysis): Step[] {
     analysis.run,
     laps.map(({ endMs }) => ({ startMs: endMs - withinMs, endMs: endMs + withinMs })),
   );
-  const isAutomatic = automaticAmong(laps);
+  // A programme's warm-up is often just as long as its cool-down, and the watch ended neither by itself.
+  const isLongest = automaticAmong(laps);
+  const hasAutomatic = laps.slice(1).filter(isLongest).length >= 2;
   const levelsM = levelM && differences(levelM);
   return laps.map((lap, index) => ({
     ...lap,
     // As a factor, since the track may have measured a lap that minutes could not.
     levelM: lap.distanceM * (levelsM ? levelsM[index] / (onCurveM[index].distanceM ?? NaN) || 1 : 1),
-    isAutomatic: isAutomatic(lap),
+    isAutomatic: hasAutomatic && isLongest(lap),
     endsInPause: pausedMs[index] >= leastMs && index < laps.length - 1,
   }));
 }
