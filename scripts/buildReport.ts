@@ -90,7 +90,8 @@ export function describeTabs(app: RootStore) {
   };
   const fitness = app.fitness.of('all');
   const { progress } = app.race;
-  const verdict = fitness?.trend.verdict;
+  const trend = fitness?.trend;
+  const verdict = trend?.verdict;
   return {
     runCount: runs.countedCount,
     withoutDistance: runs.unmeasured.map(({ id, day, durationSec }) => ({ id, day, durationSec })),
@@ -128,7 +129,12 @@ export function describeTabs(app: RootStore) {
     suggestedMaxHr: zones.suggestedMaxHr,
     fitness: {
       bpm: app.fitness.usualBpm,
-      changeSecPerKm: verdict ? { steady: 0, change: verdict.amount, scattered: null }[verdict.kind] : null,
+      changeSecPerKm: verdict ? { steady: 0, change: verdict.amount }[verdict.kind] : null,
+      ends: (trend?.earlier ? [trend.earlier, trend.latest] : []).map(({ from, to, value }) => ({
+        from,
+        to,
+        secPerKm: value,
+      })),
       group: fitness?.group ?? null,
       runs: fitness?.metresPerBeat.size ?? 0,
     },

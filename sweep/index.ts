@@ -12,6 +12,8 @@ import { checkEndings } from './checks/endings';
 import { promisesOf } from './checks/promises';
 import { checkNumbers, checkSentences, checkWholes } from './checks/sanity';
 import { checkMarks, checkStanding } from './checks/standing';
+import { checkVerdicts } from './checks/verdicts';
+import { LEAST_SERVED_SHARE, sweepRunDays } from './runDays';
 import { openRun, openScene, pickerFor, recordingNames, RECORDINGS, runDaysOf, type Fail, type Scene } from './scene';
 import { sentencesOfRun, sentencesOfTabs } from './sentences';
 import { SentenceShapes } from './SentenceShapes';
@@ -19,8 +21,8 @@ import { SentenceShapes } from './SentenceShapes';
 // Takes each recording, as of seeded days, free and unlocked, through the real stores, and asserts what must hold for anybody.
 
 const SIZES = {
-  quick: { days: 1, opened: 4, corrected: 2, correctedWithSamples: 6, tailed: 6 },
-  full: { days: 6, opened: 12, corrected: 2, correctedWithSamples: 12, tailed: 18 },
+  quick: { days: 1, opened: 4, corrected: 2, correctedWithSamples: 6, tailed: 6, runDayStride: 12 },
+  full: { days: 6, opened: 12, corrected: 2, correctedWithSamples: 12, tailed: 18, runDayStride: 1 },
 };
 
 type Size = (typeof SIZES)[keyof typeof SIZES];
@@ -48,6 +50,7 @@ async function checkScreens({ app, name, day, pick }: Scene, size: Size, shapes:
   checkWholes(app, fail);
   checkAgreement(app, fail);
   checkStanding(app, fail);
+  checkVerdicts(app, fail);
 }
 
 /** Resolves to what does not hold. */
@@ -88,6 +91,7 @@ async function main(): Promise<void> {
   const size = values.quick ? SIZES.quick : SIZES.full;
   const shapes = new SentenceShapes();
   const failures: string[] = [];
+  const tally = { free: { days: 0, served: 0 }, unlocked: { days: 0, served: 0 } };
   let passed = 0;
   for (const name of names) {
     const history = await readHistoryPath(join(RECORDINGS, `${name}.json.gz`));
@@ -99,8 +103,16 @@ async function main(): Promise<void> {
       if ([...faults].length === 0) passed++;
       else failures.push([`FAILED: ${again}`, ...faults].join('\n  '));
     }
+    if (values.day || !name.startsWith('crowd/')) continue;
+    for (const { day, what } of await sweepRunDays(name, history, size.runDayStride, tally))
+      failures.push(`FAILED: npm run sweep -- --only ${name} --day ${day}\n  ${what}`);
   }
   shapes.print();
+  for (const [mode, { days, served }] of Object.entries(tally).filter(([, each]) => each.days > 0)) {
+    const line = `${mode}: ${served} of the crowd's ${days} run days have two or three takeaways`;
+    if (values.only || served >= days * LEAST_SERVED_SHARE) console.log(line);
+    else failures.push(`FAILED: ${line}`);
+  }
   console.log(['', ...failures, `${passed} passed, ${failures.length} failed`].join('\n'));
   if (failures.length > 0) process.exitCode = 1;
 }

@@ -21,6 +21,7 @@ export interface Scene {
   readonly name: string;
   readonly day: Day;
   readonly app: RootStore;
+  readonly phone: NodePhone;
   /** Draws one, or undefined from none. */
   readonly pick: <Item>(items: readonly Item[]) => Item | undefined;
 }
@@ -60,7 +61,7 @@ export async function openScene(name: string, history: History, day: Day): Promi
   race.change({ distance: '21.1 km' });
   await Promise.all([shoe.submit(), race.submit()]);
   await app.idle();
-  return { name, day, app, pick: pickerFor(name + day) };
+  return { name, day, app, phone, pick: pickerFor(name + day) };
 }
 
 export async function openRun(app: RootStore, { id }: Run): Promise<RunDetailStore> {

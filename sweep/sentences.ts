@@ -52,10 +52,9 @@ function onOverview({ overview, race, takeaways, calendar, settings: { units } }
 }
 
 function ofTrends<Name extends Metric>(app: RootStore, trends: TrendsStore<Name>, metrics: readonly Name[]): Sentences {
-  const coverage = app.coverage.since(trends.firstDay);
   return metrics.map((metric) => {
     const trend = trends.of(metric);
-    return [metric, trend ? formatChange(metric, trend, app.settings.units, coverage, app.calendar.today) : ''];
+    return [metric, trend ? formatChange(metric, trend, app.settings.units, app.calendar.today) : ''];
   });
 }
 
@@ -74,8 +73,8 @@ function onCharts(app: RootStore): Sentences {
     [
       'fitness',
       fitness
-        ? headlineText(fitnessHeadline(fitness, units, covered, calendar.today))
-        : formatNoFitness(covered, trends.latestOf('heartRate') !== null),
+        ? headlineText(fitnessHeadline(fitness, units, calendar.today))
+        : formatNoFitness(app.fitness.whyNone(trends.range), covered),
     ],
     ...ofTrends(app, trends, ['pace', 'heartRate']),
     ['zones', formatZoneSources(paceHeart.zoneTime, covered)],
@@ -86,7 +85,7 @@ function onCharts(app: RootStore): Sentences {
 }
 
 function onBestsAndHabits({ bests, habits, review, coverage, settings: { units } }: RootStore): Sentences {
-  const { estimates, estimateRules, estimatesCoverage, lockedForEstimates } = bests;
+  const { estimates, estimateRules, estimatesCoverage } = bests;
   return [
     ...bests.rows.map(({ best }): Sentences[number] => [
       'best',
@@ -96,7 +95,7 @@ function onBestsAndHabits({ bests, habits, review, coverage, settings: { units }
       'estimates',
       estimates
         ? describeSource(estimates, units).title
-        : formatNoEstimates(estimateRules, estimatesCoverage, lockedForEstimates.any),
+        : formatNoEstimates(estimateRules, estimatesCoverage, bests.whyNoEstimates),
     ],
     ['calendar', headlineText(calendarHeadline(habits.calendar, units))],
     ['streak', measureText(streakMeasures(habits.frequency, coverage.ofWorkouts).current)],

@@ -3,7 +3,7 @@ import type { Coverage, NoComparison } from './coverage';
 import type { Recording } from './recording';
 import type { Day, DayRange, Month, Run } from './run';
 import type { TimeByBpm } from './samples';
-import type { TrendRange, Verdict } from './trends';
+import type { End, TrendRange, Verdict } from './trends';
 
 /** How far the visible history reaches, and the calendar that it is counted in. */
 export interface Horizon {
@@ -15,6 +15,8 @@ export interface Horizon {
   readonly startDay: Day;
   /** Where the free limit cuts the calendar. */
   readonly lastLockedDay: Day | null;
+  /** Null unless it was in the last 4 weeks. */
+  readonly comeback: Comeback | null;
 }
 
 export interface Totals {
@@ -56,6 +58,8 @@ export interface Period {
   /** Up to the same day. Null with a reason in `whyNot`. */
   readonly earlier: PeriodTotals | null;
   readonly whyNot: NoComparison | null;
+  /** All of last year, where that began too late to be compared. */
+  readonly wholeEarlierM: number | null;
 }
 
 /** The whole period before one that has no run yet. */
@@ -87,24 +91,46 @@ export interface YearLine {
   readonly partial: boolean;
 }
 
-export type SpeedTakeaway = { readonly verdict: Verdict; readonly range: TrendRange } & (
-  | { readonly kind: 'fitness'; readonly bpm: number }
-  /** Against those of the three months before that the history reaches. */
-  | { readonly kind: 'monthPace'; readonly earlierMonths: readonly Month[] }
-  | { readonly kind: 'pace'; readonly typicalSecPerKm: number }
+export type SpeedTakeaway = { readonly range: TrendRange } & (
+  | { readonly kind: 'fitness'; readonly verdict: Verdict; readonly bpm: number }
+  /** Against those of the three months before that have a run. */
+  | { readonly kind: 'monthPace'; readonly verdict: Verdict; readonly earlierMonths: readonly Month[] }
+  | { readonly kind: 'pace'; readonly verdict: Verdict }
+  | { readonly kind: 'typical'; readonly latest: End; readonly isSteady: boolean; readonly isPast: boolean }
 );
 
-/** The last so many weeks against those before, or the mean length of the latest runs against as many before. */
-export interface VolumeTakeaway {
-  readonly kind: 'weeks' | 'lengths';
-  readonly count: number;
-  readonly recentM: number;
-  readonly earlierM: number;
-  readonly change: 'up' | 'down' | 'steady';
+export type VolumeTakeaway =
+  /** The last so many weeks against those before. */
+  | {
+      readonly kind: 'weeks';
+      readonly count: number;
+      readonly recentM: number;
+      readonly earlierM: number;
+      readonly change: 'up' | 'down' | 'steady';
+    }
+  /** How often and how far, from a day on. */
+  | { readonly kind: 'habit'; readonly from: Day; readonly runs: number; readonly distanceM: number };
+
+/** The first run after a break. */
+export interface Comeback {
+  readonly run: Run;
+  readonly breakDays: number;
 }
+
+/** How far back nothing was as good: to a day, to the first run, or as far as the visible runs go. */
+export type Reach = { readonly since: Day } | { readonly atLeastWeeks: number } | 'ever';
 
 export type NewsTakeaway =
   | { readonly kind: 'best'; readonly best: NewBest; readonly coverage: Coverage }
+  | ({ readonly kind: 'comeback' } & Comeback)
+  | { readonly kind: 'longest' | 'fastest'; readonly run: Run; readonly reach: Reach }
+  | {
+      readonly kind: 'biggestWeek';
+      readonly week: DayRange;
+      readonly isThisWeek: boolean;
+      readonly distanceM: number;
+      readonly reach: Reach;
+    }
   | { readonly kind: 'longRun'; readonly run: Run; readonly earlierM: number; readonly days: number }
   | { readonly kind: 'streak'; readonly weeks: number };
 

@@ -63,3 +63,5 @@ export interface BestRow {
 export interface NewBest extends Effort {
   readonly isOutdoorsOnly: boolean;
 }
+
+export type NoEstimatesReason = 'locked' | 'noRun' | 'barred' | 'hilly' | 'untimed';

@@ -9,7 +9,7 @@ export interface Coverage {
 }
 
 /** Why a metric has no value: it may yet be read, it is known to be locked, the locked runs are unread, or nothing is recorded. */
-export type Absence = 'pending' | 'locked' | 'notInLatest' | 'none';
+export type Absence = 'pending' | 'locked' | 'notInLatest' | 'notCounted' | 'doubtful' | 'none';
 
 /** Why a distance is not compared with that of earlier days. */
 export type NoComparison = { readonly reason: 'locked' } | { readonly reason: 'lateStart'; readonly startDay: Day };

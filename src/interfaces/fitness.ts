@@ -17,6 +17,8 @@ export interface Fitness {
   readonly group: FitnessGroup;
   readonly metresPerBeat: ReadonlyMap<Run, number>;
   readonly trend: Trend;
-  /** How many more runs a verdict needs. */
-  readonly runsNeeded: number;
 }
+
+/** The step that dropped a run from the fitness chart. */
+export type NoFitnessReason =
+  'doubtful' | 'noHeartRate' | 'intervals' | 'hilly' | 'afterAnother' | 'notSteady' | 'otherHeartRate';

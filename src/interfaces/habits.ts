@@ -7,6 +7,8 @@ export interface CalendarDay {
   readonly state: 'run' | 'rest' | 'locked' | 'toCome' | 'beforeFirst';
   readonly distanceM: number;
   readonly runs: readonly Run[];
+  /** It has visible runs, and locked ones too. */
+  readonly isPartlyLocked: boolean;
 }
 
 export interface CalendarYear {

@@ -113,7 +113,7 @@ export class RootStore {
       coverage,
     }));
     const zones = (this.zones = new ZonesStore({ settings, runs, daily }));
-    const fitness = (this.fitness = new FitnessStore({ runs, coverage }));
+    const fitness = (this.fitness = new FitnessStore({ runs }));
     const labels = (this.labels = new LabelsStore(recordings, entries));
     const race = (this.race = new RaceStore({ runs, bests, entries, labels }));
     this.overview = new OverviewStore(runs);

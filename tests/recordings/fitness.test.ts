@@ -1,7 +1,6 @@
 import { median, range, sortBy } from 'ramda';
 import { seededRandom } from '../../history/random';
 import { dayNumberOf } from '../../src/modules/basics/calendar/days';
-import { verdictOf } from '../../src/modules/manyRuns/trends/verdict';
 import { measured, reportOf } from './support';
 
 jest.setTimeout(300_000);

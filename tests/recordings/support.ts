@@ -1,10 +1,10 @@
-import { action, runInAction } from 'mobx';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { median, memoizeWith, range } from 'ramda';
 import { parseRecording } from '../../history/recording';
 import { NodePhone } from '../../stand-ins/NodePhone';
+import { replayOf } from '../../sweep/replay';
 import { runReportIn } from '../support/report';
 
 export const pathOf = (file) => join(process.env.RECORDINGS ?? '../shared/recordings', file);
@@ -26,18 +26,7 @@ export async function openOn(name, { unlocked = true } = {}) {
   await app.pipeline.connect();
   await app.idle();
   await app.stop();
-  const { stored } = app.recordings;
-  function moveTo(nowMs) {
-    phone.nowMs = nowMs;
-    runInAction(() => {
-      app.calendar.update();
-      app.recordings.show(
-        stored.filter(({ startMs }) => startMs <= nowMs),
-        false,
-      );
-    });
-  }
-  const setUnlocked = action((isUnlocked) => (app.unlock.unlocked = isUnlocked));
+  const { moveTo, setUnlocked } = replayOf(phone, app);
   setUnlocked(unlocked);
   return { app, moveTo, setUnlocked };
 }

@@ -19,22 +19,22 @@ import { Axes } from './Axes';
 import { MARGIN } from './axis';
 import { Canvas, useWidth } from './Canvas';
 import { Cursor, Marker } from './markers';
-import { arrowPath, rectanglePath, ROUND_LINE, tenths } from './paths';
+import { offScalePath, rectanglePath, ROUND_LINE, tenths } from './paths';
 import { profileScale, type ProfilePlot, type ProfileScale } from './profileScale';
 
 /** The line breaks where a value is missing. One that is off the scale is an arrowhead on the edge. */
 function pathsOf({ values, y, isOff }: ProfilePlot, xOf: ProfileScale['xOf']) {
   const isDrawn = (value: number | null = null) => value !== null && !isOff(value);
-  let [line, arrows] = ['', ''];
+  let [line, offScale] = ['', ''];
   values.forEach((value, index) => {
     if (value === null) return;
     const spot = { x: xOf(index), y: y(value) };
     const place = `${tenths(spot.x)} ${tenths(spot.y)}`;
-    if (isOff(value)) arrows += arrowPath(spot, true);
+    if (isOff(value)) offScale += offScalePath(spot, true);
     // A lone value is a dot.
     else line += isDrawn(values[index - 1]) ? `L${place}` : `M${place}h.01`;
   });
-  return { line, arrows };
+  return { line, offScale };
 }
 
 export const ProfilePlots = memo(function ProfilePlots({ scale }: { scale: ProfileScale }) {
@@ -47,11 +47,11 @@ export const ProfilePlots = memo(function ProfilePlots({ scale }: { scale: Profi
     <Axes width={width} height={height} across={across} up={plots.flatMap(({ ticks }) => ticks)}>
       <Path d={shades.join('')} fill={colors.pace} fillOpacity={0.13} />
       {plots.map((plot) => {
-        const { line, arrows } = pathsOf(plot, xOf);
+        const { line, offScale } = pathsOf(plot, xOf);
         return (
           <Fragment key={plot.tone}>
             <Path d={line} stroke={colors[plot.tone]} strokeWidth={2} {...ROUND_LINE} />
-            <Path d={arrows} stroke={colors[plot.tone]} strokeWidth={1.5} {...ROUND_LINE} />
+            <Path d={offScale} stroke={colors.muted} strokeWidth={1} {...ROUND_LINE} />
           </Fragment>
         );
       })}

@@ -14,6 +14,7 @@ import { toneOf } from '../theme';
 import { Canvas, useWidth, type Spot } from './Canvas';
 import { Marker } from './markers';
 import { Readout } from './Readout';
+import { TrendEnds } from './TrendEnds';
 import { TrendPlot } from './TrendPlot';
 import { TREND_HEIGHT, trendScale, type TrendScale } from './trendScale';
 
@@ -60,10 +61,12 @@ export function TrendChart({ metric, trend, units, uses24Hours, onOpenRun }: Pro
       : t('{count, plural, one {# day} other {# days}}', { count: points.length }),
     from: formatDate(points[0].day),
     to: formatDate(latest.day),
-    typical: textOf(trend.median),
+    typical: textOf(trend.latest.value),
     latest: textOf(latest.value),
   });
   const tone = toneOf(metric);
+  // A record has no typical figure.
+  const hasEnds = metric !== 'time';
   return (
     <Column>
       <Canvas
@@ -73,8 +76,11 @@ export function TrendChart({ metric, trend, units, uses24Hours, onOpenRun }: Pro
         onPoint={(spot, isTap) => choose(nearestIndex(trend, scale, spot, isTap))}
         steps={{ index, count: points.length, text: `${when}, ${textOf(value)}`, onStep: choose }}
       >
-        <TrendPlot trend={trend} scale={scale} tone={tone} />
-        <Marker {...scale.place(points[index])} tone={tone} />
+        <TrendPlot trend={trend} scale={scale} tone={tone} hasEnds={hasEnds} />
+        {hasEnds && (
+          <TrendEnds trend={trend} scale={scale} tone={tone} figureOf={(each) => measureOf(each, units)[0].value} />
+        )}
+        {(found >= 0 || !hasEnds) && <Marker {...scale.place(points[index])} tone={tone} />}
       </Canvas>
       {trend.unlikeKinds.length > 0 && (
         <AsideNote>{t('Grey dots don’t count: {kinds}.', { kinds: formatUnlikeKinds(trend.unlikeKinds) })}</AsideNote>

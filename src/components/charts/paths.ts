@@ -8,8 +8,9 @@ export const tenths = (value: number): number => Math.round(value * 10) / 10;
 export const linePath = (spots: readonly Spot[]): string =>
   spots.map(({ x, y }, index) => `${index === 0 ? 'M' : 'L'}${tenths(x)} ${tenths(y)}`).join('');
 
-/** The head of an arrow that points off the scale, down or up. */
-export const arrowPath = ({ x, y }: Spot, isDown: boolean): string => `M${tenths(x - 4)} ${y}h8l-4 ${isDown ? 7 : -7}z`;
+/** A small open chevron that points off the scale, down or up. */
+export const offScalePath = ({ x, y }: Spot, isDown: boolean): string =>
+  `M${tenths(x - 2.5)} ${y}l2.5 ${isDown ? 3 : -3}l2.5 ${isDown ? -3 : 3}`;
 
 export const rectanglePath = ({ x, y }: Spot, width: number, height: number): string =>
   `M${tenths(x)} ${tenths(y)}h${tenths(width)}v${tenths(height)}h${-tenths(width)}z`;

@@ -17,7 +17,9 @@ export function trendScale(trend: Trend, metric: Metric, units: Units, width: nu
   const fromMs = (trend.fromMs + trend.toMs - spanMs) / 2;
   const pixelsPerMs = (width - MARGIN.left - MARGIN.right) / spanMs;
   const x = (timeMs: number) => MARGIN.left + (timeMs - fromMs) * pixelsPerMs;
-  const values = valueScale(trend.low, trend.high, {
+  const { low, high } = trend.drawn();
+  const endValues = [trend.earlier ?? [], trend.latest].flat().map(({ value }) => value);
+  const values = valueScale(Math.min(low, ...endValues), Math.max(high, ...endValues), {
     metric,
     units,
     top: MARGIN.top,

@@ -1,3 +1,4 @@
+import { sortBy } from 'ramda';
 import { View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
@@ -35,6 +36,7 @@ export function Cells({ cells, cellWidth, cellHeight, width, height }: Props) {
         : rectanglePath({ x: x + 1, y: y + 1 }, innerWidth, innerHeight);
     paths.set(look, (paths.get(look) ?? '') + path);
   }
+  // Strokes come last, as one may lie over a colour.
   const paintOf = (look: string) =>
     look === HATCHED || look === HOLLOW
       ? {
@@ -45,7 +47,7 @@ export function Cells({ cells, cellWidth, cellHeight, width, height }: Props) {
       : { fill: look, stroke: look, strokeWidth: 2 };
   return (
     <Svg width={width} height={height}>
-      {[...paths].map(([look, path]) => (
+      {sortBy(([look]) => look === HATCHED, [...paths]).map(([look, path]) => (
         <Path key={look} d={path} strokeLinejoin="round" strokeLinecap="round" {...paintOf(look)} />
       ))}
     </Svg>

@@ -7,7 +7,7 @@ import type { Units } from '../../interfaces/settings';
 import { formatDay, formatMonthName, weekdayName } from '../../modules/format/dates';
 import { formatDistance, formatRuns } from '../../modules/format/measures';
 import { inUnits } from '../../modules/format/units';
-import { t } from '../../modules/format/words';
+import { dotted, t } from '../../modules/format/words';
 import { AxisLabel } from '../charts/Axes';
 import { Canvas, useWidth } from '../charts/Canvas';
 import { Legend } from '../charts/Legend';
@@ -57,11 +57,14 @@ const Grid = memo(function Grid({
   const lookOf = ({ state, distanceM }: CalendarDay) =>
     state === 'run' ? colors.distanceShades[shadeOf(distanceM, starts, units)] : looks[state];
   const cells = calendar.days.map((day, index) => ({ ...layout.place(index), look: lookOf(day) }));
+  const strokes = cells
+    .filter((_, index) => calendar.days[index].isPartlyLocked)
+    .map((cell) => ({ ...cell, look: HATCHED }));
   const topOf = (y: number) => layout.blockTops.filter((top) => top <= y).at(-1) ?? 0;
   return (
     <>
       <Cells
-        cells={cells}
+        cells={[...cells, ...strokes]}
         cellWidth={layout.dayWidth}
         cellHeight={DAY_HEIGHT}
         width={layout.width}
@@ -129,12 +132,15 @@ export function Heatmap({ calendar, firstWeekday, usualDayM, units, onOpen }: Pr
           ...shadeNames.map(
             (label, shade) => used.has(shade) && { label: `${label} ${units}`, sign: [colors.distanceShades[shade]] },
           ),
-          states.includes('locked') && { label: stateNames().locked, sign: cellSign(HATCHED) },
+          days.some((each) => each.state === 'locked' || each.isPartlyLocked) && {
+            label: stateNames().locked,
+            sign: cellSign(HATCHED),
+          },
         ]}
       />
       <Readout
         title={formatDay(day.day)}
-        note={day.state === 'run' ? formatRuns(day.runs.length) : ''}
+        note={day.state === 'run' ? dotted(formatRuns(day.runs.length), day.isPartlyLocked && t('Partly locked')) : ''}
         value={value}
         onPress={day.state === 'run' || day.state === 'locked' ? () => onOpen(day) : undefined}
       />

@@ -63,7 +63,9 @@ export function RingsChart({ rings, figure, units, mostSize = 400, onOpen }: Pro
   const box = useWidth();
   const size = Math.min(mostSize, box.width || mostSize);
   const layout = useMemo(() => layRings(rings, size, rings.years.length > 1 ? NAME_GAP : 0), [rings, size]);
-  const [chosen, setChosen] = useState<RingTick | null>(null);
+  const [picked, setChosen] = useState<RingTick | null>(null);
+  // The rings may have become another year's.
+  const chosen = picked?.run ? rings.ticks.find(({ run }) => run?.id === picked.run?.id) : undefined;
   const left = (box.width - size) / 2;
   const run = chosen?.run;
   return (

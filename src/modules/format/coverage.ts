@@ -19,6 +19,8 @@ export function formatAbsence(absence: Absence, coverage: Coverage): string {
     pending: t('None so far'),
     locked: t('Only from before your latest {latest} runs. Unlock to see it.', { latest: latestOf(coverage) }),
     notInLatest: t('None in your latest {latest} runs', { latest: latestOf(coverage) }),
+    notCounted: t('None of these runs is counted.'),
+    doubtful: t('These runs look too fast, and count only in your totals.'),
     none: t('No data recorded'),
   }[absence];
 }

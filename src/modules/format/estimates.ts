@@ -1,4 +1,4 @@
-import type { RaceEstimates, RaceTime } from '../../interfaces/bests';
+import type { NoEstimatesReason, RaceEstimates, RaceTime } from '../../interfaces/bests';
 import type { Coverage } from '../../interfaces/coverage';
 import type { Units } from '../../interfaces/settings';
 import { distanceName, effortMarks } from './bests';
@@ -18,11 +18,15 @@ export const formatEstimateMethod = ({ days, weeks }: Rules): string =>
     { days, weeks },
   );
 
-export function formatNoEstimates({ days }: Rules, { isSoFar }: Coverage, isLocked: boolean): string {
+export function formatNoEstimates({ days }: Rules, { isSoFar }: Coverage, reason: NoEstimatesReason): string {
   if (isSoFar) return t('None so far');
-  return isLocked
-    ? t('Your recent runs of 5 km or more are locked.')
-    : t('Needs a run of 5 km or more in the last {days} days.', { days });
+  return {
+    locked: t('Your recent runs of 5 km or more are locked.'),
+    noRun: t('Needs a run of 5 km or more in the last {days} days.', { days }),
+    barred: t('Your recent runs of 5 km or more are left out of bests, in doubt or not counted.'),
+    hilly: t('Your recent runs of 5 km or more are hilly, and lack the heights to allow for that.'),
+    untimed: t('None of your recent runs of 5 km or more gives a time to go by.'),
+  }[reason];
 }
 
 export function formatNoMarathon({ days, longRunM }: Rules, units: Units, isLocked: boolean): string {

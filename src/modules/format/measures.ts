@@ -10,6 +10,9 @@ export const MISSING = '–';
 
 const twoDigits = (value: number) => String(value).padStart(2, '0');
 
+/** Beneath a figure. */
+export const runsLabel = (count: number): string => t('{count, plural, one {Run} other {Runs}}', { count });
+
 export const formatRuns = (count: number): string => t('{count, plural, one {# run} other {# runs}}', { count });
 
 /** 5:00, or 1:05:00 from an hour on. */

@@ -13,6 +13,8 @@ export interface MetricFormat {
   readonly gapOf?: (value: number, units: Units) => Measure;
   /** From the stored unit to the one shown. */
   readonly factorOf?: (units: Units) => number;
+  /** As shown. */
+  readonly decimals?: number;
   /** A time, which reads as minutes and seconds, and is drawn with the fastest on top. */
   readonly isTime?: boolean;
   /** "3 bpm higher". */
@@ -31,11 +33,13 @@ const asPace = {
   sayChange: slower,
 };
 const asLength = {
+  decimals: 2,
   measureOf: (lengthM: number, units: Units) => lengthMeasure(lengthM, units),
   factorOf: (units: Units) => (units === 'km' ? 1 : 1 / METRES_PER_FOOT),
 };
 const inUnit = (unit: () => string, decimals = 0) => ({
   measureOf: (value: number) => measure(value, unit(), decimals),
+  decimals,
   sayChange: higher,
 });
 
@@ -45,7 +49,7 @@ export const METRICS: Record<Metric, MetricFormat> = {
     name: () => t('Pace'),
     meaning: () =>
       t(
-        'Each dot is a run, and the line is their smoothed trend. Faster is higher. The latest third of the dots is compared with the earliest, and under 2% is steady.',
+        'Each dot is a run, and faster is higher. The two bars are the typical run of the first and the latest weeks. Under 2% apart is steady, and more is a change only if chance can’t explain it.',
       ),
   },
   adjustedPace: {
@@ -64,7 +68,7 @@ export const METRICS: Record<Metric, MetricFormat> = {
     name: () => t('Fitness'),
     meaning: () =>
       t(
-        'Your pace at your usual heart rate, from the minutes of even, level running in each run’s first hour. Intervals, and runs straight after another, are left out. The latest third of the runs is compared with the earliest, and under 2% is steady.',
+        'Your pace at your usual heart rate, from the minutes of even, level running in each run’s first hour. Intervals, and runs straight after another, are left out. The two bars are the first and the latest weeks. Under 2% apart is steady, and more is a change only if chance can’t explain it.',
       ),
   },
   vo2max: {

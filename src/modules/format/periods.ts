@@ -1,5 +1,6 @@
 import type { PastPeriod, Period, PeriodUnit, Totals, YearLead, YearLine } from '../../interfaces/analysis';
 import type { Units } from '../../interfaces/settings';
+import { yearOf } from '../basics/calendar/days';
 import { formatLateStart } from './coverage';
 import { formatDateIndex } from './dates';
 import {
@@ -22,14 +23,22 @@ export const percentApart = (recentM: number, earlierM: number): number =>
 const formatEffort = ({ runs, durationSec }: Totals) =>
   dotted(formatRuns(runs), durationSec > 0 && measureText(timeMeasure(durationSec)));
 
+/** For a year that began too late to be compared day by day. */
+const formatWholeYear = (year: number, distanceM: number, units: Units) =>
+  t('In all of {year}: {distance}.', { year, distance: formatDistance(distanceM, units, 0) });
+
 /** How the period in progress stands against the one before it. */
-export function formatPeriodChange({ unit, current, partial, whyNot, earlier }: Period, units: Units): string {
+export function formatPeriodChange(
+  { unit, current, partial, whyNot, earlier, wholeEarlierM }: Period,
+  units: Units,
+): string {
   if (partial) return t('Without its locked runs.');
   if (current.runs === 0)
     return t(
       '{unit, select, week {No run this week or last.} month {No run this month or last.} other {No run this year or last.}}',
       { unit },
     );
+  if (wholeEarlierM !== null) return formatWholeYear(yearOf(current.from) - 1, wholeEarlierM, units);
   if (whyNot?.reason === 'lateStart' || (whyNot && unit === 'week')) return formatEffort(current);
   if (!earlier)
     return t('{unit, select, month {Unlock to compare with last month.} other {Unlock to compare with last year.}}', {
@@ -48,22 +57,22 @@ export function formatPastChange({ unit, totals, partial, usualM }: PastPeriod):
   const percent = percentApart(totals.distanceM, usualM);
   if (percent === 0)
     return t(
-      '{unit, select, week {Level with your four weeks before.} month {Level with the month before.} other {Level with the year before.}}',
+      '{unit, select, week {Level with a typical week.} month {Level with the month before.} other {Level with the year before.}}',
       { unit },
     );
   return totals.distanceM > usualM
     ? t(
-        '{percent, number}% above {unit, select, week {your four weeks before} month {the month before} other {the year before}}.',
+        '{percent, number}% above {unit, select, week {a typical week} month {the month before} other {the year before}}.',
         { unit, percent },
       )
     : t(
-        '{percent, number}% below {unit, select, week {your four weeks before} month {the month before} other {the year before}}.',
+        '{percent, number}% below {unit, select, week {a typical week} month {the month before} other {the year before}}.',
         { unit, percent },
       );
 }
 
 export const formatUsualWeek = (usualM: number, units: Units): string =>
-  t('{distance} a week in the last four weeks.', { distance: formatDistance(usualM, units, 1) });
+  t('A typical week: {distance}.', { distance: formatDistance(usualM, units, 1) });
 
 export const thisPeriod = (unit: PeriodUnit): string =>
   ({ week: t('This week'), month: t('This month'), year: t('This year') })[unit];
@@ -89,9 +98,11 @@ export function yearHeadline(
     const figure = byDateM === null ? [{ value: t('Locked') }] : distanceMeasure(byDateM, units, 0);
     if (!whyNot) return { measure: figure, note: t('{date} is still to come.', { date: formatDateIndex(date) }) };
     if (whyNot.reason === 'locked') return { measure: figure, note: t('Unlock to compare with {year}.', { year }) };
+    if (current.partial) return { measure: figure, note: t('Without its locked runs.') };
+    const isWhole = other !== null && other.year < current.year && !other.partial;
     return {
       measure: figure,
-      note: current.partial ? t('Without its locked runs.') : formatLateStart(whyNot.startDay),
+      note: isWhole ? formatWholeYear(other.year, other.distanceM, units) : formatLateStart(whyNot.startDay),
     };
   }
   const lead = roundedLead(...distancesM, units);

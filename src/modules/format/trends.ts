@@ -2,52 +2,68 @@ import type { ZoneTime } from '../../interfaces/analysis';
 import type { Coverage } from '../../interfaces/coverage';
 import type { Day } from '../../interfaces/run';
 import type { Units } from '../../interfaces/settings';
-import type { Metric, PaceReason, Trend, TrendPoint, TrendRange, Verdict } from '../../interfaces/trends';
+import type { End, Metric, PaceReason, Trend, TrendPoint, TrendRange, Verdict } from '../../interfaces/trends';
 import { addMonths, monthOf } from '../basics/calendar/days';
-import { formatDate, formatLongMonth, formatMonthName, formatShortDate } from './dates';
+import { formatDate, formatLongMonth, formatMonthName, formatShortDate, formatSpan } from './dates';
+import { formatUnlikeKinds } from './kinds';
 import { inWords, measureText, type Measure } from './measures';
 import { METRICS } from './metrics';
 import { dotted, t } from './words';
 
 export const rangeNames = (): Record<TrendRange, string> => ({
   '3months': t('3 months'),
+  '6months': t('6 months'),
   year: t('1 year'),
   all: t('All'),
 });
 
 export const typicalMeasure = (metric: Metric, trend: Trend, units: Units): Measure =>
-  inWords(METRICS[metric].measureOf(trend.median, units), (figure) => t('{figure} typical', { figure }));
+  inWords(METRICS[metric].measureOf(trend.latest.value, units), (figure) => t('{figure} typical', { figure }));
 
-/** "in June", for a verdict's earlier side. The year is named only where the month alone could mislead. */
-export function formatThen({ earlierDay, recentDay }: Verdict, today: Day): string {
-  if (monthOf(earlierDay) === monthOf(recentDay)) return t('around {date}', { date: formatShortDate(earlierDay) });
-  const isWithinYear = monthOf(earlierDay) > addMonths(monthOf(today), -11);
-  return t('in {month}', { month: isWithinYear ? formatMonthName(earlierDay, 'long') : formatLongMonth(earlierDay) });
+/** The year is named only where the month alone could mislead. */
+export const formatMonthOf = (day: Day, today: Day): string =>
+  monthOf(day) > addMonths(monthOf(today), -11) ? formatMonthName(day, 'long') : formatLongMonth(day);
+
+const formatIn = ({ middleDay }: End, today: Day) => t('in {month}', { month: formatMonthOf(middleDay, today) });
+
+/** "in June", for each of a verdict's ends. */
+export function formatEnds({ earlier, latest }: Verdict, today: Day): { then: string; now: string } {
+  const around = ({ middleDay }: End) => t('around {date}', { date: formatShortDate(middleDay) });
+  const isOneMonth = monthOf(earlier.middleDay) === monthOf(latest.middleDay);
+  const [then, now] = [earlier, latest].map((end) => (isOneMonth ? around(end) : formatIn(end, today)));
+  return { then, now };
 }
 
-export function formatDifference(metric: Metric, { amount }: Verdict, units: Units): string {
-  const { measureOf, gapOf = measureOf, sayChange } = METRICS[metric];
-  return sayChange(measureText(gapOf(Math.abs(amount), units)), amount > 0);
+/** Between the two figures as they are shown, so that it can be read off the chart. */
+export function formatDifference(metric: Metric, { earlier, latest, amount }: Verdict, units: Units): string {
+  const { measureOf, gapOf = measureOf, factorOf, decimals = 0, sayChange } = METRICS[metric];
+  const perStep = (factorOf?.(units) ?? 1) * 10 ** decimals;
+  const steps = Math.abs(Math.round(latest.value * perStep) - Math.round(earlier.value * perStep));
+  return sayChange(measureText(gapOf(steps / perStep, units)), amount > 0);
 }
 
-/** A chart's verdict, or why it has none. */
-export function formatChange(
-  metric: Metric,
-  { verdict }: Trend,
-  units: Units,
-  { latestRuns }: Coverage,
-  today: Day,
-): string {
-  if (!verdict)
-    return latestRuns === null
-      ? t('Too little yet to show a change')
-      : t('Too little to show a change. Older runs are locked.');
-  if (verdict.kind === 'change')
-    return t('{difference} than {then}', {
-      difference: formatDifference(metric, verdict, units),
-      then: formatThen(verdict, today),
-    });
-  return verdict.kind === 'steady' ? t('Steady') : t('Too scattered to tell a change');
+/** Which values the typical figure is of. */
+export const formatTypicalOf = ({ latest, uncomparedKinds }: Trend): string =>
+  uncomparedKinds.length > 0
+    ? t('{days}. Not compared over time: {kinds}.', {
+        days: formatSpan(latest),
+        kinds: formatUnlikeKinds(uncomparedKinds),
+      })
+    : formatSpan(latest);
+
+/** A chart's verdict, or else when its typical figure is from. */
+export function formatChange(metric: Metric, trend: Trend, units: Units, today: Day): string {
+  const { verdict, isPast } = trend;
+  if (!verdict) return formatTypicalOf(trend);
+  const { now, then } = formatEnds(verdict, today);
+  if (verdict.kind === 'steady')
+    return isPast
+      ? t('Was steady: about the same {now} as {then}', { now, then })
+      : t('Steady: about the same as {then}', { then });
+  const difference = formatDifference(metric, verdict, units);
+  return isPast
+    ? t('Was {difference} {now} than {then}', { difference, now, then })
+    : t('{difference} than {then}', { difference, then });
 }
 
 export const formatPaceReason = (reason: PaceReason): string =>

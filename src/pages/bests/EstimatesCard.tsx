@@ -50,7 +50,7 @@ export const EstimatesCard = observer(function EstimatesCard() {
           )}
         </>
       ) : (
-        <Hint>{formatNoEstimates(estimateRules, estimatesCoverage, lockedForEstimates.any)}</Hint>
+        <Hint>{formatNoEstimates(estimateRules, estimatesCoverage, bests.whyNoEstimates)}</Hint>
       )}
     </Card>
   );

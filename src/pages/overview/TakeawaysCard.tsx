@@ -12,14 +12,19 @@ import type { Takeaway } from '../../interfaces/analysis';
 import { takeawayAnswer } from '../../modules/format/takeaways';
 import { sentences } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
-import { useOpenRun, type TabScreens } from '../navigation';
+import { useOpenPeriod, useOpenRun, type TabScreens } from '../navigation';
 
 const TONES: Record<Takeaway['kind'], Tone> = {
   fitness: 'fitness',
   monthPace: 'pace',
   pace: 'pace',
   weeks: 'distance',
-  lengths: 'distance',
+  typical: 'pace',
+  habit: 'distance',
+  comeback: 'distance',
+  longest: 'distance',
+  fastest: 'pace',
+  biggestWeek: 'distance',
   best: 'best',
   longRun: 'distance',
   streak: 'distance',
@@ -32,13 +37,14 @@ interface Props {
 
 const TakeawayLine = observer(function TakeawayLine({ takeaway, onShowDistance }: Props & { takeaway: Takeaway }) {
   const { settings, calendar, paceHeart, overview } = useStores();
-  const openRun = useOpenRun();
+  const [openRun, openPeriod] = [useOpenRun(), useOpenPeriod()];
   const tabs = useNavigation<BottomTabNavigationProp<TabScreens>>();
   const { headline, line } = takeawayAnswer(takeaway, settings.units, calendar.today);
   function open() {
-    if (takeaway.kind === 'longRun') return openRun(takeaway.run);
+    if ('run' in takeaway) return openRun(takeaway.run);
     if (takeaway.kind === 'best') return openRun(takeaway.best.run);
     if (takeaway.kind === 'streak') return tabs.navigate('Habits');
+    if (takeaway.kind === 'biggestWeek') return openPeriod(takeaway.week, 'week');
     if (!('range' in takeaway)) {
       overview.setBarUnit('week');
       return onShowDistance();

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react';
 import { Card } from '../../components/layout/Card';
 import { FigureGrid } from '../../components/text/Figure';
 import { totalsTitle } from '../../modules/format/coverage';
-import { clockMeasure, distanceMeasure, measure, timeMeasure } from '../../modules/format/measures';
+import { clockMeasure, distanceMeasure, measure, runsLabel, timeMeasure } from '../../modules/format/measures';
 import { t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
 
@@ -19,7 +19,7 @@ export const TotalsCard = observer(function TotalsCard() {
           { label: t('Total time'), measure: timeMeasure(totals.durationSec) },
           { label: t('Average distance'), measure: distanceMeasure(average.distanceM, units) },
           average.durationSec !== null && { label: t('Average duration'), measure: clockMeasure(average.durationSec) },
-          { label: t('Runs'), measure: measure(totals.runs) },
+          { label: runsLabel(totals.runs), measure: measure(totals.runs) },
         ]}
       />
     </Card>

@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react';
 import { Card } from '../../components/layout/Card';
 import { Headline } from '../../components/text/Figure';
-import { Hint } from '../../components/text/messages';
-import { fitnessHeadline, formatNoFitness } from '../../modules/format/fitness';
+import { Caption, Hint } from '../../components/text/messages';
+import { fitnessHeadline, formatFitnessGroup, formatNoFitness } from '../../modules/format/fitness';
 import { METRICS } from '../../modules/format/metrics';
 import { useStores } from '../../stores/useStores';
 import { SoFar } from '../parts/PassStatus';
@@ -13,7 +13,7 @@ export const FitnessCard = observer(function FitnessCard() {
   const { range, firstDay } = stores.paceHeart.trends;
   const coverage = stores.coverage.since(firstDay);
   const fitness = stores.fitness.of(range);
-  const hasHeartRate = stores.paceHeart.trends.latestOf('heartRate') !== null;
+
   const { name, meaning } = METRICS.fitness;
   return (
     <Card title={name()} info={meaning()} aside={fitness && <SoFar />}>
@@ -22,12 +22,13 @@ export const FitnessCard = observer(function FitnessCard() {
           <Headline
             tone="fitness"
             variant="title"
-            {...fitnessHeadline(fitness, stores.settings.units, coverage, stores.calendar.today)}
+            {...fitnessHeadline(fitness, stores.settings.units, stores.calendar.today)}
           />
           <RunTrendChart metric="fitness" trend={fitness.trend} />
+          {fitness.group !== 'outdoor' && <Caption>{formatFitnessGroup(fitness.group)}</Caption>}
         </>
       ) : (
-        <Hint>{formatNoFitness(coverage, hasHeartRate)}</Hint>
+        <Hint>{formatNoFitness(stores.fitness.whyNone(range), coverage)}</Hint>
       )}
     </Card>
   );

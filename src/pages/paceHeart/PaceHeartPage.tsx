@@ -2,6 +2,7 @@ import { observer } from 'mobx-react';
 import { Segmented } from '../../components/controls/Segmented';
 import { Card } from '../../components/layout/Card';
 import { Hint } from '../../components/text/messages';
+import { formatAbsence } from '../../modules/format/coverage';
 import { formatTakeaway } from '../../modules/format/takeaways';
 import { formatPaceReason } from '../../modules/format/trends';
 import { sentences, t } from '../../modules/format/words';
@@ -16,7 +17,7 @@ import { ZonesCard } from './ZonesCard';
 const paceViews = () => ({ raw: t('Raw'), adjusted: t('Length-adjusted') });
 
 const PaceCard = observer(function PaceCard() {
-  const { paceHeart, takeaways, settings, calendar } = useStores();
+  const { paceHeart, takeaways, settings, calendar, coverage } = useStores();
   const { speed } = takeaways;
   const { paceReason } = paceHeart;
   const isOfMonth = speed?.kind === 'monthPace' && speed.range === paceHeart.trends.range && paceHeart.view === 'raw';
@@ -28,7 +29,9 @@ const PaceCard = observer(function PaceCard() {
     return (
       <Card title={t('Pace')}>
         <Hint>
-          {t('None of these runs has a pace that a runner could hold. Check their distances and times in Health.')}
+          {coverage.whyNoTrends
+            ? formatAbsence(coverage.whyNoTrends, coverage.whole)
+            : t('None of these runs has a pace that a runner could hold. Check their distances and times in Health.')}
         </Hint>
       </Card>
     );

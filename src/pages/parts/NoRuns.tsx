@@ -4,7 +4,7 @@ import { Card } from '../../components/layout/Card';
 import { Fold } from '../../components/layout/Fold';
 import { GrowingRows } from '../../components/layout/GrowingRows';
 import { Hero } from '../../components/text/Hero';
-import { Caption, Hint } from '../../components/text/messages';
+import { Hint } from '../../components/text/messages';
 import { Text } from '../../components/text/Text';
 import { healthSettingsPath } from '../../modules/format/messages';
 import { t } from '../../modules/format/words';
@@ -63,29 +63,18 @@ export const NoRuns = observer(function NoRuns() {
   if ((sync.finishedCount === 0 && !recordings.isHidden) || (sync.isSyncing && sync.runsRead > 0))
     return <SyncProgress />;
   if (runs.unmeasured.length > 0) return <NoDistances />;
-  const noRuns = t('No runs in the health store yet. Runs from your watch or other apps appear here once saved.');
-  const noAccess = t('No runs readable. Allow access in the system Settings under Health.');
-  if (recordings.isHidden && recordings.stored.length > 0) {
-    return (
-      <>
-        <Hero icon="lock" title={t('Health shows no runs')}>
-          {noAccess}
-        </Hero>
-        <Card>
-          <HealthSettingsLink />
-        </Card>
-        <Caption align="center">{noRuns}</Caption>
-      </>
-    );
-  }
   return (
     <>
-      <Hero icon="bars" title={t('No runs to show')}>
-        {noRuns}
+      <Hero icon="lock" title={t('No runs to show')}>
+        {t('No runs readable. Allow access in the system Settings under Health.')}
       </Hero>
-      <Card title={t('Expected to see runs?')}>
-        <Text variant="callout">{noAccess}</Text>
+      <Card>
         <HealthSettingsLink />
+      </Card>
+      <Card title={t('Or, if access is allowed')}>
+        <Text variant="callout">
+          {t('No runs in the health store yet. Runs from your watch or other apps appear here once saved.')}
+        </Text>
       </Card>
     </>
   );

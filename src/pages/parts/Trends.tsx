@@ -76,7 +76,7 @@ export const TrendCard = observer(function TrendCard<Name extends Metric>(props:
   const latest = trends.latestOf(metric);
   if (!latest) return null;
   const trend = trends.of(metric);
-  const coverage = stores.coverage.since(trends.firstDay);
+
   return (
     <Card title={title} info={meaning()} aside={!isDaily && <SoFar />}>
       {children}
@@ -85,7 +85,7 @@ export const TrendCard = observer(function TrendCard<Name extends Metric>(props:
           <Headline
             measure={typicalMeasure(metric, trend, units)}
             tone={toneOf(metric)}
-            note={formatChange(metric, trend, units, coverage, stores.calendar.today)}
+            note={formatChange(metric, trend, units, stores.calendar.today)}
           />
           {remark ? <Text variant="callout">{remark}</Text> : null}
           <RunTrendChart metric={metric} trend={trend} />

@@ -12,7 +12,14 @@ import { Text } from '../../components/text/Text';
 import type { Totals } from '../../interfaces/analysis';
 import type { Rings } from '../../interfaces/review';
 import { formatLongMonth } from '../../modules/format/dates';
-import { distanceMeasure, formatDistance, formatRuns, measure, roundTimeMeasure } from '../../modules/format/measures';
+import {
+  distanceMeasure,
+  formatDistance,
+  formatRuns,
+  measure,
+  roundTimeMeasure,
+  runsLabel,
+} from '../../modules/format/measures';
 import { formatYearChange } from '../../modules/format/review';
 import { dotted, t } from '../../modules/format/words';
 import { useStores } from '../../stores/useStores';
@@ -53,7 +60,7 @@ const Poster = observer(function Poster({
         <Card>
           <FigureRow
             figures={[
-              { label: t('Runs'), measure: measure(totals.runs) },
+              { label: runsLabel(totals.runs), measure: measure(totals.runs) },
               { label: t('Time'), measure: roundTimeMeasure(totals.durationSec) },
               { label: t('Average distance'), measure: distanceMeasure(totals.distanceM / totals.runs, units, 1) },
             ]}

@@ -56,12 +56,12 @@ const Highlights = observer(function Highlights({ shown }: { shown: YearReview }
             onPress={() => stack.navigate('RouteDetail', { number: favourite.route.number })}
           />
         )}
-        {verdict && verdict.kind !== 'scattered' && (
+        {verdict && (
           <ListRow
             caption={t('Fitness, as pace at {bpm} bpm', { bpm: fitness.bpm })}
             title={t('{from} – {to}', {
-              from: formatMonthName(verdict.earlierDay),
-              to: formatMonthName(verdict.recentDay),
+              from: formatMonthName(verdict.earlier.middleDay),
+              to: formatMonthName(verdict.latest.middleDay),
             })}
             values={[verdict.kind === 'steady' ? t('Steady') : formatDifference('fitness', verdict, units)]}
             onPress={() => openPeriod(shown, 'year')}

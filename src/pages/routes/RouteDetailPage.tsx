@@ -24,6 +24,7 @@ import {
   measure,
   measureText,
   paceMeasure,
+  runsLabel,
 } from '../../modules/format/measures';
 import { METRICS } from '../../modules/format/metrics';
 import { formatChange, typicalMeasure } from '../../modules/format/trends';
@@ -43,7 +44,7 @@ function RouteOutline({ recording, units }: { recording: Recording; units: Units
 }
 
 const PaceOnRoute = observer(function PaceOnRoute({ route }: { route: Route }) {
-  const { routes, settings, coverage, calendar } = useStores();
+  const { routes, settings, calendar } = useStores();
   const trend = routes.paceTrendOf(route);
   return (
     trend && (
@@ -51,7 +52,7 @@ const PaceOnRoute = observer(function PaceOnRoute({ route }: { route: Route }) {
         <Headline
           tone="pace"
           measure={typicalMeasure('pace', trend, settings.units)}
-          note={formatChange('pace', trend, settings.units, coverage.whole, calendar.today)}
+          note={formatChange('pace', trend, settings.units, calendar.today)}
         />
         <RunTrendChart metric="pace" trend={trend} />
       </Card>
@@ -70,7 +71,7 @@ const RouteFigures = observer(function RouteFigures({ route }: { route: Route })
       <FigureGrid
         figures={[
           lengthM !== null && { label: t('Distance'), measure: distanceMeasure(lengthM, units), tone: 'distance' },
-          { label: soFar(t('Runs'), coverage.whole), measure: measure(route.runs.length) },
+          { label: soFar(runsLabel(route.runs.length), coverage.whole), measure: measure(route.runs.length) },
           medianSec !== null && { label: soFar(t('Typical time'), coverage.whole), measure: clockMeasure(medianSec) },
         ]}
       />

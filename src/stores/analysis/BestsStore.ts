@@ -1,11 +1,25 @@
 import { makeAutoObservable } from 'mobx';
-import type { BestRow, Effort, NewBest, RaceEstimates, RankedEffort, Rankings } from '../../interfaces/bests';
+import type {
+  BestRow,
+  Effort,
+  NewBest,
+  NoEstimatesReason,
+  RaceEstimates,
+  RankedEffort,
+  Rankings,
+} from '../../interfaces/bests';
 import type { Coverage } from '../../interfaces/coverage';
 import type { DayRange, Run, Standing } from '../../interfaces/run';
 import type { BestDistance } from '../../interfaces/summary';
 import type { Trend } from '../../interfaces/trends';
 import { bestRowsOf, outpaces, untimedRuns } from '../../modules/manyRuns/bests/bestRows';
-import { ESTIMATE_DAYS, firstEstimateDay, MIN_LONG_RUN_M, raceEstimates } from '../../modules/manyRuns/bests/estimates';
+import {
+  ESTIMATE_DAYS,
+  firstEstimateDay,
+  MIN_LONG_RUN_M,
+  raceEstimates,
+  whyNoEstimates,
+} from '../../modules/manyRuns/bests/estimates';
 import { newBestsOf } from '../../modules/manyRuns/bests/newBests';
 import {
   effortOf,
@@ -83,6 +97,15 @@ export class BestsStore {
   get estimates(): RaceEstimates | null {
     const { visible, inRecords, horizon } = this.dependencies.runs;
     return raceEstimates({ eligible: inRecords.filter((run) => comparablePaceOf(run) !== null), visible, horizon });
+  }
+
+  /** For when there are none. */
+  get whyNoEstimates(): NoEstimatesReason {
+    const { all, horizon } = this.dependencies.runs;
+    const recent = runsWithin(all, { from: firstEstimateDay(horizon.today), to: horizon.today });
+    return this.lockedForEstimates.any
+      ? 'locked'
+      : whyNoEstimates(recent.filter((run) => this.dependencies.runs.isVisible(run)));
   }
 
   /** Whether a run that the estimates need, of 5 km or a long one, is among the locked ones. */

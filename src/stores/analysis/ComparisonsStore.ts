@@ -54,6 +54,15 @@ export class ComparisonsStore {
     return isComparable(run) ? compareWithPeers(run, this.paced) : null;
   }
 
+  /** Whether its comparison would hold a comeback against the runs before the break. */
+  scoldsComeback(run: Run): boolean {
+    const { comeback } = this.dependencies.runs.horizon;
+    if (!comeback) return false;
+    const like = this.likeRunsOf(run);
+    if (!like) return (this.peersOf(run)?.gainSecPerKm ?? 0) < 0;
+    return like.counterpart.startMs < comeback.run.startMs && this.duelOf(run, like).aheadSec < 0;
+  }
+
   mostAlike(run: Run): Run[] {
     return mostAlike(run, this.paced);
   }

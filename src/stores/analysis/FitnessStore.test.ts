@@ -4,7 +4,6 @@ import { daysAgo, even, HOUR, legs, readings, run, SESSION, trackOver } from '..
 import { install, openOnly, relaunch, runOf } from '../../../tests/support/phone';
 import { addDays } from '../../modules/basics/calendar/days';
 import { formatTakeaway } from '../../modules/format/takeaways';
-import { verdictOf } from '../../modules/manyRuns/trends/verdict';
 
 /** Half an hour at an even pace and heart rate. */
 function steady(secPerKm = 300, bpm = 150, fields = {}) {

@@ -1,20 +1,16 @@
 import { makeAutoObservable, type IComputedValue } from 'mobx';
 import { fromPairs } from 'ramda';
-import type { SpeedTakeaway } from '../../interfaces/analysis';
-import type { Fitness } from '../../interfaces/fitness';
+import type { Fitness, NoFitnessReason } from '../../interfaces/fitness';
 import type { Day, DayRange } from '../../interfaces/run';
-import type { TrendRange, Verdict } from '../../interfaces/trends';
+import type { TrendRange } from '../../interfaces/trends';
 import { fitnessOf } from '../../modules/manyRuns/fitness/fitness';
-import { fitnessRunsSince, usualBpmOf, type FitnessRun } from '../../modules/manyRuns/fitness/fitnessRuns';
+import { siftForFitness, usualBpmOf, whyNoFitness, type FitnessRun } from '../../modules/manyRuns/fitness/fitnessRuns';
 import { RANGES, rangeStart } from '../../modules/manyRuns/trends/ranges';
-import { CoverageStore } from '../history/CoverageStore';
 import { RunsStore } from '../history/RunsStore';
 import { cachedValue, cached } from '../cached';
 
 interface Dependencies {
   readonly runs: RunsStore;
-
-  readonly coverage: CoverageStore;
 }
 
 /** The pace at the runner's usual heart rate. The years before the last are read only for the range that needs them. */
@@ -36,23 +32,6 @@ export class FitnessStore {
     return usualBpmOf(this.lastYear) ?? usualBpmOf(this.allYears);
   }
 
-  /** The shortest range within a year that shows a change, else the shortest that is steady, else the shortest with a verdict. */
-  get tellingRange(): TrendRange | null {
-    const kindOf = (range: TrendRange) => this.of(range)?.trend.verdict?.kind;
-    const withinYear = (kind: Verdict['kind']) => RANGES.find((range) => range !== 'all' && kindOf(range) === kind);
-    return withinYear('change') ?? withinYear('steady') ?? RANGES.find(kindOf) ?? null;
-  }
-
-  /** A verdict that reaches into the last 3 months, and is not too scattered to tell. */
-  get takeaway(): SpeedTakeaway | null {
-    const range = this.of('3months') && this.tellingRange;
-    const fitness = range && this.of(range);
-    const verdict = fitness?.trend.verdict;
-    return range && verdict && verdict.kind !== 'scattered'
-      ? { kind: 'fitness', bpm: fitness.bpm, verdict, range }
-      : null;
-  }
-
   private get lastYear(): FitnessRun[] {
     const { visible, horizon } = this.dependencies.runs;
     const latestDay = visible.at(0)?.day ?? horizon.today;
@@ -68,6 +47,11 @@ export class FitnessStore {
     return this.byRange[range].get();
   }
 
+  /** For a range without a figure. Null where it has no run. */
+  whyNone(range: TrendRange): NoFitnessReason | null {
+    return whyNoFitness(this.sift(rangeStart(range, this.dependencies.runs.horizon.today)));
+  }
+
   within({ from, to }: DayRange): Fitness | null {
     const inDays = this.since(from).filter(({ run }) => run.day <= to);
     return this.usualBpm === null ? null : fitnessOf(inDays, this.usualBpm, 'all', this.dependencies.runs.horizon);
@@ -80,7 +64,11 @@ export class FitnessStore {
   }
 
   private since(day: Day): FitnessRun[] {
-    const { runs } = this.dependencies;
-    return fitnessRunsSince(day, runs.all, (run) => runs.isVisible(run));
+    return this.sift(day).filter((each) => typeof each !== 'string');
+  }
+
+  private sift(day: Day) {
+    const { counted, visible } = this.dependencies.runs;
+    return siftForFitness(day, counted, visible.length);
   }
 }

@@ -1,10 +1,10 @@
 import { makeObservable } from 'mobx';
-import type { NewsTakeaway, SpeedTakeaway, Takeaway, VolumeTakeaway } from '../../interfaces/analysis';
-import { lastSevenDays, muchLongerRun, roundStreak } from '../../modules/manyRuns/takeaways/news';
+import type { NewsTakeaway, SpeedTakeaway, Takeaway } from '../../interfaces/analysis';
+import { backAfterBreak, lastSevenDays, muchLongerRun, roundStreak } from '../../modules/manyRuns/takeaways/news';
 import { ifUndoubted } from '../../modules/manyRuns/takeaways/sources';
-import { monthPace, overallPace } from '../../modules/manyRuns/takeaways/speed';
+import { speedTakeaway } from '../../modules/manyRuns/takeaways/speed';
+import { biggestWeek, fastestRun, longestRun } from '../../modules/manyRuns/takeaways/standouts';
 import { volumeTakeaway } from '../../modules/manyRuns/takeaways/volume';
-import { rangeStart } from '../../modules/manyRuns/trends/ranges';
 import { RaceStore } from '../entries/RaceStore';
 import { CoverageStore } from '../history/CoverageStore';
 import { RunsStore } from '../history/RunsStore';
@@ -28,31 +28,28 @@ export class TakeawaysStore {
   }
 
   get all(): Takeaway[] {
-    return [this.speed, this.volume, this.news].filter((takeaway) => takeaway !== null);
+    const { runs, race } = this.dependencies;
+    return [this.news, this.speed, volumeTakeaway(runs, race.isResting)].filter((takeaway) => takeaway !== null);
   }
 
   /** It waits for the runs that it speaks of, as their kinds and heart rate would change it. */
   get speed(): SpeedTakeaway | null {
     const { runs, fitness, coverage } = this.dependencies;
-    if (coverage.since(rangeStart('year', runs.horizon.today)).isSoFar) return null;
-    const { inTrends, horizon } = runs;
-    return (
-      fitness.takeaway ??
-      monthPace(inTrends, horizon) ??
-      (coverage.since('').isSoFar ? null : overallPace(inTrends, horizon))
-    );
-  }
-
-  private get volume(): VolumeTakeaway | null {
-    const { runs, race } = this.dependencies;
-    const volume = volumeTakeaway(runs);
-    return volume && volume.recentM < volume.earlierM && race.isResting ? null : volume;
+    return coverage.since('').isSoFar ? null : speedTakeaway(runs, (range) => fitness.of(range));
   }
 
   private get news(): NewsTakeaway | null {
     const { runs, bests, coverage } = this.dependencies;
     const best = coverage.whole.isSoFar ? undefined : bests.newBestsWithin(lastSevenDays(runs.horizon)).at(0);
     if (best) return { kind: 'best', best, coverage: coverage.whole };
-    return muchLongerRun(runs.inTrends, runs.horizon) ?? ifUndoubted(runs, roundStreak);
+    const { inRecords, inTrends, horizon } = runs;
+    return (
+      backAfterBreak(horizon) ??
+      longestRun(inRecords, horizon) ??
+      ifUndoubted(runs, biggestWeek) ??
+      fastestRun(inRecords, horizon) ??
+      muchLongerRun(inTrends, horizon) ??
+      ifUndoubted(runs, roundStreak)
+    );
   }
 }

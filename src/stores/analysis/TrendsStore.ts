@@ -7,7 +7,7 @@ import type { RangeSetting } from '../../interfaces/settings';
 import type { AbsentMetrics, Metric, Trend, TrendPoint, TrendRange } from '../../interfaces/trends';
 import { addTo } from '../../modules/basics/maths/addTo';
 import { rangeStart, shortestFilledRange } from '../../modules/manyRuns/trends/ranges';
-import { trendOf } from '../../modules/manyRuns/trends/trend';
+import { trendOf, type TrendOptions } from '../../modules/manyRuns/trends/trend';
 import { RunsStore } from '../history/RunsStore';
 import { cachedValue } from '../cached';
 import { SettingsStore } from '../phone/SettingsStore';
@@ -30,7 +30,7 @@ export class TrendsStore<Name extends Metric> {
   constructor(
     private readonly dependencies: Dependencies,
     pointsOf: Record<Name, () => readonly TrendPoint[]>,
-    comparesLikeWithLike = false,
+    optionsOf: (name: Name) => TrendOptions = () => ({}),
   ) {
     makeAutoObservable<this, 'dependencies' | 'series' | 'trends'>(this, {
       dependencies: false,
@@ -39,7 +39,8 @@ export class TrendsStore<Name extends Metric> {
     });
     this.series = mapObjIndexed(cachedValue, pointsOf);
     this.trends = mapObjIndexed(
-      (points) => cachedValue(() => trendOf(points.get(), this.range, dependencies.runs.horizon, comparesLikeWithLike)),
+      (points, name) =>
+        cachedValue(() => trendOf(points.get(), this.range, dependencies.runs.horizon, optionsOf(name))),
       this.series,
     );
   }

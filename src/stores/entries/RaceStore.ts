@@ -8,7 +8,6 @@ import type { BestDistance } from '../../interfaces/summary';
 import { addDays, dayNumberOf } from '../../modules/basics/calendar/days';
 import { isHalfOrMarathon } from '../../modules/manyRuns/comparing/counterpart';
 import { isRace } from '../../modules/manyRuns/counting/kinds';
-import { onlyFor } from '../../modules/manyRuns/counting/standing';
 import { buildUpOf, raceProgressOf } from '../../modules/manyRuns/race/buildUp';
 import { earlierRaces, estimateFor, isResting, raceRunOf, RESULT_DAYS } from '../../modules/manyRuns/race/raceRuns';
 import { allowingForRest } from '../../modules/manyRuns/volume/periods';
@@ -69,8 +68,8 @@ export class RaceStore {
   }
 
   get isResting(): boolean {
-    const { all, horizon } = this.dependencies.runs;
-    return isResting(horizon.today, this.next, onlyFor('totals', all));
+    const { counted, horizon } = this.dependencies.runs;
+    return isResting(horizon.today, this.next, counted);
   }
 
   private get saved(): Race | null {
@@ -78,7 +77,7 @@ export class RaceStore {
   }
 
   allowingForRest(past: PastPeriod): PastPeriod {
-    return allowingForRest(past, this.isResting);
+    return allowingForRest(past, this.isResting, this.dependencies.runs.horizon);
   }
 
   /** The official time, where the runner has typed it. */

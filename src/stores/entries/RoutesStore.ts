@@ -13,7 +13,7 @@ import { describeRoute, placeOnRoute } from '../../modules/manyRuns/routes/descr
 import { NO_ROUTE, originsOf, routeShapesOf, survivingRoutes } from '../../modules/manyRuns/routes/origins';
 import { hasLengthOf, routeOfTrimmed, type RouteShape } from '../../modules/manyRuns/routes/matching';
 import { holderOf, routeNames } from '../../modules/manyRuns/routes/routeNames';
-import { pointsOfRuns, sparseTrend } from '../../modules/manyRuns/trends/trend';
+import { pointsOfRuns, routeTrend } from '../../modules/manyRuns/trends/trend';
 import { applyCorrections } from '../../modules/oneRun/corrections/applyCorrections';
 import { NO_CORRECTION } from '../../modules/oneRun/corrections/kinds';
 import { outlineOf } from '../../modules/oneRun/tracks/outline';
@@ -156,7 +156,10 @@ export class RoutesStore {
   /** Of the runs that have a rank. */
   paceTrendOf({ runs, ranked }: Route): Trend | null {
     const hasRank = new Set(ranked);
-    return sparseTrend(pointsOfRuns(runs, (run) => (hasRank.has(run) ? paceSecPerKm(run) : null)));
+    return routeTrend(
+      pointsOfRuns(runs, (run) => (hasRank.has(run) ? paceSecPerKm(run) : null)),
+      this.dependencies.runs.horizon,
+    );
   }
 
   async rename(number: number, typed: string): Saving {

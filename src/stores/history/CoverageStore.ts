@@ -63,10 +63,17 @@ export class CoverageStore {
     };
   }
 
+  /** Why no visible run may enter a trend. Null if one may. */
+  get whyNoTrends(): Absence | null {
+    if (this.runs.inTrends.length > 0) return null;
+    return this.runs.visible.length > 0 ? 'doubtful' : 'notCounted';
+  }
+
   /** Why no visible run has this kind. Locked runs are not read, so nothing is known of them. */
   absenceOf(kind: DetailKind): Absence {
     const { isSoFar, latestRuns } = this.whole;
     if (isSoFar) return 'pending';
+    if (this.whyNoTrends) return this.whyNoTrends;
     return latestRuns !== null && !this.sync.hiddenKinds.includes(kind) ? 'notInLatest' : 'none';
   }
 }

@@ -5,6 +5,7 @@ import type { Recording } from '../../interfaces/recording';
 import type { Day, Run } from '../../interfaces/run';
 import { RunMaker, type RunSources } from '../../modules/manyRuns/counting/RunMaker';
 import { onlyFor } from '../../modules/manyRuns/counting/standing';
+import { comebackOf } from '../../modules/manyRuns/volume/comeback';
 import { FREE_RUNS } from '../../modules/oneRun/workout/limits';
 import { adjustedPaceSecPerKm, paceSecPerKm } from '../../modules/oneRun/workout/pace';
 import { cached } from '../cached';
@@ -32,6 +33,7 @@ export class RunsStore implements RunLog {
   constructor(private readonly dependencies: Dependencies) {
     makeObservable<this, 'byId' | 'isLimited' | 'freeIds'>(this, {
       all: cached,
+      counted: cached,
       visible: cached,
       inTrends: cached,
       inRecords: cached,
@@ -49,10 +51,15 @@ export class RunsStore implements RunLog {
     return this.maker.all(this.dependencies.recordings.winners, this.sources);
   }
 
+  /** Those that enter totals, visible or not. */
+  get counted(): readonly Run[] {
+    return onlyFor('totals', this.all);
+  }
+
   /** Those that enter totals. One that is not counted keeps its place within the free limit. */
   get visible(): readonly Run[] {
     if (this.dependencies.recordings.isHidden) return NONE;
-    return onlyFor('totals', this.isLimited ? this.all.slice(0, FREE_RUNS) : this.all);
+    return this.isLimited ? onlyFor('totals', this.all.slice(0, FREE_RUNS)) : this.counted;
   }
 
   get inTrends(): readonly Run[] {
@@ -98,6 +105,7 @@ export class RunsStore implements RunLog {
       firstDay,
       startDay: this.locked.at(-1)?.day ?? firstDay,
       lastLockedDay: extreme(this.locked, (a, b) => a > b),
+      comeback: comebackOf(this.counted, today),
     };
   }
 

@@ -1,8 +1,9 @@
 import { makeAutoObservable } from 'mobx';
 import type { Zone, ZoneTime } from '../../interfaces/analysis';
 import type { AbsentMetrics, PaceReason, PaceView } from '../../interfaces/trends';
+import { PACE_TREND, pacePointsOf } from '../../modules/manyRuns/takeaways/speed';
+import { paceReasonOf } from '../../modules/manyRuns/trends/paceReason';
 import { pointsOfRuns } from '../../modules/manyRuns/trends/trend';
-import { directionOf } from '../../modules/manyRuns/trends/verdict';
 import { sumTimeByBpm } from '../../modules/oneRun/heartRate/heartRate';
 import { adjustedPaceSecPerKm, comparablePaceOf } from '../../modules/oneRun/workout/pace';
 import { FitnessStore } from '../analysis/FitnessStore';
@@ -30,15 +31,15 @@ export class PaceHeartStore {
   readonly trends: TrendsStore<'pace' | 'adjustedPace' | 'heartRate'>;
 
   constructor(private readonly dependencies: Dependencies) {
-    const { runs, settings, fitness, takeaways } = dependencies;
+    const { runs, settings, takeaways } = dependencies;
     this.trends = new TrendsStore(
-      { runs, settings, setting: 'paceHeartRange', leastRange: () => takeaways.speed?.range ?? fitness.tellingRange },
+      { runs, settings, setting: 'paceHeartRange', leastRange: () => takeaways.speed?.range ?? null },
       {
-        pace: () => pointsOfRuns(runs.inTrends, comparablePaceOf),
+        pace: () => pacePointsOf(runs.inTrends),
         adjustedPace: () => pointsOfRuns(runs.inTrends, (run) => comparablePaceOf(run) && adjustedPaceSecPerKm(run)),
         heartRate: () => pointsOfRuns(runs.inTrends, ({ avgHr }) => avgHr),
       },
-      true,
+      (metric) => ({ ...PACE_TREND, isPace: metric !== 'heartRate' }),
     );
     makeAutoObservable<this, 'dependencies'>(this, {
       dependencies: false,
@@ -52,14 +53,10 @@ export class PaceHeartStore {
     return this.trends.absent((metric) => (metric === 'heartRate' ? absence : null));
   }
 
-  /** Why the pace has changed and fitness has not gone with it. Null where they agree. */
   get paceReason(): PaceReason | null {
-    const pace = directionOf(this.trends.of(this.view === 'raw' ? 'pace' : 'adjustedPace')?.verdict);
-    const fitness = this.dependencies.fitness.of(this.trends.range)?.trend.verdict;
-    if (pace === 0 || !fitness || directionOf(fitness) === pace) return null;
-    const higherBpm = Math.round(this.trends.of('heartRate')?.verdict?.amount ?? 0);
-    if (Math.sign(higherBpm) !== -pace) return directionOf(fitness) === 0 ? null : 'otherRuns';
-    return higherBpm < 0 ? 'lowerHeartRate' : 'higherHeartRate';
+    const { trends, view } = this;
+    const pace = trends.of(view === 'raw' ? 'pace' : 'adjustedPace');
+    return paceReasonOf(pace, this.dependencies.fitness.of(trends.range)?.trend ?? null, trends.of('heartRate'));
   }
 
   /** Within the range. Null until their limits are set. */

@@ -1,6 +1,6 @@
-import { mean, sortBy } from 'ramda';
+import { mean, sortBy, uniq } from 'ramda';
 import type { Horizon } from '../../../interfaces/analysis';
-import type { Performance, RaceEstimates, RaceTime } from '../../../interfaces/bests';
+import type { NoEstimatesReason, Performance, RaceEstimates, RaceTime } from '../../../interfaces/bests';
 import type { Day, Run, TimedDistance } from '../../../interfaces/run';
 import { addDays, addMonths, monthOf, sameDayIn } from '../../basics/calendar/days';
 import { METRES_PER_UNIT, secPerKmOf } from '../../format/units';
@@ -9,6 +9,7 @@ import { DISTANCES_M } from '../../oneRun/efforts/distances';
 import { WHOLE_RUN_TOLERANCE, wholeRunTime } from '../../oneRun/efforts/efforts';
 import { fairPaceOf } from '../../oneRun/hills/fairPace';
 import { equivalentSec } from '../../oneRun/workout/pace';
+import { mayEnter } from '../counting/standing';
 import { runsWithin, totalsOf } from '../volume/totals';
 import { recentWeeks } from '../volume/weeklyMean';
 import { effortsOfRun } from './rankings';
@@ -63,6 +64,16 @@ function candidatesOf(run: Run): Candidate[] {
   return performances
     .map((from) => ({ from, levelSec: (from.distance && summary.levelEffortsSec[from.distance]) ?? null }))
     .filter(({ levelSec }) => levelSec !== null || !run.kinds.includes('hilly'));
+}
+
+/** The step that dropped the recent runs that are long enough, if it is the same for all. */
+export function whyNoEstimates(recent: readonly Run[]): NoEstimatesReason {
+  function reasonOf(run: Run): NoEstimatesReason {
+    if (!mayEnter(run, 'records')) return 'barred';
+    return run.kinds.includes('hilly') ? 'hilly' : 'untimed';
+  }
+  const [reason = 'noRun', other] = uniq(recent.filter((run) => run.distanceM >= DISTANCES_M['5k']).map(reasonOf));
+  return other ? 'untimed' : reason;
 }
 
 /** Model 1 of Vickers and Vertosick (2016). */

@@ -5,7 +5,6 @@ import type { Run } from '../../../interfaces/run';
 import type { TrendRange } from '../../../interfaces/trends';
 import { rangeStart } from '../trends/ranges';
 import { pointOfRun, trendOf } from '../trends/trend';
-import { MIN_FOR_VERDICT } from '../trends/verdict';
 import { metresPerBeatOf, type FitnessRun } from './fitnessRuns';
 
 function groupOf({ run, steady }: FitnessRun): FitnessGroup {
@@ -33,8 +32,6 @@ export function fitnessOf(
   const [group] = sortBy((name) => -figures[name].size, ['outdoor', 'indoor', 'wholeRuns'] as const);
   const metresPerBeat = figures[group];
   const points = [...metresPerBeat].reverse().map(([run, metres]) => pointOfRun(run, 60_000 / (metres * bpm)));
-  const trend = trendOf(points, range, horizon);
-  if (!trend) return null;
-  const runsNeeded = Math.max(0, MIN_FOR_VERDICT - points.length);
-  return { bpm, group, metresPerBeat, trend, runsNeeded };
+  const trend = trendOf(points, range, horizon, { isPace: true });
+  return trend && { bpm, group, metresPerBeat, trend };
 }

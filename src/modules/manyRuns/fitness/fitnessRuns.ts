@@ -1,5 +1,5 @@
-import { sum } from 'ramda';
-import type { SteadyMinutes } from '../../../interfaces/fitness';
+import { sum, uniq } from 'ramda';
+import type { NoFitnessReason, SteadyMinutes } from '../../../interfaces/fitness';
 import type { Day, Run } from '../../../interfaces/run';
 import { medianInPlace } from '../../basics/maths/median';
 import { MIN_RUNNING_M_PER_SEC } from '../../oneRun/heartRate/steadyMinutes';
@@ -7,7 +7,7 @@ import { VALID } from '../../oneRun/samples/limits';
 import { medianOfCounts } from '../../oneRun/splits/medians';
 import { lastMovementMs } from '../../oneRun/workout/movingTime';
 import { comparablePaceOf, isLeftRunning } from '../../oneRun/workout/pace';
-import { mayEnter, onlyFor } from '../counting/standing';
+import { mayEnter } from '../counting/standing';
 import { rangeStart } from '../trends/ranges';
 
 /** A run that starts sooner after another starts with a raised pulse. */
@@ -23,27 +23,39 @@ export type FitnessRun = { readonly run: Run } & (
   { readonly steady: SteadyMinutes } | { readonly steady: null; readonly avgHr: number }
 );
 
-/** Those of that day and later, newest first. `all` has the locked runs too, which follow the visible ones. */
-export function fitnessRunsSince(from: Day, all: readonly Run[], isVisible: (run: Run) => boolean): FitnessRun[] {
-  const found: FitnessRun[] = [];
-  const counted = onlyFor('totals', all);
-  for (let index = 0; index < counted.length && counted[index].day >= from && isVisible(counted[index]); index++) {
-    const run = counted[index];
-    const { summary, kinds } = run;
-    if (!summary || !mayEnter(run, 'trends') || comparablePaceOf(run) === null) continue;
-    const before = counted.at(index + 1);
-    if (before && !isLeftRunning(before) && run.startMs - lastMovementMs(before) <= MIN_REST_MS) continue;
-    if (kinds.includes('intervals') || (kinds.includes('hilly') && summary.levelDistanceM === null)) continue;
-    const { steady, avgHr } = summary;
-    if (steady) found.push({ run, steady });
-    else if (
-      avgHr !== null &&
-      run.durationSec >= MIN_WHOLE_RUN_SEC &&
-      run.distanceM > run.durationSec * MIN_RUNNING_M_PER_SEC
-    )
-      found.push({ run, steady, avgHr });
+/** The run as it tells of fitness, or the step that drops it. `before` is the run that came before it. */
+function asFitnessRun(run: Run, before: Run | undefined): FitnessRun | NoFitnessReason {
+  const { summary, kinds } = run;
+  if (!mayEnter(run, 'trends')) return 'doubtful';
+  if (!summary || comparablePaceOf(run) === null) return 'notSteady';
+  const { steady, avgHr } = summary;
+  if (!steady && avgHr === null) return 'noHeartRate';
+  if (kinds.includes('intervals')) return 'intervals';
+  const isHilly = kinds.includes('hilly');
+  if (isHilly && summary.levelDistanceM === null) return 'hilly';
+  if (before && !isLeftRunning(before) && run.startMs - lastMovementMs(before) <= MIN_REST_MS) return 'afterAnother';
+  if (steady) return { run, steady };
+  const isRun = run.durationSec >= MIN_WHOLE_RUN_SEC && run.distanceM > run.durationSec * MIN_RUNNING_M_PER_SEC;
+  return isRun && avgHr !== null ? { run, steady, avgHr } : 'notSteady';
+}
+
+/** What becomes of each visible run of that day and later, newest first. `counted` goes on with the locked ones. */
+export function siftForFitness(from: Day, counted: readonly Run[], visibleCount: number) {
+  const sifted: (FitnessRun | NoFitnessReason)[] = [];
+  for (let index = 0; index < visibleCount && counted[index].day >= from; index++)
+    sifted.push(asFitnessRun(counted[index], counted[index + 1]));
+  return sifted;
+}
+
+/** Why none of these gives a figure: the reason that they all share, if there is one. Null without a run. */
+export function whyNoFitness(sifted: readonly (FitnessRun | NoFitnessReason)[]): NoFitnessReason | null {
+  function reasonOf(each: FitnessRun | NoFitnessReason): NoFitnessReason {
+    if (typeof each === 'string') return each;
+    if (sum(each.steady?.minutes ?? []) >= MIN_STEADY_MINUTES) return 'otherHeartRate';
+    return each.run.kinds.includes('hilly') ? 'hilly' : 'notSteady';
   }
-  return found;
+  const [reason = null, other] = uniq(sifted.map(reasonOf));
+  return other ? 'notSteady' : reason;
 }
 
 /** The median of the steady minutes, else of the averages, in the year up to the latest of these runs. */

@@ -38,7 +38,13 @@ export function calendarYear({ visible: runs, locked, horizon: limited }: Histor
     const day = dayOfNumber(first + index);
     const itsRuns = byDay[day] ?? [];
     const state = itsRuns.length > 0 ? 'run' : stateOf(day, horizon);
-    return { day, state, distanceM: totalsOf(itsRuns).distanceM, runs: itsRuns };
+    return {
+      day,
+      state,
+      distanceM: totalsOf(itsRuns).distanceM,
+      runs: itsRuns,
+      isPartlyLocked: state === 'run' && day === horizon.lastLockedDay,
+    };
   });
   return { year, days, firstPlace: first - weekStartOf(first, horizon.firstWeekday) };
 }

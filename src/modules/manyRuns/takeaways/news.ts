@@ -13,6 +13,12 @@ const MIN_RATIO = 1.1;
 
 export const lastSevenDays = ({ today }: Horizon): DayRange => ({ from: addDays(today, -6), to: today });
 
+/** For the week that began with it. */
+export function backAfterBreak({ comeback, today }: Horizon): NewsTakeaway | null {
+  const isNews = comeback && comeback.run.day >= addDays(today, -7) && mayEnter(comeback.run, 'trends');
+  return isNews ? { kind: 'comeback', ...comeback } : null;
+}
+
 /** The longest run of the last 7 days, races aside, that is much longer than any of the 30 days before it. */
 export function muchLongerRun(runs: readonly Run[], horizon: Horizon): NewsTakeaway | null {
   const recent = runsWithin(runs, lastSevenDays(horizon)).filter(

@@ -1,41 +1,82 @@
+import { memoizeWith, once, uniq } from 'ramda';
 import type { Horizon, SpeedTakeaway } from '../../../interfaces/analysis';
+import type { Fitness } from '../../../interfaces/fitness';
 import type { Run } from '../../../interfaces/run';
-import { addDays, addMonths, monthOf } from '../../basics/calendar/days';
+import type { Trend, TrendPoint, TrendRange, Verdict } from '../../../interfaces/trends';
+import { addMonths, monthOf } from '../../basics/calendar/days';
 import { MIN_RUNS_PER_WINDOW } from '../../oneRun/workout/limits';
 import { comparablePaceOf } from '../../oneRun/workout/pace';
 import { likeWithLike } from '../counting/kinds';
-import { pointsOfRuns, trendOf } from '../trends/trend';
-import { directionOf, judge } from '../trends/verdict';
-import { runsWithin } from '../volume/totals';
+import { areApart, type Points } from '../trends/ends';
+import { RANGES } from '../trends/ranges';
+import { isPastDay, pointsOfRuns, trendOf } from '../trends/trend';
+import { directionOf, judge, sparingComeback } from '../trends/verdict';
+import type { TakeawaySources } from './sources';
 
-const EARLIER_MONTHS = [-3, -2, -1];
+const EARLIER_MONTHS = 3;
 
-/** This month against the three before. Null where it is too scattered to tell, or its chart says the opposite. */
-export function monthPace(runs: readonly Run[], horizon: Horizon): SpeedTakeaway | null {
+/** What the pace chart draws, and how it is judged. */
+export const pacePointsOf = (runs: readonly Run[]): TrendPoint[] => pointsOfRuns(runs, comparablePaceOf);
+export const PACE_TREND = { comparesLikeWithLike: true, isPace: true };
+
+/** This month against the three before. Null where that says nothing, or its chart says otherwise. */
+function monthPace(points: Points, chart: Trend | null, horizon: Horizon): SpeedTakeaway | null {
   const month = monthOf(horizon.today);
-  const lately = runsWithin(runs, {
-    from: `${addMonths(month, EARLIER_MONTHS[0])}-01`,
-    to: addDays(horizon.today, 1),
-  }).filter((run) => comparablePaceOf(run) !== null);
-  const likeness = likeWithLike(lately);
-  const points = pointsOfRuns(
-    lately.filter((run) => likeness?.isAlike(run)),
-    comparablePaceOf,
-  );
-  const [earlier, recent] = [points.filter(({ day }) => day < month), points.filter(({ day }) => day > month)];
+  const from = addMonths(month, -EARLIER_MONTHS);
+  const lately = points.filter(({ day }) => day > from);
+  const likeness = likeWithLike(lately.map(({ run }) => run as Run));
+  const alike = lately.filter(({ run }) => likeness?.isAlike(run as Run));
+  const [earlier, recent] = [alike.filter(({ day }) => day < month), alike.filter(({ day }) => day > month)];
   if (Math.min(earlier.length, recent.length) < MIN_RUNS_PER_WINDOW) return null;
-  const verdict = judge(earlier, recent);
-  const chart = trendOf(pointsOfRuns(lately, comparablePaceOf), '3months', horizon, true);
-  const disagrees = directionOf(chart?.verdict) !== 0 && directionOf(chart?.verdict) !== directionOf(verdict);
-  if (verdict.kind === 'scattered' || disagrees) return null;
-  const earlierMonths = EARLIER_MONTHS.map((back) => addMonths(month, back)).filter(
-    (each) => each >= monthOf(earlier[0].day),
-  );
-  return { kind: 'monthPace', verdict, range: '3months', earlierMonths };
+  const verdict = sparingComeback(judge(earlier, recent), horizon);
+  if (!verdict || !areApart(verdict.earlier, verdict.latest) || isPastDay(verdict.latest.to, horizon.today))
+    return null;
+  if (chart?.verdict && directionOf(chart.verdict) !== directionOf(verdict)) return null;
+  return { kind: 'monthPace', verdict, range: '3months', earlierMonths: uniq(earlier.map(({ day }) => monthOf(day))) };
 }
 
-/** The verdict of the pace chart over all visible runs. */
-export function overallPace(runs: readonly Run[], horizon: Horizon): SpeedTakeaway | null {
-  const trend = trendOf(pointsOfRuns(runs, comparablePaceOf), 'all', horizon, true);
-  return trend?.verdict ? { kind: 'pace', verdict: trend.verdict, range: 'all', typicalSecPerKm: trend.median } : null;
+function inShortestRange(tell: (range: TrendRange) => SpeedTakeaway | null): SpeedTakeaway | null {
+  for (const range of RANGES) {
+    const told = tell(range);
+    if (told) return told;
+  }
+  return null;
+}
+
+const verdictOfNow = (trend: Trend | null | undefined, kind: Verdict['kind']) =>
+  trend && !trend.isPast && trend.verdict?.kind === kind ? trend.verdict : null;
+
+/** Each is the very verdict or figure of the chart that it opens. `fitnessOf` is that of the fitness chart. */
+export function speedTakeaway(
+  { inTrends, horizon }: TakeawaySources,
+  fitnessOf: (range: TrendRange) => Fitness | null,
+): SpeedTakeaway | null {
+  const points = once(() => pacePointsOf(inTrends));
+  const paceOf = memoizeWith(String, (range: TrendRange) => trendOf(points(), range, horizon, PACE_TREND));
+
+  const ofFitness = (kind: Verdict['kind']) =>
+    inShortestRange((range) => {
+      const fitness = fitnessOf(range);
+      const verdict = verdictOfNow(fitness?.trend, kind);
+      return fitness && verdict && { kind: 'fitness', bpm: fitness.bpm, verdict, range };
+    });
+  const paceChange = () =>
+    inShortestRange((range) => {
+      const verdict = verdictOfNow(paceOf(range), 'change');
+      return verdict && { kind: 'pace', verdict, range };
+    });
+  const typicalRun = () =>
+    inShortestRange((range) => {
+      const trend = paceOf(range);
+      if (!trend || trend.latest.count < MIN_RUNS_PER_WINDOW) return null;
+      const { latest, isPast } = trend;
+      return { kind: 'typical', latest, isPast, isSteady: verdictOfNow(trend, 'steady') !== null, range };
+    });
+  return (
+    ofFitness('change') ??
+    monthPace(points(), paceOf('3months'), horizon) ??
+    paceChange() ??
+    ofFitness('steady') ??
+    typicalRun()
+  );
 }

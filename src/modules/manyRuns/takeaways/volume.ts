@@ -1,17 +1,17 @@
 import type { Horizon, VolumeTakeaway } from '../../../interfaces/analysis';
 import type { Run } from '../../../interfaces/run';
+import type { TrendRange } from '../../../interfaces/trends';
 import { addDays } from '../../basics/calendar/days';
 import { percentApart } from '../../format/periods';
 import { MIN_RUNS_PER_WINDOW } from '../../oneRun/workout/limits';
+import { RANGES, rangeStart } from '../trends/ranges';
 import { lastComparedDay, runsWithin, totalsOf, whyNotCompared } from '../volume/totals';
 import { ifUndoubted, type TakeawaySources } from './sources';
-
-const MOST_LATEST_RUNS = 5;
 
 /** A change in volume of under this is none. */
 const STEADY_PERCENT = 2;
 
-function changeOf(recentM: number, earlierM: number): VolumeTakeaway['change'] {
+function changeOf(recentM: number, earlierM: number): 'up' | 'down' | 'steady' {
   if (percentApart(recentM, earlierM) < STEADY_PERCENT) return 'steady';
   return recentM > earlierM ? 'up' : 'down';
 }
@@ -28,14 +28,25 @@ function lastWeeks(count: number, runs: readonly Run[], horizon: Horizon): Volum
   return { kind: 'weeks', count, recentM, earlierM, change: changeOf(recentM, earlierM) };
 }
 
-function latestLengths(runs: readonly Run[]): VolumeTakeaway | null {
-  const count = Math.min(MOST_LATEST_RUNS, runs.length >> 1);
-  const [recentM, earlierM] = [0, count].map((from) => totalsOf(runs.slice(from, from + count)).distanceM / count);
-  if (count < MIN_RUNS_PER_WINDOW) return null;
-  return { kind: 'lengths', count, recentM, earlierM, change: changeOf(recentM, earlierM) };
+/** From the first run of a range on, or from the day after the last locked run. */
+function habitOf(range: TrendRange, runs: readonly Run[], { today, lastLockedDay }: Horizon): VolumeTakeaway | null {
+  const start = rangeStart(range, today);
+  const inRange = runs.filter(({ day }) => day >= start && day > (lastLockedDay ?? ''));
+  if (inRange.length < MIN_RUNS_PER_WINDOW) return null;
+  const from = inRange.reduce((first, { day }) => (day < first ? day : first), today);
+  return { kind: 'habit', from, runs: inRange.length, distanceM: totalsOf(inRange).distanceM };
 }
 
-export const volumeTakeaway = (sources: TakeawaySources): VolumeTakeaway | null =>
-  ifUndoubted(sources, (runs, horizon) => lastWeeks(4, runs, horizon)) ??
-  ifUndoubted(sources, (runs, horizon) => lastWeeks(2, runs, horizon)) ??
-  latestLengths(sources.inTrends);
+/** Running less is the plan while the runner `isResting`, and no news after a break. */
+export function volumeTakeaway(sources: TakeawaySources, isResting: boolean): VolumeTakeaway | null {
+  const maySayLess = !isResting && !sources.horizon.comeback;
+  for (const count of [4, 2]) {
+    const told = ifUndoubted(sources, (runs, horizon) => lastWeeks(count, runs, horizon));
+    if (told?.kind === 'weeks' && (maySayLess || told.change !== 'down')) return told;
+  }
+  for (const range of RANGES) {
+    const told = ifUndoubted(sources, (runs, horizon) => habitOf(range, runs, horizon));
+    if (told) return told;
+  }
+  return null;
+}

@@ -3,9 +3,9 @@ import type { TrendPoint, TrendRange } from '../../../interfaces/trends';
 import { addDays, addMonths, monthOf, sameDayIn } from '../../basics/calendar/days';
 
 /** Shortest first. */
-export const RANGES: readonly TrendRange[] = ['3months', 'year', 'all'];
+export const RANGES: readonly TrendRange[] = ['3months', '6months', 'year', 'all'];
 
-const MONTHS: Record<TrendRange, number | null> = { '3months': 3, year: 12, all: null };
+const MONTHS: Record<TrendRange, number | null> = { '3months': 3, '6months': 6, year: 12, all: null };
 
 /** The first day of the range that ends today, or of one that many ranges earlier. Before every day for `all`. */
 export function rangeStart(range: TrendRange, today: Day, rangesBack = 1): Day {

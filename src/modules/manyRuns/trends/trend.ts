@@ -1,15 +1,15 @@
-import { partition } from 'ramda';
+import { once, partition, uniq } from 'ramda';
 import type { Horizon } from '../../../interfaces/analysis';
 import type { DayValue } from '../../../interfaces/daily';
 import type { Day, Run } from '../../../interfaces/run';
 import type { Trend, TrendPoint, TrendRange } from '../../../interfaces/trends';
 import { DAY_MS, dayNumberOf } from '../../basics/calendar/days';
-import { medianInPlace } from '../../basics/maths/median';
 import { spanWithoutOutliers } from '../../basics/maths/outliers';
 import { likeWithLike } from '../counting/kinds';
+import { endOf, endsOf, valuesOf, type Points } from './ends';
 import { rangeStart } from './ranges';
 import { smoothedLines, unbrokenLines } from './smoothing';
-import { valuesOf, verdictOf, verdictOnRoute } from './verdict';
+import { judge, sparingComeback } from './verdict';
 
 const NOON = 720;
 
@@ -44,23 +44,47 @@ function indexFrom(points: readonly TrendPoint[], day: Day): number {
   return index;
 }
 
-const NOTHING_ASIDE = { aside: new Set<TrendPoint>(), unlikeKinds: [] };
+const NOTHING_ASIDE = { aside: new Set<TrendPoint>(), unlikeKinds: [], uncomparedKinds: [] };
+
+/** A route's runs are few and alike. */
+const LEAST_IN_END = { usually: 5, onRoute: 2 };
+
+/** A last point that is older does not tell of now. */
+const NOW_DAYS = 21;
+
+export const isPastDay = (day: Day, today: Day): boolean => dayNumberOf(today) - dayNumberOf(day) > NOW_DAYS;
+
+export interface TrendOptions {
+  /** Only plain runs count. */
+  readonly comparesLikeWithLike?: boolean;
+  /** More is slower. */
+  readonly isPace?: boolean;
+}
+
+function endsAndVerdict(points: Points, horizon: Horizon, { isPace = false, isOnRoute = false }) {
+  const { earlier, latest } = endsOf(points, isOnRoute ? LEAST_IN_END.onRoute : LEAST_IN_END.usually);
+  const verdict = earlier && judge(earlier, latest, !isOnRoute);
+  return {
+    earlier: earlier && endOf(earlier),
+    latest: endOf(latest),
+    verdict: isPace ? sparingComeback(verdict, horizon) : verdict,
+    isPast: isPastDay(latest[latest.length - 1].day, horizon.today),
+  };
+}
 
 /** Null when the range holds no point. `all` is oldest first.  */
-export function trendOf(
-  all: readonly TrendPoint[],
-  range: TrendRange,
-  horizon: Horizon,
-  comparesLikeWithLike = false,
-): Trend | null {
+export function trendOf(all: Points, range: TrendRange, horizon: Horizon, options: TrendOptions = {}): Trend | null {
   const { today } = horizon;
   const from = rangeStart(range, today);
   const first = indexFrom(all, from);
   const points = all.slice(first);
   if (points.length === 0) return null;
-  const likeness = comparesLikeWithLike ? likeWithLike(points.map(({ run }) => run as Run)) : undefined;
+  const runs = options.comparesLikeWithLike ? points.map(({ run }) => run as Run) : null;
+  const likeness = runs && likeWithLike(runs);
   const [counted, aside] = likeness ? partition(({ run }) => likeness.isAlike(run as Run), points) : [points, []];
+  const isUncompared = runs !== null && likeness === null;
   const lastMs = points[points.length - 1].timeMs;
+  const drawn = once(() => ({ lines: smoothedLines(counted), ...spanWithoutOutliers(valuesOf(counted)) }));
   return {
     range,
     fromMs: first > 0 ? timeOf(from, 0) : points[0].timeMs,
@@ -68,14 +92,17 @@ export function trendOf(
     points,
     aside: new Set(aside),
     unlikeKinds: likeness?.unlikeKinds ?? [],
-    lines: smoothedLines(counted),
-    verdict: likeness === null ? null : verdictOf(counted),
-    ...spanWithoutOutliers(valuesOf(counted)),
+    uncomparedKinds: isUncompared
+      ? uniq(runs.flatMap(({ kinds }) => kinds.filter((kind) => kind !== 'treadmill')))
+      : [],
+    ...endsAndVerdict(counted, horizon, options),
+    ...(isUncompared && { earlier: null, verdict: null }),
+    drawn,
   };
 }
 
-/** Of all points, with one line through them, where gaps of months are normal. Null without a point. */
-export function sparseTrend(points: readonly TrendPoint[]): Trend | null {
+/** A route's paces, with one line through them, as gaps of months are normal. Null without a point. */
+export function routeTrend(points: Points, horizon: Horizon): Trend | null {
   if (points.length === 0) return null;
   return {
     range: 'all',
@@ -83,9 +110,8 @@ export function sparseTrend(points: readonly TrendPoint[]): Trend | null {
     toMs: points[points.length - 1].timeMs,
     points,
     ...NOTHING_ASIDE,
-    lines: unbrokenLines(points),
-    verdict: verdictOnRoute(points),
-    ...spanWithoutOutliers(valuesOf(points)),
+    ...endsAndVerdict(points, horizon, { isPace: true, isOnRoute: true }),
+    drawn: once(() => ({ lines: unbrokenLines(points), ...spanWithoutOutliers(valuesOf(points)) })),
   };
 }
 
@@ -105,10 +131,10 @@ export function recordTrend(points: readonly TrendPoint[], lastDay: Day): Trend 
     toMs,
     points,
     ...NOTHING_ASIDE,
-    lines: [steps],
-    median: medianInPlace(values),
+    earlier: null,
+    latest: endOf(points.slice(-1)),
     verdict: null,
-    low,
-    high,
+    isPast: false,
+    drawn: () => ({ lines: [steps], low, high }),
   };
 }

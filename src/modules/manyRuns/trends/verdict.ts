@@ -1,12 +1,8 @@
-import type { TrendPoint, Verdict } from '../../../interfaces/trends';
+import type { Horizon } from '../../../interfaces/analysis';
+import type { Verdict } from '../../../interfaces/trends';
 import { medianInPlace } from '../../basics/maths/median';
 import { rankSumScore } from '../../basics/maths/rankSum';
-
-const MIN_A_SIDE = 5;
-export const MIN_FOR_VERDICT = 2 * MIN_A_SIDE;
-
-/** A route's runs are few and alike. */
-const MIN_A_SIDE_ON_ROUTE = 2;
+import { endOf, valuesOf, type Points } from './ends';
 
 const STEADY_SHARE = 0.02;
 
@@ -14,10 +10,6 @@ const STEADY_SHARE = 0.02;
 const MIN_SCORE = 1.96;
 
 const MIN_WARMER_C = 8;
-
-type Points = readonly TrendPoint[];
-
-export const valuesOf = (points: Points): number[] => points.map(({ value }) => value);
 
 /** Null unless most of the points are outdoor runs that have one. */
 function typicalTemperatureC(points: Points): number | null {
@@ -31,28 +23,19 @@ function warmerCOf(earlier: Points, recent: Points): number | null {
   return Math.abs(recentC - earlierC) >= MIN_WARMER_C ? recentC - earlierC : null;
 }
 
-/** The one way in which two sides are compared. Each is oldest first. */
-export function judge(earlier: Points, recent: Points, testsChance = true): Verdict {
-  const [before, after] = [valuesOf(earlier), valuesOf(recent)];
-  const typical = medianInPlace(before);
-  const amount = medianInPlace(after) - typical;
-  function kindOf(): Verdict['kind'] {
-    if (Math.abs(amount) < typical * STEADY_SHARE) return 'steady';
-    return !testsChance || rankSumScore(before, after) * Math.sign(amount) >= MIN_SCORE ? 'change' : 'scattered';
-  }
-  const [earlierDay, recentDay] = [earlier, recent].map((side) => side[side.length >> 1].day);
-  return { kind: kindOf(), amount, earlierDay, recentDay, warmerC: warmerCOf(earlier, recent) };
+/** The one way in which two sides are compared. Each is oldest first. Null where chance may explain it. */
+export function judge(before: Points, after: Points, testsChance = true): Verdict | null {
+  const [earlier, latest] = [endOf(before), endOf(after)];
+  const amount = latest.value - earlier.value;
+  const isSteady = Math.abs(amount) < earlier.value * STEADY_SHARE;
+  const isBeyondChance = () => rankSumScore(valuesOf(before), valuesOf(after)) * Math.sign(amount) >= MIN_SCORE;
+  if (!isSteady && testsChance && !isBeyondChance()) return null;
+  return { kind: isSteady ? 'steady' : 'change', earlier, latest, amount, warmerC: warmerCOf(before, after) };
 }
 
-function ofThirds(points: Points, least: number, testsChance: boolean): Verdict | null {
-  const count = Math.max(least, Math.floor(points.length / 3));
-  return points.length < 2 * count ? null : judge(points.slice(0, count), points.slice(-count), testsChance);
-}
-
-/** The latest third of a chart's points against the earliest. Null with too few. */
-export const verdictOf = (points: Points): Verdict | null => ofThirds(points, MIN_A_SIDE, true);
-
-export const verdictOnRoute = (points: Points): Verdict | null => ofThirds(points, MIN_A_SIDE_ON_ROUTE, false);
+/** For 4 weeks after a break, nothing says that the runner is slower than before it. */
+export const sparingComeback = (ofPace: Verdict | null, { comeback }: Horizon): Verdict | null =>
+  comeback && directionOf(ofPace) > 0 ? null : ofPace;
 
 /** −1 for a fall, 1 for a rise, and 0 for anything else. */
 export const directionOf = (verdict?: Verdict | null): number =>

@@ -6,14 +6,16 @@ import {
   addMonths,
   dayNumberOf,
   dayOfNumber,
+  daysOfYear,
   lastDayOf,
   monthOf,
   sameDayIn,
   weekStartOf,
+  yearOf,
 } from '../../basics/calendar/days';
 import { isCut, lastComparedDay, LATE_START_DAYS, runsWithin, totalsOf, whyNotCompared } from './totals';
 
-function periodAround(day: Day, unit: PeriodUnit, firstWeekday: number): DayRange {
+export function periodAround(day: Day, unit: PeriodUnit, firstWeekday: number): DayRange {
   if (unit === 'year') return { from: `${day.slice(0, 4)}-01-01`, to: `${day.slice(0, 4)}-12-31` };
   if (unit === 'month') return { from: `${monthOf(day)}-01`, to: lastDayOf(monthOf(day)) };
   const start = weekStartOf(dayNumberOf(day), firstWeekday);
@@ -68,16 +70,19 @@ export function periodOf(runs: readonly Run[], unit: PeriodUnit, horizon: Horizo
   const from = dayBefore(days.from, unit);
   const to = lastDay < days.from ? addDays(from, -1) : dayBefore(lastDay, unit);
   const whyNot = whyNotCompared({ from, to }, horizon, LATE_START_DAYS[unit]);
+  const beganLastYear = unit === 'year' && whyNot?.reason === 'lateStart' && whyNot.startDay < days.from;
   return {
     unit,
     current,
     partial: isCut(days.from, horizon),
     earlier: whyNot ? null : totalsWithin(runs, { from, to }),
     whyNot,
+    wholeEarlierM:
+      beganLastYear && !isCut(from, horizon) ? totalsWithin(runs, daysOfYear(yearOf(from))).distanceM : null,
   };
 }
 
-/** A week is held against the mean of this many. */
+/** A typical week is the mean of this many. */
 export const USUAL_WEEKS = 4;
 
 /** The mean of the four weeks before a week, else the month or year before. Null where that is not whole. */
@@ -99,10 +104,10 @@ export function pastPeriodOf(runs: readonly Run[], { unit, current }: Period, ho
   return { unit, totals, partial: isCut(days.from, horizon), usualM: usualBefore(runs, days.from, unit, horizon) };
 }
 
-/** A lighter week is the plan while the runner rests, so it is not held against the usual. */
-export function allowingForRest(past: PastPeriod, isResting: boolean): PastPeriod {
-  const isLighterWeek = past.unit === 'week' && past.usualM !== null && past.totals.distanceM < past.usualM;
-  return isResting && isLighterWeek ? { ...past, usualM: null } : past;
+/** A lighter week is the plan while the runner rests, and any lighter period after a break. It is not held against the usual. */
+export function allowingForRest(past: PastPeriod, isResting: boolean, { comeback }: Horizon): PastPeriod {
+  const isLighter = past.usualM !== null && past.totals.distanceM < past.usualM;
+  return isLighter && (comeback || (isResting && past.unit === 'week')) ? { ...past, usualM: null } : past;
 }
 
 function slotRanges({ from, to }: DayRange, unit: PeriodUnit): DayRange[] {
