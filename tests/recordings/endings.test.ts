@@ -62,9 +62,9 @@ test('property: a real run that goes on running loses nothing, whichever witness
   );
 }, 300_000);
 
-test('of all recordings, only three runs are cut, and each ends in a stand', async () => {
+test('of all recordings, only four runs are cut, and each ends in a stand', async () => {
   const cut = [];
-  for (const name of recordingNames().filter((each) => !/crowd|daily/.test(each))) {
+  for (const name of recordingNames().filter((each) => !each.startsWith('crowd'))) {
     const { app } = await openOn(name);
     cut.push(...app.runs.all.filter(({ summary }) => summary?.part));
   }
@@ -77,6 +77,7 @@ test('of all recordings, only three runs are cut, and each ends in a stand', asy
     ['A81C5D56', 'stand'],
     ['EA7E4102', 'stand'],
     ['5314399F', 'stand'],
+['B7EF0E08', 'stand'],
   ]);
 }, 300_000);
 

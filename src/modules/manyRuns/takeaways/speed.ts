@@ -68,7 +68,9 @@ export function speedTakeaway(
   const typicalRun = () =>
     inShortestRange((range) => {
       const trend = paceOf(range);
-      if (!trend || trend.latest.count < MIN_RUNS_PER_WINDOW) return null;
+      // A short range holds only a part of the latest end, and its figure would change from day to day.
+      const least = Math.max(MIN_RUNS_PER_WINDOW, paceOf('all')?.latest.count ?? 0);
+      if (!trend || trend.latest.count < least) return null;
       const { latest, isPast } = trend;
       return { kind: 'typical', latest, isPast, isSteady: verdictOfNow(trend, 'steady') !== null, range };
     });

@@ -14,7 +14,8 @@ const LEAST_DAYS = 56;
 /** An earlier one that is this near was as good, to a runner. */
 const AS_GOOD_SHARE = 0.01;
 
-const SAME_LENGTH_SHARE = 0.1;
+/** "About 6 km" must hold for whatever a runner would call so. */
+const SAME_LENGTH = { share: 0.1, leastM: 1000 };
 
 /** `matchDay` is that of the latest that was as good, if any visible one was. `between` counts those that were not. */
 function reachOf(day: Day, matchDay: Day | undefined, between: number, horizon: Horizon): Reach | null {
@@ -24,19 +25,19 @@ function reachOf(day: Day, matchDay: Day | undefined, between: number, horizon: 
   return horizon.lastLockedDay === null ? 'ever' : { atLeastWeeks: Math.floor(days / 7) };
 }
 
-/** Among the others that `compete`, newest first. None that came later may be as good. */
+/** `runs` are newest first, so one that came later and was as good ends the news too. */
 function reachOfRun(
   run: Run,
   runs: readonly Run[],
   horizon: Horizon,
-  competes: (other: Run) => boolean,
+  isAlike: (other: Run) => boolean,
   isAsGood: (other: Run) => boolean,
 ) {
   let between = 0;
   for (const other of runs) {
-    if (other === run || !competes(other)) continue;
+    if (other === run) continue;
     if (isAsGood(other)) return reachOf(run.day, other.day, between, horizon);
-    between++;
+    if (isAlike(other)) between++;
   }
   return reachOf(run.day, undefined, between, horizon);
 }
@@ -50,13 +51,15 @@ export function longestRun(runs: readonly Run[], horizon: Horizon): NewsTakeaway
   return reach && { kind: 'longest', run, reach };
 }
 
-/** `runs` may set a record. A treadmill's pace is no news, but it has to be beaten. */
+/** `runs` may set a record. A treadmill's pace is no news, but it has to be beaten, and so has a longer run's. */
 export function fastestRun(runs: readonly Run[], horizon: Horizon): NewsTakeaway | null {
   for (const run of runsWithin(runs, lastSevenDays(horizon))) {
     const pace = comparablePaceOf(run);
-    if (pace === null || run.isIndoor || run.distanceM < 1000) continue;
-    const isAsLong = (other: Run) => Math.abs(other.distanceM - run.distanceM) <= run.distanceM * SAME_LENGTH_SHARE;
-    const isAsFast = (other: Run) => (comparablePaceOf(other) ?? Infinity) <= pace * (1 + AS_GOOD_SHARE);
+    if (pace === null || run.isIndoor || run.distanceM < SAME_LENGTH.leastM) continue;
+    const slackM = Math.max(SAME_LENGTH.leastM, run.distanceM * SAME_LENGTH.share);
+    const isAsLong = (other: Run) => Math.abs(other.distanceM - run.distanceM) <= slackM;
+    const isAsFast = (other: Run) =>
+      other.distanceM >= run.distanceM - slackM && (comparablePaceOf(other) ?? Infinity) <= pace * (1 + AS_GOOD_SHARE);
     const reach = reachOfRun(run, runs, horizon, isAsLong, isAsFast);
     if (reach) return { kind: 'fastest', run, reach };
   }

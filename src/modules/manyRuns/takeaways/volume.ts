@@ -4,6 +4,7 @@ import type { TrendRange } from '../../../interfaces/trends';
 import { addDays } from '../../basics/calendar/days';
 import { percentApart } from '../../format/periods';
 import { MIN_RUNS_PER_WINDOW } from '../../oneRun/workout/limits';
+import { mayEnter } from '../counting/standing';
 import { RANGES, rangeStart } from '../trends/ranges';
 import { lastComparedDay, runsWithin, totalsOf, whyNotCompared } from '../volume/totals';
 import { ifUndoubted, type TakeawaySources } from './sources';
@@ -28,10 +29,12 @@ function lastWeeks(count: number, runs: readonly Run[], horizon: Horizon): Volum
   return { kind: 'weeks', count, recentM, earlierM, change: changeOf(recentM, earlierM) };
 }
 
-/** From the first run of a range on, or from the day after the last locked run. */
-function habitOf(range: TrendRange, runs: readonly Run[], { today, lastLockedDay }: Horizon): VolumeTakeaway | null {
+/** From the first run of a range on. It begins after the last locked or doubtful run, so that it agrees with the totals. */
+function habitOf(range: TrendRange, { visible, horizon }: TakeawaySources): VolumeTakeaway | null {
+  const { today, lastLockedDay } = horizon;
   const start = rangeStart(range, today);
-  const inRange = runs.filter(({ day }) => day >= start && day > (lastLockedDay ?? ''));
+  const lastBarredDay = visible.find((run) => !mayEnter(run, 'trends'))?.day ?? lastLockedDay ?? '';
+  const inRange = visible.filter(({ day }) => day >= start && day > lastBarredDay);
   if (inRange.length < MIN_RUNS_PER_WINDOW) return null;
   const from = inRange.reduce((first, { day }) => (day < first ? day : first), today);
   return { kind: 'habit', from, runs: inRange.length, distanceM: totalsOf(inRange).distanceM };
@@ -45,7 +48,7 @@ export function volumeTakeaway(sources: TakeawaySources, isResting: boolean): Vo
     if (told?.kind === 'weeks' && (maySayLess || told.change !== 'down')) return told;
   }
   for (const range of RANGES) {
-    const told = ifUndoubted(sources, (runs, horizon) => habitOf(range, runs, horizon));
+    const told = habitOf(range, sources);
     if (told) return told;
   }
   return null;
