@@ -172,7 +172,7 @@ describe('a period is compared with the one before it', () => {
   test('nor on Form in June, where it starts on 2 December', async () => {
     const { press } = await openApp(newPhone([run({ start: '2025-12-02' }), run()]));
     await press('Form');
-    shows('Nothing to compare with: your runs start on 2 Dec 2025.');
+    shows('In all of 2025: 5 km.');
   });
 
   test('as level, for 5.01 km after 5.05 km', async () => {
@@ -230,7 +230,7 @@ test('a new watch from mid-month shows its readings, also without any run', asyn
   expect(screen.getByLabelText('Tue 23 Jun 2026, Latest, 51.0 ml/kg/min')).toBeVisible();
 });
 
-test('a run without enough like it is not compared, and a trend has a verdict or a reason', async () => {
+test('a run without enough like it is not compared, and a trend of one run a month has only its typical figure', async () => {
   const { press } = await openApp(
     newPhone(range(0, 12).map((month) => daysAgo(31 * month, { durationSec: month < 6 ? 1440 : 1500 }))),
   );
@@ -239,9 +239,9 @@ test('a run without enough like it is not compared, and a trend has a verdict or
   await press('Back');
   await press('Pace & Heart');
   await press('3 months', 'radio');
-  shows('Too little yet to show a change');
+  shows('23 Apr – 24 Jun 2026');
   await press('All', 'radio');
-  shows('12 s/km faster than in September');
+  lacks(/faster/);
 });
 
 test('a day’s runs are headed by the day’s total', async () => {

@@ -55,7 +55,7 @@ test('a week without a run leads with the last, which opens its runs, and a goal
   await press('Remove goal');
   expect(screen.queryByText(/goal of/)).toBeNull();
 
-  expect(screen.getByText('100% above your four weeks before.')).toBeVisible();
+  expect(screen.getByText('100% above a typical week.')).toBeVisible();
   await press('Last week, 10.0 km');
   expect(runRows()).toHaveLength(2);
 });

@@ -31,7 +31,7 @@ describe('a free runner is promised only what is known', () => {
     shows('No marathon estimate: your long runs are locked.');
   });
 
-  test('so are the runs that may be steady', async () => {
+  test('and no trend from runs that may be steady', async () => {
     const steady = {
       ...even(5000, 1500),
       samples: { ...even(5000, 1500).samples, heartRate: readings(0, 1500, 5, 145) },
@@ -40,7 +40,8 @@ describe('a free runner is promised only what is known', () => {
       'Pace & Heart',
       dailyRuns(30, (age) => (age < 8 || age >= 20 ? steady : {})),
     );
-    shows('Too few steady runs for a trend. Older runs are locked.');
+    shows(/^Typical of/);
+    lacks(/trend/);
   });
 });
 

@@ -54,7 +54,7 @@ test('a failed first sync is not the empty state, and can be retried', async () 
   expect(screen.queryByText(/No runs/)).toBeNull();
   phone.health.locked = false;
   await press('Try again');
-  expect(screen.getByLabelText('Runs: 1')).toBeVisible();
+  expect(screen.getByLabelText('Run: 1')).toBeVisible();
 });
 
 test.each(['database or disk is full', 'attempt to write a readonly database'])(
@@ -102,7 +102,7 @@ test('pulling down syncs', async () => {
   const { app } = await openApp(phone);
   phone.health.add(run());
   await meanwhile(app, () => screen.getByTestId('screen').props.refreshControl.props.onRefresh());
-  expect(screen.getByLabelText('Runs: 1')).toBeVisible();
+  expect(screen.getByLabelText('Run: 1')).toBeVisible();
 });
 
 test('Settings changes units everywhere, and resyncs', async () => {
@@ -356,7 +356,7 @@ describe('run detail', () => {
     phone.health.delete(idOf(entries[0]));
     await meanwhile(app, () => phone.appState.change('active'));
     await endTransition(app);
-    expect((await screen.findAllByLabelText('Runs: 1')).at(-1)).toBeVisible();
+    expect((await screen.findAllByLabelText('Run: 1')).at(-1)).toBeVisible();
     expect(screen.queryByText('Splits')).toBeNull();
     expect(screen.getByRole('alert')).toHaveTextContent('That run is no longer in Health.');
   });

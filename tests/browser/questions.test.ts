@@ -22,7 +22,7 @@ test('on 2,000 runs, each of a runner’s five questions takes at most three tap
   }
   const group = (name) => page.getByRole('group', { name });
 
-  await answers([], page.getByText(/By this time last week|your four weeks before/));
+  await answers([], page.getByText(/By this time last week|a typical week/));
   await answers([radio(page, 'This year')], page.getByText(/By this time last year|the year before/));
   await answers(
     [button(page, 'All runs'), radio(page, 'Longest'), runRows(page)],

@@ -38,7 +38,8 @@ const rounded = (value) =>
 const WORKED_OUT_ANEW = {
   '0.1.0': ['takeaways'],
   '0.2.0': ['takeaways', 'estimatesSec', 'periods'],
-  '0.3.0': ['takeaways', 'estimatesSec', 'periods'],
+  '0.3.0': ['takeaways', 'estimatesSec', 'periods', 'fitness'],
+  '0.4.0': ['takeaways', 'fitness'],
 };
 
 const read = (version, name) => JSON.parse(readFileSync(join(RELEASES, version, name), 'utf8'));

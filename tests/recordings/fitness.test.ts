@@ -1,6 +1,7 @@
 import { median, range, sortBy } from 'ramda';
 import { seededRandom } from '../../history/random';
 import { dayNumberOf } from '../../src/modules/basics/calendar/days';
+import { pointsOfDays, trendOf } from '../../src/modules/manyRuns/trends/trend';
 import { measured, reportOf } from './support';
 
 jest.setTimeout(300_000);
@@ -39,7 +40,8 @@ describe.each([
         ([key]) => key,
         runs.map((run) => [random(), 60_000 / (run.metresPerBeat * bpm)]),
       );
-      return verdictOf(shuffled.map(([, value], index) => ({ day: runs[index].day, value }))).kind === 'change';
+      const points = pointsOfDays(shuffled.map(([, value], index) => ({ day: runs[index].day, value })));
+      return trendOf(points, 'all', { today: runs.at(-1).day }).verdict?.kind === 'change';
     });
     expect(measured(`${name} shuffles with a change`, changed.length)).toBeLessThanOrEqual(20);
   });

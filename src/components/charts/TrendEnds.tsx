@@ -37,6 +37,7 @@ export function TrendEnds({ trend, scale, tone, figureOf }: Props) {
         <View style={{ position: 'absolute', backgroundColor: colors[tone], ...bar }} />
         <View style={{ position: 'absolute', alignItems: 'center', ...label }}>
           <Digits
+            testID="end"
             variant="caption"
             tone={tone}
             maxFontSizeMultiplier={1}

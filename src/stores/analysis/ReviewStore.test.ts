@@ -74,7 +74,7 @@ describe('year over year', () => {
   test('against a first, part year gives the chosen date’s distance, and that line starts with its runs', async () => {
     const { app } = await install([on('2026-06-01', 263), on('2026-04-01', 271), on('2025-08-01')], UNLOCKED);
     app.form.chooseDate(dateIndexOf('2026-04-10'));
-    expect(headlineOf(app)).toMatch(/^271 km\. Nothing to compare/);
+    expect(headlineOf(app)).toMatch(/^271 km\. In all of 2025: 5 km/);
     expect(app.form.years.map(({ firstDate }) => formatDateIndex(firstDate))).toEqual(['1 Aug', '1 Jan']);
   });
 

@@ -73,7 +73,7 @@ describe('a period without a run', () => {
     const { overview } = await appOn('2026-06-22', weeks(38, 42, 36, 44, 47.2));
     expect([overview.pastPeriod.totals.distanceM, formatPastChange(overview.pastPeriod)]).toEqual([
       47_200,
-      '18% above your four weeks before.',
+      '18% above a typical week.',
     ]);
   });
 

@@ -81,14 +81,14 @@ describe('the build-up', () => {
 test('a taper is no takeaway, and nor are the two weeks after a half', async () => {
   const entries = range(1, 70).map((days) => daysAgo(days, km(days > 28 ? 25 : days === 10 ? 21.1 : 8)));
   const { app } = await install(entries, { unlocked: true });
-  const hasVolume = () => app.takeaways.all.some(({ kind }) => kind === 'weeks');
+  const saysLess = () => app.takeaways.all.some(({ change }) => change === 'down');
   await setRace(app, { day: '2026-07-16' });
-  expect(hasVolume()).toBe(true);
+  expect(saysLess()).toBe(true);
   await setRace(app, { day: '2026-07-15' });
-  expect(hasVolume()).toBe(false);
+  expect(saysLess()).toBe(false);
   await app.race.save(null);
   await app.labels.save(runOf(app, entries[9]), { name: '', note: '', isRace: true });
-  expect(hasVolume()).toBe(false);
+  expect(saysLess()).toBe(false);
 });
 
 describe('on the day', () => {

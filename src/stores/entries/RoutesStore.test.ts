@@ -166,10 +166,8 @@ test('a route’s line runs through gaps of months, and its headline gives the c
   const paces = [296, 300, 320, 340, 360, 366];
   const { app } = await install(paces.map((secPerKm, index) => daysAgo(60 * index, along(square(), { secPerKm }))));
   const trend = app.routes.paceTrendOf(app.routes.list[0]);
-  expect(trend.lines.map((line) => line.length)).toEqual([6]);
-  expect(formatChange('pace', trend, 'km', app.coverage.whole, app.calendar.today)).toMatch(
-    /^1:05\/km faster than in /,
-  );
+  expect(trend.drawn().lines.map((line) => line.length)).toEqual([6]);
+  expect(formatChange('pace', trend, 'km', app.calendar.today)).toMatch(/^1:05\/km faster than in /);
 });
 
 test('a named route stays in the picker without a run, and keeps its ground under a run that is assigned by hand', async () => {

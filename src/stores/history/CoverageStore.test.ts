@@ -25,7 +25,10 @@ function claimsOf(app, ids) {
     const progress = best.run && formatProgress(bests.progressionOf(distance), bests.rankings[distance].length, whole);
     if (progress) claims[`progress ${distance}`] = progress;
   }
-  for (const unit of ['week', 'month', 'year']) claims[unit] = formatPeriodChange(overview.periodOf(unit), 'km');
+  // Unlocking adds the total of a first year that is not compared, and takes nothing back.
+  const uncompared = (text) => text.replace(/In all of .*|Nothing to compare with.*|\d+ runs · .*/, 'Not compared');
+  for (const unit of ['week', 'month', 'year'])
+    claims[unit] = uncompared(formatPeriodChange(overview.periodOf(unit), 'km'));
   for (const takeaway of app.takeaways.all) {
     // The others give way to these, or describe their own chart.
     if (takeaway.kind === 'best' || (takeaway.kind === 'weeks' && takeaway.count === 4))
@@ -37,7 +40,7 @@ function claimsOf(app, ids) {
     ...claims,
     streak: measureText(streaks.current),
     longestStreak: measureText(streaks.longest),
-    yearLead: `${measureText(year.measure)} ${year.note}`,
+    yearLead: `${measureText(year.measure)} ${uncompared(year.note)}`,
   };
 }
 

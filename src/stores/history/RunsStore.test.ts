@@ -26,13 +26,14 @@ async function everythingShown(entries) {
   await app.settings.setMaxHr('190');
   await addShoe(app, { startDay: '2020-01-01' });
   const { overview, paceHeart, form, bests, routes, habits, shoes } = app;
-  const trendsOf = ({ trends }, names) => names.map((name) => trends.of(name));
+  const drawn = (trend) => trend && { ...trend, drawn: trend.drawn() };
+  const trendsOf = ({ trends }, names) => names.map((name) => drawn(trends.of(name)));
   const shown = [
     describeTabs(app),
     ['week', 'month', 'year'].map((unit) => overview.periodOf(unit)),
     overview.average,
     trendsOf(paceHeart, ['pace', 'adjustedPace', 'heartRate']),
-    app.fitness.of('all'),
+    [app.fitness.of('all').metresPerBeat, drawn(app.fitness.of('all').trend)],
     trendsOf(form, ['vo2max', 'restingHr', 'cadence', 'strideLength', 'groundContact', 'power']),
     [form.years, form.distancesM, bests.rankings, bests.estimates, routes.list],
     [habits.calendar, habits.longDayM, habits.frequency, habits.recentWeeks, habits.busiestHour],

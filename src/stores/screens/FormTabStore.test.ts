@@ -45,7 +45,7 @@ test('a year that the free limit cuts is marked, and is not compared', async () 
 test('a form figure has its latest value and its trend, or nothing', async () => {
   const withSteps = (count) => ({ samples: { steps: spans(0, 1500, 60, count) } });
   const { trends } = (await install([daysAgo(9, withSteps(170)), daysAgo(5, withSteps(180)), daysAgo(4)])).app.form;
-  expect([trends.latestOf('cadence').value, trends.of('cadence').median, trends.latestOf('power')]).toEqual([
+  expect([trends.latestOf('cadence').value, trends.of('cadence').latest.value, trends.latestOf('power')]).toEqual([
     180,
     175,
     null,

@@ -43,7 +43,7 @@ describe('this month’s pace', () => {
 
   test('is compared with the three months before, in the chosen unit', async () => {
     const { app } = await install([...runsOn('02', [20, 22, 24, 26, 28], { durationSec: 2400 }), ...earlier, ...june]);
-    expect(about(app, 'this month')).toBe('You’re faster this month. 12 s/km faster than in March, April and May.');
+    expect(about(app, 'this month')).toBe('You’re faster this month. 12 s/km faster than in March and May.');
     await app.settings.setUnits('mi');
     expect(about(app, 'this month')).toContain('19 s/mi faster');
   });
@@ -133,11 +133,11 @@ test('no period is compared across the free limit, or with a time before the fir
   expect(changeOf(await appOn('2026-06-24T12:00Z', dailyRuns(3)), 'year')).toBe('3 runs · 1 h 15 min');
 });
 
-test('ten runs from 27 December to 5 January speak of December, and not of the three months before', async () => {
+test('ten runs from 27 December to 5 January do not speak of the months before', async () => {
   const app = await appOn('2027-01-05T20:00Z', everyMorningBefore('2027-01-06', 10));
   expect(takeawaysOf(app)).toEqual([
-    'Your pace is steady. This month matches December.',
-    'Your last 5 runs averaged 5.0 km. As long as the 5 before.',
+    'A typical run is 5:00/km. From 5 runs, 1 Jan – 5 Jan 2027.',
+    '10 runs since 27 Dec. 50 km in all.',
   ]);
 });
 

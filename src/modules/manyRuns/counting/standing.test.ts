@@ -40,7 +40,7 @@ function placesOf(app, run) {
       isIn(fitness.of('all').trend),
       paceHeart.zoneTime.coveredRuns === 13,
       comparisons.cloudOf(app.runs.visible.at(-1)).others.some((dot) => dot.run === run),
-      takeaways.all.some(({ recentM }) => recentM > 5001),
+      takeaways.all.some(({ runs }) => runs === 13),
     ],
     records: [
       bests.heldBy(run).length > 0,

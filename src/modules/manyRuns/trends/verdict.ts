@@ -6,8 +6,8 @@ import { endOf, valuesOf, type Points } from './ends';
 
 const STEADY_SHARE = 0.02;
 
-/** Chance alone passes this in one history of twenty. */
-const MIN_SCORE = 1.96;
+/** Chance alone passes this on one chart in fifty. A takeaway looks at nine charts, so the usual 1.96 would not do. */
+const MIN_SCORE = 2.3;
 
 const MIN_WARMER_C = 8;
 

@@ -169,5 +169,5 @@ test('one 236 among readings of 140–160, 5 s apart, is not the maximum', async
 test('160 throughout, and 90 during a 15-minute pause: the average is 160', async () => {
   const heartRate = readings(0, 2400, 5, (atSec) => (atSec > 600 && atSec < 1500 ? 90 : 160));
   const { app, detail } = await openOnly(run({ ...paused([600, 1500]), samples: { heartRate } }));
-  expect([detail.avgHr, app.paceHeart.trends.of('heartRate').median]).toEqual([160, 160]);
+  expect([detail.avgHr, app.paceHeart.trends.of('heartRate').latest.value]).toEqual([160, 160]);
 });
