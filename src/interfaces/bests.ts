@@ -47,7 +47,7 @@ export interface RaceEstimates {
 }
 
 export type NoBestReason =
-  'pending' | 'leftOut' | 'doubtful' | 'noSamples' | 'noRun' | 'locked' | 'notInLatest' | 'notRun';
+  'pending' | 'notCounted' | 'leftOut' | 'doubtful' | 'noSamples' | 'noRun' | 'locked' | 'notInLatest' | 'notRun';
 
 /** One distance of the bests. */
 export interface BestRow {

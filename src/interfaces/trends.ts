@@ -51,7 +51,7 @@ export interface Trend {
   /** Null where the points are too few, or too close in time, to have two ends. */
   readonly earlier: End | null;
   readonly verdict: Verdict | null;
-  /** Its last point is over 3 weeks old, so it does not tell of now. */
+  /** Its last point is over 3 weeks old, or its latest end is mostly from before a break, so it does not tell of now. */
   readonly isPast: boolean;
   /** What its runs are, where too few of them are plain to be compared. */
   readonly uncomparedKinds: readonly UnlikeKind[];

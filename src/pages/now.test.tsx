@@ -46,8 +46,10 @@ test('where no run is counted, the cards say that', async () => {
   const { app, press } = await openApp(newPhone([daysAgo(0, at150(1500))]));
   await meanwhile(app, () => app.corrections.mark(app.runs.all[0], 'notCounted', true));
   await press('Pace & Heart');
-  shows('None of these runs is counted.', 'No counted run in this range.');
-  lacks(/No data recorded|could hold|needs runs with heart rate/);
+  shows('None of these runs is counted.');
+  lacks(/No data recorded|could hold|needs runs with heart rate|No run in/);
+  await press('Bests & Routes');
+  lacks(/Not run yet/);
 });
 
 test('an empty Health leads with "No runs readable", and gives the other cause second', async () => {
@@ -63,4 +65,23 @@ test('a day with a locked and a visible run is partly locked', async () => {
   expect(app.habits.calendar.days.filter(({ isPartlyLocked }) => isPartlyLocked).map(({ day }) => day)).toEqual([
     '2026-06-05',
   ]);
+});
+
+test('a run that was chosen in the rings goes with its year', async () => {
+  const { press } = await openApp(newPhone([daysAgo(3), daysAgo(300)]));
+  await press('Habits');
+  await press('Year in review');
+  const { touch } = await chartNamed(/^The ring of 2026/, 'image');
+  await touch([150, 280]);
+  shows('Sun 21 Jun 2026');
+  await press('2025', 'radio');
+  lacks(/21 Jun 2026/);
+});
+
+test('a stray point is a thin grey mark', async () => {
+  const { press } = await openApp(newPhone(dailyRuns(9, (age) => ({ durationSec: age === 4 ? 9000 : 1500 + age }))));
+  await press('Pace & Heart');
+  await chartNamed(/^Pace of/);
+  const { d, strokeWidth } = screen.getByTestId('off-scale', { includeHiddenElements: true }).props;
+  expect([d.match(/M/g).length, d.includes('z'), strokeWidth]).toEqual([1, false, 1]);
 });

@@ -94,6 +94,8 @@ export function checkVerdicts(app: RootStore, fail: Fail): void {
     if (coverage.since(paceHeart.trends.firstDay).isSoFar) fail(`the range ${range} is still "so far"`);
   }
   const { pastPeriod } = overview;
+  if (comeback && (app.comparisons.peersOf(runs.counted[0])?.gainSecPerKm ?? 0) < 0)
+    fail('the latest run scolds a comeback');
   if (comeback && pastPeriod && SCOLDING.test(formatPastChange(race.allowingForRest(pastPeriod))))
     fail('the period scolds a comeback');
   if (coverage.whole.isSoFar) fail('the pass has ended, and figures are still "so far"');

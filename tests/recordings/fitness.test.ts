@@ -41,7 +41,7 @@ describe.each([
         runs.map((run) => [random(), 60_000 / (run.metresPerBeat * bpm)]),
       );
       const points = pointsOfDays(shuffled.map(([, value], index) => ({ day: runs[index].day, value })));
-      return trendOf(points, 'all', { today: runs.at(-1).day }).verdict?.kind === 'change';
+      return trendOf(points, 'all', { today: runs.at(-1).day, comeback: null }).verdict?.kind === 'change';
     });
     expect(measured(`${name} shuffles with a change`, changed.length)).toBeLessThanOrEqual(20);
   });

@@ -53,8 +53,8 @@ export const returnOnScreen = (phone, app, change = () => undefined) =>
   });
 
 /** Gives the chart a width, and returns the functions that use it as a finger and as VoiceOver do. */
-export async function chartNamed(name) {
-  const chart = () => screen.getByRole('adjustable', { name });
+export async function chartNamed(name, role = 'adjustable') {
+  const chart = () => screen.getByRole(role, { name });
   await fireEvent(chart(), 'layout', { nativeEvent: { layout: { width: 300 } } });
   const send = (handler, x, y) =>
     act(() => chart().props[handler]({ nativeEvent: { locationX: x, locationY: y, pageX: x, pageY: y } }));

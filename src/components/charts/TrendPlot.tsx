@@ -58,7 +58,7 @@ export const TrendPlot = memo(function TrendPlot({ trend, scale, tone, hasEnds }
         strokeWidth={dotSize}
         {...ROUND_LINE}
       />
-      <Path d={offScale} stroke={colors.muted} strokeWidth={1} {...ROUND_LINE} />
+      <Path testID="off-scale" d={offScale} stroke={colors.muted} strokeWidth={1} {...ROUND_LINE} />
       <Path
         d={lines.map((line) => linePath(line.map(scale.place))).join('')}
         stroke={color}

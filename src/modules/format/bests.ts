@@ -152,6 +152,7 @@ export const formatNoBest = (reason: NoBestReason, coverage: Coverage): string =
     noSamples: t('No distance samples to time'),
     noRun: t('No run this long can be timed'),
     locked: t('Runs this long are locked'),
+    notCounted: t('No run is counted'),
     notInLatest: t('None in your latest {latest} runs', { latest: latestOf(coverage) }),
     notRun: t('Not run yet'),
   })[reason];

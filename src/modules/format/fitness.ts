@@ -53,7 +53,7 @@ export const formatFitnessGroup = (group: FitnessGroup): string | null =>
 /** `reason` is null where the range has no run. */
 export function formatNoFitness(reason: NoFitnessReason | null, coverage: Coverage): string {
   if (coverage.isSoFar) return t('None so far');
-  if (reason === null) return t('No counted run in this range.');
+  if (reason === null) return t('No run in this range.');
   return {
     doubtful: formatAbsence('doubtful', coverage),
     noHeartRate: t('Fitness needs runs with heart rate.'),

@@ -20,18 +20,21 @@ export const rangeNames = (): Record<TrendRange, string> => ({
 export const typicalMeasure = (metric: Metric, trend: Trend, units: Units): Measure =>
   inWords(METRICS[metric].measureOf(trend.latest.value, units), (figure) => t('{figure} typical', { figure }));
 
+const isLately = (day: Day, today: Day) => monthOf(day) > addMonths(monthOf(today), -11);
+
 /** The year is named only where the month alone could mislead. */
 export const formatMonthOf = (day: Day, today: Day): string =>
-  monthOf(day) > addMonths(monthOf(today), -11) ? formatMonthName(day, 'long') : formatLongMonth(day);
+  isLately(day, today) ? formatMonthName(day, 'long') : formatLongMonth(day);
 
-const formatIn = ({ middleDay }: End, today: Day) => t('in {month}', { month: formatMonthOf(middleDay, today) });
-
-/** "in June", for each of a verdict's ends. */
+/** "in June", for each of a verdict's ends. Both have their year, or neither. */
 export function formatEnds({ earlier, latest }: Verdict, today: Day): { then: string; now: string } {
-  const around = ({ middleDay }: End) => t('around {date}', { date: formatShortDate(middleDay) });
-  const isOneMonth = monthOf(earlier.middleDay) === monthOf(latest.middleDay);
-  const [then, now] = [earlier, latest].map((end) => (isOneMonth ? around(end) : formatIn(end, today)));
-  return { then, now };
+  function wordsFor({ middleDay }: End): string {
+    if (monthOf(earlier.middleDay) === monthOf(latest.middleDay))
+      return t('around {date}', { date: formatShortDate(middleDay) });
+    const month = isLately(earlier.middleDay, today) ? formatMonthName(middleDay, 'long') : formatLongMonth(middleDay);
+    return t('in {month}', { month });
+  }
+  return { then: wordsFor(earlier), now: wordsFor(latest) };
 }
 
 /** Between the two figures as they are shown, so that it can be read off the chart. */

@@ -17,10 +17,9 @@ import { WornOutBadge } from '../parts/WornOutBadge';
 const Verdict = observer(function Verdict({ run }: { run: Run }) {
   const { comparisons, coverage, settings } = useStores();
   function verdict(): string | null {
-    const isSpared = comparisons.scoldsComeback(run);
-    const like = !isSpared && comparisons.likeRunsOf(run);
+    const like = comparisons.likeRunsOf(run);
     if (like) return duelVerdict(run, comparisons.duelOf(run, like), null, settings.units).headline;
-    const peers = !isSpared && comparisons.peersOf(run);
+    const peers = comparisons.peersOf(run);
     if (peers) return formatPeerLine(peers, settings.units);
     // The row has its medal already.
     const claim = comparisons.claimOf(run);

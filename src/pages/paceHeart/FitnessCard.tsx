@@ -2,6 +2,7 @@ import { observer } from 'mobx-react';
 import { Card } from '../../components/layout/Card';
 import { Headline } from '../../components/text/Figure';
 import { Caption, Hint } from '../../components/text/messages';
+import { formatAbsence } from '../../modules/format/coverage';
 import { fitnessHeadline, formatFitnessGroup, formatNoFitness } from '../../modules/format/fitness';
 import { METRICS } from '../../modules/format/metrics';
 import { useStores } from '../../stores/useStores';
@@ -14,6 +15,7 @@ export const FitnessCard = observer(function FitnessCard() {
   const coverage = stores.coverage.since(firstDay);
   const fitness = stores.fitness.of(range);
 
+  const { whyNoTrends } = stores.coverage;
   const { name, meaning } = METRICS.fitness;
   return (
     <Card title={name()} info={meaning()} aside={fitness && <SoFar />}>
@@ -28,7 +30,11 @@ export const FitnessCard = observer(function FitnessCard() {
           {fitness.group !== 'outdoor' && <Caption>{formatFitnessGroup(fitness.group)}</Caption>}
         </>
       ) : (
-        <Hint>{formatNoFitness(stores.fitness.whyNone(range), coverage)}</Hint>
+        <Hint>
+          {whyNoTrends
+            ? formatAbsence(whyNoTrends, coverage)
+            : formatNoFitness(stores.fitness.whyNone(range), coverage)}
+        </Hint>
       )}
     </Card>
   );

@@ -43,7 +43,9 @@ export class ComparisonsStore {
 
   likeRunsOf(run: Run): LikeRuns | null {
     const rankedWith = (each: Run) => this.dependencies.routes.of(each)?.ranked ?? [];
-    return isComparable(run) ? likeRunsOf(run, { paced: this.paced, rankedWith }) : null;
+    const like = isComparable(run) ? likeRunsOf(run, { paced: this.paced, rankedWith }) : null;
+    const isSpared = like && this.isBack(run) && !this.isBack(like.counterpart) && this.duelOf(run, like).aheadSec < 0;
+    return isSpared ? null : like;
   }
 
   duelOf(run: Run, like: LikeRuns, other = like.counterpart): Duel {
@@ -51,16 +53,8 @@ export class ComparisonsStore {
   }
 
   peersOf(run: Run): PeerComparison | null {
-    return isComparable(run) ? compareWithPeers(run, this.paced) : null;
-  }
-
-  /** Whether its comparison would hold a comeback against the runs before the break. */
-  scoldsComeback(run: Run): boolean {
-    const { comeback } = this.dependencies.runs.horizon;
-    if (!comeback) return false;
-    const like = this.likeRunsOf(run);
-    if (!like) return (this.peersOf(run)?.gainSecPerKm ?? 0) < 0;
-    return like.counterpart.startMs < comeback.run.startMs && this.duelOf(run, like).aheadSec < 0;
+    const peers = isComparable(run) ? compareWithPeers(run, this.paced) : null;
+    return peers && this.isBack(run) && peers.gainSecPerKm < 0 ? null : peers;
   }
 
   mostAlike(run: Run): Run[] {
@@ -77,5 +71,11 @@ export class ComparisonsStore {
 
   claimOf(run: Run): RunClaim | null {
     return claimOf(run, this.dependencies);
+  }
+
+  /** It is a part of a comeback, and so is not told that it was slower than before the break. */
+  private isBack(run: Run): boolean {
+    const { comeback } = this.dependencies.runs.horizon;
+    return comeback !== null && run.startMs >= comeback.run.startMs;
   }
 }

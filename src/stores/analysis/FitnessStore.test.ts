@@ -152,7 +152,7 @@ describe('the verdict', () => {
         day: addDays('2026-01-01', 2 * index),
         value: 300 * (index < 18 ? 1 : 1 - stepShare) * (1 + 0.03 * gaussian()),
       }));
-      return trendOf(pointsOfDays(points), 'all', { today: '2026-03-12' }).verdict?.kind === 'change';
+      return trendOf(pointsOfDays(points), 'all', { today: '2026-03-12', comeback: null }).verdict?.kind === 'change';
     });
     return changes.length / 200;
   }

@@ -151,7 +151,9 @@ test.each([[[1, 3]], [[1, 3, 4, 5, 7]]])('slow runs %j days ago, after 7 weeks o
     expect.not.stringMatching(/lower|Down/),
   ]);
   for (const each of RANGES) expect(app.fitness.of(each).trend.verdict?.kind).not.toBe('change');
-  expect(app.comparisons.scoldsComeback(app.runs.visible[0])).toBe(true);
+  expect(app.comparisons.peersOf(app.runs.visible[0])).toBeNull();
+  // Two runs do not make the latest end one of now.
+  expect(app.fitness.of('all').trend.isPast).toBe(days.length === 2);
 });
 
 test('5 km every day, with 20 runs visible, is no rise and has no verdict on fitness', async () => {

@@ -38,6 +38,7 @@ export function bestRowsOf({ rankings, untimed, visible, locked, isSoFar }: Sour
     const longer = untimed.find((run) => isLongerThan(run, distanceM));
     function whyNone(): NoBestReason {
       if (isSoFar) return 'pending';
+      if (visible.length + locked.length === 0) return 'notCounted';
       if (longer) return 'noSamples';
       const standings = visible.filter(covers).map(({ standing }) => standing);
       const barred = (['doubtful', 'leftOut'] as const).find((standing) => standings.includes(standing));

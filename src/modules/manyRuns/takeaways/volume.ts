@@ -37,6 +37,7 @@ function habitOf(range: TrendRange, { visible, horizon }: TakeawaySources): Volu
   const inRange = visible.filter(({ day }) => day >= start && day > lastBarredDay);
   if (inRange.length < MIN_RUNS_PER_WINDOW) return null;
   const from = inRange.reduce((first, { day }) => (day < first ? day : first), today);
+  if (from === today) return null;
   return { kind: 'habit', from, runs: inRange.length, distanceM: totalsOf(inRange).distanceM };
 }
 

@@ -63,12 +63,14 @@ export interface TrendOptions {
 
 function endsAndVerdict(points: Points, horizon: Horizon, { isPace = false, isOnRoute = false }) {
   const { earlier, latest } = endsOf(points, isOnRoute ? LEAST_IN_END.onRoute : LEAST_IN_END.usually);
+  const end = endOf(latest);
+  const isMostlyBeforeBreak = horizon.comeback !== null && end.middleDay < horizon.comeback.run.day;
   const verdict = earlier && judge(earlier, latest, !isOnRoute);
   return {
     earlier: earlier && endOf(earlier),
-    latest: endOf(latest),
+    latest: end,
     verdict: isPace ? sparingComeback(verdict, horizon) : verdict,
-    isPast: isPastDay(latest[latest.length - 1].day, horizon.today),
+    isPast: isPastDay(end.to, horizon.today) || isMostlyBeforeBreak,
   };
 }
 
