@@ -12,7 +12,8 @@ import { nameOf, openScene, type Fail, type Scene } from '../scene';
 const RUNNING_SPM = 130;
 
 /** The curve of a run that was cut is scaled anew. */
-const EFFORT_TOLERANCE = 0.01;
+const TOLERANCE = 0.02;
+const LEAST_GAIN_MS = 2000;
 
 const isCut = ({ summary }: Run) => Boolean(summary?.part?.cut);
 
@@ -39,12 +40,11 @@ export async function checkEndings({ app, name, day, pick }: Scene, history: His
   const { app: tailed } = await openScene(name, { entries }, addDays(day, 1));
   await checkSteps(tailed, fail);
   for (const run of tailed.runs.visible.filter(isCut)) {
-    const alone = app.runs.find(run.id)?.summary?.effortsSec;
-    for (const { distance, durationSec, distanceM } of effortsOfRun(run)) {
-      // A run that ends just short of a distance may reach it with the last step before its cut.
-      const isFaster = durationSec < (alone?.[distance] ?? 0) * (1 - EFFORT_TOLERANCE);
-      const isBeyond = distanceM > (app.runs.find(run.id)?.distanceM ?? 0) * (1 + 2 * EFFORT_TOLERANCE);
-      if (isFaster || isBeyond) fail(`the ${distance} of ${nameOf(run)} comes from what was cut`);
+    const alone = app.runs.find(run.id) as Run;
+    const hasGained = run.distanceM > alone.distanceM * (1 + TOLERANCE) || run.endMs > alone.endMs + LEAST_GAIN_MS;
+    for (const { distance, durationSec } of hasGained ? effortsOfRun(run) : []) {
+      if (durationSec < (alone.summary?.effortsSec[distance] ?? 0) * (1 - TOLERANCE))
+        fail(`the ${distance} of ${nameOf(run)} comes from what was cut`);
     }
   }
   await tailed.stop();

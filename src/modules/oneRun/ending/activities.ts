@@ -1,5 +1,4 @@
 import { medianInPlace } from '../../basics/maths/median';
-import { MAX_SPEED_M_PER_SEC } from '../workout/limits';
 import { DRIVING_SPEED, LEAST_RUNNING_SPEED, STILL_SPEED } from './limits';
 import type { Motion } from './way';
 import type { Cell, Witnesses } from './witnesses';
@@ -65,7 +64,7 @@ export function courseOf({ cells, hasCoarseSteps }: Witnesses): Course {
     const overBpm = (bpm ?? NaN) - typicalBpm;
     const isAlone = hasOnlySpeed(cell, hasSteps);
     if (speed > fastSpeed || drivenMs > 0)
-      return overBpm >= BPM.raised && speed <= MAX_SPEED_M_PER_SEC ? 'straining' : 'riding';
+      return overBpm >= BPM.raised && speed <= DRIVING_SPEED ? 'straining' : 'riding';
     const isStill = speed < (isAlone ? STILL_SPEED.alone : STILL_SPEED.witnessed);
     if (overBpm >= BPM.running) return isStill ? 'straining' : 'running';
     if (speed > rideSpeed && !isAlone) return 'riding';

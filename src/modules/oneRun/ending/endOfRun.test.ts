@@ -81,6 +81,13 @@ describe('with its track alone', () => {
   });
 });
 
+test('a drive in traffic goes whenever it begins, also with no witness but the distance', async () => {
+  for (const extraSec of [5, 10, 15, 20, 25]) {
+    const entry = withTail(tenKm(['distance']), [running(extraSec), ...CUT_TAILS['a drive in traffic']]);
+    expect((await cutOf(entry)).durationSec).toBe(1080);
+  }
+});
+
 test('a walk, a sprint or stairs stay when a rest follows them', async () => {
   for (const name of ['a walk of 15 minutes', 'a sprint', 'stairs at 160 bpm']) {
     const entry = withTail(tenKm(WITNESSES['heart rate']), [...KEPT_TAILS[name], rest(900)]);

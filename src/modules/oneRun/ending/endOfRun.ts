@@ -89,8 +89,9 @@ function stopMsNear(last: number, { cells, activities }: Course, way: Way, endin
   const reachedM = amountsAt(way.steps, timesMs, way.scale);
   const leadOver = (speed: number) => reachedM.map((metres, second) => metres - speed * second);
 
-  const [runSpeed, nextSpeed] = [cells[Math.max(0, last - 1)].speed, cells[last + 1].speed];
-  const rideSpeed = Math.min(DRIVING_SPEED - 1, nextSpeed > runSpeed * 1.2 ? (runSpeed + nextSpeed) / 2 : Infinity);
+  const runSpeed = cells[Math.max(0, last - 1)].speed;
+  const nextSpeed = Math.max(...cells.slice(last + 1, last + 3).map(({ speed }) => speed));
+  const rideSpeed = Math.min(DRIVING_SPEED - 1, nextSpeed > runSpeed ? (runSpeed + nextSpeed) / 2 : Infinity);
   const overRider = leadOver(ending === 'ride' ? rideSpeed : Number.MAX_SAFE_INTEGER);
   let rideFrom = 0;
   for (let second = 1; overRider[second] < overRider[rideFrom] + RIDE_GAIN_M; second++)

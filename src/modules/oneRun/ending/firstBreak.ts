@@ -54,7 +54,8 @@ export function firstBreakOf({ cells, activities, hasSteps }: Course): Break | n
     if (activity === 'straining' && ride.ms > 0 && byHeart[cell] < IN_A_ROW.againstOthers) return false;
     const goesOn = cell === 0 || isRunning[cell - 1];
     if (activity !== 'pacing') return byHeart[cell] >= (found ? IN_A_ROW.sure : 1);
-    return goesOn || (hasOnlySpeed(cells[cell], hasSteps) && bySpeed[cell] >= IN_A_ROW.sure);
+    const mayBeTraffic = ride.ms >= LEAST_RIDE_MS / 2 || !hasOnlySpeed(cells[cell], hasSteps);
+    return goesOn || (!mayBeTraffic && bySpeed[cell] >= IN_A_ROW.sure);
   }
 
   for (let cell = 0; cell < cells.length; cell++) {

@@ -12,6 +12,9 @@ const PARTS = 3;
 /** A total that is this much over what was recorded has distance that may lie in any hole. */
 const LACKING_SHARE = 0.02;
 
+/** A total that is further off lacks a drive, or has a hole. */
+const MOST_SCALING = 0.05;
+
 /** The distance as it was recorded, on the moving clock. A curve will not do, as it tames a drive like a jump. */
 export interface Way {
   readonly steps: Series;
@@ -33,7 +36,9 @@ export function wayOf({ run, detail, curve }: Measured, endMs: number): Way | nu
   const recorded = isByTrack ? trackSteps(detail.track, run) : detail.distance;
   const { steps, lengthM, isFine } = survey(onMovingClock(recorded, 'distance', run), endMs, 'samples');
   if (lengthM === 0 || (!isFine && steps.value.length < endMs / CELL_MS / 2)) return null;
-  return { steps, lengthM, scale: scale ?? 1, isLacking: run.distanceM > lengthM * (1 + LACKING_SHARE) };
+  const ratio = run.distanceM / lengthM;
+  const plainScale = Math.abs(ratio - 1) <= MOST_SCALING ? ratio : 1;
+  return { steps, lengthM, scale: scale ?? plainScale, isLacking: run.distanceM > lengthM * (1 + LACKING_SHARE) };
 }
 
 export function timesOf(count: number, stepMs: number, fromMs = 0): number[] {
