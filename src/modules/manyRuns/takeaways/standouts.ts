@@ -66,15 +66,15 @@ export function fastestRun(runs: readonly Run[], horizon: Horizon): NewsTakeaway
   return null;
 }
 
-/** This week so far, else the last if it has a run in the last 7 days. */
+/** The bigger of this week so far and the last, if it has a run in the last 7 days. */
 export function biggestWeek(runs: readonly Run[], horizon: Horizon): NewsTakeaway | null {
   const recent = runsWithin(runs, lastSevenDays(horizon));
   const weeks = [0, -7]
     .map((days) => periodAround(addDays(horizon.today, days), 'week', horizon.firstWeekday))
     .filter((week) => runsWithin(recent, week).length > 0)
     .map((week) => ({ week, distanceM: totalsOf(runsWithin(runs, week)).distanceM }));
-  const [{ week, distanceM } = { week: null, distanceM: 0 }] = weeks.sort((a, b) => b.distanceM - a.distanceM);
-  if (!week) return null;
+  if (weeks.length === 0) return null;
+  const [{ week, distanceM }] = weeks.sort((a, b) => b.distanceM - a.distanceM);
 
   const totalsM = new Map<number, number>();
   const asBig = runs.find(({ day, distanceM: runM }) => {

@@ -81,23 +81,30 @@ function lastCellOnFoot({ cell: from, ending, isRunning }: Break, course: Course
   return cell;
 }
 
+const leadOver = (speed: number, reachedM: readonly number[]) =>
+  reachedM.map((metres, second) => metres - speed * second);
+
+/** The second after which `reachedM` first gains clearly on that speed. */
+function rideStartIn(reachedM: readonly number[], speed: number): number {
+  const leadM = leadOver(speed, reachedM);
+  let start = 0;
+  for (let second = 1; leadM[second] < leadM[start] + RIDE_GAIN_M; second++)
+    if (leadM[second] < leadM[start]) start = second;
+  return start;
+}
+
 /** The second at which the runner stopped, within the last half-minute on foot or the next. */
 function stopMsNear(last: number, { cells, activities }: Course, way: Way, ending: Ending): number {
   if (cells[last].speed < STILL_SPEED.witnessed) return (last + 1) * CELL_MS;
   const sureMs = activities[last] === 'stepping' ? SURELY_STEPPED_MS : 0;
   const timesMs = timesOf((2 * CELL_MS - sureMs) / 1000, 1000, last * CELL_MS + sureMs);
   const reachedM = amountsAt(way.steps, timesMs, way.scale);
-  const leadOver = (speed: number) => reachedM.map((metres, second) => metres - speed * second);
 
   const runSpeed = cells[Math.max(0, last - 1)].speed;
   const nextSpeed = Math.max(...cells.slice(last + 1, last + 3).map(({ speed }) => speed));
   const rideSpeed = Math.min(DRIVING_SPEED - 1, nextSpeed > runSpeed ? (runSpeed + nextSpeed) / 2 : Infinity);
-  const overRider = leadOver(ending === 'ride' ? rideSpeed : Number.MAX_SAFE_INTEGER);
-  let rideFrom = 0;
-  for (let second = 1; overRider[second] < overRider[rideFrom] + RIDE_GAIN_M; second++)
-    if (overRider[second] < overRider[rideFrom]) rideFrom = second;
-
-  const overStill = leadOver(STILL_SPEED.witnessed).slice(0, rideFrom + 1);
+  const onFootM = ending === 'ride' ? reachedM.slice(0, rideStartIn(reachedM, rideSpeed) + 1) : reachedM;
+  const overStill = leadOver(STILL_SPEED.witnessed, onFootM);
   return timesMs[overStill.indexOf(Math.max(...overStill))];
 }
 
