@@ -1,4 +1,3 @@
-import { sortBy } from 'ramda';
 import { View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
@@ -8,6 +7,8 @@ import { rectanglePath, tenths } from '../charts/paths';
 export interface Cell extends Spot {
   /** A colour, or a look for a cell that has no value. */
   readonly look: string;
+  /** Only its lower half has the colour, and the rest is locked. */
+  readonly isHalf?: boolean;
 }
 
 export const HATCHED = 'hatched';
@@ -29,14 +30,18 @@ export function Cells({ cells, cellWidth, cellHeight, width, height }: Props) {
   // Inset by the stroke, which rounds the corners.
   const [innerWidth, innerHeight] = [cellWidth - CELL_GAP - 2, cellHeight - CELL_GAP - 2];
   const paths = new Map<string, string>();
-  for (const { x, y, look } of cells) {
-    const path =
-      look === HATCHED
-        ? `M${tenths(x + 2)} ${tenths(y + innerHeight)}l${tenths(innerWidth - 2)} ${-tenths(innerHeight - 2)}`
-        : rectanglePath({ x: x + 1, y: y + 1 }, innerWidth, innerHeight);
-    paths.set(look, (paths.get(look) ?? '') + path);
+  const add = (look: string, path: string) => paths.set(look, (paths.get(look) ?? '') + path);
+  const stroke = (x: number, y: number, share: number) =>
+    `M${tenths(x + 2)} ${tenths(y + 2 + (innerHeight - 2) * share)}l${tenths((innerWidth - 2) * share)} ${-tenths((innerHeight - 2) * share)}`;
+  for (const { x, y, look, isHalf } of cells) {
+    if (look === HATCHED) add(look, stroke(x, y, 1));
+    else if (!isHalf) add(look, rectanglePath({ x: x + 1, y: y + 1 }, innerWidth, innerHeight));
+    else {
+      add(look, `M${tenths(x + 1)} ${tenths(y + 1 + innerHeight)}h${tenths(innerWidth)}v${-tenths(innerHeight)}z`);
+      add(HATCHED, stroke(x, y, 0.4));
+    }
   }
-  // Strokes come last, as one may lie over a colour.
+
   const paintOf = (look: string) =>
     look === HATCHED || look === HOLLOW
       ? {
@@ -47,7 +52,7 @@ export function Cells({ cells, cellWidth, cellHeight, width, height }: Props) {
       : { fill: look, stroke: look, strokeWidth: 2 };
   return (
     <Svg width={width} height={height}>
-      {sortBy(([look]) => look === HATCHED, [...paths]).map(([look, path]) => (
+      {[...paths].map(([look, path]) => (
         <Path key={look} d={path} strokeLinejoin="round" strokeLinecap="round" {...paintOf(look)} />
       ))}
     </Svg>

@@ -56,15 +56,17 @@ const Grid = memo(function Grid({
   const looks = { rest: colors.fill, locked: HATCHED, toCome: HOLLOW, beforeFirst: HOLLOW };
   const lookOf = ({ state, distanceM }: CalendarDay) =>
     state === 'run' ? colors.distanceShades[shadeOf(distanceM, starts, units)] : looks[state];
-  const cells = calendar.days.map((day, index) => ({ ...layout.place(index), look: lookOf(day) }));
-  const strokes = cells
-    .filter((_, index) => calendar.days[index].isPartlyLocked)
-    .map((cell) => ({ ...cell, look: HATCHED }));
+  const cells = calendar.days.map((day, index) => ({
+    ...layout.place(index),
+    look: lookOf(day),
+    isHalf: day.isPartlyLocked,
+  }));
+
   const topOf = (y: number) => layout.blockTops.filter((top) => top <= y).at(-1) ?? 0;
   return (
     <>
       <Cells
-        cells={[...cells, ...strokes]}
+        cells={cells}
         cellWidth={layout.dayWidth}
         cellHeight={DAY_HEIGHT}
         width={layout.width}
