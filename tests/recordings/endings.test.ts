@@ -77,7 +77,7 @@ test('of all recordings, only four runs are cut, and each ends in a stand', asyn
     ['A81C5D56', 'stand'],
     ['EA7E4102', 'stand'],
     ['5314399F', 'stand'],
-['B7EF0E08', 'stand'],
+    ['B7EF0E08', 'stand'],
   ]);
 }, 300_000);
 
