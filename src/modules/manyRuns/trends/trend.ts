@@ -64,7 +64,7 @@ export interface TrendOptions {
 function endsAndVerdict(points: Points, horizon: Horizon, { isPace = false, isOnRoute = false }) {
   const { earlier, latest } = endsOf(points, isOnRoute ? LEAST_IN_END.onRoute : LEAST_IN_END.usually);
   const end = endOf(latest);
-  const isMostlyBeforeBreak = horizon.comeback !== null && end.middleDay < horizon.comeback.run.day;
+  const isMostlyBeforeBreak = latest[latest.length >> 1].day < (horizon.comeback?.run.day ?? '');
   const verdict = earlier && judge(earlier, latest, !isOnRoute);
   return {
     earlier: earlier && endOf(earlier),
