@@ -46,7 +46,7 @@ export function formatDifference(metric: Metric, { earlier, latest, amount }: Ve
 }
 
 /** Which values the typical figure is of. */
-export const formatTypicalOf = ({ latest, uncomparedKinds }: Trend): string =>
+const formatTypicalOf = ({ latest, uncomparedKinds }: Trend): string =>
   uncomparedKinds.length > 0
     ? t('{days}. Not compared over time: {kinds}.', {
         days: formatSpan(latest),

@@ -5,7 +5,6 @@ import type { ShoeDraft, ShoeMove, ShoeWear } from '../../interfaces/habits';
 import type { Saving } from '../../interfaces/problems';
 import type { Day, Run } from '../../interfaces/run';
 import { nextNumber } from '../../modules/basics/maths/nextNumber';
-import { onlyFor } from '../../modules/manyRuns/counting/standing';
 import { savedShoes, withRetired } from '../../modules/manyRuns/shoes/changeShoe';
 import { draftOf, parseShoe, type ShoeFields } from '../../modules/manyRuns/shoes/shoeDraft';
 import { openStints, timelineOf } from '../../modules/manyRuns/shoes/timeline';
@@ -37,7 +36,7 @@ export class ShoesStore {
   get wear(): ShoeWear[] {
     const { runs, entries } = this.dependencies;
     if (entries.shoes.length === 0) return [];
-    return wearOfShoes(entries.shoes, this.worn, onlyFor('totals', runs.all));
+    return wearOfShoes(entries.shoes, this.worn, runs.counted);
   }
 
   /** Today's default, and those that are still to start, each with its first day. */
@@ -117,7 +116,7 @@ export class ShoesStore {
 
   private movesTo(shoes: readonly Shoe[]): ShoeMove[] {
     const { recordings, runs } = this.dependencies;
-    return movesBetween(this.worn, wornShoes(shoes, recordings), onlyFor('totals', runs.all));
+    return movesBetween(this.worn, wornShoes(shoes, recordings), runs.counted);
   }
 
   /** The runs that a deleted pair was chosen for keep its id, so that is not used again. */

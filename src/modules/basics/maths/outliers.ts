@@ -4,7 +4,7 @@ import { medianInPlace } from './median';
 const OUTLIER_DEVIATIONS = 6;
 const OUTLIER_SHARE = 0.25;
 
-export function spanWithoutOutliers(values: readonly number[]): { median: number; low: number; high: number } {
+export function spanWithoutOutliers(values: readonly number[]): { low: number; high: number } {
   const median = medianInPlace([...values]);
   const deviation = medianInPlace(values.map((value) => (value > median ? value - median : median - value)));
   const reach = Math.max(deviation * OUTLIER_DEVIATIONS, median * OUTLIER_SHARE);
@@ -15,5 +15,5 @@ export function spanWithoutOutliers(values: readonly number[]): { median: number
     if (value < low && value >= median - reach) low = value;
     if (value > high && value <= median + reach) high = value;
   }
-  return { median, low, high };
+  return { low, high };
 }

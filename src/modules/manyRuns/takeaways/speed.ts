@@ -8,7 +8,7 @@ import { MIN_RUNS_PER_WINDOW } from '../../oneRun/workout/limits';
 import { comparablePaceOf } from '../../oneRun/workout/pace';
 import { likeWithLike } from '../counting/kinds';
 import { areApart, type Points } from '../trends/ends';
-import { RANGES } from '../trends/ranges';
+import { inShortestRange } from '../trends/ranges';
 import { isPastDay, pointsOfRuns, trendOf } from '../trends/trend';
 import { directionOf, judge, sparingComeback } from '../trends/verdict';
 import type { TakeawaySources } from './sources';
@@ -35,14 +35,6 @@ function monthPace(points: Points, chart: Trend | null, horizon: Horizon): Speed
   return { kind: 'monthPace', verdict, range: '3months', earlierMonths: uniq(earlier.map(({ day }) => monthOf(day))) };
 }
 
-function inShortestRange(tell: (range: TrendRange) => SpeedTakeaway | null): SpeedTakeaway | null {
-  for (const range of RANGES) {
-    const told = tell(range);
-    if (told) return told;
-  }
-  return null;
-}
-
 const verdictOfNow = (trend: Trend | null | undefined, kind: Verdict['kind']) =>
   trend && !trend.isPast && trend.verdict?.kind === kind ? trend.verdict : null;
 
@@ -55,18 +47,18 @@ export function speedTakeaway(
   const paceOf = memoizeWith(String, (range: TrendRange) => trendOf(points(), range, horizon, PACE_TREND));
 
   const ofFitness = (kind: Verdict['kind']) =>
-    inShortestRange((range) => {
+    inShortestRange((range): SpeedTakeaway | null => {
       const fitness = fitnessOf(range);
       const verdict = verdictOfNow(fitness?.trend, kind);
       return fitness && verdict && { kind: 'fitness', bpm: fitness.bpm, verdict, range };
     });
   const paceChange = () =>
-    inShortestRange((range) => {
+    inShortestRange((range): SpeedTakeaway | null => {
       const verdict = verdictOfNow(paceOf(range), 'change');
       return verdict && { kind: 'pace', verdict, range };
     });
   const typicalRun = () =>
-    inShortestRange((range) => {
+    inShortestRange((range): SpeedTakeaway | null => {
       const trend = paceOf(range);
       // A short range holds only a part of the latest end, and its figure would change from day to day.
       const least = Math.max(MIN_RUNS_PER_WINDOW, paceOf('all')?.latest.count ?? 0);

@@ -5,7 +5,7 @@ import { addDays } from '../../basics/calendar/days';
 import { percentApart } from '../../format/periods';
 import { MIN_RUNS_PER_WINDOW } from '../../oneRun/workout/limits';
 import { mayEnter } from '../counting/standing';
-import { RANGES, rangeStart } from '../trends/ranges';
+import { inShortestRange, rangeStart } from '../trends/ranges';
 import { lastComparedDay, runsWithin, totalsOf, whyNotCompared } from '../volume/totals';
 import { ifUndoubted, type TakeawaySources } from './sources';
 
@@ -48,9 +48,5 @@ export function volumeTakeaway(sources: TakeawaySources, isResting: boolean): Vo
     const told = ifUndoubted(sources, (runs, horizon) => lastWeeks(count, runs, horizon));
     if (told?.kind === 'weeks' && (maySayLess || told.change !== 'down')) return told;
   }
-  for (const range of RANGES) {
-    const told = habitOf(range, sources);
-    if (told) return told;
-  }
-  return null;
+  return inShortestRange((range) => habitOf(range, sources));
 }

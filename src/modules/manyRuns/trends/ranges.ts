@@ -5,6 +5,14 @@ import { addDays, addMonths, monthOf, sameDayIn } from '../../basics/calendar/da
 /** Shortest first. */
 export const RANGES: readonly TrendRange[] = ['3months', '6months', 'year', 'all'];
 
+export function inShortestRange<Told>(tell: (range: TrendRange) => Told | null): Told | null {
+  for (const range of RANGES) {
+    const told = tell(range);
+    if (told) return told;
+  }
+  return null;
+}
+
 const MONTHS: Record<TrendRange, number | null> = { '3months': 3, '6months': 6, year: 12, all: null };
 
 /** The first day of the range that ends today, or of one that many ranges earlier. Before every day for `all`. */
